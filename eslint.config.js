@@ -1,0 +1,77 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+const tests = ['**/*.test.*', '**/test/**', 'e2e/**'];
+
+const devTooling = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'Shipped code takes stand-ins from its entry point; it never imports them.',
+};
+const nativeAdapters = {
+  regex: '^\\..*/native/',
+  message: 'Only an entry point imports native adapters. Use Services.',
+};
+const iconIndex = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: "Import 'lucide-react-native/icons/NAME': the index makes Metro bundle every icon.",
+};
+const platforms = {
+  regex: '^(node:|react|zustand)|/(app|server)/',
+  message: 'core is pure: no platform, no I/O.',
+};
+const screens = {
+  regex: '^react(-native)?$|/ui/|/[A-Z][^/]*$',
+  allowTypeImports: true,
+  message: 'Dependencies point from screens to stores, never back.',
+};
+const app = { regex: '/app/', message: 'The server shares code with the app through core.' };
+
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [devTooling, ...patterns] }] },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.cache/', 'app/ios/', 'app/android/', 'test-results/']),
+  js.configs.recommended,
+  ts.configs.strict,
+  {
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{js,cjs,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    ignores: [...tests, '*.config.ts', '*/*.config.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+    },
+  },
+  {
+    files: tests,
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  { files: ['app/**/*.{ts,tsx}'], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
+  forbid(['core/src/**'], platforms),
+  forbid(['server/src/**'], app),
+  forbid(['app/src/**'], nativeAdapters, iconIndex),
+  forbid(['app/src/**/*Store.ts', 'app/src/{storage,wikipedia}/**'], nativeAdapters, screens),
+);
