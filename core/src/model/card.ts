@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+import { CATEGORIES } from './category';
+import { LANGUAGES, type Language } from './language';
+import { TOPICS } from './topic';
+
+/** The longest that each field of a card may be, in UTF-16 units, on a device and on the server. */
+export const CARD_LIMITS = {
+  title: 300,
+  hook: 160,
+  description: 300,
+  lead: 1200,
+  url: 2500,
+} as const;
+
+const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
+const positiveInteger = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
+
+export const articleIdSchema = v.pipe(v.string(), v.regex(/^(en|tr):[1-9]\d{0,15}$/));
+
+/** An article's identity: its edition and its page id after redirects. */
+export function articleId(lang: Language, pageId: number): string {
+  return `${lang}:${pageId}`;
+}
+
+export const cardSchema = v.pipe(
+  v.object({
+    id: articleIdSchema,
+    lang: v.picklist(LANGUAGES),
+    pageId: positiveInteger,
+    title: v.pipe(text(CARD_LIMITS.title), v.nonEmpty()),
+    /** The first sentence. Empty only for a page without text, reached by search or link. */
+    hook: text(CARD_LIMITS.hook),
+    description: v.nullable(text(CARD_LIMITS.description)),
+    /** The opening of the article as plain text: what there is to read before any request. */
+    lead: text(CARD_LIMITS.lead),
+    imageUrl: v.nullable(v.pipe(text(CARD_LIMITS.url), v.regex(/^https?:\/\//))),
+    imageSize: v.nullable(v.object({ width: positiveInteger, height: positiveInteger })),
+    sourceUrl: v.pipe(text(CARD_LIMITS.url), v.regex(/^https:\/\/(en|tr)\.wikipedia\.org\//)),
+    category: v.nullable(v.picklist(CATEGORIES)),
+    /** The keyword that fetched the card, or that Wikipedia's topic model gave its article. */
+    topic: v.nullable(v.picklist(TOPICS)),
+  }),
+  v.check((card) => card.id === articleId(card.lang, card.pageId), 'id must be lang:pageId'),
+);
+
+/** All that the app knows of an article short of its body. */
+export type Card = v.InferOutput<typeof cardSchema>;
+
+/** A card as Wikipedia sent it, with what is needed to judge whether it is fit for the feed. */
+export interface Candidate {
+  card: Card;
+  /** The length of the article's source, where the route tells it. */
+  bytes: number | null;
+  disambiguation: boolean;
+}
