@@ -1,0 +1,16 @@
+import type { Subject } from '../subject';
+import { chemistry } from './chemistry';
+import { mathematics } from './mathematics';
+import { physics } from './physics';
+import { pi } from './pi';
+import { saturn } from './saturn';
+import { space } from './space';
+
+export const science: Subject[] = [
+  ...physics,
+  ...chemistry,
+  ...pi,
+  ...mathematics,
+  ...saturn,
+  ...space,
+];
