@@ -1,0 +1,77 @@
+import type { Card } from '../../model/card';
+import type { Article, ArticleHead, Block } from '../model';
+
+/** Which article the HTML is of: its links are relative to that. */
+export type Page = Pick<Card, 'lang' | 'title'>;
+
+/** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
+const SHORTEST_LEAD = 60;
+const NO_ANCHORS: readonly string[] = [];
+
+const floatsBesideLead = ({ kind, place }: Block): boolean =>
+  place.box !== null || ['box', 'figure', 'gallery', 'caption'].includes(kind);
+
+/** The article so far, and what the readers of its elements have to share. */
+export class Draft {
+  readonly page: Page;
+  readonly head: ArticleHead = {
+    pageId: null,
+    title: null,
+    description: null,
+    leadImageUrl: null,
+    topics: [],
+  };
+  /** The mark that stands for each source in the text, such as "[a]", by the source's anchor. */
+  readonly marks = new Map<string, string>();
+
+  private blocks: Block[] = [];
+  /** What waits for the first paragraph to go ahead of it. Null once that is settled. */
+  private waiting: Block[] | null = [];
+  private anchors: string[] = [];
+  private lastId = 0;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  get isEmpty(): boolean {
+    return this.blocks.length === 0;
+  }
+
+  nextId(): number {
+    return ++this.lastId;
+  }
+
+  addAnchor(anchor: string): void {
+    this.anchors.push(anchor);
+  }
+
+  /** The anchors that were met since the last block was made. They lead to the next one. */
+  takeAnchors(): readonly string[] {
+    return this.anchors.length === 0 ? NO_ANCHORS : this.anchors.splice(0);
+  }
+
+  /** On a wide page the infobox and pictures float beside the lead. On a phone they follow it. */
+  add(block: Block): void {
+    if (!this.waiting || block.kind === 'note') {
+      this.blocks.push(block);
+    } else if (floatsBesideLead(block)) {
+      this.waiting.push(block);
+    } else if (block.kind === 'paragraph') {
+      this.blocks.push(block);
+      if (block.length >= SHORTEST_LEAD) this.endLead();
+    } else {
+      this.endLead();
+      this.blocks.push(block);
+    }
+  }
+
+  endLead(): void {
+    if (this.waiting) this.blocks = this.blocks.concat(this.waiting);
+    this.waiting = null;
+  }
+
+  snapshot(): Article {
+    return { ...this.head, blocks: this.blocks.slice() };
+  }
+}

@@ -1,0 +1,42 @@
+import { decodeHTMLAttribute } from 'entities/decode';
+
+/** Values are as written, entities and all. Pass those that can hold any text through `decoded`. */
+export type Attributes = Readonly<Record<string, string | undefined>>;
+
+/** Takes in the content of one element as it streams by. */
+export interface ElementReader {
+  /** Gives the reader of a child element: this very one, if the child changes nothing. */
+  open(name: string, attributes: Attributes): ElementReader;
+  text(text: string): void;
+  close(): void;
+}
+
+export const SKIP: ElementReader = {
+  open: () => SKIP,
+  text: () => undefined,
+  close: () => undefined,
+};
+
+export function decoded(value = ''): string {
+  return value.includes('&') ? decodeHTMLAttribute(value) : value;
+}
+
+export function positiveInteger(value: string | undefined): number | null {
+  if (value === undefined) return null;
+
+  const number = Number.parseInt(value, 10);
+  return Number.isSafeInteger(number) && number > 0 ? number : null;
+}
+
+export function hasClass(attributes: Attributes, name: string): boolean {
+  return attributes.class !== undefined && ` ${attributes.class} `.includes(` ${name} `);
+}
+
+const BACKGROUND = /background(?:-color)?\s*:([^;!]+)/i;
+const COLOUR = /^(#[\da-f]{3}|#[\da-f]{6}|rgb\(\d+, ?\d+, ?\d+\)|[a-z]+)$/;
+const NO_COLOUR = new Set(['none', 'transparent', 'inherit', 'initial', 'unset', 'currentcolor']);
+
+export function backgroundOf({ style, bgcolor }: Attributes): string | null {
+  const colour = (style?.match(BACKGROUND)?.[1] ?? bgcolor)?.trim().toLowerCase();
+  return colour && COLOUR.test(colour) && !NO_COLOUR.has(colour) ? colour : null;
+}

@@ -1,0 +1,67 @@
+import type { Link } from '../model';
+import { webAddress } from './address';
+import type { Page } from './draft';
+import { decoded, hasClass } from './element';
+import type { Rule } from './scope';
+
+/** A colon alone says nothing: "Mission: Impossible" is an article. */
+const NAMESPACES = new Set(
+  [
+    'Media Special Talk User Wikipedia File Image MediaWiki Template Help Category Portal Draft',
+    'MOS TimedText Module Event',
+    'Ortam Özel Tartışma Kullanıcı Vikipedi Dosya Resim Şablon Yardım Kategori Taslak Modül',
+    'Vikiproje',
+  ].flatMap((names) => names.split(' ')),
+);
+const TALK = / (talk|tartışma|mesaj)$/;
+
+function isArticle(title: string): boolean {
+  const colon = title.indexOf(':');
+  return colon < 0 || !NAMESPACES.has(title.slice(0, colon).replace(TALK, ''));
+}
+
+function titleOf(path: string): string | null {
+  try {
+    return (path.includes('%') ? decodeURIComponent(path) : path).replaceAll('_', ' ');
+  } catch {
+    return null;
+  }
+}
+
+function external(address: string, page: Page): Link | null {
+  const url = webAddress(address, page.lang);
+  return url === null ? null : { kind: 'external', url };
+}
+
+/** `target` is "Title#Part". Only the title is percent-encoded, so a bare "?" starts a query. */
+function wikiLink(target: string, page: Page): Link | null {
+  const hash = target.indexOf('#');
+  const path = hash < 0 ? target : target.slice(0, hash);
+  const anchor = hash < 0 ? null : target.slice(hash + 1) || null;
+  if (anchor?.startsWith('cite_note')) return { kind: 'reference', anchor };
+
+  const title = titleOf(path);
+  if (title === null) return null;
+  if (path.includes('?')) return external(`/wiki/${target}`, page);
+  if (title === '' || title === page.title) return anchor ? { kind: 'anchor', anchor } : null;
+
+  return isArticle(title) ? { kind: 'article', title, anchor } : external(`/wiki/${target}`, page);
+}
+
+function linkTo(href: string, page: Page): Link | null {
+  if (href.startsWith('./')) return wikiLink(href.slice('./'.length), page);
+  if (href.startsWith('/wiki/')) return wikiLink(href.slice('/wiki/'.length), page);
+  return href.startsWith('#') ? wikiLink(href, page) : external(href, page);
+}
+
+export const link: Rule = (scope, attributes) => {
+  const { draft, flow } = scope;
+  const isUnwritten = hasClass(attributes, 'new');
+  const target = isUnwritten ? null : linkTo(decoded(attributes.href), draft.page);
+  if (!target) return;
+
+  scope.style = { ...scope.style, link: target };
+  if (target.kind === 'reference') {
+    scope.onClose(() => draft.marks.set(target.anchor, flow.lastRun?.text ?? ''));
+  }
+};

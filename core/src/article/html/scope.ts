@@ -1,0 +1,114 @@
+import type { Block, Place, TextStyle } from '../model';
+import type { Draft } from './draft';
+import { decoded, SKIP, type Attributes, type ElementReader } from './element';
+import { Flow, PLAIN, type Emit, type Setting } from './flow';
+import { readFormula } from './formulas';
+import { NO_LIST, type List } from './lists';
+import { Rulebook } from './rulebook';
+import type { Table } from './tables';
+
+/** What a tag or a class means. It adjusts the element's scope, which starts as its parent's. */
+export type Rule = (scope: Scope, attributes: Attributes, name: string) => void;
+
+interface Inheritance extends Setting {
+  draft: Draft;
+  rulebook: Rulebook;
+  flow: Flow;
+  list: List;
+  table: Table | null;
+}
+
+const TOP: Place = { depth: 0, quoted: false, reference: false, direction: 'ltr', box: null };
+
+/** Parsoid numbers every element ("mwAQ"), and only the dropped back links lead to a mark. */
+const isLinkTarget = (id: string): boolean => !id.startsWith('mw') && !id.startsWith('cite_ref');
+
+/** Reads ordinary content: all that is neither hidden nor a formula. */
+export class Scope implements ElementReader, Inheritance {
+  readonly draft: Draft;
+  readonly rulebook: Rulebook;
+  flow: Flow;
+  kind: Setting['kind'];
+  place: Place;
+  style: TextStyle;
+  list: List;
+  table: Table | null;
+  private closers: (() => void)[] | null = null;
+
+  private constructor(parent: Inheritance) {
+    this.draft = parent.draft;
+    this.rulebook = parent.rulebook;
+    this.flow = parent.flow;
+    this.kind = parent.kind;
+    this.place = parent.place;
+    this.style = parent.style;
+    this.list = parent.list;
+    this.table = parent.table;
+  }
+
+  static root(draft: Draft): Scope {
+    const scope = new Scope({
+      draft,
+      rulebook: new Rulebook(),
+      flow: new Flow(draft, (block) => draft.add(block)),
+      kind: 'paragraph',
+      place: TOP,
+      style: PLAIN,
+      list: NO_LIST,
+      table: null,
+    });
+    scope.onClose(() => draft.endLead());
+    scope.standApart();
+    return scope;
+  }
+
+  open(name: string, attributes: Attributes): ElementReader {
+    const rules = this.rulebook.rulesFor(name, attributes);
+    if (rules === 'hidden') return SKIP;
+    if (name === 'math') return readFormula(this, attributes);
+
+    const scope = rules.length === 0 ? this : new Scope(this);
+    for (const rule of rules) rule(scope, attributes, name);
+
+    const { id } = attributes;
+    if (id && isLinkTarget(id)) this.draft.addAnchor(decoded(id));
+    return scope;
+  }
+
+  text(text: string): void {
+    this.flow.write(text, this);
+  }
+
+  close(): void {
+    while (this.closers?.length) this.closers.pop()?.();
+  }
+
+  /** Runs when the element ends. The last to be asked for runs first. */
+  onClose(closer: () => void): void {
+    (this.closers ??= []).push(closer);
+  }
+
+  /** Keeps the element's text out of the blocks before and after it. */
+  standApart(): void {
+    const { flow } = this;
+    flow.endBlock();
+    this.onClose(() => flow.endBlock());
+  }
+
+  /** Sends the element's blocks elsewhere, and says when the last has gone. */
+  divert(emit: Emit, onEnd: () => void): void {
+    this.flow.endBlock();
+    this.flow = new Flow(this.draft, emit);
+    this.onClose(onEnd);
+    this.standApart();
+  }
+
+  /** Holds the element's blocks back, and hands them over at its end. */
+  collect(onEnd: (blocks: Block[]) => void): void {
+    const blocks: Block[] = [];
+    this.divert(
+      (block) => blocks.push(block),
+      () => onEnd(blocks),
+    );
+  }
+}

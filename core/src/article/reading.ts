@@ -1,0 +1,48 @@
+import type { Block } from './model';
+
+/** About 230 English words. Turkish has fewer and longer words, so characters suit both. */
+const CHARACTERS_A_MINUTE = 1_400;
+/** A picture takes about the room of this many characters. */
+const PICTURE_LENGTH = 200;
+
+const isBody = ({ place }: Block): boolean => !place.reference && place.box === null;
+
+/** Measures each block of the body. References, their headings and folded boxes get 0. */
+function measureBody(blocks: readonly Block[], measure: (block: Block) => number): number[] {
+  const measures = blocks.map(() => 0);
+
+  blocks.reduceRight((bodyFollows, block, index) => {
+    const counts = isBody(block) && (block.kind !== 'heading' || bodyFollows);
+    if (counts) measures[index] = measure(block);
+    return counts;
+  }, false);
+
+  return measures;
+}
+
+const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
+
+/** Tables are looked things up in rather than read through, so they add no time. */
+export function readingMinutes(blocks: readonly Block[]): number {
+  const lengths = measureBody(blocks, (block) => (block.kind === 'table' ? 0 : block.length));
+  return Math.max(1, Math.round(sum(lengths) / CHARACTERS_A_MINUTE));
+}
+
+/**
+ * The share of the body, from 0 to 1, that lies above each block, and last of all a 1:
+ * block `i` runs from `marks[i]` to `marks[i + 1]`. It needs no block to be laid out.
+ */
+export function progressMarks(blocks: readonly Block[]): number[] {
+  const sizes = measureBody(blocks, ({ kind, length }) =>
+    kind === 'figure' || kind === 'gallery' ? length + PICTURE_LENGTH : length,
+  );
+  const total = sum(sizes) || 1;
+
+  const marks: number[] = [];
+  let passed = 0;
+  for (const size of sizes) {
+    marks.push(passed / total);
+    passed += size;
+  }
+  return [...marks, 1];
+}

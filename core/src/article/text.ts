@@ -1,0 +1,43 @@
+import type { Article, Block, RichText } from './model';
+
+export function plainText(runs: RichText): string {
+  return runs.reduce((text, run) => text + run.text, '');
+}
+
+/** Every text that a block shows, in reading order. */
+export function textsOf(block: Block): RichText[] {
+  switch (block.kind) {
+    case 'box':
+      return [];
+    case 'fact':
+      return [block.label, block.value];
+    case 'figure':
+      return [block.caption];
+    case 'gallery':
+      return block.figures.map((figure) => figure.caption);
+    case 'table':
+      return block.cells.map((cell) => cell.runs);
+    default:
+      return [block.runs];
+  }
+}
+
+function linesOf(block: Block): string[] {
+  if (block.kind === 'table') {
+    const rows = Array.from({ length: block.rowCount }, (): string[] => []);
+    for (const cell of block.cells) rows[cell.row]?.push(plainText(cell.runs));
+    return rows.map((cells) => cells.join('\t'));
+  }
+
+  const texts = textsOf(block).map(plainText);
+  if (block.kind === 'fact') return [texts.join('\t')];
+
+  const indent = '  '.repeat(block.place.depth);
+  const marker = 'marker' in block && block.marker ? `${block.marker} ` : '';
+  return texts.filter(Boolean).map((text) => indent + marker + text);
+}
+
+/** All that the reader can show of an article, collapsed parts included. Tabs part a row's cells. */
+export function articleText({ title, description, blocks }: Article): string {
+  return [title, description, ...blocks.flatMap(linesOf)].filter(Boolean).join('\n');
+}
