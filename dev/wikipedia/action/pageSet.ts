@@ -1,0 +1,94 @@
+import type { Language } from '@learning-feed/core/model/language';
+import type { Page } from '../content';
+import type { MediaFile } from '../pictures/mediaFile';
+import { numberFor } from '../seeded';
+import { isValidTitle, normalTitle, titleKey } from '../titles';
+import { ApiError, toInteger, unrecognized, values, type ApiCall, type Json } from './apiCall';
+import { LISTS } from './lists';
+
+const FILE_NAMESPACE = { en: 'File:', tr: 'Dosya:' };
+const FILE_PREFIX = { en: /^(File|Image):/i, tr: /^(File|Image|Dosya|Resim):/i };
+
+/** One item of `query.pages`, with the page or file that it stands for, if that exists. */
+export interface Entry {
+  json: Json;
+  page?: Page;
+  file?: MediaFile;
+}
+
+function entryOf(page: Page, index?: number): Entry {
+  return { page, json: { pageid: page.id, ns: 0, title: page.title, index } };
+}
+
+function fileEntry(title: string, file: MediaFile | undefined): Entry {
+  if (!file) return { json: { ns: 6, title, missing: true, imagerepository: '' } };
+  // A file on Commons has no page on the wiki that was asked.
+  const home = file.free
+    ? { missing: true, known: true, imagerepository: 'shared' }
+    : { pageid: numberFor(file.name), imagerepository: 'local' };
+  return { file, json: { ns: 6, title, ...home } };
+}
+
+function withNamespace(typed: string, lang: Language): string {
+  const name = typed.replace(FILE_PREFIX[lang], '');
+  return (name === typed ? '' : FILE_NAMESPACE[lang]) + normalTitle(name, lang);
+}
+
+function byTitles(call: ApiCall): Entry[] {
+  const { edition, content, params, query } = call;
+  const normalized: Json[] = [];
+  const redirects: Json[] = [];
+
+  const entries = values(call, 'titles').map((typed): Entry => {
+    const title = withNamespace(typed, edition.lang);
+    if (!isValidTitle(title)) {
+      const invalidreason =
+        'The requested page title is empty, too long or has invalid characters.';
+      return { json: { title: typed, invalidreason, invalid: true } };
+    }
+    if (title !== typed) normalized.push({ fromencoded: false, from: typed, to: title });
+
+    const fileName = title.replace(FILE_PREFIX[edition.lang], '');
+    if (fileName !== title) return fileEntry(title, content.file(titleKey(fileName)));
+
+    const page = edition.byTitle(title);
+    if (!page) return { json: { ns: 0, title, missing: true } };
+    if (normalTitle(page.title, edition.lang) === title) return entryOf(page);
+    if (!params.has('redirects')) {
+      return { json: { pageid: numberFor(title), ns: 0, title, redirect: true } };
+    }
+    redirects.push({ from: title, to: page.title });
+    return entryOf(page);
+  });
+
+  if (normalized.length > 0) query.normalized = normalized;
+  if (redirects.length > 0) query.redirects = redirects;
+  return [...new Map(entries.map((entry) => [entry.json.title, entry])).values()];
+}
+
+function byIds(call: ApiCall): Entry[] {
+  return values(call, 'pageids').map((value) => {
+    const pageid = toInteger('pageids', value);
+    const page = call.edition.byId(pageid);
+    return page ? entryOf(page) : { json: { pageid, missing: true } };
+  });
+}
+
+function generated(call: ApiCall, generator: string): Entry[] {
+  const list = LISTS.get(generator);
+  if (!list) throw new ApiError('badvalue', unrecognized('generator', generator));
+
+  const offset = Number(call.params.get('gsroffset') ?? call.params.get('gpsoffset'));
+  return list(call, 'g').map((page, rank) => entryOf(page, offset + rank + 1));
+}
+
+/** The pages that a query is about. They come in order of id; only `index` tells their rank. */
+export function pageSet(call: ApiCall): Entry[] {
+  if (call.params.has('titles') && call.params.has('pageids')) {
+    throw new ApiError('multisource', 'The "pageids" parameter cannot be used with "titles".');
+  }
+  const generator = call.params.get('generator');
+  const entries =
+    generator === null ? [...byTitles(call), ...byIds(call)] : generated(call, generator);
+  return entries.sort((a, b) => (a.page?.id ?? 0) - (b.page?.id ?? 0));
+}

@@ -1,0 +1,52 @@
+import type { Language } from '@learning-feed/core/model/language';
+import type { Content, Page } from './content';
+import { normalTitle } from './titles';
+
+/** When every page was last edited. */
+export const EDITED_AT = '2026-01-01T00:00:00Z';
+
+/** The pages of one language. */
+export interface Edition {
+  lang: Language;
+  pages(): Page[];
+  byId(id: number): Page | undefined;
+  /** Takes a title in any spelling that MediaWiki would, and follows a redirect. */
+  byTitle(title: string): Page | undefined;
+  /** What to draw `count` random pages from. Not all of them need be on the topics. */
+  drawable(topics: readonly string[], count: number): Page[];
+  /** Replaces any page of the same title. */
+  add(page: Page): void;
+}
+
+export function createEdition(lang: Language, content: Content): Edition {
+  const ids = new Map<number, Page>();
+  const titles = new Map<string, Page>();
+  const redirects = new Map<string, string>();
+  const pages = (): Page[] => [...titles.values()];
+
+  function add(page: Page): void {
+    const title = normalTitle(page.title, lang);
+    ids.set(page.id, page);
+    titles.set(title, page);
+    for (const redirect of page.redirects) redirects.set(normalTitle(redirect, lang), title);
+  }
+
+  content.pages(lang).forEach(add);
+
+  return {
+    lang,
+    pages,
+    add,
+    byId: (id) => ids.get(id),
+    byTitle(typed) {
+      const title = normalTitle(typed, lang);
+      return titles.get(title) ?? titles.get(redirects.get(title) ?? '');
+    },
+    drawable(topics, count) {
+      // Twice as many leaves enough after a search has dropped the short ones.
+      const fresh = content.freshPages?.(lang, topics, 2 * count);
+      fresh?.forEach(add);
+      return fresh ?? pages();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
+import { CATEGORIES } from '@learning-feed/core/model/category';
+import type { Language } from '@learning-feed/core/model/language';
+import { FEED_TOPICS, TOPICS } from '@learning-feed/core/model/topic';
+import type { Content, Page } from '../content';
+import { itemAt } from '../seeded';
+import { generatedPage } from './generatedPage';
+import { landscapeFile } from './landscapes';
+
+const FIRST_PAGES_A_TOPIC = 10;
+
+/**
+ * Generated articles without end: every random draw brings new ones, about 15% of them unfit.
+ * The same seed and the same requests give the same pages. The feed's seed titles exist too.
+ */
+export function endlessContent(seed = 1): Content {
+  const serials = { en: 0, tr: 0 };
+
+  function freshPages(
+    lang: Language,
+    topics: readonly string[],
+    count: number,
+    title?: string,
+  ): Page[] {
+    const choices = TOPICS.filter((topic) => topics.length === 0 || topics.includes(topic));
+    const links = (): string[] => Object.values(SEED_TITLES[lang]).flat();
+
+    return Array.from({ length: choices.length > 0 ? count : 0 }, () => {
+      const serial = (serials[lang] += 1);
+      return generatedPage({ lang, seed, serial, topic: itemAt(choices, serial), title, links });
+    });
+  }
+
+  function pages(lang: Language): Page[] {
+    const seeds = CATEGORIES.flatMap((category) =>
+      SEED_TITLES[lang][category].flatMap((title) =>
+        freshPages(lang, FEED_TOPICS[category], 1, title),
+      ),
+    );
+    return [...seeds, ...freshPages(lang, [], FIRST_PAGES_A_TOPIC * TOPICS.length)];
+  }
+
+  return { pages, freshPages, file: landscapeFile };
+}

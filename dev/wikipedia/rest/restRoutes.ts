@@ -1,0 +1,65 @@
+import { shuffled } from '@learning-feed/core/model/random';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { HtmlForm } from '../content';
+import type { Edition } from '../edition';
+import { randomFor } from '../seeded';
+import { titleKey } from '../titles';
+import { createDailyFeed } from './dailyFeed';
+import { summaryOf } from './summary';
+
+export const MISSING_PAGE = { status: 404, type: 'Internal error' };
+
+const DAY = ':month(^\\d{2}$)/:day(^\\d{2}$)';
+
+interface ByTitle {
+  Params: { title: string };
+}
+
+interface ByDate {
+  Params: { year: string; month: string; day: string };
+}
+
+const missing = (reply: FastifyReply): FastifyReply => reply.code(404).send(MISSING_PAGE);
+
+export function restRoutes(app: FastifyInstance, edition: Edition): void {
+  const { lang } = edition;
+  const rest = `/${lang}/api/rest_v1`;
+  const random = randomFor(`random ${lang}`);
+  const daily = createDailyFeed(edition);
+
+  function htmlRoute(path: string, form: HtmlForm): void {
+    app.get<ByTitle>(path, ({ params }, reply) => {
+      const html = edition.byTitle(params.title)?.html(form) ?? null;
+      return html === null ? missing(reply) : reply.type('text/html; charset=utf-8').send(html);
+    });
+  }
+
+  htmlRoute(`${rest}/page/mobile-html/:title`, 'mobile-html');
+  htmlRoute(`${rest}/page/html/:title`, 'parsoid');
+  htmlRoute(`/${lang}/w/rest.php/v1/page/:title/html`, 'parsoid');
+
+  app.get<ByTitle>(`${rest}/page/summary/:title`, ({ params }, reply) => {
+    const page = edition.byTitle(params.title);
+    return page ? reply.send(summaryOf(lang, page)) : missing(reply);
+  });
+
+  app.get(`${rest}/page/random/summary`, (_request, reply) => {
+    const [page] = shuffled(edition.drawable([], 1), random);
+    if (!page) return missing(reply);
+    return reply.redirect(`${rest}/page/summary/${encodeURIComponent(titleKey(page.title))}`, 303);
+  });
+
+  app.get(`${rest}/page/related/:title`, (_request, reply) =>
+    reply.code(403).send('This API endpoint has been removed.'),
+  );
+
+  app.get<ByDate>(`${rest}/feed/featured/:year(^\\d{4}$)/${DAY}`, ({ params }) =>
+    daily.featured(params.year, `${params.month}/${params.day}`),
+  );
+
+  for (const type of ['events', 'selected']) {
+    app.get<ByDate>(`${rest}/feed/onthisday/${type}/${DAY}`, ({ params }) => ({
+      [type]: daily.events(`${params.month}/${params.day}`),
+    }));
+  }
+}

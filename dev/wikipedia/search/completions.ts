@@ -1,0 +1,36 @@
+import { distance } from 'fastest-levenshtein';
+import type { Page } from '../content';
+import type { Edition } from '../edition';
+import { ranked } from './ranking';
+
+const SHORTEST_WITH_TYPO = 4;
+
+// Completion folds case without Turkish rules, so "ışı" misses "Işık" here as it may on the real site.
+function folded(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[_\s]+/g, ' ')
+    .trim();
+}
+
+function closeness(typed: string, title: string): number {
+  if (title === typed) return 3;
+  if (title.startsWith(typed)) return 2;
+
+  const mayBeTypo = typed.length >= SHORTEST_WITH_TYPO && title[0] === typed[0];
+  const isTypo = (extra: number): boolean =>
+    distance(typed, title.slice(0, typed.length + extra)) <= 1;
+  return mayBeTypo && [-1, 0, 1].some(isTypo) ? 1 : 0;
+}
+
+/** The pages with a title or redirect that starts with the text, give or take one typo. */
+export function completions(text: string, edition: Edition): Page[] {
+  const typed = folded(text);
+  if (typed === '') return [];
+
+  return ranked(edition.pages(), ({ title, redirects }) =>
+    Math.max(...[title, ...redirects].map((name) => closeness(typed, folded(name)))),
+  );
+}
