@@ -1,6 +1,8 @@
 import type { Card } from '../model/card';
+import { shuffled, type Random } from '../model/random';
 
 export const BLANK = '____';
+export const OPTION_COUNT = 4;
 
 /**
  * - `title`: the prompt is a sentence with the title blanked, and the options are titles.
@@ -18,4 +20,20 @@ export interface Question {
   rightIndex: number;
   /** The article's own words, to show once the reader has answered. */
   sentence: string;
+}
+
+/** What questions are made from. */
+export interface QuestionSources {
+  read: readonly Card[];
+  /** Cards that the feed has shown. They only lend wrong options. */
+  shown: readonly Card[];
+  random: Random;
+}
+
+export type Choice = Pick<Question, 'options' | 'rightIndex'>;
+
+/** The right option at a random place among the wrong ones. */
+export function choiceOf(right: string, wrong: readonly string[], random: Random): Choice {
+  const options = shuffled([right, ...wrong], random);
+  return { options, rightIndex: options.indexOf(right) };
 }

@@ -1,4 +1,9 @@
 import type { Candidate, Card } from '../model/card';
+import { isExplicit } from './explicit';
+import { foldCase } from './fold';
+import { withoutHatnotes } from './hatnotes';
+import { sentencesOf } from './sentences';
+import { isSignpost } from './signposts';
 
 const STUB_BYTES = 4000;
 
@@ -6,7 +11,28 @@ type Judged = Omit<Candidate, 'card'> & {
   card: Pick<Card, 'lang' | 'title' | 'description' | 'lead'>;
 };
 
+/** Whether there is prose, and not just the title again, a line above a list, or a list's items. */
+function hasProse(text: string, title: string): boolean {
+  if (!/\p{L}/u.test(text) || text === title) return false;
+  return /[.!?…]["”’')]?$|\p{Ll}{3}\. /mu.test(text) || !/\n|:$/.test(text);
+}
+
 /** Whether an article may be put before a reader who did not ask for it. */
 export function isFit({ card, bytes, disambiguation }: Judged): boolean {
-  return !disambiguation && card.lead !== '' && (bytes === null || bytes >= STUB_BYTES);
+  if (disambiguation || (bytes !== null && bytes < STUB_BYTES)) return false;
+
+  const text = withoutHatnotes(card.lead);
+  if (!hasProse(text, card.title)) return false;
+
+  const [paragraph = ''] = text.split('\n', 1);
+  const page = {
+    title: foldCase(card.title),
+    description: foldCase(card.description ?? ''),
+    firstSentence: foldCase(sentencesOf(paragraph, card.lang)[0] ?? ''),
+    firstParagraph: foldCase(paragraph),
+  };
+
+  return (
+    !isSignpost(page) && !isExplicit(page.title, `${page.description} ${page.firstSentence}`, text)
+  );
 }

@@ -1,15 +1,46 @@
 import { CARD_LIMITS } from '../model/card';
 import type { Language } from '../model/language';
+import { withoutAsides } from './asides';
 import { cutAtWord } from './cut';
 import { cleanLead } from './lead';
+import { endsWithStop, sentencesOf } from './sentences';
 
-const SENTENCE = {
-  en: /^.*?\p{Ll}{3}[.!?](?= \p{Lu})|^.*/u,
-  tr: /^.*?\p{Ll}{3}[.!?](?= ?\p{Lu})|^.*/u,
-};
+const HEADING_WORDS = 5;
 
-/** The first sentence of an extract, without its asides. Empty only where there is no text. */
-export function hookOf(extract: string, lang: Language): string {
-  const text = cleanLead(extract).replace(/ \([^()]*\)/g, '');
-  return cutAtWord(SENTENCE[lang].exec(text)?.[0] ?? '', CARD_LIMITS.hook);
+/** A heading or a picture's caption above the lead, as against a sentence that lacks its stop. */
+function isCaption(line: string, next: string, title: string): boolean {
+  if (endsWithStop(line) || line.endsWith(':') || !/[.…]/.test(next)) return false;
+  if (title !== '' && next.startsWith(title) && !line.startsWith(title)) return true;
+  return !/[,.]| (?:is|was) /.test(line) && line.split(' ').length <= HEADING_WORDS;
+}
+
+/** Whether a stop fell inside the subject's name, as in "Portugal. The Man is a band". */
+function splitsName(sentence: string, paragraph: string, title: string): boolean {
+  const titleAt = paragraph.indexOf(title);
+  const inTitle =
+    titleAt >= 0 && titleAt < sentence.length && sentence.length < titleAt + title.length;
+  return inTitle || sentence === title || !sentence.includes(' ');
+}
+
+function firstSentence(paragraph: string, lang: Language, title: string): string {
+  let sentence = '';
+
+  for (const part of sentencesOf(paragraph, lang)) {
+    sentence = `${sentence} ${part}`.trimStart();
+    if (!splitsName(sentence, paragraph, title)) break;
+  }
+  return sentence;
+}
+
+/**
+ * The first sentence of an extract, without its asides and cut to fit a card. It is empty only
+ * where there is no text. Given the title, it keeps the brackets and stops that are part of it.
+ */
+export function hookOf(extract: string, lang: Language, title = ''): string {
+  const [first = '', second = ''] = cleanLead(extract)
+    .split('\n', 2)
+    .map((paragraph) => withoutAsides(paragraph, title) || paragraph);
+  const sentence = firstSentence(isCaption(first, second, title) ? second : first, lang, title);
+
+  return cutAtWord(sentence.replace(/ ?[:;,]$/, '…'), CARD_LIMITS.hook);
 }

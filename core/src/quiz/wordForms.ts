@@ -1,0 +1,68 @@
+import type { Language } from '../model/language';
+import { TURKISH_ENDINGS } from '../text/inflection';
+
+const ENDINGS: Record<Language, RegExp> = {
+  en: /^(?:e?s|.?(?:ed|ing|ers?)|i?an?s?|ns?|ese|ish|i[cs]?|al|y)?$/,
+  tr: new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
+};
+
+const SHORTEST_STEM = 3;
+
+/** A word this long is recognisable inside another, or by how it begins. */
+const RECOGNISABLE = 5;
+
+/** A Turkish stem changes before a vowel: "kitap" to "kitabı", "şehir" to "şehri". */
+function turkishVariants(stem: string): string[] {
+  const softened = stem.replace(/p$/, 'b').replace(/t$/, 'd').replace(/k$/, 'g');
+  const hardened = stem.replace(/b$/, 'p').replace(/d$/, 't').replace(/g$/, 'k');
+  return [stem, softened, hardened, stem.replace(/(?<=..)[iu](?=[lmnrz]$)/, '')];
+}
+
+/** The word itself, and whatever it may be an inflected form of. */
+function stemsOf(word: string, lang: Language): string[] {
+  const stems = [word];
+  for (let end = SHORTEST_STEM; end < word.length; end += 1) {
+    const ending = word.slice(end);
+    const isLikely = end > SHORTEST_STEM || lang === 'tr' || ending === 's';
+    if (isLikely && ENDINGS[lang].test(ending)) stems.push(word.slice(0, end));
+  }
+  return lang === 'tr'
+    ? stems.flatMap(turkishVariants)
+    : [...stems, word.replace(/(?<=...)[aeoy]$/, '')];
+}
+
+/** "Astronomy" and "astronomer", "ballet" and "balletic". */
+function shareRoot(a: string, b: string): boolean {
+  const length = Math.max(RECOGNISABLE, Math.min(a.length, b.length) - 2);
+  return a.length >= length && b.startsWith(a.slice(0, length));
+}
+
+/** "Karadelik" holds "delik". */
+function holds(compound: string, part: string): boolean {
+  return part.length >= RECOGNISABLE && compound.includes(part);
+}
+
+/** A test for the words that would give `titleWord` away. All words are accent-folded. */
+export function formsOf(titleWord: string, lang: Language): (word: string) => boolean {
+  if (titleWord.length === 1) return (word) => word === titleWord;
+
+  const stems = stemsOf(titleWord, lang);
+  return (word) =>
+    stems.some((stem) => word.startsWith(stem) && ENDINGS[lang].test(word.slice(stem.length))) ||
+    shareRoot(titleWord, word) ||
+    holds(word, titleWord) ||
+    holds(titleWord, word);
+}
+
+function consonantsOf(name: string): string {
+  return name
+    .replace(/(?!^)[aeiouyh]/g, '')
+    .replace(/[cq]/g, 'k')
+    .replaceAll('w', 'v')
+    .replace(/(.)\1/g, '$1');
+}
+
+/** Whether two accent-folded names are spellings of one: "Mohamed" and "Muhammad". */
+export function soundAlike(a: string, b: string): boolean {
+  return Math.min(a.length, b.length) >= RECOGNISABLE && consonantsOf(a) === consonantsOf(b);
+}

@@ -1,0 +1,49 @@
+import type { Card } from '../model/card';
+import type { Language } from '../model/language';
+import { MONTH } from '../text/months';
+import { numberFact } from './numberFacts';
+import { OPTION_COUNT, type Question, type QuestionSources } from './question';
+
+/** A year that is alone in its sentence: another would rule out some of the options. */
+const YEAR = '(?:1\\d|20)\\d\\d(?<!\\d{4}.+)(?!.*\\d{4})';
+
+/** The year in which something happened. "After 1900" would make earlier options true as well. */
+const DATED: Record<Language, RegExp> = {
+  en: new RegExp(
+    `(?<=(?:\\b[Ii]n|(?:is|was) an?|${MONTH.en}(?: \\d\\d?,)?) )${YEAR}(?![\\w–/-]| BC| [km]+\\b)`,
+    'g',
+  ),
+  tr: new RegExp(
+    `(?<=^| )(?<!Ö\\.? )${YEAR}(?=['’][dt][ae] | (?:yılında|senesinde|tarihinde|yapımı|tarihli|çıkışlı)[ ,])`,
+    'g',
+  ),
+};
+
+/** No option is later than this or than the answer, so none lies in the future. */
+const SURELY_PAST = 2026;
+
+/** The options lie further apart the older the event, so that knowing the period is enough. */
+function yearsApart(year: number): number {
+  if (year >= 1990) return 4;
+  if (year >= 1900) return 9;
+  return year >= 1700 ? 21 : 55;
+}
+
+/** Asks for a year that is blanked from a sentence of the lead, where there is one to ask for. */
+export function yearQuestion(card: Card, { random }: QuestionSources): Question | null {
+  // A year in the title all but tells the years of its lead.
+  const fact = /\d{4}/.test(card.title) ? null : numberFact(card, DATED[card.lang], random);
+  if (!fact) return null;
+
+  const { answer, prompt, sentence } = fact;
+  const year = Number(answer);
+  const step = yearsApart(year);
+  const roomAfter = Math.floor(Math.max(0, SURELY_PAST - year) / step);
+  const later = Math.floor(random() * Math.min(OPTION_COUNT, roomAfter + 1));
+  const rightIndex = OPTION_COUNT - 1 - later;
+  const options = Array.from({ length: OPTION_COUNT }, (_, at) =>
+    String(year + (at - rightIndex) * step),
+  );
+
+  return { kind: 'year', card, prompt, sentence, options, rightIndex };
+}

@@ -1,0 +1,26 @@
+import { EXPLICIT, INNOCENT, SUGGESTIVE } from './explicitTerms';
+import { foldCase } from './fold';
+import { wordsOf } from './words';
+
+/** So many different terms in one lead are no longer a passing mention. */
+const DWELLING_TERMS = 3;
+
+function searchable(text: string): string {
+  return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(INNOCENT, '');
+}
+
+/**
+ * Whether a subject is sexually explicit or gory. The nearer a term is to saying what the subject
+ * is, the more it counts: "Decapitation" is gory, and a queen who was beheaded is history.
+ */
+export function isExplicit(title: string, definition: string, lead: string): boolean {
+  const name = searchable(title);
+  if (name.match(SUGGESTIVE) || `${name}.${searchable(definition)}`.match(EXPLICIT)) return true;
+
+  const text = searchable(lead);
+  const mentions = [...(text.match(EXPLICIT) ?? []), ...(text.match(SUGGESTIVE) ?? [])];
+
+  // Forms of one word, such as "torture" and "tortured", are one term.
+  const terms = new Set(mentions.map((mention) => mention.replace(/(\S{3})\S*/g, '$1')));
+  return terms.size >= DWELLING_TERMS;
+}
