@@ -1,0 +1,86 @@
+import { rowSchema, type Row, type RowKind } from '@learning-feed/core/sync/rows';
+import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { PgInsertValue } from 'drizzle-orm/pg-core';
+import * as v from 'valibot';
+import type { Connection, Tables } from '../db/database';
+import { prepared } from '../db/prepared';
+
+type SyncedTable = Tables['saved' | 'recent' | 'dailyStat'];
+
+export interface Revised {
+  revision: number;
+  row: Row;
+}
+
+/** The rows of one kind. Every method is confined to one account. */
+interface RowTable {
+  find(userId: string, ids: string[]): Promise<Row[]>;
+  /** In revision order. */
+  changed(range: {
+    userId: string;
+    after: number;
+    upTo: number;
+    limit: number;
+  }): Promise<Revised[]>;
+  put(userId: string, change: Revised): Promise<void>;
+}
+
+// A table's columns are named after its row's fields, so one mapping serves all three kinds.
+function rowTable({ db }: Connection, kind: RowKind, table: SyncedTable): RowTable {
+  const columns = Object.entries(getTableColumns(table));
+  const nonKeys = columns.filter(([, column]) => column !== table.userId && column !== table.id);
+
+  const absent = Object.fromEntries(columns.map(([field]) => [field, null]));
+  const values = Object.fromEntries(columns.map(([field]) => [field, sql.placeholder(field)]));
+  const set = Object.fromEntries(
+    nonKeys.map(([field, { name }]) => [field, sql`excluded.${sql.identifier(name)}`]),
+  );
+
+  const put = db
+    .insert(table)
+    .values(values as PgInsertValue<SyncedTable>)
+    .onConflictDoUpdate({ target: [table.userId, table.id], set })
+    .prepare(`put_${kind}`);
+
+  const changed = db
+    .select()
+    .from(table)
+    .where(
+      and(
+        eq(table.userId, sql.placeholder('userId')),
+        gt(table.revision, sql.placeholder('after')),
+        lte(table.revision, sql.placeholder('upTo')),
+      ),
+    )
+    .orderBy(table.revision)
+    .limit(sql.placeholder('limit'))
+    .prepare(`changed_${kind}`);
+
+  // The schema drops the server's own columns, and those that a tombstone leaves empty.
+  const toRow = (record: object): Row => v.parse(rowSchema, { ...record, kind });
+
+  return {
+    async find(userId, ids) {
+      const records = await db
+        .select()
+        .from(table)
+        .where(and(eq(table.userId, userId), inArray(table.id, ids)));
+      return records.map(toRow);
+    },
+
+    async changed(range) {
+      const records = await changed.execute(range);
+      return records.map((record) => ({ revision: record.revision, row: toRow(record) }));
+    },
+
+    async put(userId, { revision, row }) {
+      await put.execute({ ...absent, ...row, userId, revision });
+    },
+  };
+}
+
+export const rowTables = prepared((connection): Record<RowKind, RowTable> => ({
+  saved: rowTable(connection, 'saved', connection.tables.saved),
+  recent: rowTable(connection, 'recent', connection.tables.recent),
+  day: rowTable(connection, 'day', connection.tables.dailyStat),
+}));
