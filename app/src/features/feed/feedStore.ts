@@ -1,0 +1,247 @@
+import { dayOf } from '@learning-feed/core/feed/pooled';
+import type { FeedItem } from '@learning-feed/core/feed/reason';
+import type { Candidate, Card } from '@learning-feed/core/model/card';
+import type { Category } from '@learning-feed/core/model/category';
+import type { Language } from '@learning-feed/core/model/language';
+import { areAlike } from '@learning-feed/core/taste/traits';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createDwell } from './dwell';
+import type { FeedNeeds } from './feedNeeds';
+import { createMarks } from './marks';
+import { createQueue, type Queue } from './queue';
+import { createShown } from './shown';
+import { createAllowance } from './supply/allowance';
+import { createDaily } from './supply/daily';
+import { createIntake } from './supply/intake';
+import { createPools } from './supply/pools';
+import { createRecovery } from './supply/recovery';
+import { createSupply, type Demand } from './supply/supply';
+import { createUpcoming } from './upcoming';
+
+export type FeedStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty';
+
+interface FeedState {
+  items: FeedItem[];
+  /** The card on screen. `items.length` is the page after the last card. */
+  index: number;
+  filter: Category | null;
+  /** What follows the last item. */
+  status: FeedStatus;
+
+  /** To be called whenever another card is on screen, and when the feed is uncovered. */
+  show(index: number): void;
+  /** Another screen covers the feed. */
+  leave(): void;
+  setFilter(filter: Category | null): void;
+  /** "Not interested". Returns its undo. */
+  dismiss(id: string): () => void;
+  retry(): void;
+  /** Fetches the first cards while the reader is still choosing. */
+  warm(language: Language, interests: readonly Category[]): void;
+  /** Takes what was listed under an article that the reader opened. */
+  offerRelated(from: Card, candidates: readonly Candidate[]): void;
+  /** The last hundred cards that were on screen. */
+  shownCards(): Card[];
+}
+
+export type FeedStore = StoreApi<FeedState>;
+
+/** After a relaunch, loading the pools waits this long or for a swipe, so the first card need not. */
+const SETTLE_MS = 1500;
+
+export function createFeedStore(needs: FeedNeeds): FeedStore {
+  const { services, storage, settings, device, profile, lifetime } = needs;
+  const marks = createMarks(storage);
+  const shown = createShown(storage);
+  const pools = createPools(needs);
+  const upcoming = createUpcoming(storage, pools);
+  const intake = createIntake({ pools, marks, profile });
+  const allowance = createAllowance(storage);
+  const recovery = createRecovery(needs, advance);
+  const supply = createSupply({ ...needs, intake, allowance, recovery, onReply: advance });
+  const fetchDaily = createDaily({ ...needs, intake, onPicks: seatDailyPicks });
+  const dwell = createDwell(services.clock, profile.getState().noteLook);
+
+  let queue = openQueue(null);
+  let index = 0;
+  let covered = true;
+  let choice: { language: Language; interests: readonly Category[] } | null = null;
+  let settling = queue.items().length > 0 ? setTimeout(advance, SETTLE_MS) : undefined;
+
+  function openQueue(filter: Category | null, lang = settings.getState().language): Queue {
+    const opened = createQueue({ ...needs, pools, marks }, lang, filter);
+    if (!filter) opened.insert(0, upcoming.restore(lang));
+    return opened;
+  }
+
+  function demandOf({ lang, filter, stock, items }: Queue): Demand {
+    return {
+      lang,
+      filter,
+      stock: stock(),
+      profile: profile.getState(),
+      urgent: index >= items().length - 1,
+    };
+  }
+
+  function statusOf({ lang, filter, stock }: Demand): FeedStatus {
+    const shelves = filter ? [stock[filter]] : Object.values(stock);
+    if (shelves.some(({ length }) => length > 0)) return 'ready';
+    return (
+      recovery.trouble() ??
+      (supply.isFetching(lang) || !device.getState().inFront ? 'loading' : 'empty')
+    );
+  }
+
+  function publish(status = store.getState().status): void {
+    const items = queue.items();
+    if (!queue.filter && items !== store.getState().items) upcoming.keep(items);
+    store.setState({ items, index, filter: queue.filter, status });
+  }
+
+  /** Everything that happens ends here: fetch what is lacking, draw what is due, tell the screen. */
+  function advance(): void {
+    clearTimeout(settling);
+    settling = undefined;
+    const mayAsk = recovery.mayAsk();
+
+    if (!settings.getState().onboarded) {
+      if (choice && mayAsk)
+        supply.refill(choice.interests, demandOf(openQueue(null, choice.language)));
+      return;
+    }
+
+    let demand: Demand;
+    do {
+      demand = demandOf(queue);
+      if (mayAsk) supply.meet(demand);
+    } while (queue.extend(index, supply.isFetching(queue.lang)));
+
+    if (mayAsk && !supply.isFetching(queue.lang)) void fetchDaily(queue.lang);
+    publish(statusOf(demand));
+  }
+
+  function restart(filter: Category | null): void {
+    dwell.cover();
+    queue = openQueue(filter);
+    index = 0;
+    advance();
+  }
+
+  function seatDailyPicks(): void {
+    const picks = pools
+      .all(queue.lang)
+      .filter(dayOf)
+      .map(({ card }) => card.id);
+    queue.redraw(index, ({ card }) => picks.includes(card.id));
+    queue.redraw(index, ({ slot }) => slot.surprise);
+    advance();
+  }
+
+  /** The card at `index` is before the reader's eyes, unless something hides it. */
+  function watch(): void {
+    if (covered || !device.getState().inFront) return dwell.cover();
+
+    const card = queue.items()[index]?.card ?? null;
+    dwell.turnTo(card);
+    if (!card || !marks.add('seen', card)) return;
+
+    pools.remove(card);
+    shown.add(card);
+    allowance.cardShown();
+  }
+
+  function dismiss(id: string): () => void {
+    const from = queue;
+    const place = from.items().findIndex(({ card }) => card.id === id);
+    const item = from.items()[place];
+    if (!item) return () => undefined;
+
+    if (place === index) dwell.discard();
+    if (place < index) index -= 1;
+    from.removeAt(place);
+    const undoLearning = profile.getState().dismiss(item.card);
+    from.redraw(index - 1, ({ card }) => areAlike(card, item.card));
+    advance();
+    watch();
+
+    return () => {
+      undoLearning();
+      if (queue !== from || from.items().some(({ card }) => card.id === id)) return;
+
+      dwell.cover();
+      index = Math.min(place, from.items().length);
+      from.insert(index, [item]);
+      publish();
+      watch();
+    };
+  }
+
+  const store = createStore<FeedState>(() => ({
+    items: queue.items(),
+    index,
+    filter: null,
+    status: queue.items().length > 0 ? 'ready' : 'loading',
+
+    show(next) {
+      index = Math.max(0, Math.min(next, queue.items().length));
+      covered = false;
+      watch();
+      if (settling === undefined || index > 0) advance();
+    },
+
+    leave() {
+      covered = true;
+      watch();
+    },
+
+    setFilter(filter) {
+      if (filter !== queue.filter) restart(filter);
+    },
+
+    dismiss,
+
+    retry() {
+      if (store.getState().status === 'empty') supply.renew();
+      recovery.insist();
+      advance();
+    },
+
+    warm(language, interests) {
+      choice = { language, interests };
+      advance();
+    },
+
+    offerRelated(from, candidates) {
+      intake.related(from, candidates);
+    },
+
+    shownCards: shown.cards,
+  }));
+
+  const subscriptions = [
+    settings.subscribe(({ language, onboarded }, before) => {
+      if (language !== before.language || onboarded !== before.onboarded) restart(queue.filter);
+    }),
+    profile.subscribe(() => {
+      queue.redraw(index);
+      queue.explain(covered ? index : index + 1);
+      publish();
+    }),
+    device.subscribe(({ today }, before) => {
+      if (today !== before.today) {
+        supply.renew();
+        queue.redraw(index);
+      }
+      watch();
+      if (settling === undefined) advance();
+    }),
+  ];
+  lifetime.addEventListener('abort', () => {
+    clearTimeout(settling);
+    for (const unsubscribe of subscriptions) unsubscribe();
+  });
+
+  if (settling === undefined) advance();
+  return store;
+}

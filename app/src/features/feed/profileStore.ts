@@ -1,0 +1,163 @@
+import type { Card } from '@learning-feed/core/model/card';
+import {
+  joinMuted,
+  profileSchema,
+  react,
+  startingProfile,
+  type Profile,
+} from '@learning-feed/core/taste/profile';
+import { forget } from '@learning-feed/core/taste/taste';
+import { followInterests } from '@learning-feed/core/taste/weights';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Stores } from '../../stores';
+import { createMarks, type Signal } from './marks';
+
+export type Look = 'skip' | 'glance' | 'dwell';
+
+interface ProfileState extends Profile {
+  /** Each signal counts once for a card, ever. */
+  signal(card: Card, signal: Signal): void;
+  /** Tells how long a feed card held the reader. */
+  noteLook(card: Card, look: Look): void;
+  /** Returns its undo. */
+  dismiss(card: Card): () => void;
+  /** Drops one like or dislike, by its key in `leaningsOf(taste)`. */
+  forget(key: string): void;
+  unmute(title: string): void;
+  /** Back to the weights of the chosen interests, with nothing learned or muted. */
+  reset(): void;
+  exportProfile(): Profile;
+  /** Takes a backup's weights and taste, and joins the muted titles. Import its settings first. */
+  importProfile(imported: Profile): void;
+}
+
+export type ProfileStore = StoreApi<ProfileState>;
+
+type Change = (profile: Profile) => Profile;
+
+/** How many later changes a "Not interested" can be undone through. */
+const UNDO_DEPTH = 50;
+/** The taste is the one large record, so mere looks store it only this often, and on leaving. */
+const LOOKS_PER_WRITE = 10;
+
+export function createProfileStore({
+  storage,
+  settings,
+  device,
+  lifetime,
+}: Pick<Stores, 'storage' | 'settings' | 'device' | 'lifetime'>): ProfileStore {
+  const { entries } = profileSchema;
+  const records = {
+    weights: storage.record('weights', { version: 1, schema: entries.weights }),
+    mutedTitles: storage.record('mutedTitles', { version: 1, schema: entries.mutedTitles }),
+    taste: storage.record('taste', { version: 1, schema: entries.taste }),
+  };
+  const marks = createMarks(storage);
+
+  const fresh = (): Profile => startingProfile(settings.getState().interests);
+  let profile: Profile = {
+    weights: records.weights.read() ?? fresh().weights,
+    mutedTitles: records.mutedTitles.read() ?? fresh().mutedTitles,
+    taste: records.taste.read() ?? fresh().taste,
+  };
+  let history: { before: Profile; change: Change }[] = [];
+  let unstoredLooks = 0;
+
+  function storeTaste(): void {
+    records.taste.write(profile.taste);
+    unstoredLooks = 0;
+  }
+
+  function apply(change: Change): void {
+    history = [...history.slice(-UNDO_DEPTH), { before: profile, change }];
+    profile = change(profile);
+  }
+
+  function publish(): void {
+    const { weights, mutedTitles } = store.getState();
+    if (profile.weights !== weights) records.weights.write(profile.weights);
+    if (profile.mutedTitles !== mutedTitles) records.mutedTitles.write(profile.mutedTitles);
+    store.setState(profile);
+  }
+
+  function commit(...changes: Change[]): void {
+    changes.forEach(apply);
+    storeTaste();
+    publish();
+  }
+
+  /** Replays what came after a change without it, which is exact whatever was clamped meanwhile. */
+  function undo(change: Change): void {
+    const place = history.findIndex((step) => step.change === change);
+    const step = history[place];
+    if (!step) return;
+
+    profile = step.before;
+    commit(
+      ...history
+        .splice(place)
+        .slice(1)
+        .map((later) => later.change),
+    );
+  }
+
+  const store = createStore<ProfileState>(() => ({
+    ...profile,
+
+    signal(card, signal) {
+      if (marks.add(signal, card)) commit((held) => react(held, card, signal));
+    },
+
+    noteLook(card, look) {
+      // Moving on quickly after saving a card is no verdict against it.
+      const signals = ['open', 'save', 'share'] as const;
+      if (look !== 'dwell' && signals.some((signal) => marks.has(signal, card))) return;
+
+      apply((held) => react(held, card, look));
+      unstoredLooks += 1;
+      if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
+      publish();
+    },
+
+    dismiss(card) {
+      const change: Change = (held) => react(held, card, 'dismiss');
+      commit(change);
+      return () => undo(change);
+    },
+
+    forget: (key) => commit((held) => ({ ...held, taste: forget(held.taste, key) })),
+
+    unmute: (title) =>
+      commit((held) => ({
+        ...held,
+        mutedTitles: held.mutedTitles.filter((muted) => muted !== title),
+      })),
+
+    reset: () => commit(fresh),
+
+    exportProfile: () => profile,
+
+    importProfile: (imported) =>
+      commit((held) => ({
+        ...imported,
+        mutedTitles: joinMuted(imported.mutedTitles, held.mutedTitles),
+      })),
+  }));
+
+  const stopSettings = settings.subscribe(({ interests }, before) => {
+    if (interests.join() === before.interests.join()) return;
+    commit((held) => ({
+      ...held,
+      weights: followInterests(held.weights, before.interests, interests),
+    }));
+  });
+  const stopDevice = device.subscribe(({ inFront }) => {
+    if (!inFront && unstoredLooks > 0) storeTaste();
+  });
+  lifetime.addEventListener('abort', () => {
+    stopSettings();
+    stopDevice();
+  });
+
+  return store;
+}

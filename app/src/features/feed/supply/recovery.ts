@@ -1,0 +1,111 @@
+import { backoffMs } from '@learning-feed/core/model/backoff';
+import type { ContentFault } from '../../../wikipedia/contentSource';
+import type { FeedNeeds } from '../feedNeeds';
+import type { Route, Source } from './sources';
+
+/** For this long after a route has failed, the routes behind it get their turn. */
+const REST_MS = 60_000;
+
+/** Decides when the feed may ask Wikipedia again, and by which route. */
+export interface Recovery {
+  /** When the answer is no for a while only, `wake` will be called. */
+  mayAsk(): boolean;
+  trouble(): 'offline' | 'error' | null;
+  isResting(route: Route): boolean;
+  /** The first source whose route works, or else the one that has rested longest. */
+  prefer(sources: readonly Source[]): Source | undefined;
+  succeeded(route: Route): void;
+  failed(route: Route, fault: ContentFault): void;
+  /** The reader asked, so the next request goes out whatever the device says of its connection. */
+  insist(): void;
+}
+
+export function createRecovery(
+  { services, wikipedia, device, lifetime }: FeedNeeds,
+  wake: () => void,
+): Recovery {
+  const { clock, random } = services;
+  const failedAt = new Map<Route, number>();
+  let failures = 0;
+  let insisting = false;
+  let distrustOffline = false;
+  let timer: ReturnType<typeof setTimeout> | null = null;
+
+  function stopWaiting(): void {
+    if (timer !== null) clearTimeout(timer);
+    timer = null;
+  }
+
+  function wait(ms: number): void {
+    if (!device.getState().inFront) return;
+    timer = setTimeout(() => {
+      timer = null;
+      wake();
+    }, ms);
+  }
+
+  function startOver(): void {
+    stopWaiting();
+    failedAt.clear();
+    failures = 0;
+  }
+
+  const restOf = (route: Route): number =>
+    Math.min(REST_MS, Math.abs(clock.now() - (failedAt.get(route) ?? Infinity)));
+  const isResting = (route: Route): boolean => restOf(route) < REST_MS;
+  const isOffline = (): boolean => device.getState().online === false && !distrustOffline;
+
+  const stopDevice = device.subscribe(({ online, inFront }, before) => {
+    if (online !== before.online) {
+      distrustOffline = false;
+      startOver();
+    }
+    if (!inFront) stopWaiting();
+  });
+  lifetime.addEventListener('abort', () => {
+    stopDevice();
+    stopWaiting();
+  });
+
+  return {
+    isResting,
+    prefer: (sources) => [...sources].sort((a, b) => restOf(b.route) - restOf(a.route))[0],
+
+    mayAsk() {
+      if (lifetime.aborted || timer !== null || !device.getState().inFront || isOffline())
+        return false;
+
+      const pause = insisting ? 0 : wikipedia.pausedFor();
+      insisting = false;
+      if (pause > 0) wait(pause);
+      return pause === 0;
+    },
+
+    trouble() {
+      if (isOffline()) return 'offline';
+      return failures > 0 || timer !== null ? 'error' : null;
+    },
+
+    succeeded(route) {
+      failedAt.delete(route);
+      failures = 0;
+    },
+
+    failed(route, fault) {
+      // One route's refusal says nothing of the next, so that is tried at once.
+      const isLocal = fault === 'refused' && !isResting(route);
+      failedAt.set(route, clock.now());
+      if (isLocal || timer !== null) return;
+
+      distrustOffline = false;
+      failures += 1;
+      wait(Math.max(wikipedia.pausedFor(), backoffMs(failures, random)));
+    },
+
+    insist() {
+      startOver();
+      insisting = true;
+      distrustOffline = true;
+    },
+  };
+}

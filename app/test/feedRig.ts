@@ -1,0 +1,84 @@
+import type { Settings } from '@learning-feed/core/model/settings';
+import { createStore, type ExtractState } from 'zustand/vanilla';
+import { randomFor } from '../../dev/wikipedia/seeded';
+import { createFeedStore, type FeedStore } from '../src/features/feed/feedStore';
+import { createProfileStore, type ProfileStore } from '../src/features/feed/profileStore';
+import type { SettingsStore } from '../src/features/settings/settingsStore';
+import type { KeyValueStore } from '../src/services';
+import type { DeviceStore } from '../src/shell/deviceStore';
+import { createStorage } from '../src/storage/storage';
+import type { ContentSource } from '../src/wikipedia/contentSource';
+
+interface RigOptions {
+  wikipedia: ContentSource;
+  now(): number;
+  seed?: string;
+  settings?: Partial<Settings>;
+  online?: boolean | null;
+  /** What an earlier rig stored. */
+  disk?: Record<string, KeyValueStore>;
+}
+
+export interface FeedRig {
+  feed: FeedStore;
+  profile: ProfileStore;
+  settings: SettingsStore;
+  device: DeviceStore;
+  disk: Record<string, KeyValueStore>;
+  stop(): void;
+}
+
+function memoryStore(): KeyValueStore {
+  const rows = new Map<string, string>();
+  return {
+    get: (key) => rows.get(key),
+    set: (key, value) => void rows.set(key, value),
+    remove: (key) => void rows.delete(key),
+    keys: () => [...rows.keys()],
+  };
+}
+
+/** The feed's real stores, without the rest of the app, for a reader who has onboarded. */
+export function startFeed({
+  wikipedia,
+  now,
+  seed = 'feed',
+  online = null,
+  disk = {},
+  ...options
+}: RigOptions): FeedRig {
+  const life = new AbortController();
+  const lifetime = life.signal;
+  const services = {
+    clock: { now, utcOffset: () => 0 },
+    random: randomFor(seed),
+    openStore: (name: string) => (disk[name] ??= memoryStore()),
+  };
+  const storage = createStorage({ services, lifetime, onWriteFailure: () => undefined });
+  const device = createStore<ExtractState<DeviceStore>>(() => ({
+    online,
+    inFront: true,
+    today: '2027-03-10',
+  }));
+  const settings = createStore<ExtractState<SettingsStore>>((set) => ({
+    language: 'en',
+    theme: 'system',
+    textSize: 3,
+    interests: ['science', 'history', 'sports'],
+    onboarded: true,
+    ...options.settings,
+    update: set,
+  }));
+
+  const profile = createProfileStore({ storage, settings, device, lifetime });
+  const feed = createFeedStore({
+    services,
+    storage,
+    settings,
+    device,
+    lifetime,
+    wikipedia,
+    profile,
+  });
+  return { feed, profile, settings, device, disk, stop: () => life.abort() };
+}

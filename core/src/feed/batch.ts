@@ -1,0 +1,73 @@
+import { CATEGORIES, type Category } from '../model/category';
+import type { Random } from '../model/random';
+import type { Profile } from '../taste/profile';
+import { chooseCard, runningTopic } from './choose';
+import type { Pooled, Stock } from './pooled';
+import { drawCategory, type Slot } from './slots';
+
+/** A card in its slot. */
+export type Drawn = Pooled & { slot: Slot };
+
+export interface Draw {
+  profile: Profile;
+  filter: Category | null;
+  stock: Stock;
+  /** The cards that the new ones will follow, the nearest last. */
+  recent: readonly Pooled[];
+  /** How many cards are wanted now, even if other categories have to stand in for late ones. */
+  atLeast: number;
+  random: Random;
+}
+
+/** Keeps the planned order, except to part three of a category, now or at the end of the batch. */
+function nextSlot(slots: readonly Slot[], recent: readonly Pooled[]): Slot | undefined {
+  const [second, last] = [recent.at(-2)?.card.category, recent.at(-1)?.card.category];
+  const allowed = slots.filter(({ category }) => category !== last || category !== second);
+
+  const isCrowded = ({ category }: Slot): boolean => {
+    const same = slots.filter((slot) => slot.category === category).length;
+    return same > 1 && same >= 2 * (slots.length - same);
+  };
+  return allowed.find(isCrowded) ?? allowed[0] ?? slots[0];
+}
+
+/** Fills the slots that the stock can fill. The rest stay open, so no card waits for a slow pool. */
+export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[]; open: Slot[] } {
+  const { profile, filter, atLeast, random } = draw;
+  const stock = { ...draw.stock };
+  const recent = [...draw.recent];
+  const open = [...slots];
+  const drawn: Drawn[] = [];
+
+  const has = (shelf: keyof Stock): boolean => stock[shelf].length > 0;
+  const shelfOf = (slot: Slot): keyof Stock =>
+    slot.surprise && has('daily') ? 'daily' : slot.category;
+  const standIn = ({ surprise }: Slot): keyof Stock =>
+    drawCategory(CATEGORIES.filter(has), surprise, profile.weights, random) ??
+    (has('daily') ? 'daily' : 'other');
+
+  for (;;) {
+    const pressed = drawn.length < atLeast;
+    const ready = open.filter((slot) => has(shelfOf(slot)));
+    const slot = nextSlot(ready, recent) ?? (pressed && !filter ? open[0] : undefined);
+    if (!slot) break;
+
+    const shelf = ready.length > 0 ? shelfOf(slot) : standIn(slot);
+    const chosen = chooseCard(stock[shelf], slot.surprise, {
+      taste: profile.taste,
+      recent,
+      random,
+    });
+    if (!chosen) break;
+
+    const isThird = chosen.card.topic !== null && chosen.card.topic === runningTopic(recent);
+    if (isThird && !pressed) break;
+
+    stock[shelf] = stock[shelf].filter((pooled) => pooled !== chosen);
+    open.splice(open.indexOf(slot), 1);
+    recent.push(chosen);
+    drawn.push({ ...chosen, slot });
+  }
+
+  return { drawn, open };
+}

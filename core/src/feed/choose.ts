@@ -1,0 +1,89 @@
+import type { Card } from '../model/card';
+import type { Random } from '../model/random';
+import type { Topic } from '../model/topic';
+import { opinionOf, type Taste } from '../taste/taste';
+import { traitsOf } from '../taste/traits';
+import type { Pooled } from './pooled';
+
+/** How many of the cards before a slot bear on it. */
+export const RECENT_CARDS = 8;
+
+// These are in the units of appeal, where a skip and a long look lie 1.2 apart.
+const PICTURE = 0.25;
+const SUBSTANCE = 0.1;
+const THREAD = 0.4;
+const CURIOSITY = 0.5;
+const CHANCE = 0.15;
+const ECHO = { topic: 0.1, word: 0.25, thread: 0.6 };
+const THIRD_IN_A_ROW = 100;
+
+const SUBSTANTIAL_BYTES = 40_000;
+
+export interface Setting {
+  taste: Taste;
+  /** The cards before the slot, the nearest last. */
+  recent: readonly Pooled[];
+  random: Random;
+}
+
+/** The topic of the last two cards, where they share one. */
+export function runningTopic(recent: readonly { card: Card }[]): Topic | null {
+  const topic = recent.at(-1)?.card.topic ?? null;
+  return topic === recent.at(-2)?.card.topic ? topic : null;
+}
+
+const threadOf = ({ origin }: Pooled): string | null =>
+  origin?.kind === 'related' ? `thread:${origin.title}` : null;
+
+/** What it costs to repeat each trait or thread of the recent cards: the nearer, the more. */
+function echoesOf(recent: readonly Pooled[]): Map<string, number> {
+  const echoes = new Map<string, number>();
+
+  recent
+    .slice(-RECENT_CARDS)
+    .reverse()
+    .forEach((pooled, distance) => {
+      const add = (key: string, cost: number): void =>
+        void echoes.set(key, (echoes.get(key) ?? 0) + cost * (1 - distance / RECENT_CARDS));
+
+      const thread = threadOf(pooled);
+      if (thread) add(thread, ECHO.thread);
+      for (const { key, word } of traitsOf(pooled.card)) add(key, word ? ECHO.word : ECHO.topic);
+    });
+  return echoes;
+}
+
+function qualityOf({ card, bytes }: Pooled): number {
+  return (card.imageUrl ? PICTURE : 0) + SUBSTANCE * Math.min(1, (bytes ?? 0) / SUBSTANTIAL_BYTES);
+}
+
+/** The best card for a slot. A surprise wants one that the reader has shown no feeling about. */
+export function chooseCard(
+  cards: readonly Pooled[],
+  surprise: boolean,
+  { taste, recent, random }: Setting,
+): Pooled | undefined {
+  const echoes = echoesOf(recent);
+  const running = runningTopic(recent);
+
+  function scoreOf(pooled: Pooled): number {
+    const thread = threadOf(pooled);
+    let appeal = thread ? THREAD : 0;
+    let echo = thread ? (echoes.get(thread) ?? 0) : 0;
+    let doubt = 0;
+
+    for (const trait of traitsOf(pooled.card)) {
+      const opinion = opinionOf(taste, trait);
+      appeal += opinion.liking;
+      doubt = Math.max(doubt, opinion.doubt);
+      echo += echoes.get(trait.key) ?? 0;
+    }
+    if (running && pooled.card.topic === running) echo += THIRD_IN_A_ROW;
+
+    const promise = surprise ? -Math.abs(appeal) : appeal;
+    return promise + CURIOSITY * Math.sqrt(doubt) + qualityOf(pooled) - echo + CHANCE * random();
+  }
+
+  const scores = cards.map(scoreOf);
+  return cards[scores.indexOf(Math.max(...scores))];
+}

@@ -1,0 +1,101 @@
+import { CATEGORIES, type Category } from '../model/category';
+import type { Random } from '../model/random';
+import { FEED_TOPICS, type Topic } from '../model/topic';
+import type { Profile } from '../taste/profile';
+import { appealOf, opinionOf } from '../taste/taste';
+import { topicTrait } from '../taste/traits';
+import type { Stock } from './pooled';
+import { BATCH_SIZE } from './slots';
+
+/** A pool is short when it holds fewer than this besides its part of a batch. */
+const RESERVE = 2;
+/** A category with at least this part of the feed deserves several topics at a time. */
+const MAJOR_SHARE = 0.12;
+/** How much more appeal than the pool's a request must promise. */
+const WORTHWHILE = 0.15;
+/** Against a topic, for each of its cards that is pooled already. */
+const GLUT = 0.02;
+const CHANCE = 0.3;
+
+export interface Outlook {
+  profile: Profile;
+  filter: Category | null;
+  stock: Stock;
+}
+
+function shareOf(category: Category, { profile: { weights }, filter }: Outlook): number {
+  if (filter) return Number(category === filter);
+  return weights[category] / CATEGORIES.reduce((sum, other) => sum + weights[other], 0);
+}
+
+/** The categories that the feed draws from, the likeliest first. */
+export function categoriesInUse(outlook: Outlook): Category[] {
+  return CATEGORIES.filter((category) => shareOf(category, outlook) > 0).sort(
+    (a, b) => shareOf(b, outlook) - shareOf(a, outlook),
+  );
+}
+
+export function isShort(category: Category, outlook: Outlook): boolean {
+  return outlook.stock[category].length < RESERVE + BATCH_SIZE * shareOf(category, outlook);
+}
+
+function countOf(topic: Topic, category: Category, stock: Stock): number {
+  return stock[category].filter(({ card }) => card.topic === topic).length;
+}
+
+/** A category's topics, the one most worth fetching first. */
+export function rankTopics(
+  category: Category,
+  { profile, stock }: Outlook,
+  random: Random,
+): Topic[] {
+  const worthOf = (topic: Topic): number => {
+    const { liking, doubt } = opinionOf(profile.taste, topicTrait(topic));
+    return liking + Math.sqrt(doubt) + CHANCE * random() - GLUT * countOf(topic, category, stock);
+  };
+
+  return FEED_TOPICS[category]
+    .map((topic) => ({ topic, worth: worthOf(topic) }))
+    .sort((a, b) => b.worth - a.worth)
+    .map(({ topic }) => topic);
+}
+
+/** Topics of the reader's main categories that have never had their chance. */
+export function untriedTopics(outlook: Outlook, random: Random): Topic[] {
+  const { profile, stock } = outlook;
+
+  return CATEGORIES.filter((category) => shareOf(category, outlook) >= MAJOR_SHARE)
+    .sort((a, b) => stock[a].length - stock[b].length)
+    .flatMap((category) =>
+      rankTopics(category, outlook, random).filter(
+        (topic) => !profile.taste.opinions[topic] && countOf(topic, category, stock) === 0,
+      ),
+    );
+}
+
+/** Topics whose fresh cards should beat what is pooled, the greatest gain first. */
+export function promisingTopics(outlook: Outlook): Topic[] {
+  const {
+    profile: { taste },
+    stock,
+  } = outlook;
+
+  const gains = categoriesInUse(outlook).flatMap((category) => {
+    const share = shareOf(category, outlook);
+    const appeals = stock[category].map(({ card }) => appealOf(taste, card)).sort((a, b) => b - a);
+    const pooled = appeals[Math.floor(BATCH_SIZE * share)] ?? 0;
+    const topics = new Set(stock[category].map(({ card }) => card.topic));
+    const isMonotonous = share >= MAJOR_SHARE && topics.size < 2;
+
+    return FEED_TOPICS[category].map((topic) => {
+      const relief = isMonotonous && !topics.has(topic) ? 2 * WORTHWHILE : 0;
+      const fresh = opinionOf(taste, topicTrait(topic)).liking + relief;
+      return { topic, gain: share * (fresh - pooled - WORTHWHILE) };
+    });
+  });
+
+  return gains
+    .filter(({ gain }) => gain > 0)
+    .sort((a, b) => b.gain - a.gain)
+    .map(({ topic }) => topic);
+}

@@ -1,0 +1,37 @@
+import { TOPICS, type Topic } from '../model/topic';
+import type { Opinion, Taste } from './taste';
+
+export type Subject = { kind: 'topic'; topic: Topic } | { kind: 'word'; word: string };
+
+/** A like or dislike that is sure enough to tell the reader. `key` is what `forget` takes. */
+export type Leaning = Subject & { key: string; liking: number };
+
+/** A liking counts once it stands this many standard deviations from indifference. */
+const SURE = 1.5;
+
+export function isSure({ liking, doubt }: Opinion): boolean {
+  return liking * liking >= SURE * SURE * doubt;
+}
+
+export function leaningOf(taste: Taste, key: string): Leaning | null {
+  const opinion = taste.opinions[key];
+  if (!opinion || !isSure(opinion)) return null;
+
+  const { word, liking } = opinion;
+  if (word !== null) return { kind: 'word', word, key, liking };
+
+  const topic = TOPICS.find((known) => known === key);
+  return topic ? { kind: 'topic', topic, key, liking } : null;
+}
+
+/** All that has been learned for sure, the strongest first. */
+export function leaningsOf(taste: Taste): { likes: Leaning[]; dislikes: Leaning[] } {
+  const leanings = Object.keys(taste.opinions)
+    .flatMap((key) => leaningOf(taste, key) ?? [])
+    .sort((a, b) => Math.abs(b.liking) - Math.abs(a.liking));
+
+  return {
+    likes: leanings.filter(({ liking }) => liking > 0),
+    dislikes: leanings.filter(({ liking }) => liking < 0),
+  };
+}
