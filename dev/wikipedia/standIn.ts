@@ -45,7 +45,7 @@ export interface StandIn {
 }
 
 function pageFrom(lang: Language, { html, form, ...facts }: NewPage): Page {
-  const page = writtenPage(lang, facts, () => ({ sections: [] }));
+  const page = writtenPage(lang, facts);
   return { ...page, html: (asked) => (form && asked !== form ? null : (html ?? page.html(asked))) };
 }
 

@@ -73,8 +73,12 @@ function documentHtml(lang: Language, page: Page, article: Article, form: HtmlFo
   );
 }
 
-/** A page whose HTML the stand-in writes, in either form, when it is asked for. */
-export function writtenPage(lang: Language, facts: PageFacts, article: () => Article): Page {
+/** A page whose HTML the stand-in writes, in either form, when it is asked for. By default its lead is all of it. */
+export function writtenPage(
+  lang: Language,
+  facts: PageFacts,
+  article = (): Article => ({ sections: [] }),
+): Page {
   const page: Page = {
     title: facts.title,
     lead: facts.lead,

@@ -33,6 +33,11 @@ export interface Rendition {
   height: number;
 }
 
+/** A name that every wiki leaves as it is, whatever the title holds. */
+export function fileNameFor(title: string, format: Artwork['format']): string {
+  return `Picture ${title}`.replace(/[^\p{L}\p{N}]+/gu, '_') + (format === 'png' ? '.png' : '.jpg');
+}
+
 export function standardWidth(width: number): number {
   return THUMBNAIL_WIDTHS.find((standard) => standard >= width) ?? Math.max(...THUMBNAIL_WIDTHS);
 }

@@ -3,7 +3,7 @@ import { LruMap } from 'toad-cache';
 import type { Content } from '../content';
 import { THUMBNAIL_WIDTHS, type Artwork } from './mediaFile';
 
-const MAP_WIDTH = 500;
+const DRAWING_WIDTH = 500;
 
 // A formula's address is only a hash, so every one gets the same black-on-clear drawing.
 const FORMULA =
@@ -47,9 +47,12 @@ export function pictureRoutes(app: FastifyInstance, content: Content): void {
     },
   );
 
-  app.get<{ Params: { map: string } }>('/img/:map', (request, reply) =>
-    send(reply, request.params.map, MAP_WIDTH),
-  );
+  // Maps, musical scores and timelines.
+  for (const path of ['/img/*', '/score/*', '/wikipedia/:wiki/timeline/*']) {
+    app.get<{ Params: { '*': string } }>(path, (request, reply) =>
+      send(reply, request.params['*'], DRAWING_WIDTH),
+    );
+  }
 
   app.get('/api/rest_v1/media/math/render/:format/:hash', (_request, reply) =>
     reply.type('image/svg+xml').send(FORMULA),

@@ -1,4 +1,5 @@
 import { shuffled } from '@learning-feed/core/model/random';
+import { sentencesOf } from '@learning-feed/core/text/sentences';
 import type { Json } from '../action/apiCall';
 import type { Page } from '../content';
 import type { Edition } from '../edition';
@@ -35,9 +36,9 @@ export function createDailyFeed({ lang, pages }: Edition): DailyFeed {
     return shuffled(dated, randomFor(day))
       .slice(0, EVENTS_A_DAY)
       .flatMap((page) => {
-        const text = summaryText(page)
-          .split(/(?<=\.) /)
-          .find((sentence) => YEAR[lang].test(sentence));
+        const text = sentencesOf(summaryText(page), lang).find((sentence) =>
+          YEAR[lang].test(sentence),
+        );
         return text
           ? { text, pages: [inFeed(page)], year: Number(YEAR[lang].exec(text)?.[0]) }
           : [];

@@ -1,0 +1,52 @@
+import type { Language } from '@learning-feed/core/model/language';
+import { SUBJECTS } from '../../sample';
+import type { Part, Picture, Subject } from '../../sample/subject';
+import type { Content, Page } from '../content';
+import type { ArticlePart } from '../html/article';
+import { plainTextOf } from '../html/marked';
+import { writtenPage } from '../html/writtenPage';
+import { fileNameFor, type MediaFile } from '../pictures/mediaFile';
+import { md5 } from '../seeded';
+import { scene } from './scene';
+
+const ORIGIN = {
+  en: 'This sample article is model-written. It is not Wikipedia’s text.',
+  tr: 'Bu örnek maddeyi bir dil modeli yazdı. Metin Vikipedi’ye ait değildir.',
+};
+
+/** The subjects of dev/sample, as an encyclopedia. */
+export function sampleContent(): Content {
+  const files = new Map<string, MediaFile>();
+
+  function fileOf(subject: Subject, picture: Picture): MediaFile {
+    const artwork = scene(picture, subject.topic === 'space' ? 'space' : 'land');
+    const name = fileNameFor(`${subject.en.title} ${md5(artwork.key).slice(0, 4)}`, artwork.format);
+    const file = { name, free: true, artwork };
+    files.set(name, file);
+    return file;
+  }
+
+  function pageOf(subject: Subject, lang: Language): Page {
+    const { title, redirects, description, lead, facts } = subject[lang];
+    const withFile = (part: Part): ArticlePart =>
+      typeof part === 'object' && 'figure' in part
+        ? { ...part, figure: fileOf(subject, part.figure) }
+        : part;
+
+    const sections = subject[lang].sections.map(({ heading, parts }) => ({
+      heading,
+      parts: parts.map(withFile),
+    }));
+    const picture = subject.picture && fileOf(subject, subject.picture);
+
+    return writtenPage(
+      lang,
+      { title, redirects, description, picture, lead: plainTextOf(lead), topics: [subject.topic] },
+      () => ({ lead, facts, sections, origin: ORIGIN[lang] }),
+    );
+  }
+
+  const pagesIn = (lang: Language): Page[] => SUBJECTS.map((subject) => pageOf(subject, lang));
+  const pages = { en: pagesIn('en'), tr: pagesIn('tr') };
+  return { pages: (lang) => pages[lang], file: (name) => files.get(name) };
+}
