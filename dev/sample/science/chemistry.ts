@@ -156,7 +156,7 @@ export const chemistry: Subject[] = [
     tr: {
       title: 'Aziz Sancar',
       description: 'Türk-Amerikalı biyokimyager (d. 1946)',
-      lead: "**Aziz Sancar** (d. 8 Eylül 1946, Savur), hücrelerin DNA'yı nasıl onardığını aydınlatarak 2015 Nobel Kimya Ödülü'nü kazanan Türk bilim insanıdır. Türkiye'den bilim dalında Nobel alan ilk kişidir. Kuzey Karolina Üniversitesine 1982'de katılmıştır.",
+      lead: "**Aziz Sancar** (d. 8 Eylül 1946, Savur), hücrelerin DNA'yı nasıl onardığını aydınlatarak 2015 Nobel Kimya Ödülü'nü kazanan Türk bilim insanıdır. Fen bilimleri alanında Nobel alan ilk Türk'tür. Kuzey Karolina Üniversitesinde 1982'de çalışmaya başlamıştır.",
       sections: [
         {
           heading: "Savur'dan Teksas'a",

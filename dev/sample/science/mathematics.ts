@@ -59,7 +59,7 @@ export const mathematics: Subject[] = [
   },
   {
     topic: 'mathematics',
-    picture: { icons: ['bridge-at-night', 'footprints'], colours: ['#fed7aa', '#f97316'] },
+    picture: { icons: ['person-walking', 'bridge-at-night'], colours: ['#fed7aa', '#f97316'] },
     en: {
       title: 'Seven Bridges of Königsberg',
       description: 'Puzzle that founded graph theory',
@@ -153,7 +153,7 @@ export const mathematics: Subject[] = [
         {
           heading: 'Arf değişmezi',
           parts: [
-            "Bir ile birin toplamının sıfır ettiği sayı sistemlerinde kuadratik formları sınıflandırmaya yarayan yöntemini 1941'de yayımladı. Arf değişmezi, kökleri [[Königsberg'in yedi köprüsü]] problemine uzanan topolojide de sonradan önemli bir araç hâline geldi. Değişmezin formülü, 2009'da dolaşıma giren 10 liralık banknotun arka yüzünde, matematikçinin portresinin hemen yanında basılı olarak yer alır.",
+            "Bir ile birin toplamının sıfır ettiği sayı sistemlerinde kuadratik formları sınıflandırmaya yarayan yöntemini 1941'de yayımladı. Arf değişmezi, kökleri [[Königsberg'in yedi köprüsü]] problemine uzanan topolojide de sonradan önemli bir araç hâline geldi. Değişmezin formülü, 2009'da dolaşıma giren 10 liralık banknotun arka yüzünde, matematikçinin portresinin hemen yanında yer alır.",
           ],
         },
         {

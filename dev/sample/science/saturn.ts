@@ -29,7 +29,7 @@ export const saturn: Subject[] = [
         {
           heading: 'The planet with ears',
           parts: [
-            'When Galileo turned his telescope on Saturn in 1610, he saw a blur on either side and took them for companions. Two years later they had vanished, because the rings had turned edge-on. Christiaan Huygens, with a better instrument, worked out in the 1650s that the planet wears a thin, flat ring.',
+            'When Galileo turned his telescope on Saturn in 1610, he saw two blurs, like ears, and took them for companions. Two years later they had vanished, because the rings had turned edge-on. Christiaan Huygens, with a better instrument, worked out in the 1650s that the planet wears a thin, flat ring.',
             {
               figure: { icons: ['telescope', 'ringed-planet'], colours: ['#6d28d9', '#1e1b4b'] },
               caption: 'A small modern telescope shows the rings that puzzled Galileo.',
@@ -113,7 +113,7 @@ export const saturn: Subject[] = [
         {
           heading: 'Kulaklı gezegen',
           parts: [
-            "Galileo, 1610'da teleskobunu Satürn'e çevirdiğinde gezegenin iki yanında birer leke gördü ve bunları ayrı gök cisimleri sandı. İki yıl sonra halkalar tam yandan görünür konuma gelince lekeler kayboldu. Gezegeni ince ve düz bir halkanın çevrelediğini 1650'lerde Christiaan Huygens anladı.",
+            "Galileo, 1610'da teleskobunu Satürn'e çevirdiğinde gezegenin iki yanında kulağı andıran birer leke gördü ve bunları ayrı gök cisimleri sandı. İki yıl sonra halkalar tam yandan görünür konuma gelince lekeler kayboldu. Gezegeni ince ve düz bir halkanın çevrelediğini 1650'lerde Christiaan Huygens anladı.",
             {
               figure: { icons: ['telescope', 'ringed-planet'], colours: ['#6d28d9', '#1e1b4b'] },
               caption: "Galileo'yu şaşırtan halkalar bugün küçük bir teleskopla bile seçilebilir.",

@@ -38,7 +38,7 @@ export const space: Subject[] = [
         {
           heading: 'Dönüşü olmayan sınır',
           parts: [
-            "Kara deliğin sınırına olay ufku denir. Bu sınırın içinden kaçabilmek için [[Işık hızı|ışık hızını]] aşmak gerekirdi. Dünya'nın kara deliğe dönüşmesi için bütün kütlesinin bir bilye büyüklüğüne sıkıştırılması gerekir. Bununla birlikte kara delikler her şeyi yutan birer süpürge değildir; uzaktaki cisimleri, aynı kütledeki herhangi bir gök cisminden daha güçlü çekmezler.",
+            'Kara deliğin sınırına olay ufku denir. Bu sınırın içinden kaçabilmek için [[Işık hızı|ışık hızını]] aşmak gerekirdi. Dünya ancak bütün kütlesi küçük bir bilye kadar hacme sıkıştırılabilseydi bir kara deliğe dönüşürdü. Bununla birlikte kara delikler her şeyi yutan birer süpürge değildir; uzaktaki cisimleri, aynı kütledeki herhangi bir gök cisminden daha güçlü çekmezler.',
           ],
         },
         {
