@@ -19,7 +19,7 @@ export const architecture: Subject[] = [
         {
           heading: 'Soldier and engineer',
           parts: [
-            "Born to a Christian family in a village near [[Cappadocia|the rock valleys of Cappadocia]], Sinan was taken into the sultan's service through the devshirme levy and trained as a carpenter. Campaigns with the Janissaries showed him buildings from Belgrade to Baghdad. He built boats on [[Lake Van]], and a swiftly raised bridge over the Prut helped to win him his post.",
+            "Born to a Christian family in a village in [[Cappadocia]], Sinan was taken into the sultan's service through the devshirme levy and trained as a carpenter. Campaigns with the Janissaries showed him buildings from Belgrade to Baghdad. He built boats on [[Lake Van]], and a swiftly raised bridge over the Prut helped to win him his post.",
           ],
         },
         {
@@ -44,7 +44,7 @@ export const architecture: Subject[] = [
           parts: [
             'All his life Sinan tried new ways of setting a round dome on a rectangular hall, resting it on four, six or eight supports. At the Selimiye he drew eight piers back towards the walls. The result is a single undivided space, and walls so relieved of weight that they could be filled with windows.',
             {
-              figure: { icons: ['mosque', 'crescent-moon'], colours: ['#5b3a8c', '#1a1440'] },
+              figure: { icons: ['mosque', 'tulip'], colours: ['#5b3a8c', '#1a1440'] },
               caption: "The Selimiye's dome is framed by four slender minarets.",
             },
           ],
@@ -122,7 +122,7 @@ export const architecture: Subject[] = [
           parts: [
             "Sinan, yuvarlak bir kubbeyi dörtgen bir mekâna oturtmanın yeni yollarını ömrü boyunca aradı; dört, altı ve sekiz dayanaklı düzenler denedi. Selimiye'de sekiz ayağı duvarlara doğru çekti. Böylece hem bölünmemiş tek bir iç mekân elde etti hem de yükü hafifleyen duvarları pencerelerle donatabildi.",
             {
-              figure: { icons: ['mosque', 'crescent-moon'], colours: ['#5b3a8c', '#1a1440'] },
+              figure: { icons: ['mosque', 'tulip'], colours: ['#5b3a8c', '#1a1440'] },
               caption: "Selimiye'nin kubbesini dört ince minare çevreler.",
             },
           ],

@@ -81,7 +81,7 @@ export const foodAndDrink: Subject[] = [
         {
           heading: 'Why it snaps',
           parts: [
-            'Cocoa butter can set into six kinds of crystal, and only one gives a glossy bar with a clean snap. Makers encourage it by warming and cooling the mixture with care, a process called tempering. That crystal melts at about 34 °C, so the bar stays firm in a room but dissolves on the tongue.',
+            'Cocoa butter can set into six kinds of crystal, and only one gives a glossy bar with a clean snap. Makers encourage it by warming and cooling the mixture with care, a process called tempering. That crystal melts at about 34 °C, so the bar stays firm in a room but turns liquid on the tongue.',
           ],
         },
       ],

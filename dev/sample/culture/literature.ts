@@ -101,7 +101,7 @@ export const literature: Subject[] = [
       title: 'Haiku',
       redirects: ['Hayku'],
       description: 'Kısa bir Japon şiir biçimi',
-      lead: "**Haiku**, tek bir anı yalnızca 17 heceyle yakalayan ve dünya edebiyatının en kısa biçimlerinden biri olan geleneksel Japon şiiridir. Heceler beş, yedi, beş düzeninde sıralanır; şiirde mevsimi sezdiren bir sözcük bulunur. Türün en ünlü ustası Matsuo Başo'dur.",
+      lead: "**Haiku**, bir anlık izlenimi yalnızca 17 heceyle yakalayan ve dünya edebiyatının en kısa biçimlerinden biri olan geleneksel Japon şiiridir. Heceler beş, yedi, beş düzeninde sıralanır; şiirde mevsimi sezdiren bir sözcük bulunur. Türün en ünlü ustası Matsuo Başo'dur.",
       sections: [
         {
           heading: 'Kökeni',

@@ -54,7 +54,7 @@ export const visualArts: Subject[] = [
         {
           heading: 'Manzara',
           parts: [
-            "Van Gogh'un Saint-Rémy-de-Provence'taki odası doğuya, duvarla çevrili bir buğday tarlasına bakıyordu. Kardeşi Theo'ya, gün doğmadan kırları seyrettiğini ve sabah yıldızının çok iri göründüğünü yazmıştı. Tabloyu ise gündüz, alt kattaki atölyesinde yaptı. Ön plandaki köy penceresinden görünmüyordu; onu kompozisyona kendisi ekledi.",
+            "Van Gogh'un Saint-Rémy-de-Provence'taki odası doğuya, duvarla çevrili bir buğday tarlasına bakıyordu. Kardeşi Theo'ya, gün doğmadan kırları seyrettiğini ve sabah yıldızının çok iri göründüğünü yazmıştı. Tabloyu ise gündüz, alt kattaki atölyesinde yaptı. Resimdeki köy penceresinden görünmüyordu; onu kompozisyona kendisi ekledi.",
           ],
         },
         {
@@ -66,7 +66,7 @@ export const visualArts: Subject[] = [
         {
           heading: 'Üne kavuşması',
           parts: [
-            "Ressam 1890'da, Theo da ondan altı ay sonra öldü. Van Gogh'u dünyaya, tabloları sergilere gönderen ve iki kardeşin mektuplarını yayımlayan yengesi Jo van Gogh-Bonger tanıttı. Birkaç kez el değiştiren tablo 1941'de Modern Sanat Müzesine girdi; bugün müzenin önü en kalabalık yapıtlarındandır.",
+            "Ressam 1890'da, Theo da ondan altı ay sonra öldü. Van Gogh'u dünyaya, tabloları sergilere gönderen ve iki kardeşin mektuplarını yayımlayan yengesi Jo van Gogh-Bonger tanıttı. Birkaç kez el değiştiren tablo 1941'de Modern Sanat Müzesine girdi; bugün müzenin en çok ilgi gören yapıtlarındandır.",
           ],
         },
       ],
@@ -167,7 +167,7 @@ export const visualArts: Subject[] = [
         {
           heading: 'Yapılışı',
           parts: [
-            "Oymacı, Hokusai'nin çizimini kiraz ağacından bir kalıba ters yapıştırıp çizgilerin dışında kalan her yeri oydu; özgün çizim de bu sırada yok oldu. Renkler için ayrı kalıplar hazırlandı. Elle basılan binlerce nüsha, aşağı yukarı bol kepçe bir erişte fiyatına satıldı. Bunların yüzden fazlası günümüze ulaşmıştır.",
+            "Oymacı, Hokusai'nin çizimini kiraz ağacından bir kalıba ters yapıştırıp çizgilerin dışında kalan her yeri oydu; özgün çizim de bu sırada yok oldu. Renkler için ayrı kalıplar hazırlandı. Elle basılan binlerce nüsha, aşağı yukarı büyük bir kâse erişte fiyatına satıldı. Bunların yüzden fazlası günümüze ulaşmıştır.",
           ],
         },
         {

@@ -10,7 +10,7 @@ export const anatolia: Subject[] = [
     en: {
       title: 'Lake Van',
       description: 'Soda lake in eastern Turkey',
-      lead: '**Lake Van** is the largest body of water within Turkey, so rich in soda that clothes can be washed in it without soap. It lies about 1,640 metres above the sea and is some 450 metres deep. Rivers flow in but none flows out, so evaporation concentrates its salts.',
+      lead: '**Lake Van** is the largest lake in Turkey, so rich in soda that clothes can be washed in it without soap. It lies about 1,640 metres above the sea and is some 450 metres deep. Rivers flow in but none flows out, so evaporation concentrates its salts.',
       facts: [
         ['Provinces', 'Van and Bitlis'],
         ['Type', 'Soda lake'],
@@ -42,7 +42,7 @@ export const anatolia: Subject[] = [
       title: 'Van Gölü',
       redirects: ['Van Denizi'],
       description: "Doğu Anadolu'da sodalı göl",
-      lead: "**Van Gölü**, sodalı suyunda sabunsuz çamaşır yıkanabilen, yöre halkının deniz dediği, Türkiye'nin en büyük iç su kütlesidir. Denizden yaklaşık 1.640 metre yüksektedir ve derinliği 450 metreyi bulur. Dışarıya akışı olmadığından, akarsuların taşıdığı tuzlar buharlaşmayla gölde birikir.",
+      lead: "**Van Gölü**, sodalı suyunda sabunsuz çamaşır yıkanabilen, yöre halkının deniz dediği, Türkiye'nin en büyük gölüdür. Denizden yaklaşık 1.640 metre yüksektedir ve derinliği 450 metreyi bulur. Dışarıya akışı olmadığından, akarsuların taşıdığı tuzlar buharlaşmayla gölde birikir.",
       facts: [
         ['İller', 'Van ve Bitlis'],
         ['Türü', 'Sodalı göl'],
@@ -129,8 +129,8 @@ export const anatolia: Subject[] = [
   {
     topic: 'geographical',
     picture: {
-      icons: ['sunrise-over-mountains', 'horse', 'amphora'],
-      colours: ['#6d3b8e', '#2a1747'],
+      icons: ['mountain', 'balloon', 'amphora'],
+      colours: ['#ffe0b5', '#d9785b'],
     },
     en: {
       title: 'Cappadocia',

@@ -89,7 +89,7 @@ export const environment: Subject[] = [
     tr: {
       title: 'Buzul',
       description: 'Kendi ağırlığıyla hareket eden kalıcı buz kütlesi',
-      lead: "**Buzul**, kendi ağırlığıyla çok yavaş bir ırmak gibi akan, geçtiği yerde vadiler ve fiyortlar oyan dev bir donmuş su kütlesidir. Kutuplardaki örtülerle birlikte buzullar karaların yaklaşık yüzde 10'unu kaplar. Dünyadaki tatlı suyun üçte ikisinden fazlası bunlarda saklıdır.",
+      lead: "**Buzul**, kendi ağırlığıyla çok yavaş bir ırmak gibi akan, geçtiği yerde vadiler ve fiyortlar oyan dev bir buz kütlesidir. Kutuplardaki örtülerle birlikte buzullar karaların yaklaşık yüzde 10'unu kaplar. Dünyadaki tatlı suyun üçte ikisinden fazlası bunlarda saklıdır.",
       sections: [
         {
           heading: 'Kardan buza',

@@ -74,7 +74,7 @@ export const extremePlaces: Subject[] = [
   },
   {
     topic: 'geographical',
-    picture: { icons: ['camel', 'palm-tree', 'crescent-moon'], colours: ['#1b2a6b', '#8a3b62'] },
+    picture: { icons: ['camel', 'palm-tree'], colours: ['#1b2a6b', '#8a3b62'] },
     en: {
       title: 'Sahara',
       redirects: ['Sahara Desert'],

@@ -1,7 +1,8 @@
 import type { Subject } from '../subject';
 
-const MOMENT_MAGNITUDE =
-  '<msub><mi>M</mi><mi>w</mi></msub><mo>=</mo><mfrac><mn>2</mn><mn>3</mn></mfrac><mo>(</mo><msub><mi>log</mi><mn>10</mn></msub><msub><mi>M</mi><mn>0</mn></msub><mo>−</mo><mn>9.1</mn><mo>)</mo>';
+/** The offset is handed in because Turkish writes it with a decimal comma. */
+const momentMagnitude = (offset: string): string =>
+  `<msub><mi>M</mi><mi>w</mi></msub><mo>=</mo><mfrac><mn>2</mn><mn>3</mn></mfrac><mo>(</mo><msub><mi>log</mi><mn>10</mn></msub><msub><mi>M</mi><mn>0</mn></msub><mo>−</mo><mn>${offset}</mn><mo>)</mo>`;
 
 export const geology: Subject[] = [
   {
@@ -49,7 +50,7 @@ export const geology: Subject[] = [
           heading: 'Magnitude',
           parts: [
             'Size is given on the moment magnitude scale. It starts from the seismic moment, in newton-metres, which multiplies the area that broke, the distance it slipped and the stiffness of the rock:',
-            { formula: MOMENT_MAGNITUDE },
+            { formula: momentMagnitude('9.1') },
             'One step up the scale means about 32 times as much energy, and two steps mean a thousand times as much.',
           ],
         },
@@ -133,7 +134,7 @@ export const geology: Subject[] = [
           heading: 'Büyüklük',
           parts: [
             'Depremler moment büyüklüğü ölçeğiyle karşılaştırılır. Hesabın temeli, kırılan alanın, kayma miktarının ve kayacın rijitliğinin çarpımı olan, newton metre cinsinden sismik momenttir:',
-            { formula: MOMENT_MAGNITUDE },
+            { formula: momentMagnitude('9,1') },
             'Ölçekte bir birimlik artış yaklaşık 32 kat, iki birimlik artış ise bin kat enerji demektir.',
           ],
         },

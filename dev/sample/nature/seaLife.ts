@@ -3,7 +3,7 @@ import type { Subject } from '../subject';
 export const seaLife: Subject[] = [
   {
     topic: 'biology',
-    picture: { icons: ['whale', 'shrimp'], colours: ['#ffe3b3', '#f08a5d'] },
+    picture: { icons: ['whale', 'shrimp'], colours: ['#1565c0', '#061a40'] },
     en: {
       title: 'Blue whale',
       redirects: ['Balaenoptera musculus'],
@@ -71,7 +71,7 @@ export const seaLife: Subject[] = [
   },
   {
     topic: 'biology',
-    picture: { icons: ['turtle', 'water-wave', 'full-moon'], colours: ['#3d348b', '#10143a'] },
+    picture: { icons: ['turtle', 'water-wave', 'egg'], colours: ['#3d348b', '#10143a'] },
     en: {
       title: 'Loggerhead sea turtle',
       redirects: ['Caretta caretta'],

@@ -95,7 +95,7 @@ export const ancientSports: Subject[] = [
         {
           heading: 'Er meydanı',
           parts: [
-            'Pehlivanlar baştan ayağa zeytinyağına bulanır; rakiplerin birbirini yağlaması saygı gereğidir. Sağlam tutulabilecek hemen hemen tek yer, manda ya da dana derisinden dikilen kispettir. Rakibini sırtüstü çeviren, yani onun “göbeğine yıldız gösteren” ya da onu kaldırıp birkaç adım taşıyan pehlivan güreşi kazanır.',
+            'Pehlivanlar baştan ayağa zeytinyağına bulanır; rakiplerin birbirini yağlaması saygı gereğidir. Sağlam tutulabilecek hemen hemen tek yer, manda ya da dana derisinden dikilen kispettir. Rakibini göbeği göğe bakacak biçimde çeviren ya da kaldırıp birkaç adım taşıyan pehlivan güreşi kazanır.',
           ],
         },
         {

@@ -1,7 +1,8 @@
 import type { Subject } from '../subject';
 
-const RIEGEL_FORMULA =
-  '<msub><mi>T</mi><mn>2</mn></msub><mo>=</mo><msub><mi>T</mi><mn>1</mn></msub><mo>×</mo><msup><mrow><mo>(</mo><mfrac><msub><mi>D</mi><mn>2</mn></msub><msub><mi>D</mi><mn>1</mn></msub></mfrac><mo>)</mo></mrow><mn>1.06</mn></msup>';
+/** The exponent is handed in because Turkish writes it with a decimal comma. */
+const riegelFormula = (exponent: string): string =>
+  `<msub><mi>T</mi><mn>2</mn></msub><mo>=</mo><msub><mi>T</mi><mn>1</mn></msub><mo>×</mo><msup><mrow><mo>(</mo><mfrac><msub><mi>D</mi><mn>2</mn></msub><msub><mi>D</mi><mn>1</mn></msub></mfrac><mo>)</mo></mrow><mn>${exponent}</mn></msup>`;
 
 export const athletics: Subject[] = [
   {
@@ -81,7 +82,7 @@ export const athletics: Subject[] = [
           heading: 'Predicting a time',
           parts: [
             'The engineer Peter Riegel noticed that runners slow down in a regular way as races get longer. His formula estimates the time *T* for a new distance *D* from a known result:',
-            { formula: RIEGEL_FORMULA },
+            { formula: riegelFormula('1.06') },
             'By this rule, someone who runs a half marathon in two hours would need about four hours and ten minutes for the whole.',
           ],
         },
@@ -164,7 +165,7 @@ export const athletics: Subject[] = [
           heading: 'Süre tahmini',
           parts: [
             'Mühendis Peter Riegel, mesafe uzadıkça koşucuların belirli bir düzenle yavaşladığını fark etmiştir. Formülü, bilinen bir dereceden yola çıkarak yeni bir *D* mesafesi için *T* süresini tahmin eder:',
-            { formula: RIEGEL_FORMULA },
+            { formula: riegelFormula('1,06') },
             'Buna göre yarı maratonu iki saatte koşan biri, tam maratonu yaklaşık dört saat on dakikada bitirir.',
           ],
         },

@@ -3,7 +3,7 @@ import type { Subject } from '../subject';
 export const cycling: Subject[] = [
   {
     topic: 'sports',
-    picture: { icons: ['person-biking', 'sunflower', 'mountain'], colours: ['#fff6b7', '#f6b93b'] },
+    picture: { icons: ['person-biking', 'sunflower', 'mountain'], colours: ['#a8e0ff', '#4c9f70'] },
     en: {
       title: 'Tour de France',
       redirects: ['Le Tour'],

@@ -90,7 +90,7 @@ export const racketSports: Subject[] = [
       title: 'Wimbledon Tenis Turnuvası',
       redirects: ['Wimbledon'],
       description: "Londra'da düzenlenen tenis turnuvası",
-      lead: "**Wimbledon Tenis Turnuvası**, çim kortları, bembeyaz giysileri ve kremalı çileğiyle tanınan, dört Grand Slam şampiyonasının en eskisidir. İlki 1877'de Londra'da 22 oyuncuyla yapılmıştır. Dört büyük turnuva içinde hâlâ çimde oynanan tek turnuvadır.",
+      lead: "**Wimbledon Tenis Turnuvası**, çim kortları, bembeyaz giysileri ve kremalı çileğiyle tanınan, dört Grand Slam şampiyonasının en eskisidir. İlki 1877'de Londra'da 22 oyuncuyla yapılmıştır. Bu dört şampiyonadan yalnızca Wimbledon hâlâ çimde oynanır.",
       sections: [
         {
           heading: 'Çim kortlar',
@@ -107,7 +107,7 @@ export const racketSports: Subject[] = [
         {
           heading: 'Şampiyonlar',
           parts: [
-            "Teklerde Martina Navratilova dokuz, Roger Federer sekiz kez şampiyon olmuştur. Boris Becker 1985'te seribaşı olmadan kazandığında on yedi, Lottie Dod ise 1887'de yalnızca on beş yaşındaydı. Kadınlar şampiyonu gümüş bir tabak, erkekler şampiyonu da tepesinde nedeni tam bilinmeyen bir ananas bulunan yaldızlı bir kupa kaldırır.",
+            "Teklerde Martina Navratilova dokuz, Roger Federer sekiz kez şampiyon olmuştur. Boris Becker 1985'te seribaşı olmadan kazandığında on yedi, Lottie Dod ise 1887'de yalnızca on beş yaşındaydı. Kadınlar şampiyonu gümüş bir tabak, erkekler şampiyonu da yaldızlı bir kupa kaldırır. Kupanın tepesinde neden bir ananas bulunduğu tam olarak bilinmez.",
           ],
         },
       ],
