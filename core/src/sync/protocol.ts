@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import { rowSchema, type Row } from './rows';
+import { instantSchema } from './stamp';
+
+export const SYNC_LIMITS = {
+  /** Small enough to go up a poor connection within the request timeout. */
+  pushRows: 50,
+  /** Holds a full batch of the longest valid rows, even with every character escaped. */
+  pushBytes: 2_500_000,
+  pullRows: 100,
+  rowsPerAccount: 50_000,
+} as const;
+
+/** The body of `POST /sync`. */
+export interface PushRequest {
+  changes: Row[];
+}
+
+const refusalSchema = v.object({
+  /** The row's place in `changes`, since an invalid row may have no id. */
+  index: v.number(),
+  reason: v.picklist(['invalid', 'future_stamp', 'account_full']),
+});
+
+/** Every row that is not refused has been stored. */
+export const pushReplySchema = v.object({
+  refused: v.array(refusalSchema),
+  serverTime: instantSchema,
+});
+
+/** The answer to `GET /sync?since=`, in revision order. No cursor means from the start; a stale one gets 410. */
+export const pullReplySchema = v.object({
+  changes: v.array(rowSchema),
+  cursor: v.string(),
+  more: v.boolean(),
+});
+
+export type Refusal = v.InferOutput<typeof refusalSchema>;
+export type PushReply = v.InferOutput<typeof pushReplySchema>;
+export type PullReply = v.InferOutput<typeof pullReplySchema>;

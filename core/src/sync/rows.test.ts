@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import { makeCard } from '../../test/cards';
+import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../test/rows';
+import { CARD_LIMITS } from '../model/card';
+import { SYNC_LIMITS } from './protocol';
+import { rowSchema } from './rows';
+
+test.each([
+  ['the card of another article', { ...makeSaved(1), card: makeCard(2) }],
+  ['no card', { ...makeRecent(1), card: undefined }],
+  ['progress past the end', { ...makeRecent(1), progress: 1.5 }],
+  ['a stamp that is no time', { ...makeSaved(1), stamp: Number.MAX_SAFE_INTEGER }],
+  ['a date that does not exist', makeDay('2027-02-30', [1])],
+  ['more XP than a quiz pays', makeDay('2027-02-01', [1], { quizXp: 30 })],
+])('a row with %s is invalid', (_fault, row) => {
+  expect(v.is(rowSchema, row)).toBe(false);
+});
+
+test('a tombstone keeps no card, and no row keeps unknown fields', () => {
+  expect(v.parse(rowSchema, { ...makeSaved(1), deleted: true })).toEqual(makeTombstone('saved', 1));
+  expect(v.parse(rowSchema, { ...makeSaved(1), weights: { science: 1 } })).toEqual(makeSaved(1));
+});
+
+test('a day is read with its sets in order and a total that covers them', () => {
+  const untidy = makeDay('2027-02-01', [], {
+    articleIds: ['en:2', 'en:1', 'en:2'],
+    categories: ['nature', 'nature'],
+  });
+
+  expect(v.parse(rowSchema, untidy)).toEqual(
+    makeDay('2027-02-01', [1, 2], { categories: ['nature'] }),
+  );
+});
+
+test('a full batch of the longest rows fits in a request', () => {
+  const escaped = (length: number, start = '') => start.padEnd(length, '\u0001');
+  const card = {
+    ...makeCard(1),
+    title: escaped(CARD_LIMITS.title),
+    hook: escaped(CARD_LIMITS.hook),
+    description: escaped(CARD_LIMITS.description),
+    lead: escaped(CARD_LIMITS.lead),
+    imageUrl: escaped(CARD_LIMITS.url, 'https://'),
+    sourceUrl: escaped(CARD_LIMITS.url, 'https://en.wikipedia.org/'),
+  };
+  const changes = Array(SYNC_LIMITS.pushRows).fill(v.parse(rowSchema, { ...makeRecent(1), card }));
+
+  expect(JSON.stringify({ changes }).length).toBeLessThan(SYNC_LIMITS.pushBytes);
+});
