@@ -1,4 +1,4 @@
-import type { Card } from '../src/model/card';
+import { sourceUrlOf, type Card } from '../src/model/card';
 
 export function makeCard(pageId: number, overrides: Partial<Card> = {}): Card {
   const { lang = 'en', title = `Subject ${pageId}` } = overrides;
@@ -14,7 +14,7 @@ export function makeCard(pageId: number, overrides: Partial<Card> = {}): Card {
     lead: `${hook} It has a second sentence.`,
     imageUrl: null,
     imageSize: null,
-    sourceUrl: `https://${lang}.wikipedia.org/wiki/${encodeURIComponent(title.replaceAll(' ', '_'))}`,
+    sourceUrl: sourceUrlOf(lang, title),
     category: 'science',
     topic: 'physics',
     ...overrides,

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
+import type { PictureCredit } from '@learning-feed/core/picture/credit';
 
 export type ContentFault =
   /** No reply: offline, or timed out. */
@@ -22,6 +23,10 @@ export class ContentError extends Error {
     super(detail);
     this.fault = fault;
   }
+}
+
+export function isFault(error: unknown, ...faults: ContentFault[]): boolean {
+  return error instanceof ContentError && faults.includes(error.fault);
 }
 
 export interface Ask {
@@ -58,15 +63,6 @@ export interface SearchHit {
 export interface SearchResults {
   hits: SearchHit[];
   suggestion: string | null;
-}
-
-export interface PictureCredit {
-  author: string | null;
-  licence: string | null;
-  licenceUrl: string | null;
-  filePageUrl: string;
-  /** Whether the licence lets a reader pass the picture on, and the credit that it asks for is known. */
-  shareable: boolean;
 }
 
 /** Wikipedia, as the app sees it. Every method rejects with a `ContentError` and with nothing else. */

@@ -22,6 +22,19 @@ export function articleId(lang: Language, pageId: number): string {
   return `${lang}:${pageId}`;
 }
 
+/** A title as one segment of an address. */
+export function titleInPath(title: string): string {
+  return encodeURIComponent(title.replaceAll(' ', '_'));
+}
+
+/** The canonical address of a page, which leaves these few signs unescaped. */
+export function sourceUrlOf(lang: Language, title: string): string {
+  const path = titleInPath(title).replace(/%(2F|3A|2C|3B|40|24)/g, (sign) =>
+    decodeURIComponent(sign),
+  );
+  return `https://${lang}.wikipedia.org/wiki/${path}`;
+}
+
 export const cardSchema = v.pipe(
   v.object({
     id: articleIdSchema,

@@ -1,0 +1,133 @@
+import { articleId, type Candidate } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
+import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
+import { creditOf, type PictureCredit } from '@learning-feed/core/picture/credit';
+import * as v from 'valibot';
+import { cardOf, pageSchema } from './cards';
+import { ContentError, type SearchResults } from './contentSource';
+import { maybe, readJson, wellFormed } from './replies';
+
+const TOPIC_TAG = /^classification\.(?:prediction|ores)\.articletopic\/(.+)\|(\d+)$/;
+
+interface Query<Page> {
+  pages: Page[];
+  searchinfo?: { suggestion: string };
+}
+
+/** A search without hits has no `query` at all, only the mark that the batch is complete. */
+function querySchema<Page>(
+  page: v.GenericSchema<unknown, Page>,
+): v.GenericSchema<unknown, Query<Page>> {
+  const query = v.object({
+    pages: wellFormed(page),
+    searchinfo: maybe(v.object({ suggestion: v.string() })),
+  });
+
+  return v.pipe(
+    v.union([
+      v.object({ query }),
+      v.object({ batchcomplete: v.literal(true), query: v.optional(v.never()) }),
+    ]),
+    v.transform((reply) => reply.query ?? { pages: [] }),
+  );
+}
+
+const articlesSchema = querySchema(
+  v.object({
+    ...pageSchema.entries,
+    ns: v.literal(0),
+    index: maybe(v.number()),
+    length: maybe(v.number()),
+    pageprops: maybe(v.object({ disambiguation: v.string() })),
+  }),
+);
+
+const tagsSchema = querySchema(
+  v.object({
+    cirrusdoc: wellFormed(
+      v.object({ source: v.object({ weighted_tags: wellFormed(v.string()) }) }),
+    ),
+  }),
+);
+
+const webAddress = v.pipe(v.string(), v.regex(/^https?:\/\//));
+const metadata = maybe(v.object({ value: v.string() }));
+
+const filesSchema = querySchema(
+  v.object({
+    badfile: maybe(v.boolean()),
+    imageinfo: wellFormed(
+      v.object({
+        descriptionurl: webAddress,
+        extmetadata: maybe(
+          v.object({
+            Artist: metadata,
+            Attribution: metadata,
+            LicenseShortName: metadata,
+            LicenseUrl: maybe(v.object({ value: webAddress })),
+            NonFree: v.optional(v.unknown()),
+          }),
+        ),
+      }),
+    ),
+  }),
+);
+
+/** Pages arrive in no useful order; `index` is their rank. */
+function readRanked(text: string): v.InferOutput<typeof articlesSchema> {
+  const query = readJson(articlesSchema, text);
+  query.pages.sort((a, b) => (a.index ?? 0) - (b.index ?? 0));
+  return query;
+}
+
+export function readCandidates(
+  lang: Language,
+  text: string,
+  topic: Topic | null = null,
+): Candidate[] {
+  return readRanked(text).pages.map((page) => ({
+    card: cardOf(lang, page, topic),
+    bytes: page.length ?? null,
+    disambiguation: page.pageprops !== undefined,
+  }));
+}
+
+export function readSearch(lang: Language, text: string): SearchResults {
+  const { pages, searchinfo } = readRanked(text);
+
+  return {
+    suggestion: searchinfo?.suggestion ?? null,
+    hits: pages.map(({ pageid, title, description, thumbnail }) => ({
+      id: articleId(lang, pageid),
+      lang,
+      title,
+      description: description ?? null,
+      thumbnailUrl: thumbnail?.source ?? null,
+    })),
+  };
+}
+
+export function readTopics(text: string): TopicScore[] {
+  const tags = readJson(tagsSchema, text).pages[0]?.cirrusdoc[0]?.source.weighted_tags ?? [];
+
+  return tags.flatMap((tag) => {
+    const [, topic, thousandths] = TOPIC_TAG.exec(tag) ?? [];
+    return topic === undefined ? [] : [{ topic, score: Number(thousandths) / 1000 }];
+  });
+}
+
+export function readCredit(text: string, onCommons: boolean): PictureCredit {
+  const [page] = readJson(filesSchema, text).pages;
+  const [file] = page?.imageinfo ?? [];
+  if (!page || !file) throw new ContentError('missing', 'no such file');
+
+  const { Artist, Attribution, LicenseShortName, LicenseUrl, NonFree } = file.extmetadata ?? {};
+  return creditOf({
+    filePageUrl: file.descriptionurl,
+    onCommons,
+    restricted: NonFree !== undefined || page.badfile === true,
+    author: Attribution?.value || Artist?.value,
+    licence: LicenseShortName?.value,
+    licenceUrl: LicenseUrl?.value,
+  });
+}

@@ -1,0 +1,81 @@
+import type { Language } from '@learning-feed/core/model/language';
+import { withoutSyntax } from '@learning-feed/core/search/query';
+import type { Stores } from '../stores';
+import { readCandidates, readCredit, readSearch, readTopics } from './actionReplies';
+import { ContentError, type Ask, type ContentSource } from './contentSource';
+import { createGate } from './gate';
+import { fetchText } from './http';
+import { fileOf } from './images';
+import { readArticle } from './replies';
+import * as requests from './requests';
+import { readDaily, readSummary } from './restReplies';
+
+export function createWikipedia(
+  stores: Pick<Stores, 'services' | 'device' | 'lifetime'>,
+): ContentSource {
+  const gate = createGate(stores);
+
+  // The reply is read inside the gate, so that an error sent under HTTP 200 backs off too.
+  function get<T>(
+    lang: Language,
+    path: string,
+    read: (text: string) => T,
+    ask: Ask = {},
+  ): Promise<T> {
+    const url = stores.services.wikipedia.site.replace('{lang}', lang) + path;
+    return gate.pass(async () => read(await fetchText(stores, url, ask.signal)), ask);
+  }
+
+  return {
+    pausedFor: gate.pausedFor,
+
+    byTopic: (lang, search, ask) =>
+      get(
+        lang,
+        requests.topicPath(lang, search),
+        (text) => readCandidates(lang, text, search.topic),
+        ask,
+      ),
+
+    byTitles: (lang, titles, ask) =>
+      get(lang, requests.titlesPath(titles), (text) => readCandidates(lang, text), ask),
+
+    similar: (lang, title, limit, ask) =>
+      get(lang, requests.similarPath(title, limit), (text) => readCandidates(lang, text), ask),
+
+    random: (lang, ask) => get(lang, requests.RANDOM_PATH, (text) => readSummary(lang, text), ask),
+
+    daily: (lang, date, ask) =>
+      get(lang, requests.dailyPath(date), (text) => readDaily(lang, text), ask),
+
+    summary: (lang, title, ask) =>
+      get(lang, requests.pagePath('summary', title), (text) => readSummary(lang, text).card, ask),
+
+    articleHtml: (lang, title, ask) =>
+      get(lang, requests.pagePath('mobile-html', title), readArticle, ask).catch(() =>
+        get(lang, requests.pagePath('html', title), readArticle, ask),
+      ),
+
+    topics: (lang, pageId, ask) => get(lang, requests.topicsPath(pageId), readTopics, ask),
+
+    searchTitles: (lang, query, ask) =>
+      get(lang, requests.prefixSearchPath(query), (text) => readSearch(lang, text).hits, ask),
+
+    async searchText(lang, query, ask) {
+      const words = withoutSyntax(query);
+      if (words === '') return { hits: [], suggestion: null };
+      return get(lang, requests.textSearchPath(words), (text) => readSearch(lang, text), ask);
+    },
+
+    async credit(lang, imageUrl, ask) {
+      const file = fileOf(imageUrl);
+      if (!file) throw new ContentError('missing', 'not the address of a file');
+      return get(
+        lang,
+        requests.creditPath(file.name),
+        (text) => readCredit(text, file.onCommons),
+        ask,
+      );
+    },
+  };
+}

@@ -1,0 +1,57 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Framing {
+  frame: Size;
+  /** Where the picture lies, from the frame's corner. What sticks out is cropped. */
+  picture: Size & { left: number; top: number };
+}
+
+/** How much wider, or taller, than its frame a photograph may be. */
+const MOST_CROP = { sideways: 1.45, upright: 1.25 };
+const EXTREME_ASPECT = 2;
+/** A picture is never drawn larger than this many points to a pixel. */
+const MOST_ENLARGEMENT = 1.5;
+/** Heads are near the top of a portrait, so only this share of a crop comes from there. */
+const CROP_FROM_TOP = 0.15;
+const DRAWING_MARGIN = 0.04;
+
+/** Maps, diagrams and logos are nearly always drawings, and photographs JPEGs. */
+const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
+
+const clamp = (value: number, low: number, high: number): number =>
+  Math.min(high, Math.max(low, value));
+
+/** Places a picture in the room that there is: a photograph is cropped a little to fill more of it, anything else is fitted. */
+export function framing(url: string, image: Size, room: Size): Framing {
+  const aspect = image.width / image.height;
+  const croppable = isPhotograph(url) && aspect < EXTREME_ASPECT && aspect > 1 / EXTREME_ASPECT;
+  const frameAspect = croppable
+    ? clamp(room.width / room.height, aspect / MOST_CROP.sideways, aspect * MOST_CROP.upright)
+    : aspect;
+
+  const frameWidth = Math.min(
+    room.width,
+    room.height * frameAspect,
+    image.width * MOST_ENLARGEMENT,
+  );
+  const frame = { width: frameWidth, height: frameWidth / frameAspect };
+
+  // A vector drawing has no margin of its own, and would touch the frame's rounded corners.
+  const scale = /\.svg\.png$/i.test(url) ? 1 - 2 * DRAWING_MARGIN : 1;
+  const width = Math.max(frame.width, frame.height * aspect) * scale;
+  const height = width / aspect;
+  const spare = frame.height - height;
+
+  return {
+    frame,
+    picture: {
+      width,
+      height,
+      left: (frame.width - width) / 2,
+      top: spare * (spare < 0 ? CROP_FROM_TOP : 0.5),
+    },
+  };
+}
