@@ -1,0 +1,27 @@
+export const feed = {
+  filter: 'Category',
+  all: 'All',
+  notInterested: 'Not interested',
+  dismissed: "You'll see fewer like this.",
+  pictureCredit: 'Picture and credit',
+  next: 'Next card',
+  previous: 'Previous card',
+  swipeHint: 'Swipe up for the next card',
+  offline: "You're offline. Reconnect to load more.",
+  failed: "Couldn't reach Wikipedia",
+  failedHint: 'The feed will keep trying by itself.',
+  empty: 'No cards yet. Retry.',
+  showAll: 'Show all categories',
+  reasons: {
+    read: (title: string) => `Because you read ${title}`,
+    liked: (subject: string) => `You like ${subject}`,
+    word: (word: string) => `You like cards that mention “${word}”`,
+    interest: 'One of your interests',
+    variety: 'For variety',
+    filter: 'From your filter',
+    surprise: 'Something different',
+    featured: "Today's featured article",
+    onThisDay: (year: number) =>
+      year < 0 ? `On this day in ${-year} BC` : `On this day in ${year}`,
+  },
+};

@@ -1,0 +1,11 @@
+import { MAX_INTERESTS } from '@learning-feed/core/model/settings';
+
+export const onboarding = {
+  welcome: 'Learn something with every swipe',
+  promise: 'A feed of Wikipedia that follows your curiosity. No ads, no tracking.',
+  language: 'Language',
+  curious: 'What are you curious about?',
+  pick: 'Pick three to five. Your feed learns the rest.',
+  selected: (count: number) =>
+    count === MAX_INTERESTS ? `${count} selected, the most you can pick` : `${count} selected`,
+};

@@ -1,0 +1,16 @@
+export const search = {
+  field: 'Search Wikipedia',
+  invitation: 'What do you want to know?',
+  invitationHint: 'Type a title or a topic, or start from one of these.',
+  ideas: ['Black holes', 'Ancient Egypt', 'Octopus', 'Jazz', 'Volcanoes', 'Olympic Games'],
+  didYouMean: (suggestion: string) => `Did you mean “${suggestion}”?`,
+  noResults: 'No results',
+  noResultsHint: 'Check the spelling, or try fewer words.',
+  tooLong: 'That is too long to search for',
+  tooLongHint: (limit: number) => `Shorten it to ${limit} characters or fewer.`,
+  offline: "You're offline",
+  offlineHint: 'Reconnect to search. Your saved articles are in the Library.',
+  busy: 'Wikipedia is busy',
+  failed: "Couldn't reach Wikipedia",
+  failedHint: 'Try again in a moment.',
+};

@@ -1,0 +1,32 @@
+import type { Messages } from './en';
+import { about } from './tr/about';
+import { account } from './tr/account';
+import { backup } from './tr/backup';
+import { common } from './tr/common';
+import { feed } from './tr/feed';
+import { library } from './tr/library';
+import { onboarding } from './tr/onboarding';
+import { picture } from './tr/picture';
+import { progress } from './tr/progress';
+import { quiz } from './tr/quiz';
+import { reader } from './tr/reader';
+import { search } from './tr/search';
+import { settings } from './tr/settings';
+import { share } from './tr/share';
+
+export const tr: Messages = {
+  about,
+  account,
+  backup,
+  common,
+  feed,
+  library,
+  onboarding,
+  picture,
+  progress,
+  quiz,
+  reader,
+  search,
+  settings,
+  share,
+};

@@ -1,0 +1,28 @@
+import type { Messages } from '../en';
+
+export const feed: Messages['feed'] = {
+  filter: 'Kategori',
+  all: 'Tümü',
+  notInterested: 'İlgilenmiyorum',
+  dismissed: 'Benzerlerini daha az göreceksin.',
+  pictureCredit: 'Görsel ve künyesi',
+  next: 'Sonraki kart',
+  previous: 'Önceki kart',
+  swipeHint: 'Sonraki kart için yukarı kaydır',
+  offline: 'Çevrimdışısın. Devamını yüklemek için yeniden bağlan.',
+  failed: "Vikipedi'ye ulaşılamadı",
+  failedHint: 'Akış kendiliğinden yeniden deneyecek.',
+  empty: 'Henüz kart yok. Yeniden dene.',
+  showAll: 'Tüm kategorileri göster',
+  reasons: {
+    read: (title) => `${title} maddesini okuduğun için`,
+    liked: (subject) => `İlgini çekiyor: ${subject}`,
+    word: (word) => `İçinde “${word}” geçen kartları seviyorsun`,
+    interest: 'İlgi alanlarından',
+    variety: 'Çeşit olsun diye',
+    filter: 'Seçtiğin kategoriden',
+    surprise: 'Farklı bir şey',
+    featured: 'Günün seçkin maddesi',
+    onThisDay: (year) => (year < 0 ? `Tarihte bugün: MÖ ${-year}` : `Tarihte bugün: ${year}`),
+  },
+};

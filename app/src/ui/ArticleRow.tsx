@@ -1,0 +1,49 @@
+import type { Category } from '@learning-feed/core/model/category';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { space } from './theme';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail: string | null;
+  imageUrl: string | null;
+  category: Category | null;
+  onPress(): void;
+  /** A further line under the detail. */
+  children?: ReactNode;
+}
+
+/** An article in a list. */
+export function ArticleRow({
+  title,
+  detail,
+  imageUrl,
+  category,
+  onPress,
+  children,
+}: Props): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Thumbnail url={imageUrl} category={category} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="small" tone="muted" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,33 @@
+import type { Category } from '@learning-feed/core/model/category';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from './AppText';
+import { categoryLook } from './categoryLook';
+import { OVER_PICTURE, radius, space } from './theme';
+
+export function CategoryTag({ category }: { category: Category }): ReactElement {
+  const t = useMessages();
+  const { Icon, colour } = categoryLook(category);
+
+  return (
+    <View style={[styles.tag, { backgroundColor: colour }]}>
+      <Icon size={14} color={OVER_PICTURE.text} />
+      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.name}>
+        {t.common.categories[category]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.pill,
+  },
+  name: { color: OVER_PICTURE.text, fontWeight: '700' },
+});

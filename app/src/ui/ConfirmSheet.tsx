@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onClose(): void;
+  busy?: boolean;
+  /** A warning or an error, shown under the text. */
+  children?: ReactNode;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  title,
+  text,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  busy,
+  children,
+}: Props): ReactElement {
+  const t = useMessages();
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText tone="muted">{text}</AppText>
+      {children}
+      <Button kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
+      <Button kind="plain" label={t.common.cancel} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { column, space, useTheme } from './theme';
+
+interface Props {
+  children: ReactNode;
+  /** Stays in place above the content. */
+  header?: ReactNode;
+  /** Stays in place below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Set when the content is a list, which scrolls and pads itself. */
+  list?: boolean;
+  /** Set when the tab bar, not this screen, clears the home bar. */
+  tab?: boolean;
+}
+
+/** Keeps a screen's content clear of the system bars and the keyboard, in a readable column. */
+export function Screen({ children, header, footer, list, tab }: Props): ReactElement {
+  const theme = useTheme();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: theme.background }]}
+    >
+      <SafeAreaView edges={tab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
+        <View style={[styles.fill, column]}>
+          {header}
+          {list ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md, padding: space.xl, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+});

@@ -1,0 +1,72 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Rise } from './Rise';
+import { column, radius, SCRIM, space, useTheme } from './theme';
+
+interface Props {
+  title: string;
+  /** Called by the close button, a tap outside, Android's back button and Escape. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const t = useMessages();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.overlay, { paddingTop: insets.top + space.xl }]}>
+        <Rise
+          from={space.xxl}
+          style={[styles.sheet, column, { backgroundColor: theme.background }]}
+        >
+          <View style={styles.head}>
+            <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t.common.close} onPress={onClose} />
+          </View>
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </Rise>
+        {/* Last in the tree, so that focus starts inside the sheet. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: SCRIM },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.xl },
+  title: { flex: 1, paddingVertical: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xs },
+});

@@ -1,0 +1,43 @@
+import type { Category } from '@learning-feed/core/model/category';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { narrowed } from '../wikipedia/images';
+import { categoryLook } from './categoryLook';
+import { OVER_PICTURE, PLATE, radius } from './theme';
+import { WikiImage } from './WikiImage';
+
+export const THUMBNAIL_SIZE = 60;
+
+interface Props {
+  url: string | null;
+  category: Category | null;
+}
+
+/** A small square picture, over its category's gradient until it loads. */
+export function Thumbnail({ url, category }: Props): ReactElement {
+  const { Icon, gradient } = categoryLook(category);
+  const [loaded, setLoaded] = useState<string | null>();
+
+  return (
+    <View aria-hidden style={[styles.square, gradient]}>
+      <Icon size={24} color={OVER_PICTURE.muted} />
+      <WikiImage
+        key={url}
+        url={url && narrowed(url, 250)}
+        onLoad={() => setLoaded(url)}
+        style={[StyleSheet.absoluteFill, loaded === url && { backgroundColor: PLATE }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+});
