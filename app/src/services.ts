@@ -1,6 +1,6 @@
 import type { Language } from '@learning-feed/core/model/language';
 import type { Random } from '@learning-feed/core/model/random';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { HostInstance } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -81,6 +81,16 @@ export interface WebPageProps {
   onError(): void;
 }
 
+export interface PagerInputProps {
+  /** False while another screen covers the feed. */
+  active: boolean;
+  /** The pages are being held this far from their rest, towards the next one. */
+  onDrag(distance: number): void;
+  /** A gesture ended: go one page back, stay, or go one on. */
+  onTurn(step: number): void;
+  children: ReactNode;
+}
+
 export interface WikipediaAddress {
   /** Without a closing slash; `{lang}` stands for the edition. */
   site: string;
@@ -106,4 +116,6 @@ export interface Services {
   sharing: Sharing;
   documents: Documents;
   WebPage: ComponentType<WebPageProps>;
+  /** Turns the feed's pages by wheel, keys and pointer. Null on phones, whose scroll view does it. */
+  PagerInput: ComponentType<PagerInputProps> | null;
 }

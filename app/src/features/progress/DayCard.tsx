@@ -1,0 +1,3 @@
+export function DayCard(): null {
+  return null;
+}

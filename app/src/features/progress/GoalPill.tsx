@@ -1,0 +1,3 @@
+export function GoalPill(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuizActions(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RememberedPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OriginalScreen(): null {
+  return null;
+}

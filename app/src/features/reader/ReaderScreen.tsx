@@ -1,0 +1,3 @@
+export function ReaderScreen(): null {
+  return null;
+}

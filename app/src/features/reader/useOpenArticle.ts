@@ -1,0 +1,21 @@
+import type { Card } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
+import { useAppNavigation, type Routes } from '../../shell/routes';
+import { useStores } from '../../shell/storesContext';
+
+export const cardKey = (lang: Language, title: string): string[] => ['card', lang, title];
+
+/** Opens the reader. Given a whole card, it has something to show before any request. */
+export function useOpenArticle(): (article: Card | Routes['Reader']) => void {
+  const { queries } = useStores();
+  const navigation = useAppNavigation();
+
+  return (article) => {
+    // The second tap of a double tap arrives when this screen is already covered.
+    if (!navigation.isFocused()) return;
+
+    const { lang, title } = article;
+    if ('hook' in article) queries.setQueryData(cardKey(lang, title), article);
+    navigation.push('Reader', 'hook' in article ? { lang, title } : article);
+  };
+}

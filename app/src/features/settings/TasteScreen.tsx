@@ -1,0 +1,3 @@
+export function TasteScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareSheet(): null {
+  return null;
+}

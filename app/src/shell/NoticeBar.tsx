@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Rise } from '../ui/Rise';
+import { column, DARK, radius, space, ThemeContext } from '../ui/theme';
+import { useStores } from './storesContext';
+
+const SHOWN_MS = 6000;
+/** Clears the feed's filter row above, or the tab bar below. */
+const BAR_CLEARANCE = 72;
+
+/** On the feed the notice sits at the top, since the card's buttons are at the bottom. */
+export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
+  const t = useMessages();
+  const insets = useSafeAreaInsets();
+  const { notice, hide, undo } = useStore(useStores().notices);
+  const place = atTop
+    ? { top: insets.top + BAR_CLEARANCE }
+    : { bottom: insets.bottom + BAR_CLEARANCE };
+
+  useEffect(() => {
+    if (!notice) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text(t));
+    const timer = setTimeout(hide, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice, hide, t]);
+
+  return (
+    <View role="status" aria-live="polite" style={[styles.place, place]}>
+      {notice && (
+        <ThemeContext value={DARK}>
+          <Rise style={[styles.bar, column]}>
+            <AppText variant="small" style={styles.text}>
+              {notice.text(t)}
+            </AppText>
+            {notice.undo && <Button kind="plain" label={t.common.undo} onPress={undo} />}
+          </Rise>
+        </ThemeContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.xl, right: space.xl, pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    backgroundColor: DARK.line,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
+  },
+  text: { flex: 1, padding: space.lg },
+});

@@ -1,0 +1,67 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Flame from 'lucide-react-native/icons/flame';
+import Layers from 'lucide-react-native/icons/layers';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from '../ui/AppText';
+import { column, DARK, OVER_PICTURE, space, useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import type { TabRoutes } from './routes';
+
+const ICONS = { Feed: Layers, Search, Library: Bookmark, Progress: Flame, Settings };
+const UNDER_FEED = { ...DARK, surface: OVER_PICTURE.background, accent: OVER_PICTURE.accent };
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const t = useMessages();
+  const appTheme = useTheme();
+  const names = state.routeNames as (keyof TabRoutes)[];
+  const theme = names[state.index] === 'Feed' ? UNDER_FEED : appTheme;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, backgroundColor: theme.surface, borderColor: theme.line },
+      ]}
+    >
+      <View role="tablist" style={[styles.tabs, column]}>
+        {names.map((name, index) => {
+          const Icon = ICONS[name];
+          const selected = index === state.index;
+          const color = selected ? theme.accent : theme.muted;
+
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon size={22} color={color} />
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={[{ color }, selected && styles.selected]}
+              >
+                {t.common.tabs[name]}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  selected: { fontWeight: '600' },
+});

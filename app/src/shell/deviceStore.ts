@@ -1,0 +1,49 @@
+import { localDate, msUntilMidnight, type CalendarDate } from '@learning-feed/core/model/calendar';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Stores } from '../stores';
+
+interface DeviceState {
+  /** Null until the system knows. False can be stale, so it never forbids a request that the reader asks for. */
+  online: boolean | null;
+  inFront: boolean;
+  /** Moves on at midnight and on return to the app. */
+  today: CalendarDate;
+}
+
+export type DeviceStore = StoreApi<DeviceState>;
+
+/** A timer does not notice the clock or the time zone being changed, so the date is checked this often. */
+const DATE_CHECK_MS = 60_000;
+
+export function createDeviceStore({
+  services,
+  lifetime,
+}: Pick<Stores, 'services' | 'lifetime'>): DeviceStore {
+  const { clock, device } = services;
+  const today = (): CalendarDate => localDate(clock.now(), clock.utcOffset());
+  const store = createStore<DeviceState>(() => ({ online: null, inFront: true, today: today() }));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function watchDate(inFront: boolean): void {
+    clearTimeout(timer);
+    const before = store.getState();
+    if (before.inFront !== inFront || before.today !== today())
+      store.setState({ inFront, today: today() });
+    if (!inFront) return;
+
+    const wait = Math.min(DATE_CHECK_MS, msUntilMidnight(clock.now(), clock.utcOffset()));
+    timer = setTimeout(() => watchDate(true), wait);
+  }
+
+  watchDate(true);
+  const stopConnection = device.onConnection((online) => store.setState({ online }));
+  const stopForeground = device.onForeground(watchDate);
+
+  lifetime.addEventListener('abort', () => {
+    clearTimeout(timer);
+    stopConnection();
+    stopForeground();
+  });
+
+  return store;
+}

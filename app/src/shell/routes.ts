@@ -1,0 +1,34 @@
+import type { Language } from '@learning-feed/core/model/language';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Feed: undefined;
+  Search: undefined;
+  Library: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  Interests: undefined;
+  AccountOffer: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Reader: { lang: Language; title: string; anchor?: string };
+  Original: { lang: Language; title: string };
+  Quiz: undefined;
+  Review: undefined;
+  Taste: undefined;
+  About: undefined;
+  SignIn: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

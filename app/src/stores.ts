@@ -1,0 +1,89 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createAccount, type Account } from './features/account/account';
+import { createFeedStore, type FeedStore } from './features/feed/feedStore';
+import { createPagerStore, type PagerStore } from './features/feed/pager/pagerStore';
+import { createProfileStore, type ProfileStore } from './features/feed/profileStore';
+import { createLibraryStore, type LibraryStore } from './features/library/libraryStore';
+import { createProgressStore, type ProgressStore } from './features/progress/progressStore';
+import { createQuizStore, type QuizStore } from './features/quiz/quizStore';
+import { createReviewStore, type ReviewStore } from './features/quiz/reviewStore';
+import { createArticleStore, type ArticleStore } from './features/reader/articleStore';
+import { createSettingsStore, type SettingsStore } from './features/settings/settingsStore';
+import { createShareStore, type ShareStore } from './features/share/shareStore';
+import type { Services } from './services';
+import { createDeviceStore, type DeviceStore } from './shell/deviceStore';
+import { createNoticeStore, type NoticeStore } from './shell/noticeStore';
+import { createReplica, type Replica } from './storage/replica';
+import { createStorage, type Storage } from './storage/storage';
+import { createWikipedia } from './wikipedia/client';
+import type { ContentSource } from './wikipedia/contentSource';
+import { createQueries } from './wikipedia/queries';
+
+export interface Stores {
+  services: Services;
+  /** Ends with `stop`. Timers and subscriptions end with it, and nothing more is stored. */
+  lifetime: AbortSignal;
+  stop(): void;
+  restart(): void;
+
+  notices: NoticeStore;
+  storage: Storage;
+  device: DeviceStore;
+  wikipedia: ContentSource;
+  queries: QueryClient;
+  replica: Replica;
+  settings: SettingsStore;
+
+  profile: ProfileStore;
+  feed: FeedStore;
+  pager: PagerStore;
+  library: LibraryStore;
+  articles: ArticleStore;
+  review: ReviewStore;
+  progress: ProgressStore;
+  quiz: QuizStore;
+  share: ShareStore;
+  account: Account | null;
+}
+
+/** Builds the stores in layers: each may use those of the layers before it. */
+export function createStores(
+  given: Pick<Stores, 'services' | 'lifetime' | 'stop' | 'restart'>,
+): Stores {
+  const notices = createNoticeStore();
+  const onWriteFailure = (): void => notices.getState().show({ text: (t) => t.common.writeFailed });
+
+  const platform = {
+    ...given,
+    notices,
+    storage: createStorage({ ...given, onWriteFailure }),
+    device: createDeviceStore(given),
+  };
+  const data = {
+    ...platform,
+    wikipedia: createWikipedia(platform),
+    queries: createQueries(platform),
+    replica: createReplica(platform),
+    settings: createSettingsStore(platform),
+  };
+  const learning = {
+    ...data,
+    profile: createProfileStore(data),
+    review: createReviewStore(data),
+  };
+  const reading = {
+    ...learning,
+    feed: createFeedStore(learning),
+    library: createLibraryStore(learning),
+    articles: createArticleStore(learning),
+    progress: createProgressStore(learning),
+  };
+
+  return {
+    ...reading,
+    pager: createPagerStore(reading),
+    quiz: createQuizStore(reading),
+    share: createShareStore(),
+    account: createAccount(data),
+  };
+}

@@ -1,0 +1,63 @@
+import { randomFor } from '../../dev/wikipedia/seeded';
+import type { Services } from '../src/services';
+import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
+import { memoryDisk, memoryFiles, memorySecret } from './memory';
+
+function emitter<T>() {
+  const listeners = new Set<(value: T) => void>();
+  return {
+    emit: (value: T) => listeners.forEach((listener) => listener(value)),
+    listen(listener: (value: T) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/** A device in memory, with no network unless one is given. Launch twice on it to restart. */
+export function fakeServices(overrides: Partial<Services> = {}) {
+  const disk = memoryDisk();
+  const connection = emitter<boolean | null>();
+  const foreground = emitter<boolean>();
+
+  const services: Services = {
+    wikipedia: { ...LIVE_WIKIPEDIA, headers: {} },
+    accountServer: null,
+    fetch: () => Promise.reject(new TypeError('Network request failed')),
+    openStore: disk.openStore,
+    files: memoryFiles(),
+    secrets: memorySecret(),
+    clock: { now: () => Date.now(), utcOffset: () => 180 },
+    random: randomFor('app'),
+    device: {
+      language: 'en',
+      onConnection: connection.listen,
+      onForeground: foreground.listen,
+      haptic() {},
+      async openUrl() {},
+    },
+    sharing: {
+      capture: async () => 'file:///card.png',
+      shareImage: async () => 'shared',
+      shareLink: async () => 'shared',
+    },
+    documents: { save: async () => true, pick: async () => null },
+    WebPage: () => null,
+    PagerInput: null,
+    ...overrides,
+  };
+
+  return { ...services, disk, setOnline: connection.emit, setInFront: foreground.emit };
+}
+
+/** The services that lead the real client to a running stand-in. */
+export function reaching({
+  site,
+  origin,
+}: {
+  site: string;
+  origin: string;
+}): Pick<Services, 'wikipedia' | 'fetch'> {
+  const headers = { 'User-Agent': 'LearningFeed/1.0 (https://example.org/contact)' };
+  return { wikipedia: { site, imageOrigins: [origin], headers }, fetch };
+}

@@ -1,0 +1,44 @@
+import type { FileStore, KeyValueStore, SecretStore } from '../src/services';
+
+/** Key-value stores in memory. While `full` is set, every write fails. */
+export function memoryDisk() {
+  const stores = new Map<string, Map<string, string>>();
+
+  const disk = {
+    full: false,
+    openStore(name: string): KeyValueStore {
+      const values = stores.get(name) ?? new Map<string, string>();
+      stores.set(name, values);
+
+      return {
+        get: (key) => values.get(key),
+        set(key, value) {
+          if (disk.full) throw new Error('No space left on device');
+          values.set(key, value);
+        },
+        remove: (key) => void values.delete(key),
+        keys: () => [...values.keys()],
+      };
+    },
+  };
+  return disk;
+}
+
+export function memoryFiles(files = new Map<string, string>()): FileStore {
+  return {
+    read: async (name) => files.get(name) ?? null,
+    write: async (name, text) => void files.set(name, text),
+    download: async (name, url) => void files.set(name, url),
+    uri: async (name) => (files.has(name) ? `file:///${name}` : null),
+    remove: async (name) => void files.delete(name),
+    clear: async () => files.clear(),
+  };
+}
+
+export function memorySecret(secret: string | null = null): SecretStore {
+  return {
+    read: async () => secret,
+    write: async (value) => void (secret = value),
+    clear: async () => void (secret = null),
+  };
+}
