@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
+import { FeedHeader } from './FeedHeader';
+import { Pager } from './pager/Pager';
+
+export function FeedScreen(): ReactElement {
+  const [size, onLayout] = useSize();
+
+  return (
+    <ThemeContext value={OVER_PICTURE}>
+      <View testID="feed" onLayout={onLayout} style={styles.screen}>
+        <FeedHeader />
+        {/* A new height makes a new pager, which opens on the same card. */}
+        {size && <Pager key={size.height} size={size} />}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: OVER_PICTURE.background },
+});

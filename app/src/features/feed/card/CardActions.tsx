@@ -1,0 +1,47 @@
+import type { Card } from '@learning-feed/core/model/card';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { useStores } from '../../../shell/storesContext';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { space } from '../../../ui/theme';
+import { SaveButton } from '../../library/SaveButton';
+
+export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
+  const t = useMessages();
+  const { pager, share } = useStores();
+
+  return (
+    <View style={styles.actions}>
+      <Button icon={BookOpen} label={t.common.open} onPress={onOpen} style={styles.open} />
+      <SaveButton disc card={card} />
+      <IconButton
+        disc
+        icon={Share2}
+        label={t.common.share}
+        onPress={() => share.getState().open(card)}
+      />
+      <IconButton
+        disc
+        icon={EyeOff}
+        label={t.feed.notInterested}
+        onPress={() => pager.getState().dismiss(card.id)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.sm,
+  },
+  open: { flexGrow: 1, paddingHorizontal: space.md },
+});

@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useStores } from '../../../shell/storesContext';
+import { OffScreenContext } from '../../../ui/Touchable';
+import { DayCard } from '../../progress/DayCard';
+import { FeedCard } from '../card/FeedCard';
+import { HEADER_HEIGHT } from '../FeedHeader';
+import { EndPage } from './EndPage';
+import type { Page } from './pagerStore';
+
+const Content = memo(function Content({ page }: { page: Page }): ReactElement {
+  if (page === 'end') return <EndPage />;
+  if (page === 'day') return <DayCard />;
+  return <FeedCard card={page.card} reason={page.reason} />;
+});
+
+/** One screenful, below the header. Only the page in view is there for screen readers and the keyboard. */
+export function FeedPage({ page, height }: { page: Page; height: number }): ReactElement {
+  const offScreen = useStore(useStores().pager, ({ pages, position }) => pages[position] !== page);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      role="article"
+      aria-hidden={offScreen}
+      style={{ height, paddingTop: insets.top + HEADER_HEIGHT, overflow: 'hidden' }}
+    >
+      <OffScreenContext value={offScreen}>
+        <Content page={page} />
+      </OffScreenContext>
+    </View>
+  );
+}
