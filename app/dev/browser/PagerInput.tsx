@@ -1,0 +1,84 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PointerEvent,
+  type ReactElement,
+} from 'react';
+import type { PagerInputProps } from '../../src/services';
+import { createWheelReader } from './wheelGesture';
+
+const KEYS: Record<string, number> = { ArrowDown: 1, PageDown: 1, ' ': 1, ArrowUp: -1, PageUp: -1 };
+/** A press becomes a drag after this many pixels, and turns the page after that many. */
+const DRAG_FROM = 8;
+const TURN_FROM = 40;
+
+/** A browser's own snapping takes a hard fling over several cards, and a light wheel tick over none. */
+export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps): ReactElement {
+  const frame = useRef<HTMLDivElement>(null);
+  const press = useRef<{ y: number; dragging: boolean } | null>(null);
+  const [readWheel] = useState(createWheelReader);
+
+  function turn(step: number): void {
+    // Focus must not stay behind, on a button of the card that leaves.
+    if (frame.current?.contains(document.activeElement)) frame.current.focus();
+    onTurn(step);
+  }
+
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const step = KEYS[event.key];
+    const pressesButton =
+      event.key === ' ' && document.activeElement?.matches('button, [tabindex="0"]');
+    if (step === undefined || pressesButton || document.querySelector('[aria-modal]')) return;
+
+    event.preventDefault();
+    if (!event.repeat) turn(step);
+  });
+
+  useEffect(() => {
+    if (!active) return;
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [active]);
+
+  function move(event: PointerEvent): void {
+    if (!press.current || !event.isPrimary || event.buttons === 0) return;
+
+    const distance = press.current.y - event.clientY;
+    if (!press.current.dragging && Math.abs(distance) > DRAG_FROM) {
+      press.current.dragging = true;
+      event.currentTarget.setPointerCapture(event.pointerId);
+    }
+    if (press.current.dragging) onDrag(distance);
+  }
+
+  function release(event: PointerEvent): void {
+    if (!event.isPrimary) return;
+    if (press.current?.dragging) {
+      const distance = event.type === 'pointerup' ? press.current.y - event.clientY : 0;
+      turn(Math.abs(distance) > TURN_FROM ? Math.sign(distance) : 0);
+    }
+    press.current = null;
+  }
+
+  return (
+    <div
+      ref={frame}
+      tabIndex={-1}
+      className="pager"
+      onWheel={(event) => {
+        const step = event.ctrlKey ? 0 : readWheel(event);
+        if (step !== 0) turn(step);
+      }}
+      onPointerDown={({ clientY, isPrimary, button }) => {
+        if (isPrimary && button === 0) press.current = { y: clientY, dragging: false };
+      }}
+      onPointerMove={move}
+      onPointerUp={release}
+      onPointerCancel={release}
+    >
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { App } from '../../src/App';
+import type { Launch } from '../../src/launch';
+import { linking } from './linking';
+
+const SAMPLE_LABEL = { en: 'Sample content', tr: 'Örnek içerik' };
+
+/** The app, and the page around it. */
+export function Preview({ launch, standIn }: { launch: Launch; standIn: boolean }): ReactElement {
+  const { settings } = useStore(launch).stores;
+  const language = useStore(settings, (state) => state.language);
+  const theme = useStore(settings, (state) => state.theme);
+
+  useEffect(() => {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  }, [language, theme]);
+
+  return (
+    <>
+      <App launch={launch} linking={linking} />
+      {standIn && <span className="sample-label">{SAMPLE_LABEL[language]}</span>}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Device, Unsubscribe } from '../../src/services';
+
+function listen(target: EventTarget, events: string[], listener: () => void): Unsubscribe {
+  const listening = new AbortController();
+  for (const event of events)
+    target.addEventListener(event, listener, { signal: listening.signal });
+  listener();
+  return () => listening.abort();
+}
+
+export const device: Device = {
+  language: navigator.language.startsWith('tr') ? 'tr' : 'en',
+  onConnection: (listener) =>
+    listen(window, ['online', 'offline'], () => listener(navigator.onLine)),
+  onForeground: (listener) =>
+    listen(document, ['visibilitychange'], () => listener(document.visibilityState === 'visible')),
+  haptic() {},
+  async openUrl(url) {
+    window.open(url, '_blank', 'noopener,noreferrer');
+  },
+};

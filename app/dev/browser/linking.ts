@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../../src/shell/routes';
+
+/** Gives each screen an address, so that the browser's Back and Reload work. */
+export const linking: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Feed: '',
+          Search: 'search',
+          Library: 'library',
+          Progress: 'progress',
+          Settings: 'settings',
+        },
+      },
+      Welcome: 'welcome',
+      Interests: 'welcome/interests',
+      AccountOffer: 'welcome/account',
+      Reader: 'read/:lang(en|tr)/:title',
+      Original: 'original/:lang(en|tr)/:title',
+      Quiz: 'quiz',
+      Review: 'review',
+      Taste: 'taste',
+      About: 'about',
+      SignIn: 'sign-in',
+    },
+  },
+};

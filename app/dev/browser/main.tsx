@@ -1,0 +1,20 @@
+import { createRoot } from 'react-dom/client';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { launchApp } from '../../src/launch';
+import type { DevSettings } from '../devSettings';
+import { Preview } from './Preview';
+import { browserServices } from './services';
+
+declare const devSettings: DevSettings;
+
+// gifted-charts asks for a gradient package unless it is told of a React Native that has gradients.
+Object.assign(Platform, {
+  constants: { ...Platform.constants, reactNativeVersion: { major: 0, minor: 89, patch: 1 } },
+});
+// Hides the tabs that are not in view, from the keyboard too, as phones do.
+enableScreens();
+
+createRoot(document.getElementById('app') as HTMLElement).render(
+  <Preview launch={launchApp(browserServices(devSettings))} standIn={devSettings.standIn} />,
+);

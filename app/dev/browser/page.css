@@ -1,0 +1,57 @@
+html {
+  height: 100%;
+  overflow: hidden;
+  background: light-dark(#d9d6cf, #050608);
+}
+
+body {
+  height: 100%;
+  margin: 0 auto;
+  /* Makes the body, not the window, the frame of sheets and other fixed elements. */
+  contain: strict;
+}
+
+#app {
+  display: flex;
+  height: 100%;
+}
+
+#app * {
+  scrollbar-width: none;
+}
+
+.pager {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  outline: none;
+  user-select: none;
+}
+
+.pager * {
+  touch-action: none;
+}
+
+.sample-label {
+  position: fixed;
+  top: 0;
+  left: 50%;
+  translate: -50%;
+  padding: 0 8px 1px;
+  border-radius: 0 0 8px 8px;
+  background: #fbbf24;
+  color: #16181d;
+  font:
+    600 10px/13px system-ui,
+    sans-serif;
+  pointer-events: none;
+}
+
+/* A desktop window shows a phone. A tablet, which has no mouse, gets the tablet layout. */
+@media (width > 600px) and (hover: hover) {
+  body {
+    width: 420px;
+    box-shadow: 0 0 48px rgb(0 0 0 / 25%);
+  }
+}

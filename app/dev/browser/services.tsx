@@ -1,0 +1,45 @@
+import { systemClock } from '../../src/shell/systemClock';
+import type { Services } from '../../src/services';
+import type { DevSettings } from '../devSettings';
+import { device } from './device';
+import { documents, sharing } from './handOver';
+import { PagerInput } from './PagerInput';
+import { indexedFiles, localSecret, localStore } from './storage';
+
+export function browserServices({
+  site,
+  imageOrigins,
+  accountServer,
+  dataName,
+}: DevSettings): Services {
+  /** "View original" shows the page of whichever Wikipedia is in use. */
+  const onSite = (url: string): string =>
+    url.replace(/^https:\/\/(\w+)\.wikipedia\.org/, (_origin, lang: string) =>
+      site.replace('{lang}', lang),
+    );
+
+  return {
+    // A browser sends its own User-Agent, and any header of ours would cost a preflight.
+    wikipedia: { site, imageOrigins, headers: {} },
+    accountServer,
+    fetch: (url, init) => fetch(url, init),
+    openStore: (name) => localStore(`${dataName}/${name}/`),
+    files: indexedFiles(dataName),
+    secrets: localSecret(`${dataName}/secret`),
+    clock: systemClock,
+    random: Math.random,
+    device,
+    sharing,
+    documents,
+    PagerInput,
+    WebPage: ({ url, title, onLoad }) => (
+      <iframe
+        src={onSite(url)}
+        title={title}
+        sandbox="allow-same-origin allow-scripts"
+        onLoad={onLoad}
+        style={{ flex: 1, border: 0, background: 'white' }}
+      />
+    ),
+  };
+}

@@ -1,0 +1,45 @@
+import react from '@vitejs/plugin-react';
+import type { InlineConfig, Plugin } from 'vite';
+import type { DevSettings } from '../devSettings';
+
+// Libraries that draw or handle gestures ship their own `.web` files. The app has none.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+const reactNativeGlobals: Plugin = {
+  name: 'react-native-globals',
+  config: (_config, { command }) => ({
+    define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
+  }),
+};
+
+export function viteConfig(): InlineConfig {
+  return {
+    configFile: false,
+    root: import.meta.dirname,
+    cacheDir: '../../.cache/vite',
+    logLevel: 'warn',
+    plugins: [react(), reactNativeGlobals],
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+    optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+    build: { chunkSizeWarningLimit: 2500 },
+  };
+}
+
+export function devSettingsPlugin(settings: DevSettings): Plugin {
+  const json = JSON.stringify(settings).replaceAll('<', '\\u003c');
+
+  return {
+    name: 'dev-settings',
+    transformIndexHtml: () => [{ tag: 'script', children: `window.devSettings = ${json};` }],
+  };
+}
