@@ -1,3 +1,4 @@
+import { titleInPath } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 
 /** MediaWiki's form of a title: single spaces, a capital first letter and no fragment. */
@@ -22,7 +23,7 @@ export function titleKey(title: string): string {
 
 /** A title as it stands in a link, where MediaWiki leaves some punctuation as it is. */
 export function titlePath(title: string): string {
-  return encodeURIComponent(titleKey(title)).replace(/%(2F|3A|2C|3B|40|24)/g, decodeURIComponent);
+  return titleInPath(title).replace(/%(2F|3A|2C|3B|40|24)/g, decodeURIComponent);
 }
 
 export function canonicalUrl(lang: Language, title: string): string {

@@ -105,9 +105,7 @@ export function generatedPage(order: Order): Page {
       disambiguation,
     } = pick(Object.values(FLAWS), random);
     const wording = { title: fill(title), description: fill(description), lead: fill(lead) };
-    return writtenPage(lang, { ...common, ...wording, bytes, disambiguation }, () => ({
-      sections: [],
-    }));
+    return writtenPage(lang, { ...common, ...wording, bytes, disambiguation });
   }
 
   const lead = fill(

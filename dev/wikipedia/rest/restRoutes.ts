@@ -1,9 +1,9 @@
+import { titleInPath } from '@learning-feed/core/model/card';
 import { shuffled } from '@learning-feed/core/model/random';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { HtmlForm } from '../content';
 import type { Edition } from '../edition';
 import { randomFor } from '../seeded';
-import { titleKey } from '../titles';
 import { createDailyFeed } from './dailyFeed';
 import { summaryOf } from './summary';
 
@@ -46,7 +46,7 @@ export function restRoutes(app: FastifyInstance, edition: Edition): void {
   app.get(`${rest}/page/random/summary`, (_request, reply) => {
     const [page] = shuffled(edition.drawable([], 1), random);
     if (!page) return missing(reply);
-    return reply.redirect(`${rest}/page/summary/${encodeURIComponent(titleKey(page.title))}`, 303);
+    return reply.redirect(`${rest}/page/summary/${titleInPath(page.title)}`, 303);
   });
 
   app.get(`${rest}/page/related/:title`, (_request, reply) =>

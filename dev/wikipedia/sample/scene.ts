@@ -5,11 +5,12 @@ import { resolve } from 'node:path';
 import sharp from 'sharp';
 import type { Picture } from '../../sample/subject';
 import type { Artwork } from '../pictures/mediaFile';
-import { pick, randomFor } from '../seeded';
+import { itemAt, pick, randomFor } from '../seeded';
 
 const WIDTH = 1200;
 const HEIGHTS = [800, 800, 800, 900, 900, 1100];
-const NOTO_SIZE = 128;
+/** Flat, bright colours fringe at a photograph's settings. */
+const CRISP = { quality: 90, chromaSubsampling: '4:4:4' };
 
 const NOTO_CREDIT = {
   artist: 'Google (Noto Emoji)',
@@ -17,21 +18,24 @@ const NOTO_CREDIT = {
   licenceUrl: 'https://www.apache.org/licenses/LICENSE-2.0',
 };
 
-/** Where one, two or three icons stand, in shares of the picture: centre, foot and size. */
-const PLACES = [
-  [{ x: 0.5, foot: 0.82, size: 0.44 }],
+/** In shares of the picture. On land an icon stands on `foot`; in space it is centred on `afloat`. */
+type Place = Record<'x' | 'foot' | 'afloat' | 'size', number>;
+
+/** For one, two and three icons. */
+const PLACES: Place[][] = [
+  [{ x: 0.5, foot: 0.82, afloat: 0.5, size: 0.44 }],
   [
-    { x: 0.41, foot: 0.83, size: 0.42 },
-    { x: 0.73, foot: 0.8, size: 0.21 },
+    { x: 0.41, foot: 0.83, afloat: 0.53, size: 0.42 },
+    { x: 0.73, foot: 0.8, afloat: 0.3, size: 0.21 },
   ],
   [
-    { x: 0.5, foot: 0.83, size: 0.39 },
-    { x: 0.79, foot: 0.8, size: 0.18 },
-    { x: 0.21, foot: 0.79, size: 0.16 },
+    { x: 0.5, foot: 0.83, afloat: 0.5, size: 0.39 },
+    { x: 0.79, foot: 0.8, afloat: 0.29, size: 0.18 },
+    { x: 0.21, foot: 0.79, afloat: 0.72, size: 0.16 },
   ],
 ];
 
-export type Setting = 'land' | 'space';
+type Setting = 'land' | 'space';
 type Icons = Record<string, { body: string } | undefined>;
 
 let icons: Promise<Icons> | undefined;
@@ -66,18 +70,24 @@ function backdrop(setting: Setting, height: number, random: Random): string {
   );
 }
 
+function figure(body: string, place: Place, setting: Setting, height: number): string {
+  const size = place.size * WIDTH;
+  const x = place.x * WIDTH;
+  const top = setting === 'space' ? place.afloat * height - size / 2 : place.foot * height - size;
+
+  // A viewport of its own clips the spare drawings that some icons keep beside their square.
+  const icon = `<svg x="${x - size / 2}" y="${top}" width="${size}" height="${size}" viewBox="0 0 128 128">${body}</svg>`;
+  const shadow = `<ellipse cx="${x}" cy="${top + 0.97 * size}" rx="${0.52 * size}" ry="${0.08 * size}" fill="url(#shadow)"/>`;
+  return setting === 'space' ? icon : shadow + icon;
+}
+
+/** The subject is drawn last, in front of the others. */
 function cast(names: string[], set: Icons, setting: Setting, height: number): string {
-  const figures = (PLACES[names.length - 1] ?? []).map((place, index) => {
-    const size = place.size * WIDTH;
-    const x = place.x * WIDTH;
-    // In space nothing stands: the subject is in the middle, with one neighbour above and one below.
-    const afloat = height * ([0.5, 0.29, 0.72][index] ?? 0) + size / 2;
-    const foot = setting === 'space' ? afloat : place.foot * height;
-    const shadow = `<ellipse cx="${x}" cy="${foot - 0.03 * size}" rx="${0.52 * size}" ry="${0.08 * size}" fill="url(#shadow)"/>`;
-    const transform = `translate(${x - size / 2} ${foot - size}) scale(${size / NOTO_SIZE})`;
-    return `${setting === 'land' ? shadow : ''}<g transform="${transform}">${set[names[index] ?? '']?.body ?? ''}</g>`;
-  });
-  return figures.reverse().join('');
+  const places = itemAt(PLACES, names.length - 1);
+  return names
+    .map((name, index) => figure(set[name]?.body ?? '', itemAt(places, index), setting, height))
+    .reverse()
+    .join('');
 }
 
 function sceneSvg(
@@ -110,6 +120,8 @@ export function scene(picture: Picture, setting: Setting): Artwork {
     format: 'jpeg',
     credit: NOTO_CREDIT,
     open: async () =>
-      sharp(Buffer.from(sceneSvg(picture, await notoIcons(), setting, height, randomFor(key)))),
+      sharp(
+        Buffer.from(sceneSvg(picture, await notoIcons(), setting, height, randomFor(key))),
+      ).jpeg(CRISP),
   };
 }

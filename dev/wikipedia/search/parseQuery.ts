@@ -93,8 +93,10 @@ function keywordFilter(keyword: string, value: string, edition: Edition, query: 
   }
 }
 
-export function parseQuery(search: string, edition: Edition): Query {
-  checkLength(search, LONGEST_QUERY);
+export function parseQuery(sent: string, edition: Edition): Query {
+  checkLength(sent, LONGEST_QUERY);
+  // A question mark is dropped unless it is escaped, even in a title.
+  const search = sent.replace(/\\?\?/g, (mark) => (mark === '?' ? ' ' : '?'));
   const query: Query = { filters: [], words: [], topics: [], like: null, warnings: [] };
 
   // This keyword counts only at the start, and takes all that follows for titles.
