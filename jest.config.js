@@ -47,7 +47,7 @@ const phone = (platform) => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: ['**/*.test.tsx'],
   transform: {
-    [sources]: ['babel-jest', { configFile: `${import.meta.dirname}/app/babel.config.js` }],
+    [sources]: ['babel-jest', { configFile: `${import.meta.dirname}/app/babel.config.cjs` }],
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/app/test/setup.ts'],
 });

@@ -87,9 +87,9 @@ export const SERIF = Platform.select({
 export const NATIVE_DRIVER = Platform.select({ native: true, default: false });
 
 export const type = {
-  display: { fontFamily: SERIF, fontSize: 32, lineHeight: 39, fontWeight: '700' },
-  title: { fontFamily: SERIF, fontSize: 21, lineHeight: 27, fontWeight: '700' },
-  rowTitle: { fontFamily: SERIF, fontSize: 17, lineHeight: 22, fontWeight: '700' },
+  display: { fontFamily: SERIF, fontSize: 31, lineHeight: 41, fontWeight: '700' },
+  title: { fontFamily: SERIF, fontSize: 21, lineHeight: 28, fontWeight: '700' },
+  rowTitle: { fontFamily: SERIF, fontSize: 17, lineHeight: 23, fontWeight: '700' },
   figure: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 24 },
   label: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
