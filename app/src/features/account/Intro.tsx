@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { space } from '../../ui/theme';
+
+export function Intro({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <View style={styles.intro}>
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        {title}
+      </AppText>
+      <AppText tone="muted">{text}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.sm, paddingBottom: space.sm },
+});

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useMessages } from '../../i18n/useMessages';
+import { AppText } from '../../ui/AppText';
+import { radius, space, type, useTheme } from '../../ui/theme';
+import type { SignInProblem } from './signInStore';
+import { Warning } from './Warning';
+
+type Props = TextInputProps & { label: string; problem: SignInProblem | null };
+
+export function SignInField({ label, problem, style, ...input }: Props): ReactElement {
+  const t = useMessages().account;
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+
+  const calmBorder = focused ? theme.accent : theme.muted;
+  const colours = {
+    color: theme.text,
+    backgroundColor: theme.surface,
+    borderColor: problem ? theme.wrong : calmBorder,
+  };
+  const tries = problem?.triesLeft ? ` ${t.triesLeft(problem.triesLeft)}` : '';
+
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="smallLabel">
+        {label}
+      </AppText>
+      <TextInput
+        {...input}
+        aria-label={label}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        submitBehavior="submit"
+        placeholderTextColor={theme.muted}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, colours, style]}
+      />
+      {problem && <Warning text={t.problems[problem.cause] + tries} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: {
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+    fontSize: type.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

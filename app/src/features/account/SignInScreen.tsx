@@ -1,0 +1,38 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '../../shell/routes';
+import { useStores } from '../../shell/storesContext';
+import { TopBar } from '../../ui/TopBar';
+import { AddressStep } from './AddressStep';
+import { CodeStep } from './CodeStep';
+import { useAccount, useCanSignIn } from './useAccount';
+
+function Steps({ onBack }: { onBack(): void }): ReactElement {
+  const { session, signIn } = useAccount();
+  const mail = useStore(signIn, (state) => state.mail);
+  const [address, setAddress] = useState(mail?.address ?? session.getState().expired ?? '');
+
+  const header = <TopBar onBack={onBack} />;
+  return mail ? (
+    <CodeStep header={header} mail={mail} />
+  ) : (
+    <AddressStep header={header} address={address} onChange={setAddress} />
+  );
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement | null {
+  const { account } = useStores();
+  const canSignIn = useCanSignIn();
+
+  useEffect(() => {
+    if (!canSignIn) navigation.goBack();
+  }, [canSignIn, navigation]);
+
+  // Only a sign-in that the system cut short reopens at launch, not one that the reader left.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => account?.signIn.getState().leave()),
+    [account, navigation],
+  );
+
+  return account && <Steps onBack={navigation.goBack} />;
+}

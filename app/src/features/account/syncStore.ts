@@ -1,0 +1,127 @@
+import { backoffMs } from '@learning-feed/core/model/backoff';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Stores } from '../../stores';
+import { refusalOf, type AccountApi } from './accountApi';
+import { holdsAnothersReading, type SessionStore } from './sessionStore';
+import { runSync } from './syncRun';
+import type { Authorize } from './tokens';
+
+/** Gathers a burst of edits into one push, and lets a launch show its first card first. */
+const SOON_MS = 1000;
+
+interface SyncState {
+  /** `due` and `failed` both wait for a timer: `failed` for one that grows with each failure. */
+  phase: 'idle' | 'due' | 'running' | 'failed';
+  /** How many rows the server refused. They stay on the device and block nothing. */
+  setAside: number;
+  /** Resolves when a run that began after the call is over, whatever its outcome. */
+  syncNow(): Promise<void>;
+  /** How many changes the account that owns the device's reading has not received. */
+  countUnsent(): number;
+}
+
+export type SyncStore = StoreApi<SyncState>;
+
+type Needs = Pick<Stores, 'services' | 'replica' | 'device' | 'lifetime'> & {
+  api: AccountApi;
+  session: SessionStore;
+};
+
+export function createSyncStore({
+  api,
+  session,
+  services,
+  replica,
+  device,
+  lifetime,
+}: Needs): SyncStore {
+  const store = createStore<SyncState>(() => ({
+    phase: 'idle',
+    setAside: 0,
+    syncNow,
+    countUnsent,
+  }));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastRun = Promise.resolve();
+  let nextRun: Promise<void> | undefined;
+  let failures = 0;
+
+  const permitOf = (state = session.getState()): Authorize | null =>
+    lifetime.aborted || holdsAnothersReading(state) ? null : state.authorize;
+
+  function enter(phase: SyncState['phase'], runAfterMs?: number): void {
+    clearTimeout(timer);
+    if (runAfterMs !== undefined) timer = setTimeout(() => void syncNow(), runAfterMs);
+    store.setState({ phase });
+  }
+
+  async function run(): Promise<void> {
+    nextRun = undefined;
+    const authorize = permitOf();
+    if (!authorize) return;
+
+    enter('running');
+    try {
+      await runSync(replica, {
+        push: (rows) => authorize((token) => api.push(token, rows)),
+        pull: (cursor) => authorize((token) => api.pull(token, cursor)),
+        cursor: () => session.getState().user?.cursor ?? null,
+        keepCursor: session.getState().keepCursor,
+      });
+    } catch (error) {
+      if (permitOf() !== authorize) return;
+
+      failures += 1;
+      const askedMs = (refusalOf(error)?.retryAfter ?? 0) * 1000;
+      enter('failed', Math.max(askedMs, backoffMs(failures, services.random)));
+      return;
+    }
+
+    const { pending, refused } = replica.unsent();
+    failures = 0;
+    store.setState({ setAside: refused.length });
+    if (pending.length > 0) enter('due', SOON_MS);
+    else enter('idle');
+  }
+
+  // One run at a time, and at most one waiting behind it.
+  function syncNow(): Promise<void> {
+    nextRun ??= lastRun.then(run);
+    lastRun = nextRun;
+    return nextRun;
+  }
+
+  function countUnsent(): number {
+    if (session.getState().ownerId === null) return 0;
+    const { pending, refused } = replica.unsent();
+    return pending.length + refused.length;
+  }
+
+  const subscriptions = [
+    replica.subscribe(({ source }) => {
+      if (source !== 'server' && permitOf() && store.getState().phase === 'idle')
+        enter('due', SOON_MS);
+    }),
+    device.subscribe((now, before) => {
+      const returned = now.inFront && !before.inFront;
+      const reconnected = now.online === true && before.online === false;
+      // Timers stop in the background, so what is due goes now.
+      const leaving = !now.inFront && store.getState().phase === 'due';
+      if (returned || reconnected || leaving) void syncNow();
+    }),
+    session.subscribe((now, before) => {
+      if (permitOf(now) === permitOf(before)) return;
+      failures = 0;
+      enter('idle');
+      void syncNow();
+    }),
+  ];
+
+  lifetime.addEventListener('abort', () => {
+    clearTimeout(timer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  });
+
+  if (permitOf()) enter('due', SOON_MS);
+  return store;
+}

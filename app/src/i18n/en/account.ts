@@ -1,0 +1,88 @@
+import { common } from './common';
+
+const changes = (count: number): string =>
+  count === 1 ? '1 change' : `${common.number(count)} changes`;
+
+export const account = {
+  title: 'Account',
+  pitch: 'Sign in to have your saved articles, recent reads and streak on all your devices.',
+  promptTitle: 'Keep what you learn',
+  promptText: 'An account is optional. Everything works without one.',
+  benefits: {
+    library: 'Your saved articles and recent reads, on every device',
+    streak: 'A streak that survives a new phone',
+    privacy: 'No password. What your feed learns stays on this device',
+  },
+  signIn: 'Sign in',
+  skip: 'Skip',
+
+  addressText: "We'll e-mail you a six-digit code. If you're new, that also creates your account.",
+  address: 'E-mail address',
+  addressExample: 'name@example.com',
+  addressUse: 'Your address is used only to sign you in.',
+  sendCode: 'Send code',
+  codeTitle: 'Check your e-mail',
+  codeText: (address: string, minutes: number) =>
+    `We sent a code to ${address}. It works for ${minutes} minutes.`,
+  code: 'Six-digit code',
+  resend: 'Send a new code',
+  resendIn: (seconds: number) => `New code in ${seconds} s`,
+  resent: 'A new code is on its way. Earlier ones no longer work.',
+  changeAddress: 'Use another address',
+  triesLeft: (count: number) => (count === 1 ? '1 try left.' : `${count} tries left.`),
+  problems: {
+    empty: 'Enter your e-mail address.',
+    too_long: 'That is too long for an e-mail address.',
+    dotless_i: 'The address has a dotless “ı”. Did you mean “i”?',
+    not_ascii: 'Write the address with the letters a to z, without accents.',
+    malformed: 'Write the address in the form name@example.com.',
+    invalid_code: 'Enter all six digits.',
+    wrong_code: "That code isn't right.",
+    superseded_code: 'That code is from an earlier e-mail. Use the newest one.',
+    expired_code: 'That code has expired or was used. Ask for a new one.',
+    no_tries_left: 'Too many wrong tries. Ask for a new code.',
+    code_too_soon: 'A code went out less than a minute ago. Enter that one, or wait for a new one.',
+    too_many_codes: 'This address has had too many codes today. Try again tomorrow.',
+    too_many_requests: 'Too many sign-in attempts came from this network. Try again in an hour.',
+    mail_failed: "The e-mail couldn't be sent. Check the address and try again.",
+    unreachable: "Can't reach the server. Try again later; everything else still works.",
+    not_kept:
+      "The sign-in couldn't be stored on this device. Free some space and ask for a new code.",
+  },
+  signedInAs: (address: string) => `Signed in as ${address}`,
+
+  status: {
+    synced: 'Everything is synced',
+    syncing: 'Syncing…',
+    offline: "Offline. Changes will sync when you're back.",
+    failed: "Can't sync right now. Your changes are safe here, and we'll keep trying.",
+    paused: 'Sync is waiting for your choice.',
+  },
+  setAside: (count: number) =>
+    `Synced, but for ${changes(count)} that the server refused. Nothing is lost on this device.`,
+  syncNow: 'Sync now',
+  choose: 'Choose',
+
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out now?',
+  signOutText: 'Your reading stays on this device, and syncs when you sign in again.',
+  unsent: (count: number) =>
+    `${changes(count)} on this device ${count === 1 ? 'has' : 'have'} not been synced.`,
+  signedOut: 'Signed out. Your reading stays on this device.',
+  expired: 'You were signed out. Your reading is still here; sign in again to keep it in sync.',
+  expiredNotice: 'You were signed out. Sign in again in Settings to keep syncing.',
+
+  delete: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteText: (address: string) =>
+    `The account for ${address} and all that it holds will be erased from the server for good. Your reading stays on this device.`,
+  deleteFailed: "The server didn't confirm the deletion. Check your connection and try again.",
+  deleted: 'Account deleted. Your reading stays on this device.',
+
+  takeOverTitle: 'Keep the reading on this device?',
+  takeOverText: (address: string) =>
+    `The saved articles, recent reads and progress here belong to an earlier account. Nothing goes to ${address} until you choose.`,
+  merge: 'Merge into this account',
+  fresh: 'Start fresh',
+  freshText: 'Starting fresh removes them from this device.',
+};

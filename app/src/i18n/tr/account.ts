@@ -1,0 +1,86 @@
+import type { Messages } from '../en';
+import { common } from './common';
+
+export const account: Messages['account'] = {
+  title: 'Hesap',
+  pitch:
+    'Giriş yap; kaydettiklerin, son okudukların ve okuma serin tüm cihazlarında seninle olsun.',
+  promptTitle: 'Öğrendiklerin seninle kalsın',
+  promptText: 'Hesap açmak zorunlu değil. Her şey hesapsız da çalışır.',
+  benefits: {
+    library: 'Kaydettiklerin ve son okudukların her cihazında',
+    streak: 'Telefonun değişse de süren bir okuma serisi',
+    privacy: 'Şifre yok. Akışının öğrendikleri bu cihazda kalır',
+  },
+  signIn: 'Giriş yap',
+  skip: 'Atla',
+
+  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa bu kodla açılır.',
+  address: 'E-posta adresi',
+  addressExample: 'ad@example.com',
+  addressUse: 'Adresin yalnızca giriş yapman için kullanılır.',
+  sendCode: 'Kod gönder',
+  codeTitle: 'E-postana bak',
+  codeText: (address, minutes) =>
+    `${address} adresine bir kod gönderdik. Kod ${minutes} dakika geçerli.`,
+  code: 'Altı haneli kod',
+  resend: 'Yeni kod gönder',
+  resendIn: (seconds) => `Yeni kod için ${seconds} sn`,
+  resent: 'Yeni kod yolda. Öncekiler artık geçersiz.',
+  changeAddress: 'Başka adres kullan',
+  triesLeft: (count) => `${count} deneme hakkın kaldı.`,
+  problems: {
+    empty: 'E-posta adresini yaz.',
+    too_long: 'Bu, bir e-posta adresi için fazla uzun.',
+    dotless_i: 'Adreste noktasız “ı” var. “i” mi yazacaktın?',
+    not_ascii: 'Adresi ç, ğ, ö, ş, ü gibi harfler olmadan yaz.',
+    malformed: 'Adresi ad@example.com biçiminde yaz.',
+    invalid_code: 'Altı hanenin hepsini yaz.',
+    wrong_code: 'Bu kod doğru değil.',
+    superseded_code: 'Bu kod önceki bir e-postadan. En yeni e-postadakini kullan.',
+    expired_code: 'Bu kodun süresi dolmuş ya da kod kullanılmış. Yeni kod iste.',
+    no_tries_left: 'Çok fazla yanlış deneme oldu. Yeni kod iste.',
+    code_too_soon: 'Son bir dakika içinde bir kod gönderildi. Onu gir ya da yenisi için bekle.',
+    too_many_codes: 'Bu adrese bugün çok fazla kod gönderildi. Yarın yeniden dene.',
+    too_many_requests: 'Bu ağdan çok fazla giriş denemesi yapıldı. Bir saat sonra yeniden dene.',
+    mail_failed: 'E-posta gönderilemedi. Adresi kontrol edip yeniden dene.',
+    unreachable: 'Sunucuya ulaşılamıyor. Sonra yeniden dene; geri kalan her şey çalışıyor.',
+    not_kept: 'Oturum bu cihaza kaydedilemedi. Biraz yer açıp yeni kod iste.',
+  },
+  signedInAs: (address) => `${address} ile giriş yaptın`,
+
+  status: {
+    synced: 'Her şey eşitlendi',
+    syncing: 'Eşitleniyor…',
+    offline: 'Çevrimdışısın. Değişiklikler bağlanınca eşitlenecek.',
+    failed: 'Şu an eşitlenemiyor. Değişikliklerin burada güvende; denemeyi sürdüreceğiz.',
+    paused: 'Eşitleme seçimini bekliyor.',
+  },
+  setAside: (count) =>
+    `Sunucunun kabul etmediği ${common.number(count)} değişiklik dışında her şey eşitlendi. Bu cihazda hiçbir şey kaybolmadı.`,
+  syncNow: 'Şimdi eşitle',
+  choose: 'Seç',
+
+  signOut: 'Çıkış yap',
+  signOutTitle: 'Şimdi çıkış yapılsın mı?',
+  signOutText: 'Okumaların bu cihazda kalır, yeniden giriş yaptığında eşitlenir.',
+  unsent: (count) => `Bu cihazdaki ${common.number(count)} değişiklik henüz eşitlenmedi.`,
+  signedOut: 'Çıkış yaptın. Okumaların bu cihazda duruyor.',
+  expired:
+    'Oturumun kapandı. Okumaların burada duruyor; eşitlemeyi sürdürmek için yeniden giriş yap.',
+  expiredNotice: 'Oturumun kapandı. Eşitlemeyi sürdürmek için Ayarlar’dan yeniden giriş yap.',
+
+  delete: 'Hesabı sil',
+  deleteTitle: 'Hesabın silinsin mi?',
+  deleteText: (address) =>
+    `${address} hesabı ve içindeki her şey sunucudan kalıcı olarak silinecek. Okumaların bu cihazda kalır.`,
+  deleteFailed: 'Sunucu silme işlemini onaylamadı. Bağlantını kontrol edip yeniden dene.',
+  deleted: 'Hesap silindi. Okumaların bu cihazda duruyor.',
+
+  takeOverTitle: 'Bu cihazdaki okumalar kalsın mı?',
+  takeOverText: (address) =>
+    `Buradaki kayıtlı maddeler, son okunanlar ve ilerleme önceki bir hesaba ait. Sen seçene kadar ${address} hesabına hiçbir şey gönderilmez.`,
+  merge: 'Bu hesapla birleştir',
+  fresh: 'Sıfırdan başla',
+  freshText: 'Sıfırdan başlarsan bunlar bu cihazdan silinir.',
+};
