@@ -27,6 +27,19 @@ export interface ServerOptions {
   codesPerIpHour: number;
 }
 
+/** Requests under way finish, but no connection is kept alive after them to hold up the exit. */
+function closePromptly(server: FastifyInstance): void {
+  let deadline: NodeJS.Timeout | undefined;
+
+  server.addHook('preClose', async () => {
+    deadline = setTimeout(() => server.server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+  });
+  server.addHook('onSend', async (_request, reply) => {
+    if (deadline) reply.header('connection', 'close');
+  });
+  server.addHook('onClose', async () => clearTimeout(deadline));
+}
+
 export function buildServer(options: ServerOptions): FastifyInstance {
   const { database, mailer, now, log, codesPerIpHour } = options;
   const context = { database, now, keys: deriveKeys(options.secret) };
@@ -44,6 +57,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
 
   server.addHook('onReady', () => database.run(ensureEpoch));
   server.addHook('onClose', () => database.close());
+  closePromptly(server);
   sweepRegularly(server, context);
 
   server.setErrorHandler(sendError);

@@ -2,8 +2,7 @@ import { replaceAccounts } from '../src/backup/replaceAccounts';
 import { buildServer, type ServerOptions } from '../src/buildServer';
 import type { Database } from '../src/db/database';
 import { openDatabase } from '../src/db/openDatabase';
-
-export const TEST_SECRET = '4c1e9b7a0d35f862e1a7c90b53d48f26';
+import { SETTINGS } from './productionServer';
 
 type Options = Partial<Omit<ServerOptions, 'database'>> & { databaseUrl?: string };
 
@@ -15,7 +14,7 @@ export async function startRealServer({ databaseUrl = ':memory:', ...options }: 
   const server = buildServer({
     database,
     mailer: { sendCode: async (address, code) => void codes.set(address, code) },
-    secret: TEST_SECRET,
+    secret: SETTINGS.AUTH_SECRET,
     now: Date.now,
     log: { level: 'error', stream: process.stderr },
     corsOrigins: [],

@@ -1,0 +1,152 @@
+import { DAY_MS } from '@learning-feed/core/model/calendar';
+import { sql } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
+import { makeCard } from '../../core/test/cards';
+import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../core/test/rows';
+import { NOON, refusal } from '../test/apiClient';
+import { databaseForTest, serverForTest } from '../test/forTest';
+import { DIALECTS } from '../test/testDatabase';
+
+const ADDRESS = 'private.reader@example.com';
+const card = makeCard(987_654_321, { title: 'Tardigrade' });
+const ROWS = [
+  { ...makeSaved(card.pageId), card },
+  { ...makeRecent(card.pageId), card },
+  makeDay('2027-05-20', [card.pageId]),
+];
+
+describe.each(DIALECTS)('on %s', (dialect) => {
+  let databaseUrl: string;
+
+  beforeEach(async () => {
+    databaseUrl = await databaseForTest(dialect);
+  });
+
+  test('the database holds no code, token, unknown field or removed card', async () => {
+    const { api, dump, codeFor } = await serverForTest({ databaseUrl });
+    const reader = await api.signIn(ADDRESS);
+    const extra = { mutedTitles: ['Unwanted'] };
+
+    await api.push(reader, [
+      ROWS[0],
+      { ...makeSaved(1), ...extra, card: { ...makeCard(1), ...extra } },
+    ]);
+    await api.push(reader, [{ ...makeTombstone('saved', card.pageId, 2000), card }]);
+
+    const everything = JSON.stringify(await dump());
+    const [seed, , signature] = reader.refreshToken.split('.');
+    expect(everything).toContain(makeCard(1).title);
+    for (const secret of [`"${codeFor(ADDRESS)}"`, seed, signature, 'Unwanted', 'Tardigrade']) {
+      expect(everything).not.toContain(secret);
+    }
+  });
+
+  test('after deletion no row of the account is left, even with pushes under way', async () => {
+    const { api, dump } = await serverForTest({ databaseUrl });
+    const reader = await api.signIn(ADDRESS);
+    await api.push(reader, ROWS);
+
+    const push = (pageId) => api.push(reader, [makeSaved(pageId)]);
+    const replies = await Promise.all([
+      push(1),
+      push(2),
+      api.deleteAccount(reader),
+      push(3),
+      push(4),
+    ]);
+
+    const { epoch, revoked, ...ofAccounts } = await dump();
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(Object.values(ofAccounts).flat()).toEqual([]);
+    expect(JSON.stringify([epoch, revoked])).not.toContain(reader.userId);
+  });
+
+  test('the hourly sweep forgets codes, then the articles of a day, then sign-ins', async () => {
+    const intervals = jest.spyOn(global, 'setInterval');
+    let now = NOON;
+    const { api, dump, database } = await serverForTest({ databaseUrl, now: () => now });
+    const [sweep] = intervals.mock.calls.find(([, ms]) => ms === 3_600_000)!;
+    intervals.mockRestore();
+
+    await api.push(await api.signIn(ADDRESS), ROWS);
+    await api.logout(await api.signIn('other@example.com'));
+
+    async function afterDays(days: number) {
+      const run = jest.spyOn(database, 'run');
+      now = NOON + days * DAY_MS;
+      sweep();
+      await run.mock.results.at(-1)!.value;
+      return dump();
+    }
+
+    const fresh = await dump();
+    expect(await afterDays(0.9)).toEqual(fresh);
+    expect(await afterDays(30)).toEqual({ ...fresh, otp: [] });
+
+    const blanked = { ...fresh, otp: [], dailyStat: [{ ...fresh.dailyStat[0], articleIds: [] }] };
+    expect(await afterDays(31)).toEqual(blanked);
+    expect(await afterDays(90)).toEqual({ ...blanked, refreshToken: [], revoked: [] });
+  });
+
+  test('logs hold no address, code, token or article, whatever fails', async () => {
+    const lines: string[] = [];
+    const sendCode = jest.fn();
+    const { api, database } = await serverForTest({
+      databaseUrl,
+      mailer: { sendCode },
+      log: { level: 'info', stream: { write: (line) => lines.push(line) } },
+    });
+
+    sendCode.mockImplementationOnce(async (address, code) => {
+      const response = `550 <${address}> refused\n    at "${code}"`;
+      throw Object.assign(new Error(response), {
+        code: 'EENVELOPE',
+        response,
+        rejected: [address],
+      });
+    });
+    await api.requestCode(ADDRESS);
+    await api.requestCode(ADDRESS);
+    const codes = sendCode.mock.calls.map(([, code]) => code);
+    const { body: reader } = await api.verify(ADDRESS, codes[1]);
+
+    await api.refresh(reader);
+    await api.send('GET', `/${ADDRESS}?token=${reader.refreshToken}`);
+    await api.send('GET', `/%zz/${ADDRESS}`);
+    await api.pull(reader, card.title);
+
+    const dropColumn = sql`alter table saved drop column saved_at`;
+    await database.run(async ({ db }) => (db.run ?? db.execute).call(db, dropColumn));
+    expect(await api.push(reader, ROWS)).toEqual(refusal(500, 'internal'));
+
+    const entries = lines.map((line) => ({ ...JSON.parse(line), time: 0, pid: 0, hostname: '' }));
+    const log = JSON.stringify(entries);
+    expect(log).toContain('EENVELOPE');
+    expect(log).toMatch(/SQLITE_ERROR|42703/);
+    expect(entries.at(-1)).toMatchObject({ method: 'POST', route: '/sync', status: 500 });
+
+    const secrets = [
+      'private.reader',
+      '127.0.0.1',
+      ...codes,
+      ...Object.values(reader),
+      card.title,
+      card.id,
+    ];
+    for (const secret of secrets) expect(log).not.toContain(secret);
+  });
+});
+
+test('a deleted account cannot be read from the SQLite file', async () => {
+  const databaseUrl = await databaseForTest('SQLite');
+  const before = await serverForTest({ databaseUrl });
+  const reader = await before.api.signIn(ADDRESS);
+  await before.api.push(reader, ROWS);
+  await before.close();
+  expect(readFileSync(databaseUrl, 'latin1')).toContain(card.title);
+
+  const after = await serverForTest({ databaseUrl });
+  await after.api.deleteAccount(reader);
+  await after.close();
+  expect(readFileSync(databaseUrl, 'latin1')).not.toMatch(/Tardigrade|private\.reader/);
+});
