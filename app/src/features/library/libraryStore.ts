@@ -1,8 +1,52 @@
+import type { Card } from '@learning-feed/core/model/card';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../stores';
+import { noteRecentRead } from './recentRead';
+import type { ShelfRow } from './shelves';
 
-export type LibraryStore = StoreApi<object>;
+interface LibraryState {
+  isSaved(id: string): boolean;
+  toggleSaved(card: Card): void;
+  /** `progress` runs from 0 to 1. Each call is an edit to sync, so it is not for every scroll. */
+  noteRead(card: Card, progress: number): void;
+  /** Offers Undo, which brings the row back to its place. */
+  remove(row: ShelfRow): boolean;
+}
 
-export function createLibraryStore({ storage }: Pick<Stores, 'storage'>): LibraryStore {
-  return createStore<object>(() => ({ storage }));
+export type LibraryStore = StoreApi<LibraryState>;
+
+type Needs = Pick<Stores, 'services' | 'notices' | 'replica' | 'profile'>;
+
+export function createLibraryStore(needs: Needs): LibraryStore {
+  const { services, notices, replica, profile } = needs;
+
+  function save(card: Card): void {
+    const savedAt = services.clock.now();
+    if (!replica.edit({ kind: 'saved', id: card.id, deleted: false, card, savedAt })) return;
+
+    services.device.haptic('tap');
+    profile.getState().signal(card, 'save');
+  }
+
+  function remove(row: ShelfRow): boolean {
+    if (!replica.edit({ kind: row.kind, id: row.id, deleted: true })) return false;
+
+    notices.getState().show({
+      text: (t) => t.library[row.kind].removed,
+      undo: () => replica.edit(row),
+    });
+    return true;
+  }
+
+  return createStore<LibraryState>(() => ({
+    isSaved: (id) => replica.get('saved', id)?.deleted === false,
+    noteRead: (card, progress) => noteRecentRead(needs, card, { progress }),
+    remove,
+
+    toggleSaved(card) {
+      const row = replica.get('saved', card.id);
+      if (row?.deleted === false) remove(row);
+      else save(card);
+    },
+  }));
 }

@@ -1,3 +1,44 @@
-export function GoalPill(): null {
-  return null;
+import { DAILY_GOAL } from '@learning-feed/core/progress/day';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import { useAppNavigation } from '../../shell/routes';
+import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
+import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { GoalRing } from './GoalRing';
+
+/** Today's count, for the feed's header. */
+export function GoalPill(): ReactElement {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const read = useStore(useStores().progress, ({ day }) => day.articlesRead);
+
+  return (
+    <Touchable
+      aria-label={t.progress.dailyGoal(read, DAILY_GOAL)}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
+      style={styles.pill}
+    >
+      <GoalRing read={read} size={20} thickness={3.5} />
+      <AppText variant="smallLabel" maxFontSizeMultiplier={1.6}>
+        {read}/{DAILY_GOAL}
+      </AppText>
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    height: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: space.md,
+    paddingRight: 14,
+    borderRadius: radius.pill,
+    backgroundColor: OVER_PICTURE.surface,
+  },
+});

@@ -1,8 +1,74 @@
+import { localDate } from '@learning-feed/core/model/calendar';
+import { answered, enrol, isLater, type Review } from '@learning-feed/core/review/review';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../stores';
+import { createReviewTable } from './reviewTable';
 
-export type ReviewStore = StoreApi<object>;
+interface ReviewState {
+  /** Rises with each change, since the reviews themselves are read only when asked for. */
+  revision: number;
+  /** The same array until a review changes. The first call reads them all: keep it out of launch. */
+  reviews(): readonly Review[];
+  noteAnswer(id: string, right: boolean): void;
+  exportReviews(): Review[];
+  /** Per article, the later review wins. False when they could not all be stored. */
+  importReviews(reviews: readonly Review[]): boolean;
+}
 
-export function createReviewStore({ storage }: Pick<Stores, 'storage'>): ReviewStore {
-  return createStore<object>(() => ({ storage }));
+export type ReviewStore = StoreApi<ReviewState>;
+
+type Needs = Pick<Stores, 'services' | 'storage' | 'device' | 'replica'>;
+
+/** Keeps a review for every counted read, whether it was made here, synced or imported. */
+export function createReviewStore({ services, storage, device, replica }: Needs): ReviewStore {
+  const { clock } = services;
+  const table = createReviewTable(storage);
+
+  function publish(): void {
+    store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  function enrolIfCounted(id: string): void {
+    const read = replica.get('recent', id);
+    if (!read || read.deleted || !read.counted || table.read(id)) return;
+
+    // Another device's clock may have been ahead.
+    const readAt = Math.min(read.readAt, clock.now());
+    table.write(enrol(read.card, localDate(readAt, clock.utcOffset())));
+  }
+
+  function keepIfLater(review: Review): boolean {
+    const held = table.read(review.card.id);
+    return held && !isLater(review, held) ? true : table.write(review);
+  }
+
+  const store = createStore<ReviewState>(() => ({
+    revision: 0,
+    reviews: table.all,
+    exportReviews: () => [...table.all()],
+
+    noteAnswer(id, right) {
+      const review = table.read(id);
+      if (!review) return;
+
+      table.write(answered(review, { at: clock.now(), right }, device.getState().today));
+      publish();
+    },
+
+    importReviews(reviews) {
+      const whole = reviews.every(keepIfLater);
+      publish();
+      return whole;
+    },
+  }));
+
+  replica.subscribe(({ kind, ids, source }) => {
+    if (source === 'clear') table.clear();
+    else if (kind === 'recent') ids.forEach(enrolIfCounted);
+    else return;
+
+    publish();
+  });
+
+  return store;
 }

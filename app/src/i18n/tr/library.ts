@@ -1,3 +1,27 @@
 import type { Messages } from '../en';
 
-export const library: Messages['library'] = {};
+export const library: Messages['library'] = {
+  save: 'Kaydet',
+  unsave: 'Kaydedilenlerden kaldır',
+  remove: 'Kaldır',
+  removeTitle: (title) => `Kaldır: ${title}`,
+  readyOffline: 'Çevrimdışı hazır',
+  shareRead: (percent) => `${percent} okundu`,
+  noMatches: 'Eşleşen madde yok',
+  noMatchesHint: 'Daha az harf ya da başka bir kelime dene.',
+  saved: {
+    name: 'Kaydedilenler',
+    filter: 'Kaydedilenlerde ara',
+    empty: 'Henüz bir şey kaydetmedin',
+    emptyHint: 'Karttaki yer imine dokun; madde, çevrimdışıyken bile burada dursun.',
+    removed: 'Kaydedilenlerden kaldırıldı',
+  },
+  recent: {
+    name: 'Son okunanlar',
+    filter: 'Son okunanlarda ara',
+    empty: 'Okuduğun maddeler burada görünür',
+    emptyHint: 'Bir kart aç; istediğin zaman buradan devam edersin.',
+    removed: 'Son okunanlardan kaldırıldı',
+  },
+  toFeed: 'Akışa göz at',
+};

@@ -1,3 +1,27 @@
 import type { Messages } from '../en';
 
-export const progress: Messages['progress'] = {};
+export const progress: Messages['progress'] = {
+  dailyGoal: (read, goal) => `Günlük hedef: ${read}/${goal} okundu`,
+  today: (read, goal) => `Bugün ${read}/${goal}`,
+  earned: (xp) => `+${xp} XP`,
+  goalMet: 'Günlük hedef tamam',
+  toGo: (left) => `${['Bir', 'İki', 'Üç', 'Dört', 'Beş'][left - 1]} madde kaldı`,
+  startStreak: 'Bugünü tamamla, serin başlasın.',
+  extendStreak: (days) => `Bugünü tamamla, serin ${days} güne çıksın.`,
+  keepStreak: 'Serini sürdürmek için yarın yine gel.',
+  streakOf: (days) => `${days} günlük seri`,
+  streak: 'Günlük seri',
+  bestStreak: 'En iyi seri',
+  xp: 'XP',
+  chart: 'Son 14 gün',
+  chartDay: (date, read) => `${date}: ${read} madde`,
+  chartFailed: 'Grafik yüklenemedi.',
+  weekdays: ['P', 'P', 'S', 'Ç', 'P', 'C', 'C'],
+  remembered: 'Aklında kalanlar',
+  rememberedHint: 'Okumalarına ve tekrarlarına göre bir tahmin.',
+  rememberedNone: 'Bir madde oku; tekrar ettikçe burada kalır.',
+  otherCategory: 'Diğer',
+  moreReads: (count) => `ve ${count} madde daha`,
+  takeQuiz: 'Testi çöz',
+  stopOrSwipe: 'Burada mola verebilir ya da kaydırabilirsin.',
+};

@@ -1,0 +1,25 @@
+import type { Card } from '@learning-feed/core/model/card';
+import type { RecentRead } from '@learning-feed/core/sync/rows';
+import type { Stores } from '../../stores';
+
+type Visit = Partial<Pick<RecentRead, 'progress' | 'counted'>>;
+
+/** Puts an article at the top of Recent. A later visit takes back nothing of an earlier one. */
+export function noteRecentRead(
+  { replica, services }: Pick<Stores, 'replica' | 'services'>,
+  card: Card,
+  { progress = 0, counted = false }: Visit,
+): void {
+  const held = replica.get('recent', card.id);
+  const before = held?.deleted === false ? held : { progress: 0, counted: false };
+
+  replica.edit({
+    kind: 'recent',
+    id: card.id,
+    deleted: false,
+    card,
+    readAt: services.clock.now(),
+    progress: progress > before.progress ? Math.min(1, progress) : before.progress,
+    counted: counted || before.counted,
+  });
+}

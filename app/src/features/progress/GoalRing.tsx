@@ -1,0 +1,46 @@
+import { DAILY_GOAL } from '@learning-feed/core/progress/day';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../ui/theme';
+
+interface Props {
+  read: number;
+  size: number;
+  thickness: number;
+  /** Shown in the middle. */
+  children?: ReactNode;
+}
+
+/** Fills clockwise towards the daily goal. */
+export function GoalRing({ read, size, thickness, children }: Props): ReactElement {
+  const theme = useTheme();
+  const centre = size / 2;
+  const circle = { cx: centre, cy: centre, r: centre - thickness / 2, strokeWidth: thickness };
+  const length = 2 * Math.PI * circle.r;
+
+  return (
+    <View style={[styles.ring, { width: size, height: size }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} fill="none" stroke={theme.line} />
+          {read > 0 && (
+            <Circle
+              {...circle}
+              fill="none"
+              stroke={theme.goal}
+              strokeLinecap="round"
+              strokeDasharray={[length * Math.min(1, read / DAILY_GOAL), length]}
+              transform={`rotate(-90 ${centre} ${centre})`}
+            />
+          )}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+});

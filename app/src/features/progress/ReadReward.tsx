@@ -1,0 +1,113 @@
+import { DAILY_GOAL } from '@learning-feed/core/progress/day';
+import Flame from 'lucide-react-native/icons/flame';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
+import { Rise } from '../../ui/Rise';
+import { DARK, radius, space, ThemeContext } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { GoalRing } from './GoalRing';
+import type { Reward } from './progressStore';
+import { useHistory } from './useHistory';
+
+const SHOWN_MS = { read: 3500, goal: 6000 };
+
+function ReadCounted({ xp }: Reward): ReactElement {
+  const t = useMessages();
+  const read = useStore(useStores().progress, ({ day }) => day.articlesRead);
+  useAnnouncement(t.progress.earned(xp));
+
+  return (
+    <Rise style={[styles.moment, styles.read]}>
+      <GoalRing read={read} size={20} thickness={3.5} />
+      <AppText variant="label">{t.progress.earned(xp)}</AppText>
+      <AppText variant="small" tone="muted" style={styles.words}>
+        {t.progress.today(read, DAILY_GOAL)}
+      </AppText>
+    </Rise>
+  );
+}
+
+function GoalReached({ xp }: Reward): ReactElement {
+  const t = useMessages();
+  const { streak } = useHistory();
+  const gains = `${t.progress.streakOf(streak.current)} · ${t.progress.earned(xp)}`;
+  useAnnouncement(`${t.progress.goalMet}. ${gains}`);
+
+  return (
+    <Rise from={space.xxl} style={[styles.moment, styles.goal]}>
+      <GoalRing read={DAILY_GOAL} size={56} thickness={5}>
+        <Flame size={26} color={DARK.goal} fill={DARK.goal} />
+      </GoalRing>
+      <View style={styles.words}>
+        <AppText variant="title">{t.progress.goalMet}</AppText>
+        <AppText variant="smallLabel" style={styles.streak}>
+          {gains}
+        </AppText>
+      </View>
+    </Rise>
+  );
+}
+
+/** Shows each new reward for a moment at the foot of its parent. It never takes a touch. */
+export function ReadReward({ reward }: { reward: Reward | null }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [past, setPast] = useState<Reward | null>(null);
+  const shown = reward === past ? null : reward;
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => setPast(shown), SHOWN_MS[shown.reachedGoal ? 'goal' : 'read']);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.place, { bottom: insets.bottom + space.xl }]}
+    >
+      <ThemeContext value={DARK}>
+        {shown && (shown.reachedGoal ? <GoalReached {...shown} /> : <ReadCounted {...shown} />)}
+      </ThemeContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.xl,
+    right: space.xl,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  moment: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    backgroundColor: DARK.surface,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
+  },
+  read: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderRadius: radius.pill,
+    borderColor: DARK.line,
+  },
+  goal: {
+    gap: space.lg,
+    padding: space.lg,
+    paddingRight: space.xl,
+    borderRadius: radius.lg,
+    borderColor: DARK.goal,
+  },
+  words: { flexShrink: 1 },
+  streak: { color: DARK.goal },
+});

@@ -1,0 +1,56 @@
+import { fsrs, Rating, S_MAX, S_MIN } from 'ts-fsrs';
+import * as v from 'valibot';
+import { calendarDateSchema, DAY_MS, type CalendarDate } from '../model/calendar';
+import { cardSchema, type Card } from '../model/card';
+import { instantSchema } from '../sync/stamp';
+
+/** How well the reader knows one article. Stability and difficulty are those of FSRS. */
+export const reviewSchema = v.object({
+  card: cardSchema,
+  stability: v.pipe(v.number(), v.minValue(S_MIN), v.maxValue(S_MAX)),
+  difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
+  /** The day of the last answer, or of the read until there is one. */
+  date: calendarDateSchema,
+  lastAnswer: v.nullable(v.object({ at: instantSchema, right: v.boolean() })),
+});
+
+export type Review = v.InferOutput<typeof reviewSchema>;
+type Answer = NonNullable<Review['lastAnswer']>;
+
+// An article is asked at most once a day, so the steps of minutes are off.
+const memory = fsrs({ enable_short_term: false });
+
+/** Negative for a review that is dated after today. */
+export function daysSince({ date }: Review, today: CalendarDate): number {
+  return (Date.parse(today) - Date.parse(date)) / DAY_MS;
+}
+
+/** Reading proves less than recalling does, so it starts as a hard answer: due the next day. */
+export function enrol(card: Card, date: CalendarDate): Review {
+  return { card, ...memory.next_state(null, 0, Rating.Hard), date, lastAnswer: null };
+}
+
+export function answered(review: Review, answer: Answer, today: CalendarDate): Review {
+  const elapsed = Math.max(0, daysSince(review, today));
+  const next = memory.next_state(review, elapsed, answer.right ? Rating.Good : Rating.Again);
+  return { card: review.card, ...next, date: today, lastAnswer: answer };
+}
+
+/** The days after its date on which a review falls due. */
+export function intervalOf({ stability }: Review): number {
+  return memory.next_interval(stability, 0);
+}
+
+export function chanceOfRecall(review: Review, today: CalendarDate): number {
+  return memory.forgetting_curve(Math.max(0, daysSince(review, today)), review.stability);
+}
+
+/** Any answer is later than a mere read, so reading an article on a new phone loses no history. */
+export function isLater(review: Review, other: Review): boolean {
+  const lead = (review.lastAnswer?.at ?? -1) - (other.lastAnswer?.at ?? -1);
+  return lead === 0 ? review.date > other.date : lead > 0;
+}
+
+export function wasMissed({ lastAnswer }: Review): boolean {
+  return lastAnswer?.right === false;
+}
