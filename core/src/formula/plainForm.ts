@@ -15,6 +15,7 @@ const ACCENTS = pairs(
 );
 
 const SPACED_OPERATORS = new Set('=≠<>≤≥≈≡≅∼∝+−±∓×÷⋅∈∉⊂⊆⊃⊇∪∩∧∨→←↔↦⇒⇐⇔⟶⟹⟺');
+const BRACES = new Set('⏞⏟');
 const FUNCTION_APPLICATION = '\u2061';
 const INVISIBLE = /[\u200b\u2061-\u2064]/g;
 /** One number, one letter with its scripts, or one pair of brackets. */
@@ -61,6 +62,7 @@ export function tokenText(name: string, characters: string, attributes: Attribut
 /** The text of an element that arranges others, given theirs. */
 export function layoutText(name: string, parts: readonly string[], attributes: Attributes): string {
   const [first = '', second = '', third = ''] = parts;
+  if (BRACES.has(second)) return grouped(first);
 
   switch (name) {
     case 'mfrac':
@@ -86,7 +88,7 @@ export function layoutText(name: string, parts: readonly string[], attributes: A
       return parts.map(tidy).filter(Boolean).join('; ');
     case 'mtr':
     case 'mlabeledtr':
-      return parts.join(' ');
+      return parts.map(tidy).join(' ');
     case 'mspace':
       return ' ';
     case 'mphantom':
