@@ -1,5 +1,6 @@
 import { BLOCK_LIMITS } from './limits';
 import type { Block, Figure, RichText, Run, TextRun } from './model';
+import { plainText } from './text';
 
 /** A figure that has to stand among text is scaled down to this many points. */
 const MAX_PICTURE_WIDTH = 160;
@@ -10,6 +11,8 @@ const LINE_BREAK = plain('\n');
 const DOT = plain(' · ');
 
 function joined(texts: readonly RichText[], separator: Run): RichText {
+  if (texts.length < 2) return texts[0] ?? [];
+
   const runs: Run[] = [];
   for (const text of texts) {
     if (runs.length > 0 && text.length > 0) runs.push(separator);
@@ -68,5 +71,5 @@ export function flatten(blocks: readonly Block[]): RichText | null {
   if (blocks.length > textRuns || lengthOf(blocks) > textLength) return null;
 
   const runs = joined(blocks.map(blockRuns), LINE_BREAK);
-  return runs.length > textRuns ? null : runs;
+  return runs.length > textRuns || plainText(runs).length > textLength ? null : runs;
 }

@@ -53,10 +53,10 @@ export class Draft {
 
   /** On a wide page the infobox and pictures float beside the lead. On a phone they follow it. */
   add(block: Block): void {
-    if (!this.waiting || block.kind === 'note') {
-      this.blocks.push(block);
-    } else if (floatsBesideLead(block)) {
+    if (this.waiting && floatsBesideLead(block)) {
       this.waiting.push(block);
+    } else if (block.kind === 'note') {
+      this.blocks.push(block);
     } else if (block.kind === 'paragraph') {
       this.blocks.push(block);
       if (block.length >= SHORTEST_LEAD) this.endLead();

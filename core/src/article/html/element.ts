@@ -17,6 +17,11 @@ export const SKIP: ElementReader = {
   close: () => undefined,
 };
 
+/** Takes names parted by spaces, so that long lists of tags and classes stay short to read. */
+export function nameSet(...groups: string[]): ReadonlySet<string> {
+  return new Set(groups.flatMap((group) => group.split(' ')));
+}
+
 export function decoded(value = ''): string {
   return value.includes('&') ? decodeHTMLAttribute(value) : value;
 }

@@ -21,6 +21,12 @@ export const image: Rule = (scope, attributes) => {
   }
 };
 
+/** Only its still shows. Its content is an apology for browsers that cannot play it. */
+export const video: Rule = (scope, attributes, name) => {
+  image(scope, attributes, name);
+  scope.collect(() => undefined);
+};
+
 /** A picture and the text after it become one block. Any other content stays as it is. */
 export function captioned(blocks: Block[]): Block[] {
   const [first, ...rest] = blocks;

@@ -1,25 +1,27 @@
-import { escapeUTF8 } from 'entities/escape';
 import { layoutText, tidy, tokenText } from '../../formula/plainForm';
 import { BLOCK_LIMITS } from '../limits';
-import { decoded, SKIP, type Attributes, type ElementReader } from './element';
+import { decoded, nameSet, SKIP, type Attributes, type ElementReader } from './element';
 import type { Scope } from './scope';
 
 type OnRead = (mathml: string, text: string) => void;
 
-const TOKENS = new Set(['mi', 'mn', 'mo', 'ms', 'mtext']);
-/** These hold the formula's TeX. */
-const SOURCES = new Set(['annotation', 'annotation-xml', 'merror', 'script', 'style']);
+const TOKENS = nameSet('mi mn mo ms mtext');
+/** These hold source code, such as the formula's TeX. */
+const SOURCES = nameSet('annotation annotation-xml merror script style');
 
 /** What shapes a formula. Its TeX, links, styles and colours, which suit one theme, are left out. */
-const KEPT_ATTRIBUTES = new Set(
-  [
-    'display displaystyle scriptlevel mathvariant mathsize data-mjx-texclass',
-    'form fence separator stretchy symmetric largeop movablelimits minsize maxsize lspace rspace',
-    'accent accentunder linethickness bevelled notation open close separators',
-    'width height depth voffset align columnalign columnspacing columnlines rowalign rowspacing',
-    'rowlines frame',
-  ].flatMap((names) => names.split(' ')),
+const KEPT_ATTRIBUTES = nameSet(
+  'class data-mjx-texclass data-mjx-variant data-mjx-alternate',
+  'display displaystyle scriptlevel mathvariant mathsize',
+  'form fence separator stretchy symmetric largeop movablelimits minsize maxsize lspace rspace',
+  'accent accentunder linethickness bevelled notation open close separators',
+  'width height depth voffset align columnalign columnspacing columnlines rowalign rowspacing',
+  'rowlines frame',
 );
+
+/** By number, since MathJax would have to load a table even for "&apos;". */
+const escaped = (text: string): string =>
+  text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /** Rewrites one MathML element in two forms: as clean MathML, and as a line of text. */
 class MathReader implements ElementReader {
@@ -54,7 +56,7 @@ class MathReader implements ElementReader {
     const { name, attributes, characters } = this;
 
     if (TOKENS.has(name)) {
-      this.onRead(this.around(escapeUTF8(characters)), tokenText(name, characters, attributes));
+      this.onRead(this.around(escaped(characters)), tokenText(name, characters, attributes));
     } else {
       this.onRead(this.around(this.children), layoutText(name, this.parts, attributes));
     }
@@ -65,7 +67,7 @@ class MathReader implements ElementReader {
 
     let tag = this.name;
     for (const key in this.attributes) {
-      if (KEPT_ATTRIBUTES.has(key)) tag += ` ${key}="${escapeUTF8(decoded(this.attributes[key]))}"`;
+      if (KEPT_ATTRIBUTES.has(key)) tag += ` ${key}="${escaped(decoded(this.attributes[key]))}"`;
     }
     return `<${tag}>${content}</${this.name}>`;
   }

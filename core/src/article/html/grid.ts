@@ -1,6 +1,7 @@
-import { flatten } from '../flatten';
+import { anchorsOf, flatten, lengthOf } from '../flatten';
 import { BLOCK_LIMITS } from '../limits';
 import type { Block, Cell, Place } from '../model';
+import { plainText } from '../text';
 import { Columns } from './columns';
 import { backgroundOf, positiveInteger, type Attributes } from './element';
 import type { Emit } from './flow';
@@ -19,21 +20,39 @@ interface Group {
   cells: Cell[];
   rowCount: number;
   length: number;
-  anchors: string[];
+  runCount: number;
+  /** What the cells were made of. */
+  blocks: Block[];
 }
 
 /** A group ends at the first row past any of these that no cell reaches beyond. */
-const USUAL = { rows: 10, cells: 80, length: 2_000 };
-/** Where cells keep reaching on, it ends at this multiple, and they are repeated in the next. */
+const USUAL = { rows: 10, cells: 80, length: 2_000, runs: 300 };
+/** Where cells keep reaching on, it ends at this multiple, and short ones repeat in the next. */
 const STRETCH = BLOCK_LIMITS.tableRows / USUAL.rows;
+const LONGEST_REPEATED = 100;
 
-const emptyGroup = (): Group => ({ cells: [], rowCount: 0, length: 0, anchors: [] });
+const emptyGroup = (): Group => ({ cells: [], rowCount: 0, length: 0, runCount: 0, blocks: [] });
 
-const fullness = ({ rowCount, cells, length }: Group): number =>
-  Math.max(rowCount / USUAL.rows, cells.length / USUAL.cells, length / USUAL.length);
+const fullness = ({ rowCount, cells, length, runCount }: Group): number =>
+  Math.max(
+    rowCount / USUAL.rows,
+    cells.length / USUAL.cells,
+    length / USUAL.length,
+    runCount / USUAL.runs,
+  );
 
 const isStructure = ({ kind }: Block): boolean =>
   kind === 'table' || kind === 'heading' || kind === 'gallery' || kind === 'box';
+
+function continuation(cell: Cell, rowsDown: number): Cell {
+  const isLabel = cell.runs.length + plainText(cell.runs).length <= LONGEST_REPEATED;
+  return {
+    ...cell,
+    row: 0,
+    rowSpan: cell.row + cell.rowSpan - rowsDown,
+    runs: isLabel ? cell.runs : [],
+  };
+}
 
 /** Gives each cell of a table its row and column, and deals the rows into blocks. */
 export class Grid implements RowLayout {
@@ -54,19 +73,21 @@ export class Grid implements RowLayout {
     if (sources.length === 0 && this.reaching.length === 0) return;
 
     const cells = this.placed(sources, backgroundOf(attributes));
-    if (!cells) return this.spill(sources);
+    const blocks = sources.flatMap((source) => source.blocks);
+    const length = lengthOf(blocks);
+    const runCount = cells?.reduce((count, cell) => count + cell.runs.length, 0) ?? 0;
+    if (!cells || length > STRETCH * USUAL.length || runCount > STRETCH * USUAL.runs) {
+      return this.spill(blocks);
+    }
 
     const { group } = this;
-    for (const { blocks } of sources) {
-      for (const block of blocks) {
-        group.length += block.length;
-        if (block.anchors.length > 0) group.anchors = group.anchors.concat(block.anchors);
-      }
-    }
     for (const cell of cells) this.columns.measure(cell);
-
     group.cells.push(...cells);
+    group.blocks.push(...blocks);
     group.rowCount += 1;
+    group.length += length;
+    group.runCount += runCount;
+
     this.reaching = this.reaching
       .concat(cells)
       .filter((cell) => cell.row + cell.rowSpan > group.rowCount)
@@ -108,14 +129,14 @@ export class Grid implements RowLayout {
   }
 
   /** Shows a row's content as ordinary blocks, between the rows before and after it. */
-  private spill(sources: SourceCell[]): void {
+  private spill(blocks: Block[]): void {
     this.endGroup();
-    for (const { blocks } of sources) blocks.forEach((block) => this.blocks.push(block));
+    for (const block of blocks) this.blocks.push(block);
     this.startGroup(1);
   }
 
   private endGroup(): void {
-    const { cells, rowCount, length, anchors } = this.group;
+    const { cells, rowCount, length, blocks } = this.group;
     if (rowCount === 0) return;
 
     const cut = this.reaching;
@@ -126,7 +147,7 @@ export class Grid implements RowLayout {
     this.blocks.push({
       kind: 'table',
       place: this.options.place,
-      anchors,
+      anchors: anchorsOf(blocks),
       length,
       table: this.options.id,
       columns: this.columns.widths,
@@ -140,8 +161,9 @@ export class Grid implements RowLayout {
   /** Starts so many rows below the last group's top, with copies of the cells that reach there. */
   private startGroup(rowsDown: number): void {
     this.reaching = this.reaching
-      .map((cell) => ({ ...cell, row: 0, rowSpan: cell.row + cell.rowSpan - rowsDown }))
+      .map((cell) => continuation(cell, rowsDown))
       .filter((cell) => cell.rowSpan > 0);
+    for (const cell of this.reaching) this.columns.measure(cell);
     this.group = { ...emptyGroup(), cells: [...this.reaching] };
   }
 }

@@ -1,14 +1,12 @@
-import type { Attributes } from './element';
+import { nameSet, type Attributes } from './element';
 
-const words = (...groups: string[]): Set<string> => new Set(groups.join(' ').split(' '));
-
-const HIDDEN_TAGS = words(
+const HIDDEN_TAGS = nameSet(
   'script style noscript template title rp',
   'audio map svg iframe object noembed noframes annotation annotation-xml',
   'nav button select textarea',
 );
 
-export const HIDDEN_CLASSES = words(
+export const HIDDEN_CLASSES = nameSet(
   // Hidden by the site's style sheets.
   'mw-empty-elt sortkey geo-nondefault geo-multi-punct geo-inline-hidden infobox-hiddenrow',
   'cs1-maint cs1-hidden-error',
@@ -27,19 +25,20 @@ export const HIDDEN_CLASSES = words(
 );
 
 /** These start out with `display: none`, but only until a tap, or in favour of a picture. */
-const FOLDED_TAGS = words('section table');
 const FOLDED_CLASS = /collaps|pcs-section|hidden-content|NavContent|mwe-math-mathml/;
 
 const INVISIBLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 
 /** Whether an element is hidden by anything but its class. */
-export function isHidden(name: string, attributes: Attributes): boolean {
+export function isHidden(name: string, attributes: Attributes, inFold: boolean): boolean {
   if (HIDDEN_TAGS.has(name) || attributes.role === 'navigation') return true;
 
   const { hidden, style } = attributes;
   const invisible =
     (hidden !== undefined && hidden !== 'until-found') ||
     (style !== undefined && INVISIBLE.test(style));
+  if (!invisible) return false;
 
-  return invisible && !FOLDED_TAGS.has(name) && !FOLDED_CLASS.test(attributes.class ?? '');
+  const folds = name === 'section' || (name === 'table' && inFold);
+  return !folds && !FOLDED_CLASS.test(attributes.class ?? '');
 }

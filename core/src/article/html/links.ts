@@ -1,17 +1,15 @@
 import type { Link } from '../model';
 import { webAddress } from './address';
 import type { Page } from './draft';
-import { decoded, hasClass } from './element';
+import { decoded, hasClass, nameSet } from './element';
 import type { Rule } from './scope';
 
 /** A colon alone says nothing: "Mission: Impossible" is an article. */
-const NAMESPACES = new Set(
-  [
-    'Media Special Talk User Wikipedia File Image MediaWiki Template Help Category Portal Draft',
-    'MOS TimedText Module Event',
-    'Ortam Özel Tartışma Kullanıcı Vikipedi Dosya Resim Şablon Yardım Kategori Taslak Modül',
-    'Vikiproje',
-  ].flatMap((names) => names.split(' ')),
+const NAMESPACES = nameSet(
+  'Media Special Talk User Wikipedia File Image MediaWiki Template Help Category Portal Draft',
+  'MOS TimedText Module Event',
+  'Ortam Özel Tartışma Kullanıcı Vikipedi Dosya Resim Şablon Yardım Kategori Taslak Modül',
+  'Vikiproje',
 );
 const TALK = / (talk|tartışma|mesaj)$/;
 

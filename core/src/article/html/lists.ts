@@ -81,7 +81,7 @@ export function listLayout(layout: List['layout']): Rule {
 }
 
 export const list: Rule = (scope, { style, type, start }, name) => {
-  if (scope.list.layout === 'inline') return;
+  if (scope.list.layout === 'inline') return scope.onClose(() => scope.text(' '));
 
   const listStyle = style?.match(LIST_STYLE)?.[1] ?? type;
   const unmarked = listStyle === 'none';

@@ -1,12 +1,13 @@
 import type { Attributes } from './element';
-import { HIDDEN_CLASSES, isHidden } from './hidden';
-import { direction } from './prose';
+import { HIDDEN_CLASSES } from './hidden';
+import { direction, legendSquare, stack } from './prose';
 import { CLASS_RULES, TAG_RULES } from './rules';
 import type { Rule } from './scope';
 
 type Verdict = readonly Rule[] | 'hidden';
 
 const NO_RULES: readonly Rule[] = [];
+const STYLED_SPAN = [stack, legendSquare];
 
 function classVerdict(classes: string): Verdict {
   const names = classes.split(/\s+/);
@@ -22,9 +23,10 @@ export class Rulebook {
 
   rulesFor(name: string, attributes: Attributes): Verdict {
     const ofClass = attributes.class ? this.ofClass(attributes.class) : NO_RULES;
-    if (ofClass === 'hidden' || isHidden(name, attributes)) return 'hidden';
+    if (ofClass === 'hidden') return 'hidden';
 
-    const ofTag = TAG_RULES.get(name) ?? NO_RULES;
+    const ofTag =
+      name === 'span' && attributes.style ? STYLED_SPAN : (TAG_RULES.get(name) ?? NO_RULES);
     const rules = ofClass.length === 0 ? ofTag : ofClass.concat(ofTag);
     return attributes.dir ? [direction, ...rules] : rules;
   }

@@ -1,5 +1,5 @@
 import { infobox, sidebar } from './boxes';
-import { figure, gallery, image } from './figures';
+import { figure, gallery, image, video } from './figures';
 import { meta, pageHeader } from './head';
 import { link } from './links';
 import { definition, item, list, listLayout, term } from './lists';
@@ -7,8 +7,8 @@ import {
   block,
   blockOf,
   division,
+  fold,
   heading,
-  legendSquare,
   lineBreak,
   quotation,
   references,
@@ -45,7 +45,8 @@ export const TAG_RULES = byName({
 
   figure,
   figcaption: blockOf('caption'),
-  'img video': image,
+  img: image,
+  video,
 
   a: link,
   'b strong mark': styled({ bold: true }),
@@ -67,6 +68,7 @@ export const CLASS_RULES = byName({
   'references reflist refbegin citation': references,
   infobox,
   sidebar,
+  'pcs-collapse-table-container pagelib_collapse_table_container': fold,
 
   hlist: listLayout('inline'),
   plainlist: listLayout('unmarked'),
@@ -76,8 +78,9 @@ export const CLASS_RULES = byName({
   'gallerybox tsingle': figure,
   'thumbcaption gallerycaption gallerytext infobox-caption': blockOf('caption'),
   'pcs-lazy-load-placeholder pagelib_lazy_load_placeholder': image,
-  'legend-color mw-no-invert': legendSquare,
 
+  num: styled({ script: 'sup' }),
+  den: styled({ script: 'sub' }),
   mvar: styled({ italic: true }),
   monospaced: styled({ code: true }),
 });

@@ -3,6 +3,7 @@ import type { Draft } from './draft';
 import { decoded, SKIP, type Attributes, type ElementReader } from './element';
 import { Flow, PLAIN, type Emit, type Setting } from './flow';
 import { readFormula } from './formulas';
+import { isHidden } from './hidden';
 import { NO_LIST, type List } from './lists';
 import { Rulebook } from './rulebook';
 import type { Table } from './tables';
@@ -16,6 +17,8 @@ interface Inheritance extends Setting {
   flow: Flow;
   list: List;
   table: Table | null;
+  /** In the wrapper of a collapsed table, or in scripts that are stacked by a line break. */
+  within: 'fold' | 'stack' | null;
 }
 
 const TOP: Place = { depth: 0, quoted: false, reference: false, direction: 'ltr', box: null };
@@ -33,6 +36,7 @@ export class Scope implements ElementReader, Inheritance {
   style: TextStyle;
   list: List;
   table: Table | null;
+  within: Inheritance['within'];
   private closers: (() => void)[] | null = null;
 
   private constructor(parent: Inheritance) {
@@ -44,6 +48,7 @@ export class Scope implements ElementReader, Inheritance {
     this.style = parent.style;
     this.list = parent.list;
     this.table = parent.table;
+    this.within = parent.within;
   }
 
   static root(draft: Draft): Scope {
@@ -56,6 +61,7 @@ export class Scope implements ElementReader, Inheritance {
       style: PLAIN,
       list: NO_LIST,
       table: null,
+      within: null,
     });
     scope.onClose(() => draft.endLead());
     scope.standApart();
@@ -64,7 +70,7 @@ export class Scope implements ElementReader, Inheritance {
 
   open(name: string, attributes: Attributes): ElementReader {
     const rules = this.rulebook.rulesFor(name, attributes);
-    if (rules === 'hidden') return SKIP;
+    if (rules === 'hidden' || isHidden(name, attributes, this.within === 'fold')) return SKIP;
     if (name === 'math') return readFormula(this, attributes);
 
     const scope = rules.length === 0 ? this : new Scope(this);
