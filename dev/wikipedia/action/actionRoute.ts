@@ -2,8 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Content, Page } from '../content';
 import type { Edition } from '../edition';
 import { randomFor } from '../seeded';
-import { ApiError, unrecognized, values, warn, type ApiCall, type Json } from './apiCall';
-import { LISTS } from './lists';
+import { ApiError, type ApiCall, type Json } from './apiCall';
+import { addLists } from './lists';
 import { pageSet } from './pageSet';
 import { addProps } from './props';
 
@@ -24,12 +24,7 @@ function answer(call: ApiCall): Json {
   const entries = pageSet(call);
   addProps(call, entries);
   if (entries.length > 0) call.query.pages = entries.map(({ json }) => json);
-
-  for (const name of values(call, 'list')) {
-    const list = LISTS.get(name);
-    if (!list) warn(call, 'query', unrecognized('list', name));
-    else call.query[name] = list(call, '').map(({ id, title }) => ({ ns: 0, title, pageid: id }));
-  }
+  addLists(call);
 
   return {
     batchcomplete: 'excontinue' in call.continuation ? undefined : true,

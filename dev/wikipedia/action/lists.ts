@@ -1,14 +1,27 @@
 import { shuffled } from '@learning-feed/core/model/random';
+import { cutAtWord } from '@learning-feed/core/text/cut';
 import { escapeText } from 'entities';
 import type { Page } from '../content';
+import { EDITED_AT } from '../edition';
 import { completions } from '../search/completions';
 import { parseQuery } from '../search/parseQuery';
 import { byLikeness, byRelevance } from '../search/ranking';
 import { suggestionFor } from '../search/suggestion';
-import { ApiError, integer, limit, required, values, warn, type ApiCall } from './apiCall';
+import {
+  ApiError,
+  integer,
+  limit,
+  required,
+  unrecognized,
+  values,
+  warn,
+  type ApiCall,
+  type Json,
+} from './apiCall';
 
 const LAST_RESULT = 10_000;
 const LONGEST_PREFIX = 255;
+const SNIPPET_LENGTH = 160;
 
 /** As a generator, a list takes the same parameters with a `g` in front. */
 type List = (call: ApiCall, g: 'g' | '') => Page[];
@@ -73,3 +86,22 @@ const prefixsearch: List = (call, g) => {
 };
 
 export const LISTS = new Map(Object.entries({ search, prefixsearch }));
+
+function rowOf({ id, title, bytes, lead }: Page, list: string): Json {
+  const row = { ns: 0, title, pageid: id };
+  if (list !== 'search') return row;
+  return {
+    ...row,
+    size: bytes,
+    snippet: escapeText(cutAtWord(lead, SNIPPET_LENGTH)),
+    timestamp: EDITED_AT,
+  };
+}
+
+export function addLists(call: ApiCall): void {
+  for (const name of values(call, 'list')) {
+    const list = LISTS.get(name);
+    if (list) call.query[name] = list(call, '').map((page) => rowOf(page, name));
+    else warn(call, 'query', unrecognized('list', name));
+  }
+}
