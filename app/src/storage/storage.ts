@@ -14,6 +14,8 @@ const STORES = [
   'quizzes',
   'reviews',
   'articles',
+  'titles',
+  'downloads',
   'positions',
 ] as const;
 

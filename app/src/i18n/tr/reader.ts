@@ -1,3 +1,41 @@
 import type { Messages } from '../en';
 
-export const reader: Messages['reader'] = {};
+export const reader: Messages['reader'] = {
+  progress: 'Okuma ilerlemesi',
+  minutes: (count) => `${count} dk okuma`,
+  quickFacts: 'Kısa bilgiler',
+  sources: (count) => `${count} kayıt`,
+  source: 'Kaynak',
+  noSource: 'Bu kaynak yalnızca özgün sayfada var.',
+  contents: 'İçindekiler',
+  introduction: 'Giriş',
+  find: 'Maddede bul',
+  noMatches: 'Eşleşme yok',
+  previousMatch: 'Önceki eşleşme',
+  nextMatch: 'Sonraki eşleşme',
+  textSize: 'Yazı boyutu',
+  smallerText: 'Yazıyı küçült',
+  largerText: 'Yazıyı büyüt',
+  points: (size) => `${size} punto`,
+  related: 'İlgili maddeler',
+  relatedFailed: 'İlgili maddeler yüklenemedi.',
+  viewOriginal: 'Özgün sayfayı gör',
+  openInBrowser: 'Tarayıcıda aç',
+  licence: 'Metni Vikipedi katılımcıları yazdı; düzeni bu uygulamaya uyarlandı. Lisans:',
+  linkFailed: 'Bağlantı açılamadı.',
+  copyFailed: 'Madde çevrimdışı okumak için saklanamadı. Bu cihazda biraz yer aç.',
+  summaryOnly: 'Bu yalnızca özet.',
+  problems: {
+    offline: { title: 'Çevrimdışısın', hint: 'Maddenin tamamını okumak için internete bağlan.' },
+    busy: { title: 'Vikipedi şu an yoğun', hint: 'Birazdan yeniden dene.' },
+    unreachable: {
+      title: "Vikipedi'ye ulaşılamadı",
+      hint: 'Bağlantını kontrol edip yeniden dene.',
+    },
+    missing: { title: 'Madde bulunamadı', hint: 'Taşınmış ya da silinmiş olabilir.' },
+    unshowable: {
+      title: 'Bu madde burada gösterilemiyor',
+      hint: 'Madde çok büyük ya da çok karmaşık. Tamamı özgün sayfada.',
+    },
+  },
+};
