@@ -14,6 +14,12 @@ Object.assign(Platform, {
 });
 // Hides the tabs that are not in view, from the keyboard too, as phones do.
 enableScreens();
+// react-native-web lets the keyboard reach a link inside a text, but not press it.
+addEventListener('keydown', (event) => {
+  if (event.key !== 'Enter' || !(event.target instanceof HTMLSpanElement)) return;
+  event.preventDefault();
+  event.target.click();
+});
 
 createRoot(document.getElementById('app') as HTMLElement).render(
   <Preview launch={launchApp(browserServices(devSettings))} standIn={devSettings.standIn} />,

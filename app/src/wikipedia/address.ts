@@ -4,3 +4,8 @@ export const LIVE_WIKIPEDIA = {
   site: 'https://{lang}.wikipedia.org',
   imageOrigins: ['https://upload.wikimedia.org', 'https://thumb.wikimedia.org'],
 } as const satisfies Omit<WikipediaAddress, 'headers'>;
+
+export const TEXT_LICENCE = {
+  name: 'CC BY-SA 4.0',
+  url: 'https://creativecommons.org/licenses/by-sa/4.0/',
+} as const;
