@@ -12,19 +12,33 @@ const LONGEST_OPTION = 90;
 /** Words that begin alike are taken for one: "footballer" and "football", "şarkıcı" and "şarkı". */
 const ROOT_LENGTH = 4;
 
-/** What goes on naming the subject, where a description was expected. */
-const OTHER_NAME = /(?:^| )(?:ya da|veya|kısaca|adıyla|adı|ismiyle|bilinen) /;
+/** What goes on naming the subject, where a description was expected: "Jr., …", "kısaca …". */
+const MORE_NAME =
+  /^\p{Lu}\p{L}{1,3}[.,]|(?:^| )(?:ya da|veya|kısaca|eskiden|adıyla|adı|ismiyle|bilinen) /u;
+
+/** A Turkish sentence that ends in a verb tells what happened, and not what its subject is. */
+const TURKISH_VERB = /(?:m[ıiuü]şt[ıiuü]r?|m[ae]kt[ae]d[ıi]r|[^dt][aeıiuü]r|[^y][dt][ıiuü])$/;
 
 function rootsOf(text: string, lang: Language): string[] {
   return cluesOf(text, lang).map((clue) => clue.slice(0, ROOT_LENGTH));
 }
 
-/** The card's description, or else what its hook says that the subject is. */
-function descriptionOf({ description, hook, lang }: Card): string | null {
-  const text =
-    description ?? definitionIn(hook, lang)?.predicate.replace(/^an? |(?<=\p{Ll}|\d)\.$/gu, '');
-  if (!text || text.length > LONGEST_OPTION || text.endsWith('…') || OTHER_NAME.test(text))
+/** What the hook says that its subject is. */
+function predicateOf({ title, hook, lang }: Card): string | null {
+  const definition = definitionIn(hook, lang);
+  if (!definition || cluesOf(maskTitle(definition.subject, title, lang), lang).length > 0)
     return null;
+
+  const predicate = definition.predicate.replace(/^an? |(?<=\p{Ll}|\d)\.$/gu, '');
+  return MORE_NAME.test(predicate) || (lang === 'tr' && TURKISH_VERB.test(predicate))
+    ? null
+    : predicate;
+}
+
+function descriptionOf(card: Card): string | null {
+  const { lang } = card;
+  const text = card.description ?? predicateOf(card);
+  if (!text || text.length > LONGEST_OPTION || text.endsWith('…')) return null;
 
   // All options look alike: no life dates on some only, and a capital on each.
   const plain = withoutAsides(text, '');
@@ -36,12 +50,16 @@ function descriptionOf({ description, hook, lang }: Card): string | null {
 export function descriptionQuestion(card: Card, sources: QuestionSources): Question | null {
   const { title, lang, lead, hook } = card;
   const right = descriptionOf(card);
-  if (right === null || hook === '' || maskTitle(right, title, lang) !== right) return null;
+  if (right === null || maskTitle(right, title, lang) !== right) return null;
 
-  // A description that shares a word with the article may be true of it too.
+  // The hook is shown afterwards, and has to bear the answer out.
+  const hookRoots = rootsOf(hook, lang);
+  if (!rootsOf(right, lang).some((root) => hookRoots.includes(root))) return null;
+
+  // A description that shares a word or a topic with the article may be true of it too.
   const ownRoots = new Set(rootsOf(`${title} ${right} ${lead}`, lang));
   const wrong = wrongOptions(neighboursOf(card, sources), (other, taken) => {
-    const option = descriptionOf(other);
+    const option = other.topic !== null && other.topic === card.topic ? null : descriptionOf(other);
     if (option === null) return null;
 
     const roots = rootsOf(option, lang);

@@ -1,4 +1,5 @@
 import type { Language } from '../model/language';
+import { OPENERS } from '../text/abbreviations';
 import { foldAccents, foldCase } from '../text/fold';
 import { isCapitalised, placedWordsOf, wordsOf, type PlacedWord, type Span } from '../text/words';
 import { cluesOf, isFunctionWord } from './clues';
@@ -11,6 +12,8 @@ const SHORT_WORD = 3;
 /** What may stand between two parts of one name: middle names, initials, particles and quotes. */
 const INSIDE_NAME =
   /^(?:[ "“”.'’–/-]|(?<!\p{L})(?:\p{Lu}[\p{L}\p{M}]*|d[aeiou]s?|del|della|v[ao]n|der|[ae]l|bin|ibn|y)(?!\p{L}))*$/u;
+
+const GIVEN_NAMES = /^(\p{Lu}[\p{L}.-]*) (?:\p{Lu}[\p{L}.-]* ){0,3}["“]?\p{Lu}$/u;
 
 /** A title without the bracket that tells it from its namesakes: "Mercury (planet)". */
 export function bareTitle(title: string): string {
@@ -72,12 +75,19 @@ function joinNames(spans: readonly Span[], text: string, title: string): Span[] 
     const last = joined.at(-1);
     const gap = text.slice(last?.end, start);
     const isOneName =
-      INSIDE_NAME.test(gap) || (!gap.includes(',') && foldCase(title).includes(foldCase(gap)));
+      (INSIDE_NAME.test(gap) && isCapitalised(text.charAt(start))) ||
+      (!gap.includes(',') && foldCase(` ${title}`).includes(foldCase(gap)));
 
     if (last && isOneName) last.end = Math.max(last.end, end);
     else joined.push({ start, end });
   }
   return joined;
+}
+
+/** "Maxwell Trowbridge ____" would point at the only Max among the options. */
+function withGivenNames(span: Span, text: string): Span {
+  const [, first] = GIVEN_NAMES.exec(text.slice(0, span.start + 1)) ?? [];
+  return first && first !== 'A' && !OPENERS.has(first) ? { ...span, start: 0 } : span;
 }
 
 /** A blank that swallows one quotation mark of a pair takes the other too. */
@@ -91,17 +101,18 @@ function withQuotes({ start, end }: Span, text: string): Span {
 /** A sentence with a blank for the title, and for each of its words in whatever form. */
 export function maskTitle(sentence: string, title: string, lang: Language): string {
   const name = bareTitle(title);
+  const qualifier = title.slice(name.length + ' ('.length, -1);
   const words = placedWordsOf(sentence).filter(
     ({ word }) => !isFunctionWord(foldAccents(word), lang),
   );
   const spans = [
-    ...wholeNameSpans(sentence, name),
+    ...[name, qualifier].filter(Boolean).flatMap((part) => wholeNameSpans(sentence, part)),
     ...acronymSpans(words, name, lang),
     ...titleWordSpans(words, title, lang),
   ];
 
   return joinNames(spans, sentence, title)
-    .map((span) => withQuotes(span, sentence))
+    .map((span) => withQuotes(withGivenNames(span, sentence), sentence))
     .reduceRight(
       (text, { start, end }) => text.slice(0, start) + BLANK + text.slice(end),
       sentence,

@@ -5,7 +5,7 @@ import { leadSentences } from './leadSentences';
 import { BLANK, type Question } from './question';
 
 /** Later sentences hold details that nobody is expected to keep. */
-const OPENING_SENTENCES = 4;
+const OPENING_SENTENCES = 3;
 const LONGEST_SENTENCE = 240;
 const FEWEST_CLUES = 3;
 
@@ -18,7 +18,10 @@ export interface NumberFact extends Pick<Question, 'prompt' | 'sentence'> {
   answer: string;
 }
 
-/** One of the numbers that `pattern` finds in the lead, if neither title nor sentence repeats it. */
+/** A second amount, or the same one in other units, would rule out some of the options. */
+const OTHER_AMOUNT = /(?:^| )\d{1,3}(?:[.,]\d+)*[ '’]\p{Ll}/u;
+
+/** One of the numbers that `pattern` finds in the lead, if nothing gives it away. */
 export function numberFact(card: Card, pattern: RegExp, random: Random): NumberFact | null {
   const facts = leadSentences(card)
     .slice(0, OPENING_SENTENCES)
@@ -31,6 +34,7 @@ export function numberFact(card: Card, pattern: RegExp, random: Random): NumberF
       })),
     )
     .filter(({ answer, prompt }) => !`${card.title} ${prompt}`.includes(answer))
+    .filter(({ prompt }) => !OTHER_AMOUNT.test(prompt))
     .filter(({ prompt }) => cluesOf(prompt, card.lang).length >= FEWEST_CLUES);
 
   return shuffled(facts, random)[0] ?? null;

@@ -30,7 +30,7 @@ const AMOUNT: Record<Language, RegExp> = {
   tr: new RegExp(
     `(?<=\\p{L},? )(?<! (?:az|fazla|çok|ila|ile|ve|veya|ilk|son|bin|milyon) )` +
       `[1-9]\\d{0,2}(?:\\.\\d{3})*(?:,\\d\\d?)?(?= ${TURKISH_UNIT})` +
-      `(?!(?: \\S+){1,3} (?:fazla|az|aşkın|aşan|üzeri|üstü|altı|arası|ila))`,
+      `(?!(?: \\S+){1,3} (?:fazla|az|aş[kamt]|geç[kemt]|üzeri|üstü|altı|arası|ila))`,
     'gu',
   ),
 };

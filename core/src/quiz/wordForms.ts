@@ -2,7 +2,7 @@ import type { Language } from '../model/language';
 import { TURKISH_ENDINGS } from '../text/inflection';
 
 const ENDINGS: Record<Language, RegExp> = {
-  en: /^(?:e?s|.?(?:ed|ing|ers?)|i?an?s?|ns?|ese|ish|i[cs]?|al|y)?$/,
+  en: /^(?:e?s|.?(?:ed|ing|ers?)|i?an?s?|ns?|ese|ish|i[cs]?|al|y|u[sm]|ae)?$/,
   tr: new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
 };
 
@@ -10,6 +10,7 @@ const SHORTEST_STEM = 3;
 
 /** A word this long is recognisable inside another, or by how it begins. */
 const RECOGNISABLE = 5;
+const LONG_ROOT = 6;
 
 /** A Turkish stem changes before a vowel: "kitap" to "kitabı", "şehir" to "şehri". */
 function turkishVariants(stem: string): string[] {
@@ -31,10 +32,13 @@ function stemsOf(word: string, lang: Language): string[] {
     : [...stems, word.replace(/(?<=...)[aeoy]$/, '')];
 }
 
-/** "Astronomy" and "astronomer", "ballet" and "balletic". */
-function shareRoot(a: string, b: string): boolean {
-  const length = Math.max(RECOGNISABLE, Math.min(a.length, b.length) - 2);
+function beginAlike(a: string, b: string, length: number): boolean {
   return a.length >= length && b.startsWith(a.slice(0, length));
+}
+
+/** "Astronomy" and "astronomer", but not "transport" and "translate". */
+function shareRoot(a: string, b: string): boolean {
+  return beginAlike(a, b, Math.max(RECOGNISABLE, Math.min(a.length - 2, b.length - 2, LONG_ROOT)));
 }
 
 /** "Karadelik" holds "delik". */
@@ -64,5 +68,11 @@ function consonantsOf(name: string): string {
 
 /** Whether two accent-folded names are spellings of one: "Mohamed" and "Muhammad". */
 export function soundAlike(a: string, b: string): boolean {
-  return Math.min(a.length, b.length) >= RECOGNISABLE && consonantsOf(a) === consonantsOf(b);
+  if (Math.min(a.length, b.length) < RECOGNISABLE) return false;
+
+  const consonants = consonantsOf(a);
+  return (
+    beginAlike(a, b, RECOGNISABLE) ||
+    (consonants.length >= SHORTEST_STEM && consonants === consonantsOf(b))
+  );
 }

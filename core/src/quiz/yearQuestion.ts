@@ -2,7 +2,7 @@ import type { Card } from '../model/card';
 import type { Language } from '../model/language';
 import { MONTH } from '../text/months';
 import { numberFact } from './numberFacts';
-import { OPTION_COUNT, type Question, type QuestionSources } from './question';
+import { BLANK, OPTION_COUNT, type Question, type QuestionSources } from './question';
 
 /** A year that is alone in its sentence: another would rule out some of the options. */
 const YEAR = '(?:1\\d|20)\\d\\d(?<!\\d{4}.+)(?!.*\\d{4})';
@@ -10,7 +10,7 @@ const YEAR = '(?:1\\d|20)\\d\\d(?<!\\d{4}.+)(?!.*\\d{4})';
 /** The year in which something happened. "After 1900" would make earlier options true as well. */
 const DATED: Record<Language, RegExp> = {
   en: new RegExp(
-    `(?<=(?:\\b[Ii]n|(?:is|was) an?|${MONTH.en}(?: \\d\\d?,)?) )${YEAR}(?![\\w–/-]| BC| [km]+\\b)`,
+    `(?<=(?:\\b[Ii]n|(?:is|was) an?|${MONTH.en}(?: \\d\\d?,)?) )${YEAR}(?<![Aa]s of .{0,20})(?![\\w–/-]| BC| [km]+\\b)`,
     'g',
   ),
   tr: new RegExp(
@@ -35,7 +35,9 @@ export function yearQuestion(card: Card, { random }: QuestionSources): Question 
   const fact = /\d{4}/.test(card.title) ? null : numberFact(card, DATED[card.lang], random);
   if (!fact) return null;
 
-  const { answer, prompt, sentence } = fact;
+  // A Turkish suffix agrees with its number, so "____'te" would rule out most options.
+  const prompt = fact.prompt.replace(new RegExp(`${BLANK}['’][dt][ae]`), `${BLANK} yılında`);
+  const { answer, sentence } = fact;
   const year = Number(answer);
   const step = yearsApart(year);
   const roomAfter = Math.floor(Math.max(0, SURELY_PAST - year) / step);

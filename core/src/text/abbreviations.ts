@@ -2,7 +2,7 @@ import { wordSet } from './words';
 
 // Each list holds both languages, since Turkish leads are full of English names.
 
-/** Abbreviations that stand before a name, and so never end a sentence. */
+/** Abbreviations that stand before a name. */
 export const BEFORE_NAME = wordSet(`
   Mr Mrs Ms Mx Messrs Mme Mlle Dr Drs Prof Rev Revd Fr Msgr Hon Rt Pres Gov Sen Rep Amb Supt Insp
   Gen Lt Lieut Col Maj Capt Cpt Cmdr Cdr Adm Brig Sgt Cpl Pvt Mt Ft Ste Sts Sta Smt
@@ -14,15 +14,15 @@ export const BEFORE_NAME = wordSet(`
 
 /** Abbreviations only where a number follows: "No. 5", but "Dr. No. The film…". */
 export const BEFORE_NUMBER = wordSet(`
-  No no Nos nos Nr Vol vol Vols op Art art Sec Ch ch Fig fig Pt pt Ep ver Ver p pp Hob Cat Pub Stat
+  No no Nos nos Nr Vol vol Vols op Art art Sec Ch ch Fig fig Pt pt Ep ver Ver p pp Hob Cat Stat
   ca approx est fl reg pop Rs max min Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec
-  doğ öl hük tah
+  doğ öl hük tah MÖ MS İÖ İS
 `);
 
 /** Abbreviations that may stand inside a sentence or at its end. */
 export const ANYWHERE = wordSet(`
   Inc Ltd Co Cos Corp Bros Jr Sr Esq St Ave Rd Dept Univ Assn Assoc Inst Pty Pte Cie Ed Geo Chas Thos
-  Calif Mass Fla Ill Penn etc al sp spp
+  Pub Calif Mass Fla Ill Penn etc al sp spp
   vb vd yy Yy San Tic Şti Mah Cad Sok Apt Üniv Fak Ens Bel Gn Kur Top
 `);
 
@@ -35,7 +35,7 @@ export const OPENERS = wordSet(`
   Originally Initially Formerly Currently Previously Historically Traditionally Widely Commonly
   Born Known Built Set Based Named Made Held Led Written Formed Located Founded Created Released Owned
   Established Situated Directed Produced Developed Designed Published Considered Regarded Launched
-  Opened Introduced Described Headquartered Starring Having Being Beginning Starting Nicknamed
+  Voiced Opened Introduced Described Headquartered Starring Having Being Beginning Starting Nicknamed
   Bu Bunlar Bunun Buna Bunlardan Burada Ayrıca Ancak Fakat Aynı Daha Günümüzde Bugün Halen Hâlen
   Genellikle Özellikle Kendisi Onun Adını İsmini Kariyerine Şirket Şirketin Filmin Filmde Albüm
 `);

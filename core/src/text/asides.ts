@@ -17,13 +17,25 @@ function bracketSpans(text: string): Span[] {
     spans.push({ start, end: index + 1 });
   }
 
-  // In "Name (Russian: Имя (Name) was…", one bracket was typed to close two.
-  const [unclosed = spans.length] = open;
-  const [outer, inner] = spans.slice(unclosed, unclosed + 2);
-  if (outer && inner && !/\p{Ll}{4}\. /u.test(text.slice(outer.end, inner.start))) {
-    spans.splice(unclosed, 2, { start: outer.start, end: inner.end });
-  }
-  return spans;
+  const [unclosed] = open;
+  return unclosed === undefined ? spans : closedByGuess(text, spans, unclosed);
+}
+
+/** A bracket that is never closed ends with the one inside it, its last year, or a cut text. */
+function closedByGuess(text: string, spans: Span[], unclosed: number): Span[] {
+  const [outer, inner] = spans.slice(unclosed);
+  if (!outer) return spans;
+
+  const { start } = outer;
+  const [sentence = ''] = text.slice(start).split(/\p{Ll}{4}\. /u, 1);
+  const [dates = '('] = /^.{1,120}?\d{4}(?: ?[–-].{0,30}?\d{4})?|^.{1,20}$/.exec(sentence) ?? [];
+  const end = inner && inner.start < start + sentence.length ? inner.end : start + dates.length;
+
+  return [
+    ...spans.slice(0, unclosed),
+    { start, end },
+    ...spans.filter((span) => span.start >= end),
+  ];
 }
 
 /** "(I Can't Get No) Satisfaction", but not the "(planet)" that tells two articles apart. */
@@ -35,7 +47,11 @@ function isPartOfName(bracket: string, before: string, after: string, title: str
 
 /** "f(x)", "iron(III)", "(CH3)2CO", "(a + b)" or "[0, 1]". */
 function isPartOfFormula(bracket: string, before: string, after: string): boolean {
-  const touchesWord = /[\p{L}\p{N}]$/u.test(before) || /^-?[\p{L}\p{N}]/u.test(after);
+  const isAcronym = /^.(?![IVX]+.$)\p{Lu}{2,}.$/u.test(bracket);
+  if (isAcronym) return /[\p{Lu}\d]/u.test(before.slice(-1) + after.charAt(0));
+
+  const touchesWord =
+    /[\p{L}\p{N}]$/u.test(before) || (/^-?[\p{L}\p{N}]/u.test(after) && !bracket.includes(' '));
   if (touchesWord && !/:|\d{3}|\p{Lu}\p{Ll}{2}|\. /u.test(bracket)) return true;
 
   if (/\p{L}{3}|\d{3}|:/u.test(bracket)) return false;

@@ -1,17 +1,17 @@
 import { EXPLICIT, INNOCENT, SUGGESTIVE } from './explicitTerms';
-import { foldCase } from './fold';
 import { wordsOf } from './words';
 
 /** So many different terms in one lead are no longer a passing mention. */
 const DWELLING_TERMS = 3;
 
 function searchable(text: string): string {
-  return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(INNOCENT, '');
+  return ` ${wordsOf(text).join(' ')} `.replace(INNOCENT, '');
 }
 
 /**
  * Whether a subject is sexually explicit or gory. The nearer a term is to saying what the subject
  * is, the more it counts: "Decapitation" is gory, and a queen who was beheaded is history.
+ * It takes case-folded text.
  */
 export function isExplicit(title: string, definition: string, lead: string): boolean {
   const name = searchable(title);

@@ -27,7 +27,8 @@ export const EXPLICIT = terms(`
   sex (toy|doll|position|act|shop|club|tape|show|party|tourism|machine|manual|organ|offender)s?,
   (oral|anal|group|phone|vaginal|penetrative|casual) sex, cybersex, sexting, sexually explicit,
   sexual (intercourse|penetration|arousal|stimulation|pleasure|gratification|fetish*|fantas*),
-  sexual (act|practice|position|roleplay)s?, human sexual activity, masturbat*, orgasm*, ejaculat*,
+  sexual (act|practice|position|roleplay)s?, (human|a) sexual activity, in human sexuality,
+  av (idol|actress), toplessness, masturbat*, orgasm*, ejaculat*,
   fellatio, cunnilingus, anilingus, bukkake, gang bang, dildos?, paraphili*, (paedo|pedo)phil*,
   (necro|zoo|copro)philia*, bestiality, child sexual abuse, child molest*, serial rapist,
   penis, penises, penile, vaginas?, vulvas?, clitor*, labia (majora|minora), foreskin, scrotum,
@@ -35,12 +36,13 @@ export const EXPLICIT = terms(`
 
   serial (killer|murderer), (snuff|splatter) films?, shock sites?, disembowel*, flaying,
   (torture|execution) (method|device|technique)s?,
-  (method|form|instrument)s? of (torture|execution|capital punishment), suicide methods?,
+  (method|form|instrument)s? of (tortur*|execution|capital punishment), suicide methods?,
 
   erotik, erotizm~, sadomazo*, striptiz*, mastürbasyon~, orgazm~, ejakülasyon~, ereksiyon~,
   (oral|anal|grup|sanal|vajinal) seks~, seks (oyunca|pozisyon|film|kased|kaset|turizm|shop)*,
   cinsel (birleşme|uyarılma|haz|zevk|tatmin|fantezi|fetiş|fetişizm|pozisyon|eylem|uygulama)~,
-  yetişkin film*, parafili~, pedofil*, nekrofil*, zoofili~, penis~, vajina~, vulva~, klitoris~,
+  cinsel (ilişki pozisyon|aktivite)~, yetişkin film*,
+  parafili~, pedofil*, nekrofil*, zoofili~, penis~, vajina~, vulva~, klitoris~,
   sünnet derisi~, kadın sünneti~, kasık kılı~, cinsel organ~,
 
   seri katil(dir|di)?, (işkence|idam|infaz|intihar) (yöntem|alet|tekni|metod|biçim|şekl)*, deri yüzme~
@@ -55,7 +57,7 @@ export const SUGGESTIVE = terms(`
   tortur(e|es|ed|ing), behead*, decapitat*, dismember*, mutilat*, impale(d|ment), cannibalism,
   (burned|burnt|boiled|buried|skinned) alive, self harm, self immolation, seppuku, putrefaction,
 
-  seks~, cinsel (ilişki|istismar|saldırı|şiddet|taciz|aktivite|kölelik)~, tecavüz*, ensest~,
+  seks~, cinsel (ilişki|istismar|saldırı|şiddet|taciz|kölelik)~, tecavüz*, ensest~,
   fuhuş~, fuhş~, fahişe*, genelev~, çıplaklık, fetişizm~, röntgencilik, genital, vajinal, anüs~,
   hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*
 `);
@@ -63,7 +65,9 @@ export const SUGGESTIVE = terms(`
 /** Phrases in which such a term means something else. */
 export const INNOCENT = terms(`
   (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
-  (against|prevention of|prohibition of|victims of) torture, anti (porn*|torture|rape),
+  (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),
+  anti (porn*|torture|rape),
   (sexual|filial|galactic|market) cannibalism,
-  meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~, işkenceye karşı, işkencenin önlenmesi~
+  meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
+  işkenceye karşı, işkencenin önlenmesi~
 `);

@@ -7,13 +7,16 @@ import { isSignpost } from './signposts';
 
 const STUB_BYTES = 4000;
 
+/** Lines of the form "Name – what it is". */
+const TWO_ENTRIES = /^(?:[^\n.(\d]{1,50} [–—-] .*(?:\n|$)){2}/;
+
 type Judged = Omit<Candidate, 'card'> & {
   card: Pick<Card, 'lang' | 'title' | 'description' | 'lead'>;
 };
 
 /** Whether there is prose, and not just the title again, a line above a list, or a list's items. */
 function hasProse(text: string, title: string): boolean {
-  if (!/\p{L}/u.test(text) || text === title) return false;
+  if (!/\p{L}/u.test(text) || text === title || TWO_ENTRIES.test(text)) return false;
   return /[.!?…]["”’')]?$|\p{Ll}{3}\. /mu.test(text) || !/\n|:$/.test(text);
 }
 
@@ -29,10 +32,11 @@ export function isFit({ card, bytes, disambiguation }: Judged): boolean {
     title: foldCase(card.title),
     description: foldCase(card.description ?? ''),
     firstSentence: foldCase(sentencesOf(paragraph, card.lang)[0] ?? ''),
-    firstParagraph: foldCase(paragraph),
+    lead: foldCase(text),
   };
 
   return (
-    !isSignpost(page) && !isExplicit(page.title, `${page.description} ${page.firstSentence}`, text)
+    !isSignpost(page) &&
+    !isExplicit(page.title, `${page.description} ${page.firstSentence}`, page.lead)
   );
 }

@@ -1,3 +1,5 @@
+import { layoutText, tidy, tokenText } from '../formula/plainForm';
+
 // An extract carries each formula twice: its bare symbols, then its TeX. The symbols alone mislead
 // ("227" for 22/7), so the TeX is used to lay them out, and no table of TeX's symbols is needed.
 
@@ -14,11 +16,6 @@ const STYLE =
 const FRACTION = /^\\[dtc]?frac ?$/;
 const STRUCTURE = /^(?:[{}^_ ]|\\(?:frac|sqrt|over))$/;
 
-const SCRIPTS = {
-  '^': { plain: '0123456789+−()nix∘′', small: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ⁿⁱˣ°′' },
-  _: { plain: '0123456789+−()nix', small: '₀₁₂₃₄₅₆₇₈₉₊₋₍₎ₙᵢₓ' },
-};
-
 /** TeX as structure, and one token for each symbol that it prints. */
 function tokensOf(tex: string): string[] {
   return (tex.match(TEX_TOKEN) ?? []).flatMap((token) => {
@@ -30,28 +27,22 @@ function tokensOf(tex: string): string[] {
   });
 }
 
-function operand(part = ''): string {
-  return /^[\p{L}\p{N}.]*$/u.test(part) ? part : `(${part})`;
-}
-
-function script(mark: keyof typeof SCRIPTS, part = ''): string {
-  const { plain, small } = SCRIPTS[mark];
-  const letters = Array.from(part, (letter) => small[plain.indexOf(letter)]);
-  return letters.includes(undefined) ? mark + operand(part) : letters.join('');
-}
-
 /** Joins the parts of one pair of braces, whose inner pairs are text already. */
 function joinGroup(parts: readonly string[]): string {
   let text = '';
+  let at = 0;
+  const next = (): string => parts[at++] ?? '';
 
-  for (let at = 0; at < parts.length; at += 1) {
-    const part = parts[at];
-    if (part === '^' || part === '_') text = text.trimEnd() + script(part, parts[++at]);
-    else if (part === '\\frac') text += ` ${operand(parts[++at])}/${operand(parts[++at])} `;
-    else if (part === '\\sqrt') text += `√${operand(parts[++at])}`;
-    else text += part === '\\over' ? '/' : part;
+  while (at < parts.length) {
+    const part = next();
+    if (part === '^') text = layoutText('msup', [text, next()], {});
+    else if (part === '_') text = layoutText('msub', [text, next()], {});
+    else if (part === '\\frac') text += layoutText('mfrac', [next(), next()], {});
+    else if (part === '\\sqrt') text += layoutText('msqrt', [next()], {});
+    else if (part === '\\over') return layoutText('mfrac', [text, joinGroup(parts.slice(at))], {});
+    else text += part;
   }
-  return text.trim();
+  return tidy(text);
 }
 
 function layOut(tokens: readonly string[], symbols: readonly string[]): string {
@@ -68,10 +59,10 @@ function layOut(tokens: readonly string[], symbols: readonly string[]): string {
       group = outer.pop() ?? [];
       group.push(text);
     } else {
-      group.push(STRUCTURE.test(token) ? token : (symbols[next++] ?? ''));
+      group.push(STRUCTURE.test(token) ? token : tokenText('mi', symbols[next++] ?? '', {}));
     }
   }
-  return joinGroup(group).replace(/(?<=.)[=<>≤≥≠≈≡↦↔∈](?=.)/g, ' $& ');
+  return joinGroup(group);
 }
 
 /** Lays out the symbols that `before` ends with. Where they do not match the TeX, they stay bare. */
@@ -101,9 +92,10 @@ function closingIndex(tex: string): number {
   return -1;
 }
 
-/** An extract with each formula once, on one line and free of TeX: "a²+b² = c²". */
+/** An extract with each formula once, on one line and free of TeX: "a² + b² = c²". */
 export function plainFormulas(extract: string): string {
-  const [opening = '', ...pieces] = extract.replace(INDENTATION, '').split(TEX_START);
+  const text = extract.includes('\n  \n') ? extract.replace(INDENTATION, '') : extract;
+  const [opening = '', ...pieces] = text.split(TEX_START);
   let done = '';
   let before = opening;
 
@@ -111,8 +103,12 @@ export function plainFormulas(extract: string): string {
     const end = closingIndex(piece);
     if (end < 0) return `${done}${before}…`;
 
-    done += withFormula(before, `{${piece.slice(0, end)}`);
-    before = piece.slice(end).replace(/^(?=\n|\p{L}{3}|\p{Lu})/u, ' ');
+    const tex = `{${piece.slice(0, end)}`;
+    done += withFormula(before, tex);
+
+    // The API drops the break after an equation, but "nth" and "x'in" are single words.
+    const nextWord = tex.includes('=') ? /^(?=[\n\p{L}\d(])/u : /^(?=\n|\p{L}{3}|\p{Lu})/u;
+    before = piece.slice(end).replace(nextWord, ' ');
   }
   return done + before;
 }

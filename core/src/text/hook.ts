@@ -14,12 +14,13 @@ function isCaption(line: string, next: string, title: string): boolean {
   return !/[,.]| (?:is|was) /.test(line) && line.split(' ').length <= HEADING_WORDS;
 }
 
-/** Whether a stop fell inside the subject's name, as in "Portugal. The Man is a band". */
-function splitsName(sentence: string, paragraph: string, title: string): boolean {
-  const titleAt = paragraph.indexOf(title);
-  const inTitle =
-    titleAt >= 0 && titleAt < sentence.length && sentence.length < titleAt + title.length;
-  return inTitle || sentence === title || !sentence.includes(' ');
+/** "Portugal. The Man is a band", or "Sir Ann Lee. English poet": a name is not yet a sentence. */
+function isOnlyName(sentence: string, paragraph: string, title: string): boolean {
+  const titleAt = title === '' ? -1 : paragraph.indexOf(title);
+  if (titleAt < 0 || titleAt >= sentence.length) return !sentence.includes(' ');
+
+  const rest = sentence.length - (titleAt + title.length);
+  return rest <= 0 || (rest === 1 && /^(?:\S+ )?$/.test(sentence.slice(0, titleAt)));
 }
 
 function firstSentence(paragraph: string, lang: Language, title: string): string {
@@ -27,7 +28,7 @@ function firstSentence(paragraph: string, lang: Language, title: string): string
 
   for (const part of sentencesOf(paragraph, lang)) {
     sentence = `${sentence} ${part}`.trimStart();
-    if (!splitsName(sentence, paragraph, title)) break;
+    if (!isOnlyName(sentence, paragraph, title)) break;
   }
   return sentence;
 }

@@ -7,12 +7,15 @@ import { endsWithStop, sentencesOf } from './sentences';
 /** Enough of an extract to fill a lead, even where most of it is formulas. */
 const EXTRACT_LIMIT = 5 * CARD_LIMITS.lead;
 
-/** Control and formatting characters, but for blanks and the joiners that some scripts spell with. */
-const INVISIBLE = /(?![\t-\r\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+// Each pattern opens with the mark that it is after and only then looks behind, which is several
+// times faster without a JIT.
+
+/** Control and formatting characters, but for blanks and the joiners that some scripts need. */
+const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}](?<![\t-\r\u200c\u200d])/gu;
 
 /** What footnotes, audio buttons and archived links leave behind in plain text. */
 const RESIDUE = [
-  /(?<=[\p{Ll}.,;)"”]{2}|\. )(?:\[(?:\d{1,3}|[a-z]|not?e? \d+)\])+(?!\p{Ll})/gu,
+  /\[(?<=(?:[\p{Ll}.,;)"”]{2}|\. )\[)(?:(?:\d{1,3}|[a-z]|not?e? \d+)\]\[?)+(?!\p{Ll})/gu,
   /\[(?:[a-z ]{1,30} needed|kaynak [^\]]{1,30}|[\p{Ll} ]{1,30}\?)\]/gu,
   /ⓘ|\( ?(?:listen|dinle|help·info|yardım·bilgi) ?\)/g,
   /\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
@@ -21,10 +24,9 @@ const RESIDUE = [
 function tidyBlanks(text: string): string {
   return (
     text
-      .replace(/\r\n?|[\u2028\u2029]/g, '\n')
       .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
       // A line break inside a sentence.
-      .replace(/(?<=[^.!?\s]) \n+ ?(?=[\p{Ll}(])|(?<=,) ?\n ?(?=\S)/gu, ' ')
+      .replace(/ \n(?<![.!?\n] \n)\n* ?(?=[\p{Ll}(])|(,) ?\n ?(?=\S)/gu, '$1 ')
       .replace(/ ?\n\s*/g, '\n')
       .trim()
   );
@@ -33,35 +35,42 @@ function tidyBlanks(text: string): string {
 function tidyPunctuation(text: string): string {
   return (
     text
-      // The API drops pronunciations, and leaves "Name ( ; born 1950)" or "Name ()".
-      .replace(/\([ ,;:]+/g, '(')
-      .replace(/[ ,;]{1,4}\)/g, ')')
+      // The API drops pronunciations, and leaves "Name ( ; born 1950)" or "Name () ,".
+      .replace(/(\()[ ,;:]+|[ ,;]{1,4}(?=\))/g, '$1')
       .replace(/ (?:\(\)|\[ ?\])/g, '')
-      .replace(/(?<!\.) (?=[,;.](?:\s|$)(?!\.))/g, '')
-      .replace(/(?<=\p{L})\.\.(?=\s|$)/gu, '.')
-      // It also drops the break between two paragraphs: "…yazardır.İlk kitabı".
-      .replace(/\.(?<=(?:\p{Ll}{2}|[)"”])\.)(?=["“]?[\p{Lu}\d])(?!(?:NET|Net|JS|Com)\b)/gu, '. ')
+      .replace(/ ([,;.])(?<!\. .)(?=\s|$)(?! \.)/g, '$1')
+      .replace(/\.\.(?<=\p{L}\.\.)(?=\s|$)/gu, '.')
+      // A Turkish suffix that italics parted from its name: "Sefiller 'in".
+      .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]? )(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
+      // The API drops the break between two paragraphs: "…yazardır.İlk kitabı".
+      .replace(
+        /\.(?<=(?:\p{Ll}{2}|[)"”]|\p{Lu}{2}(?=\.\p{Lu}\p{Ll}))\.)(?=["“]?[\p{Lu}\d])(?!(?:NET|Net|JS|Com)\b)/gu,
+        '. ',
+      )
   );
 }
 
-/** Drops the sentence that a closing ellipsis cut short, unless it is the only one. */
+/** Drops what follows the last whole sentence of a text that an ellipsis cut short. */
 function withoutCutSentence(text: string): string {
   const uncut = text.replace(/ ?(?:\.{3}|…)$/, '');
   if (uncut === text) return text;
 
-  // The Turkish rules are the more cautious: what ends a sentence by them ends one in English too.
-  const paragraph = uncut.slice(uncut.lastIndexOf('\n') + 1);
-  const continued = `${paragraph} …`;
-  const unfinished = sentencesOf(continued, 'tr').at(-1) ?? '';
-  const whole = `${uncut} …`.slice(0, -unfinished.length).trimEnd();
-
-  if (whole !== '') return whole;
-  return endsWithStop(uncut) ? uncut : `${uncut}…`;
+  const paragraphs = `${uncut} …`.split('\n');
+  while (paragraphs.length > 0) {
+    // Turkish has the more doubtful stops, so its rules are the safe ones for either language.
+    const whole = sentencesOf(paragraphs.pop() ?? '', 'tr').filter(endsWithStop);
+    if (whole.length > 0) return [...paragraphs, whole.join(' ')].join('\n');
+  }
+  return `${uncut}…`;
 }
 
 /** An extract as plain, readable text that fits a card, with one paragraph to a line. */
 export function cleanLead(extract: string): string {
-  const visible = extract.slice(0, EXTRACT_LIMIT).normalize().replace(INVISIBLE, '');
+  const visible = extract
+    .slice(0, EXTRACT_LIMIT)
+    .normalize()
+    .replaceAll('\r\n', '\n')
+    .replace(INVISIBLE, '');
   const prose = RESIDUE.reduce(
     (text, residue) => text.replace(residue, ''),
     plainFormulas(visible),

@@ -13,6 +13,7 @@ const STOP = /(?<![.!?…])([.!?…]+)["”’'»)]{0,3} /.source;
 const STOPS = new RegExp(`${BRACKETED}|${QUOTED}|${STOP}`, 'g');
 
 const ENGLISH_VERB = / (?:is|was|are|were|refers) /;
+const TURKISH_PREDICATE = /\p{L}{3}(?:[dtln][ıiuü]r|[dt][ıiuü])$/u;
 const TURKISH_ORDINAL = /(?:^|[^\p{L}\d.,]|\D[.,])(?:\d{1,3}|[IVXL]+)$/u;
 const INITIALS = /^(?:\p{L}{1,4}\.)+\p{L}{1,2}$|^\p{Lu}$/u;
 const NO_VOWEL = /^[B-DF-HJ-NP-TV-ZÇŞ][b-df-hj-np-tv-xzçğş]{1,3}$/;
@@ -20,13 +21,17 @@ const TURKISH_UNIT = /^[b-df-hj-np-tv-zçş]{1,3}$/;
 
 /** A capital letter that labels the noun before it, and is nobody's initial. */
 const LABEL =
-  /\b(?:War|[Vv]itamin|[Hh]epatitis|S[eé]rie|[Ss]eries|Group|Division|Class|[Tt]ype|Grade|Part|OS) [A-Z]$/;
+  /\b(?:War|[Vv]itamin|[Hh]epatitis|S[eé]rie|[Ss]eries|Group|Division|Class|[Tt]ype|Grade|Part|OS|(?:King|Queen|Emperor|Pope|Tsar|Sultan) \S+) [A-Z]$/;
+
+/** Abbreviations after which a name seldom goes on. */
+const CLOSES_NAME = / (?:Inc|Ltd|Corp|etc|Washington,? D\.C)$/;
 
 interface Stop {
   /** The start of the sentence so far, and its end. */
   head: string;
   tail: string;
   mark: string;
+  isQuoted: boolean;
   after: string;
 }
 
@@ -40,9 +45,10 @@ function opensSentence({ mark, after }: Stop): boolean {
 
 /** "Ann Lee was a judge in Washington, D.C. Lee served…" */
 function returnsToSubject({ head, after }: Stop): boolean {
-  const name = /^(\p{Lu}\p{L}+)(?: \p{Lu}\p{L}+)? (?:is|was|has|had|also|\p{Ll}{3,}ed) /u.exec(
-    after,
-  );
+  const name =
+    /^(\p{Lu}\p{L}+)(?: \p{Lu}\p{L}+)? (?:is|was|has|had|also|became|began|grew|won|wrote|\p{Ll}+ed) /u.exec(
+      after,
+    );
   const verbAt = head.search(ENGLISH_VERB);
   return (
     name !== null &&
@@ -62,16 +68,21 @@ function mayOwnStop(word: string, tail: string, lang: Language): boolean {
 }
 
 function endsSentence(stop: Stop, lang: Language): boolean {
-  const { tail, mark, after } = stop;
+  const { head, tail, mark, isQuoted, after } = stop;
   const word = /[\p{L}\d.'’]*$/u.exec(tail.slice(tail.lastIndexOf(' ') + 1))?.[0] ?? '';
 
   if (/^[,;:&–—]/.test(after)) return false;
   if (mark !== '.') return opensSentence(stop) || returnsToSubject(stop);
 
   const isUnit = /\d ft$/.test(tail);
-  if (BEFORE_NAME.has(word) && !isUnit) return false;
+  if (BEFORE_NAME.has(word) && !isUnit) return /^(?:It|He|She|They?) \p{Ll}/u.test(after);
   if (BEFORE_NUMBER.has(word) && /^(?:\d|[IVX]+\b)/.test(after)) return false;
+  if (CLOSES_NAME.test(tail) && ENGLISH_VERB.test(head))
+    return /^\p{Lu}\p{Ll}+ \p{Ll}/u.test(after) || opensSentence(stop);
   if (mayOwnStop(word, tail, lang)) return opensSentence(stop) || returnsToSubject(stop);
+
+  if (lang === 'tr' && TURKISH_PREDICATE.test(word) && !isQuoted) return true;
+  if (/^\d+$/.test(word) && /^(?:Sokak|Cadde|Tugay|Alay|Yıl)/.test(after)) return false;
 
   // A sentence may open with a name such as "iPhone", but not with an ordinary small word.
   return !/^\p{Ll}+(?![\p{L}-])/u.test(after);
@@ -90,6 +101,7 @@ export function sentencesOf(paragraph: string, lang: Language): string[] {
       head: paragraph.slice(start, Math.min(index, start + SUBJECT_REACH)),
       tail: paragraph.slice(Math.max(start, index - NEAR), index),
       mark,
+      isQuoted: match !== `${mark} `,
       after: paragraph.slice(next, next + NEAR),
     };
 

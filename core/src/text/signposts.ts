@@ -24,36 +24,49 @@ const DESCRIPTIONS = [
   /^(?:calendar year|year|decade|day of the year|(?:natural )?number|yil|(?:doğal )?sayi)$/,
 ];
 
-const OPENINGS = [
-  /(?:refers? to|stands? for|may mean|may be|the name of)(?: the following| either| several)?[^.:]{0,20}:$/,
-  /\b(?:may|can|could) (?:also )?refer to(?:$| any| several| one of)/,
-  /\b(?:people|persons) with (?:the|this|that) (?:sur|given |family )?name\b/,
-  /^(?:this|the following|below|here)\b[^.]{0,40}\b(?:lists?|index)\b/,
+const FIRST_SENTENCES = [
+  /\b(?:refers? to|stands? for|may mean|may be|the name of)[^.:]{0,20}:$/,
+  /\b(?:may|can|could) (?:also )?refer to(?:$|:| any| several| one of| the following)/,
+  /\b(?:ships|vessels|submarines) of .{0,60} (?:been named|borne the name)/,
+  /^(?:this|the following|below)\b[^.]{0,25}\b(?:lists?|index)\b/,
   /^this article concerns the period /,
-  /(?:şu|aşağidaki|farkli|birden fazla) anlam(?:lar)?a gel(?:ebilir|iyor olabilir|ir:|mektedir:)/,
+  /(?:şu|aşağidaki|birden fazla) anlam(?:lar)?a gel(?:ebilir|iyor olabilir|ir:|mektedir:)/,
   /(?:kastedil\S+|ilgili|biri) olabilir:|(?:için kullanilabilir|ifade edebilir):$/,
-  /birden fazla madde |(?:adli|isimli|soyadli|taşiyan) (?:\S+ )?(?:kişiler|yerleşim|yerler)[^.]*:$/,
+  /birden fazla madde bulun/,
   /^(?:bu liste|aşağida[^.]* liste|bu (?:madde|sayfa)[^.]* liste)/,
+];
+
+/** A line above a list of namesakes. */
+const LEADS = [
+  /may also refer to:/,
+  /\b(?:people|persons) with (?:the|this|that) (?:sur|given |family )?name(?: include|.{0,30}:)/,
+  /(?:adli|isimli|soyadli|(?:adi|adini|ismi) taşiyan) (?:\S+ )?(?:kişiler|yerleşim|yerler)[^.]{0,40}:/,
 ];
 
 /** A title such as "1917" or "Schindler'in Listesi" may be a work, so its lead has to tell. */
 const DOUBTFUL_TITLE = /^[\d.,]+$| listesi$/;
-const NAMES_WORK =
-  /\b(?:is|was) (?:an?|the) [^.]*\b(?:film|novel|album|song|band|game|series)\b|(?:film|roman|albüm|şarki|dizi|oyun|grub)s?[iuü](?:d[iuü]r)?\.$/;
+const NAMES_WORK = [
+  /\b(?:is|was) (?:an?|the) (?:\S+ ){0,6}(?:film|novel|album|song|band|video game|series)\b/,
+  /(?:film|roman|albüm|şarki|dizi|oyun|gru[bp])(?:s?[iuü])?(?:[dt][iuü]r)?\.$/,
+];
 
 interface Page {
   title: string;
   description: string;
   firstSentence: string;
-  firstParagraph: string;
+  lead: string;
 }
 
-/** Takes case-folded text. */
-export function isSignpost({ title, description, firstSentence, firstParagraph }: Page): boolean {
+function matchesAny(text: string, patterns: readonly RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(text));
+}
+
+export function isSignpost({ title, description, firstSentence, lead }: Page): boolean {
   return (
-    TITLES.some((pattern) => pattern.test(title)) ||
-    DESCRIPTIONS.some((pattern) => pattern.test(description)) ||
-    OPENINGS.some((pattern) => pattern.test(firstParagraph)) ||
-    (DOUBTFUL_TITLE.test(title) && !NAMES_WORK.test(firstSentence))
+    matchesAny(title, TITLES) ||
+    matchesAny(description, DESCRIPTIONS) ||
+    matchesAny(firstSentence, FIRST_SENTENCES) ||
+    matchesAny(lead, LEADS) ||
+    (DOUBTFUL_TITLE.test(title) && !matchesAny(firstSentence, NAMES_WORK))
   );
 }

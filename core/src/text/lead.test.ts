@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import { messyExtract } from '../../test/extracts';
+import { CARD_LIMITS } from '../model/card';
+import { cleanLead } from './lead';
+
+it.each([
+  ['blanks', '\n Moss  is\u00a0green. \r\n\r\n\tIt is soft. ', 'Moss is green.\nIt is soft.'],
+  ['invisible characters', 'Mo\u00adss\u200e is\u0000 green.', 'Moss is green.'],
+  [
+    'footnotes',
+    'Moss is green.[1][note 2] It is soft[citation needed].',
+    'Moss is green. It is soft.',
+  ],
+  [
+    'a lost pronunciation',
+    'Moss ( ( listen); plural mosses) is green () .',
+    'Moss (plural mosses) is green.',
+  ],
+  [
+    'an archive notice',
+    'Sitesi 3 Mart 2020 tarihinde Wayback Machine sitesinde arşivlendi. açıktır.',
+    'Sitesi açıktır.',
+  ],
+  [
+    'a line break in a sentence',
+    'Moss is a plant that \ngrows in shade.',
+    'Moss is a plant that grows in shade.',
+  ],
+  [
+    'glued sentences',
+    'Yosun bir bitkidir.Gölgede yetişir.',
+    'Yosun bir bitkidir. Gölgede yetişir.',
+  ],
+  ['a loose suffix', "Film, Sefiller 'in uyarlamasıdır.", "Film, Sefiller'in uyarlamasıdır."],
+  [
+    'hatnotes',
+    'This article is about the plant. For the town, see Moss, Norway.\nMoss is green.',
+    'Moss is green.',
+  ],
+  [
+    'a Turkish hatnote',
+    'Film için Yosun (film) sayfasına bakınız.\nYosun bir bitkidir.',
+    'Yosun bir bitkidir.',
+  ],
+  ['coordinates', '41°01′K 28°58′D\n\nHaliç bir koydur.', 'Haliç bir koydur.'],
+])('clears up %s', (_, extract, lead) => {
+  expect(cleanLead(extract)).toBe(lead);
+});
+
+it.each([
+  'ASP.NET and Node.js run on .NET or V8.',
+  'Benzo[a]pyrene is stored in a[0].',
+  "It is Latin for 'in the middle'.",
+  'The <b> tag stays text.',
+])('leaves %j alone', (text) => {
+  expect(cleanLead(text)).toBe(text);
+});
+
+it.each([
+  ['Moss is green. It grows in...', 'Moss is green.'],
+  ['Moss is green. It is soft....', 'Moss is green. It is soft.'],
+  ['Moss is green. It was named by Dr....', 'Moss is green.'],
+  ['Moss is green. Its kinds are:\nPeat moss\nRock…', 'Moss is green.'],
+  ['Moss is a plant that grows in...', 'Moss is a plant that grows in…'],
+])('ends the cut extract %j at its last whole sentence, if any', (extract, lead) => {
+  expect(cleanLead(extract)).toBe(lead);
+});
+
+it('ends a long lead at a whole sentence', () => {
+  const lead = cleanLead('Moss is a small plant. '.repeat(50_000));
+  expect(lead.length).toBeGreaterThan(CARD_LIMITS.lead - 30);
+  expect(lead).toMatch(/plant\.$/);
+});
+
+it('gives tidy text within the limit, whatever it is given', () => {
+  fc.assert(
+    fc.property(messyExtract, (extract) => {
+      const lead = cleanLead(extract);
+      expect(lead.length).toBeLessThanOrEqual(CARD_LIMITS.lead);
+      expect(lead).not.toMatch(/\s\s|^\s|\s$|displaystyle|(?!\n)[\p{Cc}\p{Cs}]/u);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
