@@ -4,10 +4,12 @@ import { randomFor } from '../../dev/wikipedia/seeded';
 import { createFeedStore, type FeedStore } from '../src/features/feed/feedStore';
 import { createProfileStore, type ProfileStore } from '../src/features/feed/profileStore';
 import type { SettingsStore } from '../src/features/settings/settingsStore';
-import type { KeyValueStore } from '../src/services';
 import type { DeviceStore } from '../src/shell/deviceStore';
 import { createStorage } from '../src/storage/storage';
 import type { ContentSource } from '../src/wikipedia/contentSource';
+import { memoryDisk } from './memory';
+
+type Disk = ReturnType<typeof memoryDisk>;
 
 interface RigOptions {
   wikipedia: ContentSource;
@@ -16,7 +18,7 @@ interface RigOptions {
   settings?: Partial<Settings>;
   online?: boolean | null;
   /** What an earlier rig stored. */
-  disk?: Record<string, KeyValueStore>;
+  disk?: Disk;
 }
 
 export interface FeedRig {
@@ -24,18 +26,8 @@ export interface FeedRig {
   profile: ProfileStore;
   settings: SettingsStore;
   device: DeviceStore;
-  disk: Record<string, KeyValueStore>;
+  disk: Disk;
   stop(): void;
-}
-
-function memoryStore(): KeyValueStore {
-  const rows = new Map<string, string>();
-  return {
-    get: (key) => rows.get(key),
-    set: (key, value) => void rows.set(key, value),
-    remove: (key) => void rows.delete(key),
-    keys: () => [...rows.keys()],
-  };
 }
 
 /** The feed's real stores, without the rest of the app, for a reader who has onboarded. */
@@ -44,7 +36,7 @@ export function startFeed({
   now,
   seed = 'feed',
   online = null,
-  disk = {},
+  disk = memoryDisk(),
   ...options
 }: RigOptions): FeedRig {
   const life = new AbortController();
@@ -52,7 +44,7 @@ export function startFeed({
   const services = {
     clock: { now, utcOffset: () => 0 },
     random: randomFor(seed),
-    openStore: (name: string) => (disk[name] ??= memoryStore()),
+    openStore: disk.openStore,
   };
   const storage = createStorage({ services, lifetime, onWriteFailure: () => undefined });
   const device = createStore<ExtractState<DeviceStore>>(() => ({

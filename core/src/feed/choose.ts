@@ -9,12 +9,12 @@ import type { Pooled } from './pooled';
 export const RECENT_CARDS = 8;
 
 // These are in the units of appeal, where a skip and a long look lie 1.2 apart.
-const PICTURE = 0.25;
+const PICTURE = 0.2;
 const SUBSTANCE = 0.1;
-const THREAD = 0.4;
+const THREAD = 0.9;
 const CURIOSITY = 0.5;
 const CHANCE = 0.15;
-const ECHO = { topic: 0.1, word: 0.25, thread: 0.6 };
+const ECHO = { topic: 0.06, word: 0.2, thread: 1 };
 const THIRD_IN_A_ROW = 100;
 
 const SUBSTANTIAL_BYTES = 40_000;
@@ -68,7 +68,8 @@ export function chooseCard(
 
   function scoreOf(pooled: Pooled): number {
     const thread = threadOf(pooled);
-    let appeal = thread ? THREAD : 0;
+    const pull = thread ? THREAD : 0;
+    let appeal = 0;
     let echo = thread ? (echoes.get(thread) ?? 0) : 0;
     let doubt = 0;
 
@@ -80,7 +81,7 @@ export function chooseCard(
     }
     if (running && pooled.card.topic === running) echo += THIRD_IN_A_ROW;
 
-    const promise = surprise ? -Math.abs(appeal) : appeal;
+    const promise = surprise ? -Math.abs(appeal) - pull : appeal + pull;
     return promise + CURIOSITY * Math.sqrt(doubt) + qualityOf(pooled) - echo + CHANCE * random();
   }
 

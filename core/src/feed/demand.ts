@@ -1,8 +1,9 @@
 import { CATEGORIES, type Category } from '../model/category';
 import type { Random } from '../model/random';
-import { FEED_TOPICS, type Topic } from '../model/topic';
+import { FEED_TOPICS, TOPICS, type Topic } from '../model/topic';
+import { isSure } from '../taste/leanings';
 import type { Profile } from '../taste/profile';
-import { appealOf, opinionOf } from '../taste/taste';
+import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { topicTrait } from '../taste/traits';
 import type { Stock } from './pooled';
 import { BATCH_SIZE } from './slots';
@@ -11,8 +12,11 @@ import { BATCH_SIZE } from './slots';
 const RESERVE = 2;
 /** A category with at least this part of the feed deserves several topics at a time. */
 const MAJOR_SHARE = 0.12;
-/** How much more appeal than the pool's a request must promise. */
-const WORTHWHILE = 0.15;
+/** A sure liking or a second topic is worth a request readily; anything else, only for a clear gain. */
+const EAGERNESS = 0.2;
+const CAUTION = 0.35;
+/** Only some of a topic's cards have a liked word. */
+const WORD_ODDS = 0.6;
 /** Against a topic, for each of its cards that is pooled already. */
 const GLUT = 0.02;
 const CHANCE = 0.3;
@@ -60,6 +64,17 @@ export function rankTopics(
     .map(({ topic }) => topic);
 }
 
+/** What a filtered feed needs when its pool is too much of one topic to avoid three in a row. */
+export function reliefTopics(outlook: Outlook, random: Random): Topic[] {
+  const { filter, stock } = outlook;
+  if (!filter) return [];
+
+  const fills = (topic: Topic): boolean =>
+    stock[filter].length - countOf(topic, filter, stock) < BATCH_SIZE / 3;
+  const others = rankTopics(filter, outlook, random).filter((topic) => !fills(topic));
+  return others.length < FEED_TOPICS[filter].length ? others : [];
+}
+
 /** Topics of the reader's main categories that have never had their chance. */
 export function untriedTopics(outlook: Outlook, random: Random): Topic[] {
   const { profile, stock } = outlook;
@@ -73,24 +88,37 @@ export function untriedTopics(outlook: Outlook, random: Random): Topic[] {
     );
 }
 
+/** For each topic with something that the reader surely likes: the appeal of its better cards. */
+function hopesOf(taste: Taste): Map<Topic, number> {
+  const hopes = new Map<Topic, number>();
+
+  for (const opinion of Object.values(taste.opinions)) {
+    const { word, topic, liking } = opinion;
+    if (!topic || liking < 0 || !isSure(opinion)) continue;
+
+    const hope = opinionOf(taste, topicTrait(topic)).liking + (word ? WORD_ODDS * liking : 0);
+    hopes.set(topic, Math.max(hope + EAGERNESS, hopes.get(topic) ?? 0));
+  }
+  return hopes;
+}
+
 /** Topics whose fresh cards should beat what is pooled, the greatest gain first. */
 export function promisingTopics(outlook: Outlook): Topic[] {
-  const {
-    profile: { taste },
-    stock,
-  } = outlook;
+  const { taste } = outlook.profile;
+  const hopes = hopesOf(taste);
 
   const gains = categoriesInUse(outlook).flatMap((category) => {
     const share = shareOf(category, outlook);
-    const appeals = stock[category].map(({ card }) => appealOf(taste, card)).sort((a, b) => b - a);
-    const pooled = appeals[Math.floor(BATCH_SIZE * share)] ?? 0;
-    const topics = new Set(stock[category].map(({ card }) => card.topic));
+    const cards = outlook.stock[category].map(({ card }) => card);
+    const appeals = cards.map((card) => appealOf(taste, card)).sort((a, b) => b - a);
+    const afterNextBatch = appeals[Math.floor(BATCH_SIZE * share)] ?? 0;
+    const topics = new Set(cards.map(({ topic }) => topic));
     const isMonotonous = share >= MAJOR_SHARE && topics.size < 2;
 
     return FEED_TOPICS[category].map((topic) => {
-      const relief = isMonotonous && !topics.has(topic) ? 2 * WORTHWHILE : 0;
-      const fresh = opinionOf(taste, topicTrait(topic)).liking + relief;
-      return { topic, gain: share * (fresh - pooled - WORTHWHILE) };
+      const { liking } = opinionOf(taste, topicTrait(topic));
+      const guess = liking + (isMonotonous && !topics.has(topic) ? EAGERNESS : -CAUTION);
+      return { topic, gain: share * ((hopes.get(topic) ?? guess) - afterNextBatch) };
     });
   });
 

@@ -44,3 +44,7 @@ export function stockOf(cards: readonly Pooled[], filter: Category | null): Stoc
   }
   return stock;
 }
+
+export function hasCards(stock: Stock, filter: Category | null): boolean {
+  return (filter ? [stock[filter]] : Object.values(stock)).some(({ length }) => length > 0);
+}

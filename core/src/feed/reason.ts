@@ -1,7 +1,7 @@
 import type { Card } from '../model/card';
 import type { Category } from '../model/category';
 import { leaningOf, type Subject } from '../taste/leanings';
-import { appealOf, type Taste } from '../taste/taste';
+import { appealOf, NO_TASTE, type Taste } from '../taste/taste';
 import { traitsOf } from '../taste/traits';
 import type { Drawn } from './batch';
 import type { Origin } from './pooled';
@@ -23,7 +23,7 @@ export interface FeedItem {
   reason: Reason;
 }
 
-interface Reader {
+export interface Reader {
   taste: Taste;
   interests: readonly Category[];
   filter: Category | null;
@@ -50,4 +50,10 @@ export function reasonFor(
 
   const kind = interests.includes(category) ? 'interest' : 'variety';
   return bestLiked(card, taste) ?? { kind: filter ? 'filter' : kind, category };
+}
+
+/** A reason as it stands now. A liking learned since the draw is not why the card came. */
+export function reviewReason(item: Drawn & FeedItem, reader: Reader): Reason {
+  const wasLiked = item.reason.kind === 'topic' || item.reason.kind === 'word';
+  return reasonFor(item, wasLiked ? reader : { ...reader, taste: NO_TASTE });
 }

@@ -6,11 +6,11 @@ export type Subject = { kind: 'topic'; topic: Topic } | { kind: 'word'; word: st
 /** A like or dislike that is sure enough to tell the reader. `key` is what `forget` takes. */
 export type Leaning = Subject & { key: string; liking: number };
 
-/** A liking counts once it stands this many standard deviations from indifference. */
-const SURE = 1.5;
+/** A liking counts once it is further from indifference than its standard deviation and this. */
+const MARGIN = 0.16;
 
 export function isSure({ liking, doubt }: Opinion): boolean {
-  return liking * liking >= SURE * SURE * doubt;
+  return Math.abs(liking) >= MARGIN + Math.sqrt(doubt);
 }
 
 export function leaningOf(taste: Taste, key: string): Leaning | null {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Card } from '../model/card';
-import { MAX_WORD_LENGTH, MAX_WORDS, plainerWord, traitsOf, type Trait } from './traits';
+import { TOPICS } from '../model/topic';
+import { MAX_WORD_LENGTH, plainerWord, traitsOf, type Trait } from './traits';
 
 /*
  * A card's appeal is the sum of its traits' likings. When the reader reacts, the gap between the
@@ -9,46 +10,47 @@ import { MAX_WORD_LENGTH, MAX_WORDS, plainerWord, traitsOf, type Trait } from '.
  * topic that has pleased twenty times.
  */
 
-export const REACTIONS = {
-  dismiss: -4,
-  skip: -0.5,
-  glance: 0,
-  dwell: 0.7,
-  open: 1.2,
-  save: 1.6,
-  share: 1.6,
-} as const;
+const LOOKS = { skip: -0.5, glance: 0, dwell: 0.7 };
+const REACTIONS = { ...LOOKS, open: 1.4, save: 2, share: 2, dismiss: -4 };
 
+export type Look = keyof typeof LOOKS;
 export type Reaction = keyof typeof REACTIONS;
 
 /** Variances: of a liking that was never tested, of the best known one, and of one reaction. */
 const FIRST_DOUBT = { topic: 0.25, word: 0.12 };
-const LEAST_DOUBT = 0.04;
-const REACTION_NOISE = 0.3;
+const LEAST_DOUBT = 0.05;
+const REACTION_NOISE = 0.22;
 
-const USUAL_MEMORY = 40;
+/** "Not interested" already costs the category its weight, so here it falls mostly on the words. */
+const TOPIC_BLAME = 0.2;
+
+// These count reactions.
+const USUAL_MEMORY = 100;
 const FADE_EVERY = 10;
 const HALF_LIFE = 1500;
 const FADE = 0.5 ** (FADE_EVERY / HALF_LIFE);
 const MAX_LIKING = 4;
 
 const KEPT_TRAITS = 350;
-export const MAX_TRAITS = KEPT_TRAITS + FADE_EVERY * (MAX_WORDS + 1);
+const MAX_TRAITS = 400;
 
 const between = (least: number, most: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 
 const opinionSchema = v.object({
   word: v.nullable(v.pipe(v.string(), v.maxLength(MAX_WORD_LENGTH))),
+  /** Where the trait was last met, and so where more of it may be found. */
+  topic: v.nullable(v.picklist(TOPICS)),
   /** How much better than usual the reader takes to cards with this trait. */
   liking: between(-MAX_LIKING, MAX_LIKING),
   doubt: between(LEAST_DOUBT, 1),
 });
 
 export const tasteSchema = v.object({
-  reactions: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
-  /** The reader's average reaction, so that one who skips everything dislikes nothing. */
-  usual: between(REACTIONS.skip, REACTIONS.save),
+  sinceFade: between(0, FADE_EVERY),
+  looks: between(0, USUAL_MEMORY),
+  /** The reader's average look, so that one who skips everything dislikes nothing. */
+  usual: between(LOOKS.skip, LOOKS.dwell),
   opinions: v.pipe(
     v.record(v.pipe(v.string(), v.maxLength(MAX_WORD_LENGTH)), opinionSchema),
     v.maxEntries(MAX_TRAITS),
@@ -58,13 +60,13 @@ export const tasteSchema = v.object({
 export type Opinion = v.InferOutput<typeof opinionSchema>;
 export type Taste = v.InferOutput<typeof tasteSchema>;
 
-export const NO_TASTE: Taste = { reactions: 0, usual: REACTIONS.skip, opinions: {} };
+export const NO_TASTE: Taste = { sinceFade: 0, looks: 0, usual: 0, opinions: {} };
 
 const rounded = (value: number): number => Math.round(value * 1e4) / 1e4 || 0;
 const firstDoubt = (word: string | null): number => FIRST_DOUBT[word === null ? 'topic' : 'word'];
 
 export function opinionOf(taste: Taste, { key, word }: Trait): Opinion {
-  return taste.opinions[key] ?? { word, liking: 0, doubt: firstDoubt(word) };
+  return taste.opinions[key] ?? { word, topic: null, liking: 0, doubt: firstDoubt(word) };
 }
 
 export function appealOf(taste: Taste, card: Card): number {
@@ -76,8 +78,9 @@ function faded(opinions: Taste['opinions']): Taste['opinions'] {
   const strength = ({ word, liking }: Opinion): number =>
     word === null ? MAX_LIKING : Math.abs(liking);
 
-  const fade = ({ word, liking, doubt }: Opinion): Opinion => ({
+  const fade = ({ word, topic, liking, doubt }: Opinion): Opinion => ({
     word,
+    topic,
     liking: rounded(liking * FADE),
     doubt: rounded(doubt * FADE + firstDoubt(word) * (1 - FADE)),
   });
@@ -90,36 +93,46 @@ function faded(opinions: Taste['opinions']): Taste['opinions'] {
   );
 }
 
-export function learn(taste: Taste, card: Card, reaction: Reaction): Taste {
-  const traits = traitsOf(card);
+function withLook(taste: Taste, look: number): Taste {
+  const looks = Math.min(USUAL_MEMORY, taste.looks + 1);
+  return { ...taste, looks, usual: rounded(taste.usual + (look - taste.usual) / looks) };
+}
+
+function revisedOpinions(taste: Taste, card: Card, reaction: Reaction): Taste['opinions'] {
   const unusual = REACTIONS[reaction] - taste.usual;
-  const gap = unusual - appealOf(taste, card);
-  const allDoubt = traits.reduce(
-    (sum, trait) => sum + opinionOf(taste, trait).doubt,
-    REACTION_NOISE,
-  );
+  const miss = unusual - appealOf(taste, card);
+  // A card that fared no better than usual must not teach a liking, however low the forecast was.
+  const gap = unusual > 0 ? miss : Math.min(0, miss);
+
+  const blameOf = ({ word, doubt }: Opinion): number =>
+    reaction === 'dismiss' && word === null ? TOPIC_BLAME * doubt : doubt;
+
+  const traits = traitsOf(card);
+  const allBlame = traits.reduce((sum, trait) => sum + blameOf(opinionOf(taste, trait)), 0);
   const opinions = { ...taste.opinions };
 
   for (const trait of traits) {
-    const { word, liking, doubt } = opinionOf(taste, trait);
-    const share = doubt / allDoubt;
+    const held = opinionOf(taste, trait);
+    const share = blameOf(held) / (allBlame + REACTION_NOISE);
 
     opinions[trait.key] = {
-      word: word && trait.word && plainerWord(word, trait.word),
-      liking: rounded(Math.max(-MAX_LIKING, Math.min(MAX_LIKING, liking + share * gap))),
-      doubt: rounded(Math.max(LEAST_DOUBT, doubt * (1 - share))),
+      word: held.word && trait.word && plainerWord(held.word, trait.word),
+      topic: card.topic ?? held.topic,
+      liking: rounded(Math.max(-MAX_LIKING, Math.min(MAX_LIKING, held.liking + share * gap))),
+      doubt: rounded(Math.max(LEAST_DOUBT, held.doubt * (1 - share))),
     };
   }
+  return opinions;
+}
 
-  const reactions = taste.reactions + 1;
-  return {
-    reactions,
-    usual:
-      reaction === 'dismiss'
-        ? taste.usual
-        : rounded(taste.usual + unusual / Math.min(reactions + 3, USUAL_MEMORY)),
-    opinions: reactions % FADE_EVERY === 0 ? faded(opinions) : opinions,
-  };
+export function learn(before: Taste, card: Card, reaction: Reaction): Taste {
+  const taste = reaction in LOOKS ? withLook(before, REACTIONS[reaction]) : before;
+  const opinions = revisedOpinions(taste, card, reaction);
+  const sinceFade = taste.sinceFade + 1;
+
+  return sinceFade < FADE_EVERY && Object.keys(opinions).length <= MAX_TRAITS
+    ? { ...taste, sinceFade, opinions }
+    : { ...taste, sinceFade: 0, opinions: faded(opinions) };
 }
 
 export function forget(taste: Taste, key: string): Taste {

@@ -2,6 +2,7 @@ import type { Card } from '../model/card';
 import { LANGUAGES, type Language } from '../model/language';
 import type { Topic } from '../model/topic';
 import { foldCase } from '../text/fold';
+import { sentencesOf } from '../text/sentences';
 import { wordsOf } from '../text/words';
 import { COMMON_WORDS } from './commonWords';
 
@@ -13,14 +14,18 @@ export interface Trait {
   word: string | null;
 }
 
-export const MAX_WORDS = 4;
+const MAX_WORDS = 4;
 export const MAX_WORD_LENGTH = 24;
 const MIN_WORD_LENGTH = 3;
 
-/** A word's first letters stand for it, which joins "football" and "footballer". */
+/** A word's first letters stand for it, which joins "football" to "footballer", "göl" to "gölü". */
 const STEMS: Record<Language, (word: string) => string> = {
   en: (word) => word.replace(/ies$/, 'y').replace(/s$/, '').slice(0, 7),
-  tr: (word) => word.replace(/s?[iuü]+$/, '').slice(0, 5),
+  tr: (word) =>
+    word
+      .replace(/([aeiouöü])s[iuü]$/, '$1')
+      .replace(/[cç]?[iuü]$/, '')
+      .slice(0, 6),
 };
 
 const keyOf = (word: string, lang: Language): string => `${lang}:${STEMS[lang](foldCase(word))}`;
@@ -31,6 +36,12 @@ const COMMON_KEYS = new Set(
 
 const isLowerCase = (word: string): boolean => word === word.toLowerCase();
 
+/** Verbs, nationalities and nouns with a case ending tell of a subject without naming it. */
+const ASIDES: Record<Language, RegExp> = {
+  en: /...[^e]ed$|^[A-Z].*(ian|ish|ese)$/,
+  tr: /..([ıiuü]nd[ae]n?|[dt][ae]ki|n[ıiuü]n|s[ıiuü]n[aeıiuü]|l[ae]r(d[ae]n?|[ıi]n[aeıi]?|[ae])|yl[ae]|[dt][ıiuü]ğ[ıiuü]|[ıiuü]l[ae]n|l[ae][ny][ae]n|m[ae]kt[ae]|m[ıiuü]ş|bilir)$/,
+};
+
 /** The words that say what the subject is, the most telling first. A hook's names are left out. */
 const TELLING_WORDS: Record<Language, (card: Card) => string[]> = {
   en: ({ description, hook }) =>
@@ -38,13 +49,12 @@ const TELLING_WORDS: Record<Language, (card: Card) => string[]> = {
       ? wordsOf(description)
       : wordsOf(hook.replace(/^.*? (is|are|was|were) /, '')).filter(isLowerCase),
 
-  // Turkish ends on the noun, with "is" joined to it: "… bir örümcek cinsidir."
-  tr: ({ description, hook }) => {
-    const text = (description || hook)
-      .replace(/['’]\p{L}+/gu, '')
-      .replace(/(\p{L}{3})[dt][ıiuü]r\.$/u, '$1');
-    return wordsOf(text)
-      .filter((word) => (description || isLowerCase(word)) && !/m(akta|ekte|[ıiuü]ş)$/.test(word))
+  // Turkish ends on the noun, with "is" or "was" joined to it: "… bir örümcek cinsidir."
+  tr: ({ description, hook, lead }) => {
+    const whole = description || (hook.endsWith('…') && sentencesOf(lead, 'tr')[0]) || hook;
+    const bare = whole.replace(/['’]\p{L}+|([dt][ıiuü]r|yd[ıiuü])\.$/gu, '');
+    return wordsOf(bare)
+      .filter((word) => description || isLowerCase(word))
       .reverse();
   },
 };
@@ -56,6 +66,7 @@ function findTraits(card: Card): Trait[] {
 
   for (const word of TELLING_WORDS[card.lang](card)) {
     if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || /\d/.test(word)) continue;
+    if (ASIDES[card.lang].test(word)) continue;
 
     const key = keyOf(word, card.lang);
     if (!COMMON_KEYS.has(key)) words.set(key, words.get(key) ?? { key, word });

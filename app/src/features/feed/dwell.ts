@@ -1,6 +1,6 @@
 import type { Card } from '@learning-feed/core/model/card';
+import type { Look } from '@learning-feed/core/taste/taste';
 import type { Clock } from '../../services';
-import type { Look } from './profileStore';
 
 const DWELL_MS = 4000;
 const SKIP_MS = 1500;

@@ -10,15 +10,10 @@ import type { FeedNeeds } from './feedNeeds';
 import { createMarks } from './marks';
 import { createQueue, type Queue } from './queue';
 import { createShown } from './shown';
-import { createAllowance } from './supply/allowance';
-import { createDaily } from './supply/daily';
-import { createIntake } from './supply/intake';
+import type { Demand } from './supply/fetcher';
 import { createPools } from './supply/pools';
-import { createRecovery } from './supply/recovery';
-import { createSupply, type Demand } from './supply/supply';
+import { createSupply, type SupplyStatus } from './supply/supply';
 import { createUpcoming } from './upcoming';
-
-export type FeedStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty';
 
 interface FeedState {
   items: FeedItem[];
@@ -26,7 +21,7 @@ interface FeedState {
   index: number;
   filter: Category | null;
   /** What follows the last item. */
-  status: FeedStatus;
+  status: SupplyStatus;
 
   /** To be called whenever another card is on screen, and when the feed is uncovered. */
   show(index: number): void;
@@ -55,11 +50,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   const shown = createShown(storage);
   const pools = createPools(needs);
   const upcoming = createUpcoming(storage, pools);
-  const intake = createIntake({ pools, marks, profile });
-  const allowance = createAllowance(storage);
-  const recovery = createRecovery(needs, advance);
-  const supply = createSupply({ ...needs, intake, allowance, recovery, onReply: advance });
-  const fetchDaily = createDaily({ ...needs, intake, onPicks: seatDailyPicks });
+  const supply = createSupply({ ...needs, pools, marks, onChange: advance, onDailyPicks });
   const dwell = createDwell(services.clock, profile.getState().noteLook);
 
   let queue = openQueue(null);
@@ -84,15 +75,6 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     };
   }
 
-  function statusOf({ lang, filter, stock }: Demand): FeedStatus {
-    const shelves = filter ? [stock[filter]] : Object.values(stock);
-    if (shelves.some(({ length }) => length > 0)) return 'ready';
-    return (
-      recovery.trouble() ??
-      (supply.isFetching(lang) || !device.getState().inFront ? 'loading' : 'empty')
-    );
-  }
-
   function publish(status = store.getState().status): void {
     const items = queue.items();
     if (!queue.filter && items !== store.getState().items) upcoming.keep(items);
@@ -103,22 +85,19 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   function advance(): void {
     clearTimeout(settling);
     settling = undefined;
-    const mayAsk = recovery.mayAsk();
 
     if (!settings.getState().onboarded) {
-      if (choice && mayAsk)
-        supply.refill(choice.interests, demandOf(openQueue(null, choice.language)));
+      if (choice) supply.warm(choice.interests, demandOf(openQueue(null, choice.language)));
       return;
     }
 
     let demand: Demand;
     do {
       demand = demandOf(queue);
-      if (mayAsk) supply.meet(demand);
+      supply.meet(demand);
     } while (queue.extend(index, supply.isFetching(queue.lang)));
 
-    if (mayAsk && !supply.isFetching(queue.lang)) void fetchDaily(queue.lang);
-    publish(statusOf(demand));
+    publish(supply.status(demand));
   }
 
   function restart(filter: Category | null): void {
@@ -128,13 +107,11 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     advance();
   }
 
-  function seatDailyPicks(): void {
-    const picks = pools
-      .all(queue.lang)
-      .filter(dayOf)
-      .map(({ card }) => card.id);
-    queue.redraw(index, ({ card }) => picks.includes(card.id));
-    queue.redraw(index, ({ slot }) => slot.surprise);
+  /** They take the coming surprise slots, but not the next card's, which may be sliding into view. */
+  function onDailyPicks(): void {
+    const picks = pools.all(queue.lang).filter(dayOf);
+    queue.redraw(index + 1, ({ card }) => picks.some((pick) => pick.card.id === card.id));
+    queue.redraw(index + 1, ({ slot }) => slot.surprise && picks.length > 0);
     advance();
   }
 
@@ -148,7 +125,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
     pools.remove(card);
     shown.add(card);
-    allowance.cardShown();
+    supply.cardShown();
   }
 
   function dismiss(id: string): () => void {
@@ -203,7 +180,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
     retry() {
       if (store.getState().status === 'empty') supply.renew();
-      recovery.insist();
+      supply.insist();
       advance();
     },
 
@@ -213,7 +190,9 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     },
 
     offerRelated(from, candidates) {
-      intake.related(from, candidates);
+      supply.takeRelated(from, candidates);
+      queue.redraw(index, ({ card }) => card.id === from.id);
+      advance();
     },
 
     shownCards: shown.cards,

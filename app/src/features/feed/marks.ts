@@ -2,8 +2,12 @@ import type { Card } from '@learning-feed/core/model/card';
 import * as v from 'valibot';
 import type { Storage } from '../../storage/storage';
 
-export type Signal = 'open' | 'save' | 'share';
-type Mark = 'seen' | Signal;
+export const SIGNALS = ['open', 'save', 'share'] as const;
+
+export type Signal = (typeof SIGNALS)[number];
+
+/** `seen` in the feed, or `read` in the reader. Each mark has one owner, which caches its rows. */
+type Mark = 'seen' | 'read' | Signal;
 
 export interface Marks {
   has(mark: Mark, card: Card): boolean;

@@ -6,13 +6,11 @@ import {
   startingProfile,
   type Profile,
 } from '@learning-feed/core/taste/profile';
-import { forget } from '@learning-feed/core/taste/taste';
+import { forget, type Look } from '@learning-feed/core/taste/taste';
 import { followInterests } from '@learning-feed/core/taste/weights';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../stores';
-import { createMarks, type Signal } from './marks';
-
-export type Look = 'skip' | 'glance' | 'dwell';
+import { createMarks, SIGNALS, type Signal } from './marks';
 
 interface ProfileState extends Profile {
   /** Each signal counts once for a card, ever. */
@@ -109,11 +107,10 @@ export function createProfileStore({
     },
 
     noteLook(card, look) {
-      // Moving on quickly after saving a card is no verdict against it.
-      const signals = ['open', 'save', 'share'] as const;
-      if (look !== 'dwell' && signals.some((signal) => marks.has(signal, card))) return;
+      // After a save, say, the time spent on a card adds nothing to what is known of the taste.
+      const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
+      apply((held) => ({ ...react(held, card, look), ...(isJudged && { taste: held.taste }) }));
 
-      apply((held) => react(held, card, look));
       unstoredLooks += 1;
       if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
       publish();

@@ -1,7 +1,12 @@
 import { fillSlots, type Draw, type Drawn } from '@learning-feed/core/feed/batch';
 import { RECENT_CARDS } from '@learning-feed/core/feed/choose';
 import { dayOf, stockOf, type Pooled, type Stock } from '@learning-feed/core/feed/pooled';
-import { reasonFor, type FeedItem, type Reason } from '@learning-feed/core/feed/reason';
+import {
+  reasonFor,
+  reviewReason,
+  type FeedItem,
+  type Reader,
+} from '@learning-feed/core/feed/reason';
 import { planBatch, type Slot } from '@learning-feed/core/feed/slots';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
@@ -29,7 +34,7 @@ export interface Queue {
   extend(index: number, patient: boolean): boolean;
   /** Chooses again for the unseen cards after `index` that are unwanted or no longer allowed. */
   redraw(index: number, isUnwanted?: (item: Queued) => boolean): void;
-  /** Rewords the reasons from `index` on, for a profile that has changed since they were drawn. */
+  /** From `index` on, replaces the reasons that are no longer true. */
   explain(index: number): void;
 }
 
@@ -38,14 +43,8 @@ export function createQueue(
   lang: Language,
   filter: Category | null,
 ): Queue {
-  const {
-    services: { random },
-    settings,
-    device,
-    profile,
-    pools,
-    marks,
-  } = needs;
+  const { settings, device, profile, pools, marks } = needs;
+  const { random } = needs.services;
   const dealt = new Set<string>();
   let items: Queued[] = [];
   let open: Slot[] = [];
@@ -64,12 +63,11 @@ export function createQueue(
       filter,
     );
 
-  const reasonOf = (drawn: Drawn): Reason =>
-    reasonFor(drawn, {
-      taste: profile.getState().taste,
-      interests: settings.getState().interests,
-      filter,
-    });
+  const reader = (): Reader => ({
+    taste: profile.getState().taste,
+    interests: settings.getState().interests,
+    filter,
+  });
 
   function drawAt(place: number, atLeast: number): Draw {
     const recent = items.slice(Math.max(0, place - RECENT_CARDS), place);
@@ -77,7 +75,7 @@ export function createQueue(
   }
 
   function insert(place: number, cards: readonly Drawn[]): void {
-    const added = allowed(cards).map((drawn) => ({ ...drawn, reason: reasonOf(drawn) }));
+    const added = allowed(cards).map((drawn) => ({ reason: reasonFor(drawn, reader()), ...drawn }));
     if (added.length === 0) return;
 
     for (const { card } of added) dealt.add(card.id);
@@ -123,7 +121,7 @@ export function createQueue(
 
     explain(index) {
       for (const item of items.slice(index)) {
-        const reason = reasonOf(item);
+        const reason = reviewReason(item, reader());
         if (shallow(reason, item.reason)) continue;
         items = items.map((other) => (other === item ? { ...item, reason } : other));
       }

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 import type { Storage } from '../../../storage/storage';
 
 /** Seventeen fit cards come with a request, so this is about half as much again as is needed. */
-const REQUESTS_PER_CARD = 0.085;
-const MOST_CREDIT = 1 + REQUESTS_PER_CARD;
+const REQUESTS_PER_CARD = 0.088;
+/** A first pool for each category, and two requests to spare. */
+const FIRST_CREDIT = 8;
+const MOST_SAVED = 1.5;
 const MOST_DEBT = -2;
 const CARDS_PER_NEW_TOPIC = 3;
 
@@ -18,18 +20,18 @@ export interface Allowance {
 
 export function createAllowance(storage: Storage): Allowance {
   const record = storage.record('requestCredit', { version: 1, schema: v.number() });
-  let credit = record.read() ?? 0;
+  let credit = record.read() ?? FIRST_CREDIT;
   let sinceNewTopic = 0;
 
   function change(by: number): void {
-    credit = Math.max(MOST_DEBT, Math.min(MOST_CREDIT, credit + by));
+    credit = Math.max(MOST_DEBT, credit + by);
     record.write(credit);
   }
 
   return {
     cardShown() {
       sinceNewTopic += 1;
-      change(REQUESTS_PER_CARD);
+      if (credit < MOST_SAVED) change(REQUESTS_PER_CARD);
     },
     mayTryTopic: () => sinceNewTopic >= CARDS_PER_NEW_TOPIC,
     topicTried() {

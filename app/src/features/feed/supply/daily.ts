@@ -5,7 +5,7 @@ import type { Intake } from './intake';
 
 type Needs = Pick<Stores, 'storage' | 'wikipedia' | 'device' | 'lifetime'> & {
   intake: Intake;
-  onPicks(): void;
+  onDailyPicks(): void;
 };
 
 /** Returns what fetches a language's picks of the day: once a day, or once a launch while it fails. */
@@ -15,7 +15,7 @@ export function createDaily({
   device,
   lifetime,
   intake,
-  onPicks,
+  onDailyPicks,
 }: Needs): (lang: Language) => Promise<void> {
   const tried = new Set<string>();
 
@@ -34,8 +34,8 @@ export function createDaily({
     const picks = await wikipedia.daily(lang, today, { signal: lifetime }).catch(() => null);
     if (!picks || lifetime.aborted) return;
 
-    intake.daily(picks, today);
+    intake.daily(lang, today, picks);
     fetchedOn.write(today);
-    onPicks();
+    onDailyPicks();
   };
 }

@@ -1,6 +1,7 @@
-import type { Origin } from '@learning-feed/core/feed/pooled';
+import { dayOf, type Origin } from '@learning-feed/core/feed/pooled';
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
 import { isFit } from '@learning-feed/core/text/fit';
 import type { DailyPicks } from '../../../wikipedia/contentSource';
 import type { Marks } from '../marks';
@@ -12,21 +13,23 @@ export interface Intake {
   /** Returns how many cards the pools gained. */
   fetched(candidates: readonly Candidate[]): number;
   related(from: Card, candidates: readonly Candidate[]): void;
-  daily(picks: DailyPicks, date: CalendarDate): void;
+  /** Replaces the picks of earlier days. */
+  daily(lang: Language, date: CalendarDate, picks: DailyPicks): void;
 }
 
-export function createIntake({
-  pools,
-  marks,
-  profile,
-}: {
+interface Needs {
   pools: Pools;
   marks: Marks;
   profile: ProfileStore;
-}): Intake {
+}
+
+export function createIntake({ pools, marks, profile }: Needs): Intake {
   function isWelcome(candidate: Candidate): boolean {
     const { card } = candidate;
-    const isKnown = marks.has('seen', card) || profile.getState().mutedTitles.includes(card.title);
+    const isKnown =
+      marks.has('seen', card) ||
+      marks.has('read', card) ||
+      profile.getState().mutedTitles.includes(card.title);
     return !isKnown && isFit(candidate);
   }
 
@@ -39,18 +42,25 @@ export function createIntake({
   return {
     fetched: (candidates) => admit(candidates, null),
 
-    related({ title, category }, candidates) {
+    related(from, candidates) {
+      const { title, category } = from;
+      marks.add('read', from);
+      pools.remove(from);
+
       // The weights pick every slot's category, so a card without one could never be drawn.
       const filed = candidates
         .map(({ card, ...rest }) => ({
           ...rest,
           card: { ...card, category: card.category ?? category },
         }))
-        .filter(({ card }) => card.category !== null && card.title !== title);
+        .filter(({ card }) => card.category !== null);
       admit(filed, { kind: 'related', title });
     },
 
-    daily({ featured, events }, date) {
+    daily(lang, date, { featured, events }) {
+      for (const pooled of pools.all(lang)) {
+        if (dayOf(pooled) !== null) pools.remove(pooled.card);
+      }
       if (featured) admit([featured], { kind: 'featured', date });
 
       // The event's own sentence goes on the card, so it has to be fit as well.

@@ -1,4 +1,4 @@
-import { pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
+import { dayOf, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import { appealOf } from '@learning-feed/core/taste/taste';
@@ -11,7 +11,7 @@ export interface Pools {
   /** One stored card, without loading the others. */
   find(id: string): Pooled | undefined;
   all(lang: Language): Pooled[];
-  /** Returns how many were new. A card that is here already only gains an origin. */
+  /** Returns how many were new. A card that is here already only takes the newer origin. */
   add(cards: readonly Pooled[]): number;
   remove(card: Card): void;
 }
@@ -71,7 +71,7 @@ export function createPools({ storage, profile }: Pick<Stores, 'storage' | 'prof
           put(pooled);
           grown.set(card.topic ?? card.category, card);
           added += 1;
-        } else if (origin && !held.origin) {
+        } else if (origin && !dayOf(held)) {
           put({ ...held, origin });
         }
       }

@@ -16,7 +16,7 @@ export interface Recovery {
   prefer(sources: readonly Source[]): Source | undefined;
   succeeded(route: Route): void;
   failed(route: Route, fault: ContentFault): void;
-  /** The reader asked, so the next request goes out whatever the device says of its connection. */
+  /** The reader asked, so until one fails, requests go out whatever the device says. */
   insist(): void;
 }
 
@@ -26,9 +26,9 @@ export function createRecovery(
 ): Recovery {
   const { clock, random } = services;
   const failedAt = new Map<Route, number>();
+  const pardoned = new Set<Route>();
   let failures = 0;
   let insisting = false;
-  let distrustOffline = false;
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   function stopWaiting(): void {
@@ -37,7 +37,7 @@ export function createRecovery(
   }
 
   function wait(ms: number): void {
-    if (!device.getState().inFront) return;
+    if (lifetime.aborted || !device.getState().inFront) return;
     timer = setTimeout(() => {
       timer = null;
       wake();
@@ -53,11 +53,11 @@ export function createRecovery(
   const restOf = (route: Route): number =>
     Math.min(REST_MS, Math.abs(clock.now() - (failedAt.get(route) ?? Infinity)));
   const isResting = (route: Route): boolean => restOf(route) < REST_MS;
-  const isOffline = (): boolean => device.getState().online === false && !distrustOffline;
+  const isOffline = (): boolean => device.getState().online === false && !insisting;
 
   const stopDevice = device.subscribe(({ online, inFront }, before) => {
     if (online !== before.online) {
-      distrustOffline = false;
+      insisting = false;
       startOver();
     }
     if (!inFront) stopWaiting();
@@ -76,7 +76,6 @@ export function createRecovery(
         return false;
 
       const pause = insisting ? 0 : wikipedia.pausedFor();
-      insisting = false;
       if (pause > 0) wait(pause);
       return pause === 0;
     },
@@ -87,8 +86,15 @@ export function createRecovery(
     },
 
     succeeded(route) {
-      failedAt.delete(route);
       failures = 0;
+      failedAt.delete(route);
+      pardoned.delete(route);
+
+      // The others may have failed only because everything did, so each gets one early try.
+      for (const other of [...failedAt.keys()].filter((failed) => !pardoned.has(failed))) {
+        failedAt.delete(other);
+        pardoned.add(other);
+      }
     },
 
     failed(route, fault) {
@@ -97,7 +103,7 @@ export function createRecovery(
       failedAt.set(route, clock.now());
       if (isLocal || timer !== null) return;
 
-      distrustOffline = false;
+      insisting = false;
       failures += 1;
       wait(Math.max(wikipedia.pausedFor(), backoffMs(failures, random)));
     },
@@ -105,7 +111,6 @@ export function createRecovery(
     insist() {
       startOver();
       insisting = true;
-      distrustOffline = true;
     },
   };
 }

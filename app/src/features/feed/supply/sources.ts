@@ -22,32 +22,24 @@ export interface Source {
 
 export interface Sources {
   topic(topic: Topic): Source;
-  /** What stands in for a category's topic searches, in order. */
-  seeds: Record<Category, Source[]>;
-  random: Source;
+  /** What is left to try for a category, the best first. */
+  ladder(category: Category, topics: readonly Topic[], isStarving: boolean): Source[];
 }
 
+const FULL_REPLY = 20;
+/** A reply this short holds all that its search matches, even if a few pages were unreadable. */
+const SHORT_REPLY = 15;
 const TOO_FEW = 5;
-/** A reply this much shorter than the twenty asked for holds all that the search matches. */
-const SHORT_REPLY = 16;
-
-function giveUpAfter(blanks: number, route: Route, fetch: Source['fetch']): Source {
-  let inARow = 0;
-
-  return {
-    route,
-    fetch,
-    isSpent: () => inARow >= blanks,
-    note(_, fresh) {
-      inARow = fresh > 0 ? 0 : inARow + 1;
-    },
-  };
-}
+/** A random page comes without its length, so a lead this short has to mark a stub. */
+const STUB_LEAD = 150;
+/** How many replies in a row may bring nothing new. */
+const PATIENCE = { topic: 2, similar: 2, random: 6 };
 
 export function createSources(wikipedia: ContentSource, lang: Language, random: Random): Sources {
-  const topics: Partial<Record<Topic, Source>> = {};
-  // Where one topic has only a handful of articles, filtering its neighbours would waste requests.
+  const searches: Partial<Record<Topic, Source>> = {};
+  /** Categories in which a search matched only a handful of articles. */
   const small = new Set<Category>();
+  let strictest = 0;
 
   function topicSearch(topic: Topic): Source {
     const category = categoryOfTopic(topic);
@@ -61,57 +53,84 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
       route: 'topic',
       isSpent: () => spent,
       fetch(ask) {
-        if (small.has(category)) looseness = LOOSEST;
-        return wikipedia.byTopic(
-          lang,
-          { topic, looseness, draw: draws[asked++ % DRAWS] ?? 0 },
-          ask,
-        );
+        looseness = small.has(category) ? LOOSEST : Math.max(looseness, strictest);
+        const draw = draws[asked++ % DRAWS] ?? 0;
+        return wikipedia.byTopic(lang, { topic, looseness, draw }, ask);
       },
       note(returned, fresh) {
-        const isWhole = returned < SHORT_REPLY;
+        const isWhole = returned <= SHORT_REPLY;
         if (isWhole && returned > 0) small.add(category);
 
         if (looseness === LOOSEST) {
           blanks = fresh > 0 ? 0 : blanks + 1;
-          spent = isWhole || blanks >= 2;
+          spent = isWhole || blanks >= PATIENCE.topic;
         } else if (fresh < TOO_FEW) {
           looseness += 1;
         }
       },
       loosen() {
-        looseness = Math.min(LOOSEST, looseness + 1);
+        strictest = Math.min(LOOSEST, looseness + 1);
       },
     };
   }
 
-  function seedSources(category: Category): Source[] {
-    const titles = SEED_TITLES[lang][category];
-    const seeds = shuffled(titles, random);
-    let asked = 0;
-    let loaded = false;
+  function untilBlank(route: 'similar' | 'random', fetch: Source['fetch']): Source {
+    let blanks = 0;
 
-    const filed = (candidates: Candidate[]): Candidate[] =>
-      candidates.map((candidate) => ({ ...candidate, card: { ...candidate.card, category } }));
-
-    return [
-      {
-        route: 'titles',
-        isSpent: () => loaded,
-        fetch: (ask) => wikipedia.byTitles(lang, titles, ask).then(filed),
-        note() {
-          loaded = true;
-        },
+    return {
+      route,
+      fetch,
+      isSpent: () => blanks >= PATIENCE[route],
+      note(_returned, fresh) {
+        blanks = fresh > 0 ? 0 : blanks + 1;
       },
-      giveUpAfter(2, 'similar', (ask) =>
-        wikipedia.similar(lang, seeds[asked++ % seeds.length] ?? '', 20, ask).then(filed),
-      ),
-    ];
+    };
   }
 
+  const filedUnder =
+    (category: Category) =>
+    (candidates: Candidate[]): Candidate[] =>
+      candidates.map((candidate) => ({ ...candidate, card: { ...candidate.card, category } }));
+
+  const seeds = byCategory((category): Source => {
+    let spent = false;
+
+    return {
+      route: 'titles',
+      isSpent: () => spent,
+      fetch: (ask) =>
+        wikipedia.byTitles(lang, SEED_TITLES[lang][category], ask).then(filedUnder(category)),
+      note() {
+        spent = true;
+      },
+    };
+  });
+
+  const likeSeeds = byCategory((category) => {
+    const titles = shuffled(SEED_TITLES[lang][category], random);
+    let asked = 0;
+
+    return untilBlank('similar', (ask) => {
+      const title = titles[asked++ % titles.length] ?? '';
+      return wikipedia.similar(lang, title, FULL_REPLY, ask).then(filedUnder(category));
+    });
+  });
+
+  const anyPage = untilBlank('random', async (ask) => {
+    const candidate = await wikipedia.random(lang, ask);
+    return candidate.bytes === null && candidate.card.lead.length < STUB_LEAD ? [] : [candidate];
+  });
+
+  const topic = (name: Topic): Source => (searches[name] ??= topicSearch(name));
+
   return {
-    topic: (topic) => (topics[topic] ??= topicSearch(topic)),
-    seeds: byCategory(seedSources),
-    random: giveUpAfter(5, 'random', async (ask) => [await wikipedia.random(lang, ask)]),
+    topic,
+    ladder(category, topics, isStarving) {
+      const ladder = [...topics.map(topic), seeds[category]];
+      // Around a small category, what is like its seeds mostly belongs to other categories.
+      if (isStarving || !small.has(category)) ladder.push(likeSeeds[category]);
+      if (isStarving) ladder.push(anyPage);
+      return ladder.filter((source) => !source.isSpent());
+    },
   };
 }
