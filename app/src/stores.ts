@@ -6,6 +6,7 @@ import { createProfileStore, type ProfileStore } from './features/feed/profileSt
 import { createLibraryStore, type LibraryStore } from './features/library/libraryStore';
 import { createProgressStore, type ProgressStore } from './features/progress/progressStore';
 import { createQuizStore, type QuizStore } from './features/quiz/quizStore';
+import { createReviewRoundStore, type ReviewRoundStore } from './features/quiz/reviewRoundStore';
 import { createReviewStore, type ReviewStore } from './features/quiz/reviewStore';
 import { createArticleStore, type ArticleStore } from './features/reader/articleStore';
 import { createSettingsStore, type SettingsStore } from './features/settings/settingsStore';
@@ -42,6 +43,7 @@ export interface Stores {
   review: ReviewStore;
   progress: ProgressStore;
   quiz: QuizStore;
+  reviewRound: ReviewRoundStore;
   share: ShareStore;
   account: Account | null;
 }
@@ -83,6 +85,7 @@ export function createStores(
     ...reading,
     pager: createPagerStore(reading),
     quiz: createQuizStore(reading),
+    reviewRound: createReviewRoundStore(reading),
     share: createShareStore(),
     account: createAccount(data),
   };

@@ -1,3 +1,84 @@
-export function DayCard(): null {
-  return null;
+import { DAILY_GOAL, dayXp } from '@learning-feed/core/progress/day';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
+import { column, LIGHT, OVER_PICTURE, space } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
+import { QuizButton } from '../quiz/QuizButton';
+import { DayReads } from './DayReads';
+import { GoalRing } from './GoalRing';
+import { useHistory } from './useHistory';
+
+/** On a shorter page the ring gives its room to the reads. */
+const ROOMY_HEIGHT = 560;
+
+function Summary({ roomy }: { roomy: boolean }): ReactElement {
+  const t = useMessages();
+  const day = useStore(useStores().progress, (state) => state.day);
+  const { streak } = useHistory();
+
+  return (
+    <>
+      <View style={styles.head}>
+        {roomy && (
+          <View style={styles.ring}>
+            <GoalRing read={DAILY_GOAL} size={104} thickness={8}>
+              <Flame size={46} color={OVER_PICTURE.goal} fill={OVER_PICTURE.goal} />
+            </GoalRing>
+          </View>
+        )}
+        <AppText
+          role="heading"
+          variant={roomy ? 'display' : 'title'}
+          centred
+          maxFontSizeMultiplier={1.2}
+        >
+          {t.progress.goalMet}
+        </AppText>
+        <AppText variant="label" centred maxFontSizeMultiplier={1.4} style={styles.gains}>
+          {t.progress.streakOf(streak.current)} · {t.progress.earned(dayXp(day))}
+        </AppText>
+      </View>
+      <DayReads day={day} />
+      <QuizButton />
+      <AppText variant="small" tone="muted" centred maxFontSizeMultiplier={1.4}>
+        {t.progress.stopOrSwipe}
+      </AppText>
+    </>
+  );
 }
+
+/** The feed's page for a day whose goal is met. It cannot scroll, so its list shortens to fit. */
+export function DayCard(): ReactElement {
+  const [size, onLayout] = useSize();
+
+  return (
+    <>
+      <View style={[StyleSheet.absoluteFill, styles.glow]} />
+      <View onLayout={onLayout} style={[styles.page, column]}>
+        {size && <Summary roomy={size.height >= ROOMY_HEIGHT} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  glow: {
+    opacity: 0.24,
+    backgroundImage: `linear-gradient(180deg, ${LIGHT.goal}, ${OVER_PICTURE.background} 75%)`,
+  },
+  page: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.lg,
+  },
+  head: { alignItems: 'center', gap: 2, marginBottom: space.sm },
+  ring: { marginBottom: space.md },
+  gains: { color: OVER_PICTURE.goal },
+});

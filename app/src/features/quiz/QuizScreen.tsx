@@ -1,3 +1,76 @@
-export function QuizScreen(): null {
-  return null;
+import { XP } from '@learning-feed/core/progress/day';
+import { QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Brain from 'lucide-react-native/icons/brain';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import type { ScreenProps } from '../../shell/routes';
+import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { EmptyState } from '../../ui/EmptyState';
+import { QuizButton } from './QuizButton';
+import { RoundScreen } from './round/RoundScreen';
+
+function Earnings(): ReactElement {
+  const t = useMessages();
+  const { attempt, paidDay, scores } = useStore(useStores().quiz);
+  const [finished] = useState(scores);
+  const shareRight =
+    finished.reduce((sum, score) => sum + score, 0) / (finished.length * QUIZ_LENGTH);
+
+  return (
+    <>
+      {paidDay && attempt ? (
+        <AppText variant="figure" tone="accent" centred>
+          {t.progress.earned(attempt.xp)}
+        </AppText>
+      ) : (
+        <AppText centred>{t.quiz.noXp}</AppText>
+      )}
+      {finished.length > 1 && (
+        <AppText variant="small" tone="muted" centred>
+          {t.quiz.record(t.common.percent(shareRight), t.common.number(finished.length))}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
+  const t = useMessages();
+  const state = useStore(useStores().quiz);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  const { round, paidDay } = state;
+  const xpAtStake = paidDay !== null && round !== null && round.choices.length < QUIZ_LENGTH;
+  usePreventRemove(xpAtStake, ({ data }) => setLeaving(data.action));
+
+  return (
+    <>
+      <RoundScreen
+        state={state}
+        earnings={<Earnings />}
+        invitation={
+          <EmptyState
+            icon={Brain}
+            title={t.quiz.invitation}
+            hint={t.quiz.invitationHint(XP.correctAnswer)}
+          >
+            <QuizButton />
+          </EmptyState>
+        }
+      />
+      {leaving && (
+        <ConfirmSheet
+          title={t.quiz.leaveTitle}
+          text={t.quiz.leaveText}
+          confirmLabel={t.quiz.leave}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </>
+  );
 }

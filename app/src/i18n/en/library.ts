@@ -1,7 +1,6 @@
 export const library = {
   save: 'Save',
   unsave: 'Remove from Saved',
-  remove: 'Remove',
   removeTitle: (title: string) => `Remove ${title}`,
   readyOffline: 'Ready offline',
   shareRead: (percent: string) => `${percent} read`,

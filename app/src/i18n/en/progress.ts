@@ -15,14 +15,13 @@ export const progress = {
   xp: 'XP',
   chart: 'Last 14 days',
   chartDay: (date: string, read: number) => `${date}: ${articles(read)}`,
-  chartFailed: "The chart couldn't be loaded.",
   /** From Sunday. */
   weekdays: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
   remembered: 'Still remembered',
-  rememberedHint: 'Estimated from your reads and reviews.',
+  rememberedOf: (count: string, read: string) =>
+    `An estimated ${count} of the ${read} you've read.`,
   rememberedNone: 'Read an article, then review it to keep it here.',
   otherCategory: 'Other',
   moreReads: (count: number) => `and ${count} more`,
-  takeQuiz: 'Take the quiz',
   stopOrSwipe: 'A good place to stop. Or swipe on.',
 };

@@ -3,7 +3,6 @@ import type { Messages } from '../en';
 export const library: Messages['library'] = {
   save: 'Kaydet',
   unsave: 'Kaydedilenlerden kaldır',
-  remove: 'Kaldır',
   removeTitle: (title) => `Kaldır: ${title}`,
   readyOffline: 'Çevrimdışı hazır',
   shareRead: (percent) => `${percent} okundu`,

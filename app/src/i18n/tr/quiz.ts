@@ -1,3 +1,42 @@
 import type { Messages } from '../en';
 
-export const quiz: Messages['quiz'] = {};
+export const quiz: Messages['quiz'] = {
+  quiz: 'Test',
+  practice: 'Test · alıştırma',
+  locked: 'Kilidi açmak için 5 madde oku',
+  invitation: 'Okuduklarından beş soru',
+  invitationHint: (xp) => `Günün ilk testinde her doğru yanıt ${xp} XP kazandırır.`,
+
+  place: (number, total) => `Soru ${number} / ${total}`,
+  ask: {
+    title: 'Hangisi anlatılıyor?',
+    description: 'Hangi tanım doğru?',
+    year: 'Hangi yıl?',
+    quantity: 'Hangi sayı?',
+  },
+  options: 'Seçenekler',
+  option: {
+    right: (text) => `${text}, doğru yanıt`,
+    wrong: (text) => `${text}, senin yanıtın, yanlış`,
+  },
+  verdict: { right: 'Doğru', wrong: 'Yanlış' },
+  reread: 'Yeniden oku',
+
+  leaveTitle: 'Testten çıkılsın mı?',
+  leaveText: 'Kazandığın XP sende kalır. Bugün çözeceğin diğer testler alıştırma sayılır.',
+  leave: 'Çık',
+
+  score: (right, total) => `${total} soruda ${right} doğru`,
+  result: { right: 'Doğru', wrong: 'Yanlış. Yeniden oku' },
+  noXp: 'Bu bir alıştırmaydı. Yalnızca günün ilk testi XP kazandırır.',
+  record: (percent, quizzes) => `${quizzes} testte ${percent} doğru`,
+  done: 'Bitti',
+
+  due: (count) => `Tekrar · ${count} madde`,
+  nothingDue: 'Tekrar · bekleyen yok',
+  reviewDone: 'Tekrar · bugünlük tamam',
+  reviewInvitation: 'Okuduğun aklında kalsın',
+  reviewHint: (most) =>
+    `Bir madde, okuduğun günün ertesinde sorulur; sonra arası giderek açılır. Günde en çok ${most} soru.`,
+  reviewOutcome: 'Bildiklerin daha geç, bilemediklerin daha erken yeniden sorulur.',
+};

@@ -2,6 +2,7 @@ import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
 import { goalMet } from '@learning-feed/core/progress/day';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DOUBLE_TAP_MS } from '../../../shell/doubleTap';
 import type { Stores } from '../../../stores';
 
 /** `day` closes a day whose goal is met; `end` says why no card follows. */
@@ -25,9 +26,6 @@ interface PagerState extends Layout {
 export type PagerStore = StoreApi<PagerState>;
 
 type Needs = Pick<Stores, 'services' | 'storage' | 'notices' | 'device' | 'replica' | 'feed'>;
-
-/** The next card's button lands under the finger, so a second tap this soon is not meant for it. */
-const DOUBLE_TAP_MS = 350;
 
 /** Lays the feed's cards out as pages, with the day's closing card among them once a day. */
 export function createPagerStore({

@@ -1,0 +1,88 @@
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../i18n/useMessages';
+import { AppText } from '../../ui/AppText';
+import { ArticleRow } from '../../ui/ArticleRow';
+import { IconButton } from '../../ui/IconButton';
+import { Meter } from '../../ui/Meter';
+import { space, useTheme } from '../../ui/theme';
+import { useOpenArticle } from '../reader/useOpenArticle';
+import { useReadyOffline } from '../reader/useReadyOffline';
+import { detailOf, type ShelfRow } from './shelves';
+import { SwipeToRemove } from './SwipeToRemove';
+
+function Marks({ row }: { row: ShelfRow }): ReactElement {
+  const t = useMessages();
+  const theme = useTheme();
+  const readyOffline = useReadyOffline(row.id);
+
+  return (
+    <View style={styles.marks}>
+      {row.kind === 'recent' && (
+        <View style={styles.mark}>
+          <Meter share={row.progress} colour={theme.accent} style={styles.meter} />
+          <AppText variant="caption" tone="muted">
+            {t.library.shareRead(t.common.percent(row.progress))}
+          </AppText>
+        </View>
+      )}
+      {readyOffline && (
+        <View style={styles.mark}>
+          <CircleArrowDown size={14} color={theme.right} />
+          <AppText variant="caption" tone="muted">
+            {t.library.readyOffline}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  row: ShelfRow;
+  onRemove(row: ShelfRow): boolean;
+}
+
+export const LibraryRow = memo(function LibraryRow({ row, onRemove }: Props): ReactElement {
+  const t = useMessages();
+  const openArticle = useOpenArticle();
+  const { card } = row;
+
+  return (
+    <SwipeToRemove onRemove={() => onRemove(row)}>
+      <View style={styles.row}>
+        <View style={styles.article}>
+          <ArticleRow
+            title={card.title}
+            detail={detailOf(card)}
+            imageUrl={card.imageUrl}
+            category={card.category}
+            onPress={() => openArticle(card)}
+          >
+            <Marks row={row} />
+          </ArticleRow>
+        </View>
+        <IconButton
+          icon={X}
+          label={t.library.removeTitle(card.title)}
+          onPress={() => onRemove(row)}
+        />
+      </View>
+    </SwipeToRemove>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+  },
+  article: { flex: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2 },
+  meter: { width: 40, height: 4 },
+});

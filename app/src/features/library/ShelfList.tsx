@@ -1,0 +1,52 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStores } from '../../shell/storesContext';
+import { Settling } from '../../ui/Settling';
+import { LibraryRow } from './LibraryRow';
+import type { ShelfRow } from './shelves';
+
+const USUAL_ROW_HEIGHT = 84;
+
+const keyOfRow = ({ id }: ShelfRow): string => id;
+
+export const ShelfList = memo(function ShelfList({ rows }: { rows: ShelfRow[] }): ReactElement {
+  const { library } = useStores();
+  const [removals, setRemovals] = useState(0);
+
+  const remove = useCallback(
+    (row: ShelfRow) => {
+      setRemovals((count) => count + 1);
+      return library.getState().remove(row);
+    },
+    [library],
+  );
+
+  // A row that Undo brings back has a new stamp, so it never returns swiped aside.
+  const renderRow = useCallback(
+    ({ item }: { item: ShelfRow }) => <LibraryRow key={item.stamp} row={item} onRemove={remove} />,
+    [remove],
+  );
+
+  return (
+    <Settling shift={removals || null}>
+      <LegendList
+        data={rows}
+        keyExtractor={keyOfRow}
+        renderItem={renderRow}
+        estimatedItemSize={USUAL_ROW_HEIGHT}
+        recycleItems={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </Settling>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  // The last row can be scrolled clear of the Undo notice.
+  content: { paddingBottom: USUAL_ROW_HEIGHT },
+});

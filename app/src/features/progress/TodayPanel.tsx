@@ -1,0 +1,42 @@
+import { DAILY_GOAL, goalMet } from '@learning-feed/core/progress/day';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
+import { Panel } from '../../ui/Panel';
+import { space } from '../../ui/theme';
+import { GoalRing } from './GoalRing';
+
+export function TodayPanel({ streak }: { streak: number }): ReactElement {
+  const t = useMessages();
+  const day = useStore(useStores().progress, (state) => state.day);
+  const read = day.articlesRead;
+  const nudge = streak > 0 ? t.progress.extendStreak(streak + 1) : t.progress.startStreak;
+
+  return (
+    <Panel style={styles.panel}>
+      <View accessible role="img" aria-label={t.progress.dailyGoal(read, DAILY_GOAL)}>
+        <GoalRing read={read} size={104} thickness={11}>
+          <AppText variant="figure" allowFontScaling={false}>
+            {read}/{DAILY_GOAL}
+          </AppText>
+        </GoalRing>
+      </View>
+      <View style={styles.words}>
+        <AppText variant="title" maxFontSizeMultiplier={1.5}>
+          {goalMet(day) ? t.progress.goalMet : t.progress.toGo(DAILY_GOAL - read)}
+        </AppText>
+        <AppText variant="small" tone="muted">
+          {goalMet(day) ? t.progress.keepStreak : nudge}
+        </AppText>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,3 +1,0 @@
-export function QuizActions(): null {
-  return null;
-}

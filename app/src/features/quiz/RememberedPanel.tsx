@@ -1,3 +1,0 @@
-export function RememberedPanel(): null {
-  return null;
-}

@@ -1,0 +1,29 @@
+import { answeredOn, dueReviews } from '@learning-feed/core/review/due';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n/useMessages';
+import { useStores } from '../../shell/storesContext';
+import { Button } from '../../ui/Button';
+import { useReviews } from './useReviews';
+import { useStartRound } from './round/useStartRound';
+
+export function ReviewButton(): ReactElement {
+  const t = useMessages();
+  const { reviewRound, device } = useStores();
+  const today = useStore(device, (state) => state.today);
+  const reviews = useReviews();
+  const due = useMemo(() => dueReviews(reviews, today).length, [reviews, today]);
+  const start = useStartRound(reviewRound, 'Review');
+  const idle = answeredOn(reviews, today) > 0 ? t.quiz.reviewDone : t.quiz.nothingDue;
+
+  return (
+    <Button
+      kind="secondary"
+      icon={RotateCcw}
+      label={due > 0 ? t.quiz.due(due) : idle}
+      disabled={due === 0}
+      onPress={start}
+    />
+  );
+}

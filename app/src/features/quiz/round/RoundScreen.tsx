@@ -1,0 +1,89 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { useAppNavigation } from '../../../shell/routes';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { Settling } from '../../../ui/Settling';
+import { space } from '../../../ui/theme';
+import { useOpenArticle } from '../../reader/useOpenArticle';
+import { QuestionView } from './QuestionView';
+import { Results } from './Results';
+import { verdictsOf, type Round, type RoundState } from './round';
+import { Steps } from './Steps';
+
+function Onward({ round, onNext }: { round: Round; onNext(): void }): ReactElement {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const openArticle = useOpenArticle();
+  const question = round.questions[round.index];
+  const verdict = verdictsOf(round)[round.index];
+
+  if (!question) return <Button label={t.quiz.done} onPress={navigation.goBack} />;
+  return (
+    <View style={styles.buttons}>
+      {verdict === 'wrong' && (
+        <Button
+          kind="secondary"
+          icon={BookOpen}
+          label={t.quiz.reread}
+          onPress={() => openArticle(question.card)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label={t.common.continue}
+        disabled={!verdict}
+        onPress={onNext}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  state: RoundState;
+  /** Shown when the screen is reached with no round under way, as by its address in a browser. */
+  invitation: ReactNode;
+  /** Shown under the score. */
+  earnings: ReactNode;
+}
+
+/** A quiz or a review, from its first question to its results. The round ends with the screen. */
+export function RoundScreen({ state, invitation, earnings }: Props): ReactElement {
+  const t = useMessages();
+  const navigation = useAppNavigation();
+  const { round, choose, next, leave } = state;
+  const question = round?.questions[round.index];
+
+  useEffect(() => leave, [leave]);
+
+  const header = (
+    <View style={styles.header}>
+      <IconButton icon={X} label={t.common.close} onPress={navigation.goBack} />
+      {round && <Steps round={round} />}
+    </View>
+  );
+
+  if (!round) return <Screen header={header}>{invitation}</Screen>;
+  return (
+    <Settling shift={round.index}>
+      <Screen list header={header} footer={<Onward round={round} onNext={next} />}>
+        {question ? (
+          <QuestionView round={round} question={question} onChoose={choose} />
+        ) : (
+          <Results round={round}>{earnings}</Results>
+        )}
+      </Screen>
+    </Settling>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingBottom: 0 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
+});
