@@ -1,4 +1,4 @@
-import { randomFor } from '../../dev/wikipedia/seeded';
+import { seededRandom } from '../../core/test/random';
 import type { Services } from '../src/services';
 import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
 import { memoryDisk, memoryFiles, memorySecret } from './memory';
@@ -28,7 +28,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
     files: memoryFiles(),
     secrets: memorySecret(),
     clock: { now: () => Date.now(), utcOffset: () => 180 },
-    random: randomFor('app'),
+    random: seededRandom(1),
     device: {
       language: 'en',
       onConnection: connection.listen,

@@ -29,6 +29,12 @@ body {
   user-select: none;
 }
 
+/* The list is scrolled by PagerInput alone. */
+.pager > * {
+  overflow: hidden !important;
+  will-change: scroll-position;
+}
+
 .pager * {
   touch-action: none;
 }

@@ -19,8 +19,8 @@ const LARGEST_EMBLEM = 220;
 const MOST_FONT_SCALE = 1.4;
 
 function titleSize({ length }: string): TextStyle | undefined {
-  if (length > 60) return { fontSize: 20, lineHeight: 26 };
-  if (length > 26) return { fontSize: 25, lineHeight: 31 };
+  if (length > 60) return { fontSize: 20, lineHeight: 27 };
+  if (length > 26) return { fontSize: 25, lineHeight: 33 };
   return undefined;
 }
 

@@ -65,7 +65,7 @@ export function Pager({ size }: { size: Size }): ReactElement {
   }, [focused, position, scrollTo]);
 
   const scrolling = useMemo(() => {
-    if (PagerInput) return { scrollEnabled: false };
+    if (PagerInput) return {};
 
     function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
       const nearest = Math.round(nativeEvent.contentOffset.y / height);

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, ScrollView } from 'react-native';
+import { makeCard } from '../../../../core/test/cards';
+import { fakeServices } from '../../../test/fakeServices';
+import { launchForTest } from '../../../test/launch';
+import { layOut, press, renderApp } from '../../../test/renderApp';
+import { searchReplies } from '../../../test/searchReplies';
+
+const HEIGHT = 731.43;
+const pagerView = () =>
+  screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => !props.horizontal);
+const shownTitle = async () => (await screen.findByRole('heading')).props.children;
+
+async function swipeTo(page: number) {
+  const size = { width: 390, height: HEIGHT };
+  fireEvent.scroll(pagerView(), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: page * HEIGHT },
+      layoutMeasurement: size,
+      contentSize: { ...size, height: 100 * HEIGHT },
+    },
+  });
+  await layOut();
+}
+
+async function renderFeed() {
+  const app = await renderApp(launchForTest(fakeServices({ fetch: searchReplies() })));
+  await shownTitle();
+  return app;
+}
+
+test('a new reader goes from the welcome to a first card', async () => {
+  await renderApp(launchForTest(fakeServices({ fetch: searchReplies() }), { fresh: true }));
+  await press('Türkçe', 'radio');
+  await press('Devam');
+  for (const interest of ['Bilim', 'Doğa', 'Spor']) await press(interest, 'checkbox');
+  await press('Devam');
+
+  expect(await shownTitle()).toMatch(/^Subject/);
+  expect(screen.getByRole('button', { name: 'İlgilenmiyorum' })).toBeOnTheScreen();
+});
+
+test('the pager snaps a page at a time, and follows the scroll with no visibility event', async () => {
+  const { feed } = await renderFeed();
+  if (Platform.OS === 'ios') {
+    expect(pagerView().props.pagingEnabled).toBe(true);
+  } else {
+    expect(pagerView().props.disableIntervalMomentum).toBe(true);
+    expect(pagerView().props.snapToOffsets[9]).toBeCloseTo(9 * HEIGHT, 0);
+  }
+
+  for (let page = 1; page <= 12; page++) await swipeTo(page);
+  expect(await shownTitle()).toBe(feed.getState().items[12].card.title);
+  expect(feed.getState().shownCards()).toHaveLength(13);
+});
+
+test('a screen reader turns the page by an action', async () => {
+  const { feed } = await renderFeed();
+  fireEvent(screen.getByRole('heading'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'next' },
+  });
+  await layOut();
+  expect(feed.getState().index).toBe(1);
+});
+
+test("the day's closing card comes next once the goal is met, and only once", async () => {
+  const { services, feed, pager, progress } = await renderFeed();
+  await swipeTo(1);
+  await act(async () =>
+    [1, 2, 3, 4, 5].forEach((id) => progress.getState().countRead(makeCard(9000 + id))),
+  );
+
+  await swipeTo(2);
+  await swipeTo(3);
+  expect(pager.getState().pages.lastIndexOf('day')).toBe(2);
+  expect(feed.getState().index).toBe(2);
+  expect(launchForTest(services).pager.getState().pages).not.toContain('day');
+});
