@@ -1,0 +1,121 @@
+import type { AppDriver } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+
+test.use({ reducedMotion: 'reduce' });
+
+const END = "You're offline. Reconnect to load more.";
+
+/** Swipes until no card follows, and gives the titles on the way. */
+async function swipeToEnd(app: AppDriver) {
+  const titles: string[] = [];
+  for (;;) {
+    const page = app.card.getByRole('heading').or(app.button('Retry'));
+    const title = await page.innerText();
+    if (title === 'Retry') return titles;
+
+    titles.push(title);
+    await app.page.keyboard.press('ArrowDown');
+    await expect(page).not.toHaveText(title);
+  }
+}
+
+test('Acceptance 3: infinite loading', async ({ app, wiki }) => {
+  await app.onboard();
+  await app.page.waitForLoadState('networkidle');
+  const titles = [await app.cardTitle()];
+  while (titles.length < 8) titles.push(await app.swipe());
+
+  wiki.behave({ fault: 'hanging' });
+  while (titles.length < 20) {
+    titles.push(await app.swipe());
+    await expect(app.card.getByRole('progressbar')).toHaveCount(0);
+  }
+  expect(new Set(titles).size).toBe(20);
+});
+
+test('a filter gives every card its category', async ({ app }) => {
+  await app.onboard();
+  await app.radio('Technology').click();
+
+  for (let card = 0; card < 12; card++) {
+    await expect(app.card.getByText('Technology', { exact: true })).toBeVisible();
+    await app.swipe();
+  }
+});
+
+test('a relaunch shows an unseen card without any reply', async ({ app, wiki }) => {
+  await app.onboard();
+  const seen = [await app.cardTitle(), await app.swipe(), await app.swipe()];
+
+  wiki.behave({ fault: 'hanging' });
+  await app.launch();
+  expect(seen).not.toContain(await app.cardTitle());
+});
+
+test('the feed says when Wikipedia fails, and recovers by itself', async ({ app, wiki }) => {
+  wiki.behave({ fault: 'failing' });
+  await app.launch();
+  await app.store('records/settings', {
+    language: 'en',
+    theme: 'dark',
+    textSize: 3,
+    interests: ['science', 'nature', 'sports'],
+    onboarded: true,
+  });
+  await app.launch();
+  await expect(app.card).toContainText("Couldn't reach Wikipedia");
+  await expect(app.button('Retry')).toBeVisible();
+
+  wiki.behave();
+  await expect(app.button('Open')).toBeVisible();
+});
+
+test.describe('on a Wikipedia of ninety articles', () => {
+  test.use({ content: 'sample' });
+
+  test('Acceptance 2: not interested', async ({ app }) => {
+    await app.onboard();
+    await app.radio('Sports').click();
+    await expect(app.card.getByText('Sports', { exact: true })).toBeVisible();
+    const title = await app.cardTitle();
+    const before = await app.stored('records/weights');
+
+    await app.button('Not interested').dblclick();
+    await expect(app.card.getByRole('heading')).not.toHaveText(title);
+    expect((await app.stored('records/weights')).sports).toBeCloseTo(before.sports - 0.15);
+    expect(await app.stored('records/mutedTitles')).toEqual([title]);
+
+    await app.launch();
+    await app.radio('Sports').click();
+    const rest = await swipeToEnd(app);
+    expect(rest.length).toBeGreaterThan(9);
+    expect(rest).not.toContain(title);
+    await expect(app.card).toContainText('No cards yet. Retry.');
+  });
+
+  test('Undo brings back the card and its weight', async ({ app }) => {
+    await app.onboard();
+    const title = await app.swipe();
+    const before = await app.stored('records/weights');
+
+    await app.button('Not interested').click();
+    await app.button('Undo').click();
+    await expect(app.card.getByRole('heading', { name: title })).toBeInViewport();
+    expect(await app.stored('records/weights')).toEqual(before);
+  });
+
+  test('Acceptance 4: offline feed', async ({ app, context }) => {
+    await app.onboard();
+    for (let card = 1; card < 10; card++) await app.swipe();
+
+    await context.setOffline(true);
+    const last = (await swipeToEnd(app)).at(-1)!;
+    await expect(app.page.getByText(END)).toBeInViewport();
+
+    await app.page.keyboard.press('ArrowUp');
+    await app.button('Open').click();
+    await expect(app.button('Back')).toBeVisible();
+    await expect(app.page.getByRole('heading', { name: last })).toBeVisible();
+    await expect(app.page.getByText(/offline.*summary/i)).toBeVisible();
+  });
+});

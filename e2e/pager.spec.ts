@@ -1,0 +1,72 @@
+import type { AppDriver } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+
+test.use({ hasTouch: true });
+
+/** Learns the first titles, and comes back to the first card. */
+async function firstTitles(app: AppDriver) {
+  await app.onboard();
+  const titles = [await app.cardTitle()];
+  while (titles.length < 6) titles.push(await app.swipe());
+  for (let card = 1; card < 6; card++) await app.page.keyboard.press('ArrowUp');
+  await restsOn(app, titles[0]);
+  return titles;
+}
+
+async function restsOn(app: AppDriver, title: string) {
+  await expect(app.card.getByRole('heading')).toHaveText(title);
+  await expect.poll(async () => Math.round(Math.abs((await app.card.boundingBox())!.y))).toBe(0);
+}
+
+test('every gesture moves exactly one card', async ({ app, page }) => {
+  const titles = await firstTitles(app);
+  const devtools = await page.context().newCDPSession(page);
+  const at = { x: 200, y: 560 };
+
+  await page.mouse.move(at.x, at.y);
+  await page.mouse.wheel(0, 120);
+  await restsOn(app, titles[1]);
+
+  const start = Date.now() / 1000 + 1;
+  for (let tick = 0; tick < 30; tick++) {
+    const inertia = { deltaX: 0, deltaY: 900 * 0.85 ** tick, timestamp: start + tick * 0.016 };
+    await devtools.send('Input.dispatchMouseEvent', { type: 'mouseWheel', ...at, ...inertia });
+  }
+  await restsOn(app, titles[2]);
+
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] });
+  for (const y of [400, 200, 20])
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ ...at, y }],
+    });
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await restsOn(app, titles[3]);
+
+  await page.mouse.move(200, 200);
+  await page.mouse.down();
+  await page.mouse.move(200, 420, { steps: 4 });
+  await page.mouse.up();
+  await restsOn(app, titles[2]);
+
+  await page.keyboard.press('PageDown');
+  await restsOn(app, titles[3]);
+});
+
+test('the card stays through a resize, the reader and another tab', async ({ app, page }) => {
+  await app.onboard();
+  await app.swipe();
+  const title = await app.swipe();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect.poll(async () => (await app.card.boundingBox())?.height).toBeLessThan(568);
+  await restsOn(app, title);
+
+  await app.button('Open').click();
+  await app.button('Back').click();
+  await restsOn(app, title);
+
+  await app.tab('Search').click();
+  await app.tab('Feed').click();
+  await restsOn(app, title);
+});
