@@ -105,8 +105,9 @@ test('a row that was edited while it was being sent stays pending', () => {
 
   replica.edit(makeTombstone('saved', 1));
   replica.settle(sent!, 'sent');
-  replica.mergePulled([sent!]);
+  expect(replica.unsent().pending).toMatchObject([{ deleted: true }]);
 
+  replica.mergePulled([sent!]);
   expect(replica.unsent().pending).toMatchObject([{ deleted: true }]);
 });
 

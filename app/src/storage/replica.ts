@@ -158,6 +158,8 @@ export function createReplica({ storage, services }: Needs): Replica {
     },
 
     mergePulled(rows) {
+      if (rows.length === 0) return true;
+
       const trustedStamp = highestStamp(rows, ledger.read().trustedStamp);
       return ledger.update({ trustedStamp }) && merge(rows, 'server');
     },
