@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { LaunchError } from './launchError';
 
-export interface Ports {
+interface Ports {
   app: number;
   accounts: number;
   standIn: number;

@@ -11,7 +11,7 @@ const PATIENCE_MS = 1500;
 const PROBE = '/w/api.php?action=query&format=json&formatversion=2';
 const MOST_SKIPPED_NAMED = 3;
 
-export interface RunningWikipedia {
+interface RunningWikipedia {
   settings: Omit<DevSettings, 'accountServer'>;
   /** What is being served, in a few words. */
   label: string;

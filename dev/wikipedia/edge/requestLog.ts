@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-export type RequestKind = 'api' | 'picture' | 'page';
+type RequestKind = 'api' | 'picture' | 'page';
 
 export interface LoggedRequest {
   /** The path and query, as sent. */

@@ -19,7 +19,7 @@ const ONE_UNPICTURED_IN = 6;
 /** How the first line of a disambiguation page ends. A lead has no flag to say that it is one. */
 const NAMES_MEANINGS = { en: /^.* refers? to:/, tr: /^.* anlamlara gelebilir/ };
 
-export interface FolderContent extends Content {
+interface FolderContent extends Content {
   /** The lines and files that could not be read. */
   skipped: string[];
 }

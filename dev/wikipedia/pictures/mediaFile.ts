@@ -27,7 +27,7 @@ export interface MediaFile {
   artwork: Artwork;
 }
 
-export interface Rendition {
+interface Rendition {
   source: string;
   width: number;
   height: number;

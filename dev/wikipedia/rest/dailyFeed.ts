@@ -11,7 +11,7 @@ const EVENTS_A_DAY = 8;
 const SHORTEST_FEATURED_LEAD = 200;
 const YEAR = { en: /(?<=\b[Ii]n )(1\d|20)\d\d\b/, tr: /\b(1\d|20)\d\d(?= yılında|['’][dt][ae]\b)/ };
 
-export interface DailyFeed {
+interface DailyFeed {
   /** `day` is `MM/DD`. */
   events(day: string): Json[];
   featured(year: string, day: string): Json;

@@ -21,17 +21,17 @@ const NOTO_CREDIT = {
 /** In shares of the picture. On land an icon stands on `foot`; in space it is centred on `afloat`. */
 type Place = Record<'x' | 'foot' | 'afloat' | 'size', number>;
 
-/** For one, two and three icons. */
+/** For one, two and three icons. All keep to the middle two thirds, since a card crops the sides. */
 const PLACES: Place[][] = [
   [{ x: 0.5, foot: 0.82, afloat: 0.5, size: 0.44 }],
   [
-    { x: 0.41, foot: 0.83, afloat: 0.53, size: 0.42 },
-    { x: 0.73, foot: 0.8, afloat: 0.3, size: 0.21 },
+    { x: 0.41, foot: 0.82, afloat: 0.53, size: 0.4 },
+    { x: 0.705, foot: 0.8, afloat: 0.3, size: 0.19 },
   ],
   [
-    { x: 0.5, foot: 0.83, afloat: 0.5, size: 0.39 },
-    { x: 0.79, foot: 0.8, afloat: 0.29, size: 0.18 },
-    { x: 0.21, foot: 0.79, afloat: 0.72, size: 0.16 },
+    { x: 0.5, foot: 0.77, afloat: 0.5, size: 0.36 },
+    { x: 0.745, foot: 0.85, afloat: 0.26, size: 0.15 },
+    { x: 0.255, foot: 0.84, afloat: 0.75, size: 0.14 },
   ],
 ];
 
@@ -65,8 +65,8 @@ function backdrop(setting: Setting, height: number, random: Random): string {
   if (setting === 'space') return specks(150, 2.6, 0.9, random);
   return (
     specks(12, 64, 0.1, random) +
-    hill(0.62 * height, 'fill="#fff" fill-opacity=".12"', random) +
-    hill(0.71 * height, 'fill="url(#ground)"', random)
+    hill(0.58 * height, 'fill="#fff" fill-opacity=".12"', random) +
+    hill(0.67 * height, 'fill="url(#ground)"', random)
   );
 }
 
@@ -81,12 +81,10 @@ function figure(body: string, place: Place, setting: Setting, height: number): s
   return setting === 'space' ? icon : shadow + icon;
 }
 
-/** The subject is drawn last, in front of the others. */
 function cast(names: string[], set: Icons, setting: Setting, height: number): string {
   const places = itemAt(PLACES, names.length - 1);
   return names
     .map((name, index) => figure(set[name]?.body ?? '', itemAt(places, index), setting, height))
-    .reverse()
     .join('');
 }
 

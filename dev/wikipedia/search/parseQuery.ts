@@ -24,7 +24,7 @@ const CLAUSE = new RegExp(
 type Filter = (page: Page) => boolean;
 
 /** A search in CirrusSearch's syntax. */
-export interface Query {
+interface Query {
   filters: Filter[];
   /** The free text that a page must hold. */
   words: string[];

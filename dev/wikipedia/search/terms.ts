@@ -10,7 +10,7 @@ export function termsOf(text: string, lang: Language): string[] {
   return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-export interface IndexedPage {
+interface IndexedPage {
   /** The terms of the title and its redirects, each between spaces. */
   titles: string;
   /** Every term in order, each between spaces. */
