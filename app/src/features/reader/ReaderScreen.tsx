@@ -1,3 +1,29 @@
-export function ReaderScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../shell/routes';
+import { AppText } from '../../ui/AppText';
+import { Screen } from '../../ui/Screen';
+import { TopBar } from '../../ui/TopBar';
+import { LoadingLines } from './loading/LoadingLines';
+import { ProblemPanel } from './loading/ProblemPanel';
+import { useCard } from './loading/useCard';
+import { Reader } from './Reader';
+import { OriginalButton } from './tools/OriginalButton';
+
+/** Nothing is noted of an article until its card has said, after redirects, which one it is. */
+export function ReaderScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Reader'>): ReactElement {
+  const { card, problem, retry } = useCard(params.lang, params.title);
+  if (card) return <Reader key={card.id} opened={card} anchor={params.anchor} />;
+
+  return (
+    <Screen header={<TopBar onBack={navigation.goBack} />}>
+      <AppText role="heading" variant="display">
+        {params.title}
+      </AppText>
+      {problem ? <ProblemPanel problem={problem} onRetry={retry} /> : <LoadingLines />}
+      {problem && problem !== 'offline' && <OriginalButton card={params} />}
+    </Screen>
+  );
 }

@@ -1,9 +1,7 @@
 import type { Card } from '@learning-feed/core/model/card';
-import type { Language } from '@learning-feed/core/model/language';
 import { useAppNavigation, type Routes } from '../../shell/routes';
 import { useStores } from '../../shell/storesContext';
-
-export const cardKey = (lang: Language, title: string): string[] => ['card', lang, title];
+import { cardKey } from './loading/useCard';
 
 /** Opens the reader. Given a whole card, it has something to show before any request. */
 export function useOpenArticle(): (article: Card | Routes['Reader']) => void {

@@ -3,11 +3,11 @@ import type { Language } from '@learning-feed/core/model/language';
 import * as v from 'valibot';
 import type { Stores } from '../../../stores';
 
-/** What is kept of articles that were opened. Saved ones are kept besides. */
-export const CACHE_LIMITS = { bytes: 50_000_000, articles: 200 } as const;
+/** What is kept of opened articles, in characters of HTML: about 50 MB. Saved ones are kept besides. */
+export const CACHE_LIMITS = { length: 50_000_000, articles: 200 } as const;
 
-const copySchema = v.object({ card: cardSchema, bytes: v.number(), storedAt: v.number() });
-const cachedSchema = v.array(v.object({ id: articleIdSchema, bytes: v.number() }));
+const copySchema = v.object({ card: cardSchema, length: v.number(), storedAt: v.number() });
+const cachedSchema = v.array(v.object({ id: articleIdSchema, length: v.number() }));
 const positionSchema = v.object({ block: v.number(), share: v.number() });
 
 type Copy = v.InferOutput<typeof copySchema>;
@@ -65,19 +65,19 @@ export function createCopies(
   function touch(ids: readonly string[]): void {
     const touched = ids.flatMap((id) => {
       const copy = copies.read(id);
-      return copy ? { id, bytes: copy.bytes } : [];
+      return copy ? { id, length: copy.length } : [];
     });
     if (touched.length === 0) return;
 
     const others = (cached.read() ?? []).filter(({ id }) => !ids.includes(id));
     const kept: typeof touched = [];
-    let bytes = 0;
+    let length = 0;
 
     for (const entry of [...touched, ...others]) {
       if (replica.get('saved', entry.id)?.deleted === false) continue;
 
-      bytes += entry.bytes;
-      if (bytes <= CACHE_LIMITS.bytes && kept.length < CACHE_LIMITS.articles) kept.push(entry);
+      length += entry.length;
+      if (length <= CACHE_LIMITS.length && kept.length < CACHE_LIMITS.articles) kept.push(entry);
       else drop(entry.id);
     }
     cached.write(kept);
@@ -93,7 +93,7 @@ export function createCopies(
       return false;
     }
 
-    const copy = { card, bytes: new TextEncoder().encode(html).length, storedAt: clock.now() };
+    const copy = { card, length: html.length, storedAt: clock.now() };
     const listed =
       copies.write(card.id, copy) && titles.write(titleKey(card.lang, card.title), card.id);
 

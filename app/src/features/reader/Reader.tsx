@@ -1,0 +1,103 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { textPoints } from '@learning-feed/core/model/settings';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useStores } from '../../shell/storesContext';
+import { Screen } from '../../ui/Screen';
+import { column, space } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
+import { ReadReward } from '../progress/ReadReward';
+import { createTableScrolls } from './blocks/tableScrolls';
+import { ArticleList } from './list/ArticleList';
+import { createScroller } from './list/scroller';
+import { useRows } from './list/useRows';
+import { useBody } from './loading/useBody';
+import { FoundContext, PageContext } from './pageContext';
+import { FindBar } from './tools/FindBar';
+import { ReaderBar } from './tools/ReaderBar';
+import { ReaderSheet } from './tools/ReaderSheet';
+import { TextSizeBar } from './tools/TextSizeBar';
+import { useAside } from './tools/useAside';
+import { useFind } from './tools/useFind';
+import { useVisit } from './useVisit';
+
+interface Props {
+  opened: Card;
+  anchor: string | undefined;
+}
+
+export function Reader({ opened, anchor }: Props): ReactElement {
+  const { services, settings, articles } = useStores();
+  const body = useBody(opened);
+  const { visit, card } = useVisit(opened, body);
+  const reward = useStore(visit, (state) => state.reward);
+
+  const [scroller] = useState(() => createScroller(visit.getState().see));
+  const { jumpTo, ...rows } = useRows(
+    body,
+    scroller,
+    () => anchor ?? articles.getState().position(card.id),
+  );
+  const { aside, setAside, goTo, follow } = useAside(body.blocks, jumpTo);
+  const find = useFind(body.blocks, jumpTo);
+  const [sizing, setSizing] = useState(false);
+
+  // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
+  const frame = useSafeAreaFrame();
+  const [size, onLayout] = useSize();
+  const width = (size?.width ?? Math.min(frame.width, column.maxWidth)) - 2 * space.xl;
+  const fontSize = useStore(settings, (state) => textPoints(state.textSize));
+  const [tableScrolls] = useState(() => createTableScrolls(services.clock));
+  const page = useMemo(
+    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow }),
+    [card.lang, fontSize, width, tableScrolls, follow],
+  );
+
+  const bar = (
+    <ReaderBar
+      card={card}
+      visit={visit}
+      hasBody={body.blocks.length > 0}
+      onContents={() => setAside({ kind: 'contents', topBlock: scroller.top()?.block ?? -1 })}
+      onFind={() => {
+        setSizing(false);
+        find.type(find.typed === null ? '' : null);
+      }}
+      onTextSize={() => {
+        find.type(null);
+        setSizing(!sizing);
+      }}
+    />
+  );
+
+  return (
+    <PageContext value={page}>
+      <Screen list header={bar}>
+        <View onLayout={onLayout} style={styles.article}>
+          <FoundContext value={find.found}>
+            <ArticleList card={card} body={body} scroller={scroller} {...rows} />
+          </FoundContext>
+          <ReadReward reward={reward} />
+        </View>
+        {find.typed !== null && <FindBar {...find} />}
+        {sizing && <TextSizeBar onClose={() => setSizing(false)} />}
+      </Screen>
+
+      {aside && (
+        <ReaderSheet
+          aside={aside}
+          card={card}
+          body={body}
+          onJump={goTo}
+          onClose={() => setAside(null)}
+        />
+      )}
+    </PageContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  article: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+export const CELL_PADDING = 8;
+/** In ems. A wider column holds prose, and gives up the excess if the table then fits. */
+const WRAPPABLE = 7.5;
+
+export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
+
+/** Where each column starts, and last of all where the table ends: at `room`, or else beyond it. */
+export function columnEdges(columns: readonly number[], em: number, room: number): number[] {
+  const wanted = columns.map((ems) => ems * em + 2 * CELL_PADDING + 1);
+  const spare = columns.map((ems) => Math.max(0, ems - WRAPPABLE) * em);
+  const excess = sum(wanted) - room;
+
+  const shares = excess < 0 ? wanted : spare;
+  const rate = excess > sum(spare) ? 0 : excess / sum(shares) || 0;
+  const widths = wanted.map((width, column) => width - rate * (shares[column] ?? 0));
+
+  return [0, ...widths.map((_, column) => Math.round(sum(widths.slice(0, column + 1))))];
+}

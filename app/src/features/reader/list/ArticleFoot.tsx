@@ -1,0 +1,70 @@
+import type { Card } from '@learning-feed/core/model/card';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { useOpenUrl } from '../../../shell/useOpenUrl';
+import { AppText } from '../../../ui/AppText';
+import { ArticleRow } from '../../../ui/ArticleRow';
+import { TextLink } from '../../../ui/TextLink';
+import { space, useTheme } from '../../../ui/theme';
+import { TEXT_LICENCE } from '../../../wikipedia/address';
+import { LoadingLines } from '../loading/LoadingLines';
+import { useRelated } from '../loading/useRelated';
+import { OriginalButton } from '../tools/OriginalButton';
+import { useOpenArticle } from '../useOpenArticle';
+
+function Related({ card }: { card: Card }): ReactElement | null {
+  const t = useMessages();
+  const openArticle = useOpenArticle();
+  const { data: cards, isPending, isError, refetch } = useRelated(card, true);
+  if (cards?.length === 0) return null;
+
+  return (
+    <View>
+      <AppText role="heading" variant="title" style={styles.heading}>
+        {t.reader.related}
+      </AppText>
+      {isPending && <LoadingLines />}
+      {isError && (
+        <AppText variant="small" tone="muted">
+          {t.reader.relatedFailed}{' '}
+          <TextLink onPress={() => void refetch()}>{t.common.retry}</TextLink>
+        </AppText>
+      )}
+      {cards?.map((related) => (
+        <ArticleRow
+          key={related.id}
+          title={related.title}
+          detail={related.description ?? related.hook}
+          imageUrl={related.imageUrl}
+          category={card.category}
+          onPress={() => openArticle(related)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function ArticleFoot({ card }: { card: Card }): ReactElement {
+  const t = useMessages();
+  const theme = useTheme();
+  const openUrl = useOpenUrl();
+
+  return (
+    <View style={styles.foot}>
+      <View style={[styles.rule, { backgroundColor: theme.line }]} />
+      <Related card={card} />
+      <OriginalButton card={card} />
+      <AppText variant="small" tone="muted">
+        {t.reader.licence}{' '}
+        <TextLink onPress={() => openUrl(TEXT_LICENCE.url)}>{TEXT_LICENCE.name}</TextLink>
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { gap: space.xl, paddingHorizontal: space.xl, paddingVertical: space.xxl },
+  rule: { height: 1 },
+  heading: { paddingBottom: space.sm },
+});

@@ -1,0 +1,55 @@
+import { readingMinutes } from '@learning-feed/core/article/reading';
+import type { Card } from '@learning-feed/core/model/card';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { AppText } from '../../../ui/AppText';
+import { space, type } from '../../../ui/theme';
+import type { Body } from '../loading/useBody';
+import { LeadPicture } from './LeadPicture';
+
+const LONG_TITLE = 32;
+
+export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactElement {
+  const t = useMessages();
+  const minutes = useMemo(
+    () => (body.status === 'done' ? readingMinutes(body.blocks) : null),
+    [body],
+  );
+  const facts = [
+    card.category && t.common.categories[card.category],
+    minutes && t.reader.minutes(minutes),
+  ];
+
+  return (
+    <View>
+      {card.imageUrl ? (
+        <LeadPicture card={card} url={card.imageUrl} />
+      ) : (
+        <View style={styles.noPicture} />
+      )}
+      <View style={styles.words}>
+        <AppText
+          role="heading"
+          variant="display"
+          selectable
+          maxFontSizeMultiplier={1.5}
+          style={card.title.length > LONG_TITLE && styles.longTitle}
+        >
+          {card.title}
+        </AppText>
+        <AppText variant="small" tone="muted" style={styles.facts}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  noPicture: { height: space.xl },
+  words: { gap: 2, paddingHorizontal: space.xl },
+  longTitle: { fontSize: 26, lineHeight: 34 },
+  // The line keeps its room while it is empty, so that the lead does not move when it fills.
+  facts: { minHeight: type.small.lineHeight },
+});

@@ -1,0 +1,112 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../ui/theme';
+import { BlockRow } from '../blocks/BlockRow';
+import { FoldButton } from '../blocks/FoldButton';
+import { LoadingLines } from '../loading/LoadingLines';
+import type { Body } from '../loading/useBody';
+import { usePage } from '../pageContext';
+import { ArticleFoot } from './ArticleFoot';
+import { ArticleHead } from './ArticleHead';
+import { keyOfRow, type Row } from './rows';
+import type { Scroller } from './scroller';
+import { Summary } from './Summary';
+import type { Rows } from './useRows';
+
+const USUAL_ROW_HEIGHT = 200;
+const DRAW_DISTANCE = 600;
+
+interface Props extends Omit<Rows, 'jumpTo'> {
+  card: Card;
+  body: Body;
+  scroller: Scroller;
+}
+
+const typeOfRow = (row: Row): string => (row.kind === 'block' ? row.block.kind : row.kind);
+
+export function ArticleList({
+  card,
+  body,
+  scroller,
+  rows,
+  toggle,
+  forgetStart,
+}: Props): ReactElement {
+  const list = useRef<LegendListRef>(null);
+  const { fontSize, width } = usePage();
+  const focused = useIsFocused();
+
+  // A covered screen may have no layout at all, so the scroller is not to look at it.
+  useLayoutEffect(() => {
+    if (!focused) return;
+    scroller.attach(list.current);
+    return () => scroller.attach(null);
+  }, [scroller, focused]);
+
+  useLayoutEffect(scroller.hold, [scroller, fontSize, width, focused]);
+  useEffect(scroller.onLayout, [scroller, rows]);
+
+  // Where there is a keyboard, its arrows scroll whatever has the focus.
+  useEffect(() => {
+    if (focused) list.current?.getScrollableNode()?.focus?.();
+  }, [focused]);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) => {
+      switch (row.kind) {
+        case 'head':
+          return <ArticleHead card={card} body={body} />;
+        case 'summary':
+          return <Summary card={card} body={body} />;
+        case 'block':
+          return <BlockRow block={row.block} endsFold={row.endsFold} />;
+        case 'fold':
+          return <FoldButton fold={row.fold} open={row.open} onPress={() => toggle(row.fold)} />;
+        case 'pending':
+          return (
+            <View style={styles.pending}>
+              <LoadingLines />
+            </View>
+          );
+        case 'foot':
+          return <ArticleFoot card={card} />;
+      }
+    },
+    [card, body, toggle],
+  );
+
+  return (
+    <LegendList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOfRow}
+      getItemType={typeOfRow}
+      renderItem={renderRow}
+      extraData={renderRow}
+      recycleItems={false}
+      estimatedItemSize={USUAL_ROW_HEIGHT}
+      drawDistance={DRAW_DISTANCE}
+      showImmediately
+      onScroll={scroller.onScroll}
+      onLayout={scroller.onLayout}
+      onItemSizeChanged={scroller.onRowResized}
+      onUserScroll={() => {
+        scroller.release();
+        forgetStart();
+      }}
+      role="document"
+      aria-label={card.title}
+      aria-busy={body.status === 'loading' || body.status === 'parsing'}
+      tabIndex={0}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  pending: { padding: space.xl },
+});

@@ -1,0 +1,30 @@
+import type { Match } from '@learning-feed/core/article/find';
+import type { Link } from '@learning-feed/core/article/model';
+import type { Language } from '@learning-feed/core/model/language';
+import { createContext, useContext } from 'react';
+import type { TableScrolls } from './blocks/tableScrolls';
+
+/** What every block of an open article needs to know. */
+export interface Page {
+  lang: Language;
+  /** Of body text, in points, before the system's font scale. */
+  fontSize: number;
+  /** Between the margins. */
+  width: number;
+  tableScrolls: TableScrolls;
+  follow(link: Link): void;
+}
+
+export interface Found {
+  matches: readonly Match[];
+  current: Match | undefined;
+}
+
+export const PageContext = createContext<Page | null>(null);
+export const FoundContext = createContext<Found>({ matches: [], current: undefined });
+
+export function usePage(): Page {
+  const page = useContext(PageContext);
+  if (!page) throw new Error('An article is drawn only inside the reader');
+  return page;
+}

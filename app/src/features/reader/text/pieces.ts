@@ -1,0 +1,48 @@
+import type { Match } from '@learning-feed/core/article/find';
+import type { Direction, RichText, Run } from '@learning-feed/core/article/model';
+
+/** A run, or the part of one that lies inside or outside a match. */
+export type Piece = Run & { match?: Match };
+
+const ISOLATES: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' };
+const END_OF_ISOLATE = '\u2069';
+
+function cutAtMatches(runs: RichText, matches: readonly Match[]): Piece[] {
+  let passed = 0;
+
+  return runs.flatMap((run): Piece[] => {
+    const from = passed;
+    passed += run.text.length;
+    const own = matches.filter(({ start, end }) => start < passed && end > from);
+    if (own.length === 0 || run.kind !== 'text') return [{ ...run, match: own[0] }];
+
+    const pieces: Piece[] = [];
+    let cut = 0;
+    for (const match of own) {
+      const start = Math.max(match.start - from, 0);
+      pieces.push({ ...run, text: run.text.slice(cut, start) });
+      cut = match.end - from;
+      pieces.push({ ...run, text: run.text.slice(start, cut), match });
+    }
+    return [...pieces, { ...run, text: run.text.slice(cut) }].filter(({ text }) => text !== '');
+  });
+}
+
+const directionOf = (piece: Piece | undefined): Direction | undefined =>
+  piece?.kind === 'text' ? piece.style.direction : undefined;
+
+/** Fences off a phrase that runs the other way, so that it takes no number or bracket with it. */
+function isolated(piece: Piece, index: number, pieces: readonly Piece[]): Piece {
+  const direction = directionOf(piece);
+  if (!direction || piece.kind !== 'text') return piece;
+
+  const opening = directionOf(pieces[index - 1]) === direction ? '' : ISOLATES[direction];
+  const closing = directionOf(pieces[index + 1]) === direction ? '' : END_OF_ISOLATE;
+  return { ...piece, text: opening + piece.text + closing };
+}
+
+/** `matches` may be those of the whole article. */
+export function piecesOf(runs: RichText, matches: readonly Match[]): Piece[] {
+  const own = matches.filter((match) => match.runs === runs);
+  return (own.length > 0 ? cutAtMatches(runs, own) : runs).map(isolated);
+}

@@ -1,0 +1,102 @@
+import type { Card } from '@learning-feed/core/model/card';
+import {
+  afterSight,
+  afterTime,
+  msUntilRead,
+  NEW_VISIT,
+  type Sight,
+} from '@learning-feed/core/reading/visit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../services';
+import type { Stores } from '../../stores';
+import type { Reward } from '../progress/progressStore';
+import type { Position } from './offline/copies';
+
+interface VisitState {
+  progress: number;
+  counted: boolean;
+  reward: Reward | null;
+  /** The screen has the focus, until the returned function is called. */
+  attend(): Unsubscribe;
+  /** The card's category is settled. A read waits for this, since its XP depends on it. */
+  classify(card: Card): void;
+  /** `top` is the line at the top of the screen; null while that shows the title. */
+  see(sight: Sight, top: Position | null): void;
+}
+
+export type VisitStore = StoreApi<VisitState>;
+
+type Needs = Pick<Stores, 'services' | 'device' | 'profile' | 'library' | 'progress' | 'articles'>;
+
+/** One opening of an article: times it, counts it as a read, and remembers where it ended. */
+export function createVisitStore(
+  { services: { clock }, device, profile, library, progress, articles }: Needs,
+  opened: Card,
+): VisitStore {
+  let classified: Card | null = null;
+  let visit = NEW_VISIT;
+  let resumeAt = articles.getState().position(opened.id) ?? null;
+  let watchedSince: number | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const card = (): Card => classified ?? opened;
+  const noteRead = (): void => library.getState().noteRead(card(), store.getState().progress);
+
+  /** Brings the time spent up to date, and counts the read if it is due. */
+  function update(watching = watchedSince !== null): void {
+    clearTimeout(timer);
+    if (watchedSince !== null) visit = afterTime(visit, clock.now() - watchedSince);
+    watchedSince = watching ? clock.now() : null;
+    if (store.getState().counted) return;
+
+    const wait = msUntilRead(visit);
+    if (wait > 0) {
+      if (watching) timer = setTimeout(() => update(), wait);
+    } else if (classified || !watching) {
+      store.setState({ counted: true, reward: progress.getState().countRead(card()) });
+    }
+  }
+
+  function lookAway(): void {
+    update(false);
+    noteRead();
+    articles.getState().keepPosition(opened.id, resumeAt);
+  }
+
+  const store = createStore<VisitState>((set) => ({
+    progress: 0,
+    counted: false,
+    reward: null,
+
+    attend() {
+      noteRead();
+      update(device.getState().inFront);
+
+      const unsubscribe = device.subscribe(({ inFront }, before) => {
+        if (inFront && !before.inFront) update(true);
+        if (!inFront && before.inFront) lookAway();
+      });
+      return () => {
+        unsubscribe();
+        lookAway();
+      };
+    },
+
+    classify(settled) {
+      classified = settled;
+      profile.getState().signal(settled, 'open');
+      update();
+    },
+
+    see(sight, top) {
+      update();
+      visit = afterSight(visit, sight);
+      // An article that was read to its end opens at the top again.
+      resumeAt = sight.progress < 1 ? top : null;
+      set({ progress: sight.progress });
+      update();
+    },
+  }));
+
+  return store;
+}

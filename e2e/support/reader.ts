@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { en, type Messages } from '../../app/src/i18n/en';
+import type { AppDriver } from './appDriver';
+
+/** The scrolling article of the reader in view. */
+export const article = (app: AppDriver) => app.page.locator('[role=document]:visible');
+
+/** The share of the body passed, as the progress bar has it. */
+export async function progressOf(app: AppDriver, t: Messages = en) {
+  const bar = app.page.getByRole('progressbar', { name: t.reader.progress });
+  return Number(await bar.getAttribute('aria-valuenow')) / 100;
+}
+
+/** Waits until the body has arrived and all of it is parsed. */
+export async function wholeArticle(app: AppDriver) {
+  await expect(article(app)).toHaveAttribute('aria-busy', 'false');
+}
+
+/** One turn of the wheel over the article, and the frames that draw it. */
+export async function turnWheel(app: AppDriver, pixels: number) {
+  await article(app).hover({ position: { x: 5, y: 100 } });
+  await app.page.mouse.wheel(0, pixels);
+  await app.page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+}
+
+/** Scrolls down by wheel until at least this share of the body has been passed. */
+export async function scrollArticle(app: AppDriver, share: number, t: Messages = en) {
+  await wholeArticle(app);
+  while ((await progressOf(app, t)) < share) await turnWheel(app, 200);
+}
+
+/** Opens the feed's card, reads it until it counts and goes back. Gives its title. */
+export async function readCurrentCard(app: AppDriver, t: Messages = en) {
+  const title = await app.cardTitle();
+  await app.button(t.common.open).click();
+  await scrollArticle(app, 0.85, t);
+  // A body that fits on one screen counts after ten seconds instead.
+  await expect(app.page.getByRole('status').getByText(/\+\d+ XP/)).toBeVisible({ timeout: 15_000 });
+  await app.button(t.common.back).click();
+  return title;
+}
