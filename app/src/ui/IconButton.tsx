@@ -12,6 +12,8 @@ interface Props {
   disc?: boolean;
   /** Fills the icon, as for an article that is saved. */
   filled?: boolean;
+  /** Mutes the icon, for a button that repeats down a list. */
+  quiet?: boolean;
   disabled?: boolean;
 }
 
@@ -21,10 +23,11 @@ export function IconButton({
   onPress,
   disc,
   filled,
+  quiet,
   disabled,
 }: Props): ReactElement {
   const theme = useTheme();
-  const colour = filled ? theme.accent : theme.text;
+  const colour = filled ? theme.accent : theme[quiet ? 'muted' : 'text'];
 
   return (
     <Touchable

@@ -52,24 +52,27 @@ export const LibraryRow = memo(function LibraryRow({ row, onRemove }: Props): Re
 
   return (
     <SwipeToRemove onRemove={() => onRemove(row)}>
-      <View style={styles.row}>
-        <View style={styles.article}>
-          <ArticleRow
-            title={card.title}
-            detail={detailOf(card)}
-            imageUrl={card.imageUrl}
-            category={card.category}
-            onPress={() => openArticle(card)}
-          >
-            <Marks row={row} />
-          </ArticleRow>
+      {(swiping) => (
+        <View style={styles.row}>
+          <View style={styles.article}>
+            <ArticleRow
+              title={card.title}
+              detail={detailOf(card)}
+              imageUrl={card.imageUrl}
+              category={card.category}
+              onPress={() => swiping || openArticle(card)}
+            >
+              <Marks row={row} />
+            </ArticleRow>
+          </View>
+          <IconButton
+            quiet
+            icon={X}
+            label={t.library.removeTitle(card.title)}
+            onPress={() => swiping || onRemove(row)}
+          />
         </View>
-        <IconButton
-          icon={X}
-          label={t.library.removeTitle(card.title)}
-          onPress={() => onRemove(row)}
-        />
-      </View>
+      )}
     </SwipeToRemove>
   );
 });

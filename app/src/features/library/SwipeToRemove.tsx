@@ -15,7 +15,8 @@ const COASTING_SECONDS = 0.1;
 interface Props {
   /** False when the row stays after all. */
   onRemove(): boolean;
-  children: ReactNode;
+  /** A mouse that lets go of a row also clicks it, so its buttons are to ignore presses meanwhile. */
+  children(swiping: boolean): ReactNode;
 }
 
 export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
@@ -23,7 +24,8 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
   const [size, onLayout] = useSize();
   const [swiping, setSwiping] = useState(false);
   const offset = useAnimatedValue(0);
-  const duration = useReducedMotion() ? 0 : 160;
+  // Never 0: the swipe has to outlast the click that ends it.
+  const duration = useReducedMotion() ? 1 : 160;
 
   function slide(toValue: number, then: () => void): void {
     Animated.timing(offset, { toValue, duration, useNativeDriver: NATIVE_DRIVER }).start(then);
@@ -60,7 +62,7 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
         <Animated.View
           style={{ backgroundColor: theme.background, transform: [{ translateX: offset }] }}
         >
-          {children}
+          {children(swiping)}
         </Animated.View>
       </GestureDetector>
     </View>

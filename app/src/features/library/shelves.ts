@@ -20,7 +20,7 @@ export function shelved(shelf: Shelf, rows: readonly StampedRow[]): ShelfRow[] {
 
 /** The line under a row's title. */
 export function detailOf({ description, hook }: Card): string {
-  return description ?? hook;
+  return description || hook;
 }
 
 // Folding thousands of rows again for each letter typed would be felt.

@@ -5,6 +5,8 @@ import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from '../../ui/theme';
 
 const BAR_SHARE = 0.7;
+/** The opacity, in hex, of a day short of its goal. */
+const FAINT = '55';
 
 interface Props {
   days: readonly DayRow[];
@@ -19,7 +21,7 @@ export default function DayBars({ days, width, height }: Props): ReactElement {
   const gap = slot * (1 - BAR_SHARE);
   const bars = days.map((day) => ({
     value: day.articlesRead,
-    frontColor: goalMet(day) ? theme.goal : theme.line,
+    frontColor: goalMet(day) ? theme.goal : theme.muted + FAINT,
   }));
 
   return (
@@ -34,7 +36,8 @@ export default function DayBars({ days, width, height }: Props): ReactElement {
       barWidth={slot - gap}
       barBorderRadius={5}
       spacing={gap}
-      initialSpacing={gap / 2}
+      // The library applies this twice, and half a gap centres each bar over its weekday.
+      initialSpacing={gap / 4}
       endSpacing={0}
       hideRules
       hideYAxisText

@@ -1,4 +1,4 @@
-import { DAILY_GOAL, dayXp } from '@learning-feed/core/progress/day';
+import { dayXp } from '@learning-feed/core/progress/day';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Ring } from '../../ui/Ring';
 import { column, LIGHT, OVER_PICTURE, space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { QuizButton } from '../quiz/QuizButton';
 import { DayReads } from './DayReads';
-import { GoalRing } from './GoalRing';
 import { useHistory } from './useHistory';
 
 /** On a shorter page the ring gives its room to the reads. */
@@ -26,9 +26,9 @@ function Summary({ roomy }: { roomy: boolean }): ReactElement {
       <View style={styles.head}>
         {roomy && (
           <View style={styles.ring}>
-            <GoalRing read={DAILY_GOAL} size={104} thickness={8}>
+            <Ring share={1} size={104} thickness={8}>
               <Flame size={46} color={OVER_PICTURE.goal} fill={OVER_PICTURE.goal} />
-            </GoalRing>
+            </Ring>
           </View>
         )}
         <AppText

@@ -6,9 +6,9 @@ import { useMessages } from '../../i18n/useMessages';
 import { useAppNavigation } from '../../shell/routes';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Ring } from '../../ui/Ring';
 import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { GoalRing } from './GoalRing';
 
 /** Today's count, for the feed's header. */
 export function GoalPill(): ReactElement {
@@ -22,7 +22,7 @@ export function GoalPill(): ReactElement {
       onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
       style={styles.pill}
     >
-      <GoalRing read={read} size={20} thickness={3.5} />
+      <Ring share={read / DAILY_GOAL} size={20} thickness={3.5} />
       <AppText variant="smallLabel" maxFontSizeMultiplier={1.6}>
         {read}/{DAILY_GOAL}
       </AppText>

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Ring } from '../../ui/Ring';
 import { Rise } from '../../ui/Rise';
 import { DARK, radius, space, ThemeContext } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { GoalRing } from './GoalRing';
 import type { Reward } from './progressStore';
 import { useHistory } from './useHistory';
 
@@ -23,7 +23,7 @@ function ReadCounted({ xp }: Reward): ReactElement {
 
   return (
     <Rise style={[styles.moment, styles.read]}>
-      <GoalRing read={read} size={20} thickness={3.5} />
+      <Ring share={read / DAILY_GOAL} size={20} thickness={3.5} />
       <AppText variant="label">{t.progress.earned(xp)}</AppText>
       <AppText variant="small" tone="muted" style={styles.words}>
         {t.progress.today(read, DAILY_GOAL)}
@@ -40,9 +40,9 @@ function GoalReached({ xp }: Reward): ReactElement {
 
   return (
     <Rise from={space.xxl} style={[styles.moment, styles.goal]}>
-      <GoalRing read={DAILY_GOAL} size={56} thickness={5}>
+      <Ring share={1} size={56} thickness={5}>
         <Flame size={26} color={DARK.goal} fill={DARK.goal} />
-      </GoalRing>
+      </Ring>
       <View style={styles.words}>
         <AppText variant="title">{t.progress.goalMet}</AppText>
         <AppText variant="smallLabel" style={styles.streak}>

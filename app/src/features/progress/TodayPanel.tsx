@@ -6,8 +6,8 @@ import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
+import { ScoreRing } from '../../ui/ScoreRing';
 import { space } from '../../ui/theme';
-import { GoalRing } from './GoalRing';
 
 export function TodayPanel({ streak }: { streak: number }): ReactElement {
   const t = useMessages();
@@ -17,13 +17,7 @@ export function TodayPanel({ streak }: { streak: number }): ReactElement {
 
   return (
     <Panel style={styles.panel}>
-      <View accessible role="img" aria-label={t.progress.dailyGoal(read, DAILY_GOAL)}>
-        <GoalRing read={read} size={104} thickness={11}>
-          <AppText variant="figure" allowFontScaling={false}>
-            {read}/{DAILY_GOAL}
-          </AppText>
-        </GoalRing>
-      </View>
+      <ScoreRing count={read} outOf={DAILY_GOAL} label={t.progress.dailyGoal(read, DAILY_GOAL)} />
       <View style={styles.words}>
         <AppText variant="title" maxFontSizeMultiplier={1.5}>
           {goalMet(day) ? t.progress.goalMet : t.progress.toGo(DAILY_GOAL - read)}

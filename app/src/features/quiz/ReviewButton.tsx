@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { Button } from '../../ui/Button';
-import { useReviews } from './useReviews';
 import { useStartRound } from './round/useStartRound';
+import { UnavailableButton } from './UnavailableButton';
+import { useReviews } from './useReviews';
 
 export function ReviewButton(): ReactElement {
   const t = useMessages();
@@ -15,15 +16,10 @@ export function ReviewButton(): ReactElement {
   const reviews = useReviews();
   const due = useMemo(() => dueReviews(reviews, today).length, [reviews, today]);
   const start = useStartRound(reviewRound, 'Review');
-  const idle = answeredOn(reviews, today) > 0 ? t.quiz.reviewDone : t.quiz.nothingDue;
 
-  return (
-    <Button
-      kind="secondary"
-      icon={RotateCcw}
-      label={due > 0 ? t.quiz.due(due) : idle}
-      disabled={due === 0}
-      onPress={start}
-    />
-  );
+  if (due === 0) {
+    const reason = answeredOn(reviews, today) > 0 ? t.quiz.reviewDone : t.quiz.nothingDue;
+    return <UnavailableButton icon={RotateCcw} label={t.quiz.review} reason={reason} />;
+  }
+  return <Button kind="secondary" icon={RotateCcw} label={t.quiz.due(due)} onPress={start} />;
 }

@@ -25,14 +25,16 @@ export const quiz = {
   leave: 'Leave',
 
   score: (right: number, total: number) => `${right} of ${total} right`,
+  praise: { all: 'Full marks', most: 'Well remembered', few: 'Worth another look' },
   result: { right: 'Right', wrong: 'Missed. Read it again' },
   noXp: "That was practice. Only the day's first quiz earns XP.",
   record: (percent: string, quizzes: string) => `${percent} right over ${quizzes} quizzes`,
   done: 'Done',
 
+  review: 'Review',
   due: (count: number) => `Review · ${count} due`,
-  nothingDue: 'Review · nothing due',
-  reviewDone: 'Review · done for today',
+  nothingDue: 'Nothing due today',
+  reviewDone: 'Done for today',
   reviewInvitation: 'Keep what you read',
   reviewHint: (most: number) =>
     `An article comes back the day after you read it, then ever more rarely. At most ${most} a day.`,

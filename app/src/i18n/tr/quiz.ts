@@ -27,14 +27,16 @@ export const quiz: Messages['quiz'] = {
   leave: 'Çık',
 
   score: (right, total) => `${total} soruda ${right} doğru`,
+  praise: { all: 'Hepsi doğru', most: 'Aklında kalmış', few: 'Bir daha göz at' },
   result: { right: 'Doğru', wrong: 'Yanlış. Yeniden oku' },
   noXp: 'Bu bir alıştırmaydı. Yalnızca günün ilk testi XP kazandırır.',
   record: (percent, quizzes) => `${quizzes} testte ${percent} doğru`,
   done: 'Bitti',
 
+  review: 'Tekrar',
   due: (count) => `Tekrar · ${count} madde`,
-  nothingDue: 'Tekrar · bekleyen yok',
-  reviewDone: 'Tekrar · bugünlük tamam',
+  nothingDue: 'Bugün bekleyen yok',
+  reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: (most) =>
     `Bir madde, okuduğun günün ertesinde sorulur; sonra arası giderek açılır. Günde en çok ${most} soru.`,

@@ -1,26 +1,31 @@
 import type { Question } from '@learning-feed/core/quiz/question';
-import { useEffect, useRef, type ReactElement } from 'react';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
 import { space } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
 import { useSize } from '../../../ui/useSize';
+import { useOpenArticle } from '../../reader/useOpenArticle';
 import { Option } from './Option';
 import { Prompt } from './Prompt';
 import { verdictsOf, type Round, type Verdict } from './round';
 
-const ROOMY_HEIGHT = 560;
+const ROOMY_HEIGHT = 640;
 
 interface Props {
   round: Round;
   question: Question;
   onChoose(option: number): void;
+  onNext(): void;
 }
 
-export function QuestionView({ round, question, onChoose }: Props): ReactElement {
+export function QuestionView({ round, question, onChoose, onNext }: Props): ReactElement {
   const t = useMessages();
+  const openArticle = useOpenArticle();
   const [size, onLayout] = useSize();
   const scroller = useRef<ScrollViewInstance>(null);
   const animated = !useReducedMotion();
@@ -32,11 +37,12 @@ export function QuestionView({ round, question, onChoose }: Props): ReactElement
   const status = `${place} · ${verdict ? t.quiz.verdict[verdict] : t.quiz.ask[question.kind]}`;
   useAnnouncement(status);
 
-  // Where it does not all fit, a question starts at its first word and ends with its options in view.
-  useEffect(() => {
+  // Where it does not all fit, a question starts at its first word and ends with Continue in view.
+  const keepInView = useCallback(() => {
     if (answered) scroller.current?.scrollToEnd({ animated });
     else scroller.current?.scrollTo({ y: 0, animated: false });
   }, [answered, animated]);
+  useEffect(keepInView, [keepInView]);
 
   function verdictOn(option: number): Verdict | null {
     if (answered && option === question.rightIndex) return 'right';
@@ -44,7 +50,12 @@ export function QuestionView({ round, question, onChoose }: Props): ReactElement
   }
 
   return (
-    <ScrollView ref={scroller} onLayout={onLayout} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scroller}
+      onLayout={onLayout}
+      onContentSizeChange={keepInView}
+      contentContainerStyle={styles.content}
+    >
       <AppText role="heading" aria-live="polite" variant="smallLabel" tone={verdict ?? 'muted'}>
         {status}
       </AppText>
@@ -62,11 +73,30 @@ export function QuestionView({ round, question, onChoose }: Props): ReactElement
           />
         ))}
       </View>
+      <View style={styles.buttons}>
+        {verdict === 'wrong' && (
+          <Button
+            kind="secondary"
+            icon={BookOpen}
+            label={t.quiz.reread}
+            onPress={() => openArticle(question.card)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          label={t.common.continue}
+          disabled={!answered}
+          onPress={onNext}
+          style={styles.button}
+        />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
-  options: { gap: space.sm, marginTop: 'auto', paddingTop: space.xs },
+  options: { gap: space.sm, marginTop: 'auto', paddingVertical: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -5,11 +5,17 @@ import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
 import { ArticleRow } from '../../../ui/ArticleRow';
 import { Panel } from '../../../ui/Panel';
+import { ScoreRing } from '../../../ui/ScoreRing';
 import { space, useTheme } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useOpenArticle } from '../../reader/useOpenArticle';
 import { scoreOf, verdictsOf, type Round, type Verdict } from './round';
 import { VERDICT_LOOKS } from './verdictLook';
+
+function gradeOf(share: number): 'all' | 'most' | 'few' {
+  if (share === 1) return 'all';
+  return share > 0.5 ? 'most' : 'few';
+}
 
 function ResultRow({ card, verdict }: { card: Card; verdict: Verdict }): ReactElement {
   const t = useMessages();
@@ -45,14 +51,17 @@ interface Props {
 export function Results({ round, children }: Props): ReactElement {
   const t = useMessages();
   const verdicts = verdictsOf(round);
-  const score = t.quiz.score(scoreOf(round), round.questions.length);
+  const right = scoreOf(round);
+  const total = round.questions.length;
+  const score = t.quiz.score(right, total);
   useAnnouncement(score);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Panel style={styles.summary}>
-        <AppText role="heading" aria-live="polite" variant="display" centred>
-          {score}
+        <ScoreRing count={right} outOf={total} label={score} />
+        <AppText role="heading" aria-live="polite" variant="title" centred>
+          {t.quiz.praise[gradeOf(right / total)]}
         </AppText>
         {children}
       </Panel>
@@ -65,7 +74,12 @@ export function Results({ round, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.xl, paddingVertical: space.sm },
-  summary: { gap: space.sm, paddingVertical: space.xl, marginBottom: space.md },
+  summary: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xl,
+    marginBottom: space.md,
+  },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: { flexShrink: 1 },
 });

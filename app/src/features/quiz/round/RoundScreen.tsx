@@ -1,4 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,40 +8,10 @@ import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { Settling } from '../../../ui/Settling';
 import { space } from '../../../ui/theme';
-import { useOpenArticle } from '../../reader/useOpenArticle';
 import { QuestionView } from './QuestionView';
 import { Results } from './Results';
-import { verdictsOf, type Round, type RoundState } from './round';
+import type { RoundState } from './round';
 import { Steps } from './Steps';
-
-function Onward({ round, onNext }: { round: Round; onNext(): void }): ReactElement {
-  const t = useMessages();
-  const navigation = useAppNavigation();
-  const openArticle = useOpenArticle();
-  const question = round.questions[round.index];
-  const verdict = verdictsOf(round)[round.index];
-
-  if (!question) return <Button label={t.quiz.done} onPress={navigation.goBack} />;
-  return (
-    <View style={styles.buttons}>
-      {verdict === 'wrong' && (
-        <Button
-          kind="secondary"
-          icon={BookOpen}
-          label={t.quiz.reread}
-          onPress={() => openArticle(question.card)}
-          style={styles.button}
-        />
-      )}
-      <Button
-        label={t.common.continue}
-        disabled={!verdict}
-        onPress={onNext}
-        style={styles.button}
-      />
-    </View>
-  );
-}
 
 interface Props {
   state: RoundState;
@@ -61,9 +30,13 @@ export function RoundScreen({ state, invitation, earnings }: Props): ReactElemen
 
   useEffect(() => leave, [leave]);
 
+  function close(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   const header = (
     <View style={styles.header}>
-      <IconButton icon={X} label={t.common.close} onPress={navigation.goBack} />
+      <IconButton icon={X} label={t.common.close} onPress={close} />
       {round && <Steps round={round} />}
     </View>
   );
@@ -71,9 +44,13 @@ export function RoundScreen({ state, invitation, earnings }: Props): ReactElemen
   if (!round) return <Screen header={header}>{invitation}</Screen>;
   return (
     <Settling shift={round.index}>
-      <Screen list header={header} footer={<Onward round={round} onNext={next} />}>
+      <Screen
+        list
+        header={header}
+        footer={!question && <Button label={t.quiz.done} onPress={close} />}
+      >
         {question ? (
-          <QuestionView round={round} question={question} onChoose={choose} />
+          <QuestionView round={round} question={question} onChoose={choose} onNext={next} />
         ) : (
           <Results round={round}>{earnings}</Results>
         )}
@@ -84,6 +61,4 @@ export function RoundScreen({ state, invitation, earnings }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingBottom: 0 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -1,19 +1,19 @@
-import { DAILY_GOAL } from '@learning-feed/core/progress/day';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useTheme } from '../../ui/theme';
+import { useTheme } from './theme';
 
 interface Props {
-  read: number;
+  /** The ring is full from 1 up. */
+  share: number;
   size: number;
   thickness: number;
   /** Shown in the middle. */
   children?: ReactNode;
 }
 
-/** Fills clockwise towards the daily goal. */
-export function GoalRing({ read, size, thickness, children }: Props): ReactElement {
+/** Fills clockwise from the top. */
+export function Ring({ share, size, thickness, children }: Props): ReactElement {
   const theme = useTheme();
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - thickness / 2, strokeWidth: thickness };
@@ -24,13 +24,13 @@ export function GoalRing({ read, size, thickness, children }: Props): ReactEleme
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
           <Circle {...circle} fill="none" stroke={theme.line} />
-          {read > 0 && (
+          {share > 0 && (
             <Circle
               {...circle}
               fill="none"
               stroke={theme.goal}
               strokeLinecap="round"
-              strokeDasharray={[length * Math.min(1, read / DAILY_GOAL), length]}
+              strokeDasharray={[length * Math.min(1, share), length]}
               transform={`rotate(-90 ${centre} ${centre})`}
             />
           )}
