@@ -9,11 +9,16 @@ function bracketSpans(text: string): Span[] {
   const open: number[] = [];
 
   for (const { 0: bracket, index } of text.matchAll(/[()[\]（）]/g)) {
-    const opens = '([（'.includes(bracket);
-    const partner = opens ? undefined : open.pop();
-    const start = partner === undefined ? index : (spans.splice(partner)[0]?.start ?? index);
+    let start = index;
 
-    if (opens) open.push(spans.length);
+    if ('([（'.includes(bracket)) {
+      open.push(spans.length);
+    } else {
+      // In "Name (Persian: …); born 1945)", the first of two closing brackets is the slip.
+      const goesOn = /^ ?[;,].{0,40}\d$/.test(text.slice(spans.at(-1)?.end, index));
+      const partner = open.pop() ?? (goesOn ? spans.length - 1 : spans.length);
+      start = spans.splice(partner)[0]?.start ?? index;
+    }
     spans.push({ start, end: index + 1 });
   }
 

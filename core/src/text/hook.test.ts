@@ -12,6 +12,7 @@ it.each([
   ['Tea, (Chinese: 茶), is sold by Acme Inc. (ACM). It is hot.', 'Tea, is sold by Acme Inc.'],
   ['The wall is a 10 km (6 mi)-long ruin.', 'The wall is a 10 km-long ruin.'],
   ['Aurora (Russian: Аврора (Dawn) is a cruiser. It floats.', 'Aurora is a cruiser.'],
+  ['Hafez (Persian: حافظ); 1325 – 1390) was a poet.', 'Hafez was a poet.'],
   ['The guild (1410 – 1520 was a league. It traded.', 'The guild was a league.'],
 ])('drops the asides of %j', (extract, hook) => {
   expect(hookOf(extract, 'en')).toBe(hook);
@@ -45,6 +46,7 @@ it.each([
   ['Overview\nMoss is a plant.', 'Moss is a plant.'],
   ['A wall in Wales, covered in moss after rain\nMoss is a plant.', 'Moss is a plant.'],
   ['Moss is a plant\nIt is green.', 'Moss is a plant'],
+  [`Moss is ${'very '.repeat(12)}soft\nand green.`, `Moss is ${'very '.repeat(12)}soft and green.`],
   ['Moss has two parts:\nStem\nLeaf.', 'Moss has two parts…'],
 ])('finds the opening line of %j', (extract, hook) => {
   expect(hookOf(extract, 'en', 'Moss')).toBe(hook);

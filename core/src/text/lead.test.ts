@@ -42,6 +42,16 @@ it.each([
     'Film için Yosun (film) sayfasına bakınız.\nYosun bir bitkidir.',
     'Yosun bir bitkidir.',
   ],
+  [
+    'a hatnote with an initial',
+    'Not to be confused with Ann B. Moss.\nMoss is green.',
+    'Moss is green.',
+  ],
+  [
+    'a hatnote glued to the lead',
+    'Liken ile karıştırılmamalıdır.Yosun bitkidir.\nYeşildir.',
+    'Yosun bitkidir.\nYeşildir.',
+  ],
   ['coordinates', '41°01′K 28°58′D\n\nHaliç bir koydur.', 'Haliç bir koydur.'],
 ])('clears up %s', (_, extract, lead) => {
   expect(cleanLead(extract)).toBe(lead);
@@ -51,6 +61,8 @@ it.each([
   'ASP.NET and Node.js run on .NET or V8.',
   'Benzo[a]pyrene is stored in a[0].',
   "It is Latin for 'in the middle'.",
+  'Yosun (liken ile karıştırılmamalıdır) bitkidir. Yeşildir.',
+  'Yosun bitkidir (deniz yosunu için bakınız: alg). Yeşildir.',
   'The <b> tag stays text.',
 ])('leaves %j alone', (text) => {
   expect(cleanLead(text)).toBe(text);

@@ -27,6 +27,7 @@ function tidyBlanks(text: string): string {
       .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
       // A line break inside a sentence.
       .replace(/ \n(?<![.!?\n] \n)\n* ?(?=[\p{Ll}(])|(,) ?\n ?(?=\S)/gu, '$1 ')
+      .replace(/\n(?=\p{Ll})(?<=.{60}\p{Ll}\n)/gu, ' ')
       .replace(/ ?\n\s*/g, '\n')
       .trim()
   );
@@ -41,7 +42,7 @@ function tidyPunctuation(text: string): string {
       .replace(/ ([,;.])(?<!\. .)(?=\s|$)(?! \.)/g, '$1')
       .replace(/\.\.(?<=\p{L}\.\.)(?=\s|$)/gu, '.')
       // A Turkish suffix that italics parted from its name: "Sefiller 'in".
-      .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]? )(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
+      .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
       // The API drops the break between two paragraphs: "…yazardır.İlk kitabı".
       .replace(
         /\.(?<=(?:\p{Ll}{2}|[)"”]|\p{Lu}{2}(?=\.\p{Lu}\p{Ll}))\.)(?=["“]?[\p{Lu}\d])(?!(?:NET|Net|JS|Com)\b)/gu,

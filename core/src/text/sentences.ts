@@ -1,5 +1,6 @@
 import type { Language } from '../model/language';
 import { ANYWHERE, BEFORE_NAME, BEFORE_NUMBER, OPENERS } from './abbreviations';
+import { wordsOf } from './words';
 
 /** How far a stop's surroundings are read, in characters. It keeps the work linear. */
 const NEAR = 40;
@@ -13,6 +14,8 @@ const STOP = /(?<![.!?…])([.!?…]+)["”’'»)]{0,3} /.source;
 const STOPS = new RegExp(`${BRACKETED}|${QUOTED}|${STOP}`, 'g');
 
 const ENGLISH_VERB = / (?:is|was|are|were|refers) /;
+const NAME_AND_VERB =
+  /^(\p{Lu}\p{L}+)(?: \p{Lu}\p{L}+)? (?:is|was|has|had|also|became|began|grew|won|wrote|\p{Ll}+ed) /u;
 const TURKISH_PREDICATE = /\p{L}{3}(?:[dtln][ıiuü]r|[dt][ıiuü])$/u;
 const TURKISH_ORDINAL = /(?:^|[^\p{L}\d.,]|\D[.,])(?:\d{1,3}|[IVXL]+)$/u;
 const INITIALS = /^(?:\p{L}{1,4}\.)+\p{L}{1,2}$|^\p{Lu}$/u;
@@ -31,6 +34,7 @@ interface Stop {
   head: string;
   tail: string;
   mark: string;
+  /** Whether a closing quotation mark or bracket follows the mark. */
   isQuoted: boolean;
   after: string;
 }
@@ -45,19 +49,9 @@ function opensSentence({ mark, after }: Stop): boolean {
 
 /** "Ann Lee was a judge in Washington, D.C. Lee served…" */
 function returnsToSubject({ head, after }: Stop): boolean {
-  const name =
-    /^(\p{Lu}\p{L}+)(?: \p{Lu}\p{L}+)? (?:is|was|has|had|also|became|began|grew|won|wrote|\p{Ll}+ed) /u.exec(
-      after,
-    );
+  const [, name] = NAME_AND_VERB.exec(after) ?? [];
   const verbAt = head.search(ENGLISH_VERB);
-  return (
-    name !== null &&
-    verbAt > 0 &&
-    head
-      .slice(0, verbAt)
-      .split(/,? /)
-      .includes(name[1] ?? '')
-  );
+  return name !== undefined && verbAt > 0 && wordsOf(head.slice(0, verbAt)).includes(name);
 }
 
 /** Whether the full stop after this word may belong to the word. */
@@ -77,11 +71,14 @@ function endsSentence(stop: Stop, lang: Language): boolean {
   const isUnit = /\d ft$/.test(tail);
   if (BEFORE_NAME.has(word) && !isUnit) return /^(?:It|He|She|They?) \p{Ll}/u.test(after);
   if (BEFORE_NUMBER.has(word) && /^(?:\d|[IVX]+\b)/.test(after)) return false;
-  if (CLOSES_NAME.test(tail) && ENGLISH_VERB.test(head))
+  if (CLOSES_NAME.test(tail) && ENGLISH_VERB.test(head)) {
     return /^\p{Lu}\p{Ll}+ \p{Ll}/u.test(after) || opensSentence(stop);
+  }
   if (mayOwnStop(word, tail, lang)) return opensSentence(stop) || returnsToSubject(stop);
 
   if (lang === 'tr' && TURKISH_PREDICATE.test(word) && !isQuoted) return true;
+
+  // A long number is a year that ends its sentence, unless it numbers a street or an anniversary.
   if (/^\d+$/.test(word) && /^(?:Sokak|Cadde|Tugay|Alay|Yıl)/.test(after)) return false;
 
   // A sentence may open with a name such as "iPhone", but not with an ordinary small word.

@@ -40,7 +40,7 @@ const FIRST_SENTENCES = [
 const LEADS = [
   /may also refer to:/,
   /\b(?:people|persons) with (?:the|this|that) (?:sur|given |family )?name(?: include|.{0,30}:)/,
-  /(?:adli|isimli|soyadli|(?:adi|adini|ismi) taşiyan) (?:\S+ )?(?:kişiler|yerleşim|yerler)[^.]{0,40}:/,
+  /(?:adli|isimli|soyadli|(?:isme|ada) sahip|(?:adi|adini|ismi) taşiyan) (?:\S+ )?(?:kişiler|yerleşim|yerler)[^.]{0,40}:/,
 ];
 
 /** A title such as "1917" or "Schindler'in Listesi" may be a work, so its lead has to tell. */
