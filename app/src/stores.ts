@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createAccount, type Account } from './features/account/account';
+import { createBackupStore, type BackupStore } from './features/backup/backupStore';
 import { createFeedStore, type FeedStore } from './features/feed/feedStore';
 import { createPagerStore, type PagerStore } from './features/feed/pager/pagerStore';
 import { createProfileStore, type ProfileStore } from './features/feed/profileStore';
@@ -45,6 +46,7 @@ export interface Stores {
   quiz: QuizStore;
   reviewRound: ReviewRoundStore;
   share: ShareStore;
+  backup: BackupStore;
   account: Account | null;
 }
 
@@ -86,7 +88,8 @@ export function createStores(
     pager: createPagerStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),
-    share: createShareStore(),
+    share: createShareStore(reading),
+    backup: createBackupStore(reading),
     account: createAccount(data),
   };
 }

@@ -1,41 +1,60 @@
 import type { Documents, ShareOutcome, Sharing } from '../../src/services';
 
-function download(href: string, fileName: string): void {
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+/** Long enough for a download to have started. */
+const RELEASE_MS = 60_000;
+
+const isError = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name;
+
+function download(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), RELEASE_MS);
 }
 
-async function share(data: ShareData): Promise<ShareOutcome> {
+/** Null when the browser has no share sheet for this, or the tap that asked is too long ago. */
+async function offerSheet(data: ShareData): Promise<ShareOutcome | null> {
+  if (!navigator.canShare?.(data)) return null;
   try {
     await navigator.share(data);
     return 'shared';
   } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') return 'dismissed';
+    if (isError(error, 'AbortError')) return 'dismissed';
+    if (isError(error, 'NotAllowedError')) return null;
     throw error;
   }
 }
 
 export const sharing: Sharing = {
   async capture(view, size) {
-    const { domToBlob } = await import('modern-screenshot');
+    const { domToPng } = await import('modern-screenshot');
     // Under react-native-web, a view's ref is its element.
     const element = view as unknown as HTMLElement;
-    const { offsetWidth: width, offsetHeight: height } = element;
+    // Its width may be a fraction, which `offsetWidth` would round.
+    const { width, height } = getComputedStyle(element);
+    const transform = `scale(${size.width / parseFloat(width)})`;
 
-    return URL.createObjectURL(
-      await domToBlob(element, { width, height, scale: size.width / width, font: false }),
-    );
+    return domToPng(element, {
+      ...size,
+      style: { width, height, transform, transformOrigin: 'top left' },
+      font: false,
+      // With no placeholder, a picture that cannot be fetched fails the capture.
+      fetch: { placeholderImage: '' },
+    });
   },
 
   async shareImage({ uri, fileName, title }) {
-    const files = [new File([await (await fetch(uri)).blob()], fileName, { type: 'image/png' })];
-    if (navigator.canShare?.({ files })) return share({ files, title });
+    const file = new File([await (await fetch(uri)).blob()], fileName, { type: 'image/png' });
+    const outcome = await offerSheet({ files: [file], title });
+    if (outcome) return outcome;
 
-    download(uri, fileName);
+    download(file);
     return 'downloaded';
   },
 
   async shareLink(link) {
-    if (navigator.canShare?.(link)) return share(link);
+    const outcome = await offerSheet(link);
+    if (outcome) return outcome;
 
     await navigator.clipboard.writeText(link.url);
     return 'copied';
@@ -44,7 +63,7 @@ export const sharing: Sharing = {
 
 export const documents: Documents = {
   async save(fileName, text) {
-    download(URL.createObjectURL(new Blob([text], { type: 'application/json' })), fileName);
+    download(new File([text], fileName, { type: 'application/json' }));
     return true;
   },
 

@@ -21,14 +21,17 @@ const DRAWING_MARGIN = 0.04;
 /** Maps, diagrams and logos are nearly always drawings, and photographs JPEGs. */
 const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
 
+export function isCroppable(url: string, { width, height }: Size): boolean {
+  return isPhotograph(url) && Math.max(width / height, height / width) < EXTREME_ASPECT;
+}
+
 const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
 
 /** Places a picture in the room that there is: a photograph is cropped a little to fill more of it, anything else is fitted. */
 export function framing(url: string, image: Size, room: Size): Framing {
   const aspect = image.width / image.height;
-  const croppable = isPhotograph(url) && aspect < EXTREME_ASPECT && aspect > 1 / EXTREME_ASPECT;
-  const frameAspect = croppable
+  const frameAspect = isCroppable(url, image)
     ? clamp(room.width / room.height, aspect / MOST_CROP.sideways, aspect * MOST_CROP.upright)
     : aspect;
 

@@ -1,1 +1,73 @@
-export const backup = {};
+import { BACKUP_BYTES, MEGABYTE } from '@learning-feed/core/backup/limits';
+import { common } from './common';
+
+export const backup = {
+  title: 'Backup',
+  hint: 'Your library, progress, reviews, taste and settings in one file, to keep or to take to a new phone.',
+  export: 'Export',
+  import: 'Import',
+  exported: (reviewsLeftOut: number) =>
+    reviewsLeftOut === 0
+      ? 'Backup exported'
+      : `Backup exported. Old reviews left out to make it fit: ${common.number(reviewsLeftOut)}.`,
+
+  ask: 'Import this backup?',
+  madeOn: (date: string) =>
+    new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' }),
+  holds: {
+    saved: 'Saved articles',
+    recent: 'Recent reads',
+    days: 'Days of progress',
+    reviews: 'Articles in review',
+    muted: 'Muted articles',
+  },
+  effect:
+    "These are merged with what is here; for the same article, the later change wins. The backup's settings and taste replace yours.",
+  confirm: 'Import backup',
+  imported: 'Backup imported',
+
+  understood: 'OK',
+  problems: {
+    empty: {
+      title: 'This file is empty',
+      advice: 'Nothing was changed. Copy the file again, or export a new backup.',
+    },
+    not_backup: {
+      title: "This isn't a Learning Feed backup",
+      advice: 'Nothing was changed. Look for a .json file whose name starts with “learning-feed”.',
+    },
+    cut: {
+      title: 'This backup is cut short',
+      advice: 'Nothing was changed. Download or copy the whole file, and try again.',
+    },
+    damaged: {
+      title: 'This backup is damaged',
+      advice: 'Nothing was changed. Use the file as it was exported, or export a new one.',
+    },
+    newer: {
+      title: 'This backup is from a newer version',
+      advice: 'Nothing was changed. Update Learning Feed, and try again.',
+    },
+    too_large: {
+      title: 'This file is too large',
+      advice: `Nothing was changed. No backup is over ${BACKUP_BYTES.read / MEGABYTE} MB, so check that this is the right file.`,
+    },
+    pick_failed: {
+      title: "The file couldn't be read",
+      advice: 'Nothing was changed. If it is in cloud storage, download it first.',
+    },
+    import_failed: {
+      title: "The import couldn't finish",
+      advice:
+        'Free some space on this device and import the file again. Nothing will be counted twice.',
+    },
+    too_much: {
+      title: 'Too much for one backup',
+      advice: `A backup holds up to ${BACKUP_BYTES.written / MEGABYTE} MB. Remove some saved articles, and try again.`,
+    },
+    export_failed: {
+      title: "The backup couldn't be saved",
+      advice: 'Free some space or choose another place, and try again.',
+    },
+  },
+};

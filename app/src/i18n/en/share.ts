@@ -1,1 +1,15 @@
-export const share = {};
+export const share = {
+  image: 'Share image',
+  link: 'Share link',
+  preview: (title: string) => `The card to share: ${title}`,
+  downloaded: 'Image downloaded',
+  copied: 'Link copied',
+  failed: {
+    image: "The image couldn't be shared. Try again, or share the link.",
+    link: "The link couldn't be shared. Try again.",
+  },
+  noCategory: 'Worth knowing',
+  textCredit: (licence: string) => `Text: Wikipedia contributors, shortened, ${licence}`,
+  pictureCredit: (credit: string) => `Picture: ${credit}`,
+  cropped: 'cropped',
+};

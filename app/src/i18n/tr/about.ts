@@ -1,3 +1,45 @@
+import { TEXT_LICENCE } from '../../wikipedia/address';
 import type { Messages } from '../en';
 
-export const about: Messages['about'] = {};
+export const about: Messages['about'] = {
+  title: 'Hakkında',
+  hint: 'Gizlilik, lisanslar ve sürüm',
+  version: (version) => `Sürüm ${version}`,
+  independence:
+    'Vikipedi için bağımsız bir okuma uygulaması. Vikipedi markasının sahibi olan Wikimedia Vakfı tarafından geliştirilmemiş ve onaylanmamıştır.',
+
+  privacy: {
+    title: 'Bu cihazdan neler çıkar?',
+    hint: 'Reklam, kullanım analizi ya da izleyici yok.',
+    wikipedia: {
+      title: "Vikipedi'ye",
+      text: 'Aramaların; açtığın, önizlediğin ya da kaydettiğin maddeler, bunların görselleri ve uzay gibi genel konulardaki kartlar için istekler gider. Sevdiğin konular daha sık istenir. Her site gibi Vikipedi de IP adresini görür.',
+    },
+    account: {
+      title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
+      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların ve günlük ilerlemen gider. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
+    },
+    yours: {
+      title: 'Sen nereye gönderirsen oraya',
+      text: 'Paylaştığın kartlar ve bağlantılar ile dışa aktardığın yedekler. Yedekler şifrelenmez.',
+    },
+    kept: {
+      title: 'Hiçbir sunucuya gitmeyenler',
+      text: 'Kategori dağılımın, öğrenilen kelimeler, gizlediğin maddeler, tekrar yanıtların ve bir kartta geçirdiğin süre.',
+    },
+  },
+
+  licences: {
+    title: 'Lisanslar',
+    articles: {
+      title: 'Maddeler',
+      text: `Vikipedi katılımcıları tarafından yazılmıştır ve ${TEXT_LICENCE.name} lisansıyla kullanılır. Kartlar ve sorular bu metinlerin aynı lisansla kısaltılmış hâlidir. Her maddede özgün sayfanın bağlantısı bulunur; yazarlar o sayfanın geçmişinde listelenir.`,
+    },
+    pictures: {
+      title: 'Görseller',
+      text: 'Her birinin eser sahibi ve lisansı ayrıdır. Görmek için görseli aç.',
+    },
+    app: { title: 'Bu uygulama', text: 'MIT lisanslı, açık kaynaklı bir yazılımdır.' },
+    libraries: 'Açık kaynaklı kütüphaneler',
+  },
+};

@@ -1,3 +1,74 @@
+import { BACKUP_BYTES, MEGABYTE } from '@learning-feed/core/backup/limits';
 import type { Messages } from '../en';
+import { common } from './common';
 
-export const backup: Messages['backup'] = {};
+export const backup: Messages['backup'] = {
+  title: 'Yedek',
+  hint: 'Kitaplığın, ilerlemen, tekrarların, beğenilerin ve ayarların tek dosyada: ister sakla, ister yeni telefonuna taşı.',
+  export: 'Dışa aktar',
+  import: 'İçe aktar',
+  exported: (reviewsLeftOut) =>
+    reviewsLeftOut === 0
+      ? 'Yedek dışa aktarıldı'
+      : `Yedek dışa aktarıldı. En eski ${common.number(reviewsLeftOut)} tekrar dosyaya sığmadı.`,
+
+  ask: 'Bu yedek içe aktarılsın mı?',
+  madeOn: (date) =>
+    new Date(date).toLocaleDateString('tr-TR', { dateStyle: 'long', timeZone: 'UTC' }),
+  holds: {
+    saved: 'Kaydedilen maddeler',
+    recent: 'Son okunanlar',
+    days: 'İlerleme kaydedilen günler',
+    reviews: 'Tekrardaki maddeler',
+    muted: 'Gizlenen maddeler',
+  },
+  effect:
+    'Bunlar cihazdakilerle birleştirilir; aynı madde için son değişiklik geçerli olur. Ayarların ve beğenilerin yedektekilerle değiştirilir.',
+  confirm: 'Yedeği içe aktar',
+  imported: 'Yedek içe aktarıldı',
+
+  understood: 'Tamam',
+  problems: {
+    empty: {
+      title: 'Bu dosya boş',
+      advice: 'Hiçbir şey değişmedi. Dosyayı yeniden kopyala ya da yeni bir yedek al.',
+    },
+    not_backup: {
+      title: 'Bu bir Learning Feed yedeği değil',
+      advice: 'Hiçbir şey değişmedi. Adı “learning-feed” ile başlayan bir .json dosyası seç.',
+    },
+    cut: {
+      title: 'Bu yedek yarım kalmış',
+      advice: 'Hiçbir şey değişmedi. Dosyanın tamamını indirip ya da kopyalayıp yeniden dene.',
+    },
+    damaged: {
+      title: 'Bu yedek bozulmuş',
+      advice:
+        'Hiçbir şey değişmedi. Dosyayı dışa aktarıldığı hâliyle kullan ya da yeni bir yedek al.',
+    },
+    newer: {
+      title: 'Bu yedek daha yeni bir sürümden',
+      advice: 'Hiçbir şey değişmedi. Uygulamayı güncelleyip yeniden dene.',
+    },
+    too_large: {
+      title: 'Bu dosya çok büyük',
+      advice: `Hiçbir şey değişmedi. Bir yedek en çok ${BACKUP_BYTES.read / MEGABYTE} MB olabilir; doğru dosyayı seçtiğinden emin ol.`,
+    },
+    pick_failed: {
+      title: 'Dosya okunamadı',
+      advice: 'Hiçbir şey değişmedi. Dosya buluttaysa önce cihazına indir.',
+    },
+    import_failed: {
+      title: 'İçe aktarma tamamlanamadı',
+      advice: 'Cihazında yer açıp dosyayı yeniden içe aktar. Hiçbir şey iki kez sayılmaz.',
+    },
+    too_much: {
+      title: 'Verilerin tek yedeğe sığmıyor',
+      advice: `Bir yedek en çok ${BACKUP_BYTES.written / MEGABYTE} MB veri alır. Kaydettiğin maddelerin bir kısmını kaldırıp yeniden dene.`,
+    },
+    export_failed: {
+      title: 'Yedek kaydedilemedi',
+      advice: 'Yer açıp ya da başka bir konum seçip yeniden dene.',
+    },
+  },
+};

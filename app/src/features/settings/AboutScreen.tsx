@@ -1,3 +1,0 @@
-export function AboutScreen(): null {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function TasteScreen(): null {
-  return null;
-}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { version } from '../../../../package.json';
+import { useMessages } from '../../../i18n/useMessages';
+import type { ScreenProps } from '../../../shell/routes';
+import { useStores } from '../../../shell/storesContext';
+import { AppText } from '../../../ui/AppText';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { TopBar } from '../../../ui/TopBar';
+import { Licences } from './Licences';
+import { Point } from './Point';
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  const { about: t, common } = useMessages();
+  const { account } = useStores();
+
+  return (
+    <Screen header={<TopBar title={t.title} onBack={navigation.goBack} />}>
+      <View>
+        <AppText variant="display" maxFontSizeMultiplier={1.4}>
+          {common.appName}
+        </AppText>
+        <AppText tone="muted">{t.version(version)}</AppText>
+      </View>
+      <AppText>{t.independence}</AppText>
+
+      <Section title={t.privacy.title} hint={t.privacy.hint}>
+        <Point {...t.privacy.wikipedia} />
+        {account && <Point {...t.privacy.account} />}
+        <Point {...t.privacy.yours} />
+        <Point {...t.privacy.kept} />
+      </Section>
+
+      <Licences />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Leaning } from '@learning-feed/core/taste/leanings';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { AppText } from '../../../ui/AppText';
+import { Section } from '../../../ui/Section';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+
+const LOOKS = {
+  likes: { fill: 'accentSoft', tone: 'accent' },
+  dislikes: { fill: 'line', tone: 'text' },
+} as const;
+
+interface Props {
+  side: keyof typeof LOOKS;
+  leanings: readonly Leaning[];
+  onForget(key: string): void;
+}
+
+export function Leanings({ side, leanings, onForget }: Props): ReactElement {
+  const t = useMessages();
+  const theme = useTheme();
+  const { title, hint, none } = t.settings.taste[side];
+  const { fill, tone } = LOOKS[side];
+
+  if (leanings.length === 0) return <Section title={title} hint={none} />;
+
+  const nameOf = (leaning: Leaning): string =>
+    leaning.kind === 'topic' ? t.common.topics[leaning.topic] : `“${leaning.word}”`;
+
+  return (
+    <Section title={title} hint={hint}>
+      <View style={styles.chips}>
+        {leanings.map((leaning) => (
+          <Touchable
+            key={leaning.key}
+            aria-label={t.settings.taste.forget(nameOf(leaning))}
+            onPress={() => onForget(leaning.key)}
+            style={[styles.chip, { backgroundColor: theme[fill] }]}
+          >
+            <AppText variant="smallLabel" tone={tone} style={styles.name}>
+              {nameOf(leaning)}
+            </AppText>
+            <X size={16} color={theme[tone]} />
+          </Touchable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chip: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    borderRadius: radius.pill,
+  },
+  name: { flexShrink: 1 },
+});
