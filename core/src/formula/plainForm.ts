@@ -6,8 +6,8 @@ function pairs(from: string, to: string): ReadonlyMap<string, string> {
   return new Map([...from].map((character, index) => [character, to.charAt(index)]));
 }
 
-const RAISED = pairs('0123456789+−-=()ni′″‴∘∗†', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱ′″‴°*†');
-const LOWERED = pairs('0123456789+−-=()', '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎');
+export const RAISED = pairs('0123456789+−-=()ni′″‴∘∗†', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱ′″‴°*†');
+export const LOWERED = pairs('0123456789+−-=()', '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎');
 const DOUBLE_STRUCK = pairs('CHNPQRZ', 'ℂℍℕℙℚℝℤ');
 const ACCENTS = pairs(
   '^ˆ~˜¯‾―˙¨→ˇ',
@@ -29,7 +29,7 @@ export function tidy(text: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/(^|[([{]|[=<>≤≥≈,;] ) ?([−+±∓]) /g, '$1$2')
-    .replace(/ ([,;)\]])/g, '$1');
+    .replace(/ ([,;)\]])|([([]) /g, '$1$2');
 }
 
 function grouped(part: string): string {

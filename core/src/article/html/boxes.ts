@@ -25,7 +25,7 @@ function box(titleOf: (blocks: Block[]) => string | null): Rule {
 export const infobox = box(() => null);
 
 export const sidebar = box((blocks) => {
-  const titles = blocks.filter((block) => 'runs' in block && block.length > 0);
+  const titles = blocks.filter((block) => block.length > 0);
   const title = titles.find((block) => block.kind === 'title') ?? titles[0];
   return title ? plainText(textsOf(title).flat()).replaceAll('\n', ' ') : null;
 });

@@ -6,6 +6,9 @@ export type Page = Pick<Card, 'lang' | 'title'>;
 
 /** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
 const SHORTEST_LEAD = 60;
+const OPENS_ARTICLE = new Set<Block['kind']>(['note', 'paragraph']);
+/** A first paragraph may lead up to a formula or a list. */
+const COMPLETES_LEAD = new Set<Block['kind']>(['equation', 'item']);
 const NO_ANCHORS: readonly string[] = [];
 
 const floatsBesideLead = ({ kind, place }: Block): boolean =>
@@ -27,6 +30,7 @@ export class Draft {
   private blocks: Block[] = [];
   /** What waits for the first paragraph to go ahead of it. Null once that is settled. */
   private waiting: Block[] | null = [];
+  private hasLead = false;
   private anchors: string[] = [];
   private lastId = 0;
 
@@ -53,17 +57,14 @@ export class Draft {
 
   /** On a wide page the infobox and pictures float beside the lead. On a phone they follow it. */
   add(block: Block): void {
-    if (this.waiting && floatsBesideLead(block)) {
+    if (this.waiting && !this.hasLead && floatsBesideLead(block)) {
       this.waiting.push(block);
-    } else if (block.kind === 'note') {
-      this.blocks.push(block);
-    } else if (block.kind === 'paragraph') {
-      this.blocks.push(block);
-      if (block.length >= SHORTEST_LEAD) this.endLead();
-    } else {
-      this.endLead();
-      this.blocks.push(block);
+      return;
     }
+
+    if (!(this.hasLead ? COMPLETES_LEAD : OPENS_ARTICLE).has(block.kind)) this.endLead();
+    this.hasLead ||= block.kind === 'paragraph' && block.length >= SHORTEST_LEAD;
+    this.blocks.push(block);
   }
 
   endLead(): void {

@@ -27,14 +27,23 @@ export const video: Rule = (scope, attributes, name) => {
   scope.collect(() => undefined);
 };
 
-/** A picture and the text after it become one block. Any other content stays as it is. */
-export function captioned(blocks: Block[]): Block[] {
+function withCaption(blocks: Block[]): Block[] {
   const [first, ...rest] = blocks;
   if (first?.kind !== 'figure' || first.caption.length > 0) return blocks;
 
   const caption = rest.every((block) => 'runs' in block) ? flatten(rest) : null;
   if (!caption) return blocks;
   return [{ ...first, anchors: anchorsOf(blocks), length: lengthOf(blocks), caption }];
+}
+
+/** Each picture and the text after it become one block. Any other content stays as it is. */
+export function captioned(blocks: Block[]): Block[] {
+  const groups: Block[][] = [[]];
+  for (const block of blocks) {
+    if (block.kind === 'figure') groups.push([]);
+    groups.at(-1)?.push(block);
+  }
+  return groups.flatMap(withCaption);
 }
 
 export const figure: Rule = (scope) => {

@@ -21,6 +21,8 @@ const LONG_TEXT = BLOCK_LIMITS.textLength * NEARLY_FULL;
 const MANY_RUNS = BLOCK_LIMITS.textRuns * NEARLY_FULL;
 
 const LOOSE_SPACE = /[ \t\r\n]+/g;
+/** Templates prop empty elements open with it, which would make blank lines here. */
+const ZERO_WIDTH_SPACE = '\u200b';
 const LOW_SURROGATE = /[\udc00-\udfff]/;
 const WORD = /\p{L}{2}/u;
 
@@ -32,11 +34,12 @@ function collapseSpace(text: string): string {
 
 /** How much of a text goes into a block that is nearly full, or null if the block can go on. */
 function cutOf(text: string, ending: string, wanted: number, room: number): number | null {
-  const stop = text.indexOf(ending, wanted);
-  if (stop >= 0 && stop + ending.length <= room) return stop + ending.length;
+  const fitting = text.slice(0, room);
+  const stop = fitting.indexOf(ending, wanted);
+  if (stop >= 0) return stop + ending.length;
   if (text.length <= room) return null;
 
-  const space = text.slice(0, room).lastIndexOf(' ');
+  const space = fitting.lastIndexOf(' ');
   if (space >= 0) return space + 1;
   return room > 0 && LOW_SURROGATE.test(text.charAt(room)) ? room - 1 : room;
 }
@@ -74,7 +77,7 @@ export class Flow {
     const preformatted = setting.kind === 'code';
     let text = preformatted ? source : collapseSpace(source);
     if (!preformatted && this.afterSpace && text[0] === ' ') text = text.slice(1);
-    if (text === '') return;
+    if (text === '' || (this.afterSpace && text === ZERO_WIDTH_SPACE)) return;
     if (this.separator) this.writeSeparator(setting);
 
     while (this.length + text.length > LONG_TEXT || this.runs.length > MANY_RUNS) {

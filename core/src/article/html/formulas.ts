@@ -55,7 +55,13 @@ class MathReader implements ElementReader {
   close(): void {
     const { name, attributes, characters } = this;
 
-    if (TOKENS.has(name)) {
+    if (this.children.length > BLOCK_LIMITS.formulaLength) {
+      // It will not be drawn, and working so much text over at every level would hold the thread.
+      this.onRead(
+        this.children,
+        this.parts.reduce((text, part) => text + part),
+      );
+    } else if (TOKENS.has(name)) {
       this.onRead(this.around(escaped(characters)), tokenText(name, characters, attributes));
     } else {
       this.onRead(this.around(this.children), layoutText(name, this.parts, attributes));

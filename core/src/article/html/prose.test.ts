@@ -7,6 +7,7 @@ describe('text', () => {
     ['<p>\n  One <b> two </b>\tthree <br> four<br></p>', ['paragraph: One two three\nfour']],
     ['<pre>if x:\n    y  = 1\n</pre>', ['code: if x:\n    y  = 1']],
     ['<h3>Wheel</h3>Loose <x-new>words</x-new>', ['heading: Wheel', 'paragraph: Loose words']],
+    ['a<div>&#8203;</div>', ['paragraph: a']],
     ['<div class="hatnote">See Weir.</div>', ['note: See Weir.']],
     ['<p>&lt;b&gt; &amp;lt;</p><p> &nbsp; </p>', ['paragraph: <b> &lt;']],
     [

@@ -75,7 +75,7 @@ export const CLASS_RULES = byName({
   'clade-leaf': definition,
 
   'gallery tmulti': gallery,
-  'gallerybox tsingle': figure,
+  'gallerybox tsingle locmap': figure,
   'thumbcaption gallerycaption gallerytext infobox-caption': blockOf('caption'),
   'pcs-lazy-load-placeholder pagelib_lazy_load_placeholder': image,
 

@@ -15,11 +15,16 @@ interface Inheritance extends Setting {
   draft: Draft;
   rulebook: Rulebook;
   flow: Flow;
+  /** How many enclosing elements divert their blocks. */
+  diversions: number;
   list: List;
   table: Table | null;
   /** In the wrapper of a collapsed table, or in scripts that are stacked by a line break. */
   within: 'fold' | 'stack' | null;
 }
+
+/** Each table or figure around a block handles it once more. Deeper ones just keep their text. */
+const MAX_DIVERSIONS = 6;
 
 const TOP: Place = { depth: 0, quoted: false, reference: false, direction: 'ltr', box: null };
 
@@ -31,6 +36,7 @@ export class Scope implements ElementReader, Inheritance {
   readonly draft: Draft;
   readonly rulebook: Rulebook;
   flow: Flow;
+  diversions: number;
   kind: Setting['kind'];
   place: Place;
   style: TextStyle;
@@ -43,6 +49,7 @@ export class Scope implements ElementReader, Inheritance {
     this.draft = parent.draft;
     this.rulebook = parent.rulebook;
     this.flow = parent.flow;
+    this.diversions = parent.diversions;
     this.kind = parent.kind;
     this.place = parent.place;
     this.style = parent.style;
@@ -56,6 +63,7 @@ export class Scope implements ElementReader, Inheritance {
       draft,
       rulebook: new Rulebook(),
       flow: new Flow(draft, (block) => draft.add(block)),
+      diversions: 0,
       kind: 'paragraph',
       place: TOP,
       style: PLAIN,
@@ -103,6 +111,8 @@ export class Scope implements ElementReader, Inheritance {
 
   /** Sends the element's blocks elsewhere, and says when the last has gone. */
   divert(emit: Emit, onEnd: () => void): void {
+    if (++this.diversions > MAX_DIVERSIONS) return this.standApart();
+
     this.flow.endBlock();
     this.flow = new Flow(this.draft, emit);
     this.onClose(onEnd);

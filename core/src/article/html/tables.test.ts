@@ -79,6 +79,11 @@ describe('tables', () => {
     expect(outlineOf(html)).toEqual(['table: a|b', 'table: c']);
   });
 
+  test('tables nested very deep keep their text', () => {
+    const outline = outlineOf('<table><tr><td>leaf'.repeat(40));
+    expect(outline.join().match(/leaf/g)).toHaveLength(40);
+  });
+
   test('a row too large for a block becomes ordinary blocks, in its place', () => {
     const outline = outlineOf(table(`<tr><td>a<tr><td>${`<p>${LEAD}</p>`.repeat(50)}<tr><td>z`));
     expect(outline).toEqual(['table: a', ...Array(50).fill(`paragraph: ${LEAD}`), 'table: z']);
@@ -106,6 +111,11 @@ describe('boxes', () => {
     ]);
     expect(title).toBeNull();
     expect(blocks.map(({ place }) => place.box)).toEqual([null, null, null, id, id, id, null]);
+  });
+
+  test('it does not come between the first paragraph and its formula', () => {
+    const outline = outlineOf(`${infobox}<p>${LEAD}</p><dl><dd><math><mi>x</mi></math></dd></dl>`);
+    expect(outline.slice(1, 3)).toEqual(['equation: x', 'box: ']);
   });
 
   test('without a first paragraph it stays above the first heading', () => {
