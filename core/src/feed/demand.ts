@@ -116,8 +116,9 @@ export function promisingTopics(outlook: Outlook): Topic[] {
     const isMonotonous = share >= MAJOR_SHARE && topics.size < 2;
 
     return FEED_TOPICS[category].map((topic) => {
-      const { liking } = opinionOf(taste, topicTrait(topic));
-      const guess = liking + (isMonotonous && !topics.has(topic) ? EAGERNESS : -CAUTION);
+      const known = taste.opinions[topic];
+      const isRelief = known && isMonotonous && !topics.has(topic);
+      const guess = (known?.liking ?? 0) + (isRelief ? EAGERNESS : -CAUTION);
       return { topic, gain: share * ((hopes.get(topic) ?? guess) - afterNextBatch) };
     });
   });

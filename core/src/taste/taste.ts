@@ -27,8 +27,8 @@ const TOPIC_BLAME = 0.2;
 // These count reactions.
 const USUAL_MEMORY = 100;
 const FADE_EVERY = 10;
-const HALF_LIFE = 1500;
-const FADE = 0.5 ** (FADE_EVERY / HALF_LIFE);
+const HALF_LIFE = { liking: 1500, certainty: 100 };
+
 const MAX_LIKING = 4;
 
 const KEPT_TRAITS = 350;
@@ -78,11 +78,14 @@ function faded(opinions: Taste['opinions']): Taste['opinions'] {
   const strength = ({ word, liking }: Opinion): number =>
     word === null ? MAX_LIKING : Math.abs(liking);
 
+  const wane = (value: number, rest: number, halfLife: number): number =>
+    rounded(rest + (value - rest) * 0.5 ** (FADE_EVERY / halfLife));
+
   const fade = ({ word, topic, liking, doubt }: Opinion): Opinion => ({
     word,
     topic,
-    liking: rounded(liking * FADE),
-    doubt: rounded(doubt * FADE + firstDoubt(word) * (1 - FADE)),
+    liking: wane(liking, 0, HALF_LIFE.liking),
+    doubt: wane(doubt, firstDoubt(word), HALF_LIFE.certainty),
   });
 
   return Object.fromEntries(

@@ -146,7 +146,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
       undoLearning();
       if (queue !== from || from.items().some(({ card }) => card.id === id)) return;
 
-      dwell.cover();
+      dwell.discard();
       index = Math.min(place, from.items().length);
       from.insert(index, [item]);
       publish();
@@ -204,7 +204,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     }),
     profile.subscribe(() => {
       queue.redraw(index);
-      queue.explain(covered ? index : index + 1);
+      queue.explain(index);
       publish();
     }),
     device.subscribe(({ today }, before) => {

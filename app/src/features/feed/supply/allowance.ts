@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Storage } from '../../../storage/storage';
 
-/** Seventeen fit cards come with a request, so this is about half as much again as is needed. */
-const REQUESTS_PER_CARD = 0.088;
+/** Seventeen fit cards come with a request, so this is a third more than the feed needs. */
+const REQUESTS_PER_CARD = 0.08;
 /** A first pool for each category, and two requests to spare. */
 const FIRST_CREDIT = 8;
 const MOST_SAVED = 1.5;

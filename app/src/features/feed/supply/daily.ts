@@ -1,41 +1,80 @@
-import { calendarDateSchema } from '@learning-feed/core/model/calendar';
+import { dayOf, type Origin } from '@learning-feed/core/feed/pooled';
+import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
+import type { Candidate } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
-import type { Stores } from '../../../stores';
+import { classify } from '@learning-feed/core/model/topic';
+import type { DailyPicks } from '../../../wikipedia/contentSource';
+import type { FeedNeeds } from '../feedNeeds';
 import type { Intake } from './intake';
+import type { Pools } from './pools';
 
-type Needs = Pick<Stores, 'storage' | 'wikipedia' | 'device' | 'lifetime'> & {
+interface Needs extends FeedNeeds {
+  pools: Pools;
   intake: Intake;
   onDailyPicks(): void;
-};
+}
+
+interface DailyCard {
+  candidate: Candidate;
+  origin: Origin;
+}
+
+const format = { version: 1, schema: calendarDateSchema };
 
 /** Returns what fetches a language's picks of the day: once a day, or once a launch while it fails. */
-export function createDaily({
-  storage,
-  wikipedia,
-  device,
-  lifetime,
-  intake,
-  onDailyPicks,
-}: Needs): (lang: Language) => Promise<void> {
+export function createDaily(needs: Needs): (lang: Language) => Promise<void> {
+  const { storage, wikipedia, device, lifetime, pools, intake } = needs;
+  const ask = { signal: lifetime };
   const tried = new Set<string>();
+
+  function choose({ featured, events }: DailyPicks, date: CalendarDate): DailyCard[] {
+    const chosen: DailyCard[] = [];
+    if (featured && intake.isWelcome(featured)) {
+      chosen.push({ candidate: featured, origin: { kind: 'featured', date } });
+    }
+
+    // An event's first page is its subject. Its sentence goes on the card, so that must be fit too.
+    const usable = events
+      .flatMap(({ candidates: [candidate], ...event }) =>
+        candidate ? { candidate, ...event } : [],
+      )
+      .filter(
+        ({ candidate }) => candidate.card.id !== featured?.card.id && intake.isWelcome(candidate),
+      )
+      .filter(({ candidate, text }) =>
+        intake.isWelcome({ ...candidate, card: { ...candidate.card, lead: text } }),
+      );
+
+    const event = usable.find(({ candidate }) => candidate.card.imageUrl) ?? usable[0];
+    if (event) {
+      const { candidate, year, text } = event;
+      chosen.push({ candidate, origin: { kind: 'onThisDay', date, year, text } });
+    }
+    return chosen;
+  }
+
+  async function classified({ candidate, origin }: DailyCard): Promise<DailyCard> {
+    const { card } = candidate;
+    const scores = await wikipedia.topics(card.lang, card.pageId, ask).catch(() => []);
+    return { origin, candidate: { ...candidate, card: { ...card, ...classify(scores) } } };
+  }
 
   return async (lang) => {
     const { today } = device.getState();
     if (tried.has(`${lang}/${today}`)) return;
     tried.add(`${lang}/${today}`);
 
-    const fetchedOn = storage.record(`dailyPicks/${lang}`, {
-      version: 1,
-      schema: calendarDateSchema,
-    });
+    const fetchedOn = storage.record(`dailyPicks/${lang}`, format);
     if (fetchedOn.read() === today) return;
 
     // Ordinary surprises keep the slots, so a failure is nothing that the reader needs to hear of.
-    const picks = await wikipedia.daily(lang, today, { signal: lifetime }).catch(() => null);
-    if (!picks || lifetime.aborted) return;
+    const picks = await wikipedia.daily(lang, today, ask).catch(() => null);
+    const cards = picks && (await Promise.all(choose(picks, today).map(classified)));
+    if (!cards || lifetime.aborted) return;
 
-    intake.daily(lang, today, picks);
+    for (const { card } of pools.all(lang).filter(dayOf)) pools.remove(card);
+    for (const { candidate, origin } of cards) intake.admit([candidate], origin);
     fetchedOn.write(today);
-    onDailyPicks();
+    needs.onDailyPicks();
   };
 }

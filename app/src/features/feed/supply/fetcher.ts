@@ -59,15 +59,18 @@ export function createFetcher(needs: Needs): Fetcher {
     [...flights.values()].filter((flight) => flight.lang === lang).map(({ category }) => category);
 
   async function send(source: Source, category: Category, demand: Demand): Promise<void> {
+    const hadFailed = recovery.isResting(source.route);
+
     function receive(candidates: Candidate[]): void {
-      source.note(candidates.length, intake.fetched(candidates));
+      source.note(candidates.length, intake.admit(candidates, null));
       recovery.succeeded(source.route);
     }
 
     function fail({ fault }: ContentError): void {
       if (fault === 'missing') return receive([]);
       if (fault === 'refused') source.loosen?.();
-      recovery.failed(source.route, fault);
+      // One route's first refusal says nothing of the next, so that is tried at once.
+      recovery.failed(source.route, fault === 'refused' && !hadFailed);
     }
 
     // During a pause, only the reader's own Retry gets as far as this.

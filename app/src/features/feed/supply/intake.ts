@@ -1,20 +1,16 @@
-import { dayOf, type Origin } from '@learning-feed/core/feed/pooled';
-import type { CalendarDate } from '@learning-feed/core/model/calendar';
+import type { Origin } from '@learning-feed/core/feed/pooled';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
-import type { Language } from '@learning-feed/core/model/language';
 import { isFit } from '@learning-feed/core/text/fit';
-import type { DailyPicks } from '../../../wikipedia/contentSource';
 import type { Marks } from '../marks';
 import type { ProfileStore } from '../profileStore';
 import type { Pools } from './pools';
 
 /** The one way into the pools: only what is fit, and new to the reader, gets in. */
 export interface Intake {
+  isWelcome(candidate: Candidate): boolean;
   /** Returns how many cards the pools gained. */
-  fetched(candidates: readonly Candidate[]): number;
-  related(from: Card, candidates: readonly Candidate[]): void;
-  /** Replaces the picks of earlier days. */
-  daily(lang: Language, date: CalendarDate, picks: DailyPicks): void;
+  admit(candidates: readonly Candidate[], origin: Origin | null): number;
+  admitRelated(from: Card, candidates: readonly Candidate[]): void;
 }
 
 interface Needs {
@@ -40,9 +36,10 @@ export function createIntake({ pools, marks, profile }: Needs): Intake {
   }
 
   return {
-    fetched: (candidates) => admit(candidates, null),
+    isWelcome,
+    admit,
 
-    related(from, candidates) {
+    admitRelated(from, candidates) {
       const { title, category } = from;
       marks.add('read', from);
       pools.remove(from);
@@ -55,26 +52,6 @@ export function createIntake({ pools, marks, profile }: Needs): Intake {
         }))
         .filter(({ card }) => card.category !== null);
       admit(filed, { kind: 'related', title });
-    },
-
-    daily(lang, date, { featured, events }) {
-      for (const pooled of pools.all(lang)) {
-        if (dayOf(pooled) !== null) pools.remove(pooled.card);
-      }
-      if (featured) admit([featured], { kind: 'featured', date });
-
-      // The event's own sentence goes on the card, so it has to be fit as well.
-      const choices = events.flatMap(({ year, text, candidates: [candidate] }) =>
-        candidate &&
-        candidate.card.id !== featured?.card.id &&
-        isWelcome(candidate) &&
-        isFit({ ...candidate, card: { ...candidate.card, lead: text } })
-          ? { candidate, year, text }
-          : [],
-      );
-      const event = choices.find(({ candidate }) => candidate.card.imageUrl) ?? choices[0];
-      if (event)
-        admit([event.candidate], { kind: 'onThisDay', date, year: event.year, text: event.text });
     },
   };
 }

@@ -1,5 +1,4 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
-import type { ContentFault } from '../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../feedNeeds';
 import type { Route, Source } from './sources';
 
@@ -15,7 +14,8 @@ export interface Recovery {
   /** The first source whose route works, or else the one that has rested longest. */
   prefer(sources: readonly Source[]): Source | undefined;
   succeeded(route: Route): void;
-  failed(route: Route, fault: ContentFault): void;
+  /** Rests the route. Unless the fault is known to be its own, all requests pause as well. */
+  failed(route: Route, isOwnFault: boolean): void;
   /** The reader asked, so until one fails, requests go out whatever the device says. */
   insist(): void;
 }
@@ -97,11 +97,9 @@ export function createRecovery(
       }
     },
 
-    failed(route, fault) {
-      // One route's refusal says nothing of the next, so that is tried at once.
-      const isLocal = fault === 'refused' && !isResting(route);
+    failed(route, isOwnFault) {
       failedAt.set(route, clock.now());
-      if (isLocal || timer !== null) return;
+      if (isOwnFault || timer !== null) return;
 
       insisting = false;
       failures += 1;

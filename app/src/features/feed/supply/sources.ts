@@ -3,7 +3,7 @@ import type { Candidate } from '@learning-feed/core/model/card';
 import { byCategory, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { shuffled, type Random } from '@learning-feed/core/model/random';
-import { categoryOfTopic, type Topic } from '@learning-feed/core/model/topic';
+import type { Topic } from '@learning-feed/core/model/topic';
 import { DRAWS, LOOSEST, type Ask, type ContentSource } from '../../../wikipedia/contentSource';
 
 /** Sources of one route fail together. */
@@ -30,6 +30,8 @@ const FULL_REPLY = 20;
 /** A reply this short holds all that its search matches, even if a few pages were unreadable. */
 const SHORT_REPLY = 15;
 const TOO_FEW = 5;
+/** Once so many topics have proved thin, filtering the others would only waste requests. */
+const THIN_EDITION = 3;
 /** A random page comes without its length, so a lead this short has to mark a stub. */
 const STUB_LEAD = 150;
 /** How many replies in a row may bring nothing new. */
@@ -37,12 +39,13 @@ const PATIENCE = { topic: 2, similar: 2, random: 6 };
 
 export function createSources(wikipedia: ContentSource, lang: Language, random: Random): Sources {
   const searches: Partial<Record<Topic, Source>> = {};
-  /** Categories in which a search matched only a handful of articles. */
-  const small = new Set<Category>();
+  /** Topics that proved to have only a handful of articles, and how many. */
+  const thin = new Map<Topic, number>();
   let strictest = 0;
 
+  const isTiny = (): boolean => [...thin.values()].filter(Boolean).length >= THIN_EDITION;
+
   function topicSearch(topic: Topic): Source {
-    const category = categoryOfTopic(topic);
     const draws = shuffled([...Array(DRAWS).keys()], random);
     let asked = 0;
     let looseness = 0;
@@ -53,13 +56,14 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
       route: 'topic',
       isSpent: () => spent,
       fetch(ask) {
-        looseness = small.has(category) ? LOOSEST : Math.max(looseness, strictest);
+        looseness = thin.has(topic) ? LOOSEST : Math.max(looseness, strictest);
         const draw = draws[asked++ % DRAWS] ?? 0;
         return wikipedia.byTopic(lang, { topic, looseness, draw }, ask);
       },
       note(returned, fresh) {
         const isWhole = returned <= SHORT_REPLY;
-        if (isWhole && returned > 0) small.add(category);
+        if (isWhole && (returned > 0 || looseness === LOOSEST)) thin.set(topic, returned);
+        if (thin.size >= THIN_EDITION) strictest = LOOSEST;
 
         if (looseness === LOOSEST) {
           blanks = fresh > 0 ? 0 : blanks + 1;
@@ -80,7 +84,7 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
     return {
       route,
       fetch,
-      isSpent: () => blanks >= PATIENCE[route],
+      isSpent: () => blanks >= (isTiny() ? 1 : PATIENCE[route]),
       note(_returned, fresh) {
         blanks = fresh > 0 ? 0 : blanks + 1;
       },
@@ -128,7 +132,7 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
     ladder(category, topics, isStarving) {
       const ladder = [...topics.map(topic), seeds[category]];
       // Around a small category, what is like its seeds mostly belongs to other categories.
-      if (isStarving || !small.has(category)) ladder.push(likeSeeds[category]);
+      if (isStarving || !topics.some((name) => thin.get(name))) ladder.push(likeSeeds[category]);
       if (isStarving) ladder.push(anyPage);
       return ladder.filter((source) => !source.isSpent());
     },

@@ -20,7 +20,7 @@ export interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
   /** The reader asked to try again. */
   insist(): void;
   cardShown(): void;
-  takeRelated: Intake['related'];
+  takeRelated: Intake['admitRelated'];
 }
 
 interface Needs extends FeedNeeds {
@@ -60,6 +60,6 @@ export function createSupply(needs: Needs): Supply {
     renew: fetcher.renew,
     insist: recovery.insist,
     cardShown: allowance.cardShown,
-    takeRelated: intake.related,
+    takeRelated: intake.admitRelated,
   };
 }

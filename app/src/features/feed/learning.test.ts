@@ -1,0 +1,145 @@
+import { leaningsOf } from '@learning-feed/core/taste/leanings';
+import { createCannedContent, makeCandidate } from '../../../test/cannedContent';
+import { openFeed } from '../../../test/feedReader';
+
+const SPORTS = {
+  en: [
+    'Brazilian footballer (born 1990)',
+    'Italian tennis player',
+    'Kenyan runner',
+    'English association football player',
+    'Spanish tennis player (born 1986)',
+    'Dutch cyclist',
+  ].map((description) => ({ description })),
+  tr: [
+    'Brezilyalı eski futbolcudur',
+    'İtalyan tenisçidir',
+    'Kenyalı atlettir',
+    'kaleci pozisyonunda görev yapan Türk millî futbolcu',
+    'İspanyol eski tenis oyuncusudur',
+    'Hollandalı bisikletçidir',
+  ].map((rest) => ({ hook: `Adı Soyadı, ${rest}.` })),
+};
+
+function sportsContent() {
+  const wikipedia = createCannedContent();
+  const { byTopic } = wikipedia.answers;
+  wikipedia.answers.byTopic = async (lang, search) =>
+    (await byTopic(lang, search)).map(({ card, ...rest }) => ({
+      ...rest,
+      card: { ...card, ...(search.topic === 'sports' && SPORTS[lang][card.pageId % 6]) },
+    }));
+  return wikipedia;
+}
+
+const about =
+  (pattern) =>
+  ({ card }) =>
+    pattern.test(card.description ?? card.hook);
+const isFootballer = about(/football|futbol/);
+const isTennis = about(/tenn?is/);
+
+async function spaceFan(cards) {
+  const reader = openFeed();
+  const items = [];
+  while (items.length < cards) {
+    const { card } = await reader.look();
+    items.push(...(await reader.swipe(1, card.topic === 'space' ? 6000 : 500)));
+  }
+  return { ...reader, items };
+}
+
+describe.each(['en', 'tr'])('in %s', (language) => {
+  test.each([
+    ['the sports filter', 'sports', 60],
+    ['the whole feed', null, 300],
+  ])(
+    'two dismissed footballers make them rare in %s, and leave tennis alone',
+    async (_, filter, count) => {
+      const { state, look, swipe, learned } = openFeed({
+        wikipedia: sportsContent(),
+        settings: { language },
+      });
+      state().setFilter('sports');
+      while (learned().mutedTitles.length < 2) {
+        const item = await look();
+        if (isFootballer(item)) state().dismiss(item.card.id);
+        else await swipe(1);
+      }
+
+      state().setFilter(filter);
+      const sports = (await swipe(count)).filter(({ card }) => card.category === 'sports');
+
+      expect(sports.filter(isFootballer).length / sports.length).toBeLessThan(0.05);
+      expect(sports.filter(isTennis).length / sports.length).toBeGreaterThan(1 / 3);
+      expect(leaningsOf(learned().taste).likes).toEqual([]);
+    },
+  );
+});
+
+test('a liked topic comes more often and says so, and the others still come', async () => {
+  const { items } = await spaceFan(200);
+  const science = items.slice(60).filter(({ card }) => card.category === 'science');
+  const liked = items.filter(({ reason }) => reason.kind === 'topic');
+
+  expect(
+    science.filter(({ card }) => card.topic === 'space').length / science.length,
+  ).toBeGreaterThan(0.6);
+  expect(new Set(science.map(({ card }) => card.topic)).size).toBeGreaterThan(2);
+  expect(new Set(liked.flatMap(({ card, reason }) => [card.topic, reason.topic]))).toEqual(
+    new Set(['space']),
+  );
+});
+
+test.each([
+  ['a reset', (profile) => profile.reset()],
+  ['forgetting the topic', (profile) => profile.forget('space')],
+])('after %s, no waiting card claims that it is liked', async (_, act) => {
+  const { state, profile } = await spaceFan(98);
+  const claims = () =>
+    state()
+      .items.slice(state().index)
+      .filter(({ reason }) => reason.kind === 'topic');
+  expect(claims()).not.toEqual([]);
+
+  act(profile.getState());
+  expect(claims()).toEqual([]);
+});
+
+test('a category that is no longer chosen is no longer called an interest', async () => {
+  const { state, settings, look } = openFeed();
+  await look();
+  const interests = ['technology', 'art_culture', 'nature'];
+
+  settings.getState().update({ interests });
+
+  const reasons = state()
+    .items.map(({ reason }) => reason)
+    .filter(({ category }) => category);
+  expect(reasons).toHaveLength(8);
+  expect(
+    reasons.filter(({ kind, category }) => (kind === 'interest') !== interests.includes(category)),
+  ).toEqual([]);
+});
+
+test('related articles join the feed without a request, except those already read', async () => {
+  const { state, swipe, device } = await spaceFan(60);
+  const unfiled = { category: null, topic: null };
+  const [read, alsoRead, unfit, ...unread] = [9000, 9001, 9002, 9003, 9004].map((id) =>
+    makeCandidate(id, unfiled),
+  );
+  device.setState({ online: false });
+
+  state().offerRelated({ ...read.card, category: 'science' }, [
+    alsoRead,
+    { ...unfit, bytes: 300 },
+    ...unread,
+  ]);
+  state().offerRelated({ ...alsoRead.card, category: 'science' }, [read]);
+
+  const related = (await swipe(40)).filter(({ card }) => card.pageId >= 9000);
+  expect(related.map(({ card }) => card.pageId).sort()).toEqual([9003, 9004]);
+  expect(related.map(({ reason }) => reason)).toEqual(
+    Array(2).fill({ kind: 'related', title: read.card.title }),
+  );
+});

@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { makeCard } from '../../test/cards';
+import { seededRandom } from '../../test/random';
+import { CATEGORIES } from '../model/category';
+import { categoryOfTopic, TOPICS } from '../model/topic';
+import { startingProfile } from '../taste/profile';
+import { fillSlots } from './batch';
+import { stockOf } from './pooled';
+import { planBatch } from './slots';
+
+const profile = startingProfile(['science', 'history', 'sports']);
+
+let pageId = 0;
+const pool = (count, topic, fields = {}, bytes = 20_000) =>
+  Array.from({ length: count }, () => ({
+    card: makeCard(++pageId, { topic, category: categoryOfTopic(topic), hook: '', ...fields }),
+    bytes,
+    origin: null,
+  }));
+
+const slotsFor = (...categories) => categories.map((category) => ({ category, surprise: false }));
+const tenOf = (category) => slotsFor(...Array(10).fill(category));
+
+function fill(slots, cards, { filter = null, atLeast = Infinity, seed = 1 } = {}) {
+  const stock = stockOf(cards, filter);
+  const { drawn, open } = fillSlots(slots, {
+    profile,
+    filter,
+    stock,
+    recent: [],
+    atLeast,
+    random: seededRandom(seed),
+  });
+  return { cards: drawn.map(({ card }) => card), open };
+}
+
+test('eight slots follow the weights, and two surprises give every category the same chance', () => {
+  const random = seededRandom(1);
+  const batches = Array.from({ length: 3000 }, () => planBatch(profile.weights, null, random));
+  const shareOf = (category, surprise) =>
+    batches.flat().filter((slot) => slot.category === category && slot.surprise === surprise)
+      .length /
+    (3000 * (surprise ? 2 : 8));
+
+  expect(
+    new Set(
+      batches.map((slots) => `${slots.length}/${slots.filter(({ surprise }) => surprise).length}`),
+    ),
+  ).toEqual(new Set(['10/2']));
+  for (const category of CATEGORIES) {
+    expect(Math.abs(shareOf(category, false) - profile.weights[category] / 2.25)).toBeLessThan(
+      0.01,
+    );
+    expect(Math.abs(shareOf(category, true) - 1 / 6)).toBeLessThan(0.02);
+  }
+});
+
+test('a filter takes all ten slots', () => {
+  expect(planBatch(profile.weights, 'nature', seededRandom(1))).toEqual(tenOf('nature'));
+});
+
+test('each slot gets a card of its category, and no three of a topic run where an order avoids it', () => {
+  const cards = TOPICS.flatMap((topic) => pool(10, topic));
+  const categories = fc.array(fc.constantFrom('sports', 'history', 'sports', 'nature'), {
+    minLength: 10,
+    maxLength: 10,
+  });
+
+  fc.assert(
+    fc.property(categories, fc.nat(), (planned, seed) => {
+      const drawn = fill(slotsFor(...planned), cards, { seed }).cards;
+      const hasRun = drawn.some(
+        ({ topic }, at) => topic === drawn[at + 1]?.topic && topic === drawn[at + 2]?.topic,
+      );
+
+      expect(drawn.map(({ category }) => category).sort()).toEqual([...planned].sort());
+      expect(new Set(drawn).size).toBe(10);
+      expect(hasRun).toBe(planned.filter((category) => category === 'sports').length > 7);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test('near-twins are spread out', () => {
+  const others = ['Nebula', 'Comet', 'Quasar', 'Pulsar', 'Telescope', 'Rocket', 'Crater'];
+  const cards = [
+    ...pool(20, 'space', { description: 'Asteroid' }),
+    ...others.flatMap((description) => pool(1, 'space', { description })),
+  ];
+
+  const drawn = fill(tenOf('science').slice(2), cards).cards.map(({ description }) => description);
+
+  expect(drawn.filter((description) => description === 'Asteroid').length).toBeLessThanOrEqual(2);
+  expect(drawn.join()).not.toContain('Asteroid,Asteroid');
+});
+
+test('illustrated articles come first, and substantial ones tend to', () => {
+  const illustrated = pool(2, 'sports', { imageUrl: 'https://upload.wikimedia.org/a.jpg' });
+  const long = pool(15, 'sports', {}, 90_000);
+
+  const { cards } = fill(tenOf('sports'), [
+    ...pool(15, 'sports', {}, 4500),
+    ...long,
+    ...illustrated,
+  ]);
+
+  expect(cards.slice(0, 2).map(({ imageUrl }) => imageUrl)).not.toContain(null);
+  expect(long.filter(({ card }) => cards.includes(card)).length).toBeGreaterThanOrEqual(6);
+});
+
+describe('a slot whose pool is empty', () => {
+  const slots = slotsFor('history', 'science', 'nature');
+  const cards = [...pool(5, 'space'), ...pool(5, 'physics')];
+
+  test('stays open while the others are filled', () => {
+    expect(fill(slots, cards, { atLeast: 0 })).toMatchObject({
+      cards: { length: 1 },
+      open: slotsFor('history', 'nature'),
+    });
+  });
+
+  test('goes to another category only when the card is needed', () => {
+    expect(fill(slots, cards, { atLeast: 2 })).toMatchObject({
+      cards: { length: 2 },
+      open: slotsFor('nature'),
+    });
+  });
+
+  test('never does so under a filter', () => {
+    expect(fill(tenOf('history'), cards, { filter: 'history' }).cards).toEqual([]);
+  });
+});

@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { makeCard } from '../../test/cards';
+import { leaningsOf } from './leanings';
+import { joinMuted, profileSchema, react, startingProfile } from './profile';
+import { appealOf } from './taste';
+
+const START = startingProfile(['science', 'history', 'sports']);
+const REACTIONS = ['dismiss', 'skip', 'glance', 'dwell', 'open', 'save', 'share'];
+
+const of = (topic, description) => makeCard(1, { topic, description });
+const after = (steps, profile = START) =>
+  steps.reduce((held, [card, reaction]) => react(held, card, reaction), profile);
+const times = (count, stepsAt) => Array.from({ length: count }, (_, at) => stepsAt(at)).flat();
+const coined = (number) => `zu${String(number).replace(/\d/g, (digit) => 'abcfghklmn'[digit])}`;
+const named = (leanings) => leanings.map(({ topic, word }) => word ?? topic);
+
+const SPACE_FAN = after(
+  times(20, (at) => [
+    [of('space', coined(at)), 'dwell'],
+    [of('chemistry', coined(at + 20)), 'skip'],
+  ]),
+);
+
+describe('weights', () => {
+  test.each([
+    ['open', 0.65],
+    ['dwell', 0.62],
+    ['save', 0.68],
+    ['share', 0.68],
+    ['dismiss', 0.45],
+    ['skip', 0.6],
+    ['glance', 0.6],
+  ])('%s leaves a chosen category at %d', (reaction, science) => {
+    expect(react(START, makeCard(1), reaction).weights).toEqual({
+      science,
+      technology: 0.15,
+      history: 0.6,
+      art_culture: 0.15,
+      nature: 0.15,
+      sports: 0.6,
+    });
+  });
+
+  test('stay between 0.05 and 1', () => {
+    expect(after(times(9, () => [[makeCard(1), 'save']])).weights.science).toBe(1);
+    expect(after(times(9, () => [[makeCard(1), 'dismiss']])).weights.science).toBe(0.05);
+  });
+
+  test('are left alone by a card without a category', () => {
+    expect(react(START, makeCard(1, { category: null }), 'save').weights).toEqual(START.weights);
+  });
+});
+
+test('the newest 500 titles stay muted, once each', () => {
+  const titles = times(500, coined);
+
+  expect(joinMuted(titles, [titles[0], 'New'])).toEqual([...titles.slice(2), titles[0], 'New']);
+});
+
+describe('taste', () => {
+  test('can say "space, not chemistry"', () => {
+    const { likes, dislikes } = leaningsOf(SPACE_FAN.taste);
+
+    expect([named(likes), named(dislikes)]).toEqual([['space'], ['chemistry']]);
+  });
+
+  test.each(['skip', 'glance', 'dwell'])(
+    'learns nothing from a reader who gives every card a %s',
+    (look) => {
+      const { taste } = after(times(50, (at) => [[of('space', coined(at % 3)), look]]));
+
+      expect(leaningsOf(taste)).toEqual({ likes: [], dislikes: [] });
+    },
+  );
+
+  test('blames a dismissed card’s words before a topic that has pleased', () => {
+    const { taste } = after(
+      times(2, () => [[of('space', 'Asteroid'), 'dismiss']]),
+      SPACE_FAN,
+    );
+
+    expect(appealOf(taste, of('space', 'Asteroid'))).toBeLessThan(-1);
+    expect(appealOf(taste, of('space', 'Nebula'))).toBeGreaterThan(0);
+  });
+
+  test('forgets slowly', () => {
+    const saved = after([[of('space', 'Nebula'), 'save']]);
+    const later = after(
+      times(1500, () => [[of('music', 'Song'), 'skip']]),
+      saved,
+    );
+
+    expect(later.taste.opinions.space.liking / saved.taste.opinions.space.liking).toBeCloseTo(
+      0.5,
+      1,
+    );
+  });
+
+  test('keeps a strong dislike while thousands of other words come and go', () => {
+    const { taste } = after([
+      [of('sports', 'Boxer'), 'dismiss'],
+      ...times(600, (at) => [
+        [
+          of('music', times(4, (word) => coined(4 * at + word)).join(' ')),
+          at % 3 ? 'skip' : 'dwell',
+        ],
+      ]),
+    ]);
+
+    expect(Object.keys(taste.opinions).length).toBeLessThanOrEqual(400);
+    expect(named(leaningsOf(taste).dislikes)).toContain('Boxer');
+  });
+});
+
+test('any run of reactions leaves a profile that survives being stored', () => {
+  const description = fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 40 }),
+    fc.constantFrom('constructor', '__proto__', 'Comet'),
+  );
+  const step = fc.tuple(
+    fc
+      .record({
+        description,
+        lang: fc.constantFrom('en', 'tr'),
+        topic: fc.constantFrom('space', null),
+      })
+      .map((fields) => makeCard(1, fields)),
+    fc.constantFrom(...REACTIONS),
+  );
+
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 80, size: 'max' }), (steps) => {
+      const profile = after(steps);
+      expect(v.parse(profileSchema, JSON.parse(JSON.stringify(profile)))).toEqual(profile);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
+});
