@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, sendError } from './apiError';
 import { deriveKeys } from './auth/keys';
 import type { Mailer } from './auth/mailer';
@@ -29,15 +30,17 @@ export interface ServerOptions {
 
 /** Requests under way finish, but no connection is kept alive after them to hold up the exit. */
 function closePromptly(server: FastifyInstance): void {
-  let deadline: NodeJS.Timeout | undefined;
+  let closing = false;
 
   server.addHook('preClose', async () => {
-    deadline = setTimeout(() => server.server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+    closing = true;
+    void sleep(REQUEST_TIMEOUT_MS, null, { ref: false }).then(() =>
+      server.server.closeAllConnections(),
+    );
   });
   server.addHook('onSend', async (_request, reply) => {
-    if (deadline) reply.header('connection', 'close');
+    if (closing) reply.header('connection', 'close');
   });
-  server.addHook('onClose', async () => clearTimeout(deadline));
 }
 
 export function buildServer(options: ServerOptions): FastifyInstance {

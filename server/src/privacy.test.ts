@@ -61,21 +61,14 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     expect(JSON.stringify([epoch, revoked])).not.toContain(reader.userId);
   });
 
-  test('the hourly sweep forgets codes, then the articles of a day, then sign-ins', async () => {
-    const intervals = jest.spyOn(global, 'setInterval');
-    let now = NOON;
-    const { api, dump, database } = await serverForTest({ databaseUrl, now: () => now });
-    const [sweep] = intervals.mock.calls.find(([, ms]) => ms === 3_600_000)!;
-    intervals.mockRestore();
-
+  test('the sweep forgets codes, then the articles of a day, then sign-ins', async () => {
+    const { api, dump } = await serverForTest({ databaseUrl });
     await api.push(await api.signIn(ADDRESS), ROWS);
     await api.logout(await api.signIn('other@example.com'));
 
     async function afterDays(days: number) {
-      const run = jest.spyOn(database, 'run');
-      now = NOON + days * DAY_MS;
-      sweep();
-      await run.mock.results.at(-1)!.value;
+      const later = await serverForTest({ databaseUrl, now: () => NOON + days * DAY_MS });
+      await later.close();
       return dump();
     }
 

@@ -2,6 +2,7 @@ import { DAY_MS } from '@learning-feed/core/model/calendar';
 import { oldestDayWithIds } from '@learning-feed/core/sync/retention';
 import { and, lt, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 import type { Connection } from './db/database';
 
@@ -23,17 +24,20 @@ async function sweep({ db, tables }: Connection, now: number): Promise<void> {
 
 /** Forgets what has expired, at start and every hour. */
 export function sweepRegularly(server: FastifyInstance, { database, now }: Context): void {
-  let timer: NodeJS.Timeout | undefined;
+  const closing = new AbortController();
+  const { signal } = closing;
 
-  const sweepNow = (): Promise<void> =>
-    database
-      .run((connection) => sweep(connection, now()))
-      .catch((err: unknown) => server.log.error({ err }, 'sweep failed'));
+  async function sweepUntilClosed(): Promise<void> {
+    while (!signal.aborted) {
+      await database
+        .run((connection) => sweep(connection, now()))
+        .catch((err: unknown) => server.log.error({ err }, 'sweep failed'));
+      // Closing cuts the wait short by rejecting it.
+      await sleep(HOUR_MS, null, { signal, ref: false }).catch(() => null);
+    }
+  }
 
-  server.addHook('onReady', async () => {
-    timer = setInterval(() => void sweepNow(), HOUR_MS).unref();
-    // Not awaited: a long backlog must not hold up the start.
-    void sweepNow();
-  });
-  server.addHook('preClose', async () => clearInterval(timer));
+  // Not awaited: a long backlog must not hold up the start.
+  server.addHook('onReady', async () => void sweepUntilClosed());
+  server.addHook('preClose', async () => closing.abort());
 }

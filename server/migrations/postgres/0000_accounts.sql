@@ -75,5 +75,6 @@ ALTER TABLE "saved" ADD CONSTRAINT "saved_user_id_users_id_fk" FOREIGN KEY ("use
 CREATE INDEX "daily_stat_revision" ON "daily_stat" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "daily_stat_with_ids" ON "daily_stat" USING btree ("date") WHERE cast(article_ids as text) <> '[]';--> statement-breakpoint
 CREATE INDEX "recent_revision" ON "recent" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "recent_rank" ON "recent" USING btree ("user_id","stamp","article_id");--> statement-breakpoint
 CREATE INDEX "refresh_token_user" ON "refresh_token" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "saved_revision" ON "saved" USING btree ("user_id","revision");

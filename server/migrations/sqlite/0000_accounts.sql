@@ -41,6 +41,7 @@ CREATE TABLE `recent` (
 );
 --> statement-breakpoint
 CREATE INDEX `recent_revision` ON `recent` (`user_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `recent_rank` ON `recent` (`user_id`,`stamp`,`article_id`);--> statement-breakpoint
 CREATE TABLE `refresh_token` (
 	`user_id` text NOT NULL,
 	`token_hash` text PRIMARY KEY NOT NULL,

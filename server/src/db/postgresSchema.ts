@@ -95,6 +95,7 @@ export const recent = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('recent_revision').on(table.userId, table.revision),
+    index('recent_rank').on(table.userId, table.stamp, table.id),
   ],
 );
 

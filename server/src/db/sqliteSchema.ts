@@ -79,6 +79,7 @@ export const recent = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
     index('recent_revision').on(table.userId, table.revision),
+    index('recent_rank').on(table.userId, table.stamp, table.id),
   ],
 );
 

@@ -1,9 +1,9 @@
 import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS, type PushReply, type Refusal } from '@learning-feed/core/sync/protocol';
-import { beyondRecentCap, blankIds, oldestDayWithIds } from '@learning-feed/core/sync/retention';
+import { blankIds, oldestDayWithIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
 import { ROW_KINDS, rowSchema, type Row } from '@learning-feed/core/sync/rows';
 import { isFutureStamp } from '@learning-feed/core/sync/stamp';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
@@ -20,6 +20,14 @@ const keyOf = ({ kind, id }: Row): string => `${kind} ${id}`;
 
 const statements = prepared(({ db, tables: { users, recent } }) => {
   const userId = sql.placeholder('userId');
+  // Ranked as `beyondRecentCap` ranks them on a device, without fetching every row at every push.
+  const beyondCap = db
+    .select({ id: recent.id })
+    .from(recent)
+    .where(eq(recent.userId, userId))
+    .orderBy(desc(recent.stamp), desc(recent.id))
+    .limit(SYNC_LIMITS.pushRows)
+    .offset(RECENT_KEPT);
 
   return {
     // An idle write, since SQLite has no FOR UPDATE.
@@ -37,11 +45,10 @@ const statements = prepared(({ db, tables: { users, recent } }) => {
       })
       .where(eq(users.id, userId))
       .prepare('save_counters'),
-    rankRecent: db
-      .select({ id: recent.id, stamp: recent.stamp })
-      .from(recent)
-      .where(eq(recent.userId, userId))
-      .prepare('rank_recent'),
+    capRecent: db
+      .delete(recent)
+      .where(and(eq(recent.userId, userId), inArray(recent.id, beyondCap)))
+      .prepare('cap_recent'),
   };
 });
 
@@ -79,15 +86,6 @@ async function findHeld(
   return held;
 }
 
-async function capRecent(connection: Connection, userId: string): Promise<void> {
-  const { recent } = connection.tables;
-  const ranked = await statements(connection).rankRecent.execute({ userId });
-  const ids = beyondRecentCap(ranked).map(({ id }) => id);
-
-  if (ids.length === 0) return;
-  await connection.db.delete(recent).where(and(eq(recent.userId, userId), inArray(recent.id, ids)));
-}
-
 /**
  * The account's row stays locked until the commit, so its pushes commit in revision order on any
  * number of instances, and a pull can never see a revision before an earlier one.
@@ -98,7 +96,7 @@ async function store(
   changes: Change[],
   now: number,
 ): Promise<Refusal[]> {
-  const { lockAccount, saveCounters } = statements(connection);
+  const { lockAccount, saveCounters, capRecent } = statements(connection);
   const [account] = await lockAccount.execute({ userId });
   if (!account) throw notSignedIn();
 
@@ -127,7 +125,7 @@ async function store(
     await rowTables(connection)[row.kind].put(userId, { revision: account.revision, row: after });
   }
 
-  if (addsRecent) await capRecent(connection, userId);
+  if (addsRecent) await capRecent.execute({ userId });
   await saveCounters.execute({ userId, ...account });
   return refused;
 }

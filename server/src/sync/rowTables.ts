@@ -1,4 +1,10 @@
-import { rowSchema, type Row, type RowKind } from '@learning-feed/core/sync/rows';
+import {
+  dayRowSchema,
+  recentRowSchema,
+  savedRowSchema,
+  type Row,
+  type RowKind,
+} from '@learning-feed/core/sync/rows';
 import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import * as v from 'valibot';
@@ -6,6 +12,10 @@ import type { Connection, Tables } from '../db/database';
 import { prepared } from '../db/prepared';
 
 type SyncedTable = Tables['saved' | 'recent' | 'dailyStat'];
+
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<object[]>;
+}
 
 export interface Revised {
   revision: number;
@@ -26,7 +36,12 @@ interface RowTable {
 }
 
 // A table's columns are named after its row's fields, so one mapping serves all three kinds.
-function rowTable({ db }: Connection, kind: RowKind, table: SyncedTable): RowTable {
+function rowTable(
+  { db }: Connection,
+  kind: RowKind,
+  table: SyncedTable,
+  schema: v.GenericSchema<unknown, Row>,
+): RowTable {
   const columns = Object.entries(getTableColumns(table));
   const nonKeys = columns.filter(([, column]) => column !== table.userId && column !== table.id);
 
@@ -42,12 +57,14 @@ function rowTable({ db }: Connection, kind: RowKind, table: SyncedTable): RowTab
     .onConflictDoUpdate({ target: [table.userId, table.id], set })
     .prepare(`put_${kind}`);
 
+  const ofUser = eq(table.userId, sql.placeholder('userId'));
+
   const changed = db
     .select()
     .from(table)
     .where(
       and(
-        eq(table.userId, sql.placeholder('userId')),
+        ofUser,
         gt(table.revision, sql.placeholder('after')),
         lte(table.revision, sql.placeholder('upTo')),
       ),
@@ -56,16 +73,25 @@ function rowTable({ db }: Connection, kind: RowKind, table: SyncedTable): RowTab
     .limit(sql.placeholder('limit'))
     .prepare(`changed_${kind}`);
 
+  // SQLite has no array parameter, so each length of list gets a statement when it is first needed.
+  const finders: Statement[] = [];
+
+  function prepareFind(length: number): Statement {
+    const ids = Array.from({ length }, (_, index) => sql.placeholder(String(index)));
+    return db
+      .select()
+      .from(table)
+      .where(and(ofUser, inArray(table.id, ids)))
+      .prepare(`find_${length}_${kind}`);
+  }
+
   // The schema drops the server's own columns, and those that a tombstone leaves empty.
-  const toRow = (record: object): Row => v.parse(rowSchema, { ...record, kind });
+  const toRow = (record: object): Row => v.parse(schema, { kind, ...record });
 
   return {
     async find(userId, ids) {
-      const records = await db
-        .select()
-        .from(table)
-        .where(and(eq(table.userId, userId), inArray(table.id, ids)));
-      return records.map(toRow);
+      const finder = (finders[ids.length] ??= prepareFind(ids.length));
+      return (await finder.execute({ userId, ...ids })).map(toRow);
     },
 
     async changed(range) {
@@ -80,7 +106,7 @@ function rowTable({ db }: Connection, kind: RowKind, table: SyncedTable): RowTab
 }
 
 export const rowTables = prepared((connection): Record<RowKind, RowTable> => ({
-  saved: rowTable(connection, 'saved', connection.tables.saved),
-  recent: rowTable(connection, 'recent', connection.tables.recent),
-  day: rowTable(connection, 'day', connection.tables.dailyStat),
+  saved: rowTable(connection, 'saved', connection.tables.saved, savedRowSchema),
+  recent: rowTable(connection, 'recent', connection.tables.recent, recentRowSchema),
+  day: rowTable(connection, 'day', connection.tables.dailyStat, dayRowSchema),
 }));

@@ -1,5 +1,6 @@
 import { addDays, DAY_MS } from '@learning-feed/core/model/calendar';
 import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
+import { beyondRecentCap } from '@learning-feed/core/sync/retention';
 import { makeCard } from '../../../core/test/cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../../core/test/rows';
 import { NOON, refusal } from '../apiClient';
@@ -120,6 +121,17 @@ eachServer(({ api, newAddress }) => {
 
     await pushAll([...rows, rows[0]]);
     expect(await stored()).toEqual(rows.slice(5));
+  });
+
+  test('of recent rows with one stamp, it drops those that a device drops', async () => {
+    const rows = numbered(220, (n) => ({
+      ...makeTombstone('recent', n),
+      id: `${n % 2 ? 'en' : 'tr'}:${n}`,
+    }));
+    const dropped = beyondRecentCap(rows);
+
+    await pushAll(rows);
+    expect(await stored()).toEqual(rows.filter((row) => !dropped.includes(row)));
   });
 
   test('a day older than thirty days keeps its totals and loses its articles', async () => {
