@@ -47,7 +47,14 @@ const phone = (platform) => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: ['**/*.test.tsx'],
   transform: {
-    [sources]: ['babel-jest', { configFile: `${import.meta.dirname}/app/babel.config.cjs` }],
+    [sources]: [
+      'babel-jest',
+      {
+        configFile: `${import.meta.dirname}/app/babel.config.cjs`,
+        // Metro compiles `import()` itself, so the preset leaves it alone.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/app/test/setup.ts'],
 });

@@ -1,0 +1,129 @@
+import { makeCard } from '../../../../core/test/cards';
+import { makeDay, makeRecent, makeSaved } from '../../../../core/test/rows';
+import { fakeServices } from '../../../test/fakeServices';
+import { habitRig } from '../../../test/habitRig';
+import { launchForTest } from '../../../test/launch';
+import { en } from '../../i18n/en';
+import { matching, shelved, type Shelf } from './shelves';
+
+type App = ReturnType<typeof habitRig>;
+
+const rowsOn = (app: App, shelf: Shelf) => shelved(shelf, app.replica.list(shelf));
+const idsOn = (app: App, shelf: Shelf) => rowsOn(app, shelf).map(({ card }) => card.pageId);
+
+function withThreeArticles() {
+  const app = habitRig();
+  [2, 3, 1].forEach((pageId, minute) => {
+    app.resumeAt(`2027-03-10T13:0${minute}+03:00`);
+    app.library.getState().toggleSaved(makeCard(pageId));
+    app.library.getState().noteRead(makeCard(pageId), 0.4);
+  });
+  app.resumeAt('2027-03-10T14:00+03:00');
+  return app;
+}
+
+describe.each(['saved', 'recent'] as const)('the %s shelf', (shelf) => {
+  test('lists the newest first, after a restart too', () => {
+    expect(idsOn(withThreeArticles().relaunch(), shelf)).toEqual([1, 3, 2]);
+  });
+
+  test('Undo puts a removed row back in its place', () => {
+    const app = withThreeArticles();
+
+    app.library.getState().remove(rowsOn(app, shelf)[1]!);
+    expect(idsOn(app, shelf)).toEqual([1, 2]);
+
+    app.notices.getState().undo();
+    expect(idsOn(app, shelf)).toEqual([1, 3, 2]);
+  });
+
+  test('a corrupt row leaves the others whole', () => {
+    const app = withThreeArticles();
+    app.disk.openStore(shelf).set('en:3', '{"version":1,"val');
+
+    expect(idsOn(app.relaunch(), shelf)).toEqual([1, 2]);
+  });
+
+  test('on a full device a row stays, and the reader is told why', () => {
+    const app = withThreeArticles();
+    app.disk.full = true;
+
+    expect(app.library.getState().remove(rowsOn(app, shelf)[0]!)).toBe(false);
+    expect(idsOn(app, shelf)).toEqual([1, 3, 2]);
+    expect(app.notices.getState().notice?.text(en)).toBe(en.common.writeFailed);
+  });
+});
+
+test('saving raises the weight once, however often it is toggled', () => {
+  const { library, profile } = habitRig();
+  const { toggleSaved, isSaved } = library.getState();
+
+  for (const saved of [true, false, true]) {
+    toggleSaved(makeCard(1));
+    expect(isSaved('en:1')).toBe(saved);
+  }
+  expect(profile.getState().weights.science).toBeCloseTo(0.68);
+});
+
+test('a later visit takes back neither progress nor the count', () => {
+  const app = habitRig();
+  const { noteRead } = app.library.getState();
+
+  noteRead(makeCard(1), 0.9);
+  app.read(1);
+  for (const progress of [0.1, -0.2, NaN]) noteRead(makeCard(1), progress);
+  expect(rowsOn(app, 'recent')).toMatchObject([{ progress: 0.9, counted: true }]);
+
+  noteRead(makeCard(1), 1.04);
+  expect(rowsOn(app.relaunch(), 'recent')).toMatchObject([{ progress: 1 }]);
+});
+
+test('a launch and a save read none of the library, the past days or the reviews', () => {
+  const services = fakeServices();
+  const before = launchForTest(services);
+  before.replica.mergeBackup([
+    makeSaved(1),
+    { ...makeRecent(1), counted: true },
+    makeDay('2020-01-01', [1]),
+  ]);
+  before.stop();
+
+  const listed = new Set<string>();
+  const openStore = (name: string) => {
+    const store = services.openStore(name);
+    return { ...store, keys: () => (listed.add(name), store.keys()) };
+  };
+  const app = launchForTest({ ...services, openStore });
+  const longLists = () =>
+    ['saved', 'recent', 'days', 'reviews', 'quizzes'].filter((name) => listed.has(name));
+
+  app.library.getState().toggleSaved(makeCard(2));
+  expect(longLists()).toEqual([]);
+
+  app.replica.list('saved');
+  expect(longLists()).toEqual(['saved']);
+});
+
+describe('the filter', () => {
+  const rows = [
+    { title: 'İstanbul Boğazı', description: 'İki kıtayı ayıran su yolu' },
+    { title: 'Işık hızı', description: 'Fiziksel sabit' },
+    { title: 'C++ (dil)', description: null, hook: 'Bir programlama dilidir.' },
+  ].map((fields, index) => ({ ...makeSaved(index + 1), card: makeCard(index + 1, fields) }));
+
+  test.each([
+    ['istanbul', [1]],
+    ['ISTANBUL', [1]],
+    ['ışık', [2]],
+    ['IŞIK', [2]],
+    ['isik', [2]],
+    ['  bogaz   İST ', [1]],
+    ['sabit', [2]],
+    ['programlama', [3]],
+    ['c++ (', [3]],
+    ['.*', []],
+    ['  ', [1, 2, 3]],
+  ])('%j finds %j', (typed, pageIds) => {
+    expect(matching(rows, typed).map(({ card }) => card.pageId)).toEqual(pageIds);
+  });
+});

@@ -1,0 +1,105 @@
+import { makeCard } from '../../../../core/test/cards';
+import { answer } from '../../../test/answering';
+import { habitRig } from '../../../test/habitRig';
+
+const READING_XP = 75;
+
+function startedQuiz(time?: string) {
+  const app = habitRig(time);
+  app.read(1, 2, 3, 4, 5);
+  app.quiz.getState().start();
+  return app;
+}
+
+test('five different articles must have counted', () => {
+  const app = habitRig();
+  const { isUnlocked, start } = app.quiz.getState();
+  app.read(1, 2, 3, 4);
+  app.library.getState().noteRead(makeCard(5), 0.3);
+  app.resumeAt('2027-03-11T12:00+03:00');
+  app.read(1);
+
+  expect([isUnlocked(), start()]).toEqual([false, false]);
+  expect(app.progress.getState().day.quizXp).toBeNull();
+
+  app.read(5);
+  expect([isUnlocked(), start()]).toEqual([true, true]);
+});
+
+test('clearing Recent does not lock the quiz again', () => {
+  const app = startedQuiz();
+  for (const { id } of app.replica.list('recent'))
+    app.replica.edit({ kind: 'recent', id, deleted: true });
+
+  expect(app.quiz.getState().start()).toBe(true);
+});
+
+test('each right answer earns 5 XP, and the attempt is stored', () => {
+  const app = startedQuiz();
+  answer(app.quiz, true, false, true, true, false);
+
+  expect(app.quiz.getState().attempt).toMatchObject({ score: 3, xp: 15 });
+  expect(app.xp()).toBe(READING_XP + 15);
+  expect(app.relaunch().quiz.getState().scores()).toEqual([3]);
+});
+
+test('a question takes one answer and cannot be skipped', () => {
+  const app = startedQuiz();
+  const { round, choose, next } = app.quiz.getState();
+  const { rightIndex } = round!.questions[0]!;
+
+  next();
+  choose((rightIndex + 1) % 4);
+  choose(rightIndex);
+  next();
+  next();
+
+  expect(app.quiz.getState().round).toMatchObject({ index: 1, choices: [(rightIndex + 1) % 4] });
+  expect(app.xp()).toBe(READING_XP);
+});
+
+test.each([[[]], [[true, true]]])(
+  'quitting after the answers %j keeps their XP and gives no second chance',
+  (answers) => {
+    const first = startedQuiz();
+    answer(first.quiz, ...answers);
+
+    const app = first.relaunch();
+    app.quiz.getState().start();
+    answer(app.quiz, true, true, true, true, true);
+
+    expect(app.quiz.getState()).toMatchObject({ paidDay: null, attempt: { score: 5, xp: 0 } });
+    expect(app.xp()).toBe(READING_XP + 5 * answers.length);
+    expect(app.disk.openStore('quizzes').keys()).toHaveLength(2);
+  },
+);
+
+test("a quiz that runs past midnight pays into the day it began, and leaves the new day's chance", () => {
+  const app = startedQuiz('2027-03-10T23:59+03:00');
+  answer(app.quiz, true, true);
+  app.resumeAt('2027-03-11T00:01+03:00');
+  answer(app.quiz, true, true, true);
+
+  expect(app.replica.list('day')).toMatchObject([{ id: '2027-03-10', quizXp: 25 }]);
+  app.quiz.getState().start();
+  expect(app.quiz.getState().paidDay).toBe('2027-03-11');
+});
+
+test('on a full device the quiz still runs, and claims no XP that was not stored', () => {
+  const app = startedQuiz();
+  answer(app.quiz, true);
+  app.disk.full = true;
+  answer(app.quiz, true, true, true, true);
+
+  expect(app.quiz.getState().attempt).toMatchObject({ score: 5, xp: 5 });
+  expect(app.xp()).toBe(READING_XP + 5);
+});
+
+test("starting fresh drops the last account's attempts", () => {
+  const app = startedQuiz();
+  answer(app.quiz, true, true, true, true, true);
+  app.replica.clear();
+
+  expect(app.quiz.getState().scores()).toEqual([]);
+  expect(app.quiz.getState().isUnlocked()).toBe(false);
+});

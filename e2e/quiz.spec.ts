@@ -1,0 +1,128 @@
+import { cardFromLead } from '../core/test/extracts';
+import { makeRecent } from '../core/test/rows';
+import type { AppDriver } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+import { expectTallies, picture, readCards, relaunchWith } from './support/habit';
+import { article, wholeArticle } from './support/reader';
+
+const FACTS = {
+  Amber: 'is fossilised tree resin that sometimes preserves ancient insects whole.',
+  Basalt: 'is a dark volcanic rock that cools into tall hexagonal columns.',
+  Coral: 'is a colony of tiny marine animals that slowly builds tropical reefs.',
+  Dune: 'is a hill of loose sand shaped by steady desert winds.',
+  Fjord: 'is a narrow sea inlet carved between steep cliffs by glaciers.',
+};
+
+const options = (app: AppDriver) =>
+  app.page.getByRole('group', { name: 'Answers' }).getByRole('button');
+
+/** Answers the question on one of the facts, and gives its title. */
+async function answer(app: AppDriver, rightly: boolean) {
+  const prompt = await app.page.getByText(/^____ is /).innerText();
+  const [title] = Object.entries(FACTS).find(([, fact]) => prompt.includes(fact))!;
+
+  await options(app)
+    .filter(rightly ? { hasText: title } : { hasNotText: title })
+    .first()
+    .click();
+  await expect(app.page.getByRole('heading')).toContainText(rightly ? 'Right' : 'Not quite');
+  await expect(app.button(`${title}, the right answer`)).toBeVisible();
+  return title;
+}
+
+test.use({ reducedMotion: 'reduce' });
+
+test.beforeEach(async ({ app }) => {
+  await app.page.clock.install({ time: '2027-03-10T12:00+03:00' });
+  await app.onboard();
+});
+
+test('Acceptance 11: quiz lock', async ({ app }) => {
+  const [title] = await readCards(app, 3);
+  await app.tab('Progress').click();
+  await expect(app.button('Quiz Read 5 articles to unlock')).toBeDisabled();
+
+  await app.tab('Feed').click();
+  await app.swipe();
+  await readCards(app, 2);
+  await app.tab('Progress').click();
+  await app.button('Quiz').click();
+
+  let score = 0;
+  for (const number of [1, 2, 3, 4, 5]) {
+    await expect(app.page.getByRole('heading')).toContainText(`Question ${number} of 5`);
+    await expect(options(app)).toHaveCount(4);
+    await options(app).first().click();
+    await expect(app.button('Continue')).toBeEnabled();
+    if ((await app.button(/wrong$/).count()) === 0) score += 1;
+    await app.button('Continue').click();
+  }
+  await expect(picture(app, `${score} of 5 right`)).toBeVisible();
+  await expect(app.page.getByText(`+${5 * score} XP`, { exact: true })).toBeVisible();
+
+  await app.page.getByRole('button').getByText(title!, { exact: true }).click();
+  await expect(article(app)).toContainText(title!);
+});
+
+test('leaving a quiz keeps its XP, and the next one is practice', async ({ app }) => {
+  const reads = Object.entries(FACTS).map(([title, fact], index) => ({
+    ...makeRecent(index + 1),
+    card: cardFromLead(index + 1, title, `${title} ${fact}`),
+    counted: true,
+  }));
+  await relaunchWith(app, reads, '/progress');
+
+  await app.button('Quiz').dblclick();
+  await answer(app, true);
+  await app.page.goBack();
+  await app.button('Leave').click();
+  await expectTallies(app, { XP: 5 });
+
+  await app.button('Quiz · practice').click();
+  for (let question = 0; question < 5; question++) {
+    await answer(app, true);
+    await app.button('Continue').dblclick();
+  }
+  await expect(picture(app, '5 of 5 right')).toBeVisible();
+  await app.button('Done').click();
+  await expectTallies(app, { XP: 5 });
+});
+
+test('a review falls due as the clock advances, works offline, and a miss returns sooner', async ({
+  app,
+  wiki,
+  context,
+}) => {
+  const passDays = (days: number) => app.page.clock.fastForward(days * 86_400_000);
+
+  for (const title of ['Amber', 'Fjord'] as const) {
+    wiki.addPage('en', { title, lead: `${title} ${FACTS[title]}` });
+    await app.launch(`/read/en/${title}`);
+    await wholeArticle(app);
+    await app.page.clock.runFor('01:01');
+  }
+  await app.launch('/progress');
+  await expect(app.button('Review Nothing due today')).toBeDisabled();
+  await expectTallies(app, { XP: 20 });
+  await app.page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+
+  await passDays(1);
+  await app.button('Review · 2 due').click();
+  await answer(app, true);
+  await app.button('Continue').click();
+  const missed = await answer(app, false);
+  await app.button('Read again').click();
+  await expect(article(app)).toContainText(missed);
+  for (const button of ['Back', 'Continue', 'Done']) await app.button(button).click();
+  await expect(app.page.getByText("An estimated 1 of the 2 you've read.")).toBeVisible();
+
+  await passDays(1);
+  await app.button('Review · 1 due').click();
+  expect(await answer(app, true)).toBe(missed);
+  await app.button('Close').click();
+  await expect(app.button('Review Done for today')).toBeDisabled();
+  await passDays(4);
+  await expect(app.button('Review · 2 due')).toBeVisible();
+  await expectTallies(app, { XP: 20 });
+});
