@@ -14,6 +14,8 @@ const RESYNC = 'Devices will send everything they hold at their next sync.';
 // npm runs this in server/. Settings are relative to the repository, and FILE to where it was typed.
 const typedIn = process.env.INIT_CWD ?? process.cwd();
 process.chdir(resolve(import.meta.dirname, '../..'));
+// The files that it creates hold readers' data.
+process.umask(0o077);
 
 const withLive = <T>(use: (database: Database) => Promise<T>): Promise<T> =>
   withDatabase(readDatabaseUrl(process.env), use);
