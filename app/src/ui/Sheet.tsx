@@ -6,6 +6,7 @@ import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
+import { Settling } from './Settling';
 import { column, radius, SCRIM, space, useTheme } from './theme';
 
 interface Props {
@@ -29,31 +30,33 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.overlay, { paddingTop: insets.top + space.xl }]}>
-        <Rise
-          from={space.xxl}
-          style={[styles.sheet, column, { backgroundColor: theme.background }]}
-        >
-          <View style={styles.head}>
-            <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t.common.close} onPress={onClose} />
-          </View>
-          <ScrollView
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+      <Settling shift={0}>
+        <View style={[styles.overlay, { paddingTop: insets.top + space.xl }]}>
+          <Rise
+            from={space.xxl}
+            style={[styles.sheet, column, { backgroundColor: theme.background }]}
           >
-            {children}
-          </ScrollView>
-        </Rise>
-        {/* Last in the tree, so that focus starts inside the sheet. */}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+            <View style={styles.head}>
+              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label={t.common.close} onPress={onClose} />
+            </View>
+            <ScrollView
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
+            >
+              {children}
+            </ScrollView>
+          </Rise>
+          {/* Last in the tree, so that focus starts inside the sheet. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      </Settling>
     </Modal>
   );
 }
