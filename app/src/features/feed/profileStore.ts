@@ -12,16 +12,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../stores';
 import { createMarks, SIGNALS, type Signal } from './marks';
 
+type Undo = () => void;
+
 interface ProfileState extends Profile {
   /** Each signal counts once for a card, ever. */
   signal(card: Card, signal: Signal): void;
   /** Tells how long a feed card held the reader. */
   noteLook(card: Card, look: Look): void;
-  /** Returns its undo. */
-  dismiss(card: Card): () => void;
+  dismiss(card: Card): Undo;
   /** Drops one like or dislike, by its key in `leaningsOf(taste)`. */
-  forget(key: string): void;
-  unmute(title: string): void;
+  forget(key: string): Undo;
+  unmute(title: string): Undo;
   /** Back to the weights of the chosen interests, with nothing learned or muted. */
   reset(): void;
   exportProfile(): Profile;
@@ -33,7 +34,7 @@ export type ProfileStore = StoreApi<ProfileState>;
 
 type Change = (profile: Profile) => Profile;
 
-/** How many later changes a "Not interested" can be undone through. */
+/** A change can be undone until this many others have followed it. */
 const UNDO_DEPTH = 50;
 /** The taste is the one large record, so mere looks store it only this often, and on leaving. */
 const LOOKS_PER_WRITE = 10;
@@ -99,6 +100,11 @@ export function createProfileStore({
     );
   }
 
+  function undoable(change: Change): Undo {
+    commit(change);
+    return () => undo(change);
+  }
+
   const store = createStore<ProfileState>(() => ({
     ...profile,
 
@@ -116,16 +122,12 @@ export function createProfileStore({
       publish();
     },
 
-    dismiss(card) {
-      const change: Change = (held) => react(held, card, 'dismiss');
-      commit(change);
-      return () => undo(change);
-    },
+    dismiss: (card) => undoable((held) => react(held, card, 'dismiss')),
 
-    forget: (key) => commit((held) => ({ ...held, taste: forget(held.taste, key) })),
+    forget: (key) => undoable((held) => ({ ...held, taste: forget(held.taste, key) })),
 
     unmute: (title) =>
-      commit((held) => ({
+      undoable((held) => ({
         ...held,
         mutedTitles: held.mutedTitles.filter((muted) => muted !== title),
       })),

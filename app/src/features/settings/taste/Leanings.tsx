@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
-import { Section } from '../../../ui/Section';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { TasteList } from './TasteList';
 
 const LOOKS = {
   likes: { fill: 'accentSoft', tone: 'accent' },
@@ -22,32 +22,29 @@ interface Props {
 export function Leanings({ side, leanings, onForget }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
-  const { title, hint, none } = t.settings.taste[side];
   const { fill, tone } = LOOKS[side];
-
-  if (leanings.length === 0) return <Section title={title} hint={none} />;
 
   const nameOf = (leaning: Leaning): string =>
     leaning.kind === 'topic' ? t.common.topics[leaning.topic] : `“${leaning.word}”`;
 
+  const chip = (leaning: Leaning): ReactElement => (
+    <Touchable
+      key={leaning.key}
+      aria-label={t.settings.taste.forget(nameOf(leaning))}
+      onPress={() => onForget(leaning.key)}
+      style={[styles.chip, { backgroundColor: theme[fill] }]}
+    >
+      <AppText variant="smallLabel" tone={tone} style={styles.name}>
+        {nameOf(leaning)}
+      </AppText>
+      <X size={16} color={theme[tone]} />
+    </Touchable>
+  );
+
   return (
-    <Section title={title} hint={hint}>
-      <View style={styles.chips}>
-        {leanings.map((leaning) => (
-          <Touchable
-            key={leaning.key}
-            aria-label={t.settings.taste.forget(nameOf(leaning))}
-            onPress={() => onForget(leaning.key)}
-            style={[styles.chip, { backgroundColor: theme[fill] }]}
-          >
-            <AppText variant="smallLabel" tone={tone} style={styles.name}>
-              {nameOf(leaning)}
-            </AppText>
-            <X size={16} color={theme[tone]} />
-          </Touchable>
-        ))}
-      </View>
-    </Section>
+    <TasteList name={side} items={leanings}>
+      {(shown) => <View style={styles.chips}>{shown.map(chip)}</View>}
+    </TasteList>
   );
 }
 
