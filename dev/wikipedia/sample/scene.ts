@@ -13,9 +13,9 @@ const HEIGHTS = [800, 800, 800, 900, 900, 1100];
 const CRISP = { quality: 90, chromaSubsampling: '4:4:4' };
 
 const NOTO_CREDIT = {
-  artist: 'Google (Noto Emoji)',
-  licence: 'Apache License 2.0',
-  licenceUrl: 'https://www.apache.org/licenses/LICENSE-2.0',
+  artist: 'Learning Feed, from Noto Emoji by Google (Apache 2.0)',
+  licence: 'CC BY 4.0',
+  licenceUrl: 'https://creativecommons.org/licenses/by/4.0',
 };
 
 /** In shares of the picture. On land an icon stands on `foot`; in space it is centred on `afloat`. */
