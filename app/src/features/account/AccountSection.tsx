@@ -8,7 +8,7 @@ import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { Panel } from '../../ui/Panel';
+import { Section } from '../../ui/Section';
 import { space } from '../../ui/theme';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SyncStatus } from './SyncStatus';
@@ -50,7 +50,7 @@ function SignedIn({ address }: { address: string }): ReactElement {
         <ConfirmSheet
           title={t.signOutTitle}
           text={t.signOutText}
-          confirmLabel={t.signOut}
+          confirmLabel={t.signOutAnyway}
           onConfirm={signOut}
           onClose={close}
         >
@@ -84,12 +84,9 @@ export function AccountSection(): ReactElement | null {
   if (!account) return null;
 
   return (
-    <Panel>
-      <AppText role="heading" variant="rowTitle">
-        {t.title}
-      </AppText>
+    <Section title={t.title}>
       <Standing />
-    </Panel>
+    </Section>
   );
 }
 

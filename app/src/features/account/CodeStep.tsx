@@ -50,6 +50,7 @@ export function CodeStep({ header, mail }: { header: ReactNode; mail: Mail }): R
       <Intro title={t.codeTitle} text={t.codeText(mail.address, CODE_MINUTES)} />
       <SignInField
         label={t.code}
+        placeholder={'•'.repeat(CODE_LENGTH)}
         value={code}
         problem={problem}
         onChangeText={change}

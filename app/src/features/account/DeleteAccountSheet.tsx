@@ -28,7 +28,7 @@ export function DeleteAccountSheet({
     <ConfirmSheet
       title={t.deleteTitle}
       text={t.deleteText(address)}
-      confirmLabel={t.delete}
+      confirmLabel={t.deleteForGood}
       busy={phase === 'deleting'}
       onConfirm={() => void deleteAccount()}
       onClose={onClose}

@@ -1,7 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { space } from '../../ui/theme';
 import { secondsUntilResend, type Mail } from './signInStore';
 
 interface Props {
@@ -23,13 +26,15 @@ export function ResendButton({ mail, busy, onPress }: Props): ReactElement {
     return () => clearInterval(timer);
   }, [waiting, mail, clock]);
 
+  if (!waiting) return <Button kind="plain" label={t.resend} busy={busy} onPress={onPress} />;
+
   return (
-    <Button
-      kind="plain"
-      label={waiting ? t.resendIn(seconds) : t.resend}
-      disabled={waiting}
-      busy={busy}
-      onPress={onPress}
-    />
+    <AppText variant="small" tone="muted" centred style={styles.countdown}>
+      {t.resendIn(seconds)}
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: space.lg, fontVariant: ['tabular-nums'] },
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { ScreenProps } from '../../shell/routes';
 import { useStores } from '../../shell/storesContext';
@@ -24,9 +24,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { account } = useStores();
   const canSignIn = useCanSignIn();
 
+  // When a link opens this screen during onboarding, no other lies under it.
+  const close = useCallback(
+    () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('AccountOffer')),
+    [navigation],
+  );
+
   useEffect(() => {
-    if (!canSignIn) navigation.goBack();
-  }, [canSignIn, navigation]);
+    if (!canSignIn) close();
+  }, [canSignIn, close]);
 
   // Only a sign-in that the system cut short reopens at launch, not one that the reader left.
   useEffect(
@@ -34,5 +40,5 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     [account, navigation],
   );
 
-  return account && <Steps onBack={navigation.goBack} />;
+  return account && <Steps onBack={close} />;
 }

@@ -1,16 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { space, useTheme } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 export function Warning({ text }: { text: string }): ReactElement {
   const theme = useTheme();
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <View style={styles.warning}>

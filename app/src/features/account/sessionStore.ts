@@ -94,6 +94,8 @@ export function createSessionStore({
 
       async begin(address, tokens) {
         await discarding;
+        if (lifetime.aborted) return false;
+
         try {
           await keepTokens(keys.secrets, tokens);
         } catch {

@@ -121,3 +121,12 @@ test('a keychain that refuses the tokens leaves the reader signed out, and told'
   expect(phone.form().problem?.cause).toBe('not_kept');
   expect(phone.session().user).toBeNull();
 });
+
+test('tokens that arrive after the local data was cleared are not kept', async () => {
+  await phone.form().requestCode(ADDRESS);
+  const verifying = phone.form().verify(server.codeFor(ADDRESS)!);
+  phone.stop();
+
+  expect(await verifying).toBe(false);
+  expect(await phone.services.secrets.read()).toBeNull();
+});

@@ -7,7 +7,7 @@ export const account = {
   title: 'Account',
   pitch: 'Sign in to have your saved articles, recent reads and streak on all your devices.',
   promptTitle: 'Keep what you learn',
-  promptText: 'An account is optional. Everything works without one.',
+  promptText: 'An account is optional. You can read, save and build a streak without one.',
   benefits: {
     library: 'Your saved articles and recent reads, on every device',
     streak: 'A streak that survives a new phone',
@@ -26,7 +26,7 @@ export const account = {
     `We sent a code to ${address}. It works for ${minutes} minutes.`,
   code: 'Six-digit code',
   resend: 'Send a new code',
-  resendIn: (seconds: number) => `New code in ${seconds} s`,
+  resendIn: (seconds: number) => `You can ask for a new code in ${seconds} s`,
   resent: 'A new code is on its way. Earlier ones no longer work.',
   changeAddress: 'Use another address',
   triesLeft: (count: number) => (count === 1 ? '1 try left.' : `${count} tries left.`),
@@ -64,6 +64,7 @@ export const account = {
   choose: 'Choose',
 
   signOut: 'Sign out',
+  signOutAnyway: 'Sign out anyway',
   signOutTitle: 'Sign out now?',
   signOutText: 'Your reading stays on this device, and syncs when you sign in again.',
   unsent: (count: number) =>
@@ -73,6 +74,7 @@ export const account = {
   expiredNotice: 'You were signed out. Sign in again in Settings to keep syncing.',
 
   delete: 'Delete account',
+  deleteForGood: 'Delete for good',
   deleteTitle: 'Delete your account?',
   deleteText: (address: string) =>
     `The account for ${address} and all that it holds will be erased from the server for good. Your reading stays on this device.`,

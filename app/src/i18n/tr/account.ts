@@ -25,7 +25,7 @@ export const account: Messages['account'] = {
     `${address} adresine bir kod gönderdik. Kod ${minutes} dakika geçerli.`,
   code: 'Altı haneli kod',
   resend: 'Yeni kod gönder',
-  resendIn: (seconds) => `Yeni kod için ${seconds} sn`,
+  resendIn: (seconds) => `${seconds} sn sonra yeni kod isteyebilirsin`,
   resent: 'Yeni kod yolda. Öncekiler artık geçersiz.',
   changeAddress: 'Başka adres kullan',
   triesLeft: (count) => `${count} deneme hakkın kaldı.`,
@@ -62,6 +62,7 @@ export const account: Messages['account'] = {
   choose: 'Seç',
 
   signOut: 'Çıkış yap',
+  signOutAnyway: 'Yine de çıkış yap',
   signOutTitle: 'Şimdi çıkış yapılsın mı?',
   signOutText: 'Okumaların bu cihazda kalır, yeniden giriş yaptığında eşitlenir.',
   unsent: (count) => `Bu cihazdaki ${common.number(count)} değişiklik henüz eşitlenmedi.`,
@@ -71,6 +72,7 @@ export const account: Messages['account'] = {
   expiredNotice: 'Oturumun kapandı. Eşitlemeyi sürdürmek için Ayarlar’dan yeniden giriş yap.',
 
   delete: 'Hesabı sil',
+  deleteForGood: 'Kalıcı olarak sil',
   deleteTitle: 'Hesabın silinsin mi?',
   deleteText: (address) =>
     `${address} hesabı ve içindeki her şey sunucudan kalıcı olarak silinecek. Okumaların bu cihazda kalır.`,
