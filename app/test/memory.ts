@@ -6,6 +6,11 @@ export function memoryDisk() {
 
   const disk = {
     full: false,
+    /** Everything stored, as `store/key=value`. */
+    contents: () =>
+      [...stores].flatMap(([name, values]) =>
+        [...values].map((pair) => `${name}/${pair.join('=')}`),
+      ),
     openStore(name: string): KeyValueStore {
       const values = stores.get(name) ?? new Map<string, string>();
       stores.set(name, values);

@@ -40,8 +40,7 @@ export function createShareStore({
   services: { sharing },
   profile,
   notices,
-  lifetime,
-}: Pick<Stores, 'services' | 'profile' | 'notices' | 'lifetime'>): ShareStore {
+}: Pick<Stores, 'services' | 'profile' | 'notices'>): ShareStore {
   /** Rises whenever the sheet opens or closes, which calls off what was begun in it. */
   let turn = 0;
   let drawn: HostInstance | null = null;
@@ -94,8 +93,6 @@ export function createShareStore({
       if (outcome !== 'shared') notices.getState().show({ text: (t) => t.share[outcome] });
       profile.getState().signal(card, 'share');
     }
-
-    lifetime.addEventListener('abort', () => stopWaiting?.(null));
 
     return {
       card: null,

@@ -13,7 +13,12 @@ export const backup = {
 
   ask: 'Import this backup?',
   madeOn: (date: string) =>
-    new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' }),
+    new Date(date).toLocaleDateString('en-GB', {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'UTC',
+    }),
   holds: {
     saved: 'Saved articles',
     recent: 'Recent reads',

@@ -13,7 +13,7 @@ export const about: Messages['about'] = {
     hint: 'Reklam, kullanım analizi ya da izleyici yok.',
     wikipedia: {
       title: "Vikipedi'ye",
-      text: 'Aramaların; açtığın, önizlediğin ya da kaydettiğin maddeler, bunların görselleri ve uzay gibi genel konulardaki kartlar için istekler gider. Sevdiğin konular daha sık istenir. Her site gibi Vikipedi de IP adresini görür.',
+      text: 'Aramaların; açtığın, önizlediğin ya da kaydettiğin maddeler ve gördüğün ya da paylaştığın görseller için istek gider. Kartlar uzay gibi genel konularla istenir; sevdiğin konular daha sık sorulur. Her site gibi Vikipedi de IP adresini görür.',
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',

@@ -14,7 +14,12 @@ export const backup: Messages['backup'] = {
 
   ask: 'Bu yedek içe aktarılsın mı?',
   madeOn: (date) =>
-    new Date(date).toLocaleDateString('tr-TR', { dateStyle: 'long', timeZone: 'UTC' }),
+    new Date(date).toLocaleDateString('tr-TR', {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+      timeZone: 'UTC',
+    }),
   holds: {
     saved: 'Kaydedilen maddeler',
     recent: 'Son okunanlar',

@@ -20,18 +20,18 @@ export function printedAddress({ lang, title }: Card): string {
     .replace(/(%[89A-F][\dA-F])+/g, (letters) => decodeURIComponent(letters));
 }
 
-/** What the licences ask for: who made each part, on what terms, and how it was changed. */
+function withTerms(credit: string, licenceUrl: string | null): string {
+  const address = licenceUrl?.match(LICENCE_ADDRESS)?.[0];
+  return address ? `${credit} · ${address}` : credit;
+}
+
+/** What the licences ask for: who made each part, how it was changed, and on what terms. */
 export function creditLines(picture: CreditedPicture | null, t: Messages['share']): string[] {
-  const lines = [t.textCredit(TEXT_LICENCE.name)];
+  const text = withTerms(t.textCredit(TEXT_LICENCE.name), TEXT_LICENCE.url);
+  if (!picture) return [text];
 
-  if (picture) {
-    const { author, licence } = picture.credit;
-    const change = isCroppable(picture.url, picture.size) && t.cropped;
-    lines.push(t.pictureCredit([author, change, licence].filter(Boolean).join(', ')));
-  }
-
-  const addresses = [TEXT_LICENCE.url, picture?.credit.licenceUrl].flatMap(
-    (url) => url?.match(LICENCE_ADDRESS)?.[0] ?? [],
-  );
-  return [...lines, [...new Set(addresses)].join(' · ')];
+  const { author, licence, licenceUrl } = picture.credit;
+  const change = isCroppable(picture.url, picture.size) && t.cropped;
+  const credit = t.pictureCredit([author, change, licence].filter(Boolean).join(', '));
+  return [text, withTerms(credit, licenceUrl)];
 }

@@ -1,0 +1,70 @@
+import { backupText, makeBackup } from '../../test/backups';
+import { makeCard } from '../../test/cards';
+import { makeSaved } from '../../test/rows';
+import { addDays } from '../model/calendar';
+import { enrol } from '../review/review';
+import { BACKUP_BYTES, MEGABYTE } from './limits';
+import { readBackup } from './read';
+import { writeBackup } from './write';
+
+const text = backupText();
+const edited = (changes: object) => JSON.stringify({ ...JSON.parse(text), ...changes });
+const indented = JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n');
+
+test.each([
+  ['as written', text],
+  ['indented, with CRLF and unescaped letters', indented],
+  ['with a byte-order mark and a last empty line', `\uFEFF${text}\r\n\r\n`],
+  ['with a field that is not ours', edited({ refreshToken: 'secret' })],
+])('a file reads the same %s', (_form, file) => {
+  expect(readBackup(file)).toEqual({ backup: makeBackup() });
+});
+
+test('a file is plain ASCII, whatever its titles hold', () => {
+  expect(text).toMatch(/^[ -~]+$/);
+});
+
+test('a file that ends anywhere early is refused as cut', () => {
+  for (let length = 1; length < text.length; length++)
+    expect(readBackup(text.slice(0, length))).toEqual({ refusal: 'cut' });
+});
+
+test.each([
+  ['empty', ' \r\n'],
+  ['not_backup', '%PDF-1.7'],
+  ['not_backup', 'null'],
+  ['not_backup', '[]'],
+  ['not_backup', edited({ format: 'another-app' })],
+  ['newer', edited({ version: 2, saved: 'a new shape' })],
+  ['damaged', edited({ version: 0 })],
+  ['damaged', `${text},`],
+  ['damaged', edited({ days: undefined })],
+  ['damaged', edited({ date: '2027-02-30' })],
+  ['damaged', edited({ saved: [makeSaved(1), { ...makeSaved(2), id: 'en:3' }] })],
+  [
+    'damaged',
+    edited({ saved: [{ ...makeSaved(1), card: makeCard(1, { sourceUrl: 'javascript:1' }) }] }),
+  ],
+  ['damaged', edited({ settings: { ...makeBackup().settings, interests: [], onboarded: false } })],
+])('refusal %# is "%s"', (refusal, file) => {
+  expect(readBackup(file)).toEqual({ refusal });
+});
+
+describe('at the size limit', () => {
+  const card = makeCard(1, { lead: 'x'.repeat(MEGABYTE) });
+  const tooMany = { length: BACKUP_BYTES.written / MEGABYTE + 1 };
+
+  test('the oldest reviews give way', () => {
+    const reviews = Array.from(tooMany, (_, day) => enrol(card, addDays('2027-01-01', day)));
+    const file = writeBackup(makeBackup({ reviews }))!;
+
+    expect(file.text.length).toBeLessThanOrEqual(BACKUP_BYTES.written);
+    expect(file.reviewsLeftOut).toBe(2);
+    expect(JSON.parse(file.text).reviews.at(-1).date).toBe('2027-01-03');
+  });
+
+  test('saved articles never do', () => {
+    const saved = Array.from(tooMany, () => ({ ...makeSaved(1), card }));
+    expect(writeBackup(makeBackup({ saved }))).toBeNull();
+  });
+});

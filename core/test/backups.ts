@@ -1,0 +1,33 @@
+import type { Backup } from '../src/backup/format';
+import { writeBackup } from '../src/backup/write';
+import { enrol } from '../src/review/review';
+import { react, startingProfile } from '../src/taste/profile';
+import { makeCard } from './cards';
+import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
+
+export function makeBackup(overrides: Partial<Backup> = {}): Backup {
+  const interests = ['nature', 'technology', 'history'] as const;
+
+  return {
+    date: '2027-03-10',
+    settings: {
+      language: 'tr',
+      theme: 'dark',
+      textSize: 5,
+      interests: [...interests],
+      onboarded: true,
+    },
+    profile: react(
+      startingProfile(interests),
+      makeCard(9, { title: 'Iğdır "çayı" 🫖' }),
+      'dismiss',
+    ),
+    saved: [makeSaved(1), makeSaved(2), makeTombstone('saved', 3)],
+    recent: [makeRecent(4)],
+    days: [makeDay('2027-03-09', [4, 5, 6])],
+    reviews: [enrol(makeCard(4), '2027-03-09')],
+    ...overrides,
+  };
+}
+
+export const backupText = (overrides?: Partial<Backup>) => writeBackup(makeBackup(overrides))!.text;
