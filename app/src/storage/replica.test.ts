@@ -163,3 +163,18 @@ test('launching, saving and finding what to send touch no other row', () => {
   expect(callsWith(500)).toEqual(callsWith(5));
   expect(callsWith(5)).not.toContain('keys saved');
 });
+
+test('a restamped edit outranks the one restamped before it, which may still be on its way', () => {
+  const { replica, clock } = device();
+  const serverTime = 5000;
+  replica.mergePulled([makeSaved(2, 9000)]);
+  clock.time = Date.parse('2035-01-01');
+
+  const stamps = [makeSaved(1), makeTombstone('saved', 1)].map((row) => {
+    replica.edit(row);
+    replica.restamp(serverTime);
+    return replica.get('saved', 'en:1')?.stamp;
+  });
+
+  expect(stamps).toEqual([9001, 9002]);
+});

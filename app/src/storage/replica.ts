@@ -18,7 +18,7 @@ import type { Storage } from './storage';
 
 type Unstamped<R> = R extends Row ? Omit<R, 'stamp'> : never;
 
-export interface ReplicaChange {
+interface ReplicaChange {
   kind: RowKind;
   /** The rows that changed or are gone. */
   ids: readonly string[];
@@ -109,6 +109,14 @@ export function createReplica({ storage, services }: Needs): Replica {
     return whole;
   }
 
+  function edited(row: Unstamped<Row>): Row {
+    if (row.kind === 'day') return mergeRows(tables.day.read(row.id)?.row, row);
+
+    const replaced = tables[row.kind].read(row.id)?.row.stamp ?? 0;
+    const highest = Math.max(ledger.read().highestStamp, replaced);
+    return { ...row, stamp: nextStamp(services.clock.now(), highest) };
+  }
+
   function merge(rows: readonly Row[], source: 'backup' | 'server'): boolean {
     const changes = new Map<string, Entry>();
 
@@ -116,10 +124,14 @@ export function createReplica({ storage, services }: Needs): Replica {
       const key = `${incoming.kind}/${incoming.id}`;
       const held = changes.get(key) ?? entryOf(incoming);
       const row = mergeRows(held?.row, incoming);
-      const keptMark = held && sameRow(held.row, row) ? held.mark : undefined;
-      const mark =
-        source === 'server' ? markAfterPull(row, incoming, held?.mark) : (keptMark ?? 'pending');
-      if (mark !== keptMark) changes.set(key, { row, mark });
+      const isNews = !held || !sameRow(held.row, row);
+
+      if (source === 'server') {
+        const mark = markAfterPull(row, incoming, held?.mark);
+        if (isNews || mark !== held.mark) changes.set(key, { row, mark });
+      } else if (isNews) {
+        changes.set(key, asPending(row));
+      }
     }
     return changes.size === 0 || store([...changes.values()], source);
   }
@@ -140,22 +152,9 @@ export function createReplica({ storage, services }: Needs): Replica {
   return {
     get: (kind, id) => tables[kind].read(id)?.row,
     list: (kind) => tables[kind].rows(),
+    edit: (row) => store([asPending(edited(row))], 'edit'),
     mergeBackup: (rows) => merge(rows, 'backup'),
     unsent,
-
-    edit(row) {
-      if (row.kind === 'day')
-        return store([asPending(mergeRows(tables.day.read(row.id)?.row, row))], 'edit');
-
-      const highest = Math.max(
-        ledger.read().highestStamp,
-        tables[row.kind].read(row.id)?.row.stamp ?? 0,
-      );
-      return store(
-        [asPending({ ...row, stamp: nextStamp(services.clock.now(), highest) })],
-        'edit',
-      );
-    },
 
     mergePulled(rows) {
       if (rows.length === 0) return true;
@@ -177,10 +176,10 @@ export function createReplica({ storage, services }: Needs): Replica {
     restamp(serverTime) {
       const rows = restamped(unsent().pending, serverTime, ledger.read().trustedStamp);
       if (rows.length === 0) return true;
-      return (
-        store(rows.map(asPending), 'server') &&
-        ledger.update({ highestStamp: highestStamp(rows, 0) })
-      );
+
+      const last = highestStamp(rows, 0);
+      const noted = ledger.update({ highestStamp: last, trustedStamp: last });
+      return noted && store(rows.map(asPending), 'server');
     },
 
     markAllPending() {

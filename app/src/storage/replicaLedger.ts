@@ -19,7 +19,7 @@ type RowKey = Pick<Row, 'kind' | 'id'>;
 
 const BLANK: Ledger = { highestStamp: 0, trustedStamp: 0, unsent: null };
 
-export interface ReplicaLedger {
+interface ReplicaLedger {
   read(): Ledger;
   update(changes: Partial<Ledger>): boolean;
 }

@@ -17,13 +17,11 @@ const saved = fc.oneof(
 
 const recent = fc.oneof(
   few.map((stamp) => makeTombstone('recent', 1, stamp)),
-  fc
-    .tuple(few, few, fc.boolean())
-    .map(([stamp, halves, counted]) => ({
-      ...makeRecent(1, stamp),
-      progress: halves / 2,
-      counted,
-    })),
+  fc.tuple(few, few, fc.boolean()).map(([stamp, halves, counted]) => ({
+    ...makeRecent(1, stamp),
+    progress: halves / 2,
+    counted,
+  })),
 );
 
 /** Versions of one day, some with their ids blanked. */

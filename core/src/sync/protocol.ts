@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { rowSchema, type Row } from './rows';
+import { rowSchema } from './rows';
 import { instantSchema } from './stamp';
 
 export const SYNC_LIMITS = {
@@ -11,18 +11,13 @@ export const SYNC_LIMITS = {
   rowsPerAccount: 50_000,
 } as const;
 
-/** The body of `POST /sync`. */
-export interface PushRequest {
-  changes: Row[];
-}
-
 const refusalSchema = v.object({
   /** The row's place in `changes`, since an invalid row may have no id. */
   index: v.number(),
   reason: v.picklist(['invalid', 'future_stamp', 'account_full']),
 });
 
-/** Every row that is not refused has been stored. */
+/** The answer to `POST /sync` with `{ changes }`. Every row that is not refused has been stored. */
 export const pushReplySchema = v.object({
   refused: v.array(refusalSchema),
   serverTime: instantSchema,

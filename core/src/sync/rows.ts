@@ -64,7 +64,7 @@ export const dayRowSchema = v.pipe(
 
 export const rowSchema = v.union([savedRowSchema, recentRowSchema, dayRowSchema]);
 
-export type SavedRow = v.InferOutput<typeof savedRowSchema>;
+type SavedRow = v.InferOutput<typeof savedRowSchema>;
 export type RecentRow = v.InferOutput<typeof recentRowSchema>;
 export type DayRow = v.InferOutput<typeof dayRowSchema>;
 

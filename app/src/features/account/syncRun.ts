@@ -4,7 +4,7 @@ import type { Replica } from '../../storage/replica';
 import { refusalOf } from './accountApi';
 
 /** The server's copy, as one sign-in sees it. */
-export interface Remote {
+interface Remote {
   push(rows: Row[]): Promise<PushReply>;
   pull(cursor: string | null): Promise<PullReply>;
   cursor(): string | null;
