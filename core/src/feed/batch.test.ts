@@ -21,13 +21,18 @@ const pool = (count, topic, fields = {}, bytes = 20_000) =>
 const slotsFor = (...categories) => categories.map((category) => ({ category, surprise: false }));
 const tenOf = (category) => slotsFor(...Array(10).fill(category));
 
-function fill(slots, cards, { filter = null, atLeast = Infinity, seed = 1 } = {}) {
+function fill(
+  slots,
+  cards,
+  { filter = null, atLeast = Infinity, seed = 1, recent = [], following = [] } = {},
+) {
   const stock = stockOf(cards, filter);
   const { drawn, open } = fillSlots(slots, {
     profile,
     filter,
     stock,
-    recent: [],
+    recent,
+    following,
     atLeast,
     random: seededRandom(seed),
   });
@@ -79,6 +84,19 @@ test('each slot gets a card of its category, and no three of a topic run where a
     }),
     { seed: 1, numRuns: 200 },
   );
+});
+
+test('a replacement makes no run with the cards on either side of it', () => {
+  const cards = [
+    ...pool(1, 'space', { imageUrl: 'https://upload.wikimedia.org/a.jpg' }),
+    ...pool(1, 'physics'),
+  ];
+  const topicBetween = (recent, following) =>
+    fill(slotsFor('science'), cards, { recent, following }).cards[0].topic;
+
+  expect(topicBetween([], pool(1, 'space'))).toBe('space');
+  expect(topicBetween([], pool(2, 'space'))).toBe('physics');
+  expect(topicBetween(pool(1, 'space'), pool(1, 'space'))).toBe('physics');
 });
 
 test('near-twins are spread out', () => {

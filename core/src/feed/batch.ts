@@ -1,22 +1,18 @@
 import { CATEGORIES, type Category } from '../model/category';
-import type { Random } from '../model/random';
 import type { Profile } from '../taste/profile';
-import { chooseCard, runningTopic } from './choose';
+import { chooseCard, runningTopics, type Setting } from './choose';
 import type { Pooled, Stock } from './pooled';
 import { drawCategory, type Slot } from './slots';
 
 /** A card in its slot. */
 export type Drawn = Pooled & { slot: Slot };
 
-export interface Draw {
+export interface Draw extends Omit<Setting, 'taste'> {
   profile: Profile;
   filter: Category | null;
   stock: Stock;
-  /** The cards that the new ones will follow, the nearest last. */
-  recent: readonly Pooled[];
   /** How many cards are wanted now, even if other categories have to stand in for late ones. */
   atLeast: number;
-  random: Random;
 }
 
 /** Keeps the planned order, except to part three of a category, now or at the end of the batch. */
@@ -33,11 +29,12 @@ function nextSlot(slots: readonly Slot[], recent: readonly Pooled[]): Slot | und
 
 /** Fills the slots that the stock can fill. The rest stay open, so no card waits for a slow pool. */
 export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[]; open: Slot[] } {
-  const { profile, filter, atLeast, random } = draw;
+  const { profile, filter, following, atLeast, random } = draw;
   const stock = { ...draw.stock };
   const recent = [...draw.recent];
   const open = [...slots];
   const drawn: Drawn[] = [];
+  const setting = { taste: profile.taste, recent, following, random };
 
   const has = (shelf: keyof Stock): boolean => stock[shelf].length > 0;
   const shelfOf = (slot: Slot): keyof Stock =>
@@ -53,14 +50,10 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
     if (!slot) break;
 
     const shelf = ready.length > 0 ? shelfOf(slot) : standIn(slot);
-    const chosen = chooseCard(stock[shelf], slot.surprise, {
-      taste: profile.taste,
-      recent,
-      random,
-    });
+    const chosen = chooseCard(stock[shelf], slot.surprise, setting);
     if (!chosen) break;
 
-    const isThird = chosen.card.topic !== null && chosen.card.topic === runningTopic(recent);
+    const isThird = runningTopics(setting).some((topic) => topic === chosen.card.topic);
     if (isThird && !pressed) break;
 
     stock[shelf] = stock[shelf].filter((pooled) => pooled !== chosen);

@@ -1,4 +1,3 @@
-import type { Card } from '../model/card';
 import type { Random } from '../model/random';
 import type { Topic } from '../model/topic';
 import { opinionOf, type Taste } from '../taste/taste';
@@ -23,13 +22,15 @@ export interface Setting {
   taste: Taste;
   /** The cards before the slot, the nearest last. */
   recent: readonly Pooled[];
+  /** The two cards after it, when one in the middle is being replaced. */
+  following: readonly Pooled[];
   random: Random;
 }
 
-/** The topic of the last two cards, where they share one. */
-export function runningTopic(recent: readonly { card: Card }[]): Topic | null {
-  const topic = recent.at(-1)?.card.topic ?? null;
-  return topic === recent.at(-2)?.card.topic ? topic : null;
+/** The topics that would run to three in a row if the card between these had one of them. */
+export function runningTopics({ recent, following }: Setting): Topic[] {
+  const around = [...recent.slice(-2), ...following].map(({ card }) => card.topic);
+  return around.flatMap((topic, at) => (topic && topic === around[at + 1] ? topic : []));
 }
 
 const threadOf = ({ origin }: Pooled): string | null =>
@@ -61,10 +62,11 @@ function qualityOf({ card, bytes }: Pooled): number {
 export function chooseCard(
   cards: readonly Pooled[],
   surprise: boolean,
-  { taste, recent, random }: Setting,
+  setting: Setting,
 ): Pooled | undefined {
+  const { taste, recent, random } = setting;
   const echoes = echoesOf(recent);
-  const running = runningTopic(recent);
+  const running = new Set<Topic | null>(runningTopics(setting));
 
   function scoreOf(pooled: Pooled): number {
     const thread = threadOf(pooled);
@@ -79,7 +81,7 @@ export function chooseCard(
       doubt = Math.max(doubt, opinion.doubt);
       echo += echoes.get(trait.key) ?? 0;
     }
-    if (running && pooled.card.topic === running) echo += THIRD_IN_A_ROW;
+    if (running.has(pooled.card.topic)) echo += THIRD_IN_A_ROW;
 
     const promise = surprise ? -Math.abs(appeal) - pull : appeal + pull;
     return promise + CURIOSITY * Math.sqrt(doubt) + qualityOf(pooled) - echo + CHANCE * random();

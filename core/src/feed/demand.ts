@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from '../model/category';
 import type { Random } from '../model/random';
-import { FEED_TOPICS, TOPICS, type Topic } from '../model/topic';
+import { FEED_TOPICS, type Topic } from '../model/topic';
 import { isSure } from '../taste/leanings';
 import type { Profile } from '../taste/profile';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';

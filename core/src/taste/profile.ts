@@ -4,7 +4,7 @@ import type { Category } from '../model/category';
 import { learn, NO_TASTE, tasteSchema, type Reaction } from './taste';
 import { moveWeight, startingWeights, weightsSchema } from './weights';
 
-export const MAX_MUTED = 500;
+const MAX_MUTED = 500;
 
 const WEIGHT_STEPS: Partial<Record<Reaction, number>> = {
   open: 0.05,

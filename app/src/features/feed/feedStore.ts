@@ -121,11 +121,13 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
     const card = queue.items()[index]?.card ?? null;
     dwell.turnTo(card);
-    if (!card || !marks.add('seen', card)) return;
+    if (!card) return;
 
     pools.remove(card);
+    if (!marks.add('seen', card)) return;
+
     shown.add(card);
-    supply.cardShown();
+    supply.cardShown(queue.filter !== null);
   }
 
   function dismiss(id: string): () => void {
@@ -199,8 +201,13 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   }));
 
   const subscriptions = [
-    settings.subscribe(({ language, onboarded }, before) => {
-      if (language !== before.language || onboarded !== before.onboarded) restart(queue.filter);
+    settings.subscribe(({ language, onboarded, interests }, before) => {
+      if (language !== before.language || onboarded !== before.onboarded) {
+        restart(queue.filter);
+      } else if (interests.join() !== before.interests.join()) {
+        queue.withdraw(index);
+        advance();
+      }
     }),
     profile.subscribe(() => {
       queue.redraw(index);

@@ -106,7 +106,7 @@ test.each([
   expect(claims()).toEqual([]);
 });
 
-test('a category that is no longer chosen is no longer called an interest', async () => {
+test('changed interests bring a new batch at once, and only they are called interests', async () => {
   const { state, settings, look } = openFeed();
   await look();
   const interests = ['technology', 'art_culture', 'nature'];
@@ -116,7 +116,8 @@ test('a category that is no longer chosen is no longer called an interest', asyn
   const reasons = state()
     .items.map(({ reason }) => reason)
     .filter(({ category }) => category);
-  expect(reasons).toHaveLength(8);
+  expect(reasons).toHaveLength(1 + 8);
+  expect(reasons.filter(({ kind }) => kind === 'interest').length).toBeGreaterThan(4);
   expect(
     reasons.filter(({ kind, category }) => (kind === 'interest') !== interests.includes(category)),
   ).toEqual([]);

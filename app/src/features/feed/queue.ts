@@ -34,6 +34,8 @@ export interface Queue {
   extend(index: number, patient: boolean): boolean;
   /** Chooses again for the unseen cards after `index` that are unwanted or no longer allowed. */
   redraw(index: number, isUnwanted?: (item: Queued) => boolean): void;
+  /** Puts the unseen cards after `index` back, so that a new batch can take their place. */
+  withdraw(index: number): void;
   /** From `index` on, replaces the reasons that are no longer true. */
   explain(index: number): void;
 }
@@ -71,7 +73,16 @@ export function createQueue(
 
   function drawAt(place: number, atLeast: number): Draw {
     const recent = items.slice(Math.max(0, place - RECENT_CARDS), place);
-    return { profile: profile.getState(), filter, stock: stock(), recent, atLeast, random };
+    const following = items.slice(place, place + 2);
+    return {
+      profile: profile.getState(),
+      filter,
+      stock: stock(),
+      recent,
+      following,
+      atLeast,
+      random,
+    };
   }
 
   function insert(place: number, cards: readonly Drawn[]): void {
@@ -84,6 +95,14 @@ export function createQueue(
 
   function removeAt(place: number): void {
     items = items.filter((_, other) => other !== place);
+  }
+
+  const unseenAfter = (index: number): Queued[] =>
+    items.slice(index + 1).filter(({ card }) => !marks.has('seen', card));
+
+  function putBack(item: Queued): void {
+    removeAt(items.indexOf(item));
+    dealt.delete(item.card.id);
   }
 
   return {
@@ -108,15 +127,19 @@ export function createQueue(
     },
 
     redraw(index, isUnwanted) {
-      const unseen = items.slice(index + 1).filter(({ card }) => !marks.has('seen', card));
+      const unseen = unseenAfter(index);
       const kept = allowed(unseen).filter((item) => !isUnwanted?.(item));
 
       for (const item of unseen.filter((other) => !kept.includes(other))) {
         const place = items.indexOf(item);
-        removeAt(place);
-        dealt.delete(item.card.id);
+        putBack(item);
         insert(place, fillSlots([item.slot], drawAt(place, 1)).drawn);
       }
+    },
+
+    withdraw(index) {
+      unseenAfter(index).forEach(putBack);
+      open = [];
     },
 
     explain(index) {

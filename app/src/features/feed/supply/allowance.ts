@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import type { Storage } from '../../../storage/storage';
 
-/** Seventeen fit cards come with a request, so this is a third more than the feed needs. */
-const REQUESTS_PER_CARD = 0.08;
+/**
+ * The feed needs about 0.06. These keep it under 0.1 with the first try of each topic counted in,
+ * which costs less under a filter.
+ */
+const REQUESTS_PER_CARD = { whole: 0.076, filtered: 0.09 };
 /** A first pool for each category, and two requests to spare. */
 const FIRST_CREDIT = 8;
 const MOST_SAVED = 1.5;
@@ -11,7 +14,7 @@ const CARDS_PER_NEW_TOPIC = 3;
 
 /** Paces the requests that make the feed better, as opposed to those that keep it going. */
 export interface Allowance {
-  cardShown(): void;
+  cardShown(isFiltered: boolean): void;
   mayTryTopic(): boolean;
   topicTried(): void;
   mayImprove(): boolean;
@@ -29,9 +32,9 @@ export function createAllowance(storage: Storage): Allowance {
   }
 
   return {
-    cardShown() {
+    cardShown(isFiltered) {
       sinceNewTopic += 1;
-      if (credit < MOST_SAVED) change(REQUESTS_PER_CARD);
+      if (credit < MOST_SAVED) change(REQUESTS_PER_CARD[isFiltered ? 'filtered' : 'whole']);
     },
     mayTryTopic: () => sinceNewTopic >= CARDS_PER_NEW_TOPIC,
     topicTried() {

@@ -2,7 +2,7 @@ import { hasCards } from '@learning-feed/core/feed/pooled';
 import type { Category } from '@learning-feed/core/model/category';
 import type { FeedNeeds } from '../feedNeeds';
 import type { Marks } from '../marks';
-import { createAllowance } from './allowance';
+import { createAllowance, type Allowance } from './allowance';
 import { createDaily } from './daily';
 import { createFetcher, type Demand, type Fetcher } from './fetcher';
 import { createIntake, type Intake } from './intake';
@@ -19,7 +19,7 @@ export interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
   status(demand: Demand): SupplyStatus;
   /** The reader asked to try again. */
   insist(): void;
-  cardShown(): void;
+  cardShown: Allowance['cardShown'];
   takeRelated: Intake['admitRelated'];
 }
 
