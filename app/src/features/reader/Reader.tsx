@@ -75,14 +75,16 @@ export function Reader({ opened, anchor }: Props): ReactElement {
   return (
     <PageContext value={page}>
       <Screen list header={bar}>
-        <View onLayout={onLayout} style={styles.article}>
-          <FoundContext value={find.found}>
-            <ArticleList card={card} body={body} scroller={scroller} {...rows} />
-          </FoundContext>
-          <ReadReward reward={reward} />
+        <View style={styles.toolsBelow}>
+          {find.typed !== null && <FindBar {...find} />}
+          {sizing && <TextSizeBar onClose={() => setSizing(false)} />}
+          <View onLayout={onLayout} style={styles.article}>
+            <FoundContext value={find.found}>
+              <ArticleList card={card} body={body} scroller={scroller} {...rows} />
+            </FoundContext>
+            <ReadReward reward={reward} />
+          </View>
         </View>
-        {find.typed !== null && <FindBar {...find} />}
-        {sizing && <TextSizeBar onClose={() => setSizing(false)} />}
       </Screen>
 
       {aside && (
@@ -99,5 +101,7 @@ export function Reader({ opened, anchor }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The keyboard and screen readers reach a tool before the article, which is all but endless.
+  toolsBelow: { flex: 1, flexDirection: 'column-reverse' },
   article: { flex: 1 },
 });

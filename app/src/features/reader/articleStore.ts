@@ -67,8 +67,8 @@ export function createArticleStore(needs: Needs): ArticleStore {
       copies.touch(rows.filter((row) => row.deleted).map(({ id }) => id));
       if (saves.length === 0) return;
 
-      downloads.add(saves);
-      if (source === 'edit') downloads.hurry();
+      if (source === 'edit') downloads.addNew(saves);
+      else downloads.addArrived(saves);
     }
   });
 

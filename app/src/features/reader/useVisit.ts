@@ -22,7 +22,10 @@ export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: C
   }, [visit, classified]);
 
   // The feed follows up on what was read, also if the reader never reaches the related cards.
-  useRelated(card, counted);
+  const { data: related } = useRelated(card, counted);
+  useEffect(() => {
+    if (classified && related) stores.feed.getState().offerRelated(classified, related);
+  }, [stores, classified, related]);
 
   return { visit, card };
 }

@@ -2,7 +2,7 @@ export const reader = {
   progress: 'Reading progress',
   minutes: (count: number) => `${count} min read`,
   quickFacts: 'Quick facts',
-  sources: (count: number) => `${count} entries`,
+  sources: (count: number) => `Notes and sources (${count})`,
   source: 'Source',
   noSource: 'This source is only on the original page.',
   contents: 'Contents',

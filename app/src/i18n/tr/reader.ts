@@ -4,7 +4,7 @@ export const reader: Messages['reader'] = {
   progress: 'Okuma ilerlemesi',
   minutes: (count) => `${count} dk okuma`,
   quickFacts: 'Kısa bilgiler',
-  sources: (count) => `${count} kayıt`,
+  sources: (count) => `Notlar ve kaynaklar (${count})`,
   source: 'Kaynak',
   noSource: 'Bu kaynak yalnızca özgün sayfada var.',
   contents: 'İçindekiler',

@@ -8,11 +8,13 @@ import { Prose } from '../text/Prose';
 const LABEL_SHARE = 0.38;
 /** In ems. With less room, words would break, so the value goes under its label. */
 const ROOM_FOR_TWO = 15;
+/** So does a value of more characters than this, which would make a long, thin column. */
+const LONGEST_ABREAST = 180;
 
 export function Fact({ block, room }: { block: FactBlock; room: number }): ReactElement {
   const theme = useTheme();
   const em = usePage().fontSize * useWindowDimensions().fontScale;
-  const abreast = room >= ROOM_FOR_TWO * em;
+  const abreast = room >= ROOM_FOR_TWO * em && block.length <= LONGEST_ABREAST;
   const labelWidth = abreast ? room * LABEL_SHARE : room;
   const valueWidth = abreast ? room - labelWidth - space.md : room;
 

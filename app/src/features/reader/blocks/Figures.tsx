@@ -8,7 +8,7 @@ import { Prose } from '../text/Prose';
 import { ArticlePicture } from './ArticlePicture';
 
 /** The page's sizes are meant for a margin on a desktop. Its files have twice the pixels. */
-const MOST_ENLARGEMENT = 1.7;
+const MOST_ENLARGEMENT = 2;
 const TALLEST = 400;
 
 function fitted({ width, height }: Picture, room: Size): Size {

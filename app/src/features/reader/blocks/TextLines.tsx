@@ -7,6 +7,7 @@ import type { Voice } from '../text/voices';
 
 /** Of each level of a list. An item's marker hangs in it. */
 export const INDENT = 26;
+const LEAST_EQUATION_SCALE = 0.72;
 
 const VOICE_OF: Record<TextKind, Voice> = {
   paragraph: 'body',
@@ -18,12 +19,13 @@ const VOICE_OF: Record<TextKind, Voice> = {
   caption: 'aside',
   code: 'code',
 };
-const SMALLER: Partial<Record<Voice, Voice>> = { body: 'data', term: 'dataTitle' };
+const IN_BOX: Partial<Record<Voice, Voice>> = { body: 'data', term: 'dataTitle' };
 const HEADING_VOICES: Partial<Record<number, Voice>> = { 2: 'section', 3: 'subsection' };
 
 function voiceOf({ kind, place }: TextBlock): Voice {
   const voice = VOICE_OF[kind];
-  return place.box !== null || place.reference ? (SMALLER[voice] ?? voice) : voice;
+  if (place.box !== null) return IN_BOX[voice] ?? voice;
+  return place.reference && voice === 'body' ? 'source' : voice;
 }
 
 export function Heading({ block: { runs, level, place } }: { block: HeadingBlock }): ReactElement {
@@ -63,7 +65,7 @@ function Lines({ block, room }: Props): ReactElement {
         }
         contentContainerStyle={styles[kind]}
       >
-        <Prose runs={runs} voice={voice} room={Infinity} />
+        <Prose runs={runs} voice={voice} room={room - space.md} leastScale={LEAST_EQUATION_SCALE} />
       </ScrollView>
     );
   }
@@ -104,8 +106,7 @@ export function TextLines({ block, room }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ltr: { writingDirection: 'ltr' },
-  // Android aligns a text by its own script, and would mirror a `textAlign` of right.
-  rtl: { writingDirection: 'rtl' },
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
   note: { fontStyle: 'italic' },
   band: { padding: space.sm, borderRadius: radius.sm, textAlign: 'center' },
   marker: { minWidth: INDENT, paddingHorizontal: space.xs },

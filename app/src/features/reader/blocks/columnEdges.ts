@@ -1,6 +1,8 @@
 export const CELL_PADDING = 8;
 /** In ems. A wider column holds prose, and gives up the excess if the table then fits. */
 const WRAPPABLE = 7.5;
+/** If the table scrolls even so, it gives up only this share, to keep its rows low. */
+const SHARE_WHEN_SCROLLING = 0.4;
 
 export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
@@ -11,7 +13,7 @@ export function columnEdges(columns: readonly number[], em: number, room: number
   const excess = sum(wanted) - room;
 
   const shares = excess < 0 ? wanted : spare;
-  const rate = excess > sum(spare) ? 0 : excess / sum(shares) || 0;
+  const rate = excess > sum(spare) ? SHARE_WHEN_SCROLLING : excess / sum(shares) || 0;
   const widths = wanted.map((width, column) => width - rate * (shares[column] ?? 0));
 
   return [0, ...widths.map((_, column) => Math.round(sum(widths.slice(0, column + 1))))];

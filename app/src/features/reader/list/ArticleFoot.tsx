@@ -1,4 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
+import { isFit } from '@learning-feed/core/text/fit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
@@ -13,10 +14,13 @@ import { useRelated } from '../loading/useRelated';
 import { OriginalButton } from '../tools/OriginalButton';
 import { useOpenArticle } from '../useOpenArticle';
 
+const MOST_RELATED = 5;
+
 function Related({ card }: { card: Card }): ReactElement | null {
   const t = useMessages();
   const openArticle = useOpenArticle();
-  const { data: cards, isPending, isError, refetch } = useRelated(card, true);
+  const { data, isPending, isError, refetch } = useRelated(card, true);
+  const cards = data?.filter(isFit).slice(0, MOST_RELATED);
   if (cards?.length === 0) return null;
 
   return (
@@ -31,7 +35,7 @@ function Related({ card }: { card: Card }): ReactElement | null {
           <TextLink onPress={() => void refetch()}>{t.common.retry}</TextLink>
         </AppText>
       )}
-      {cards?.map((related) => (
+      {cards?.map(({ card: related }) => (
         <ArticleRow
           key={related.id}
           title={related.title}
@@ -45,7 +49,13 @@ function Related({ card }: { card: Card }): ReactElement | null {
   );
 }
 
-export function ArticleFoot({ card }: { card: Card }): ReactElement {
+export function ArticleFoot({
+  card,
+  withRelated,
+}: {
+  card: Card;
+  withRelated: boolean;
+}): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const openUrl = useOpenUrl();
@@ -53,7 +63,7 @@ export function ArticleFoot({ card }: { card: Card }): ReactElement {
   return (
     <View style={styles.foot}>
       <View style={[styles.rule, { backgroundColor: theme.line }]} />
-      <Related card={card} />
+      {withRelated && <Related card={card} />}
       <OriginalButton card={card} />
       <AppText variant="small" tone="muted">
         {t.reader.licence}{' '}

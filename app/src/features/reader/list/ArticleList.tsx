@@ -46,8 +46,8 @@ export function ArticleList({
     return () => scroller.attach(null);
   }, [scroller, focused]);
 
-  useLayoutEffect(scroller.hold, [scroller, fontSize, width, focused]);
-  useEffect(scroller.onLayout, [scroller, rows]);
+  useLayoutEffect(() => scroller.hold(), [scroller, fontSize, width, focused]);
+  useEffect(() => scroller.onLayout(), [scroller, rows]);
 
   // Where there is a keyboard, its arrows scroll whatever has the focus.
   useEffect(() => {
@@ -72,7 +72,7 @@ export function ArticleList({
             </View>
           );
         case 'foot':
-          return <ArticleFoot card={card} />;
+          return <ArticleFoot card={card} withRelated={body.status === 'done'} />;
       }
     },
     [card, body, toggle],

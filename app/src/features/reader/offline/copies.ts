@@ -110,7 +110,7 @@ export function createCopies(
     get: copies.read,
     keep: (card, html) => (lastWrite = lastWrite.then(() => store(card, html))),
     pictureUri: (id) => files.uri(pictureFile(id)),
-    keepPicture: (id, url) => files.download(pictureFile(id), url),
+
     position: positions.read,
     touch,
 
@@ -128,6 +128,12 @@ export function createCopies(
         onChange();
       }
       return html;
+    },
+
+    async keepPicture(id, url) {
+      await files.download(pictureFile(id), url);
+      // The copy may have been dropped meanwhile, or all local data cleared.
+      if (lifetime.aborted || !copies.read(id)) await files.remove(pictureFile(id));
     },
 
     keepPosition(id, position) {

@@ -17,9 +17,10 @@ const PICTURE_TRIES = 5;
 type Outcome = 'done' | 'later' | 'no-room';
 
 export interface Downloads {
-  add(saves: readonly SavedArticle[]): void;
-  /** Goes on at once, without waiting for its turn. */
-  hurry(): void;
+  /** What the reader has just saved here. It goes first, and at once. */
+  addNew(saves: readonly SavedArticle[]): void;
+  /** What came by sync or from a backup. */
+  addArrived(saves: readonly SavedArticle[]): void;
   clear(): void;
 }
 
@@ -50,6 +51,7 @@ export function createDownloads(
   let failures = 0;
 
   const queue = (): string[] => (sortedKeys ??= table.ids().sort());
+  const enter = (save: SavedArticle): boolean => table.write(keyOf(save), { pictureTries: 0 });
 
   function nextSave(): { key: string; card: Card } | null {
     for (let key = queue().pop(); key !== undefined; key = queue().pop()) {
@@ -125,11 +127,15 @@ export function createDownloads(
   });
 
   return {
-    hurry: () => workIn(0),
+    addNew(saves) {
+      saves.forEach(enter);
+      sortedKeys?.push(...saves.map(keyOf));
+      workIn(0);
+    },
 
-    add(saves) {
+    addArrived(saves) {
       // The first write that fails has told the reader.
-      saves.every((save) => table.write(keyOf(save), { pictureTries: 0 }));
+      saves.every(enter);
       sortedKeys = undefined;
       if (timer === undefined) workIn(PACE.fewMs);
     },

@@ -14,17 +14,19 @@ interface Props {
   run: FormulaRun;
   font: { fontSize: number; color: string };
   room: number;
+  leastScale: number;
   found: Highlight | undefined;
 }
 
 /** A formula inside a text. Its plain form stands in until it is drawn. */
-export function Formula({ run, font, room, found }: Props): ReactElement {
+export function Formula({ run, font, room, leastScale, found }: Props): ReactElement {
   const drawing = useDrawing(run.mathml);
   const { fontScale } = useWindowDimensions();
   const highlight = found && HIGHLIGHTS[found];
   if (!drawing) return <Text style={[styles.plain, highlight]}>{run.text}</Text>;
 
-  const em = Math.min(font.fontSize * fontScale * ENLARGEMENT, room / drawing.width);
+  const fullEm = font.fontSize * fontScale * ENLARGEMENT;
+  const em = Math.min(fullEm, Math.max(room / drawing.width, fullEm * leastScale));
   // An Svg cuts off fractions of a point.
   const width = Math.ceil(drawing.width * em);
   const height = Math.ceil(drawing.height * em);

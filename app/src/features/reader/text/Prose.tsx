@@ -18,6 +18,8 @@ type Props = Omit<TextProps, 'children'> & {
   voice: Voice;
   /** The width that a picture or a formula must not exceed, if not that of the page. */
   room?: number;
+  /** How far a formula shrinks to fit, where there is a way to scroll to the rest of it. */
+  leastScale?: number;
 };
 
 const isTallerThan = (lineHeight: number, run: Run): boolean =>
@@ -26,7 +28,7 @@ const isTallerThan = (lineHeight: number, run: Run): boolean =>
     : run.kind === 'formula' && STACKED_FORMULA.test(run.mathml);
 
 /** One text of an article, with its styles, links, formulas, small pictures and found words. */
-export function Prose({ runs, voice, room, style, ...props }: Props): ReactElement {
+export function Prose({ runs, voice, room, leastScale = 0, style, ...props }: Props): ReactElement {
   const theme = useTheme();
   const page = usePage();
   const { matches, current } = useContext(FoundContext);
@@ -45,7 +47,14 @@ export function Prose({ runs, voice, room, style, ...props }: Props): ReactEleme
         return <InlinePicture key={key} picture={piece.picture} room={room ?? page.width} />;
       case 'formula':
         return (
-          <Formula key={key} run={piece} font={font} room={room ?? page.width} found={found} />
+          <Formula
+            key={key}
+            run={piece}
+            font={font}
+            room={room ?? page.width}
+            leastScale={leastScale}
+            found={found}
+          />
         );
       case 'text':
         if (!found && Object.keys(piece.style).length === 0) return piece.text;

@@ -6,6 +6,7 @@ export type Piece = Run & { match?: Match };
 
 const ISOLATES: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' };
 const END_OF_ISOLATE = '\u2069';
+const WORD_JOINER = '\u2060';
 
 function cutAtMatches(runs: RichText, matches: readonly Match[]): Piece[] {
   let passed = 0;
@@ -41,8 +42,14 @@ function isolated(piece: Piece, index: number, pieces: readonly Piece[]): Piece 
   return { ...piece, text: opening + piece.text + closing };
 }
 
+/** Keeps a mark such as "[3]" from starting a line of its own. */
+function tied(piece: Piece): Piece[] {
+  const isMark = piece.kind === 'text' && piece.style.script && piece.text.startsWith('[');
+  return isMark ? [{ kind: 'text', text: WORD_JOINER, style: {} }, piece] : [piece];
+}
+
 /** `matches` may be those of the whole article. */
 export function piecesOf(runs: RichText, matches: readonly Match[]): Piece[] {
   const own = matches.filter((match) => match.runs === runs);
-  return (own.length > 0 ? cutAtMatches(runs, own) : runs).map(isolated);
+  return (own.length > 0 ? cutAtMatches(runs, own) : runs).map(isolated).flatMap(tied);
 }

@@ -13,6 +13,7 @@ interface Setting extends Pick<TextStyle, 'fontFamily' | 'fontWeight'> {
 
 export type Voice =
   | 'body'
+  | 'source'
   | 'term'
   | 'section'
   | 'subsection'
@@ -26,6 +27,7 @@ export type Voice =
 /** How each kind of an article's text is set. All of them follow the reader's text size. */
 export const VOICES: Record<Voice, Setting> = {
   body: { scale: 1, leading: 1.6, fontFamily: SERIF },
+  source: { scale: 0.88, leading: 1.5, fontFamily: SERIF },
   term: { scale: 1, leading: 1.5, fontFamily: SERIF, fontWeight: '700' },
   section: { scale: 1.3, leading: 1.3, fontFamily: SERIF, fontWeight: '700' },
   subsection: { scale: 1.1, leading: 1.35, fontFamily: SERIF, fontWeight: '700' },

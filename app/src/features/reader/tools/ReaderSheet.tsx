@@ -58,7 +58,7 @@ export function ReaderSheet({ aside, card, body, onJump, onClose }: Props): Reac
 
       return (
         <Sheet title={t.reader.source} onClose={onClose}>
-          {source ? <Prose runs={source} voice="data" /> : lacking}
+          {source ? <Prose runs={source} voice="source" /> : lacking}
         </Sheet>
       );
     }

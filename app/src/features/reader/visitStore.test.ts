@@ -1,0 +1,84 @@
+import type { Sight } from '@learning-feed/core/reading/visit';
+import { makeCard } from '../../../../core/test/cards';
+import { fakeServices } from '../../../test/fakeServices';
+import { launchForTest } from '../../../test/launch';
+import { createVisitStore } from './visitStore';
+
+const CLASSIFIED = makeCard(1);
+const SEARCHED = { ...CLASSIFIED, category: null, topic: null };
+
+const scrolledTo = (progress: number): Sight => ({
+  progress,
+  fitsOneScreen: false,
+  cause: 'scroll',
+});
+
+function open() {
+  const services = fakeServices();
+  const app = launchForTest(services, { fresh: true });
+  const visit = createVisitStore(app, SEARCHED);
+  const { attend, classify, see } = visit.getState();
+
+  return {
+    services,
+    app,
+    attend,
+    classify,
+    see,
+    leave: attend(),
+    xp: () => visit.getState().reward?.xp,
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('time counts only while the screen is focused and the app is in front', () => {
+  const { services, attend, classify, leave, xp } = open();
+  classify(CLASSIFIED);
+
+  jest.advanceTimersByTime(20_000);
+  services.setInFront(false);
+  jest.advanceTimersByTime(600_000);
+  services.setInFront(true);
+  jest.advanceTimersByTime(20_000);
+  leave();
+  jest.advanceTimersByTime(600_000);
+  attend();
+  jest.advanceTimersByTime(19_999);
+  expect(xp()).toBeUndefined();
+
+  jest.advanceTimersByTime(1);
+  expect(xp()).toBe(15);
+});
+
+test("a read waits for the article's category, which also takes the weight of the opening", () => {
+  const { app, classify, see, xp } = open();
+  const weight = app.profile.getState().weights.science;
+
+  see(scrolledTo(0.85), null);
+  expect(xp()).toBeUndefined();
+  classify(CLASSIFIED);
+
+  expect(xp()).toBe(15);
+  expect(app.profile.getState().weights.science).toBeCloseTo(weight + 0.05);
+});
+
+test('a read whose category never came counts on leaving', () => {
+  const { see, leave, xp } = open();
+
+  see(scrolledTo(0.85), null);
+  leave();
+
+  expect(xp()).toBe(10);
+});
+
+test('Recent gets the article on opening, and its progress when the app goes to the back', () => {
+  const { services, app, see } = open();
+
+  see(scrolledTo(0.4), null);
+  expect(app.replica.get('recent', SEARCHED.id)).toMatchObject({ progress: 0 });
+
+  services.setInFront(false);
+  expect(app.replica.get('recent', SEARCHED.id)).toMatchObject({ progress: 0.4, counted: false });
+});
