@@ -17,7 +17,7 @@ export interface ArticleParser {
 }
 
 /** Leaves most of a 16 ms frame for drawing, and for a garbage collection that falls in the step. */
-const STEP_MS = 4;
+const STEP_MS = 3;
 /** The clock is read after every chunk of this many characters. */
 const CHUNK_LENGTH = 1_024;
 const LONGEST_ENTITY = '&CounterClockwiseContourIntegral;'.length;
@@ -54,7 +54,8 @@ function streamTo(root: ElementReader, onTooDeep: () => void): Parser {
     },
     // Most of a page is attributes that nobody reads. With no entities to look for in them, the
     // tokenizer jumps to each closing quote, which pays for all the work that the readers do.
-    { decodeEntities: false },
+    // Nor is each piece copied out of the page, which the parser holds whole anyway.
+    { decodeEntities: false, detachStrings: false },
   );
 }
 

@@ -117,8 +117,7 @@ export class Flow {
 
     this.trimEnd();
     if (this.runs.length > 0) {
-      this.emit(this.block(this.setting));
-      this.runs = [];
+      this.emit(this.takeBlock(this.setting));
       this.marker = null;
     }
     this.length = 0;
@@ -127,8 +126,10 @@ export class Flow {
     this.afterSpace = true;
   }
 
-  private block({ kind, place }: Setting): Block {
-    const { runs, length, marker } = this;
+  private takeBlock({ kind, place }: Setting): Block {
+    const { length, marker } = this;
+    // A copy has no spare room, so the garbage collector has less to move in a slice.
+    const runs = this.runs.splice(0);
     const anchors = this.draft.takeAnchors();
 
     return typeof kind === 'number'

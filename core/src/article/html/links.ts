@@ -20,7 +20,7 @@ function isArticle(title: string): boolean {
 
 function titleOf(path: string): string | null {
   try {
-    return (path.includes('%') ? decodeURIComponent(path) : path).replaceAll('_', ' ');
+    return (path.includes('%') ? decodeURIComponent(path) : path).replace(/_/g, ' ');
   } catch {
     return null;
   }
