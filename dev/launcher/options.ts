@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { LIVE_WIKIPEDIA } from '../../app/src/wikipedia/address';
 import { LaunchError } from './launchError';
+import { siteOf } from './liveSite';
 
 const DEFAULT_PORT = 5173;
 const HIGHEST_PORT = 65_533;
@@ -18,6 +19,7 @@ reach it, and the sample articles when it cannot.
   --content DIR   Serve a folder of recorded leads/, articles/ and images/.
   --port N        Put the app on N, accounts on N+1 and the stand-in on N+2. Default: ${DEFAULT_PORT}.
   --host ADDRESS  Listen on this address of the computer, for a phone. Default: ${LOOPBACK}.
+  --phone         Also start Metro, so that a debug build on a phone uses these servers.
   --help          Show this text.
 
 WIKIPEDIA_URL sets Wikipedia's address. Default: ${LIVE_WIKIPEDIA.site}`;
@@ -27,6 +29,7 @@ const FLAGS = {
   content: { type: 'string' },
   port: { type: 'string', default: String(DEFAULT_PORT) },
   host: { type: 'string', default: LOOPBACK },
+  phone: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
 
@@ -37,6 +40,7 @@ export interface Options {
   source: Source;
   host: string;
   port: number;
+  phone: boolean;
 }
 
 type Flags = ReturnType<typeof parseArgs<{ options: typeof FLAGS }>>['values'];
@@ -75,15 +79,6 @@ function folderOf(text: string, env: NodeJS.ProcessEnv): string {
   throw new LaunchError(`--content: there is no folder at ${path}.`);
 }
 
-function siteOf(env: NodeJS.ProcessEnv): string {
-  const site = env.WIKIPEDIA_URL?.trim().replace(/\/+$/, '') || LIVE_WIKIPEDIA.site;
-  if (/^https?:\/\/.*\{lang\}/.test(site) && URL.canParse(site.replace('{lang}', 'en')))
-    return site;
-  throw new LaunchError(
-    `WIKIPEDIA_URL must be an address with {lang} for the edition, such as ${LIVE_WIKIPEDIA.site}, not "${site}".`,
-  );
-}
-
 function sourceOf({ sample, content }: Flags, env: NodeJS.ProcessEnv): Source {
   if (content === undefined)
     return sample ? { kind: 'sample' } : { kind: 'live', site: siteOf(env) };
@@ -94,5 +89,10 @@ function sourceOf({ sample, content }: Flags, env: NodeJS.ProcessEnv): Source {
 export function readOptions(args: string[], env: NodeJS.ProcessEnv): Options | 'help' {
   const flags = flagsOf(args, env);
   if (flags.help) return 'help';
-  return { source: sourceOf(flags, env), host: hostOf(flags.host), port: portOf(flags.port) };
+  return {
+    source: sourceOf(flags, env),
+    host: hostOf(flags.host),
+    port: portOf(flags.port),
+    phone: flags.phone,
+  };
 }

@@ -1,9 +1,11 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
+import { readBuildSettings } from '../../app/buildSettings.cjs';
 import type { DevSettings } from '../../app/dev/devSettings';
 import { LIVE_WIKIPEDIA } from '../../app/src/wikipedia/address';
 import type { Content } from '../wikipedia/content';
 import { md5 } from '../wikipedia/seeded';
 import { LaunchError } from './launchError';
+import { imageOriginsOf } from './liveSite';
 import type { Options } from './options';
 
 /** With the time that Node takes to start, the developer has the answer within 3 s. */
@@ -18,15 +20,25 @@ interface RunningWikipedia {
   close(): Promise<void>;
 }
 
+type Choice = Pick<Options, 'source' | 'host' | 'port'>;
 type Tell = (notice: string) => void;
 
 const shortHash = (text: string): string => md5(text).slice(0, 8);
+
+/** The browser preview needs no contact, so the probe goes without one until it is set. */
+function userAgent(): string {
+  try {
+    return readBuildSettings().userAgent;
+  } catch {
+    return 'LearningFeed (development launcher)';
+  }
+}
 
 /** A sign-in page of a hotel's network answers too, so the reply must be the API's own. */
 async function isReachable(site: string): Promise<boolean> {
   try {
     const reply = await fetch(site.replace('{lang}', 'en') + PROBE, {
-      headers: { 'User-Agent': 'LearningFeed (development launcher)' },
+      headers: { 'User-Agent': userAgent() },
       signal: AbortSignal.timeout(PATIENCE_MS),
     });
     return reply.status === 429 || 'batchcomplete' in (await reply.json());
@@ -36,17 +48,12 @@ async function isReachable(site: string): Promise<boolean> {
 }
 
 function live(site: string): RunningWikipedia {
-  const isDefault = site === LIVE_WIKIPEDIA.site;
-  const ownOrigins = isDefault
-    ? []
-    : LANGUAGES.map((lang) => new URL(site.replace('{lang}', lang)).origin);
-
   return {
     settings: {
       site,
-      imageOrigins: [...new Set([...LIVE_WIKIPEDIA.imageOrigins, ...ownOrigins])],
+      imageOrigins: imageOriginsOf(site),
       standIn: false,
-      dataName: isDefault ? 'live' : `live-${shortHash(site)}`,
+      dataName: site === LIVE_WIKIPEDIA.site ? 'live' : `live-${shortHash(site)}`,
     },
     label: 'live Wikipedia',
     close: async () => {},
@@ -78,7 +85,7 @@ async function readFolder(path: string, tell: Tell): Promise<Content> {
 async function standIn(
   content: Content,
   names: { label: string; dataName: string },
-  { host, port }: Options,
+  { host, port }: Choice,
 ): Promise<RunningWikipedia> {
   const { startStandIn } = await import('../wikipedia/standIn');
   const { site, origin, close } = await startStandIn({ content, host, port });
@@ -87,7 +94,7 @@ async function standIn(
 }
 
 /** Chooses what the app reads, and starts the stand-in on `options.port` if that needs it. */
-export async function startWikipedia(options: Options, tell: Tell): Promise<RunningWikipedia> {
+export async function startWikipedia(options: Choice, tell: Tell): Promise<RunningWikipedia> {
   const { source } = options;
 
   if (source.kind === 'folder') {

@@ -5,6 +5,13 @@ export const LIVE_WIKIPEDIA = {
   imageOrigins: ['https://upload.wikimedia.org', 'https://thumb.wikimedia.org'],
 } as const satisfies Omit<WikipediaAddress, 'headers'>;
 
+/** The address of a Wikipedia page on whichever site is in use. */
+export function onSite(site: string, url: string): string {
+  return url.replace(/^https:\/\/(\w+)\.wikipedia\.org/, (_origin, lang: string) =>
+    site.replace('{lang}', lang),
+  );
+}
+
 export const TEXT_LICENCE = {
   name: 'CC BY-SA 4.0',
   url: 'https://creativecommons.org/licenses/by-sa/4.0/',

@@ -1,18 +1,15 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { withoutSyntax } from '@learning-feed/core/search/query';
-import type { Stores } from '../stores';
 import { readCandidates, readCredit, readSearch, readTopics } from './actionReplies';
 import { ContentError, type Ask, type ContentSource } from './contentSource';
-import { createGate } from './gate';
+import { createGate, type ClientNeeds } from './gate';
 import { fetchText } from './http';
 import { fileOf } from './images';
 import { readArticle } from './replies';
 import * as requests from './requests';
 import { readDaily, readSummary } from './restReplies';
 
-export function createWikipedia(
-  stores: Pick<Stores, 'services' | 'device' | 'lifetime'>,
-): ContentSource {
+export function createWikipedia(stores: ClientNeeds): ContentSource {
   const gate = createGate(stores);
 
   // The reply is read inside the gate, so that an error sent under HTTP 200 backs off too.

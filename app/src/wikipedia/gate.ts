@@ -1,4 +1,5 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
+import type { Services } from '../services';
 import type { Stores } from '../stores';
 import { ContentError, isFault, type Ask } from './contentSource';
 
@@ -14,6 +15,10 @@ export class RateLimit extends ContentError {
     super('busy', 'rate limited');
     this.retryAfterMs = retryAfterMs;
   }
+}
+
+export interface ClientNeeds extends Pick<Stores, 'device' | 'lifetime'> {
+  services: Pick<Services, 'wikipedia' | 'fetch' | 'clock' | 'random'>;
 }
 
 interface Gate {
@@ -34,11 +39,7 @@ interface Pause {
 const NO_PAUSE: Pause = { from: 0, ms: 0 };
 
 /** Paces all API requests: a few at once, the reader's first, and none while Wikipedia says wait. */
-export function createGate({
-  services,
-  device,
-  lifetime,
-}: Pick<Stores, 'services' | 'device' | 'lifetime'>): Gate {
+export function createGate({ services, device, lifetime }: ClientNeeds): Gate {
   const { clock, random } = services;
   const waiting = new Set<Waiter>();
   let running = 0;

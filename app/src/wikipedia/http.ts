@@ -1,6 +1,5 @@
-import type { Stores } from '../stores';
 import { ContentError } from './contentSource';
-import { RateLimit } from './gate';
+import { RateLimit, type ClientNeeds } from './gate';
 
 const TIMEOUT_MS = 10_000;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
@@ -22,7 +21,7 @@ function faultOf({ status, headers }: Response, now: number): ContentError {
 
 /** One attempt at one address. The time limit covers the body as well. */
 export async function fetchText(
-  { services, lifetime }: Pick<Stores, 'services' | 'lifetime'>,
+  { services, lifetime }: ClientNeeds,
   url: string,
   signal?: AbortSignal,
 ): Promise<string> {

@@ -1,0 +1,120 @@
+import { parseArticle } from '@learning-feed/core/article/parse';
+import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
+import { localDate } from '@learning-feed/core/model/calendar';
+import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
+import type { Language } from '@learning-feed/core/model/language';
+import { classify, FEED_TOPICS } from '@learning-feed/core/model/topic';
+import { isFit } from '@learning-feed/core/text/fit';
+import type { WikipediaAddress } from '../../app/src/services';
+import type { ContentSource } from '../../app/src/wikipedia/contentSource';
+import { isWikipediaImage, narrowed } from '../../app/src/wikipedia/images';
+
+/** Has this title, a free picture and a science topic in both editions. */
+const KNOWN = 'Mars';
+/** With fewer fit cards than this, the feed loosens its search. */
+const ENOUGH = 5;
+
+export interface Finding {
+  holds: boolean;
+  seen: string;
+}
+
+export type Assumption = [claim: string, check: () => Promise<Finding>];
+
+const count = (found: unknown[], least: number, what: string): Finding => ({
+  holds: found.length >= least,
+  seen: `${found.length} ${what}`,
+});
+
+/** What the app takes for granted about one edition. The checks run in order, one request at a time. */
+export function assumptions(
+  wikipedia: ContentSource,
+  address: WikipediaAddress,
+  lang: Language,
+): Assumption[] {
+  let summary: ReturnType<ContentSource['summary']> | undefined;
+  const known = (): ReturnType<ContentSource['summary']> =>
+    (summary ??= wikipedia.summary(lang, KNOWN));
+  const pictures: string[] = [];
+
+  async function topicYield(category: Category): Promise<Finding> {
+    const [topic] = FEED_TOPICS[category];
+    const fit = (await wikipedia.byTopic(lang, { topic, looseness: 0, draw: 0 })).filter(isFit);
+    pictures.push(...fit.flatMap(({ card }) => card.imageUrl ?? []));
+    return count(fit, ENOUGH, `fit cards of ${topic}`);
+  }
+
+  async function loads(url: string | null | undefined): Promise<Finding> {
+    if (!url) return { holds: false, seen: 'no picture' };
+    if (!isWikipediaImage(url, address)) return { holds: false, seen: `unknown host: ${url}` };
+
+    const response = await fetch(url, {
+      headers: address.headers,
+      signal: AbortSignal.timeout(10_000),
+    });
+    return {
+      holds: response.ok,
+      seen: `HTTP ${response.status}, ${(await response.arrayBuffer()).byteLength} bytes`,
+    };
+  }
+
+  async function credit(): Promise<Finding> {
+    const { author, licence } = await wikipedia.credit(lang, pictures[0] ?? '');
+    return { holds: licence !== null, seen: `${author}, ${licence}` };
+  }
+
+  async function article(): Promise<Finding> {
+    const html = await wikipedia.articleHtml(lang, KNOWN);
+    const parsed = parseArticle(html, { lang, title: KNOWN });
+    if (!html.includes('id="pcs"')) return { holds: false, seen: 'only Parsoid HTML' };
+    return parsed.status === 'refused'
+      ? { holds: false, seen: parsed.reason }
+      : count(parsed.article.blocks, 10, 'blocks');
+  }
+
+  async function category(): Promise<Finding> {
+    const found = classify(await wikipedia.topics(lang, (await known()).pageId)).category;
+    return { holds: found === 'science', seen: String(found) };
+  }
+
+  async function daily(): Promise<Finding> {
+    const { featured, events } = await wikipedia.daily(lang, localDate(Date.now(), 0));
+    return {
+      holds: featured !== null && events.length > 0,
+      seen: `${featured?.card.title}, ${events.length} events`,
+    };
+  }
+
+  return [
+    ...CATEGORIES.map((name): Assumption => [`Topic search fills ${name}`, () => topicYield(name)]),
+    [
+      'Seed titles exist',
+      async () =>
+        count(
+          (await wikipedia.byTitles(lang, SEED_TITLES[lang].science)).filter(isFit),
+          15,
+          'fit cards',
+        ),
+    ],
+    [
+      'A random summary comes',
+      async () => ({ holds: true, seen: (await wikipedia.random(lang)).card.title }),
+    ],
+    ["A card's picture loads", () => loads(pictures[0])],
+    ["A row's thumbnail loads", () => loads(pictures[0] && narrowed(pictures[0], 250))],
+    ["A summary's picture loads", async () => loads((await known()).imageUrl)],
+    ['A picture has a licence', credit],
+    ['mobile-html gives a readable article', article],
+    ['An article has a category', category],
+    [
+      'Related articles come',
+      async () => count(await wikipedia.similar(lang, KNOWN, 5), 5, 'cards'),
+    ],
+    ['Title search finds', async () => count(await wikipedia.searchTitles(lang, 'mar'), 1, 'hits')],
+    [
+      'Full-text search finds',
+      async () => count((await wikipedia.searchText(lang, 'mars')).hits, 1, 'hits'),
+    ],
+    ["Today's featured article and events come", daily],
+  ];
+}

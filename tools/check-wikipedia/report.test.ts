@@ -1,0 +1,20 @@
+import { reaching } from '../../app/test/fakeServices';
+import { endlessContent } from '../../dev/wikipedia/endless/endlessContent';
+import { startStandIn } from '../../dev/wikipedia/standIn';
+import { report } from './report';
+
+test('it names the assumptions that a site breaks, and no others', async () => {
+  const wiki = await startStandIn({ content: endlessContent() });
+  wiki.behave({ fault: 'missing', match: /tr\/api\/rest_v1\/(feed|page\/mobile-html)/ });
+  const lines = [];
+
+  const broken = await report(reaching(wiki).wikipedia, (line) => lines.push(line));
+  await wiki.close();
+
+  expect(lines.filter((line) => !line.startsWith('holds'))).toEqual([
+    'FAILS  tr  mobile-html gives a readable article (only Parsoid HTML)',
+    "FAILS  tr  Today's featured article and events come (Error: HTTP 404)",
+  ]);
+  expect(broken).toBe(2);
+  expect(wiki.requests.length).toBeLessThan(48);
+});

@@ -1,0 +1,31 @@
+import { LANGUAGES } from '@learning-feed/core/model/language';
+import { createStore } from 'zustand/vanilla';
+import type { WikipediaAddress } from '../../app/src/services';
+import { systemClock } from '../../app/src/shell/systemClock';
+import { createWikipedia } from '../../app/src/wikipedia/client';
+import { assumptions, type Finding } from './assumptions';
+
+/** Tries each assumption through the app's own client, and gives how many do not hold. */
+export async function report(
+  address: WikipediaAddress,
+  print: (line: string) => void,
+): Promise<number> {
+  const wikipedia = createWikipedia({
+    services: { wikipedia: address, fetch, clock: systemClock, random: Math.random },
+    device: createStore(() => ({ online: true, inFront: true, today: '' })),
+    lifetime: new AbortController().signal,
+  });
+  let broken = 0;
+
+  for (const lang of LANGUAGES) {
+    for (const [claim, check] of assumptions(wikipedia, address, lang)) {
+      const { holds, seen } = await check().catch((error: unknown): Finding => ({
+        holds: false,
+        seen: String(error),
+      }));
+      print(`${holds ? 'holds' : 'FAILS'}  ${lang}  ${claim} (${seen})`);
+      if (!holds) broken += 1;
+    }
+  }
+  return broken;
+}
