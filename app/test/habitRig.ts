@@ -3,10 +3,10 @@ import { makeCard } from '../../core/test/cards';
 import { fakeServices } from './fakeServices';
 import { launchForTest } from './launch';
 
-/** The real stores on a phone that gets no replies, and whose clock moves only when it is told to. */
+/** The real stores on a phone with no network, whose clock moves only when it is told to. */
 export function habitRig(time = '2027-03-10T12:00+03:00') {
   const clock = { now: () => Date.parse(time), utcOffset: () => Number(time.slice(-6, -3)) * 60 };
-  const services = fakeServices({ clock, fetch: () => new Promise(() => {}) });
+  const services = fakeServices({ clock });
   const haptic = jest.spyOn(services.device, 'haptic');
 
   function launch() {

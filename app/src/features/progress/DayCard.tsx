@@ -1,16 +1,15 @@
 import { dayXp } from '@learning-feed/core/progress/day';
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
-import { Ring } from '../../ui/Ring';
 import { column, LIGHT, OVER_PICTURE, space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { QuizButton } from '../quiz/QuizButton';
 import { DayReads } from './DayReads';
+import { GoalBadge } from './GoalBadge';
 import { useHistory } from './useHistory';
 
 /** On a shorter page the ring gives its room to the reads. */
@@ -26,9 +25,7 @@ function Summary({ roomy }: { roomy: boolean }): ReactElement {
       <View style={styles.head}>
         {roomy && (
           <View style={styles.ring}>
-            <Ring share={1} size={104} thickness={8}>
-              <Flame size={46} color={OVER_PICTURE.goal} fill={OVER_PICTURE.goal} />
-            </Ring>
+            <GoalBadge size={104} />
           </View>
         )}
         <AppText
@@ -40,7 +37,7 @@ function Summary({ roomy }: { roomy: boolean }): ReactElement {
           {t.progress.goalMet}
         </AppText>
         <AppText variant="label" centred maxFontSizeMultiplier={1.4} style={styles.gains}>
-          {t.progress.streakOf(streak.current)} · {t.progress.earned(dayXp(day))}
+          {t.progress.gains(streak.current, dayXp(day))}
         </AppText>
       </View>
       <DayReads day={day} />

@@ -5,6 +5,15 @@ import { habitRig } from '../../../test/habitRig';
 import { press, renderApp } from '../../../test/renderApp';
 import { LIGHT } from '../../ui/theme';
 
+// The chart library starts timers that it never clears.
+jest.useFakeTimers();
+
+async function openProgress(app: ReturnType<typeof habitRig>) {
+  await jest.advanceTimersByTimeAsync(0);
+  await renderApp(app);
+  await press(/^Daily goal/);
+}
+
 /** The styles of everything that the chart library has drawn. */
 async function chartStyles() {
   const chart = await waitFor(() => screen.UNSAFE_getByType(BarChart));
@@ -14,8 +23,7 @@ async function chartStyles() {
 }
 
 test('a new reader sees an empty ring and a chart of 14 empty days', async () => {
-  await renderApp(habitRig());
-  await press('Daily goal: 0/5 read');
+  await openProgress(habitRig());
   const styles = await chartStyles();
   const numbers = styles.flatMap(Object.values).filter((value) => typeof value === 'number');
 
@@ -30,8 +38,7 @@ test('a new reader sees an empty ring and a chart of 14 empty days', async () =>
 test('five reads fill a bar and open a quiz that runs to its score', async () => {
   const app = habitRig();
   app.read(1, 2, 3, 4, 5);
-  await renderApp(app);
-  await press('Progress', 'tab');
+  await openProgress(app);
   expect(
     (await chartStyles()).filter(({ backgroundColor }) => backgroundColor === LIGHT.goal),
   ).toHaveLength(1);

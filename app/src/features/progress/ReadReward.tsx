@@ -1,5 +1,4 @@
 import { DAILY_GOAL } from '@learning-feed/core/progress/day';
-import Flame from 'lucide-react-native/icons/flame';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { Ring } from '../../ui/Ring';
 import { Rise } from '../../ui/Rise';
 import { DARK, radius, space, ThemeContext } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { GoalBadge } from './GoalBadge';
 import type { Reward } from './progressStore';
 import { useHistory } from './useHistory';
 
@@ -35,14 +35,12 @@ function ReadCounted({ xp }: Reward): ReactElement {
 function GoalReached({ xp }: Reward): ReactElement {
   const t = useMessages();
   const { streak } = useHistory();
-  const gains = `${t.progress.streakOf(streak.current)} · ${t.progress.earned(xp)}`;
+  const gains = t.progress.gains(streak.current, xp);
   useAnnouncement(`${t.progress.goalMet}. ${gains}`);
 
   return (
     <Rise from={space.xxl} style={[styles.moment, styles.goal]}>
-      <Ring share={1} size={56} thickness={5}>
-        <Flame size={26} color={DARK.goal} fill={DARK.goal} />
-      </Ring>
+      <GoalBadge size={56} />
       <View style={styles.words}>
         <AppText variant="title">{t.progress.goalMet}</AppText>
         <AppText variant="smallLabel" style={styles.streak}>

@@ -11,7 +11,7 @@ interface History {
   fortnight: DayRow[];
 }
 
-/** Reads every day there has been, so it is not for anything that a launch shows. */
+/** Reads every day there has been, so the feed's first card must not wait for it. */
 export function useHistory(): History {
   const { replica, device } = useStores();
   const today = useStore(device, (state) => state.today);

@@ -35,6 +35,7 @@ export function UnavailableButton({ icon: Icon, label, reason }: Props): ReactEl
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

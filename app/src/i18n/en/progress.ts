@@ -9,7 +9,7 @@ export const progress = {
   startStreak: 'Finish today to start a streak.',
   extendStreak: (days: number) => `Finish today and your streak reaches ${days} days.`,
   keepStreak: 'Come back tomorrow to keep your streak going.',
-  streakOf: (days: number) => `${days}-day streak`,
+  gains: (streak: number, xp: number) => `${streak}-day streak · +${xp} XP`,
   streak: 'Day streak',
   bestStreak: 'Best streak',
   xp: 'XP',

@@ -9,7 +9,7 @@ export const progress: Messages['progress'] = {
   startStreak: 'Bugünü tamamla, serin başlasın.',
   extendStreak: (days) => `Bugünü tamamla, serin ${days} güne çıksın.`,
   keepStreak: 'Serini sürdürmek için yarın yine gel.',
-  streakOf: (days) => `${days} günlük seri`,
+  gains: (streak, xp) => `${streak} günlük seri · +${xp} XP`,
   streak: 'Günlük seri',
   bestStreak: 'En iyi seri',
   xp: 'XP',
