@@ -38,7 +38,9 @@ test('it refuses to start without its settings, naming each', async () => {
 
 test('it names the setting when its port is taken', async () => {
   const DATABASE_URL = await databaseForTest('SQLite');
-  const { hostname: HOST, port: PORT } = new URL((await start(DATABASE_URL)).url);
+  const occupant = await startInbox();
+  afterTest(occupant.close);
+  const { hostname: HOST, port: PORT } = new URL(occupant.url);
 
   await expect(command([], { ...SETTINGS, DATABASE_URL, HOST, PORT })).rejects.toMatchObject({
     code: 1,
