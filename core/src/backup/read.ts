@@ -3,7 +3,12 @@ import { backupSchema, HEADER, type Backup } from './format';
 
 export type Refusal = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
-const headerSchema = v.object({ format: v.literal(HEADER.format), version: v.number() });
+/** `field` leads to the first value that is wrong, such as `saved.3.card.title`. */
+type Reading = { backup: Backup } | { refusal: Refusal; field?: string };
+
+const oursSchema = v.object({ format: v.literal(HEADER.format) });
+const newerSchema = v.object({ version: v.pipe(v.number(), v.gtValue(HEADER.version)) });
+const fileSchema = v.object({ version: v.literal(HEADER.version), ...backupSchema.entries });
 
 function whyNotJson(text: string): Refusal {
   if (text === '') return 'empty';
@@ -15,7 +20,7 @@ function whyNotJson(text: string): Refusal {
 }
 
 /** All of a file or none of it: one bad row refuses the whole. */
-export function readBackup(file: string): { backup: Backup } | { refusal: Refusal } {
+export function readBackup(file: string): Reading {
   // A byte-order mark counts as white space here, but not in JSON.
   const text = file.trim();
 
@@ -26,9 +31,13 @@ export function readBackup(file: string): { backup: Backup } | { refusal: Refusa
     return { refusal: whyNotJson(text) };
   }
 
-  if (!v.is(headerSchema, json)) return { refusal: 'not_backup' };
-  if (json.version > HEADER.version) return { refusal: 'newer' };
+  if (!v.is(oursSchema, json)) return { refusal: 'not_backup' };
+  if (v.is(newerSchema, json)) return { refusal: 'newer' };
 
-  const { success, output } = v.safeParse(backupSchema, json, { abortEarly: true });
-  return success && json.version === HEADER.version ? { backup: output } : { refusal: 'damaged' };
+  const parsed = v.safeParse(fileSchema, json, { abortEarly: true });
+  if (!parsed.success)
+    return { refusal: 'damaged', field: v.getDotPath(parsed.issues[0]) ?? undefined };
+
+  const { version, ...backup } = parsed.output;
+  return { backup };
 }

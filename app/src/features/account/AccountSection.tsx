@@ -71,7 +71,9 @@ function Standing(): ReactElement {
 
   return (
     <>
-      <AppText tone="muted">{expired ? t.expired : t.pitch}</AppText>
+      <AppText variant="small" tone="muted">
+        {expired ? t.expired : t.pitch}
+      </AppText>
       <Button icon={LogIn} label={t.signIn} onPress={() => navigation.navigate('SignIn')} />
     </>
   );

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { Warning } from '../../ui/Warning';
 import { useAccount } from './useAccount';
-import { Warning } from './Warning';
 
 export function DeleteAccountSheet({
   address,

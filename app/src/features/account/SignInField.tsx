@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { AppText } from '../../ui/AppText';
 import { radius, space, type, useTheme } from '../../ui/theme';
+import { Warning } from '../../ui/Warning';
 import type { SignInProblem } from './signInStore';
-import { Warning } from './Warning';
 
 type Props = TextInputProps & { label: string; problem: SignInProblem | null };
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
-import { Warning } from './Warning';
+import { Warning } from '../../ui/Warning';
 
 /** For a sheet that asks before sync is cut off. Shows nothing when the account has every change. */
 export function UnsentWarning(): ReactElement | null {

@@ -14,7 +14,9 @@ import { ImportSheet } from './ImportSheet';
 
 export function BackupSection(): ReactElement {
   const t = useMessages().backup;
-  const { busy, problem, offered, exportFile, pickFile, dismiss } = useStore(useStores().backup);
+  const { busy, problem, field, offered, exportFile, pickFile, dismiss } = useStore(
+    useStores().backup,
+  );
 
   return (
     <Section title={t.title} hint={t.hint}>
@@ -41,6 +43,11 @@ export function BackupSection(): ReactElement {
       {problem && (
         <Sheet title={t.problems[problem].title} onClose={dismiss}>
           <AppText tone="muted">{t.problems[problem].advice}</AppText>
+          {field !== undefined && (
+            <AppText variant="small" tone="muted" numberOfLines={3}>
+              {t.wrongField(field)}
+            </AppText>
+          )}
           <Button kind="secondary" label={t.understood} onPress={dismiss} />
         </Sheet>
       )}

@@ -11,6 +11,8 @@ type Problem = Refusal | 'too_large' | 'too_much' | `${Task}_failed`;
 interface BackupState {
   busy: Task | null;
   problem: Problem | null;
+  /** Where a damaged file is wrong. */
+  field?: string;
   /** A file that has been read and checked, and waits for the reader's consent. */
   offered: Backup | null;
   exportFile(): Promise<void>;
@@ -70,7 +72,10 @@ export function createBackupStore({
     if (file.bytes > BACKUP_BYTES.read) return 'too_large';
 
     const read = readBackup(await file.text());
-    if ('refusal' in read) return read.refusal;
+    if ('refusal' in read) {
+      store.setState({ field: read.field });
+      return read.refusal;
+    }
 
     store.setState({ offered: read.backup });
     return null;
@@ -97,7 +102,7 @@ export function createBackupStore({
   async function run(task: Task, work: () => Promise<Problem | null>): Promise<void> {
     if (store.getState().busy) return;
 
-    store.setState({ busy: task, problem: null });
+    store.setState({ busy: task, problem: null, field: undefined });
     const problem = await work().catch(() => `${task}_failed` as const);
     store.setState({ busy: null, problem });
   }

@@ -3,8 +3,8 @@ import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { Warning } from '../../ui/Warning';
 import { UnsentWarning } from '../account/UnsentWarning';
-import { Warning } from '../account/Warning';
 import { clearLocalData } from './clearLocalData';
 
 export function ClearDataSheet({ onClose }: { onClose(): void }): ReactElement {

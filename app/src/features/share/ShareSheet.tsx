@@ -6,7 +6,7 @@ import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
-import { Warning } from '../account/Warning';
+import { Warning } from '../../ui/Warning';
 import { SharePreview } from './SharePreview';
 
 export function ShareSheet(): ReactElement | null {

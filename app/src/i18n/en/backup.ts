@@ -31,6 +31,7 @@ export const backup = {
   confirm: 'Import backup',
   imported: 'Backup imported',
 
+  wrongField: (field: string) => `The first wrong value is at ${field}`,
   understood: 'OK',
   problems: {
     empty: {

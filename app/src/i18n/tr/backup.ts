@@ -32,6 +32,7 @@ export const backup: Messages['backup'] = {
   confirm: 'Yedeği içe aktar',
   imported: 'Yedek içe aktarıldı',
 
+  wrongField: (field) => `İlk hatalı değer: ${field}`,
   understood: 'Tamam',
   problems: {
     empty: {

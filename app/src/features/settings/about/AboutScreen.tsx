@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { version } from '../../../../package.json';
 import { useMessages } from '../../../i18n/useMessages';
 import type { ScreenProps } from '../../../shell/routes';
 import { useStores } from '../../../shell/storesContext';
+import { AppMark } from '../../../ui/AppMark';
 import { AppText } from '../../../ui/AppText';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { space } from '../../../ui/theme';
 import { TopBar } from '../../../ui/TopBar';
 import { Licences } from './Licences';
 import { Point } from './Point';
@@ -17,11 +19,12 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 
   return (
     <Screen header={<TopBar title={t.title} onBack={navigation.goBack} />}>
-      <View>
-        <AppText variant="display" maxFontSizeMultiplier={1.4}>
-          {common.appName}
-        </AppText>
-        <AppText tone="muted">{t.version(version)}</AppText>
+      <View style={styles.masthead}>
+        <AppMark size={64} />
+        <View style={styles.name}>
+          <AppText variant="title">{common.appName}</AppText>
+          <AppText tone="muted">{t.version(version)}</AppText>
+        </View>
       </View>
       <AppText>{t.independence}</AppText>
 
@@ -36,3 +39,8 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  masthead: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  name: { flex: 1 },
+});

@@ -1,8 +1,8 @@
 import type { Card } from '@learning-feed/core/model/card';
-import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { MESSAGES } from '../../../i18n/useMessages';
+import { AppMark } from '../../../ui/AppMark';
 import { categoryLook } from '../../../ui/categoryLook';
 import { LIGHT, SERIF } from '../../../ui/theme';
 import { PX } from './pixels';
@@ -42,9 +42,7 @@ function Masthead({ card }: { card: Card }): ReactElement {
       <Print pixels={29} style={[styles.category, { color: colour }]}>
         {card.category ? t.common.categories[card.category] : t.share.noCategory}
       </Print>
-      <View style={styles.mark}>
-        <Layers size={28 * PX} color={LIGHT.onAccent} />
-      </View>
+      <AppMark size={54 * PX} />
       <Print pixels={29} style={styles.bold}>
         {t.common.appName}
       </Print>
@@ -87,7 +85,6 @@ const styles = StyleSheet.create({
   caption: { gap: 14 * PX, paddingHorizontal: 64 * PX, paddingVertical: 44 * PX },
   masthead: { flexDirection: 'row', alignItems: 'center', gap: 14 * PX },
   category: { flex: 1, fontWeight: '700' },
-  mark: { padding: 9 * PX, borderRadius: 13 * PX, backgroundColor: LIGHT.accent },
   bold: { fontFamily: SERIF, fontWeight: '700', color: LIGHT.text },
   hook: { fontFamily: SERIF, color: LIGHT.text },
   foot: {

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../ui/AppText';
-import { space, useTheme } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { AppText } from './AppText';
+import { space, useTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export function Warning({ text }: { text: string }): ReactElement {
   const theme = useTheme();

@@ -1,0 +1,122 @@
+import sharp from 'sharp';
+import { landscapeFile } from '../dev/wikipedia/endless/landscapes';
+import type { StandIn } from '../dev/wikipedia/standIn';
+import type { AppDriver } from './support/appDriver';
+import { expect, test } from './support/fixtures';
+import { downloadBy } from './support/settings';
+
+test.use({ reducedMotion: 'reduce' });
+
+const HOOK = 'A tide mill is a water mill that is driven by the rise and fall of the sea.';
+const PICTURE = { left: 300, top: 80, width: 60, height: 60 };
+
+const preview = (app: AppDriver) => app.page.getByRole('img', { name: 'The card to share' });
+
+async function openSheet(
+  app: AppDriver,
+  wiki: StandIn,
+  { title = 'Tide mill', lead = HOOK, file = 'Mill.jpg' } = {},
+) {
+  wiki.addPage('en', { title, lead, topics: ['engineering'], picture: landscapeFile(file) });
+  await app.onboard();
+  await app.launch(`/read/en/${encodeURIComponent(title)}`);
+  await app.button('Share').click();
+}
+
+/** Where a text of the preview lies in the image. */
+async function placeOf(app: AppDriver, text: string) {
+  const box = (await preview(app).getByText(text).first().boundingBox())!;
+  const card = (await preview(app).boundingBox())!;
+  const [left, top, width, height] = [box.x - card.x, box.y - card.y, box.width, box.height].map(
+    (length) => Math.round((length * 1080) / card.width),
+  );
+  return { left, top, width, height };
+}
+
+async function sharedImage(app: AppDriver) {
+  const path = await (await downloadBy(app, 'Share image')).path();
+  expect(await sharp(path).metadata()).toMatchObject({ format: 'png', width: 1080, height: 1350 });
+  expect((await sharp(path).stats()).isOpaque).toBe(true);
+
+  return {
+    /** Near 0 on paper or the gradient, and more where there is a picture or print. */
+    async contrastIn(region: typeof PICTURE) {
+      const { channels } = await sharp(await sharp(path).extract(region).toBuffer()).stats();
+      return channels[1].stdev;
+    },
+  };
+}
+
+for (const deviceScaleFactor of [1, 2.75]) {
+  test.describe(`at ${deviceScaleFactor} pixels to a point`, () => {
+    test.use({ deviceScaleFactor });
+
+    test('Acceptance 8: share card', async ({ app, wiki }) => {
+      await openSheet(app, wiki);
+      const places = [];
+      for (const text of [
+        'Picture: Learning Feed stand-in',
+        'Tide mill',
+        HOOK,
+        'en.wikipedia.org/wiki/Tide_mill',
+        'Text: Wikipedia contributors, shortened, CC BY-SA 4.0',
+      ])
+        places.push(await placeOf(app, text));
+
+      const image = await sharedImage(app);
+      expect(await image.contrastIn(PICTURE)).toBeGreaterThan(5);
+      for (const place of places) expect(await image.contrastIn(place)).toBeGreaterThan(15);
+    });
+  });
+}
+
+test('the longest and widest texts fit, and leave room for the picture', async ({ app, wiki }) => {
+  const title = 'W'.repeat(255);
+  await openSheet(app, wiki, { title, lead: `${'WWWWWWWWWWWWWW '.repeat(20)}end.` });
+
+  await expect(async () => {
+    const credit = await placeOf(app, 'Picture:');
+    expect(credit.top + credit.height).toBeLessThan(1320);
+    expect((await placeOf(app, title)).top).toBeGreaterThan(500);
+  }).toPass();
+  expect(await (await sharedImage(app)).contrastIn({ ...PICTURE, left: 500 })).toBeGreaterThan(3);
+});
+
+test('a picture that is not free gives way to the gradient', async ({ app, wiki }) => {
+  await openSheet(app, wiki, { file: 'Mill_poster.jpg' });
+  expect(await (await sharedImage(app)).contrastIn(PICTURE)).toBeLessThan(5);
+});
+
+test('an image asked for at once waits for its picture', async ({ app, wiki }) => {
+  wiki.behave({ delayMs: 1500, match: /Mill\.jpg/ });
+  await openSheet(app, wiki);
+  expect(await (await sharedImage(app)).contrastIn(PICTURE)).toBeGreaterThan(5);
+});
+
+test('a link shared from the feed is copied', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.onboard();
+  const title = await app.cardTitle();
+  await app.button('Share').click();
+  await app.button('Share link').click();
+
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(decodeURIComponent(await page.evaluate(() => navigator.clipboard.readText()))).toBe(
+    `https://en.wikipedia.org/wiki/${title.replaceAll(' ', '_')}`,
+  );
+});
+
+test('a capture that cannot load offline says so, and works once back', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.onboard();
+  await context.setOffline(true);
+  await app.button('Share').click();
+  await app.button('Share image').click();
+  await expect(page.getByRole('alert')).toContainText("The image couldn't be shared.");
+
+  await context.setOffline(false);
+  await sharedImage(app);
+});
