@@ -87,7 +87,7 @@ export type TextKind =
   | 'item'
   /** What a definition defines. */
   | 'term'
-  /** A hatnote: "For other uses, see…". */
+  /** A hatnote or a notice: "For other uses, see…", "This article is disputed". */
   | 'note'
   /** Preformatted: its spaces and line breaks count. */
   | 'code'

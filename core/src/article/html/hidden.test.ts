@@ -1,4 +1,4 @@
-import { articleOf } from '../../../test/articles';
+import { articleOf, outlineOf } from '../../../test/articles';
 import { articleText } from '../text';
 
 const shown = (html) => articleText(articleOf(html));
@@ -14,7 +14,7 @@ test.each([
   '<table style="display:none"><tr><td>x</td></tr></table>',
   '<div class="navbox">x</div>',
   '<div role="navigation">x</div>',
-  '<table class="metadata ambox"><tr><td>x</td></tr></table>',
+  '<table class="ambox"><tr><td class="mbox-image">x</td></tr></table>',
   '<span class="pcs-edit-section-link-container">x</span>',
   '<span class="mw-cite-backlink">x</span>',
   '<audio>x</audio>',
@@ -33,4 +33,11 @@ test.each([
     <div class="pcs-collapse-table-collapsed-bottom">Close</div></div>`,
 ])('%s is only collapsed, and is kept', (html) => {
   expect(shown(html)).toBe('x');
+});
+
+test('a warning about the article is kept, as a note', () => {
+  const html = `<table class="ambox" role="presentation"><tr>
+    <td class="mbox-image">!</td><td><div class="mbox-text-span">Disputed.</div></td></tr></table>`;
+
+  expect(outlineOf(html)).toEqual(['note: Disputed.']);
 });

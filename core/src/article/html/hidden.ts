@@ -20,8 +20,8 @@ export const HIDDEN_CLASSES = nameSet(
   'pcs-ref-backlink-container mw-cite-backlink taxobox-edit-taxonomy',
   // Navigation.
   'navbox navbar toc catlinks printfooter mw-jump-link mw-header mw-footer mw-indicators',
-  // Notices for editors.
-  'ambox asbox mw-ext-cite-error cs1-visible-error',
+  // Messages for editors, and the icons of notices.
+  'mw-ext-cite-error cs1-visible-error mbox-image mbox-imageright',
 );
 
 /** These start out with `display: none`, but only until a tap, or in favour of a picture. */

@@ -64,7 +64,7 @@ export const TAG_RULES = byName({
 
 /** These apply before the rule of the element's tag. */
 export const CLASS_RULES = byName({
-  'hatnote dablink rellink': blockOf('note'),
+  'hatnote dablink rellink mbox-text-span asbox-body': blockOf('note'),
   'references reflist refbegin citation': references,
   infobox,
   sidebar,
