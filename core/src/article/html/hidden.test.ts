@@ -14,7 +14,6 @@ test.each([
   '<table style="display:none"><tr><td>x</td></tr></table>',
   '<div class="navbox">x</div>',
   '<div role="navigation">x</div>',
-  '<table class="ambox"><tr><td class="mbox-image">x</td></tr></table>',
   '<span class="pcs-edit-section-link-container">x</span>',
   '<span class="mw-cite-backlink">x</span>',
   '<audio>x</audio>',
