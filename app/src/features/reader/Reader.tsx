@@ -15,9 +15,9 @@ import { createScroller } from './list/scroller';
 import { useRows } from './list/useRows';
 import { useBody } from './loading/useBody';
 import { FoundContext, PageContext } from './pageContext';
+import { AsideView } from './tools/AsideView';
 import { FindBar } from './tools/FindBar';
 import { ReaderBar } from './tools/ReaderBar';
-import { ReaderSheet } from './tools/ReaderSheet';
 import { TextSizeBar } from './tools/TextSizeBar';
 import { useAside } from './tools/useAside';
 import { useFind } from './tools/useFind';
@@ -40,7 +40,7 @@ export function Reader({ opened, anchor }: Props): ReactElement {
     scroller,
     () => anchor ?? articles.getState().position(card.id),
   );
-  const { aside, setAside, goTo, follow } = useAside(body.blocks, jumpTo);
+  const { aside, setAside, goTo, follow, view } = useAside(body.blocks, jumpTo);
   const find = useFind(body.blocks, jumpTo);
   const [sizing, setSizing] = useState(false);
 
@@ -51,8 +51,8 @@ export function Reader({ opened, anchor }: Props): ReactElement {
   const fontSize = useStore(settings, (state) => textPoints(state.textSize));
   const [tableScrolls] = useState(() => createTableScrolls(services.clock));
   const page = useMemo(
-    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow }),
-    [card.lang, fontSize, width, tableScrolls, follow],
+    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow, view }),
+    [card.lang, fontSize, width, tableScrolls, follow, view],
   );
 
   const bar = (
@@ -88,7 +88,7 @@ export function Reader({ opened, anchor }: Props): ReactElement {
       </Screen>
 
       {aside && (
-        <ReaderSheet
+        <AsideView
           aside={aside}
           card={card}
           body={body}

@@ -1,11 +1,11 @@
 import type { Match } from '@learning-feed/core/article/find';
-import type { Link } from '@learning-feed/core/article/model';
+import type { Figure, Link } from '@learning-feed/core/article/model';
 import type { Language } from '@learning-feed/core/model/language';
 import { createContext, useContext } from 'react';
 import type { TableScrolls } from './blocks/tableScrolls';
 
 /** What every block of an open article needs to know. */
-export interface Page {
+interface Page {
   lang: Language;
   /** Of body text, in points, before the system's font scale. */
   fontSize: number;
@@ -13,6 +13,7 @@ export interface Page {
   width: number;
   tableScrolls: TableScrolls;
   follow(link: Link): void;
+  view(figure: Figure): void;
 }
 
 export interface Found {

@@ -9,9 +9,6 @@ export function useOpenArticle(): (article: Card | Routes['Reader']) => void {
   const navigation = useAppNavigation();
 
   return (article) => {
-    // The second tap of a double tap arrives when this screen is already covered.
-    if (!navigation.isFocused()) return;
-
     const { lang, title } = article;
     if ('hook' in article) queries.setQueryData(cardKey(lang, title), article);
     navigation.push('Reader', 'hook' in article ? { lang, title } : article);

@@ -8,24 +8,33 @@ import { useClassified } from './loading/useClassified';
 import { useRelated } from './loading/useRelated';
 import { createVisitStore, type VisitStore } from './visitStore';
 
+/** From this much progress on, the related cards are worth their request. */
+const NEAR_THE_END = 0.8;
+
 /** The visit that this screen is, and its card with as much of a category as is known. */
 export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: Card } {
   const stores = useStores();
+  const { profile, feed } = stores;
   const [visit] = useState(() => createVisitStore(stores, opened));
   const classified = useClassified(opened, body);
-  const counted = useStore(visit, (state) => state.counted);
   const card = classified ?? opened;
+  const failed = body.status === 'failed';
 
   useFocusEffect(visit.getState().attend);
-  useEffect(() => {
-    if (classified) visit.getState().classify(classified);
-  }, [visit, classified]);
 
-  // The feed follows up on what was read, also if the reader never reaches the related cards.
-  const { data: related } = useRelated(card, counted);
   useEffect(() => {
-    if (classified && related) stores.feed.getState().offerRelated(classified, related);
-  }, [stores, classified, related]);
+    if (!classified) return;
+    visit.getState().classify(classified);
+    // An opening moves the weights only once, so it waits if a retry may yet bring a category.
+    if (classified.category !== null || !failed) profile.getState().signal(classified, 'open');
+  }, [visit, profile, classified, failed]);
+
+  const wantsRelated = useStore(visit, (state) => state.counted || state.progress >= NEAR_THE_END);
+  const { data: related } = useRelated(card, wantsRelated && !failed);
+
+  useEffect(() => {
+    if (classified && related) feed.getState().offerRelated(classified, related);
+  }, [feed, classified, related]);
 
   return { visit, card };
 }

@@ -26,11 +26,11 @@ interface VisitState {
 
 export type VisitStore = StoreApi<VisitState>;
 
-type Needs = Pick<Stores, 'services' | 'device' | 'profile' | 'library' | 'progress' | 'articles'>;
+type Needs = Pick<Stores, 'services' | 'device' | 'library' | 'progress' | 'articles'>;
 
 /** One opening of an article: times it, counts it as a read, and remembers where it ended. */
 export function createVisitStore(
-  { services: { clock }, device, profile, library, progress, articles }: Needs,
+  { services: { clock }, device, library, progress, articles }: Needs,
   opened: Card,
 ): VisitStore {
   let classified: Card | null = null;
@@ -84,7 +84,6 @@ export function createVisitStore(
 
     classify(settled) {
       classified = settled;
-      profile.getState().signal(settled, 'open');
       update();
     },
 

@@ -1,4 +1,4 @@
-import type { Picture } from '@learning-feed/core/article/model';
+import type { Figure } from '@learning-feed/core/article/model';
 import type { Size } from '@learning-feed/core/picture/framing';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
@@ -7,19 +7,16 @@ import { useMessages } from '../../../i18n/useMessages';
 import { PLATE, radius, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { WikiImage } from '../../../ui/WikiImage';
-import { PictureViewer } from '../../picture/PictureViewer';
 import { usePage } from '../pageContext';
 
-/** The plate comes with the picture, so that a dark page has no bright gaps while it loads. */
-export function PlatedImage({
-  url,
-  alt,
-  size,
-}: {
+interface ImageProps {
   url: string;
   alt?: string;
   size: Size;
-}): ReactElement {
+}
+
+/** The plate comes with the picture, so that a dark page has no bright gaps while it loads. */
+export function PlatedImage({ url, alt, size }: ImageProps): ReactElement {
   const [loaded, setLoaded] = useState(false);
 
   return (
@@ -29,40 +26,22 @@ export function PlatedImage({
   );
 }
 
-interface Props {
-  picture: Picture;
-  caption: string;
-  size: Size;
-}
-
 /** A picture that opens full screen. */
-export function ArticlePicture({ picture, caption, size }: Props): ReactElement {
+export function ArticlePicture({ figure, size }: { figure: Figure; size: Size }): ReactElement {
   const t = useMessages();
   const theme = useTheme();
-  const { lang } = usePage();
-  const [viewing, setViewing] = useState(false);
+  const { view } = usePage();
+  const { url, alt } = figure.picture;
 
   return (
-    <View style={size}>
-      <Touchable
-        aria-label={t.picture.view(picture.alt)}
-        onPress={() => setViewing(true)}
-        style={[styles.frame, { backgroundColor: theme.line }]}
-      >
-        <ImageIcon size={24} color={theme.muted} style={styles.icon} />
-        <PlatedImage url={picture.url} size={size} />
-      </Touchable>
-
-      {viewing && (
-        <PictureViewer
-          lang={lang}
-          url={picture.largeUrl}
-          caption={caption || picture.alt}
-          standIn={{ size, image: <WikiImage url={picture.url} style={StyleSheet.absoluteFill} /> }}
-          onClose={() => setViewing(false)}
-        />
-      )}
-    </View>
+    <Touchable
+      aria-label={t.picture.view(alt)}
+      onPress={() => view(figure)}
+      style={[styles.frame, size, { backgroundColor: theme.line }]}
+    >
+      <ImageIcon size={24} color={theme.muted} style={styles.icon} />
+      <PlatedImage url={url} size={size} />
+    </Touchable>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Figure, Picture } from '@learning-feed/core/article/model';
-import { plainText } from '@learning-feed/core/article/text';
 import type { Size } from '@learning-feed/core/picture/framing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,18 +15,13 @@ function fitted({ width, height }: Picture, room: Size): Size {
   return { width: width * scale, height: height * scale };
 }
 
-function Captioned({
-  figure: { picture, caption },
-  room,
-}: {
-  figure: Figure;
-  room: Size;
-}): ReactElement {
+function Captioned({ figure, room }: { figure: Figure; room: Size }): ReactElement {
+  const { picture, caption } = figure;
   const size = fitted(picture, room);
 
   return (
     <View style={[styles.figure, { width: room.width }]}>
-      <ArticlePicture picture={picture} caption={plainText(caption)} size={size} />
+      <ArticlePicture figure={figure} size={size} />
       {caption.length > 0 && (
         <Prose
           runs={caption}

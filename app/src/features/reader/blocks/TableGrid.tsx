@@ -1,9 +1,12 @@
 import type { Cell, TableBlock } from '@learning-feed/core/article/model';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useTheme } from '../../../ui/theme';
-import { Prose } from '../text/Prose';
-import { CELL_PADDING, sum } from './columnEdges';
+import { sum } from './columnEdges';
+import { TableCell } from './TableCell';
+
+/** A row of empty cells is there for its colours. */
+const LOWEST_ROW = 14;
 
 type OnLayout = (event: LayoutChangeEvent) => void;
 
@@ -26,40 +29,6 @@ function useHeights(): [Partial<Record<number, number>>, (view: number) => OnLay
 
 const range = (from: number, length: number): number[] =>
   Array.from({ length }, (_, offset) => from + offset);
-
-interface CellProps {
-  cell: Cell;
-  width: number;
-  place: ViewStyle;
-  onContentLayout?: OnLayout;
-}
-
-function TableCell({ cell, width, place, onContentLayout }: CellProps): ReactElement {
-  const theme = useTheme();
-  const tint = cell.tint ?? (cell.header ? theme.muted : null);
-
-  return (
-    <View role="cell" style={[styles.cell, place, { width, borderColor: theme.line }]}>
-      {tint !== null && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: tint, opacity: cell.tint ? 0.22 : 0.09 },
-          ]}
-        />
-      )}
-      <View onLayout={onContentLayout} style={styles.content}>
-        {cell.runs.length > 0 && (
-          <Prose
-            runs={cell.runs}
-            voice={cell.header ? 'dataTitle' : 'data'}
-            room={width - 2 * CELL_PADDING - 1}
-          />
-        )}
-      </View>
-    </View>
-  );
-}
 
 interface Props {
   block: TableBlock;
@@ -104,7 +73,7 @@ export function TableGrid({ block: { cells, rowCount, firstRow }, edges }: Props
         key={cell.column}
         {...props}
         place={place}
-        onContentLayout={measureText(spanning.indexOf(cell))}
+        onTextLayout={measureText(spanning.indexOf(cell))}
       />
     );
   }
@@ -121,7 +90,7 @@ export function TableGrid({ block: { cells, rowCount, firstRow }, edges }: Props
         key={row}
         role="row"
         onLayout={needs.length > 0 ? measureRow(row) : undefined}
-        style={[styles.row, { minHeight: Math.ceil(Math.max(0, ...needs)) }]}
+        style={[styles.row, { minHeight: Math.ceil(Math.max(LOWEST_ROW, ...needs)) }]}
       >
         {cells.filter((cell) => cell.row === row).map(drawCell)}
       </View>
@@ -146,6 +115,4 @@ const styles = StyleSheet.create({
   table: { borderLeftWidth: 1 },
   top: { borderTopWidth: 1 },
   row: { flexDirection: 'row', pointerEvents: 'box-none' },
-  cell: { borderRightWidth: 1, borderBottomWidth: 1 },
-  content: { paddingHorizontal: CELL_PADDING, paddingVertical: 6 },
 });

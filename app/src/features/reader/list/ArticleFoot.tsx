@@ -19,7 +19,7 @@ const MOST_RELATED = 5;
 function Related({ card }: { card: Card }): ReactElement | null {
   const t = useMessages();
   const openArticle = useOpenArticle();
-  const { data, isPending, isError, refetch } = useRelated(card, true);
+  const { data, isPending, isError, refetch } = useRelated(card);
   const cards = data?.filter(isFit).slice(0, MOST_RELATED);
   if (cards?.length === 0) return null;
 

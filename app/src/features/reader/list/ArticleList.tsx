@@ -16,7 +16,7 @@ import type { Scroller } from './scroller';
 import { Summary } from './Summary';
 import type { Rows } from './useRows';
 
-const USUAL_ROW_HEIGHT = 200;
+const USUAL_ROW_HEIGHT = 120;
 const DRAW_DISTANCE = 600;
 
 interface Props extends Omit<Rows, 'jumpTo'> {

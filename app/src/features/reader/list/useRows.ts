@@ -6,7 +6,7 @@ import { foldsOf, rowsOf, type Fold, type Row } from './rows';
 import type { Destination, Scroller } from './scroller';
 
 /** Where a visit starts, unless at the top: the anchor of a link, or where the last one ended. */
-export type Start = string | Position | undefined;
+type Start = string | Position | undefined;
 
 export interface Rows {
   rows: readonly Row[];

@@ -6,7 +6,7 @@ import { useProblem, type Problem } from './problem';
 
 export const cardKey = (lang: Language, title: string): string[] => ['card', lang, title];
 
-export interface CardLookup {
+interface CardLookup {
   card: Card | undefined;
   problem: Problem | null;
   retry(): void;

@@ -5,11 +5,8 @@ import { useStores } from '../../../shell/storesContext';
 /** More than are shown, since some are unfit and the feed can use the rest. */
 const FETCHED = 10;
 
-/** Articles like this one. They are fetched only when `wanted`: a glance is not worth a request. */
-export function useRelated(
-  { id, lang, title }: Card,
-  wanted: boolean,
-): UseQueryResult<Candidate[]> {
+/** Articles like this one. Nothing is fetched until one of its callers says that they are `wanted`. */
+export function useRelated({ id, lang, title }: Card, wanted = false): UseQueryResult<Candidate[]> {
   const { wikipedia } = useStores();
 
   return useQuery({

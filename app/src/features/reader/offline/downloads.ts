@@ -16,7 +16,7 @@ const PICTURE_TRIES = 5;
 
 type Outcome = 'done' | 'later' | 'no-room';
 
-export interface Downloads {
+interface Downloads {
   /** What the reader has just saved here. It goes first, and at once. */
   addNew(saves: readonly SavedArticle[]): void;
   /** What came by sync or from a backup. */

@@ -11,6 +11,6 @@ export function InlinePicture({ picture, room }: { picture: Picture; room: numbe
   return Math.min(size.width, size.height) < TOUCH_TARGET ? (
     <PlatedImage url={picture.url} alt={picture.alt} size={size} />
   ) : (
-    <ArticlePicture picture={picture} caption="" size={size} />
+    <ArticlePicture figure={{ picture, caption: [] }} size={size} />
   );
 }

@@ -21,12 +21,14 @@ export function FindBar({ typed, found: { matches, current }, type, step }: Find
     <ToolTray>
       <View style={styles.steps}>
         <IconButton
+          repeats
           icon={ChevronUp}
           label={t.reader.previousMatch}
           disabled={!current}
           onPress={() => step(-1)}
         />
         <IconButton
+          repeats
           icon={ChevronDown}
           label={t.reader.nextMatch}
           disabled={!current}

@@ -25,7 +25,7 @@ export function TextSizeBar({ onClose }: { onClose(): void }): ReactElement {
   return (
     <ToolTray>
       <View style={styles.bar}>
-        <IconButton disc icon={AArrowDown} label={t.reader.smallerText} {...stepping(-1)} />
+        <IconButton disc repeats icon={AArrowDown} label={t.reader.smallerText} {...stepping(-1)} />
         <View style={styles.scale}>
           <AppText variant="smallLabel" centred aria-live="polite">
             {t.reader.points(textPoints(textSize))}
@@ -42,7 +42,7 @@ export function TextSizeBar({ onClose }: { onClose(): void }): ReactElement {
             ))}
           </View>
         </View>
-        <IconButton disc icon={AArrowUp} label={t.reader.largerText} {...stepping(1)} />
+        <IconButton disc repeats icon={AArrowUp} label={t.reader.largerText} {...stepping(1)} />
         <IconButton icon={X} label={t.common.close} onPress={onClose} />
       </View>
     </ToolTray>

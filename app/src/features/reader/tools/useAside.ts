@@ -1,17 +1,18 @@
 import { blockOfAnchor } from '@learning-feed/core/article/contents';
-import type { Block, Link } from '@learning-feed/core/article/model';
+import type { Block, Figure, Link } from '@learning-feed/core/article/model';
 import { useCallback, useState } from 'react';
 import { useOpenUrl } from '../../../shell/useOpenUrl';
 import type { Destination } from '../list/scroller';
-import type { Aside } from './ReaderSheet';
+import type { Aside } from './AsideView';
 
 interface Asides {
-  /** What the sheet shows, if it is open. */
+  /** What lies over the article, if anything does. */
   aside: Aside | null;
   setAside(aside: Aside | null): void;
-  /** Closes the sheet and goes to a block. */
+  /** Closes the aside and goes to a block. */
   goTo(block: number): void;
   follow(link: Link): void;
+  view(figure: Figure): void;
 }
 
 export function useAside(
@@ -43,5 +44,7 @@ export function useAside(
     [blocks, goTo, openUrl],
   );
 
-  return { aside, setAside, goTo, follow };
+  const view = useCallback((figure: Figure) => setAside({ kind: 'picture', figure }), []);
+
+  return { aside, setAside, goTo, follow, view };
 }

@@ -1,10 +1,14 @@
 import { sourceOf } from '@learning-feed/core/article/contents';
-import type { Link } from '@learning-feed/core/article/model';
+import type { Figure, Link } from '@learning-feed/core/article/model';
+import { plainText } from '@learning-feed/core/article/text';
 import type { Card } from '@learning-feed/core/model/card';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
 import { Sheet } from '../../../ui/Sheet';
+import { WikiImage } from '../../../ui/WikiImage';
+import { PictureViewer } from '../../picture/PictureViewer';
 import { LoadingLines } from '../loading/LoadingLines';
 import type { Body } from '../loading/useBody';
 import { Prose } from '../text/Prose';
@@ -13,7 +17,9 @@ import { LinkPreview } from './LinkPreview';
 import { OriginalButton } from './OriginalButton';
 
 export type Aside =
-  { kind: 'contents'; topBlock: number } | Extract<Link, { kind: 'article' | 'reference' }>;
+  | { kind: 'contents'; topBlock: number }
+  | { kind: 'picture'; figure: Figure }
+  | Extract<Link, { kind: 'article' | 'reference' }>;
 
 interface Props {
   aside: Aside;
@@ -23,8 +29,8 @@ interface Props {
   onClose(): void;
 }
 
-/** One sheet serves them all, since iOS cannot present a second while a first is on its way out. */
-export function ReaderSheet({ aside, card, body, onJump, onClose }: Props): ReactElement {
+/** A link in a source reuses its sheet, since iOS cannot present one while another is leaving. */
+export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactElement {
   const t = useMessages();
   const original = <OriginalButton card={card} onLeave={onClose} />;
 
@@ -36,6 +42,21 @@ export function ReaderSheet({ aside, card, body, onJump, onClose }: Props): Reac
           {original}
         </Sheet>
       );
+
+    case 'picture': {
+      const { picture, caption } = aside.figure;
+      const image = <WikiImage url={picture.url} style={StyleSheet.absoluteFill} />;
+
+      return (
+        <PictureViewer
+          lang={card.lang}
+          url={picture.largeUrl}
+          caption={plainText(caption) || picture.alt}
+          standIn={{ image, size: picture }}
+          onClose={onClose}
+        />
+      );
+    }
 
     case 'article':
       return (
