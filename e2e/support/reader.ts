@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 import { en, type Messages } from '../../app/src/i18n/en';
+import { TIDE_MILL_LEAD, tideMillHtml } from '../../app/test/tideMill';
+import { landscapeFile } from '../../dev/wikipedia/endless/landscapes';
+import type { StandIn } from '../../dev/wikipedia/standIn';
 import type { AppDriver } from './appDriver';
 
 /** The scrolling article of the reader in view. */
@@ -40,4 +43,32 @@ export async function readCurrentCard(app: AppDriver, t: Messages = en) {
   await expect(app.page.getByRole('status').getByText(/\+\d+ XP/)).toBeVisible({ timeout: 15_000 });
   await app.button(t.common.back).click();
   return title;
+}
+
+export const PAGE_IDS = { tideMill: 70_000_001, millpond: 70_000_002 };
+
+/** Adds a long article with a picture, and the short one that its links lead to. */
+export function addTideMill(wiki: StandIn) {
+  wiki.addPage('en', {
+    id: PAGE_IDS.tideMill,
+    title: 'Tide mill',
+    lead: TIDE_MILL_LEAD,
+    html: tideMillHtml(12),
+    picture: landscapeFile('Mill.jpg'),
+  });
+  wiki.addPage('en', {
+    id: PAGE_IDS.millpond,
+    title: 'Millpond',
+    lead: 'A millpond holds the water that a mill will use.',
+    redirects: ['Mill dam'],
+    topics: ['engineering'],
+    form: 'parsoid',
+  });
+}
+
+export async function openBySearch(app: AppDriver, title: string) {
+  await app.tab('Search').click();
+  await app.page.getByRole('searchbox').fill(title);
+  await app.button(title).click();
+  await wholeArticle(app);
 }

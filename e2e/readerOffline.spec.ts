@@ -1,0 +1,76 @@
+import { TIDE_MILL_LEAD } from '../app/test/tideMill';
+import { expect, test } from './support/fixtures';
+import { addTideMill, article, openBySearch, scrollArticle } from './support/reader';
+
+test('a saved article that was never opened reads in full, with its picture, without Wikipedia', async ({
+  app,
+  page,
+  wiki,
+}) => {
+  addTideMill(wiki);
+  const lead = 'A weir holds back a river, as does a <a href="./Tide_mill">tidal cousin</a>.';
+  wiki.addPage('en', {
+    title: 'Weir',
+    lead: 'A weir holds back a river.',
+    html: `<html><section><p>${lead}</p></section></html>`,
+  });
+  await app.onboard();
+  await openBySearch(app, 'Weir');
+
+  await page.getByRole('link', { name: 'tidal cousin' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  const waitingDownloads = () =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/downloads/')));
+  await expect.poll(waitingDownloads).toEqual([]);
+
+  // Routing also turns off the browser's cache, so the picture can come only from the app's copy.
+  await page.route(`${wiki.origin}/**`, (route) => route.abort());
+  await app.launch('/library');
+  await app.button(/^Tide mill/).click();
+
+  await expect(article(app).getByText(TIDE_MILL_LEAD)).toBeVisible();
+  await expect(article(app).locator('img[src^="blob:"]').first()).toBeAttached();
+  await scrollArticle(app, 1);
+  await expect(page.getByRole('link', { name: 'dam 12' })).toBeInViewport();
+});
+
+test('offline, the reader shows the summary and says why, and the rest follows the connection', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.onboard();
+  const title = await app.cardTitle();
+  await context.setOffline(true);
+
+  await app.button('Open').click();
+  await expect(article(app).getByRole('heading', { name: title })).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(/You're offline.*only the summary/);
+  await expect(app.button('Contents')).toBeDisabled();
+
+  await context.setOffline(false);
+  await expect(page.getByText(/\d+ min read/)).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('the lead is there before any reply, and a failure offers Retry', async ({
+  app,
+  page,
+  wiki,
+}) => {
+  addTideMill(wiki);
+  await app.onboard();
+
+  wiki.behave({ fault: 'hanging', match: /html\// });
+  await app.launch('/read/en/Tide%20mill');
+  await expect(page.getByText(TIDE_MILL_LEAD, { exact: true })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+
+  wiki.behave({ fault: 'failing', match: /html\// });
+  await page.reload();
+  await expect(page.getByText('Wikipedia is busy')).toBeVisible();
+
+  wiki.behave();
+  await app.button('Retry').click();
+  await expect(app.button('Quick facts')).toBeVisible();
+});
