@@ -49,7 +49,7 @@ export interface TopicSearch {
 
 export interface DailyPicks {
   featured: Candidate | null;
-  events: { year: number; text: string; candidates: Candidate[] }[];
+  events: { year: number; text: string; candidate: Candidate }[];
 }
 
 export interface SearchHit {

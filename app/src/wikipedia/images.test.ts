@@ -25,6 +25,9 @@ test('a thumbnail narrows but never widens, and an original is left alone', () =
 });
 
 test('the sharpest thumbnail has a listed width below that of its original', () => {
-  expect(sharpest(thumbnail(330), 4000)).toBe(thumbnail(960));
-  expect(sharpest(thumbnail(330), 960)).toBe(thumbnail(500));
+  const square = (width) => ({ source: thumbnail(width), width, height: width });
+
+  expect(sharpest(square(330), 4000)).toEqual(square(960));
+  expect(sharpest(square(330), 960)).toEqual(square(500));
+  expect(sharpest(square(330), 300)).toEqual(square(330));
 });

@@ -1,3 +1,4 @@
+import type { Size } from '@learning-feed/core/picture/framing';
 import type { WikipediaAddress } from '../services';
 
 /** Wikimedia refuses any other thumbnail width, up to the 960 pixels that a card needs. */
@@ -17,22 +18,33 @@ export function withoutQuery(url: string): string {
   return url.replace(/\?.*/, '');
 }
 
-/** The same thumbnail, no wider than this. An original stays as it is. */
-export function narrowed(url: string, width: Width): string {
-  return url.replace(THUMBNAIL_WIDTH, (whole, before: string, present: string, after: string) =>
-    Number(present) > width ? `${before}${width}${after}` : whole,
+function atWidth(url: string, width: number): string {
+  return url.replace(
+    THUMBNAIL_WIDTH,
+    (_whole, before: string, _width, after: string) => `${before}${width}${after}`,
   );
 }
 
-/** The same thumbnail at the best width for a card that its original is known to exceed. */
-export function sharpest(url: string, originalWidth: number): string {
-  const width = WIDTHS.find((listed) => listed < originalWidth);
-  if (width === undefined) return url;
+/** The same thumbnail, no wider than this. An original stays as it is. */
+export function narrowed(url: string, width: Width): string {
+  const [, , present] = THUMBNAIL_WIDTH.exec(url) ?? [];
+  return Number(present) > width ? atWidth(url, width) : url;
+}
 
-  return url.replace(
-    THUMBNAIL_WIDTH,
-    (_whole, before: string, _present, after: string) => `${before}${width}${after}`,
-  );
+interface Thumbnail extends Size {
+  source: string;
+}
+
+/** The same thumbnail at the greatest width that its original exceeds. An original stays as it is. */
+export function sharpest(thumbnail: Thumbnail, originalWidth: number): Thumbnail {
+  const width = WIDTHS.find((listed) => listed < originalWidth) ?? 0;
+  if (width <= thumbnail.width || !THUMBNAIL_WIDTH.test(thumbnail.source)) return thumbnail;
+
+  return {
+    source: atWidth(thumbnail.source, width),
+    width,
+    height: Math.round((thumbnail.height * width) / thumbnail.width),
+  };
 }
 
 /** Which file an address shows, whichever host serves it. */

@@ -3,6 +3,7 @@ import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model
 import type { Candidate } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import { classify } from '@learning-feed/core/model/topic';
+import { isFit } from '@learning-feed/core/text/fit';
 import type { DailyPicks } from '../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../feedNeeds';
 import type { Intake } from './intake';
@@ -33,17 +34,13 @@ export function createDaily(needs: Needs): (lang: Language) => Promise<void> {
       chosen.push({ candidate: featured, origin: { kind: 'featured', date } });
     }
 
-    // An event's first page is its subject. Its sentence goes on the card, so that must be fit too.
-    const usable = events
-      .flatMap(({ candidates: [candidate], ...event }) =>
-        candidate ? { candidate, ...event } : [],
-      )
-      .filter(
-        ({ candidate }) => candidate.card.id !== featured?.card.id && intake.isWelcome(candidate),
-      )
-      .filter(({ candidate, text }) =>
-        intake.isWelcome({ ...candidate, card: { ...candidate.card, lead: text } }),
-      );
+    // An event's sentence goes on the card, so that must be fit too.
+    const usable = events.filter(
+      ({ candidate, text }) =>
+        candidate.card.id !== featured?.card.id &&
+        intake.isWelcome(candidate) &&
+        isFit({ ...candidate, card: { ...candidate.card, lead: text } }),
+    );
 
     const event = usable.find(({ candidate }) => candidate.card.imageUrl) ?? usable[0];
     if (event) {
