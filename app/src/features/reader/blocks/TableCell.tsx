@@ -5,19 +5,18 @@ import { useTheme, type Theme } from '../../../ui/theme';
 import { Prose } from '../text/Prose';
 import { CELL_PADDING } from './columnEdges';
 
-/** How far a tint may take any channel from the surface's, out of 255, for links to keep 4.5:1. */
-const MOST_SHIFT = { light: 56, dark: 42 };
+/** The opacity of the tint that lies furthest from the surface. Links keep 4.5:1 on it. */
+const FAINTEST = { light: 0.22, dark: 0.16 };
 
-/** The page chose its colours for a light ground, and for text of its own choosing. */
+/** The page chose its colours for a light ground. There the pale ones can stay almost as they are. */
 function groundOf({ tint, header }: Cell, theme: Theme): string | undefined {
   const argb = processColor(tint ?? undefined);
   if (typeof argb !== 'number' || argb >>> 24 === 0) return header ? `${theme.muted}18` : undefined;
 
   const channels = [16, 8, 0].map((shift) => (argb >> shift) & 255);
-  const opacity = theme.dark
-    ? MOST_SHIFT.dark / Math.max(...channels)
-    : MOST_SHIFT.light / (255 - Math.min(...channels));
-  return `rgba(${channels.join(', ')}, ${Math.min(1, opacity)})`;
+  const depth = 1 - Math.min(...channels) / 255;
+  const opacity = theme.dark ? FAINTEST.dark : 1 / (1 - depth + depth / FAINTEST.light);
+  return `rgba(${channels.join(', ')}, ${opacity})`;
 }
 
 interface Props {

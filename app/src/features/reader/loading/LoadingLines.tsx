@@ -8,7 +8,7 @@ export function LoadingLines(): ReactElement {
   const t = useMessages();
 
   return (
-    <View role="progressbar" aria-label={t.common.loading} style={styles.lines}>
+    <View accessible role="progressbar" aria-label={t.common.loading} style={styles.lines}>
       <Skeleton />
       <Skeleton width="94%" />
       <Skeleton />
