@@ -6,6 +6,7 @@ import { sentencesOf } from './sentences';
 import { isSignpost } from './signposts';
 
 const STUB_BYTES = 4000;
+const STUB_LEAD_LENGTH = 200;
 
 /** Lines of the form "Name – what it is". */
 const TWO_ENTRIES = /^(?:[^\n.(\d]{1,50} [–—-] .*(?:\n|$)){2}/;
@@ -18,6 +19,11 @@ type Judged = Omit<Candidate, 'card'> & {
 function hasProse(text: string, title: string): boolean {
   if (!/\p{L}/u.test(text) || text === title || TWO_ENTRIES.test(text)) return false;
   return /[.!?…]["”’')]?$|\p{Ll}{3}\. /mu.test(text) || !/\n|:$/.test(text);
+}
+
+/** The best guess for a random page, which comes without its length and is a stub more often than not. */
+export function opensLikeStub({ lead, lang }: Pick<Card, 'lead' | 'lang'>): boolean {
+  return lead.length < STUB_LEAD_LENGTH || sentencesOf(lead.replaceAll('\n', ' '), lang).length < 2;
 }
 
 /** Whether an article may be put before a reader who did not ask for it. */

@@ -4,6 +4,7 @@ import { byCategory, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { shuffled, type Random } from '@learning-feed/core/model/random';
 import type { Topic } from '@learning-feed/core/model/topic';
+import { opensLikeStub } from '@learning-feed/core/text/fit';
 import { DRAWS, LOOSEST, type Ask, type ContentSource } from '../../../wikipedia/contentSource';
 
 /** Sources of one route fail together. */
@@ -32,10 +33,8 @@ const SHORT_REPLY = 15;
 const TOO_FEW = 5;
 /** Once so many topics have proved thin, filtering the others would only waste requests. */
 const THIN_EDITION = 3;
-/** A random page comes without its length, so a lead this short has to mark a stub. */
-const STUB_LEAD = 150;
 /** How many replies in a row may bring nothing new. */
-const PATIENCE = { topic: 2, similar: 2, random: 6 };
+const PATIENCE = { topic: 2, similar: 2, random: 12 };
 
 export function createSources(wikipedia: ContentSource, lang: Language, random: Random): Sources {
   const searches: Partial<Record<Topic, Source>> = {};
@@ -122,7 +121,7 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
 
   const anyPage = untilBlank('random', async (ask) => {
     const candidate = await wikipedia.random(lang, ask);
-    return candidate.bytes === null && candidate.card.lead.length < STUB_LEAD ? [] : [candidate];
+    return opensLikeStub(candidate.card) ? [] : [candidate];
   });
 
   const topic = (name: Topic): Source => (searches[name] ??= topicSearch(name));

@@ -66,11 +66,12 @@ describe('the order of sources', () => {
   test('random pages are the last resort, and one-line ones are passed over', async () => {
     let pageId = 0;
     const long = 'It is a subject with a long and winding history. '.repeat(5).trim();
+    const oneLine = `It is a village${' in a district of a province'.repeat(9)}.`;
     const random = async () => ({
       ...makeCandidate(++pageId, {
         category: null,
         topic: null,
-        ...(pageId % 2 === 0 && { lead: long }),
+        lead: [long, oneLine, 'It is a village. It is small.'][pageId % 3],
       }),
       bytes: null,
     });
@@ -214,9 +215,9 @@ describe('the picks of the day', () => {
         {
           year: 1801,
           text: 'A list was drawn up.',
-          candidates: [{ ...pick(base + 1), disambiguation: true }],
+          candidate: { ...pick(base + 1), disambiguation: true },
         },
-        { year: 1902, text: 'A bridge was opened.', candidates: [pick(base + 2)] },
+        { year: 1902, text: 'A bridge was opened.', candidate: pick(base + 2) },
       ],
     };
   };
