@@ -2,7 +2,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { withoutSyntax } from '@learning-feed/core/search/query';
 import { readCandidates, readCredit, readSearch, readTopics } from './actionReplies';
 import { ContentError, type Ask, type ContentSource } from './contentSource';
-import { createGate, type ClientNeeds } from './gate';
+import { createGate, RateLimit, type ClientNeeds } from './gate';
 import { fetchText } from './http';
 import { fileOf } from './images';
 import { readArticle } from './replies';
@@ -49,8 +49,12 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       get(lang, requests.pagePath('summary', title), (text) => readSummary(lang, text).card, ask),
 
     articleHtml: (lang, title, ask) =>
-      get(lang, requests.pagePath('mobile-html', title), readArticle, ask).catch(() =>
-        get(lang, requests.pagePath('html', title), readArticle, ask),
+      get(lang, requests.pagePath('mobile-html', title), readArticle, ask).catch(
+        (error: unknown) => {
+          // Both routes count against one limit, and the lesser copy would be kept for offline reading.
+          if (error instanceof RateLimit) throw error;
+          return get(lang, requests.pagePath('html', title), readArticle, ask);
+        },
       ),
 
     topics: (lang, pageId, ask) => get(lang, requests.topicsPath(pageId), readTopics, ask),

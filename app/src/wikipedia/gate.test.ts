@@ -126,3 +126,21 @@ test('a cancelled request is not sent, and is no reason to back off', async () =
   expect(titles()).toEqual(['a', 'b']);
   expect(wikipedia.pausedFor()).toBe(0);
 });
+
+test('a rate limit is no reason to settle for Parsoid HTML', async () => {
+  const { wikipedia, sent } = connect();
+  const article = wikipedia.articleHtml('en', 'Moss').catch(({ fault }) => fault);
+  await sent[0].answer(429);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sent).toHaveLength(1);
+  expect(await article).toBe('busy');
+});
+
+test('a rate limit is obeyed even when the body of its reply is lost', async () => {
+  const { wikipedia, ask, sent } = connect();
+  ask('a');
+  await sent[0].answer(429, { 'Retry-After': '45' }, { then: (_, cut) => cut(new Error('Cut')) });
+
+  expect(wikipedia.pausedFor()).toBe(45_000);
+});

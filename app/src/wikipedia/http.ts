@@ -36,9 +36,8 @@ export async function fetchText(
       headers: services.wikipedia.headers,
       signal: attempt.signal,
     });
-    const text = await response.text();
     if (!response.ok) throw faultOf(response, services.clock.now());
-    return text;
+    return await response.text();
   } catch (error) {
     if (error instanceof ContentError) throw error;
     throw new ContentError(

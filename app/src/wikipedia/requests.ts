@@ -106,8 +106,9 @@ export function textSearchPath(words: string): string {
   return query({ ...ROW_FIELDS, ...search(words, 20), gsrinfo: 'suggestion', smaxage: HOUR });
 }
 
+/** Wikimedia's cache never keeps this reply, so only the device is asked to. */
 export function topicsPath(pageId: number): string {
-  return query({ pageids: pageId, prop: 'cirrusdoc', cdincludes: 'weighted_tags', smaxage: DAY });
+  return query({ pageids: pageId, prop: 'cirrusdoc', cdincludes: 'weighted_tags', maxage: DAY });
 }
 
 export function creditPath(fileName: string): string {
