@@ -10,7 +10,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import {
   pullReplySchema,
   pushReplySchema,
-  type PullReply,
+  type PulledPage,
   type PushReply,
 } from '@learning-feed/core/sync/protocol';
 import type { Row } from '@learning-feed/core/sync/rows';
@@ -26,7 +26,7 @@ export interface AccountApi {
   logout(refreshToken: string): Promise<unknown>;
   deleteAccount(token: string): Promise<unknown>;
   push(token: string, changes: Row[]): Promise<PushReply>;
-  pull(token: string, cursor: string | null): Promise<PullReply>;
+  pull(token: string, cursor: string | null): Promise<PulledPage>;
 }
 
 class Refused extends Error {

@@ -149,6 +149,25 @@ test('a row that the server refuses is set aside and blocks nothing', async () =
   expect(phone.sync().setAside).toBe(0);
 });
 
+test('a row from a later release blocks nothing, and arrives after an update', async () => {
+  const updated = tablet.network;
+  tablet.network = async (_route, send) =>
+    new Response((await (await send()).text()).replace('"space"', '"a-later-topic"'));
+  phone.save(1, makeCard(1, { topic: 'space' }));
+  phone.save(2);
+  await syncInTurn(phone, tablet);
+  phone.save(3);
+  await syncInTurn(phone, tablet);
+
+  expect(tablet.listed('saved')).toEqual([2, 3]);
+  expect(tablet.sync().phase).toBe('idle');
+
+  tablet.network = updated;
+  tablet.restart();
+  await tablet.syncNow();
+  expect(tablet.listed('saved')).toEqual([1, 2, 3]);
+});
+
 test('a pull that a full device could not store comes again', async () => {
   phone.save(1);
   await phone.syncNow();

@@ -1,14 +1,14 @@
-import { SYNC_LIMITS, type PullReply, type PushReply } from '@learning-feed/core/sync/protocol';
+import { SYNC_LIMITS, type PulledPage, type PushReply } from '@learning-feed/core/sync/protocol';
 import type { Row } from '@learning-feed/core/sync/rows';
 import type { Replica } from '../../storage/replica';
 import { refusalOf } from './accountApi';
+import type { Cursor } from './cursor';
 
 /** The server's copy, as one sign-in sees it. */
 interface Remote {
   push(rows: Row[]): Promise<PushReply>;
-  pull(cursor: string | null): Promise<PullReply>;
-  cursor(): string | null;
-  keepCursor(cursor: string | null): boolean;
+  pull(cursor: string | null): Promise<PulledPage>;
+  cursor: Cursor;
 }
 
 function mustStore(stored: boolean): void {
@@ -16,12 +16,16 @@ function mustStore(stored: boolean): void {
 }
 
 async function pull(replica: Replica, remote: Remote): Promise<void> {
-  let page: PullReply;
+  let page: PulledPage;
   do {
-    page = await remote.pull(remote.cursor());
+    page = await remote.pull(remote.cursor.read());
+    const readable = page.changes.filter((row) => row !== null);
+    // The others come again at every launch, until an update of the app can read them.
+    if (readable.length < page.changes.length) remote.cursor.stopStoring();
+
     // Rows first: a crash between the two then repeats a page instead of skipping one.
-    mustStore(replica.mergePulled(page.changes));
-    mustStore(remote.keepCursor(page.cursor));
+    mustStore(replica.mergePulled(readable));
+    mustStore(remote.cursor.moveTo(page.cursor));
   } while (page.more);
 }
 
@@ -44,7 +48,7 @@ async function push(replica: Replica, remote: Remote): Promise<{ rightTime?: num
 }
 
 async function exchange(replica: Replica, remote: Remote): Promise<void> {
-  if (remote.cursor() === null) {
+  if (remote.cursor.read() === null) {
     mustStore(replica.markAllPending());
     // Only a cursor can reveal a restored database, so nothing is pushed without one.
     await pull(replica, remote);
@@ -66,7 +70,7 @@ export async function runSync(replica: Replica, remote: Remote): Promise<void> {
   } catch (error) {
     if (refusalOf(error)?.error !== 'stale_cursor') throw error;
 
-    mustStore(remote.keepCursor(null));
+    mustStore(remote.cursor.reset());
     await exchange(replica, remote);
   }
 }

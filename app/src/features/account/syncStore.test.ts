@@ -128,3 +128,17 @@ test('a reader who signed out contacts the server no more', async () => {
 
   expect(phone.requests).toEqual(['POST /auth/logout']);
 });
+
+test('a failed run is not repeated in the background, but on return', async () => {
+  phone.network = dead;
+  phone.save(1);
+  await phone.syncNow();
+  phone.services.setInFront(false);
+  await jest.advanceTimersByTimeAsync(HOUR);
+  expect(phone.requests).toHaveLength(1);
+
+  phone.network = working;
+  phone.services.setInFront(true);
+  await settle();
+  expect(phone.sync().countUnsent()).toBe(0);
+});

@@ -2,6 +2,7 @@ import { backoffMs } from '@learning-feed/core/model/backoff';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../stores';
 import { refusalOf, type AccountApi } from './accountApi';
+import { createCursor } from './cursor';
 import { holdsAnothersReading, type SessionStore } from './sessionStore';
 import { runSync } from './syncRun';
 import type { Authorize } from './tokens';
@@ -45,13 +46,16 @@ export function createSyncStore({
   let lastRun = Promise.resolve();
   let nextRun: Promise<void> | undefined;
   let failures = 0;
+  let cursor = createCursor(session);
 
   const permitOf = (state = session.getState()): Authorize | null =>
     lifetime.aborted || holdsAnothersReading(state) ? null : state.authorize;
 
   function enter(phase: SyncState['phase'], runAfterMs?: number): void {
     clearTimeout(timer);
-    if (runAfterMs !== undefined) timer = setTimeout(() => void syncNow(), runAfterMs);
+    // In the background nothing waits for a timer: the return to the app starts the next run.
+    if (runAfterMs !== undefined && device.getState().inFront)
+      timer = setTimeout(() => void syncNow(), runAfterMs);
     store.setState({ phase });
   }
 
@@ -65,8 +69,7 @@ export function createSyncStore({
       await runSync(replica, {
         push: (rows) => authorize((token) => api.push(token, rows)),
         pull: (cursor) => authorize((token) => api.pull(token, cursor)),
-        cursor: () => session.getState().user?.cursor ?? null,
-        keepCursor: session.getState().keepCursor,
+        cursor,
       });
     } catch (error) {
       if (permitOf() !== authorize) return;
@@ -106,12 +109,14 @@ export function createSyncStore({
       const returned = now.inFront && !before.inFront;
       const reconnected = now.online === true && before.online === false;
       // Timers stop in the background, so what is due goes now.
+      if (!now.inFront) clearTimeout(timer);
       const leaving = !now.inFront && store.getState().phase === 'due';
       if (returned || reconnected || leaving) void syncNow();
     }),
     session.subscribe((now, before) => {
       if (permitOf(now) === permitOf(before)) return;
       failures = 0;
+      cursor = createCursor(session);
       enter('idle');
       void syncNow();
     }),
