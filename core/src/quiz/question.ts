@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../model/calendar';
 import type { Card } from '../model/card';
 import { shuffled, type Random } from '../model/random';
 
@@ -30,7 +31,11 @@ export interface QuestionSources {
   random: Random;
 }
 
-export type Choice = Pick<Question, 'options' | 'rightIndex'>;
+export interface ReviewSources extends QuestionSources {
+  today: CalendarDate;
+}
+
+type Choice = Pick<Question, 'options' | 'rightIndex'>;
 
 /** The right option at a random place among the wrong ones. */
 export function choiceOf(right: string, wrong: readonly string[], random: Random): Choice {

@@ -10,7 +10,12 @@ const english = (lead: string, overrides: Partial<Card> = {}) =>
   cardFromLead(1, 'Longspan', lead, { topic: 'engineering', ...overrides });
 const turkish = (lead: string) =>
   cardFromLead(1, 'Uzunkemer', lead, { lang: 'tr', topic: 'engineering' });
-const rolling = (roll: number, read: Card[] = []) => ({ read, shown: [], random: () => roll });
+const rolling = (roll: number, read: Card[] = []) => ({
+  read,
+  shown: [],
+  random: () => roll,
+  today: '2040-03-10',
+});
 
 const others = [
   cardFromLead(2, 'Heron', 'The heron is a wading bird.'),
@@ -30,9 +35,9 @@ describe('a year question', () => {
     });
   });
 
-  it('offers no year to come', () => {
-    const question = yearQuestion(english('Longspan is a bridge opened in 2025.'), rolling(0.99));
-    expect(question?.options.at(-1)).toBe('2025');
+  it('offers years up to the present one, and none to come', () => {
+    const question = yearQuestion(english('Longspan is a bridge opened in 2036.'), rolling(0.99));
+    expect(question?.options).toEqual(['2028', '2032', '2036', '2040']);
   });
 
   it('drops the Turkish suffix that would tell how the year ends', () => {
@@ -123,7 +128,7 @@ describe('a description question', () => {
 
 describe('reviewQuestion', () => {
   const kindsFor = (card: Card) => {
-    const sources = { read: others, shown: [], random: seededRandom(1) };
+    const sources = { ...rolling(0, others), random: seededRandom(1) };
     return [
       ...new Set(Array.from({ length: 40 }, () => reviewQuestion(card, sources).kind)),
     ].sort();

@@ -2,7 +2,7 @@ import type { Card } from '../model/card';
 import type { Language } from '../model/language';
 import { MONTH } from '../text/months';
 import { numberFact } from './numberFacts';
-import { BLANK, OPTION_COUNT, type Question, type QuestionSources } from './question';
+import { BLANK, OPTION_COUNT, type Question, type ReviewSources } from './question';
 
 /** A year that is alone in its sentence: another would rule out some of the options. */
 const YEAR = '(?:1\\d|20)\\d\\d(?<!\\d{4}.+)(?!.*\\d{4})';
@@ -19,9 +19,6 @@ const DATED: Record<Language, RegExp> = {
   ),
 };
 
-/** No option is later than this or than the answer, so none lies in the future. */
-const SURELY_PAST = 2026;
-
 /** The options lie further apart the older the event, so that knowing the period is enough. */
 function yearsApart(year: number): number {
   if (year >= 1990) return 4;
@@ -30,7 +27,7 @@ function yearsApart(year: number): number {
 }
 
 /** Asks for a year that is blanked from a sentence of the lead, where there is one to ask for. */
-export function yearQuestion(card: Card, { random }: QuestionSources): Question | null {
+export function yearQuestion(card: Card, { random, today }: ReviewSources): Question | null {
   // A year in the title all but tells the years of its lead.
   const fact = /\d{4}/.test(card.title) ? null : numberFact(card, DATED[card.lang], random);
   if (!fact) return null;
@@ -40,7 +37,10 @@ export function yearQuestion(card: Card, { random }: QuestionSources): Question 
   const { answer, sentence } = fact;
   const year = Number(answer);
   const step = yearsApart(year);
-  const roomAfter = Math.floor(Math.max(0, SURELY_PAST - year) / step);
+
+  // A year still to come would be plainly wrong.
+  const thisYear = Number(today.slice(0, 4));
+  const roomAfter = Math.floor(Math.max(0, thisYear - year) / step);
   const later = Math.floor(random() * Math.min(OPTION_COUNT, roomAfter + 1));
   const rightIndex = OPTION_COUNT - 1 - later;
   const options = Array.from({ length: OPTION_COUNT }, (_, at) =>

@@ -19,11 +19,12 @@ export function createReviewRoundStore(needs: Needs): ReviewRoundStore {
     ...roundMoves(api, services.device, ({ card }, right) => noteAnswer(card.id, right)),
 
     start() {
-      const due = dueReviews(reviews(), device.getState().today);
+      const { today } = device.getState();
+      const due = dueReviews(reviews(), today);
       if (due.length === 0) return false;
 
       const shown = feed.getState().shownCards();
-      const sources = { read: countedReads(needs), shown, random: services.random };
+      const sources = { read: countedReads(needs), shown, random: services.random, today };
       set({ round: newRound(due.map(({ card }) => reviewQuestion(card, sources))) });
       return true;
     },
