@@ -62,7 +62,7 @@ export function startFeed({
     update: set,
   }));
 
-  const profile = createProfileStore({ storage, settings, device, lifetime });
+  const profile = createProfileStore({ services, storage, settings, device, lifetime });
   const feed = createFeedStore({
     services,
     storage,

@@ -20,6 +20,15 @@ test('opening, saving and sharing each move the weight once, across restarts too
   expect(second.learned()).toEqual(first.learned());
 });
 
+test('the profile knows when it last changed', () => {
+  const { profile, disk } = openFeed();
+  const savedAt = Date.now();
+  profile.getState().signal(comet, 'save');
+  jest.setSystemTime(savedAt + 5000);
+
+  expect(openFeed({ disk }).learned().updatedAt).toBe(savedAt);
+});
+
 test('what looks have taught is stored when the app goes to the background', async () => {
   const first = openFeed();
   await first.swipe(2);
@@ -71,7 +80,10 @@ test('one title can be unmuted, and a reset forgets everything for good', () => 
   expect(learned().mutedTitles).toEqual([comet.title]);
 
   profile.getState().reset();
-  expect(openFeed({ disk }).learned()).toEqual(startingProfile(settings.getState().interests));
+  expect(openFeed({ disk }).learned()).toEqual({
+    ...startingProfile(settings.getState().interests),
+    updatedAt: Date.now(),
+  });
 });
 
 test('an import takes the weights and taste, joins the muted titles and hides their cards', async () => {

@@ -9,6 +9,7 @@ import {
 import { forget, type Look } from '@learning-feed/core/taste/taste';
 import { followInterests } from '@learning-feed/core/taste/weights';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../../services';
 import type { Stores } from '../../stores';
 import { createMarks, SIGNALS, type Signal } from './marks';
 
@@ -32,6 +33,10 @@ interface ProfileState extends Profile {
 
 export type ProfileStore = StoreApi<ProfileState>;
 
+interface Needs extends Pick<Stores, 'storage' | 'settings' | 'device' | 'lifetime'> {
+  services: Pick<Services, 'clock'>;
+}
+
 type Change = (profile: Profile) => Profile;
 
 /** A change can be undone until this many others have followed it. */
@@ -40,16 +45,18 @@ const UNDO_DEPTH = 50;
 const LOOKS_PER_WRITE = 10;
 
 export function createProfileStore({
+  services,
   storage,
   settings,
   device,
   lifetime,
-}: Pick<Stores, 'storage' | 'settings' | 'device' | 'lifetime'>): ProfileStore {
+}: Needs): ProfileStore {
   const { entries } = profileSchema;
   const records = {
     weights: storage.record('weights', { version: 1, schema: entries.weights }),
     mutedTitles: storage.record('mutedTitles', { version: 1, schema: entries.mutedTitles }),
     taste: storage.record('taste', { version: 1, schema: entries.taste }),
+    updatedAt: storage.record('profileUpdatedAt', { version: 1, schema: entries.updatedAt }),
   };
   const marks = createMarks(storage);
 
@@ -58,8 +65,9 @@ export function createProfileStore({
     weights: records.weights.read() ?? fresh().weights,
     mutedTitles: records.mutedTitles.read() ?? fresh().mutedTitles,
     taste: records.taste.read() ?? fresh().taste,
+    updatedAt: records.updatedAt.read() ?? fresh().updatedAt,
   };
-  let history: { before: Profile; change: Change }[] = [];
+  let history: { before: Profile; change: Change; at: number }[] = [];
   let unstoredLooks = 0;
 
   function storeTaste(): void {
@@ -67,20 +75,21 @@ export function createProfileStore({
     unstoredLooks = 0;
   }
 
-  function apply(change: Change): void {
-    history = [...history.slice(-UNDO_DEPTH), { before: profile, change }];
-    profile = change(profile);
+  function apply(change: Change, at = services.clock.now()): void {
+    history = [...history.slice(-UNDO_DEPTH), { before: profile, change, at }];
+    profile = { ...change(profile), updatedAt: at };
   }
 
   function publish(): void {
     const { weights, mutedTitles } = store.getState();
     if (profile.weights !== weights) records.weights.write(profile.weights);
     if (profile.mutedTitles !== mutedTitles) records.mutedTitles.write(profile.mutedTitles);
+    records.updatedAt.write(profile.updatedAt);
     store.setState(profile);
   }
 
-  function commit(...changes: Change[]): void {
-    changes.forEach(apply);
+  function commit(change: Change, at?: number): void {
+    apply(change, at);
     storeTaste();
     publish();
   }
@@ -88,16 +97,13 @@ export function createProfileStore({
   /** Replays what came after a change without it, which is exact whatever was clamped meanwhile. */
   function undo(change: Change): void {
     const place = history.findIndex((step) => step.change === change);
-    const step = history[place];
-    if (!step) return;
+    const [undone, ...later] = place < 0 ? [] : history.splice(place);
+    if (!undone) return;
 
-    profile = step.before;
-    commit(
-      ...history
-        .splice(place)
-        .slice(1)
-        .map((later) => later.change),
-    );
+    profile = undone.before;
+    for (const step of later) apply(step.change, step.at);
+    storeTaste();
+    publish();
   }
 
   function undoable(change: Change): Undo {
@@ -136,11 +142,13 @@ export function createProfileStore({
 
     exportProfile: () => profile,
 
-    importProfile: (imported) =>
-      commit((held) => ({
+    importProfile(imported) {
+      const take: Change = (held) => ({
         ...imported,
         mutedTitles: joinMuted(imported.mutedTitles, held.mutedTitles),
-      })),
+      });
+      commit(take, imported.updatedAt);
+    },
   }));
 
   const stopSettings = settings.subscribe(({ interests }, before) => {

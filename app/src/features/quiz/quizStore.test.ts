@@ -3,6 +3,7 @@ import { answer } from '../../../test/answering';
 import { habitRig } from '../../../test/habitRig';
 
 const READING_XP = 75;
+const UUID = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
 
 function startedQuiz(time?: string) {
   const app = habitRig(time);
@@ -38,7 +39,11 @@ test('each right answer earns 5 XP, and the attempt is stored', () => {
   const app = startedQuiz();
   answer(app.quiz, true, false, true, true, false);
 
-  expect(app.quiz.getState().attempt).toMatchObject({ score: 3, xp: 15 });
+  expect(app.quiz.getState().attempt).toMatchObject({
+    id: expect.stringMatching(UUID),
+    score: 3,
+    xp: 15,
+  });
   expect(app.xp()).toBe(READING_XP + 15);
   expect(app.relaunch().quiz.getState().scores()).toEqual([3]);
 });

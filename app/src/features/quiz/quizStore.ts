@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
+import { randomUuid } from '@learning-feed/core/model/random';
 import { emptyDay, quizEarnsXp, scoreQuiz, XP } from '@learning-feed/core/progress/day';
 import { buildQuiz, QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
 import { instantSchema } from '@learning-feed/core/sync/stamp';
@@ -10,7 +11,7 @@ import { newRound, roundMoves, type RoundState } from './round/round';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const attemptSchema = v.object({
-  id: v.string(),
+  id: v.pipe(v.string(), v.uuid()),
   at: instantSchema,
   answered: count,
   score: count,
@@ -75,8 +76,7 @@ export function createQuizStore(needs: Needs): QuizStore {
       const { day } = progress.getState();
       const paid = quizEarnsXp(day) && replica.edit(scoreQuiz(day, 0));
 
-      const at = clock.now();
-      const attempt = { id: `${at}-${attempts.ids().length}`, at, answered: 0, score: 0, xp: 0 };
+      const attempt = { id: randomUuid(random), at: clock.now(), answered: 0, score: 0, xp: 0 };
       attempts.write(attempt.id, attempt);
       set({ round: newRound(questions), attempt, paidDay: paid ? day.id : null });
       return true;
