@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useMessages } from '../i18n/useMessages';
@@ -7,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Rise } from '../ui/Rise';
 import { column, DARK, radius, space, ThemeContext } from '../ui/theme';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { useStores } from './storesContext';
 
 const SHOWN_MS = 6000;
@@ -22,13 +23,12 @@ export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
     ? { top: insets.top + BAR_CLEARANCE }
     : { bottom: insets.bottom + BAR_CLEARANCE };
 
+  useAnnouncement(notice && notice.text(t));
   useEffect(() => {
     if (!notice) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text(t));
     const timer = setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [notice, hide, t]);
+  }, [notice, hide]);
 
   return (
     <View role="status" aria-live="polite" style={[styles.place, place]}>
