@@ -1,5 +1,6 @@
 import { systemClock } from '../../src/shell/systemClock';
 import type { Services } from '../../src/services';
+import { onSite } from '../../src/wikipedia/address';
 import type { DevSettings } from '../devSettings';
 import { device } from './device';
 import { documents, sharing } from './handOver';
@@ -12,12 +13,6 @@ export function browserServices({
   accountServer,
   dataName,
 }: DevSettings): Services {
-  /** "View original" shows the page of whichever Wikipedia is in use. */
-  const onSite = (url: string): string =>
-    url.replace(/^https:\/\/(\w+)\.wikipedia\.org/, (_origin, lang: string) =>
-      site.replace('{lang}', lang),
-    );
-
   return {
     // A browser sends its own User-Agent, and any header of ours would cost a preflight.
     wikipedia: { site, imageOrigins, headers: {} },
@@ -34,7 +29,7 @@ export function browserServices({
     PagerInput,
     WebPage: ({ url, title, onLoad }) => (
       <iframe
-        src={onSite(url)}
+        src={onSite(site, url)}
         title={title}
         sandbox="allow-same-origin allow-scripts"
         onLoad={onLoad}

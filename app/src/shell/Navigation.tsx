@@ -48,7 +48,11 @@ function Tabs(): ReactElement {
 }
 
 // With Metro's inline requires, `getComponent` runs a screen's modules only when it first opens.
-const Screens = memo(function Screens(): ReactElement {
+const Screens = memo(function Screens({
+  statusBarStyle,
+}: {
+  statusBarStyle: 'light' | 'dark';
+}): ReactElement {
   const { settings } = useStores();
   const onboarded = useStore(settings, (state) => state.onboarded);
   // A new reader who left to fetch a mailed code comes back to where they were.
@@ -59,7 +63,7 @@ const Screens = memo(function Screens(): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={onboarded ? 'Tabs' : firstStep}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle }}
     >
       {onboarded ? (
         <>
@@ -97,6 +101,7 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
   const container = useNavigationContainerRef<Routes & TabRoutes>();
   const [onFeed, setOnFeed] = useState(false);
   const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
+  const statusBarStyle = dark || onFeed ? 'light' : 'dark';
 
   return (
     <NavigationContainer
@@ -107,8 +112,9 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
       onReady={noteScreen}
       onStateChange={noteScreen}
     >
-      <StatusBar barStyle={dark || onFeed ? 'light-content' : 'dark-content'} />
-      <Screens />
+      {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}
+      <StatusBar barStyle={`${statusBarStyle}-content`} />
+      <Screens statusBarStyle={statusBarStyle} />
       <ShareSheet />
       <AccountDialogs />
       <NoticeBar atTop={onFeed} />

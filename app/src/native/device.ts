@@ -1,0 +1,43 @@
+import { LANGUAGES } from '@learning-feed/core/model/language';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Linking } from 'react-native';
+import { trigger } from 'react-native-haptic-feedback';
+import { findBestLanguageTag } from 'react-native-localize';
+import type { Device, Unsubscribe } from '../services';
+
+const HAPTICS = {
+  tap: 'impactLight',
+  success: 'notificationSuccess',
+  failure: 'notificationError',
+} as const;
+
+function onForeground(listener: (inFront: boolean) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}
+
+function onConnection(listener: (online: boolean | null) => void): Unsubscribe {
+  const stopListening = NetInfo.addEventListener(({ isConnected }) => listener(isConnected));
+  // A suspended app is not told of changes.
+  const stopRefreshing = onForeground((inFront) => {
+    if (inFront) void NetInfo.refresh();
+  });
+
+  return () => {
+    stopListening();
+    stopRefreshing();
+  };
+}
+
+export function phoneDevice(): Device {
+  // Otherwise netinfo calls a Google address every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    language: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
+    onConnection,
+    onForeground,
+    haptic: (kind) => trigger(HAPTICS[kind]),
+    openUrl: (url) => Linking.openURL(url),
+  };
+}
