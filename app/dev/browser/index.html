@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="referrer" content="origin" />
     <title>Learning Feed</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="/page.css" />
   </head>
   <body>

@@ -26,6 +26,7 @@ export function viteConfig(): InlineConfig {
   return {
     configFile: false,
     root: import.meta.dirname,
+    publicDir: '../../assets',
     cacheDir: '../../.cache/vite',
     logLevel: 'warn',
     plugins: [react(), reactNativeGlobals],

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LearningFeed</string>
+    <string name="app_name" translatable="false">Learning Feed</string>
 </resources>
