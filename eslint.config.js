@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
+import { phoneRules } from './tools/lint/phoneRules.js';
 
 const tests = ['**/*.test.*', '**/test/**', 'e2e/**'];
 
@@ -25,6 +26,7 @@ const platforms = {
 };
 const screens = {
   regex: '^react(-native)?$|/ui/|/[A-Z][^/]*$',
+  caseSensitive: true,
   allowTypeImports: true,
   message: 'Dependencies point from screens to stores, never back.',
 };
@@ -70,6 +72,7 @@ export default defineConfig(
     },
   },
   { files: ['app/**/*.{ts,tsx}'], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
+  { files: ['{app,core}/src/**/*.{ts,tsx}'], ignores: tests, extends: [phoneRules] },
   forbid(['core/src/**'], platforms),
   forbid(['server/src/**'], app),
   forbid(['app/src/**'], nativeAdapters, iconIndex),
