@@ -120,3 +120,17 @@ test('a capture that cannot load offline says so, and works once back', async ({
   await context.setOffline(false);
   await sharedImage(app);
 });
+
+test('a browser that has a share sheet is handed the file', async ({ app, page, wiki }) => {
+  const handed: string[] = [];
+  await page.exposeFunction('noteFile', (file: string) => handed.push(file));
+  await page.addInitScript(`
+    navigator.canShare = () => true;
+    navigator.share = ({ files: [file] }) => noteFile(file.name + ' ' + file.type);
+  `);
+  await openSheet(app, wiki);
+  await app.button('Share image').click();
+
+  await expect(preview(app)).toBeHidden();
+  expect(handed).toEqual(['tide-mill.png image/png']);
+});
