@@ -5,6 +5,7 @@ import { createFeedStore, type FeedStore } from '../src/features/feed/feedStore'
 import { createProfileStore, type ProfileStore } from '../src/features/feed/profileStore';
 import type { SettingsStore } from '../src/features/settings/settingsStore';
 import type { DeviceStore } from '../src/shell/deviceStore';
+import { createReplica, type Replica } from '../src/storage/replica';
 import { createStorage } from '../src/storage/storage';
 import type { ContentSource } from '../src/wikipedia/contentSource';
 import { memoryDisk } from './memory';
@@ -26,6 +27,7 @@ export interface FeedRig {
   profile: ProfileStore;
   settings: SettingsStore;
   device: DeviceStore;
+  replica: Replica;
   disk: Disk;
   stop(): void;
 }
@@ -62,15 +64,9 @@ export function startFeed({
     update: set,
   }));
 
-  const profile = createProfileStore({ services, storage, settings, device, lifetime });
-  const feed = createFeedStore({
-    services,
-    storage,
-    settings,
-    device,
-    lifetime,
-    wikipedia,
-    profile,
-  });
-  return { feed, profile, settings, device, disk, stop: () => life.abort() };
+  const data = { services, storage, settings, device, lifetime, wikipedia };
+  const replica = createReplica(data);
+  const profile = createProfileStore(data);
+  const feed = createFeedStore({ ...data, replica, profile });
+  return { feed, profile, settings, device, replica, disk, stop: () => life.abort() };
 }

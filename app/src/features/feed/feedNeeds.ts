@@ -3,7 +3,7 @@ import type { Stores } from '../../stores';
 
 export type FeedNeeds = Pick<
   Stores,
-  'storage' | 'lifetime' | 'wikipedia' | 'settings' | 'device' | 'profile'
+  'storage' | 'lifetime' | 'wikipedia' | 'settings' | 'device' | 'replica' | 'profile'
 > & {
   services: Pick<Services, 'clock' | 'random'>;
 };

@@ -45,7 +45,7 @@ export type FeedStore = StoreApi<FeedState>;
 const SETTLE_MS = 1500;
 
 export function createFeedStore(needs: FeedNeeds): FeedStore {
-  const { services, storage, settings, device, profile, lifetime } = needs;
+  const { services, storage, settings, device, replica, profile, lifetime } = needs;
   const marks = createMarks(storage);
   const shown = createShown(storage);
   const pools = createPools(needs);
@@ -200,33 +200,34 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     shownCards: shown.cards,
   }));
 
-  const subscriptions = [
-    settings.subscribe(({ language, onboarded, interests }, before) => {
-      if (language !== before.language || onboarded !== before.onboarded) {
-        restart(queue.filter);
-      } else if (interests.join() !== before.interests.join()) {
-        queue.withdraw(index);
-        advance();
-      }
-    }),
-    profile.subscribe(() => {
-      queue.redraw(index);
-      queue.explain(index);
-      publish();
-    }),
-    device.subscribe(({ today }, before) => {
-      if (today !== before.today) {
-        supply.renew();
-        queue.redraw(index);
-      }
-      watch();
-      if (settling === undefined) advance();
-    }),
-  ];
-  lifetime.addEventListener('abort', () => {
-    clearTimeout(settling);
-    for (const unsubscribe of subscriptions) unsubscribe();
+  settings.subscribe(({ language, onboarded, interests }, before) => {
+    if (language !== before.language || onboarded !== before.onboarded) {
+      restart(queue.filter);
+    } else if (interests.join() !== before.interests.join()) {
+      queue.withdraw(index);
+      advance();
+    }
   });
+  profile.subscribe(() => {
+    queue.redraw(index);
+    queue.explain(index);
+    publish();
+  });
+  device.subscribe(({ today }, before) => {
+    if (today !== before.today) {
+      supply.renew();
+      queue.redraw(index);
+    }
+    watch();
+    if (settling === undefined) advance();
+  });
+  // "Because you read …" must not tell one account what another has read.
+  replica.subscribe(({ source }) => {
+    if (source !== 'clear') return;
+    pools.removeRelated();
+    restart(queue.filter);
+  });
+  lifetime.addEventListener('abort', () => clearTimeout(settling));
 
   if (settling === undefined) advance();
   return store;

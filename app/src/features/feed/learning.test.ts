@@ -1,4 +1,5 @@
 import { leaningsOf } from '@learning-feed/core/taste/leanings';
+import { makeRecent } from '../../../../core/test/rows';
 import { createCannedContent, makeCandidate } from '../../../test/cannedContent';
 import { openFeed } from '../../../test/feedReader';
 
@@ -143,4 +144,16 @@ test('related articles join the feed without a request, except those already rea
   expect(related.map(({ reason }) => reason)).toEqual(
     Array(2).fill({ kind: 'related', title: read.card.title }),
   );
+});
+
+test("starting fresh leaves no card that names the last account's reading", async () => {
+  const { state, swipe, replica } = openFeed();
+  const read = makeRecent(9000);
+  replica.edit(read);
+  await swipe(1);
+  state().offerRelated(read.card, [makeCandidate(9001), makeCandidate(9002)]);
+
+  replica.clear();
+
+  expect((await swipe(60)).map(({ reason }) => reason.kind)).not.toContain('related');
 });

@@ -33,7 +33,7 @@ interface ProfileState extends Profile {
 
 export type ProfileStore = StoreApi<ProfileState>;
 
-interface Needs extends Pick<Stores, 'storage' | 'settings' | 'device' | 'lifetime'> {
+interface Needs extends Pick<Stores, 'storage' | 'settings' | 'device'> {
   services: Pick<Services, 'clock'>;
 }
 
@@ -44,13 +44,7 @@ const UNDO_DEPTH = 50;
 /** The taste is the one large record, so mere looks store it only this often, and on leaving. */
 const LOOKS_PER_WRITE = 10;
 
-export function createProfileStore({
-  services,
-  storage,
-  settings,
-  device,
-  lifetime,
-}: Needs): ProfileStore {
+export function createProfileStore({ services, storage, settings, device }: Needs): ProfileStore {
   const { entries } = profileSchema;
   const records = {
     weights: storage.record('weights', { version: 1, schema: entries.weights }),
@@ -151,19 +145,15 @@ export function createProfileStore({
     },
   }));
 
-  const stopSettings = settings.subscribe(({ interests }, before) => {
+  settings.subscribe(({ interests }, before) => {
     if (interests.join() === before.interests.join()) return;
     commit((held) => ({
       ...held,
       weights: followInterests(held.weights, before.interests, interests),
     }));
   });
-  const stopDevice = device.subscribe(({ inFront }) => {
+  device.subscribe(({ inFront }) => {
     if (!inFront && unstoredLooks > 0) storeTaste();
-  });
-  lifetime.addEventListener('abort', () => {
-    stopSettings();
-    stopDevice();
   });
 
   return store;

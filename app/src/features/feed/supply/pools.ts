@@ -1,6 +1,6 @@
 import { dayOf, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
-import type { Language } from '@learning-feed/core/model/language';
+import { LANGUAGES, type Language } from '@learning-feed/core/model/language';
 import { appealOf } from '@learning-feed/core/taste/taste';
 import type { Stores } from '../../../stores';
 
@@ -14,6 +14,8 @@ export interface Pools {
   /** Returns how many were new. A card that is here already only takes the newer origin. */
   add(cards: readonly Pooled[]): number;
   remove(card: Card): void;
+  /** Removes the cards that came from under an opened article, in every language. */
+  removeRelated(): void;
 }
 
 /** Fetched cards, one row each. A card stays here until it has been on screen. */
@@ -59,6 +61,13 @@ export function createPools({ storage, profile }: Pick<Stores, 'storage' | 'prof
     find: table.read,
     all,
     remove,
+
+    removeRelated() {
+      for (const { card, origin } of LANGUAGES.flatMap(all)) {
+        if (origin?.kind === 'related') remove(card);
+      }
+    },
+
     add(cards) {
       const grown = new Map<string | null, Card>();
       let added = 0;

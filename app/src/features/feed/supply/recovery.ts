@@ -55,17 +55,14 @@ export function createRecovery(
   const isResting = (route: Route): boolean => restOf(route) < REST_MS;
   const isOffline = (): boolean => device.getState().online === false && !insisting;
 
-  const stopDevice = device.subscribe(({ online, inFront }, before) => {
+  device.subscribe(({ online, inFront }, before) => {
     if (online !== before.online) {
       insisting = false;
       startOver();
     }
     if (!inFront) stopWaiting();
   });
-  lifetime.addEventListener('abort', () => {
-    stopDevice();
-    stopWaiting();
-  });
+  lifetime.addEventListener('abort', stopWaiting);
 
   return {
     isResting,
