@@ -12,6 +12,15 @@ interface DeviceState {
 
 export type DeviceStore = StoreApi<DeviceState>;
 
+export function hasReconnected(now: DeviceState, before: DeviceState): boolean {
+  return now.online === true && before.online === false;
+}
+
+/** Back online or back in front: the moment to try again whatever failed. */
+export function isBack(now: DeviceState, before: DeviceState): boolean {
+  return hasReconnected(now, before) || (now.inFront && !before.inFront);
+}
+
 /** A timer does not notice the clock or the time zone being changed, so the date is checked this often. */
 const DATE_CHECK_MS = 60_000;
 

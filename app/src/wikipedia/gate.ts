@@ -1,5 +1,6 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
 import type { Services } from '../services';
+import { hasReconnected } from '../shell/deviceStore';
 import type { Stores } from '../stores';
 import { ContentError, isFault, type Ask } from './contentSource';
 
@@ -107,8 +108,8 @@ export function createGate({ services, device, lifetime }: ClientNeeds): Gate {
   }
 
   lifetime.addEventListener('abort', admit);
-  device.subscribe(({ online }, before) => {
-    if (!online || before.online !== false) return;
+  device.subscribe((now, before) => {
+    if (!hasReconnected(now, before)) return;
     failures = 0;
     backoff = NO_PAUSE;
     admit();

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { isBack } from '../shell/deviceStore';
 import type { Stores } from '../stores';
 import { isFault } from './contentSource';
 
@@ -22,12 +23,11 @@ export function createQueries({
   });
 
   device.subscribe((now, before) => {
-    const back = (now.online && before.online === false) || (now.inFront && !before.inFront);
-    if (back)
-      void queries.refetchQueries({
-        type: 'active',
-        predicate: ({ state }) => state.status === 'error',
-      });
+    if (!isBack(now, before)) return;
+    void queries.refetchQueries({
+      type: 'active',
+      predicate: ({ state }) => state.status === 'error',
+    });
   });
   lifetime.addEventListener('abort', () => queries.clear());
 

@@ -1,5 +1,6 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isBack } from '../../shell/deviceStore';
 import type { Stores } from '../../stores';
 import { refusalOf, type AccountApi } from './accountApi';
 import { createCursor } from './cursor';
@@ -100,32 +101,24 @@ export function createSyncStore({
     return pending.length + refused.length;
   }
 
-  const subscriptions = [
-    replica.subscribe(({ source }) => {
-      if (source !== 'server' && permitOf() && store.getState().phase === 'idle')
-        enter('due', SOON_MS);
-    }),
-    device.subscribe((now, before) => {
-      const returned = now.inFront && !before.inFront;
-      const reconnected = now.online === true && before.online === false;
-      // Timers stop in the background, so what is due goes now.
-      if (!now.inFront) clearTimeout(timer);
-      const leaving = !now.inFront && store.getState().phase === 'due';
-      if (returned || reconnected || leaving) void syncNow();
-    }),
-    session.subscribe((now, before) => {
-      if (permitOf(now) === permitOf(before)) return;
-      failures = 0;
-      cursor = createCursor(session);
-      enter('idle');
-      void syncNow();
-    }),
-  ];
-
-  lifetime.addEventListener('abort', () => {
-    clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+  replica.subscribe(({ source }) => {
+    if (source !== 'server' && permitOf() && store.getState().phase === 'idle')
+      enter('due', SOON_MS);
   });
+  device.subscribe((now, before) => {
+    // Timers stop in the background, so what is due goes now.
+    if (!now.inFront) clearTimeout(timer);
+    const leaving = !now.inFront && store.getState().phase === 'due';
+    if (leaving || isBack(now, before)) void syncNow();
+  });
+  session.subscribe((now, before) => {
+    if (permitOf(now) === permitOf(before)) return;
+    failures = 0;
+    cursor = createCursor(session);
+    enter('idle');
+    void syncNow();
+  });
+  lifetime.addEventListener('abort', () => clearTimeout(timer));
 
   if (permitOf()) enter('due', SOON_MS);
   return store;

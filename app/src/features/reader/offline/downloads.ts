@@ -2,6 +2,7 @@ import { backoffMs } from '@learning-feed/core/model/backoff';
 import type { Card } from '@learning-feed/core/model/card';
 import type { SavedArticle } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
+import { isBack } from '../../../shell/deviceStore';
 import type { Stores } from '../../../stores';
 import { isFault } from '../../../wikipedia/contentSource';
 import { isWikipediaImage } from '../../../wikipedia/images';
@@ -123,7 +124,7 @@ export function createDownloads(
   workIn(AFTER_LAUNCH_MS);
   lifetime.addEventListener('abort', () => clearTimeout(timer));
   device.subscribe((now, before) => {
-    if ((now.online && before.online === false) || (now.inFront && !before.inFront)) workIn(0);
+    if (isBack(now, before)) workIn(0);
   });
 
   return {
