@@ -1,7 +1,7 @@
+import { withTimeLimit } from '../shell/timeLimit';
 import { ContentError } from './contentSource';
 import { RateLimit, type ClientNeeds } from './gate';
 
-const TIMEOUT_MS = 10_000;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
 
 /** `Retry-After` holds either seconds or a date. */
@@ -19,33 +19,24 @@ function faultOf({ status, headers }: Response, now: number): ContentError {
   return new ContentError(status === 404 ? 'missing' : 'refused', `HTTP ${status}`);
 }
 
-/** One attempt at one address. The time limit covers the body as well. */
+/** One attempt at one address. */
 export async function fetchText(
   { services, lifetime }: ClientNeeds,
   url: string,
-  signal?: AbortSignal,
+  asker?: AbortSignal,
 ): Promise<string> {
-  const attempt = new AbortController();
-  const abort = (): void => attempt.abort();
-  const timer = setTimeout(abort, TIMEOUT_MS);
-  const cancellers = signal ? [lifetime, signal] : [lifetime];
-  for (const canceller of cancellers) canceller.addEventListener('abort', abort);
+  const cancellers = asker ? [lifetime, asker] : [lifetime];
 
   try {
-    const response = await services.fetch(url, {
-      headers: services.wikipedia.headers,
-      signal: attempt.signal,
-    });
-    if (!response.ok) throw faultOf(response, services.clock.now());
-    return await response.text();
+    return await withTimeLimit(async (signal) => {
+      const response = await services.fetch(url, { headers: services.wikipedia.headers, signal });
+      if (!response.ok) throw faultOf(response, services.clock.now());
+      return response.text();
+    }, cancellers);
   } catch (error) {
     if (error instanceof ContentError) throw error;
-    throw new ContentError(
-      cancellers.some(({ aborted }) => aborted) ? 'cancelled' : 'unreachable',
-      String(error),
-    );
-  } finally {
-    clearTimeout(timer);
-    for (const canceller of cancellers) canceller.removeEventListener('abort', abort);
+
+    const cancelled = cancellers.some(({ aborted }) => aborted);
+    throw new ContentError(cancelled ? 'cancelled' : 'unreachable', String(error));
   }
 }

@@ -16,8 +16,7 @@ import {
 import type { Row } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
 import type { Services } from '../../services';
-
-const TIMEOUT_MS = 10_000;
+import { withTimeLimit } from '../../shell/timeLimit';
 
 export interface AccountApi {
   requestCode(email: string, language: Language): Promise<unknown>;
@@ -50,15 +49,12 @@ interface Call {
 }
 
 export function createAccountApi(server: string, services: Pick<Services, 'fetch'>): AccountApi {
-  async function call<T>(
+  function call<T>(
     path: string,
     { method = 'POST', token, body }: Call,
     schema: v.GenericSchema<unknown, T>,
   ): Promise<T> {
-    const request = new AbortController();
-    const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
-
-    try {
+    return withTimeLimit(async (signal) => {
       const response = await services.fetch(server + path, {
         method,
         headers: {
@@ -66,15 +62,13 @@ export function createAccountApi(server: string, services: Pick<Services, 'fetch
           ...(token && { Authorization: `Bearer ${token}` }),
         },
         body: body && JSON.stringify(body),
-        signal: request.signal,
+        signal,
       });
       const reply: unknown = response.status === 204 ? null : await response.json();
 
       if (!response.ok) throw new Refused(v.parse(errorReplySchema, reply));
       return v.parse(schema, reply);
-    } finally {
-      clearTimeout(timer);
-    }
+    });
   }
 
   return {

@@ -41,19 +41,22 @@ test('nothing is left, not even of replies that arrive afterwards', async () => 
 
 test('the sign-in ends, and no removal goes to the account', async () => {
   const server = createFakeServer({ now: Date.now });
-  const fetch = jest.fn(server.fetch);
+  const accountFetch = jest.fn(server.fetch);
+  const search = searchReplies();
+  const fetch = (url, init) =>
+    url.includes('wikipedia.org') ? search(url) : accountFetch(url, init);
   const app = launchForTest(fakeServices({ accountServer: 'http://localhost', fetch }));
   await app.account!.signIn.getState().requestCode(ADDRESS);
   await app.account!.signIn.getState().verify(server.codeFor(ADDRESS)!);
   app.library.getState().toggleSaved(makeCard(1));
   await app.account!.sync.getState().syncNow();
-  fetch.mockClear();
+  accountFetch.mockClear();
 
   await clearLocalData(app);
   app.restart();
   await settle();
 
-  expect(fetch.mock.calls.map(([url]) => url)).toEqual(['http://localhost/auth/logout']);
+  expect(accountFetch.mock.calls.map(([url]) => url)).toEqual(['http://localhost/auth/logout']);
   expect(await app.services.secrets.read()).toBeNull();
   expect(app.launch.getState().stores.account!.session.getState()).toMatchObject({
     user: null,
