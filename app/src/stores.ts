@@ -14,6 +14,7 @@ import { createSettingsStore, type SettingsStore } from './features/settings/set
 import { createShareStore, type ShareStore } from './features/share/shareStore';
 import type { Services } from './services';
 import { createDeviceStore, type DeviceStore } from './shell/deviceStore';
+import { watchTaps, type IsSecondTap } from './shell/doubleTap';
 import { createNoticeStore, type NoticeStore } from './shell/noticeStore';
 import { createReplica, type Replica } from './storage/replica';
 import { createStorage, type Storage } from './storage/storage';
@@ -31,6 +32,7 @@ export interface Stores {
   notices: NoticeStore;
   storage: Storage;
   device: DeviceStore;
+  isSecondTap: IsSecondTap;
   wikipedia: ContentSource;
   queries: QueryClient;
   replica: Replica;
@@ -62,6 +64,7 @@ export function createStores(
     notices,
     storage: createStorage({ ...given, onWriteFailure }),
     device: createDeviceStore(given),
+    isSecondTap: watchTaps(),
   };
   const data = {
     ...platform,

@@ -14,17 +14,17 @@ interface Props {
   filled?: boolean;
   /** Mutes the icon, for a button that repeats down a list. */
   quiet?: boolean;
+  repeats?: boolean;
   disabled?: boolean;
 }
 
 export function IconButton({
   icon: Icon,
   label,
-  onPress,
   disc,
   filled,
   quiet,
-  disabled,
+  ...pressing
 }: Props): ReactElement {
   const theme = useTheme();
   const colour = filled ? theme.accent : theme[quiet ? 'muted' : 'text'];
@@ -32,8 +32,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
+      {...pressing}
       style={[styles.button, disc && [styles.disc, { backgroundColor: theme.accentSoft }]]}
     >
       <Icon size={22} color={colour} fill={filled ? colour : 'none'} />

@@ -6,8 +6,8 @@ import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
-import { Settling } from './Settling';
 import { column, radius, SCRIM, space, useTheme } from './theme';
+import { useSingleTap } from './useSingleTap';
 
 interface Props {
   title: string;
@@ -21,6 +21,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const onTapOutside = useSingleTap(onClose);
 
   return (
     <Modal
@@ -30,33 +31,35 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Settling shift={0}>
-        <View style={[styles.overlay, { paddingTop: insets.top + space.xl }]}>
-          <Rise
-            from={space.xxl}
-            style={[styles.sheet, column, { backgroundColor: theme.background }]}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.overlay, { paddingTop: insets.top + space.xl }]}
+      >
+        <Rise
+          from={space.xxl}
+          style={[styles.sheet, column, { backgroundColor: theme.background }]}
+        >
+          <View style={styles.head}>
+            <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t.common.close} onPress={onClose} />
+          </View>
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
           >
-            <View style={styles.head}>
-              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon={X} label={t.common.close} onPress={onClose} />
-            </View>
-            <ScrollView
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
-            >
-              {children}
-            </ScrollView>
-          </Rise>
-          {/* Last in the tree, so that focus starts inside the sheet. */}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
-      </Settling>
+            {children}
+          </ScrollView>
+        </Rise>
+        {/* Last in the tree, so that focus starts inside the sheet. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onTapOutside}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     </Modal>
   );
 }

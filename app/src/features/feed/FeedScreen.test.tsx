@@ -63,6 +63,21 @@ test('a screen reader turns the page by an action', async () => {
   expect(feed.getState().index).toBe(1);
 });
 
+test('a double tap on the bookmark saves, and a later tap unsaves', async () => {
+  await renderFeed();
+  const tapAt = (timestamp: number, name: string) =>
+    act(async () =>
+      fireEvent.press(screen.getByRole('button', { name }), {
+        nativeEvent: { timestamp, pageX: 220, pageY: 690 },
+      }),
+    );
+
+  await tapAt(0, 'Save');
+  await tapAt(200, 'Remove from Saved');
+  await tapAt(900, 'Remove from Saved');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
 test("the day's closing card comes next once the goal is met, and only once", async () => {
   const { services, feed, pager, progress } = await renderFeed();
   await swipeTo(1);

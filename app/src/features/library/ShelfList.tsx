@@ -1,8 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStores } from '../../shell/storesContext';
-import { Settling } from '../../ui/Settling';
 import { LibraryRow } from './LibraryRow';
 import type { ShelfRow } from './shelves';
 
@@ -11,16 +10,7 @@ const USUAL_ROW_HEIGHT = 84;
 const keyOfRow = ({ id }: ShelfRow): string => id;
 
 export const ShelfList = memo(function ShelfList({ rows }: { rows: ShelfRow[] }): ReactElement {
-  const { library } = useStores();
-  const [removals, setRemovals] = useState(0);
-
-  const remove = useCallback(
-    (row: ShelfRow) => {
-      setRemovals((count) => count + 1);
-      return library.getState().remove(row);
-    },
-    [library],
-  );
+  const { remove } = useStores().library.getState();
 
   // A row that Undo brings back has a new stamp, so it never returns swiped aside.
   const renderRow = useCallback(
@@ -29,19 +19,17 @@ export const ShelfList = memo(function ShelfList({ rows }: { rows: ShelfRow[] })
   );
 
   return (
-    <Settling shift={removals || null}>
-      <LegendList
-        data={rows}
-        keyExtractor={keyOfRow}
-        renderItem={renderRow}
-        estimatedItemSize={USUAL_ROW_HEIGHT}
-        recycleItems={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      />
-    </Settling>
+    <LegendList
+      data={rows}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      estimatedItemSize={USUAL_ROW_HEIGHT}
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
   );
 });
 

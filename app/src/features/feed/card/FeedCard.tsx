@@ -7,6 +7,7 @@ import { AppText } from '../../../ui/AppText';
 import { categoryLook } from '../../../ui/categoryLook';
 import { CategoryTag } from '../../../ui/CategoryTag';
 import { column, OVER_PICTURE, space } from '../../../ui/theme';
+import { useSingleTap } from '../../../ui/useSingleTap';
 import { useSize } from '../../../ui/useSize';
 import { useOpenArticle } from '../../reader/useOpenArticle';
 import { Backdrop } from './Backdrop';
@@ -35,6 +36,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const loaded = loadedUrl === card.imageUrl;
   const { Icon } = categoryLook(card.category);
   const open = (): void => openArticle(card);
+  const onTapPicture = useSingleTap(open);
 
   return (
     <>
@@ -53,7 +55,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={open}
+            onPress={onTapPicture}
             style={StyleSheet.absoluteFill}
           />
           {room && (

@@ -2,7 +2,6 @@ import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
 import { goalMet } from '@learning-feed/core/progress/day';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DOUBLE_TAP_MS } from '../../../shell/doubleTap';
 import type { Stores } from '../../../stores';
 
 /** `day` closes a day whose goal is met; `end` says why no card follows. */
@@ -25,23 +24,15 @@ interface PagerState extends Layout {
 
 export type PagerStore = StoreApi<PagerState>;
 
-type Needs = Pick<Stores, 'services' | 'storage' | 'notices' | 'device' | 'replica' | 'feed'>;
+type Needs = Pick<Stores, 'storage' | 'notices' | 'device' | 'replica' | 'feed'>;
 
 /** Lays the feed's cards out as pages, with the day's closing card among them once a day. */
-export function createPagerStore({
-  services,
-  storage,
-  notices,
-  device,
-  replica,
-  feed,
-}: Needs): PagerStore {
+export function createPagerStore({ storage, notices, device, replica, feed }: Needs): PagerStore {
   const record = storage.record('closedDay', { version: 1, schema: calendarDateSchema });
   let closedDay = record.read();
   /** Until it is seen, the closing card is always the next page. Then it stays where it was met. */
   let met: { date: CalendarDate; after: string | undefined } | null = null;
   let onDayCard = false;
-  let dismissedAt = -Infinity;
   let built: { items: FeedItem[]; place: number; pages: Page[] } | null = null;
 
   /** How many cards come before the closing card; 0 when there is none. */
@@ -88,10 +79,6 @@ export function createPagerStore({
   }
 
   function dismiss(id: string): void {
-    const now = services.clock.now();
-    if (Math.abs(now - dismissedAt) < DOUBLE_TAP_MS) return;
-
-    dismissedAt = now;
     notices.getState().show({ text: (t) => t.feed.dismissed, undo: feed.getState().dismiss(id) });
   }
 

@@ -6,7 +6,6 @@ import { useAppNavigation } from '../../../shell/routes';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
-import { Settling } from '../../../ui/Settling';
 import { space } from '../../../ui/theme';
 import { QuestionView } from './QuestionView';
 import { Results } from './Results';
@@ -30,32 +29,26 @@ export function RoundScreen({ state, invitation, earnings }: Props): ReactElemen
 
   useEffect(() => leave, [leave]);
 
-  function close(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   const header = (
     <View style={styles.header}>
-      <IconButton icon={X} label={t.common.close} onPress={close} />
+      <IconButton icon={X} label={t.common.close} onPress={navigation.goBack} />
       {round && <Steps round={round} />}
     </View>
   );
 
   if (!round) return <Screen header={header}>{invitation}</Screen>;
   return (
-    <Settling shift={round.index}>
-      <Screen
-        list
-        header={header}
-        footer={!question && <Button label={t.quiz.done} onPress={close} />}
-      >
-        {question ? (
-          <QuestionView round={round} question={question} onChoose={choose} onNext={next} />
-        ) : (
-          <Results round={round}>{earnings}</Results>
-        )}
-      </Screen>
-    </Settling>
+    <Screen
+      list
+      header={header}
+      footer={!question && <Button label={t.quiz.done} onPress={navigation.goBack} />}
+    >
+      {question ? (
+        <QuestionView round={round} question={question} onChoose={choose} onNext={next} />
+      ) : (
+        <Results round={round}>{earnings}</Results>
+      )}
+    </Screen>
   );
 }
 

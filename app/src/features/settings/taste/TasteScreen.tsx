@@ -3,14 +3,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useMessages } from '../../../i18n/useMessages';
-import type { Notice } from '../../../shell/noticeStore';
 import type { ScreenProps } from '../../../shell/routes';
 import { useStores } from '../../../shell/storesContext';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { Screen } from '../../../ui/Screen';
-import { Settling } from '../../../ui/Settling';
 import { TopBar } from '../../../ui/TopBar';
 import { Leanings } from './Leanings';
 import { Mix } from './Mix';
@@ -22,26 +20,21 @@ export function TasteScreen({ navigation }: ScreenProps<'Taste'>): ReactElement 
   const { weights, taste, mutedTitles, forget, unmute, reset } = useStore(profile);
   const { likes, dislikes } = useMemo(() => leaningsOf(taste), [taste]);
   const [asking, setAsking] = useState(false);
-  const [removals, setRemovals] = useState(0);
-
-  function noteRemoval(notice: Notice): void {
-    setRemovals(removals + 1);
-    notices.getState().show(notice);
-  }
+  const { show } = notices.getState();
 
   const onForget = (key: string): void =>
-    noteRemoval({ text: ({ settings }) => settings.taste.forgotten, undo: forget(key) });
+    show({ text: ({ settings }) => settings.taste.forgotten, undo: forget(key) });
   const onUnmute = (title: string): void =>
-    noteRemoval({ text: ({ settings }) => settings.taste.unmuted, undo: unmute(title) });
+    show({ text: ({ settings }) => settings.taste.unmuted, undo: unmute(title) });
 
   function onReset(): void {
     setAsking(false);
-    noteRemoval({ text: ({ settings }) => settings.taste.wasReset });
+    show({ text: ({ settings }) => settings.taste.wasReset });
     reset();
   }
 
   return (
-    <Settling shift={removals || null}>
+    <>
       <Screen header={<TopBar title={t.title} onBack={navigation.goBack} />}>
         <AppText tone="muted">{t.intro}</AppText>
         <Mix weights={weights} />
@@ -60,6 +53,6 @@ export function TasteScreen({ navigation }: ScreenProps<'Taste'>): ReactElement 
           onClose={() => setAsking(false)}
         />
       )}
-    </Settling>
+    </>
   );
 }

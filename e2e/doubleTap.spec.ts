@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+import { article, wholeArticle } from './support/reader';
+
+test('a double tap acts once, whatever its first half brings under the finger', async ({ app }) => {
+  await app.launch();
+  await app.button('Continue').dblclick();
+  for (const interest of ['Science', 'Nature', 'Sports']) await app.checkbox(interest).dblclick();
+  await app.button('Continue').dblclick();
+  await expect(app.tab('Feed')).toHaveAttribute('aria-selected', 'true');
+
+  const title = await app.cardTitle();
+  await app.button('Not interested').dblclick();
+  await app.button('Undo').dblclick();
+  await app.button('Save').dblclick();
+  await app.button('Share').dblclick();
+  await app.button('Close').dblclick();
+
+  await app.button('Open').dblclick();
+  await wholeArticle(app);
+  await article(app).getByRole('link').first().dblclick();
+  await app.button('Close').dblclick();
+  await app.button('Back').dblclick();
+
+  await expect(app.card.getByRole('heading')).toHaveText(title);
+  await expect(app.button('Remove from Saved')).toBeVisible();
+});
+
+test('a button that steps counts both halves', async ({ app }) => {
+  await app.onboard();
+  await app.button('Open').click();
+  await app.button('Text size').dblclick();
+  await app.button('Larger text').dblclick();
+  await expect(app.page.getByText('22 pt')).toBeVisible();
+});
