@@ -1,8 +1,7 @@
 import { startDevServer } from '../server/dev/start';
+import { ADDRESS, askForCode, codeField, signIn } from './support/account';
 import { driveApp, type AppDriver } from './support/appDriver';
 import { test as base, expect } from './support/fixtures';
-
-const ADDRESS = 'reader@example.com';
 
 interface Accounts {
   /** A browser of its own, past onboarding. */
@@ -38,22 +37,6 @@ const test = base.extend<{ accounts: Accounts }>({
     expect(devices.flatMap(({ complaints }) => complaints)).toEqual([]);
   },
 });
-
-const codeField = ({ page }: AppDriver) => page.getByLabel('Six-digit code');
-
-async function askForCode(app: AppDriver, address: string) {
-  await app.button('Sign in').click();
-  await app.page.getByLabel('E-mail address').fill(address);
-  await app.button('Send code').click();
-  await expect(codeField(app)).toBeFocused();
-}
-
-async function signIn(app: AppDriver, accounts: Accounts, address = ADDRESS) {
-  await app.tab('Settings').click();
-  await askForCode(app, address);
-  await codeField(app).fill(accounts.codeFor(address));
-  await expect(codeField(app)).toBeHidden();
-}
 
 async function expectSynced(app: AppDriver) {
   await app.tab('Settings').click();
