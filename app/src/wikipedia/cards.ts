@@ -1,5 +1,6 @@
 import { articleId, CARD_LIMITS, sourceUrlOf, type Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
+import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { categoryOfTopic, type Topic } from '@learning-feed/core/model/topic';
 import { cutAtWord } from '@learning-feed/core/text/cut';
 import { hookOf } from '@learning-feed/core/text/hook';
@@ -11,8 +12,6 @@ import { maybe } from './replies';
 /** MediaWiki allows a title 255 bytes. */
 const LONGEST_TITLE = 255;
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-
 export const imageSchema = v.object({
   source: v.pipe(
     v.string(),
@@ -20,13 +19,13 @@ export const imageSchema = v.object({
     v.transform(withoutQuery),
     v.maxLength(CARD_LIMITS.url),
   ),
-  width: count,
-  height: count,
+  width: wholeNumber(1),
+  height: wholeNumber(1),
 });
 
 /** What the Action API and the REST summaries both say of a page. */
 export const pageSchema = v.object({
-  pageid: count,
+  pageid: wholeNumber(1),
   title: v.pipe(
     v.string(),
     v.nonEmpty(),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { CATEGORIES } from './category';
 import { LANGUAGES, type Language } from './language';
+import { wholeNumber } from './numbers';
 import { TOPICS } from './topic';
 
 /** The longest that each field of a card may be, in UTF-16 units, on a device and on the server. */
@@ -13,7 +14,6 @@ export const CARD_LIMITS = {
 } as const;
 
 const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
-const positiveInteger = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 
 export const articleIdSchema = v.pipe(v.string(), v.regex(/^(en|tr):[1-9]\d{0,15}$/));
 
@@ -39,7 +39,7 @@ export const cardSchema = v.pipe(
   v.object({
     id: articleIdSchema,
     lang: v.picklist(LANGUAGES),
-    pageId: positiveInteger,
+    pageId: wholeNumber(1),
     title: v.pipe(text(CARD_LIMITS.title), v.nonEmpty()),
     /** The first sentence. Empty only for a page without text, reached by search or link. */
     hook: text(CARD_LIMITS.hook),
@@ -47,7 +47,7 @@ export const cardSchema = v.pipe(
     /** The opening of the article as plain text: what there is to read before any request. */
     lead: text(CARD_LIMITS.lead),
     imageUrl: v.nullable(v.pipe(text(CARD_LIMITS.url), v.regex(/^https?:\/\//))),
-    imageSize: v.nullable(v.object({ width: positiveInteger, height: positiveInteger })),
+    imageSize: v.nullable(v.object({ width: wholeNumber(1), height: wholeNumber(1) })),
     sourceUrl: v.pipe(text(CARD_LIMITS.url), v.regex(/^https:\/\/(en|tr)\.wikipedia\.org\//)),
     category: v.nullable(v.picklist(CATEGORIES)),
     /** The keyword that fetched the card, or that Wikipedia's topic model gave its article. */

@@ -1,3 +1,5 @@
+import { clamp } from '../model/numbers';
+
 export interface Size {
   width: number;
   height: number;
@@ -24,9 +26,6 @@ const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
 export function isCroppable(url: string, { width, height }: Size): boolean {
   return isPhotograph(url) && Math.max(width / height, height / width) < EXTREME_ASPECT;
 }
-
-const clamp = (value: number, low: number, high: number): number =>
-  Math.min(high, Math.max(low, value));
 
 /** Places a picture in the room that there is: a photograph is cropped a little to fill more of it, anything else is fitted. */
 export function framing(url: string, image: Size, room: Size): Framing {

@@ -2,13 +2,14 @@ import { fsrs, Rating, S_MAX, S_MIN } from 'ts-fsrs';
 import * as v from 'valibot';
 import { calendarDateSchema, DAY_MS, type CalendarDate } from '../model/calendar';
 import { cardSchema, type Card } from '../model/card';
+import { between } from '../model/numbers';
 import { instantSchema } from '../sync/stamp';
 
 /** How well the reader knows one article. Stability and difficulty are those of FSRS. */
 export const reviewSchema = v.object({
   card: cardSchema,
-  stability: v.pipe(v.number(), v.minValue(S_MIN), v.maxValue(S_MAX)),
-  difficulty: v.pipe(v.number(), v.minValue(1), v.maxValue(10)),
+  stability: between(S_MIN, S_MAX),
+  difficulty: between(1, 10),
   /** The day of the last answer, or of the read until there is one. */
   date: calendarDateSchema,
   lastAnswer: v.nullable(v.object({ at: instantSchema, right: v.boolean() })),

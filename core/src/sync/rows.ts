@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { calendarDateSchema } from '../model/calendar';
 import { articleIdSchema, cardSchema } from '../model/card';
 import { CATEGORIES } from '../model/category';
+import { between, wholeNumber } from '../model/numbers';
 import { instantSchema } from './stamp';
 
 export const ROW_KINDS = ['saved', 'recent', 'day'] as const;
@@ -9,9 +10,6 @@ export const MAX_READS_PER_DAY = 1000;
 const MAX_QUIZ_XP = 25;
 
 const WRONG_CARD = 'the card must be that of the row';
-
-const wholeNumber = (max: number): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
 
 /** A set is kept as a sorted list, so that equal sets are equal JSON. */
 export function sortedSet<T extends string>(items: readonly T[]): T[] {
@@ -36,7 +34,7 @@ export const recentRowSchema = v.pipe(
       kind: v.literal('recent'),
       ...live,
       readAt: instantSchema,
-      progress: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+      progress: between(0, 1),
       counted: v.boolean(),
     }),
     v.object({ kind: v.literal('recent'), ...tombstone }),
@@ -51,9 +49,9 @@ export const dayRowSchema = v.pipe(
     articleIds: v.pipe(v.array(articleIdSchema), v.maxLength(MAX_READS_PER_DAY)),
     categories: v.pipe(v.array(v.picklist(CATEGORIES)), v.maxLength(CATEGORIES.length)),
     /** Null until the day's quiz is attempted. */
-    quizXp: v.nullable(wholeNumber(MAX_QUIZ_XP)),
+    quizXp: v.nullable(wholeNumber(0, MAX_QUIZ_XP)),
     /** Outlasts the ids, which the server forgets. XP and the goal follow from it. */
-    articlesRead: wholeNumber(MAX_READS_PER_DAY),
+    articlesRead: wholeNumber(0, MAX_READS_PER_DAY),
   }),
   v.transform((day) => {
     const articleIds = sortedSet(day.articleIds);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Card } from '../model/card';
+import { between, clamp } from '../model/numbers';
 import { TOPICS } from '../model/topic';
 import { MAX_WORD_LENGTH, plainerWord, traitsOf, type Trait } from './traits';
 
@@ -33,9 +34,6 @@ const MAX_LIKING = 4;
 
 const KEPT_TRAITS = 350;
 const MAX_TRAITS = 400;
-
-const between = (least: number, most: number): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 
 const opinionSchema = v.object({
   word: v.nullable(v.pipe(v.string(), v.maxLength(MAX_WORD_LENGTH))),
@@ -121,7 +119,7 @@ function revisedOpinions(taste: Taste, card: Card, reaction: Reaction): Taste['o
     opinions[trait.key] = {
       word: held.word && trait.word && plainerWord(held.word, trait.word),
       topic: card.topic ?? held.topic,
-      liking: rounded(Math.max(-MAX_LIKING, Math.min(MAX_LIKING, held.liking + share * gap))),
+      liking: rounded(clamp(held.liking + share * gap, -MAX_LIKING, MAX_LIKING)),
       doubt: rounded(Math.max(LEAST_DOUBT, held.doubt * (1 - share))),
     };
   }

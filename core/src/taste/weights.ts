@@ -1,14 +1,13 @@
 import * as v from 'valibot';
 import { byCategory, type Category } from '../model/category';
+import { between, clamp } from '../model/numbers';
 
 const LEAST = 0.05;
 const MOST = 1;
 const CHOSEN = 0.6;
 const NOT_CHOSEN = 0.15;
 
-export const weightsSchema = v.object(
-  byCategory(() => v.pipe(v.number(), v.minValue(LEAST), v.maxValue(MOST))),
-);
+export const weightsSchema = v.object(byCategory(() => between(LEAST, MOST)));
 
 export type Weights = Record<Category, number>;
 
@@ -18,7 +17,7 @@ export function startingWeights(interests: readonly Category[]): Weights {
 
 export function moveWeight(weights: Weights, category: Category, step: number): Weights {
   const moved = Math.round((weights[category] + step) * 100) / 100;
-  return { ...weights, [category]: Math.max(LEAST, Math.min(MOST, moved)) };
+  return { ...weights, [category]: clamp(moved, LEAST, MOST) };
 }
 
 /** A new interest rises to the starting weight and a dropped one falls; the rest stay as learned. */

@@ -1,3 +1,4 @@
+import { clamp } from '@learning-feed/core/model/numbers';
 import type { Content, Page } from '../content';
 import type { Edition } from '../edition';
 
@@ -69,7 +70,7 @@ export function limit(
   { module, fallback, most }: { module: string; fallback: number; most: number },
 ): number {
   const asked = call.params.get(name) === 'max' ? most : integer(call, name, fallback);
-  const granted = Math.min(Math.max(asked, 1), most);
+  const granted = clamp(asked, 1, most);
   if (granted !== asked) {
     warn(
       call,

@@ -1,4 +1,5 @@
 import type { Language } from '@learning-feed/core/model/language';
+import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { isValidTitle } from '../titles';
@@ -7,7 +8,7 @@ import { parsed, textOf } from './files';
 const leadSchema = v.object({
   title: v.pipe(v.string(), v.trim(), v.check(isValidTitle)),
   extract: v.string(),
-  pageid: v.fallback(v.optional(v.pipe(v.number(), v.safeInteger(), v.minValue(1))), undefined),
+  pageid: v.fallback(v.optional(wholeNumber(1)), undefined),
   description: v.fallback(v.optional(v.string()), undefined),
   thumbnail: v.fallback(v.optional(v.object({ source: v.string() })), undefined),
 });

@@ -3,6 +3,7 @@ import type { FeedItem } from '@learning-feed/core/feed/reason';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
+import { clamp } from '@learning-feed/core/model/numbers';
 import { areAlike } from '@learning-feed/core/taste/traits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createDwell } from './dwell';
@@ -163,7 +164,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     status: queue.items().length > 0 ? 'ready' : 'loading',
 
     show(next) {
-      index = Math.max(0, Math.min(next, queue.items().length));
+      index = clamp(next, 0, queue.items().length);
       covered = false;
       watch();
       if (settling === undefined || index > 0) advance();

@@ -1,3 +1,4 @@
+import { clamp } from '@learning-feed/core/model/numbers';
 import type { Size } from '@learning-feed/core/picture/framing';
 
 const MOST_SCALE = 5;
@@ -17,7 +18,7 @@ export function enlarged(
   factor: number,
   about: { x: number; y: number },
 ): Zoom {
-  const next = Math.min(MOST_SCALE, Math.max(1, scale * factor));
+  const next = clamp(scale * factor, 1, MOST_SCALE);
 
   return {
     scale: next,
@@ -30,7 +31,7 @@ export function enlarged(
 export function confined({ scale, x, y }: Zoom, picture: Size, room: Size): Zoom {
   const within = (offset: number, side: keyof Size): number => {
     const reach = Math.max(0, picture[side] * scale - room[side]) / 2;
-    return Math.min(reach, Math.max(-reach, offset));
+    return clamp(offset, -reach, reach);
   };
 
   return { scale, x: within(x, 'width'), y: within(y, 'height') };

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
+import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { randomUuid } from '@learning-feed/core/model/random';
 import { emptyDay, quizEarnsXp, scoreQuiz, XP } from '@learning-feed/core/progress/day';
 import { buildQuiz, QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
@@ -9,13 +10,12 @@ import type { Stores } from '../../stores';
 import { countedReads } from './countedReads';
 import { newRound, roundMoves, type RoundState } from './round/round';
 
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 const attemptSchema = v.object({
   id: v.pipe(v.string(), v.uuid()),
   at: instantSchema,
-  answered: count,
-  score: count,
-  xp: count,
+  answered: wholeNumber(0),
+  score: wholeNumber(0),
+  xp: wholeNumber(0),
 });
 
 type Attempt = v.InferOutput<typeof attemptSchema>;
