@@ -1,3 +1,4 @@
+import { memoized } from '../model/memoized';
 import { foldCase } from '../text/fold';
 import type { Block, RichText } from './model';
 import { plainText, textsOf } from './text';
@@ -20,13 +21,7 @@ const OTHER_SPACE = /[\u00a0\u2009\u202f\n]/g;
 const comparable = (text: string): string => foldCase(text).replace(OTHER_SPACE, ' ');
 
 /** Each keystroke searches the whole article again, but need not fold it again. */
-const folded = new WeakMap<RichText, string>();
-
-function foldedText(runs: RichText): string {
-  const text = folded.get(runs) ?? comparable(plainText(runs));
-  folded.set(runs, text);
-  return text;
-}
+const foldedText = memoized((runs: RichText) => comparable(plainText(runs)));
 
 /** The first `MAX_MATCHES` places where the typed text stands, in any case, folded boxes included. */
 export function findInArticle(blocks: readonly Block[], typed: string): Match[] {

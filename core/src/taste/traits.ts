@@ -1,5 +1,6 @@
 import type { Card } from '../model/card';
 import { LANGUAGES, type Language } from '../model/language';
+import { memoized } from '../model/memoized';
 import type { Topic } from '../model/topic';
 import { foldCase } from '../text/fold';
 import { sentencesOf } from '../text/sentences';
@@ -61,7 +62,7 @@ const TELLING_WORDS: Record<Language, (card: Card) => string[]> = {
 
 export const topicTrait = (topic: Topic): Trait => ({ key: topic, word: null });
 
-function findTraits(card: Card): Trait[] {
+function findTraits(card: Card): readonly Trait[] {
   const words = new Map<string, Trait>();
 
   for (const word of TELLING_WORDS[card.lang](card)) {
@@ -77,16 +78,7 @@ function findTraits(card: Card): Trait[] {
 }
 
 // Every draw weighs every pooled card, and finding the words is most of that work.
-const found = new WeakMap<Card, Trait[]>();
-
-export function traitsOf(card: Card): readonly Trait[] {
-  let traits = found.get(card);
-  if (!traits) {
-    traits = findTraits(card);
-    found.set(card, traits);
-  }
-  return traits;
-}
+export const traitsOf = memoized(findTraits);
 
 /** Whether two cards have a word in common. */
 export function areAlike(a: Card, b: Card): boolean {

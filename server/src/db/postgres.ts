@@ -1,3 +1,4 @@
+import { memoized } from '@learning-feed/core/model/memoized';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool, type PoolClient } from 'pg';
@@ -34,16 +35,14 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
   await applyMigrations(pool, migrationsFolder);
 
   // Statements are prepared once for each connection, so a client keeps the same one.
-  const connections = new WeakMap<PoolClient, Connection>();
+  const connectionOf = memoized((client: PoolClient) => ({ db: drizzle(client), tables }));
 
   async function run<T>(
     work: (connection: Connection, client: PoolClient) => Promise<T>,
   ): Promise<T> {
     const client = await pool.connect();
-    const connection = connections.get(client) ?? { db: drizzle(client), tables };
-    connections.set(client, connection);
     try {
-      return await work(connection, client);
+      return await work(connectionOf(client), client);
     } finally {
       client.release();
     }

@@ -1,4 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
+import { memoized } from '@learning-feed/core/model/memoized';
 import { cleanQuery } from '@learning-feed/core/search/query';
 import { shownRecent } from '@learning-feed/core/sync/retention';
 import type { RecentRead, SavedArticle, StampedRow } from '@learning-feed/core/sync/rows';
@@ -24,16 +25,7 @@ export function detailOf({ description, hook }: Card): string {
 }
 
 // Folding thousands of rows again for each letter typed would be felt.
-const foldedTexts = new WeakMap<Card, string>();
-
-function foldedTextOf(card: Card): string {
-  let text = foldedTexts.get(card);
-  if (text === undefined) {
-    text = foldAccents(`${card.title} ${detailOf(card)}`);
-    foldedTexts.set(card, text);
-  }
-  return text;
-}
+const foldedTextOf = memoized((card: Card) => foldAccents(`${card.title} ${detailOf(card)}`));
 
 /** The rows that show every typed word, in any case and with or without accents. */
 export function matching(rows: ShelfRow[], typed: string): ShelfRow[] {
