@@ -1,6 +1,6 @@
 import type { Settings } from '@learning-feed/core/model/settings';
 import { createStore, type ExtractState } from 'zustand/vanilla';
-import { randomFor } from '../../dev/wikipedia/seeded';
+import { seededRandom } from '../../core/test/random';
 import { createFeedStore, type FeedStore } from '../src/features/feed/feedStore';
 import { createProfileStore, type ProfileStore } from '../src/features/feed/profileStore';
 import type { SettingsStore } from '../src/features/settings/settingsStore';
@@ -45,7 +45,7 @@ export function startFeed({
   const lifetime = life.signal;
   const services = {
     clock: { now, utcOffset: () => 0 },
-    random: randomFor(seed),
+    random: seededRandom(seed),
     openStore: disk.openStore,
   };
   const storage = createStorage({ services, lifetime, onWriteFailure: () => undefined });

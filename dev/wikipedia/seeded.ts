@@ -1,7 +1,5 @@
 import type { Random } from '@learning-feed/core/model/random';
 import { createHash } from 'node:crypto';
-import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 export function md5(text: string): string {
   return createHash('md5').update(text).digest('hex');
@@ -10,11 +8,6 @@ export function md5(text: string): string {
 /** A 32-bit number that is always the same for this text. */
 export function numberFor(text: string): number {
   return Number.parseInt(md5(text).slice(0, 8), 16);
-}
-
-export function randomFor(text: string): Random {
-  const generator = xoroshiro128plus(numberFor(text));
-  return () => uniformFloat32(generator);
 }
 
 export function itemAt<T>(items: readonly T[], position: number): T {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
+import { seededRandom } from '../../../core/test/random';
 import type { Content, Page } from '../content';
 import type { Edition } from '../edition';
-import { randomFor } from '../seeded';
 import { ApiError, type ApiCall, type Json } from './apiCall';
 import { addLists } from './lists';
 import { pageSet } from './pageSet';
@@ -38,7 +38,7 @@ export function actionRoute(
   app: FastifyInstance,
   { edition, content, now }: { edition: Edition; content: Content; now: () => number },
 ): void {
-  const random = randomFor(`draws ${edition.lang}`);
+  const random = seededRandom(`draws ${edition.lang}`);
   const draws = new Map<string, { pages: Page[]; until: number }>();
 
   app.get(`/${edition.lang}/w/api.php`, ({ url }) => {

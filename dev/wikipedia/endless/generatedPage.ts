@@ -1,11 +1,12 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { shuffled, type Random } from '@learning-feed/core/model/random';
 import type { Topic } from '@learning-feed/core/model/topic';
+import { seededRandom } from '../../../core/test/random';
 import type { Page } from '../content';
 import type { Article } from '../html/article';
 import { plainTextOf } from '../html/marked';
 import { writtenPage } from '../html/writtenPage';
-import { itemAt, pick, randomFor } from '../seeded';
+import { itemAt, pick } from '../seeded';
 import { normalTitle } from '../titles';
 import { FLAWS } from './flaws';
 import { KINDS } from './kinds';
@@ -64,7 +65,7 @@ function blanksOf({ lang, serial, topic, title }: Order, random: Random): Fill {
 
 function articleOf({ lang, seed, serial, links }: Order, lead: string, fill: Fill): Article {
   const phrases = PHRASES[lang];
-  const random = randomFor(`body ${seed} ${lang} ${serial}`);
+  const random = seededRandom(`body ${seed} ${lang} ${serial}`);
   const targets = links().filter((title) => title !== fill('{title}'));
   const write: Fill = (phrase) =>
     fill(phrase).replaceAll('{link}', () => `[[${pick(targets, random)}]]`);
@@ -89,7 +90,7 @@ function articleOf({ lang, seed, serial, links }: Order, lead: string, fill: Fil
 export function generatedPage(order: Order): Page {
   const { lang, seed, serial, topic } = order;
   const phrases = PHRASES[lang];
-  const random = randomFor(`page ${seed} ${lang} ${serial}`);
+  const random = seededRandom(`page ${seed} ${lang} ${serial}`);
   const fill = blanksOf(order, random);
   const fileName = fill(random() < NON_FREE_SHARE ? '{name}_poster.jpg' : '{name}.jpg');
   const common = {

@@ -1,9 +1,9 @@
 import { shuffled } from '@learning-feed/core/model/random';
 import { sentencesOf } from '@learning-feed/core/text/sentences';
+import { seededRandom } from '../../../core/test/random';
 import type { Json } from '../action/apiCall';
 import type { Page } from '../content';
 import type { Edition } from '../edition';
-import { randomFor } from '../seeded';
 import { titleKey } from '../titles';
 import { summaryOf, summaryText } from './summary';
 
@@ -33,7 +33,7 @@ export function createDailyFeed({ lang, pages }: Edition): DailyFeed {
   // An event is a sentence of a lead that names a year. Its day is made up.
   function events(day: string): Json[] {
     const dated = worthy.filter((page) => YEAR[lang].test(summaryText(page)));
-    return shuffled(dated, randomFor(day))
+    return shuffled(dated, seededRandom(day))
       .slice(0, EVENTS_A_DAY)
       .flatMap((page) => {
         const text = sentencesOf(summaryText(page), lang).find((sentence) =>
@@ -48,7 +48,7 @@ export function createDailyFeed({ lang, pages }: Edition): DailyFeed {
 
   function featured(year: string, day: string): Json {
     const illustrated = worthy.filter((page) => page.picture?.free && page.topics.length > 0);
-    const [page] = shuffled(illustrated, randomFor(`${year}/${day}`));
+    const [page] = shuffled(illustrated, seededRandom(`${year}/${day}`));
     return { tfa: page && inFeed(page), onthisday: events(day) };
   }
 

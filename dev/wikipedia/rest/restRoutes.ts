@@ -1,9 +1,9 @@
 import { titleInPath } from '@learning-feed/core/model/card';
 import { shuffled } from '@learning-feed/core/model/random';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { seededRandom } from '../../../core/test/random';
 import type { HtmlForm } from '../content';
 import type { Edition } from '../edition';
-import { randomFor } from '../seeded';
 import { createDailyFeed } from './dailyFeed';
 import { summaryOf } from './summary';
 
@@ -24,7 +24,7 @@ const missing = (reply: FastifyReply): FastifyReply => reply.code(404).send(MISS
 export function restRoutes(app: FastifyInstance, edition: Edition): void {
   const { lang } = edition;
   const rest = `/${lang}/api/rest_v1`;
-  const random = randomFor(`random ${lang}`);
+  const random = seededRandom(`random ${lang}`);
   const daily = createDailyFeed(edition);
 
   function htmlRoute(path: string, form: HtmlForm): void {

@@ -3,9 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import sharp from 'sharp';
+import { seededRandom } from '../../../core/test/random';
 import type { Picture } from '../../sample/subject';
 import type { Artwork } from '../pictures/mediaFile';
-import { itemAt, pick, randomFor } from '../seeded';
+import { itemAt, pick } from '../seeded';
 
 const WIDTH = 1200;
 const HEIGHTS = [800, 800, 800, 900, 900, 1100];
@@ -110,7 +111,7 @@ function sceneSvg(
 
 export function scene(picture: Picture, setting: Setting): Artwork {
   const key = JSON.stringify([picture, setting]);
-  const height = pick(HEIGHTS, randomFor(key));
+  const height = pick(HEIGHTS, seededRandom(key));
   return {
     key,
     width: WIDTH,
@@ -119,7 +120,7 @@ export function scene(picture: Picture, setting: Setting): Artwork {
     credit: NOTO_CREDIT,
     open: async () =>
       sharp(
-        Buffer.from(sceneSvg(picture, await notoIcons(), setting, height, randomFor(key))),
+        Buffer.from(sceneSvg(picture, await notoIcons(), setting, height, seededRandom(key))),
       ).jpeg(CRISP),
   };
 }
