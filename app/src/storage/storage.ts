@@ -21,7 +21,7 @@ const STORES = [
 
 type StoreName = (typeof STORES)[number];
 
-export interface Format<T> {
+interface Format<T> {
   version: number;
   schema: v.GenericSchema<unknown, T>;
 }
@@ -33,10 +33,10 @@ export interface Table<T> {
   write(id: string, value: T): boolean;
   remove(id: string): void;
   ids(): string[];
-  readAll(): T[];
+  readAll(): readonly T[];
 }
 
-export interface StoredRecord<T> {
+interface StoredRecord<T> {
   read(): T | undefined;
   /** False when the record could not be stored. The reader has then been told. */
   write(value: T): boolean;
@@ -70,18 +70,22 @@ export function createStorage({ services, lifetime, onWriteFailure }: Needs): St
   const store = (name: StoreName): KeyValueStore => (opened[name] ??= services.openStore(name));
 
   function table<T>(name: StoreName, format: Format<T>): Table<T> {
-    // An unreadable row stays where it is, in case a later release can read it, until its key is needed.
-    const unreadable = new Map<string, string>();
+    const checked = new Set<string>();
+
+    /** An unreadable row stays where a later release may read it, until its key is needed. */
+    function keepIfUnreadable(id: string): void {
+      const text = checked.has(id) ? undefined : store(name).get(id);
+      if (text === undefined || decode(text, format) !== undefined) return;
+
+      const aside = store('unreadable');
+      aside.set(`${aside.keys().length}/${name}/${id}`, text);
+    }
 
     function change(id: string, apply: (target: KeyValueStore) => void): boolean {
       if (lifetime.aborted) return false;
       try {
-        const text = unreadable.get(id);
-        if (text !== undefined) {
-          const aside = store('unreadable');
-          aside.set(`${aside.keys().length}/${name}/${id}`, text);
-          unreadable.delete(id);
-        }
+        keepIfUnreadable(id);
+        checked.add(id);
         apply(store(name));
         return true;
       } catch {
@@ -95,7 +99,7 @@ export function createStorage({ services, lifetime, onWriteFailure }: Needs): St
       if (text === undefined) return undefined;
 
       const value = decode(text, format);
-      if (value === undefined) unreadable.set(id, text);
+      if (value !== undefined) checked.add(id);
       return value;
     }
 

@@ -51,7 +51,7 @@ export function createBackupStore({
       saved: [...replica.list('saved')],
       recent: [...replica.list('recent')],
       days: [...replica.list('day')],
-      reviews: review.getState().exportReviews(),
+      reviews: [...review.getState().reviews()],
     };
   }
 

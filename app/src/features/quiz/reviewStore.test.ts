@@ -66,7 +66,7 @@ test("starting fresh drops the last account's reviews", () => {
   app.replica.clear();
 
   expect(askedOn(app, 11)).toEqual([]);
-  expect(app.relaunch().review.getState().exportReviews()).toEqual([]);
+  expect(app.relaunch().review.getState().reviews()).toEqual([]);
 });
 
 test('a corrupt review leaves the others whole', () => {
@@ -83,7 +83,7 @@ describe('importing', () => {
     old.read(1, 2, 3);
     askedOn(old, 11);
     answer(old.reviewRound, true, true, true);
-    return old.review.getState().exportReviews();
+    return old.review.getState().reviews();
   }
 
   test('keeps the later review of each article', () => {
@@ -96,7 +96,7 @@ describe('importing', () => {
     expect(
       app.review
         .getState()
-        .exportReviews()
+        .reviews()
         .map(({ card, date }) => [card.pageId, date]),
     ).toEqual([
       [1, '2027-03-13'],

@@ -1,8 +1,14 @@
 import { localDate } from '@learning-feed/core/model/calendar';
-import { answered, enrol, isLater, type Review } from '@learning-feed/core/review/review';
+import {
+  answered,
+  enrol,
+  isLater,
+  reviewSchema,
+  type Review,
+} from '@learning-feed/core/review/review';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { cachedTable } from '../../storage/cachedTable';
 import type { Stores } from '../../stores';
-import { createReviewTable } from './reviewTable';
 
 interface ReviewState {
   /** Rises with each change, since the reviews themselves are read only when asked for. */
@@ -10,7 +16,6 @@ interface ReviewState {
   /** The same array until a review changes. The first call reads them all: keep it out of launch. */
   reviews(): readonly Review[];
   noteAnswer(id: string, right: boolean): void;
-  exportReviews(): Review[];
   /** Per article, the later review wins. False when they could not all be stored. */
   importReviews(reviews: readonly Review[]): boolean;
 }
@@ -22,7 +27,8 @@ type Needs = Pick<Stores, 'services' | 'storage' | 'device' | 'replica'>;
 /** Keeps a review for every counted read, whether it was made here, synced or imported. */
 export function createReviewStore({ services, storage, device, replica }: Needs): ReviewStore {
   const { clock } = services;
-  const table = createReviewTable(storage);
+  const table = cachedTable(storage.table('reviews', { version: 1, schema: reviewSchema }));
+  const keep = (review: Review): boolean => table.write(review.card.id, review);
 
   function publish(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
@@ -34,24 +40,23 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
 
     // Another device's clock may have been ahead.
     const readAt = Math.min(read.readAt, clock.now());
-    table.write(enrol(read.card, localDate(readAt, clock.utcOffset())));
+    keep(enrol(read.card, localDate(readAt, clock.utcOffset())));
   }
 
   function keepIfLater(review: Review): boolean {
     const held = table.read(review.card.id);
-    return held && !isLater(review, held) ? true : table.write(review);
+    return held && !isLater(review, held) ? true : keep(review);
   }
 
   const store = createStore<ReviewState>(() => ({
     revision: 0,
-    reviews: table.all,
-    exportReviews: () => [...table.all()],
+    reviews: table.readAll,
 
     noteAnswer(id, right) {
       const review = table.read(id);
       if (!review) return;
 
-      table.write(answered(review, { at: clock.now(), right }, device.getState().today));
+      keep(answered(review, { at: clock.now(), right }, device.getState().today));
       publish();
     },
 
@@ -63,7 +68,7 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
   }));
 
   replica.subscribe(({ kind, ids, source }) => {
-    if (source === 'clear') table.clear();
+    if (source === 'clear') table.ids().forEach(table.remove);
     else if (kind === 'recent') ids.forEach(enrolIfCounted);
     else return;
 

@@ -1,0 +1,38 @@
+import type { Table } from './storage';
+
+/** Reads each row from storage only once. `readAll` gives the same array until a row changes. */
+export function cachedTable<T>(table: Table<T>): Table<T> {
+  const loaded = new Map<string, T>();
+  let allLoaded = false;
+  let all: T[] | undefined;
+
+  function read(id: string): T | undefined {
+    const value = loaded.get(id) ?? table.read(id);
+    if (value !== undefined) loaded.set(id, value);
+    return value;
+  }
+
+  return {
+    read,
+    ids: table.ids,
+
+    readAll() {
+      if (!allLoaded) table.ids().forEach(read);
+      allLoaded = true;
+      return (all ??= [...loaded.values()]);
+    },
+
+    write(id, value) {
+      if (!table.write(id, value)) return false;
+      loaded.set(id, value);
+      all = undefined;
+      return true;
+    },
+
+    remove(id) {
+      table.remove(id);
+      loaded.delete(id);
+      all = undefined;
+    },
+  };
+}
