@@ -1,4 +1,5 @@
 import { LaunchError } from './launchError';
+import { startMetro } from './metro';
 import { readOptions, USAGE, type Options } from './options';
 import { freePortsFrom } from './ports';
 import { startAccounts, startApp } from './servers';
@@ -10,15 +11,14 @@ function stopSignal(): Promise<unknown> {
   });
 }
 
-/** Every server runs in this process, so none can outlive it. */
-async function launch({ source, host, port }: Options): Promise<void> {
+/** Every server but Metro runs in this process, and none outlives it. */
+async function launch({ source, host, port, phone }: Options): Promise<void> {
   const ports = await freePortsFrom(host, port);
   const wikipedia = await startWikipedia({ source, host, port: ports.standIn }, console.log);
   const accounts = await startAccounts(host, ports.accounts, wikipedia.settings.dataName);
-  const app = await startApp(host, ports.app, {
-    ...wikipedia.settings,
-    accountServer: accounts.url,
-  });
+  const settings = { ...wikipedia.settings, accountServer: accounts.url };
+  const app = await startApp(host, ports.app, settings);
+  if (phone) await startMetro(host, settings);
 
   console.log(`
 Learning Feed is running at ${app.url}

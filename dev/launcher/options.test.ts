@@ -11,6 +11,7 @@ test('the bare command asks for live Wikipedia, and listens on loopback', () => 
     source: { kind: 'live', site: 'https://{lang}.wikipedia.org' },
     host: '127.0.0.1',
     port: 5173,
+    phone: false,
   });
 });
 

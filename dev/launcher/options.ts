@@ -8,7 +8,7 @@ import { siteOf } from './liveSite';
 
 const DEFAULT_PORT = 5173;
 const HIGHEST_PORT = 65_533;
-const LOOPBACK = '127.0.0.1';
+export const LOOPBACK = '127.0.0.1';
 
 export const USAGE = `Usage: npm run dev -- [options]
 
