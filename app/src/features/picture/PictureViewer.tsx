@@ -80,7 +80,11 @@ export function PictureViewer({ lang, url, caption, standIn, onClose }: Props): 
       <StatusBar barStyle="light-content" />
       <ThemeContext value={OVER_PICTURE}>
         {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
-        <GestureHandlerRootView style={[styles.viewer, clearOfBars]}>
+        <GestureHandlerRootView
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.viewer, clearOfBars]}
+        >
           <View style={styles.bar}>
             <IconButton icon={X} label={t.common.close} onPress={onClose} />
           </View>

@@ -46,7 +46,7 @@ function LoadingRows(): ReactElement {
   const t = useMessages();
 
   return (
-    <View role="progressbar" aria-label={t.common.loading}>
+    <View accessible role="progressbar" aria-label={t.common.loading}>
       {[0, 1, 2, 3].map((row) => (
         <View key={row} style={styles.loadingRow}>
           <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />

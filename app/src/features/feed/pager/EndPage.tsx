@@ -15,7 +15,12 @@ function CardSkeleton(): ReactElement {
   const t = useMessages();
 
   return (
-    <View role="progressbar" aria-label={t.common.loading} style={[styles.skeleton, column]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t.common.loading}
+      style={[styles.skeleton, column]}
+    >
       <View style={styles.picture}>
         <Skeleton height="100%" />
       </View>
