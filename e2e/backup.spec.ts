@@ -1,24 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { backupText } from '../core/test/backups';
-import { driveApp, type AppDriver } from './support/appDriver';
+import { driveApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import { expectTallies } from './support/habit';
 import { readCurrentCard } from './support/reader';
-import { downloadBy, everythingStored, openSetting, saveAndSwipe } from './support/settings';
+import {
+  downloadBy,
+  everythingStored,
+  openSetting,
+  pickFile,
+  saveAndSwipe,
+} from './support/settings';
 
 test.use({ reducedMotion: 'reduce' });
-
-async function pickFile(app: AppDriver, text: string) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.button('Import').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
-}
 
 test('a reader changes phones, with a file that an editor has saved', async ({
   app,

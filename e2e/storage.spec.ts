@@ -45,8 +45,7 @@ test('corrupt records are kept aside, and cost no other data', async ({ app, pag
   const kept = Object.entries(await everythingStored(app)).flatMap(([key, text]) =>
     text === TORN ? key.replace(/unreadable\/\d+\//, '') : [],
   );
-  // The last cards shown are a ring, which writes over its oldest unread.
-  expect(kept).toEqual(expect.arrayContaining(keys.filter((key) => !key.includes('/shown/'))));
+  expect(kept).toEqual(expect.arrayContaining(keys));
 });
 
 test('a full store refuses a save aloud, and the app goes on with its data whole', async ({

@@ -1,3 +1,4 @@
+import type { Category } from '@learning-feed/core/model/category';
 import { expect, type Page } from '@playwright/test';
 import { en } from '../../app/src/i18n/en';
 import { tr } from '../../app/src/i18n/tr';
@@ -38,9 +39,12 @@ export async function driveApp(page: Page, wiki: StandIn, accountServer: string 
     cardTitle: () => card.getByRole('heading').innerText(),
 
     /** A cold launch, with whatever is stored. */
-    launch: (path = '/') => page.goto(process.env.APP_URL + path),
+    launch: (path = '/') => page.goto(`${process.env.APP_URL}${path}`),
 
-    async onboard(language: 'en' | 'tr' = 'en', interests = ['science', 'history', 'sports']) {
+    async onboard(
+      language: 'en' | 'tr' = 'en',
+      interests: Category[] = ['science', 'history', 'sports'],
+    ) {
       const t = { en, tr }[language];
       await app.launch();
       if (language === 'tr') await app.radio('Türkçe').click();
@@ -65,10 +69,10 @@ export async function driveApp(page: Page, wiki: StandIn, accountServer: string 
 
     /** Puts a value where the next launch finds it. */
     store: (key: string, value: unknown) =>
-      page.evaluate(
-        ([name, text]) => localStorage.setItem(name, text),
-        [`test/${key}`, JSON.stringify({ version: 1, value })],
-      ),
+      page.evaluate(([name, text]) => localStorage.setItem(name, text), [
+        `test/${key}`,
+        JSON.stringify({ version: 1, value }),
+      ] as const),
   };
   return app;
 }

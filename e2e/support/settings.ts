@@ -23,3 +23,15 @@ export async function downloadBy(app: AppDriver, button: string) {
 }
 
 export const everythingStored = (app: AppDriver) => app.page.evaluate(() => ({ ...localStorage }));
+
+export async function pickFile(app: AppDriver, text: string) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.button('Import').click(),
+  ]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}

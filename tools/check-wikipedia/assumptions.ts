@@ -21,7 +21,7 @@ export interface Finding {
 
 export type Assumption = [claim: string, check: () => Promise<Finding>];
 
-const count = (found: unknown[], least: number, what: string): Finding => ({
+const count = (found: readonly unknown[], least: number, what: string): Finding => ({
   holds: found.length >= least,
   seen: `${found.length} ${what}`,
 });
