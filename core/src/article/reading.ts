@@ -1,3 +1,4 @@
+import { sum } from '../model/numbers';
 import type { Block } from './model';
 
 /** About 230 English words. Turkish has fewer and longer words, so characters suit both. */
@@ -20,9 +21,7 @@ function measureBody(blocks: readonly Block[], measure: (block: Block) => number
   return measures;
 }
 
-const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
-
-/** Tables are looked things up in rather than read through, so they add no time. */
+/** A table is consulted rather than read through, so it adds no time. */
 export function readingMinutes(blocks: readonly Block[]): number {
   const lengths = measureBody(blocks, (block) => (block.kind === 'table' ? 0 : block.length));
   return Math.max(1, Math.round(sum(lengths) / CHARACTERS_A_MINUTE));

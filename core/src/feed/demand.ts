@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category } from '../model/category';
+import { sum } from '../model/numbers';
 import type { Random } from '../model/random';
 import { FEED_TOPICS, type Topic } from '../model/topic';
 import { isSure } from '../taste/leanings';
@@ -29,7 +30,7 @@ export interface Outlook {
 
 function shareOf(category: Category, { profile: { weights }, filter }: Outlook): number {
   if (filter) return Number(category === filter);
-  return weights[category] / CATEGORIES.reduce((sum, other) => sum + weights[other], 0);
+  return weights[category] / sum(Object.values(weights));
 }
 
 /** The categories that the feed draws from, the likeliest first. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CATEGORIES, type Category } from '../model/category';
+import { sum } from '../model/numbers';
 import type { Random } from '../model/random';
 import type { Weights } from '../taste/weights';
 
@@ -20,7 +21,7 @@ export function drawCategory(
 ): Category | undefined {
   const chance = (category: Category): number => (surprise ? 1 : weights[category]);
 
-  let mark = random() * categories.reduce((sum, category) => sum + chance(category), 0);
+  let mark = random() * sum(categories.map(chance));
   return categories.find((category) => (mark -= chance(category)) < 0) ?? categories.at(-1);
 }
 

@@ -4,6 +4,10 @@ export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 export function between(least: number, most: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.minValue(least), v.maxValue(most));
 }

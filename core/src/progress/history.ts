@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from '../model/calendar';
+import { sum } from '../model/numbers';
 import type { DayRow } from '../sync/rows';
 import { dayXp, emptyDay, goalMet } from './day';
 
@@ -10,7 +11,7 @@ export interface Streak {
 }
 
 export function totalXp(days: readonly DayRow[]): number {
-  return days.reduce((sum, day) => sum + dayXp(day), 0);
+  return sum(days.map(dayXp));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { sum } from '@learning-feed/core/model/numbers';
 import { rememberedByCategory } from '@learning-feed/core/review/remembered';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ export function RememberedPanel(): ReactElement {
   const reviews = useReviews();
   const remembered = useMemo(() => rememberedByCategory(reviews, today), [reviews, today]);
   const counts = remembered.map(({ count }) => count);
-  const total = counts.reduce((sum, count) => sum + count, 0);
+  const total = sum(counts);
 
   return (
     <Panel>

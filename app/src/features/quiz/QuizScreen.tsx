@@ -1,3 +1,4 @@
+import { sum } from '@learning-feed/core/model/numbers';
 import { XP } from '@learning-feed/core/progress/day';
 import { QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
@@ -17,8 +18,7 @@ function Earnings(): ReactElement {
   const t = useMessages();
   const { attempt, paidDay, scores } = useStore(useStores().quiz);
   const [finished] = useState(scores);
-  const shareRight =
-    finished.reduce((sum, score) => sum + score, 0) / (finished.length * QUIZ_LENGTH);
+  const shareRight = sum(finished) / (finished.length * QUIZ_LENGTH);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { sum } from '../../model/numbers';
 import type { Cell, RichText } from '../model';
 import { plainText } from '../text';
 
@@ -66,7 +67,7 @@ export class Columns {
       cell.columnSpan = Math.min(cell.columnSpan, widths.length - cell.column);
 
       const spanned = widths.slice(cell.column, cell.column + cell.columnSpan);
-      const lack = width - spanned.reduce((sum, own) => sum + own, 0);
+      const lack = width - sum(spanned);
       if (lack <= 0) continue;
 
       const widened = spanned.map((own) => own + lack / spanned.length);

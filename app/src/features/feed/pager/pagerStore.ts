@@ -1,5 +1,6 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
+import { clamp } from '@learning-feed/core/model/numbers';
 import { goalMet } from '@learning-feed/core/progress/day';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../../stores';
@@ -63,7 +64,7 @@ export function createPagerStore({ storage, notices, device, replica, feed }: Ne
   function turnTo(wanted: number): void {
     const { pages } = store.getState();
     const { items, show, leave } = feed.getState();
-    const position = Math.max(0, Math.min(wanted, pages.length - 1));
+    const position = clamp(wanted, 0, pages.length - 1);
     const place = pages.indexOf('day');
     onDayCard = position === place;
 

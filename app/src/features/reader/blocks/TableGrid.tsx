@@ -1,8 +1,8 @@
 import type { Cell, TableBlock } from '@learning-feed/core/article/model';
+import { sum } from '@learning-feed/core/model/numbers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useTheme } from '../../../ui/theme';
-import { sum } from './columnEdges';
 import { TableCell } from './TableCell';
 
 /** A row of empty cells is there for its colours. */

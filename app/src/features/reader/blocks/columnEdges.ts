@@ -1,10 +1,10 @@
+import { sum } from '@learning-feed/core/model/numbers';
+
 export const CELL_PADDING = 8;
 /** In ems. A wider column holds prose, and gives up the excess if the table then fits. */
 const WRAPPABLE = 7.5;
 /** If the table scrolls even so, it gives up only this share, to keep its rows low. */
 const SHARE_WHEN_SCROLLING = 0.4;
-
-export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
 /** Where each column starts, and last of all where the table ends: at `room`, or else beyond it. */
 export function columnEdges(columns: readonly number[], em: number, room: number): number[] {

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@learning-feed/core/model/category';
+import { sum } from '@learning-feed/core/model/numbers';
 import type { Weights } from '@learning-feed/core/taste/weights';
 import type { ReactElement } from 'react';
 import { useMessages } from '../../../i18n/useMessages';
@@ -8,7 +9,7 @@ import { Section } from '../../../ui/Section';
 /** Each weight as what it means to the reader: the chance that a card is of that category. */
 export function Mix({ weights }: { weights: Weights }): ReactElement {
   const t = useMessages();
-  const total = Object.values(weights).reduce((sum, weight) => sum + weight);
+  const total = sum(Object.values(weights));
   const most = Math.max(...Object.values(weights));
   const ranked = [...CATEGORIES].sort((a, b) => weights[b] - weights[a]);
 
