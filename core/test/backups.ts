@@ -1,7 +1,7 @@
 import type { Backup } from '../src/backup/format';
 import { writeBackup } from '../src/backup/write';
 import { enrol } from '../src/review/review';
-import { react, startingProfile } from '../src/taste/profile';
+import { afterReaction, startingProfile } from '../src/taste/profile';
 import { makeCard } from './cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
 
@@ -17,7 +17,7 @@ export function makeBackup(overrides: Partial<Backup> = {}): Backup {
       interests: [...interests],
       onboarded: true,
     },
-    profile: react(
+    profile: afterReaction(
       startingProfile(interests),
       makeCard(9, { title: 'Iğdır "çayı" 🫖' }),
       'dismiss',

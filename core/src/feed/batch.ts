@@ -1,13 +1,13 @@
 import { CATEGORIES, type Category } from '../model/category';
 import type { Profile } from '../taste/profile';
-import { chooseCard, runningTopics, type Setting } from './choose';
+import { chooseCard, runningTopics, type Surroundings } from './choose';
 import type { Pooled, Stock } from './pooled';
 import { drawCategory, type Slot } from './slots';
 
 /** A card in its slot. */
 export type Drawn = Pooled & { slot: Slot };
 
-export interface Draw extends Omit<Setting, 'taste'> {
+export interface Draw extends Omit<Surroundings, 'taste'> {
   profile: Profile;
   filter: Category | null;
   stock: Stock;
@@ -15,7 +15,7 @@ export interface Draw extends Omit<Setting, 'taste'> {
   atLeast: number;
 }
 
-/** Keeps the planned order, except to part three of a category, now or at the end of the batch. */
+/** Keeps the planned order, unless that would lead to three cards of one category in a row. */
 function nextSlot(slots: readonly Slot[], recent: readonly Pooled[]): Slot | undefined {
   const [second, last] = [recent.at(-2)?.card.category, recent.at(-1)?.card.category];
   const allowed = slots.filter(({ category }) => category !== last || category !== second);
@@ -34,7 +34,7 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
   const recent = [...draw.recent];
   const open = [...slots];
   const drawn: Drawn[] = [];
-  const setting = { taste: profile.taste, recent, following, random };
+  const surroundings = { taste: profile.taste, recent, following, random };
 
   const has = (shelf: keyof Stock): boolean => stock[shelf].length > 0;
   const shelfOf = (slot: Slot): keyof Stock =>
@@ -50,10 +50,10 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
     if (!slot) break;
 
     const shelf = ready.length > 0 ? shelfOf(slot) : standIn(slot);
-    const chosen = chooseCard(stock[shelf], slot.surprise, setting);
+    const chosen = chooseCard(stock[shelf], slot.surprise, surroundings);
     if (!chosen) break;
 
-    const isThird = runningTopics(setting).some((topic) => topic === chosen.card.topic);
+    const isThird = runningTopics(surroundings).some((topic) => topic === chosen.card.topic);
     if (isThird && !pressed) break;
 
     stock[shelf] = stock[shelf].filter((pooled) => pooled !== chosen);

@@ -7,18 +7,21 @@ import type { Pooled } from './pooled';
 /** How many of the cards before a slot bear on it. */
 export const RECENT_CARDS = 8;
 
-// These are in the units of appeal, where a skip and a long look lie 1.2 apart.
+// Bonuses and costs, in the units of appeal, where a skip and a long look lie 1.2 apart.
 const PICTURE = 0.2;
 const SUBSTANCE = 0.1;
+/** For a card listed under an article that the reader opened. Such cards make up its thread. */
 const THREAD = 0.9;
+/** For a trait that little is known of, so that the feed keeps exploring. */
 const CURIOSITY = 1;
 const CHANCE = 0.15;
+/** Against repeating a recent card. */
 const ECHO = { topic: 0.06, word: 0.2, thread: 1 };
 const THIRD_IN_A_ROW = 100;
 
 const SUBSTANTIAL_BYTES = 40_000;
 
-export interface Setting {
+export interface Surroundings {
   taste: Taste;
   /** The cards before the slot, the nearest last. */
   recent: readonly Pooled[];
@@ -28,7 +31,7 @@ export interface Setting {
 }
 
 /** The topics that would run to three in a row if the card between these had one of them. */
-export function runningTopics({ recent, following }: Setting): Topic[] {
+export function runningTopics({ recent, following }: Surroundings): Topic[] {
   const around = [...recent.slice(-2), ...following].map(({ card }) => card.topic);
   return around.flatMap((topic, at) => (topic && topic === around[at + 1] ? topic : []));
 }
@@ -62,11 +65,11 @@ function qualityOf({ card, bytes }: Pooled): number {
 export function chooseCard(
   cards: readonly Pooled[],
   surprise: boolean,
-  setting: Setting,
+  surroundings: Surroundings,
 ): Pooled | undefined {
-  const { taste, recent, random } = setting;
+  const { taste, recent, random } = surroundings;
   const echoes = echoesOf(recent);
-  const running = new Set<Topic | null>(runningTopics(setting));
+  const running = new Set<Topic | null>(runningTopics(surroundings));
 
   function scoreOf(pooled: Pooled): number {
     const thread = threadOf(pooled);

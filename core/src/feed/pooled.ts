@@ -31,7 +31,7 @@ export type Pooled = v.InferOutput<typeof pooledSchema>;
 export type Stock = Record<Category | 'other' | 'daily', Pooled[]>;
 
 /** The one day on which a card may be shown, if it is a daily pick. */
-export function dayOf({ origin }: Pooled): string | null {
+export function pickDate({ origin }: Pooled): string | null {
   return origin && origin.kind !== 'related' ? origin.date : null;
 }
 
@@ -40,7 +40,7 @@ export function stockOf(cards: readonly Pooled[], filter: Category | null): Stoc
   const stock: Stock = { ...byCategory(() => []), other: [], daily: [] };
 
   for (const pooled of cards) {
-    stock[!filter && dayOf(pooled) ? 'daily' : (pooled.card.category ?? 'other')].push(pooled);
+    stock[!filter && pickDate(pooled) ? 'daily' : (pooled.card.category ?? 'other')].push(pooled);
   }
   return stock;
 }

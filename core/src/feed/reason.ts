@@ -53,7 +53,7 @@ export function reasonFor(
 }
 
 /** A reason as it stands now. A liking learned since the draw is not why the card came. */
-export function reviewReason(item: Drawn & FeedItem, reader: Reader): Reason {
+export function currentReason(item: Drawn & FeedItem, reader: Reader): Reason {
   const wasLiked = item.reason.kind === 'topic' || item.reason.kind === 'word';
   return reasonFor(item, wasLiked ? reader : { ...reader, taste: NO_TASTE });
 }

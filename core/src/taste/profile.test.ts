@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { makeCard } from '../../test/cards';
 import { leaningsOf } from './leanings';
-import { joinMuted, profileSchema, react, startingProfile } from './profile';
+import { joinMuted, profileSchema, afterReaction, startingProfile } from './profile';
 import { appealOf } from './taste';
 
 const START = startingProfile(['science', 'history', 'sports']);
@@ -10,7 +10,7 @@ const REACTIONS = ['dismiss', 'skip', 'glance', 'dwell', 'open', 'save', 'share'
 
 const of = (topic, description) => makeCard(1, { topic, description });
 const after = (steps, profile = START) =>
-  steps.reduce((held, [card, reaction]) => react(held, card, reaction), profile);
+  steps.reduce((held, [card, reaction]) => afterReaction(held, card, reaction), profile);
 const times = (count, stepsAt) => Array.from({ length: count }, (_, at) => stepsAt(at)).flat();
 const coined = (number) => `zu${String(number).replace(/\d/g, (digit) => 'abcfghklmn'[digit])}`;
 const named = (leanings) => leanings.map(({ topic, word }) => word ?? topic);
@@ -32,7 +32,7 @@ describe('weights', () => {
     ['skip', 0.6],
     ['glance', 0.6],
   ])('%s leaves a chosen category at %d', (reaction, science) => {
-    expect(react(START, makeCard(1), reaction).weights).toEqual({
+    expect(afterReaction(START, makeCard(1), reaction).weights).toEqual({
       science,
       technology: 0.15,
       history: 0.6,
@@ -48,7 +48,9 @@ describe('weights', () => {
   });
 
   test('are left alone by a card without a category', () => {
-    expect(react(START, makeCard(1, { category: null }), 'save').weights).toEqual(START.weights);
+    expect(afterReaction(START, makeCard(1, { category: null }), 'save').weights).toEqual(
+      START.weights,
+    );
   });
 });
 

@@ -38,7 +38,7 @@ export function joinMuted(older: readonly string[], newer: readonly string[]): s
   return [...new Set([...older, ...newer].reverse())].slice(0, MAX_MUTED).reverse();
 }
 
-export function react(profile: Profile, card: Card, reaction: Reaction): Profile {
+export function afterReaction(profile: Profile, card: Card, reaction: Reaction): Profile {
   const { weights, mutedTitles, taste } = profile;
   const step = WEIGHT_STEPS[reaction];
 

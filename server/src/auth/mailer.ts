@@ -8,7 +8,7 @@ export interface Mailer {
 
 // Under the request's own timeout, so that the reader hears that the mail failed.
 const SMTP_TIMEOUT_MS = 8000;
-const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 // The code is in the subject, where a notification shows it and a keyboard can offer it.
 const WORDING: Record<Language, (code: string) => { subject: string; paragraphs: string[] }> = {
@@ -36,7 +36,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
     // Neither a code nor the SMTP password crosses a network in the clear.
-    requireTLS: !THIS_MACHINE.includes(new URL(url).hostname),
+    requireTLS: !LOOPBACK_HOSTS.includes(new URL(url).hostname),
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import { dayOf } from '@learning-feed/core/feed/pooled';
+import { pickDate } from '@learning-feed/core/feed/pooled';
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
@@ -110,7 +110,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
   /** They take the coming surprise slots, but not the next card's, which may be sliding into view. */
   function onDailyPicks(): void {
-    const picks = pools.all(queue.lang).filter(dayOf);
+    const picks = pools.all(queue.lang).filter(pickDate);
     queue.redraw(index + 1, ({ card }) => picks.some((pick) => pick.card.id === card.id));
     queue.redraw(index + 1, ({ slot }) => slot.surprise && picks.length > 0);
     advance();

@@ -6,7 +6,7 @@ export const SIGNALS = ['open', 'save', 'share'] as const;
 
 export type Signal = (typeof SIGNALS)[number];
 
-/** `seen` in the feed, or `read` in the reader. Each mark has one owner, which caches its rows. */
+/** `seen` in the feed, or `read` in the reader. Rows are cached, so only one store may add each mark. */
 type Mark = 'seen' | 'read' | Signal;
 
 export interface Marks {

@@ -2,7 +2,7 @@ import type { Card } from '@learning-feed/core/model/card';
 import {
   joinMuted,
   profileSchema,
-  react,
+  afterReaction,
   startingProfile,
   type Profile,
 } from '@learning-feed/core/taste/profile';
@@ -109,20 +109,23 @@ export function createProfileStore({ services, storage, settings, device }: Need
     ...profile,
 
     signal(card, signal) {
-      if (marks.add(signal, card)) commit((held) => react(held, card, signal));
+      if (marks.add(signal, card)) commit((held) => afterReaction(held, card, signal));
     },
 
     noteLook(card, look) {
       // After a save, say, the time spent on a card adds nothing to what is known of the taste.
       const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
-      apply((held) => ({ ...react(held, card, look), ...(isJudged && { taste: held.taste }) }));
+      apply((held) => ({
+        ...afterReaction(held, card, look),
+        ...(isJudged && { taste: held.taste }),
+      }));
 
       unstoredLooks += 1;
       if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
       publish();
     },
 
-    dismiss: (card) => undoable((held) => react(held, card, 'dismiss')),
+    dismiss: (card) => undoable((held) => afterReaction(held, card, 'dismiss')),
 
     forget: (key) => undoable((held) => ({ ...held, taste: forget(held.taste, key) })),
 

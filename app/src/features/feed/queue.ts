@@ -1,9 +1,9 @@
 import { fillSlots, type Draw, type Drawn } from '@learning-feed/core/feed/batch';
 import { RECENT_CARDS } from '@learning-feed/core/feed/choose';
-import { dayOf, stockOf, type Pooled, type Stock } from '@learning-feed/core/feed/pooled';
+import { pickDate, stockOf, type Pooled, type Stock } from '@learning-feed/core/feed/pooled';
 import {
   reasonFor,
-  reviewReason,
+  currentReason,
   type FeedItem,
   type Reader,
 } from '@learning-feed/core/feed/reason';
@@ -18,7 +18,7 @@ import type { Pools } from './supply/pools';
 /** The next batch is drawn when fewer cards than this follow the one on screen. */
 const LOW_WATER = 3;
 
-export type Queued = Drawn & FeedItem;
+type Queued = Drawn & FeedItem;
 
 /** The cards of one language and filter, in the order in which the reader meets them. */
 export interface Queue {
@@ -55,7 +55,7 @@ export function createQueue(
     const muted = new Set(profile.getState().mutedTitles);
     const { today } = device.getState();
     return cards.filter(
-      (pooled) => !muted.has(pooled.card.title) && (dayOf(pooled) ?? today) === today,
+      (pooled) => !muted.has(pooled.card.title) && (pickDate(pooled) ?? today) === today,
     );
   }
 
@@ -144,7 +144,7 @@ export function createQueue(
 
     explain(index) {
       for (const item of items.slice(index)) {
-        const reason = reviewReason(item, reader());
+        const reason = currentReason(item, reader());
         if (shallow(reason, item.reason)) continue;
         items = items.map((other) => (other === item ? { ...item, reason } : other));
       }

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import type { Storage } from '../../../storage/storage';
 
 /**
- * The feed needs about 0.06. These keep it under 0.1 with the first try of each topic counted in,
- * which costs less under a filter.
+ * The credit that each card shown earns. Keeping the feed going takes about 0.06 of a request a card,
+ * and the total has to stay under 0.1 with the first try of each topic, which takes no credit.
  */
 const REQUESTS_PER_CARD = { whole: 0.076, filtered: 0.09 };
 /** A first pool for each category, and two requests to spare. */

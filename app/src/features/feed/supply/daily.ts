@@ -1,4 +1,4 @@
-import { dayOf, type Origin } from '@learning-feed/core/feed/pooled';
+import { pickDate, type Origin } from '@learning-feed/core/feed/pooled';
 import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Candidate } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
@@ -69,7 +69,7 @@ export function createDaily(needs: Needs): (lang: Language) => Promise<void> {
     const cards = picks && (await Promise.all(choose(picks, today).map(classified)));
     if (!cards || lifetime.aborted) return;
 
-    for (const { card } of pools.all(lang).filter(dayOf)) pools.remove(card);
+    for (const { card } of pools.all(lang).filter(pickDate)) pools.remove(card);
     for (const { candidate, origin } of cards) intake.admit([candidate], origin);
     fetchedOn.write(today);
     needs.onDailyPicks();

@@ -1,4 +1,4 @@
-import { dayOf, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
+import { pickDate, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
 import { LANGUAGES, type Language } from '@learning-feed/core/model/language';
 import { appealOf } from '@learning-feed/core/taste/taste';
@@ -80,7 +80,7 @@ export function createPools({ storage, profile }: Pick<Stores, 'storage' | 'prof
           put(pooled);
           grown.set(card.topic ?? card.category, card);
           added += 1;
-        } else if (origin && !dayOf(held)) {
+        } else if (origin && !pickDate(held)) {
           put({ ...held, origin });
         }
       }

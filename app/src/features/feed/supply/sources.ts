@@ -42,6 +42,7 @@ export function createSources(wikipedia: ContentSource, lang: Language, random: 
   const thin = new Map<Topic, number>();
   let strictest = 0;
 
+  /** An edition this small has little more to find, so its last sources give up at once. */
   const isTiny = (): boolean => [...thin.values()].filter(Boolean).length >= THIN_EDITION;
 
   function topicSearch(topic: Topic): Source {
