@@ -19,7 +19,7 @@ export type Part =
   /** Presentation MathML, without the enclosing `math` element. */
   | { formula: string };
 
-export interface SampleArticle {
+interface SampleArticle {
   title: string;
   /** Other titles that lead here. */
   redirects?: string[];

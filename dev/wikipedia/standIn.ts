@@ -25,7 +25,7 @@ export interface StandInOptions {
   now?: () => number;
 }
 
-export interface NewPage extends PageFacts {
+interface NewPage extends PageFacts {
   /** Served as it is, but for its pictures' hosts. Without it, the lead is the article. */
   html?: string;
   /** The only route that has the article. Without it, both do. */

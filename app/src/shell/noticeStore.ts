@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Messages } from '../i18n/en';
 
-export interface Notice {
+interface Notice {
   text(t: Messages): string;
   undo?(): void;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type, useTheme } from './theme';
 
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'right' | 'wrong';
+type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'right' | 'wrong';
 
 type Props = TextProps & {
   variant?: keyof typeof type;

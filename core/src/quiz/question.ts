@@ -10,7 +10,7 @@ export const OPTION_COUNT = 4;
  * - `description`: the prompt is the title, and the options are descriptions.
  * - `year`, `quantity`: the prompt is a sentence with a number blanked, asked under the card's title.
  */
-export type QuestionKind = 'title' | 'description' | 'year' | 'quantity';
+type QuestionKind = 'title' | 'description' | 'year' | 'quantity';
 
 export interface Question {
   kind: QuestionKind;

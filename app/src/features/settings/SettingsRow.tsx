@@ -25,7 +25,7 @@ export function SettingsRow({
   const theme = useTheme();
 
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <View style={[styles.badge, { backgroundColor: theme[`${tone}Soft`] }]}>
         <Icon size={20} color={theme[tone]} />
       </View>

@@ -1,5 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
-import { foldAccents, foldCase } from '@learning-feed/core/text/fold';
+import { foldAccents } from '@learning-feed/core/text/fold';
 import type { HostInstance } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ShareOutcome } from '../../services';
@@ -32,7 +32,7 @@ export type ShareStore = StoreApi<ShareState>;
 
 /** ASCII alone, which every file system and receiving app takes. */
 function fileNameOf({ title }: Card): string {
-  const words = foldCase(foldAccents(title.slice(0, LONGEST_FILE_NAME))).match(/[a-z\d]+/g);
+  const words = foldAccents(title.slice(0, LONGEST_FILE_NAME)).match(/[a-z\d]+/g);
   return `${words?.join('-') ?? 'card'}.png`;
 }
 

@@ -6,7 +6,6 @@ export const feed = {
   pictureCredit: 'Picture and credit',
   next: 'Next card',
   previous: 'Previous card',
-  swipeHint: 'Swipe up for the next card',
   offline: "You're offline. Reconnect to load more.",
   failed: "Couldn't reach Wikipedia",
   failedHint: 'The feed will keep trying by itself.',

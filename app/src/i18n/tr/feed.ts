@@ -8,7 +8,6 @@ export const feed: Messages['feed'] = {
   pictureCredit: 'Görsel ve künyesi',
   next: 'Sonraki kart',
   previous: 'Önceki kart',
-  swipeHint: 'Sonraki kart için yukarı kaydır',
   offline: 'Çevrimdışısın. Devamını yüklemek için yeniden bağlan.',
   failed: "Vikipedi'ye ulaşılamadı",
   failedHint: 'Akış kendiliğinden yeniden deneyecek.',
