@@ -4,10 +4,11 @@ import { localDate } from '@learning-feed/core/model/calendar';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { classify, FEED_TOPICS } from '@learning-feed/core/model/topic';
+import { PICTURE_WIDTHS, resized } from '@learning-feed/core/picture/thumbnail';
 import { isFit } from '@learning-feed/core/text/fit';
 import type { WikipediaAddress } from '../../app/src/services';
 import type { ContentSource } from '../../app/src/wikipedia/contentSource';
-import { isWikipediaImage, narrowed } from '../../app/src/wikipedia/images';
+import { isWikipediaImage } from '../../app/src/wikipedia/images';
 
 /** Has this title, a free picture and a science topic in both editions. */
 const KNOWN = 'Mars';
@@ -101,7 +102,10 @@ export function assumptions(
       async () => ({ holds: true, seen: (await wikipedia.random(lang)).card.title }),
     ],
     ["A card's picture loads", () => loads(pictures[0])],
-    ["A row's thumbnail loads", () => loads(pictures[0] && narrowed(pictures[0], 250))],
+    [
+      "A row's thumbnail loads",
+      () => loads(pictures[0] && resized(pictures[0], PICTURE_WIDTHS.row)),
+    ],
     ["A summary's picture loads", async () => loads((await known()).imageUrl)],
     ['A picture has a licence', credit],
     ['mobile-html gives a readable article', article],

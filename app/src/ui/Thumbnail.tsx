@@ -1,7 +1,7 @@
 import type { Category } from '@learning-feed/core/model/category';
+import { PICTURE_WIDTHS, resized } from '@learning-feed/core/picture/thumbnail';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { narrowed } from '../wikipedia/images';
 import { categoryLook } from './categoryLook';
 import { OVER_PICTURE, PLATE, radius } from './theme';
 import { WikiImage } from './WikiImage';
@@ -23,7 +23,7 @@ export function Thumbnail({ url, category }: Props): ReactElement {
       <Icon size={24} color={OVER_PICTURE.muted} />
       <WikiImage
         key={url}
-        url={url && narrowed(url, 250)}
+        url={url && resized(url, PICTURE_WIDTHS.row)}
         onLoad={() => setLoaded(url)}
         style={[StyleSheet.absoluteFill, loaded === url && { backgroundColor: PLATE }]}
       />

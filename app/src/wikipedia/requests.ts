@@ -3,6 +3,7 @@ import { titleInPath } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { categoryOfTopic } from '@learning-feed/core/model/topic';
+import { PICTURE_WIDTHS } from '@learning-feed/core/picture/thumbnail';
 import type { TopicSearch } from './contentSource';
 
 // Every install shares one request quota, and replies from Wikimedia's cache do not count against
@@ -18,7 +19,7 @@ const CARD_FIELDS = {
   exchars: 600,
   exlimit: 20,
   piprop: 'thumbnail',
-  pithumbsize: 960,
+  pithumbsize: PICTURE_WIDTHS.card,
   pilicense: 'free',
   ppprop: 'disambiguation',
 };

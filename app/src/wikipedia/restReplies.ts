@@ -1,11 +1,12 @@
 import type { Candidate } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
+import { PICTURE_WIDTHS, resized, thumbnailWidth } from '@learning-feed/core/picture/thumbnail';
 import { withoutAsides } from '@learning-feed/core/text/asides';
 import { wordsOf } from '@learning-feed/core/text/words';
 import * as v from 'valibot';
 import { cardOf, imageSchema, pageSchema } from './cards';
 import type { DailyPicks } from './contentSource';
-import { fileOf, sharpest } from './images';
+import { fileOf } from './images';
 import { maybe, readJson, wellFormed } from './replies';
 
 const summarySchema = v.object({
@@ -26,7 +27,10 @@ type Summary = v.InferOutput<typeof summarySchema>;
 /** A summary's picture is small, and may be non-free without saying so. Commons holds free files only. */
 function pictureOf({ thumbnail, originalimage }: Summary): Summary['thumbnail'] {
   if (!thumbnail || !fileOf(thumbnail.source)?.onCommons) return undefined;
-  return originalimage ? sharpest(thumbnail, originalimage.width) : thumbnail;
+
+  const source = resized(thumbnail.source, PICTURE_WIDTHS.card, originalimage?.width);
+  const width = thumbnailWidth(source) ?? thumbnail.width;
+  return { source, width, height: Math.ceil((thumbnail.height * width) / thumbnail.width) };
 }
 
 function candidateOf(lang: Language, summary: Summary): Candidate {

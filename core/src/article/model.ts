@@ -51,7 +51,7 @@ export interface FormulaRun {
   mathml: string;
 }
 
-export interface PictureRun {
+interface PictureRun {
   kind: 'picture';
   text: '';
   picture: Picture;
@@ -121,7 +121,7 @@ export interface FigureBlock extends BlockBase, Figure {
   kind: 'figure';
 }
 
-export interface GalleryBlock extends BlockBase {
+interface GalleryBlock extends BlockBase {
   kind: 'gallery';
   figures: readonly Figure[];
 }
@@ -153,7 +153,7 @@ export interface TableBlock extends BlockBase {
 }
 
 /** The toggle of an infobox or a sidebar. Its content is the blocks that follow with its id. */
-export interface BoxBlock extends BlockBase {
+interface BoxBlock extends BlockBase {
   kind: 'box';
   id: number;
   /** Null for an infobox, which is called "Quick facts". */
@@ -170,13 +170,10 @@ export interface FactBlock extends BlockBase {
 export type Block =
   TextBlock | HeadingBlock | FigureBlock | GalleryBlock | TableBlock | BoxBlock | FactBlock;
 
-/** What the page says of itself. Parsoid HTML gives only the page id. */
+/** What the page says of itself. Parsoid HTML says none of it. */
 export interface ArticleHead {
-  pageId: number | null;
   title: string | null;
   description: string | null;
-  /** May be a file that is not free. */
-  leadImageUrl: string | null;
   topics: readonly TopicScore[];
 }
 

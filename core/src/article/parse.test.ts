@@ -61,16 +61,12 @@ describe('limits', () => {
 });
 
 describe('the head', () => {
-  test('gives the page id, lead image, topics, title and description', () => {
+  test('gives the topics, title and description', () => {
     const article = articleOf(`<head><title>Tide mill</title>
-      <meta property="mw:pageId" content="77">
-      <meta property="mw:leadImage" content="https://example.org/Mill.png">
       <meta property="pcs:topics" content="[{&quot;topic&quot;:&quot;STEM.Engineering&quot;,&quot;score&quot;:0.9}]">
       </head><header><h1><i>Tide</i> mill</h1><p>Kind of mill</p></header><p>Body</p>`);
 
     expect(article).toMatchObject({
-      pageId: 77,
-      leadImageUrl: 'https://example.org/Mill.png',
       topics: [{ topic: 'STEM.Engineering', score: 0.9 }],
       title: 'Tide mill',
       description: 'Kind of mill',
@@ -79,10 +75,7 @@ describe('the head', () => {
   });
 
   test('leaves out what cannot be read', () => {
-    const article = articleOf(`<meta property="mw:pageId" content="x">
-      <meta property="mw:leadImage" content="file:///a.png"><meta property="pcs:topics" content="[1">`);
-
-    expect(article).toMatchObject({ pageId: null, leadImageUrl: null, topics: [] });
+    expect(articleOf('<meta property="pcs:topics" content="[1">').topics).toEqual([]);
   });
 });
 

@@ -17,13 +17,7 @@ const floatsBesideLead = ({ kind, place }: Block): boolean =>
 /** The article so far, and what the readers of its elements have to share. */
 export class Draft {
   readonly page: Page;
-  readonly head: ArticleHead = {
-    pageId: null,
-    title: null,
-    description: null,
-    leadImageUrl: null,
-    topics: [],
-  };
+  readonly head: ArticleHead = { title: null, description: null, topics: [] };
   /** The mark that stands for each source in the text, such as "[a]", by the source's anchor. */
   readonly marks = new Map<string, string>();
 

@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import { plainText, textsOf } from '../text';
-import { webAddress } from './address';
-import { decoded, positiveInteger } from './element';
-import { FULL_SCREEN_WIDTH, resizer } from './pictures';
+import { decoded } from './element';
 import type { Rule } from './scope';
 
 const topicsSchema = v.pipe(
@@ -11,19 +9,11 @@ const topicsSchema = v.pipe(
   v.array(v.object({ topic: v.string(), score: v.number() })),
 );
 
-export const meta: Rule = ({ draft: { head, page } }, attributes) => {
-  const content = decoded(attributes.content);
+export const meta: Rule = ({ draft }, { property, content }) => {
+  if (property !== 'pcs:topics') return;
 
-  if (attributes.property === 'mw:pageId') {
-    head.pageId = positiveInteger(content);
-  } else if (attributes.property === 'mw:leadImage') {
-    const url = webAddress(content, page.lang);
-    const fileWidth = positiveInteger(attributes['data-file-width']);
-    head.leadImageUrl = url && resizer(url, fileWidth)(FULL_SCREEN_WIDTH);
-  } else if (attributes.property === 'pcs:topics') {
-    const topics = v.safeParse(topicsSchema, content);
-    if (topics.success) head.topics = topics.output;
-  }
+  const topics = v.safeParse(topicsSchema, decoded(content));
+  if (topics.success) draft.head.topics = topics.output;
 };
 
 /** The reader draws the title and the description itself, so they are not blocks. */

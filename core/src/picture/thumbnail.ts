@@ -1,0 +1,26 @@
+/** Wikimedia answers 400 to a thumbnail of any other width. */
+const SERVED_WIDTHS = [20, 40, 60, 120, 250, 330, 500, 960, 1280];
+const THUMBNAIL = /^([^?]*\/thumb\/[^?]*\/(?:[a-z\d-]*?-)??)(\d+)(px-[^/?]*)(?:\?.*)?$/;
+
+/** In pixels: a picture in a list's row, on a card, and on the full screen. */
+export const PICTURE_WIDTHS = { row: 250, card: 960, fullScreen: 1280 } as const;
+
+/** Null for the address of an original. */
+export function thumbnailWidth(url: string): number | null {
+  return Number(THUMBNAIL.exec(url)?.[2]) || null;
+}
+
+/**
+ * A thumbnail's address at the first served width from `wanted` up. It is enlarged only as far as
+ * its file is known to allow, and an original stays as it is.
+ */
+export function resized(url: string, wanted: number, fileWidth: number | null = null): string {
+  const [, before, width, after] = THUMBNAIL.exec(url) ?? [];
+  if (after === undefined) return url;
+
+  const isVector = after.endsWith('.svg.png');
+  const widest = isVector ? Infinity : Math.max(Number(width), (fileWidth ?? 0) - 1);
+  const widths = SERVED_WIDTHS.filter((served) => served <= widest);
+  const chosen = widths.find((served) => served >= wanted) ?? widths.at(-1) ?? SERVED_WIDTHS[0];
+  return `${before}${chosen}${after}`;
+}
