@@ -24,7 +24,7 @@ import { createQueries } from './wikipedia/queries';
 
 export interface Stores {
   services: Services;
-  /** Ends with `stop`. Timers and subscriptions end with it, and nothing more is stored. */
+  /** Ends with `stop`. Timers and requests end with it, and nothing more is stored. */
   lifetime: AbortSignal;
   stop(): void;
   restart(): void;

@@ -19,32 +19,32 @@ interface Props {
   url: string;
   caption: string;
   /** A copy that is already at hand. It shows until the picture has loaded, or if it never does. */
-  standIn?: { image: ReactNode; size: Size };
+  preview?: { image: ReactNode; size: Size };
   onClose(): void;
 }
 
 function FullPicture({
   url,
-  standIn,
+  preview,
   room,
-}: Pick<Props, 'url' | 'standIn'> & { room: Size }): ReactElement {
+}: Pick<Props, 'url' | 'preview'> & { room: Size }): ReactElement {
   const t = useMessages();
   const [loaded, setLoaded] = useState<Size>();
 
-  const shape = loaded ?? standIn?.size;
+  const shape = loaded ?? preview?.size;
   const { width, height } = shape ?? room;
   const scale = Math.min(room.width / width, room.height / height);
 
   return (
     <Zoomable size={{ width: width * scale, height: height * scale }} room={room}>
       <View style={[styles.picture, shape && styles.plate]}>
-        {!loaded && standIn?.image}
+        {!loaded && preview?.image}
         <WikiImage
           url={url}
           resizeMode="contain"
           onLoad={({ nativeEvent: { source } }) => setLoaded((size) => size ?? source)}
           fallback={
-            !standIn && (
+            !preview && (
               <AppText tone="muted" centred>
                 {t.picture.failed}
               </AppText>
@@ -58,7 +58,7 @@ function FullPicture({
 }
 
 /** A picture on the full screen, with its credit. Open for as long as it is mounted. */
-export function PictureViewer({ lang, url, caption, standIn, onClose }: Props): ReactElement {
+export function PictureViewer({ lang, url, caption, preview, onClose }: Props): ReactElement {
   const t = useMessages();
   const insets = useSafeAreaInsets();
   const [room, onLayout] = useSize();
@@ -89,7 +89,7 @@ export function PictureViewer({ lang, url, caption, standIn, onClose }: Props): 
             <IconButton icon={X} label={t.common.close} onPress={onClose} />
           </View>
           <View onLayout={onLayout} style={styles.room}>
-            {room && <FullPicture url={url} standIn={standIn} room={room} />}
+            {room && <FullPicture url={url} preview={preview} room={room} />}
           </View>
           <ScrollView style={[styles.about, column]} contentContainerStyle={styles.words}>
             {caption !== '' && <AppText selectable>{caption}</AppText>}

@@ -92,7 +92,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
           lang={card.lang}
           url={url}
           caption={card.title}
-          standIn={{
+          preview={{
             size: size ?? room,
             image: <StoredImage card={card} style={StyleSheet.absoluteFill} />,
           }}

@@ -52,7 +52,7 @@ export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactE
           lang={card.lang}
           url={picture.largeUrl}
           caption={plainText(caption) || picture.alt}
-          standIn={{ image, size: picture }}
+          preview={{ image, size: picture }}
           onClose={onClose}
         />
       );
