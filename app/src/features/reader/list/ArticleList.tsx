@@ -16,16 +16,15 @@ import type { Scroller } from './scroller';
 import { Summary } from './Summary';
 import type { Rows } from './useRows';
 
-const USUAL_ROW_HEIGHT = 120;
-const DRAW_DISTANCE = 600;
+/** The list sizes its pool of views by this, and goes by measured rows from then on. */
+const LOWEST_ROW = 28;
+const DRAW_DISTANCE = 400;
 
 interface Props extends Omit<Rows, 'jumpTo'> {
   card: Card;
   body: Body;
   scroller: Scroller;
 }
-
-const typeOfRow = (row: Row): string => (row.kind === 'block' ? row.block.kind : row.kind);
 
 export function ArticleList({
   card,
@@ -83,11 +82,11 @@ export function ArticleList({
       ref={list}
       data={rows}
       keyExtractor={keyOfRow}
-      getItemType={typeOfRow}
+
       renderItem={renderRow}
       extraData={renderRow}
       recycleItems={false}
-      estimatedItemSize={USUAL_ROW_HEIGHT}
+      estimatedItemSize={LOWEST_ROW}
       drawDistance={DRAW_DISTANCE}
       showImmediately
       onScroll={scroller.onScroll}

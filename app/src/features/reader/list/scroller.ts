@@ -1,3 +1,4 @@
+import { clamp } from '@learning-feed/core/model/numbers';
 import type { Sight } from '@learning-feed/core/reading/visit';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import type { Position } from '../offline/copies';
@@ -29,12 +30,12 @@ export interface Scroller {
 function rowAt(layout: Layout, offset: number, near: number): { row: Row; share: number } {
   const { data, positionAtIndex, sizeAtIndex } = layout;
 
-  let index = Math.min(Math.max(near, 0), data.length - 1);
+  let index = clamp(near, 0, data.length - 1);
   while (index > 0 && positionAtIndex(index) > offset) index -= 1;
   while (index + 1 < data.length && positionAtIndex(index + 1) <= offset + 1) index += 1;
 
   const share = (offset - positionAtIndex(index)) / sizeAtIndex(index) || 0;
-  return { row: data[index], share: Math.min(Math.max(share, 0), 1) };
+  return { row: data[index], share: clamp(share, 0, 1) };
 }
 
 function progressAt(layout: Layout, offset: number, near: number): number | null {
@@ -54,9 +55,11 @@ export function createScroller(see: (sight: Sight, top: Position | null) => void
   let held: Destination | null = null;
   let movesUnderWay = 0;
   let jumped = false;
+  let lastCause: Sight['cause'] = 'layout';
 
   function look(cause: Sight['cause']): void {
     if (!list || movesUnderWay > 0) return;
+    lastCause = cause;
 
     const layout = list.getState();
     const { row, share } = rowAt(layout, layout.scroll, layout.start);
@@ -111,8 +114,9 @@ export function createScroller(see: (sight: Sight, top: Position | null) => void
 
     onRowResized({ index }) {
       const isHeld = list && held && index === indexOf(list.getState(), held);
-      // The list tells of a size before it has moved the rows below.
-      void Promise.resolve().then(() => (isHeld ? moveToHeld() : look('layout')));
+      // The list tells of a size before it has moved the rows below. Measuring a row corrects
+      // the last sight, which went by an estimate.
+      void Promise.resolve().then(() => (isHeld ? moveToHeld() : look(lastCause)));
     },
   };
 }

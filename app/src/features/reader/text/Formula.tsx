@@ -1,4 +1,5 @@
 import type { FormulaRun } from '@learning-feed/core/article/model';
+import { clamp } from '@learning-feed/core/model/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -26,7 +27,7 @@ export function Formula({ run, font, room, leastScale, found }: Props): ReactEle
   if (!drawing) return <Text style={[styles.plain, highlight]}>{run.text}</Text>;
 
   const fullEm = font.fontSize * fontScale * ENLARGEMENT;
-  const em = Math.min(fullEm, Math.max(room / drawing.width, fullEm * leastScale));
+  const em = clamp(room / drawing.width, fullEm * leastScale, fullEm);
   // An Svg cuts off fractions of a point.
   const width = Math.ceil(drawing.width * em);
   const height = Math.ceil(drawing.height * em);
