@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+import { seededRandom } from '../core/test/random';
+import { makeMove } from './soak/moves';
+import { watchClicks } from './soak/sight';
+import { createVisitor } from './soak/visitor';
+import { startWorld } from './soak/world';
+import { signIn } from './support/account';
+import { driveApp } from './support/appDriver';
+
+// The seed fixes the order of the moves and faults. What a tap finds also depends on timing.
+const SEED = process.env.SOAK_SEED ?? '1';
+const STEPS = Number(process.env.SOAK_STEPS ?? 120);
+
+test(`soak: ${STEPS} random steps among faults, from seed ${SEED}`, async ({ page }, testInfo) => {
+  expect(STEPS, 'SOAK_STEPS is a number of steps').toBeGreaterThan(0);
+  test.setTimeout(testInfo.timeout + STEPS * 2000);
+
+  const world = await startWorld(page);
+  const app = await driveApp(page, world.wiki, world.gateway.url);
+  await page.addInitScript(watchClicks);
+  page.on('filechooser', (chooser) => chooser.element().dispatchEvent('cancel'));
+  await app.onboard();
+  await signIn(app, { codeFor: world.mailedCode });
+  const visitor = await createVisitor(app, world);
+
+  try {
+    for (let move = 0; visitor.trail.length < STEPS; move++) {
+      await makeMove(app, visitor, seededRandom(`${SEED} ${move}`));
+    }
+    await visitor.heal();
+  } finally {
+    const path = testInfo.outputPath('steps.txt');
+    await writeFile(path, visitor.trail.join('\n'));
+    await testInfo.attach('steps', { path });
+    await world.close();
+  }
+});
