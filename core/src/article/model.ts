@@ -68,6 +68,8 @@ export interface Place {
   quoted: boolean;
   /** In a list of notes, references or cited works. */
   reference: boolean;
+  /** In a whole list of them. A lone citation keeps the size of the items around it. */
+  smallPrint: boolean;
   direction: Direction;
   /** The id of the `BoxBlock` that shows and hides it. */
   box: number | null;

@@ -6,13 +6,12 @@ export type Page = Pick<Card, 'lang' | 'title'>;
 
 /** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
 const SHORTEST_LEAD = 60;
-const OPENS_ARTICLE = new Set<Block['kind']>(['note', 'paragraph']);
 /** A first paragraph may lead up to a formula or a list. */
 const COMPLETES_LEAD = new Set<Block['kind']>(['equation', 'item']);
 const NO_ANCHORS: readonly string[] = [];
 
-const floatsBesideLead = ({ kind, place }: Block): boolean =>
-  place.box !== null || ['box', 'figure', 'gallery', 'caption'].includes(kind);
+const followsLead = ({ kind, place }: Block): boolean =>
+  place.box !== null || ['box', 'figure', 'gallery', 'caption', 'note'].includes(kind);
 
 /** The article so far, and what the readers of its elements have to share. */
 export class Draft {
@@ -49,14 +48,15 @@ export class Draft {
     return this.anchors.length === 0 ? NO_ANCHORS : this.anchors.splice(0);
   }
 
-  /** On a wide page the infobox and pictures float beside the lead. On a phone they follow it. */
+  /** Notes, the infobox and pictures follow the lead, so that it stays where the card's text was. */
   add(block: Block): void {
-    if (this.waiting && !this.hasLead && floatsBesideLead(block)) {
+    if (this.waiting && !this.hasLead && followsLead(block)) {
       this.waiting.push(block);
       return;
     }
 
-    if (!(this.hasLead ? COMPLETES_LEAD : OPENS_ARTICLE).has(block.kind)) this.endLead();
+    const isOfLead = this.hasLead ? COMPLETES_LEAD.has(block.kind) : block.kind === 'paragraph';
+    if (!isOfLead) this.endLead();
     this.hasLead ||= block.kind === 'paragraph' && block.length >= SHORTEST_LEAD;
     this.blocks.push(block);
   }

@@ -7,6 +7,7 @@ describe('text', () => {
     ['<p>\n  One <b> two </b>\tthree <br> four<br></p>', ['paragraph: One two three\nfour']],
     ['<pre>if x:\n    y  = 1\n</pre>', ['code: if x:\n    y  = 1']],
     ['<h3>Wheel</h3>Loose <x-new>words</x-new>', ['heading: Wheel', 'paragraph: Loose words']],
+    ['<p>He said <q>grind</q>.</p>', ['paragraph: He said “grind”.']],
     ['a<div>&#8203;</div>', ['paragraph: a']],
     ['<div class="hatnote">See Weir.</div>', ['note: See Weir.']],
     ['<p>&lt;b&gt; &amp;lt;</p><p> &nbsp; </p>', ['paragraph: <b> &lt;']],
@@ -16,6 +17,13 @@ describe('text', () => {
     ],
   ])('%j', (html, outline) => {
     expect(outlineOf(html)).toEqual(outline);
+  });
+
+  test('a list of sources is small print, but not a citation among other items', () => {
+    const list = '<ul><li><cite class="citation">A book</cite></li><li>A film</li></ul>';
+    const blocks = blocksOf(`${list}<div class="refbegin">${list}</div>`);
+
+    expect(blocks.map(({ place }) => place.smallPrint)).toEqual([false, false, true, true]);
   });
 
   test('styles nest, and end with their element', () => {

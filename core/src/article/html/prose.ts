@@ -39,7 +39,16 @@ export const quotation: Rule = (scope) => {
   scope.place = { ...scope.place, quoted: true };
 };
 
+export const inlineQuotation: Rule = (scope) => {
+  scope.text('“');
+  scope.onClose(() => scope.text('”'));
+};
+
 export const references: Rule = (scope) => {
+  scope.place = { ...scope.place, reference: true, smallPrint: true };
+};
+
+export const citation: Rule = (scope) => {
   if (!scope.place.reference) scope.place = { ...scope.place, reference: true };
 };
 

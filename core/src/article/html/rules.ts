@@ -6,9 +6,11 @@ import { definition, item, list, listLayout, term } from './lists';
 import {
   block,
   blockOf,
+  citation,
   division,
   fold,
   heading,
+  inlineQuotation,
   lineBreak,
   quotation,
   references,
@@ -30,6 +32,7 @@ export const TAG_RULES = byName({
   div: division,
   'h1 h2 h3 h4 h5 h6': heading,
   blockquote: quotation,
+  q: inlineQuotation,
   pre: blockOf('code'),
   br: lineBreak,
 
@@ -50,7 +53,7 @@ export const TAG_RULES = byName({
 
   a: link,
   'b strong mark': styled({ bold: true }),
-  'i em var dfn q': styled({ italic: true }),
+  'i em var dfn': styled({ italic: true }),
   'u ins': styled({ underline: true }),
   's del strike': styled({ strike: true }),
   'code kbd samp tt': styled({ code: true }),
@@ -65,7 +68,8 @@ export const TAG_RULES = byName({
 /** These apply before the rule of the element's tag. */
 export const CLASS_RULES = byName({
   'hatnote dablink rellink mbox-text-span asbox-body': blockOf('note'),
-  'references reflist refbegin citation': references,
+  'references reflist refbegin': references,
+  citation,
   infobox,
   sidebar,
   'pcs-collapse-table-container pagelib_collapse_table_container': fold,

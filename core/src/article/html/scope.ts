@@ -26,7 +26,14 @@ interface Inheritance extends Setting {
 /** Each table or figure around a block handles it once more. Deeper ones just keep their text. */
 const MAX_DIVERSIONS = 6;
 
-const TOP: Place = { depth: 0, quoted: false, reference: false, direction: 'ltr', box: null };
+const TOP: Place = {
+  depth: 0,
+  quoted: false,
+  reference: false,
+  smallPrint: false,
+  direction: 'ltr',
+  box: null,
+};
 
 /** Parsoid numbers every element ("mwAQ"), and only the dropped back links lead to a mark. */
 const isLinkTarget = (id: string): boolean => !id.startsWith('mw') && !id.startsWith('cite_ref');

@@ -95,14 +95,14 @@ describe('boxes', () => {
     <tr><td colspan="2">${image()}<div>From the pond</div></td></tr>
     <tr><th>Built</th><td>1785</td><td>brick</td></tr></table>`;
 
-  test('the infobox follows the first paragraph, a row to a block, under one toggle', () => {
+  test('notes and the infobox follow the first paragraph, a row to a block, under one toggle', () => {
     const html = `<div class="hatnote">Note</div>${infobox}<p>${LEAD}</p><p>More</p>`;
     const blocks = blocksOf(html);
     const { id, title } = blocks[2];
 
     expect(outlineOf(html)).toEqual([
-      'note: Note',
       `paragraph: ${LEAD}`,
+      'note: Note',
       'box: ',
       'title: Eling',
       'figure: From the pond',

@@ -25,7 +25,7 @@ const HEADING_VOICES: Partial<Record<number, Voice>> = { 2: 'section', 3: 'subse
 function voiceOf({ kind, place }: TextBlock): Voice {
   const voice = VOICE_OF[kind];
   if (place.box !== null) return IN_BOX[voice] ?? voice;
-  return place.reference && voice === 'body' ? 'source' : voice;
+  return place.smallPrint && voice === 'body' ? 'source' : voice;
 }
 
 export function Heading({ block: { runs, level, place } }: { block: HeadingBlock }): ReactElement {
