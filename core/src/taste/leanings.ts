@@ -15,7 +15,8 @@ export function isSure({ liking, doubt }: Opinion): boolean {
 
 export function leaningOf(taste: Taste, key: string): Leaning | null {
   const opinion = taste.opinions[key];
-  if (!opinion || !isSure(opinion)) return null;
+  // One card cannot show which of its words the reader meant.
+  if (!opinion || opinion.onlyOn !== undefined || !isSure(opinion)) return null;
 
   const { word, liking } = opinion;
   if (word !== null) return { kind: 'word', word, key, liking };

@@ -8,7 +8,8 @@ import { appealOf } from './taste';
 const START = startingProfile(['science', 'history', 'sports']);
 const REACTIONS = ['dismiss', 'skip', 'glance', 'dwell', 'open', 'save', 'share'];
 
-const of = (topic, description) => makeCard(1, { topic, description });
+let pages = 0;
+const of = (topic, description) => makeCard(++pages, { topic, description });
 const after = (steps, profile = START) =>
   steps.reduce((held, [card, reaction]) => afterReaction(held, card, reaction), profile);
 const times = (count, stepsAt) => Array.from({ length: count }, (_, at) => stepsAt(at)).flat();
@@ -75,6 +76,16 @@ describe('taste', () => {
       expect(leaningsOf(taste)).toEqual({ likes: [], dislikes: [] });
     },
   );
+
+  test('names a word only once it has been met on a second card', () => {
+    const dismissed = ['Rocky asteroid', 'Icy asteroid', 'Spiral galaxy'].map((description) => [
+      of('space', description),
+      'dismiss',
+    ]);
+    const { dislikes } = leaningsOf(after([...dismissed, dismissed[2]]).taste);
+
+    expect(dislikes.flatMap(({ word }) => word ?? [])).toEqual(['asteroid']);
+  });
 
   test('blames a dismissed card’s words before a topic that has pleased', () => {
     const { taste } = after(

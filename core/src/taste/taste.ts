@@ -39,6 +39,8 @@ const opinionSchema = v.object({
   word: v.nullable(v.pipe(v.string(), v.maxLength(MAX_WORD_LENGTH))),
   /** Where the trait was last met, and so where more of it may be found. */
   topic: v.nullable(v.picklist(TOPICS)),
+  /** The page of the only card on which a word was met. Absent once there is a second. */
+  onlyOn: v.optional(v.number()),
   /** How much better than usual the reader takes to cards with this trait. */
   liking: between(-MAX_LIKING, MAX_LIKING),
   doubt: between(LEAST_DOUBT, 1),
@@ -116,7 +118,9 @@ function revisedOpinions(taste: Taste, card: Card, reaction: Reaction): Taste['o
     const held = opinionOf(taste, trait);
     const share = blameOf(held) / (allBlame + REACTION_NOISE);
 
+    const isLone = !(trait.key in opinions) || held.onlyOn === card.pageId;
     opinions[trait.key] = {
+      ...(trait.word !== null && isLone && { onlyOn: card.pageId }),
       word: held.word && trait.word && plainerWord(held.word, trait.word),
       topic: card.topic ?? held.topic,
       liking: rounded(clamp(held.liking + share * gap, -MAX_LIKING, MAX_LIKING)),
