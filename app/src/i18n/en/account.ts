@@ -45,7 +45,7 @@ export const account = {
     too_many_codes: 'This address has had too many codes today. Try again tomorrow.',
     too_many_requests: 'Too many sign-in attempts came from this network. Try again in an hour.',
     mail_failed: "The e-mail couldn't be sent. Check the address and try again.",
-    unreachable: "Can't reach the server. Try again later; everything else still works.",
+    unreachable: "Couldn't reach the server. Try again later; everything else still works.",
     not_kept:
       "The sign-in couldn't be stored on this device. Free some space and ask for a new code.",
   },
@@ -54,12 +54,12 @@ export const account = {
   status: {
     synced: 'Everything is synced',
     syncing: 'Syncing…',
-    offline: "Offline. Changes will sync when you're back.",
+    offline: 'Offline. Changes will sync when you reconnect.',
     failed: "Can't sync right now. Your changes are safe here, and we'll keep trying.",
     paused: 'Sync is waiting for your choice.',
   },
   setAside: (count: number) =>
-    `Synced, but for ${changes(count)} that the server refused. Nothing is lost on this device.`,
+    `Synced, except for ${changes(count)} that the server refused. Nothing is lost on this device.`,
   syncNow: 'Sync now',
   choose: 'Choose',
 

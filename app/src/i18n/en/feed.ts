@@ -1,6 +1,7 @@
 export const feed = {
   filter: 'Category',
   all: 'All',
+  swipeHint: 'Swipe up for more',
   notInterested: 'Not interested',
   dismissed: "You'll see fewer like this.",
   pictureCredit: 'Picture and credit',

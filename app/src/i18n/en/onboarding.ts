@@ -2,7 +2,8 @@ import { MAX_INTERESTS } from '@learning-feed/core/model/settings';
 
 export const onboarding = {
   welcome: 'Learn something with every swipe',
-  promise: 'A feed of Wikipedia that follows your curiosity. No ads, no tracking.',
+  promise: 'A Wikipedia feed that follows your curiosity. No ads, no tracking.',
+  haveBackup: 'I have a backup',
   language: 'Language',
   curious: 'What are you curious about?',
   pick: 'Pick three to five. Your feed learns the rest.',

@@ -37,6 +37,6 @@ export const quiz = {
   reviewDone: 'Done for today',
   reviewInvitation: 'Keep what you read',
   reviewHint: (most: number) =>
-    `An article comes back the day after you read it, then ever more rarely. At most ${most} a day.`,
+    `An article comes back the day after you read it, then less and less often. At most ${most} a day.`,
   reviewOutcome: 'What you knew comes back later, and what you missed, sooner.',
 };

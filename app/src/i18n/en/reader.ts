@@ -27,7 +27,7 @@ export const reader = {
     offline: { title: "You're offline", hint: 'Reconnect to read the whole article.' },
     busy: { title: 'Wikipedia is busy', hint: 'Try again in a moment.' },
     unreachable: {
-      title: "Wikipedia couldn't be reached",
+      title: "Couldn't reach Wikipedia",
       hint: 'Check your connection and try again.',
     },
     missing: { title: 'Article not found', hint: 'It may have been moved or deleted.' },

@@ -21,12 +21,12 @@ export const settings = {
     },
     dislikes: {
       title: 'Less of',
-      hint: 'Topics and words that you pass over. Tap one to forget it.',
-      none: 'Nothing yet. What you keep skipping will show here.',
+      hint: 'Topics and words that you skip. Tap one to forget it.',
+      none: 'Nothing yet. What you keep skipping appears here.',
     },
     muted: {
       title: 'Muted',
-      hint: 'Kept out of your feed. Tap the eye to unmute one.',
+      hint: 'Kept out of your feed. Tap the eye icon to unmute one.',
       none: 'Articles that you mark “Not interested” appear here.',
     },
     forget: (subject: string) => `Forget ${subject}`,

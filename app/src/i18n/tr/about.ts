@@ -9,18 +9,18 @@ export const about: Messages['about'] = {
     'Vikipedi için bağımsız bir okuma uygulaması. Vikipedi markasının sahibi olan Wikimedia Vakfı tarafından geliştirilmemiş ve onaylanmamıştır.',
 
   privacy: {
-    title: 'Bu cihazdan neler çıkar?',
-    hint: 'Reklam, kullanım analizi ya da izleyici yok.',
+    title: 'Hangi veriler nereye gider?',
+    hint: 'Reklam, kullanım analizi ya da takip yok.',
     wikipedia: {
       title: "Vikipedi'ye",
-      text: 'Aramaların; açtığın, önizlediğin ya da kaydettiğin maddeler ve gördüğün ya da paylaştığın görseller için istek gider. Kartlar uzay gibi genel konularla istenir; sevdiğin konular daha sık sorulur. Her site gibi Vikipedi de IP adresini görür.',
+      text: 'Aramaların gider. Açtığın, önizlediğin ya da kaydettiğin maddeler ile gördüğün ya da paylaştığın görseller de oradan istenir. Kartlar “uzay” gibi genel konulara göre, sevdiğin konularda daha sık istenir. Her site gibi Vikipedi de IP adresini görür.',
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
       text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların ve günlük ilerlemen gider. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
     },
     yours: {
-      title: 'Sen nereye gönderirsen oraya',
+      title: 'Senin seçtiğin yere',
       text: 'Paylaştığın kartlar ve bağlantılar ile dışa aktardığın yedekler. Yedekler şifrelenmez.',
     },
     kept: {
@@ -37,7 +37,7 @@ export const about: Messages['about'] = {
     },
     pictures: {
       title: 'Görseller',
-      text: 'Her birinin eser sahibi ve lisansı ayrıdır. Görmek için görseli aç.',
+      text: 'Her görselin eser sahibi ve lisansı ayrıdır; görseli açınca görebilirsin.',
     },
     app: { title: 'Bu uygulama', text: 'MIT lisanslı, açık kaynaklı bir yazılımdır.' },
     libraries: 'Açık kaynaklı kütüphaneler',

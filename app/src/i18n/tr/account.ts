@@ -13,14 +13,14 @@ export const account: Messages['account'] = {
     privacy: 'Şifre yok. Akışının öğrendikleri bu cihazda kalır',
   },
   signIn: 'Giriş yap',
-  skip: 'Atla',
+  skip: 'Şimdilik geç',
 
-  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa bu kodla açılır.',
+  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır.',
   address: 'E-posta adresi',
   addressExample: 'ad@example.com',
   addressUse: 'Adresin yalnızca giriş yapman için kullanılır.',
   sendCode: 'Kod gönder',
-  codeTitle: 'E-postana bak',
+  codeTitle: 'E-postanı kontrol et',
   codeText: (address, minutes) =>
     `${address} adresine bir kod gönderdik. Kod ${minutes} dakika geçerli.`,
   code: 'Altı haneli kod',
@@ -37,14 +37,14 @@ export const account: Messages['account'] = {
     malformed: 'Adresi ad@example.com biçiminde yaz.',
     invalid_code: 'Altı hanenin hepsini yaz.',
     wrong_code: 'Bu kod doğru değil.',
-    superseded_code: 'Bu kod önceki bir e-postadan. En yeni e-postadakini kullan.',
+    superseded_code: 'Bu kod eski bir e-postaya ait. En son geleni kullan.',
     expired_code: 'Bu kodun süresi dolmuş ya da kod kullanılmış. Yeni kod iste.',
-    no_tries_left: 'Çok fazla yanlış deneme oldu. Yeni kod iste.',
+    no_tries_left: 'Deneme hakkın kalmadı. Yeni kod iste.',
     code_too_soon: 'Son bir dakika içinde bir kod gönderildi. Onu gir ya da yenisi için bekle.',
     too_many_codes: 'Bu adrese bugün çok fazla kod gönderildi. Yarın yeniden dene.',
     too_many_requests: 'Bu ağdan çok fazla giriş denemesi yapıldı. Bir saat sonra yeniden dene.',
     mail_failed: 'E-posta gönderilemedi. Adresi kontrol edip yeniden dene.',
-    unreachable: 'Sunucuya ulaşılamıyor. Sonra yeniden dene; geri kalan her şey çalışıyor.',
+    unreachable: 'Sunucuya ulaşılamadı. Daha sonra yeniden dene; geri kalan her şey çalışıyor.',
     not_kept: 'Oturum bu cihaza kaydedilemedi. Biraz yer açıp yeni kod iste.',
   },
   signedInAs: (address) => `${address} ile giriş yaptın`,
@@ -54,7 +54,7 @@ export const account: Messages['account'] = {
     syncing: 'Eşitleniyor…',
     offline: 'Çevrimdışısın. Değişiklikler bağlanınca eşitlenecek.',
     failed: 'Şu an eşitlenemiyor. Değişikliklerin burada güvende; denemeyi sürdüreceğiz.',
-    paused: 'Eşitleme seçimini bekliyor.',
+    paused: 'Eşitleme, sen seçim yapınca başlayacak.',
   },
   setAside: (count) =>
     `Sunucunun kabul etmediği ${common.number(count)} değişiklik dışında her şey eşitlendi. Bu cihazda hiçbir şey kaybolmadı.`,
@@ -69,7 +69,7 @@ export const account: Messages['account'] = {
   signedOut: 'Çıkış yaptın. Okumaların bu cihazda duruyor.',
   expired:
     'Oturumun kapandı. Okumaların burada duruyor; eşitlemeyi sürdürmek için yeniden giriş yap.',
-  expiredNotice: 'Oturumun kapandı. Eşitlemeyi sürdürmek için Ayarlar’dan yeniden giriş yap.',
+  expiredNotice: "Oturumun kapandı. Eşitlemeyi sürdürmek için Ayarlar'dan yeniden giriş yap.",
 
   delete: 'Hesabı sil',
   deleteForGood: 'Kalıcı olarak sil',
@@ -81,7 +81,7 @@ export const account: Messages['account'] = {
 
   takeOverTitle: 'Bu cihazdaki okumalar kalsın mı?',
   takeOverText: (address) =>
-    `Buradaki kayıtlı maddeler, son okunanlar ve ilerleme önceki bir hesaba ait. Sen seçene kadar ${address} hesabına hiçbir şey gönderilmez.`,
+    `Buradaki kaydedilen maddeler, son okunanlar ve ilerleme önceki bir hesaba ait. Sen seçene kadar ${address} hesabına hiçbir şey gönderilmez.`,
   merge: 'Bu hesapla birleştir',
   fresh: 'Sıfırdan başla',
   freshText: 'Sıfırdan başlarsan bunlar bu cihazdan silinir.',

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 import { common } from './common';
 
 export const backup: Messages['backup'] = {
-  title: 'Yedek',
+  title: 'Yedekleme',
   hint: 'Kitaplığın, ilerlemen, tekrarların, beğenilerin ve ayarların tek dosyada: ister sakla, ister yeni telefonuna taşı.',
   export: 'Dışa aktar',
   import: 'İçe aktar',
@@ -24,7 +24,7 @@ export const backup: Messages['backup'] = {
     saved: 'Kaydedilen maddeler',
     recent: 'Son okunanlar',
     days: 'İlerleme kaydedilen günler',
-    reviews: 'Tekrardaki maddeler',
+    reviews: 'Tekrar edilecek maddeler',
     muted: 'Gizlenen maddeler',
   },
   effect:
@@ -53,7 +53,7 @@ export const backup: Messages['backup'] = {
         'Hiçbir şey değişmedi. Dosyayı dışa aktarıldığı hâliyle kullan ya da yeni bir yedek al.',
     },
     newer: {
-      title: 'Bu yedek daha yeni bir sürümden',
+      title: 'Bu yedek daha yeni bir sürüme ait',
       advice: 'Hiçbir şey değişmedi. Uygulamayı güncelleyip yeniden dene.',
     },
     too_large: {

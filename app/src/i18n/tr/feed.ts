@@ -3,14 +3,15 @@ import type { Messages } from '../en';
 export const feed: Messages['feed'] = {
   filter: 'Kategori',
   all: 'Tümü',
+  swipeHint: 'Devamı için yukarı kaydır',
   notInterested: 'İlgilenmiyorum',
   dismissed: 'Benzerlerini daha az göreceksin.',
   pictureCredit: 'Görsel ve künyesi',
   next: 'Sonraki kart',
   previous: 'Önceki kart',
-  offline: 'Çevrimdışısın. Devamını yüklemek için yeniden bağlan.',
+  offline: 'Çevrimdışısın. Devamını yüklemek için internete bağlan.',
   failed: "Vikipedi'ye ulaşılamadı",
-  failedHint: 'Akış kendiliğinden yeniden deneyecek.',
+  failedHint: 'Birazdan kendiliğinden yeniden denenecek.',
   empty: 'Henüz kart yok. Yeniden dene.',
   showAll: 'Tüm kategorileri göster',
   reasons: {

@@ -4,7 +4,7 @@ export const library: Messages['library'] = {
   save: 'Kaydet',
   unsave: 'Kaydedilenlerden kaldır',
   removeTitle: (title) => `Kaldır: ${title}`,
-  readyOffline: 'Çevrimdışı hazır',
+  readyOffline: 'İndirildi',
   shareRead: (percent) => `${percent} okundu`,
   noMatches: 'Eşleşen madde yok',
   noMatchesHint: 'Daha az harf ya da başka bir kelime dene.',
@@ -12,7 +12,7 @@ export const library: Messages['library'] = {
     name: 'Kaydedilenler',
     filter: 'Kaydedilenlerde ara',
     empty: 'Henüz bir şey kaydetmedin',
-    emptyHint: 'Karttaki yer imine dokun; madde, çevrimdışıyken bile burada dursun.',
+    emptyHint: 'Karttaki yer imine dokun; kaydettiklerini çevrimdışıyken de okuyabilirsin.',
     removed: 'Kaydedilenlerden kaldırıldı',
   },
   recent: {

@@ -35,10 +35,10 @@ export const quiz: Messages['quiz'] = {
 
   review: 'Tekrar',
   due: (count) => `Tekrar · ${count} madde`,
-  nothingDue: 'Bugün bekleyen yok',
+  nothingDue: 'Bugün bekleyen madde yok',
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: (most) =>
-    `Bir madde, okuduğun günün ertesinde sorulur; sonra arası giderek açılır. Günde en çok ${most} soru.`,
+    `Okuduğun madde önce ertesi gün, sonra giderek daha seyrek sorulur. Günde en çok ${most} soru.`,
   reviewOutcome: 'Bildiklerin daha geç, bilemediklerin daha erken yeniden sorulur.',
 };

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const reader: Messages['reader'] = {
   progress: 'Okuma ilerlemesi',
-  minutes: (count) => `${count} dk okuma`,
+  minutes: (count) => `${count} dakikalık okuma`,
   quickFacts: 'Kısa bilgiler',
   sources: (count) => `Notlar ve kaynaklar (${count})`,
   source: 'Kaynak',
@@ -19,12 +19,12 @@ export const reader: Messages['reader'] = {
   points: (size) => `${size} punto`,
   related: 'İlgili maddeler',
   relatedFailed: 'İlgili maddeler yüklenemedi.',
-  viewOriginal: 'Özgün sayfayı gör',
+  viewOriginal: 'Özgün sayfayı aç',
   openInBrowser: 'Tarayıcıda aç',
   licence: 'Metni Vikipedi katılımcıları yazdı; düzeni bu uygulamaya uyarlandı. Lisans:',
   linkFailed: 'Bağlantı açılamadı.',
-  copyFailed: 'Madde çevrimdışı okumak için saklanamadı. Bu cihazda biraz yer aç.',
-  summaryOnly: 'Bu yalnızca özet.',
+  copyFailed: 'Madde çevrimdışı okumak için saklanamadı. Cihazında yer aç.',
+  summaryOnly: 'Yalnızca özet gösteriliyor.',
   problems: {
     offline: { title: 'Çevrimdışısın', hint: 'Maddenin tamamını okumak için internete bağlan.' },
     busy: { title: 'Vikipedi şu an yoğun', hint: 'Birazdan yeniden dene.' },

@@ -6,7 +6,7 @@ export const settings: Messages['settings'] = {
   theme: 'Tema',
   themes: { light: 'Açık', dark: 'Koyu', system: 'Sistem' },
   interests: 'İlgi alanları',
-  tooFewInterests: 'En az üç tane seç',
+  tooFewInterests: 'En az üç alan seç',
   saveInterests: 'İlgi alanlarını kaydet',
 
   taste: {
@@ -18,17 +18,17 @@ export const settings: Messages['settings'] = {
     mixHint: 'On kartın sekizi bu oranlara göre seçilir. Kalan ikisi sürprizdir.',
     likes: {
       title: 'Daha çok',
-      hint: 'İlgini çeken konular ve kelimeler. Unutulmasını istediğine dokun.',
+      hint: 'İlgini çeken konular ve kelimeler. Unutturmak istediğine dokun.',
       none: 'Henüz bir şey yok. Beğendiğin kartları aç ya da kaydet.',
     },
     dislikes: {
       title: 'Daha az',
-      hint: 'Geçtiğin konular ve kelimeler. Unutulmasını istediğine dokun.',
+      hint: 'Geçtiğin konular ve kelimeler. Unutturmak istediğine dokun.',
       none: 'Henüz bir şey yok. Hep geçtiğin konular burada görünür.',
     },
     muted: {
       title: 'Gizlenenler',
-      hint: 'Akışında gösterilmezler. Gizlemeyi kaldırmak için göze dokun.',
+      hint: 'Akışında gösterilmezler. Gizlemeyi kaldırmak için göz simgesine dokun.',
       none: '“İlgilenmiyorum” dediğin maddeler burada görünür.',
     },
     forget: (subject) => `Unut: ${subject}`,
