@@ -54,6 +54,16 @@ test('the pager snaps a page at a time, and follows the scroll with no visibilit
   expect(feed.getState().shownCards()).toHaveLength(13);
 });
 
+test('only a new reader’s first card says to swipe', async () => {
+  const { services } = await renderFeed();
+  expect(screen.getByText('Swipe up for more')).toBeOnTheScreen();
+
+  await swipeTo(1);
+
+  expect(screen.queryByText('Swipe up for more')).toBeNull();
+  expect(launchForTest(services).pager.getState().hintedId).toBeUndefined();
+});
+
 test('a screen reader turns the page by an action', async () => {
   const { feed } = await renderFeed();
   fireEvent(screen.getByRole('heading'), 'accessibilityAction', {

@@ -20,7 +20,7 @@ export const account: Messages['account'] = {
   addressExample: 'ad@example.com',
   addressUse: 'Adresin yalnızca giriş yapman için kullanılır.',
   sendCode: 'Kod gönder',
-  codeTitle: 'E-postanı kontrol et',
+  codeTitle: 'Kodun yolda',
   codeText: (address, minutes) =>
     `${address} adresine bir kod gönderdik. Kod ${minutes} dakika geçerli.`,
   code: 'Altı haneli kod',

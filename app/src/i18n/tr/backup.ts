@@ -12,7 +12,7 @@ export const backup: Messages['backup'] = {
       ? 'Yedek dışa aktarıldı'
       : `Yedek dışa aktarıldı. En eski ${common.number(reviewsLeftOut)} tekrar dosyaya sığmadı.`,
 
-  ask: 'Bu yedek içe aktarılsın mı?',
+  ask: 'Yedek içe aktarılsın mı?',
   madeOn: (date) =>
     new Date(date).toLocaleDateString('tr-TR', {
       day: 'numeric',

@@ -2,7 +2,7 @@ import { MAX_INTERESTS } from '@learning-feed/core/model/settings';
 import type { Messages } from '../en';
 
 export const onboarding: Messages['onboarding'] = {
-  welcome: 'Her kaydırmada yeni bir şey öğren',
+  welcome: 'Her kaydırmada yeni bir bilgi',
   promise: 'Merakına göre şekillenen bir Vikipedi akışı. Reklam yok, takip yok.',
   haveBackup: 'Yedeğim var',
   language: 'Dil',

@@ -4,7 +4,7 @@ export const progress: Messages['progress'] = {
   dailyGoal: (read, goal) => `Günlük hedef: ${read}/${goal} okundu`,
   today: (read, goal) => `Bugün ${read}/${goal}`,
   earned: (xp) => `+${xp} XP`,
-  goalMet: 'Günlük hedef tamam',
+  goalMet: 'Hedefe ulaştın',
   toGo: (left) => `${['Bir', 'İki', 'Üç', 'Dört', 'Beş'][left - 1]} madde kaldı`,
   startStreak: 'Hedefi tamamla, serini başlat.',
   extendStreak: (days) => `Hedefi tamamla, serini ${days} güne çıkar.`,

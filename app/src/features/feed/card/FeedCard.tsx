@@ -14,6 +14,7 @@ import { Backdrop } from './Backdrop';
 import { CardActions } from './CardActions';
 import { CardPicture } from './CardPicture';
 import { reasonText } from './reasonText';
+import { SwipeHint } from './SwipeHint';
 
 const LARGEST_EMBLEM = 220;
 /** A card cannot scroll, so its text follows the system's font scale only this far. */
@@ -105,6 +106,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
             {reason.kind === 'onThisDay' ? reason.text : card.hook}
           </AppText>
           <CardActions card={card} onOpen={open} />
+          <SwipeHint cardId={card.id} />
         </View>
       </View>
     </>
