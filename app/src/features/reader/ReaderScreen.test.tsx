@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { makeCard } from '../../../../core/test/cards';
 import { fakeServices } from '../../../test/fakeServices';
 import { launchForTest } from '../../../test/launch';
@@ -75,11 +75,28 @@ test('a mark shows its source, whose link goes to the browser, and Quick facts u
   expect(screen.getByText('Two tides a day')).toBeOnTheScreen();
 });
 
+if (Platform.OS === 'android') {
+  test('the back button closes a tool first, and then the article', async () => {
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await openReader(tideMillHtml(1));
+
+    for (const tool of ['Find in article', 'Text size']) {
+      await press(tool);
+      await pressBack();
+      expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+      expect(screen.getByText(/min read/)).toBeOnTheScreen();
+    }
+
+    await pressBack();
+    expect(screen.queryByText(/min read/)).toBeNull();
+  });
+}
+
 test('with no connection the picture still opens, and says that its credit did not load', async () => {
   await openReader(null);
-  expect(screen.getByText("Wikipedia couldn't be reached")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't reach Wikipedia")).toBeOnTheScreen();
 
-  await press('Picture: author and licence');
+  await press(/Picture: author and licence/);
   await press('Zoom in');
 
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();

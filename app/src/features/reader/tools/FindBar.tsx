@@ -16,9 +16,10 @@ export function FindBar({ typed, found: { matches, current }, type, step }: Find
   const t = useMessages();
   const total = t.common.number(matches.length) + (matches.length === MAX_MATCHES ? '+' : '');
   const none = typed?.trim() ? t.reader.noMatches : '';
+  const close = (): void => type(null);
 
   return (
-    <ToolTray>
+    <ToolTray onClose={close}>
       <View style={styles.steps}>
         <IconButton
           repeats
@@ -37,12 +38,7 @@ export function FindBar({ typed, found: { matches, current }, type, step }: Find
         <AppText variant="small" tone="muted" aria-live="polite" style={styles.count}>
           {current ? `${matches.indexOf(current) + 1} / ${total}` : none}
         </AppText>
-        <Button
-          kind="plain"
-          label={t.common.close}
-          onPress={() => type(null)}
-          style={styles.close}
-        />
+        <Button kind="plain" label={t.common.close} onPress={close} style={styles.close} />
       </View>
       <SearchField
         autoFocus
