@@ -1,11 +1,15 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useStores } from '../../shell/storesContext';
 import { LibraryRow } from './LibraryRow';
 import type { ShelfRow } from './shelves';
 
 const USUAL_ROW_HEIGHT = 84;
+/** The list's web build would pass these on to a `div`. */
+const KEYBOARD = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 const keyOfRow = ({ id }: ShelfRow): string => id;
 
@@ -25,8 +29,7 @@ export const ShelfList = memo(function ShelfList({ rows }: { rows: ShelfRow[] })
       renderItem={renderRow}
       estimatedItemSize={USUAL_ROW_HEIGHT}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...KEYBOARD}
       style={styles.list}
       contentContainerStyle={styles.content}
     />
