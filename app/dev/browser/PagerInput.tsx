@@ -74,6 +74,10 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
       onPointerDown={({ clientY, isPrimary, button }) => {
         if (isPrimary && button === 0) press.current = { y: clientY, dragging: false };
       }}
+      onFocus={({ target }) => {
+        // Focusing a button halts a turn that is under way, wherever the button comes into view.
+        if (target.matches('button:focus-visible')) requestAnimationFrame(() => onTurn(0));
+      }}
       onPointerMove={move}
       onPointerUp={release}
       onPointerCancel={release}
