@@ -54,6 +54,16 @@ test('a reader changes phones, with a file that an editor has saved', async ({
   await next.page.close();
 });
 
+test('a backup takes the place of onboarding', async ({ app }) => {
+  await app.launch();
+  await pickFile(app, backupText(), 'I have a backup');
+  await app.button('Import backup').click();
+
+  await expect(app.button('Aç')).toBeVisible();
+  await app.tab('Kitaplık').click();
+  await expect(app.button(/^Kaldır: /)).toHaveCount(2);
+});
+
 test('a wrong, cut or newer file is refused by cause, with nothing changed', async ({
   app,
   page,

@@ -24,10 +24,10 @@ export async function downloadBy(app: AppDriver, button: string) {
 
 export const everythingStored = (app: AppDriver) => app.page.evaluate(() => ({ ...localStorage }));
 
-export async function pickFile(app: AppDriver, text: string) {
+export async function pickFile(app: AppDriver, text: string, button = 'Import') {
   const [chooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    app.button('Import').click(),
+    app.button(button).click(),
   ]);
   await chooser.setFiles({
     name: 'backup.json',

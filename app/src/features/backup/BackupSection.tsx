@@ -5,18 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
 import { space } from '../../ui/theme';
-import { ImportSheet } from './ImportSheet';
+import { BackupSheets } from './BackupSheets';
 
 export function BackupSection(): ReactElement {
   const t = useMessages().backup;
-  const { busy, problem, field, offered, exportFile, pickFile, dismiss } = useStore(
-    useStores().backup,
-  );
+  const { busy, exportFile, pickFile } = useStore(useStores().backup);
 
   return (
     <Section title={t.title} hint={t.hint}>
@@ -39,18 +35,7 @@ export function BackupSection(): ReactElement {
         />
       </View>
 
-      {offered && <ImportSheet offered={offered} />}
-      {problem && (
-        <Sheet title={t.problems[problem].title} onClose={dismiss}>
-          <AppText tone="muted">{t.problems[problem].advice}</AppText>
-          {field !== undefined && (
-            <AppText variant="small" tone="muted" numberOfLines={3}>
-              {t.wrongField(field)}
-            </AppText>
-          )}
-          <Button kind="secondary" label={t.understood} onPress={dismiss} />
-        </Sheet>
-      )}
+      <BackupSheets />
     </Section>
   );
 }

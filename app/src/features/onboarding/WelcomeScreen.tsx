@@ -2,15 +2,18 @@ import type { Category } from '@learning-feed/core/model/category';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { LANGUAGE_NAMES, useLanguage, useMessages } from '../../i18n/useMessages';
 import type { ScreenProps } from '../../shell/routes';
 import { useStores } from '../../shell/storesContext';
+import { AppMark } from '../../ui/AppMark';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { categoryLook } from '../../ui/categoryLook';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
-import { OVER_PICTURE, radius, space } from '../../ui/theme';
+import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
+import { BackupSheets } from '../backup/BackupSheets';
 
 const FAN: { category: Category; side: number }[] = [
   { category: 'history', side: -1 },
@@ -32,7 +35,7 @@ function CardFan(): ReactElement {
         return (
           <View key={category} style={[styles.card, gradient, { transform }]}>
             <View style={styles.icon}>
-              <Icon size={52} strokeWidth={1.5} color={OVER_PICTURE.text} />
+              <Icon size="60%" strokeWidth={1.5} color={OVER_PICTURE.text} />
             </View>
             <View style={[styles.line, styles.titleLine]} />
             <View style={styles.line} />
@@ -46,19 +49,35 @@ function CardFan(): ReactElement {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useMessages();
   const language = useLanguage();
-  const { settings } = useStores();
+  const { settings, backup } = useStores();
+  const { busy, pickFile } = useStore(backup);
 
   return (
     <Screen
-      footer={<Button label={t.common.continue} onPress={() => navigation.navigate('Interests')} />}
+      header={
+        <View style={styles.name}>
+          <AppMark size={28} />
+          <AppText variant="rowTitle">{t.common.appName}</AppText>
+        </View>
+      }
+      footer={
+        <>
+          <Button label={t.common.continue} onPress={() => navigation.navigate('Interests')} />
+          <Button
+            kind="plain"
+            label={t.onboarding.haveBackup}
+            busy={busy === 'pick'}
+            onPress={() => void pickFile()}
+            style={styles.restore}
+          />
+        </>
+      }
     >
       <CardFan />
       <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
         {t.onboarding.welcome}
       </AppText>
-      <AppText tone="muted" style={styles.promise}>
-        {t.onboarding.promise}
-      </AppText>
+      <AppText tone="muted">{t.onboarding.promise}</AppText>
       <Segmented
         label={t.onboarding.language}
         options={LANGUAGES}
@@ -66,12 +85,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         nameOf={(option) => LANGUAGE_NAMES[option]}
         onChange={(chosen) => settings.getState().update({ language: chosen })}
       />
+      <BackupSheets />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fan: { flexGrow: 1, minHeight: 170, alignItems: 'center', justifyContent: 'center' },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingTop: space.xl,
+  },
+  fan: { flexGrow: 1, minHeight: 130, alignItems: 'center', justifyContent: 'center' },
   card: {
     position: 'absolute',
     height: '72%',
@@ -85,5 +112,5 @@ const styles = StyleSheet.create({
   icon: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   line: { height: 6, borderRadius: radius.pill, backgroundColor: OVER_PICTURE.text, opacity: 0.35 },
   titleLine: { width: '60%', height: 9, opacity: 0.9 },
-  promise: { marginBottom: space.sm },
+  restore: { minHeight: TOUCH_TARGET, marginBottom: -space.sm },
 });
