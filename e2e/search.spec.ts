@@ -1,3 +1,5 @@
+import { en } from '../app/src/i18n/en';
+import { tr } from '../app/src/i18n/tr';
 import { expect, test } from './support/fixtures';
 
 test.use({ content: 'sample' });
@@ -68,3 +70,19 @@ test('offline, search says so, and answers once the connection is back', async (
   await context.setOffline(false);
   await expect(app.button(/^İpek Yolu/)).toBeVisible();
 });
+
+for (const [language, t] of [
+  ['en', en],
+  ['tr', tr],
+] as const) {
+  test(`every suggested idea finds its article (${language})`, async ({ app }) => {
+    await app.onboard(language);
+    await app.tab(t.common.tabs.Search).click();
+
+    for (const idea of t.search.ideas) {
+      await app.button(idea).click();
+      await expect(app.button(new RegExp(`^${idea} `))).toBeVisible();
+      await app.button(t.common.clear).click();
+    }
+  });
+}
