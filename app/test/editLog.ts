@@ -1,4 +1,4 @@
-import { blankIds, oldestDayWithIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
+import { blankIds, keepsIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
 import { ROW_KINDS, type DayRow, type Row, type StampedRow } from '@learning-feed/core/sync/rows';
 import type { Phone } from './accountRig';
 
@@ -9,8 +9,7 @@ interface Edit {
 
 const titleOf = (row: StampedRow) => (row.deleted ? 'removed' : row.card.title);
 const union = (sets: string[][]) => [...new Set(sets.flat())].sort();
-const isBlanked = (row: Row): row is DayRow =>
-  row.kind === 'day' && row.id < oldestDayWithIds(Date.now());
+const isBlanked = (row: Row): row is DayRow => row.kind === 'day' && !keepsIds(row.id, Date.now());
 
 function rowsOn({ replica }: Phone) {
   const rows = ROW_KINDS.flatMap((kind): readonly Row[] => replica.list(kind));

@@ -12,7 +12,7 @@ import { DAY_MS } from '@learning-feed/core/model/calendar';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
-import { beyondRecentCap, blankIds, oldestDayWithIds } from '@learning-feed/core/sync/retention';
+import { beyondRecentCap, blankIds, keepsIds } from '@learning-feed/core/sync/retention';
 import { rowSchema, type Row } from '@learning-feed/core/sync/rows';
 import { isFutureStamp } from '@learning-feed/core/sync/stamp';
 import * as v from 'valibot';
@@ -143,8 +143,7 @@ export function createFakeServer({ now }: { now(): number }) {
 
     const held = user.rows.get(keyOf(output))?.row;
     const merged = mergeRows(held, output);
-    const row =
-      merged.kind === 'day' && merged.id < oldestDayWithIds(now()) ? blankIds(merged) : merged;
+    const row = merged.kind === 'day' && !keepsIds(merged.id, now()) ? blankIds(merged) : merged;
     if (!held || !sameRow(held, row)) user.rows.set(keyOf(row), { row, revision: ++user.revision });
   }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { makeRecent, makeTombstone } from '../../test/rows';
 import { mergeRows } from './merge';
-import { beyondRecentCap, oldestDayWithIds, shownRecent } from './retention';
+import { beyondRecentCap, keepsIds, shownRecent } from './retention';
 import type { RecentRow } from './rows';
 
 const reads = (count: number) =>
@@ -48,6 +48,8 @@ test('a row that is put back returns to its place', () => {
   expect(shownRecent(rows).map(({ id }) => id)).toEqual(['en:3', 'en:2', 'en:1']);
 });
 
-test('the server keeps the ids of the last 30 days', () => {
-  expect(oldestDayWithIds(Date.parse('2027-03-31T23:00Z'))).toBe('2027-03-01');
+test('the server keeps the ids of the last 30 days, and none of a day far ahead', () => {
+  const dates = ['2027-02-28', '2027-03-01', '2027-04-01', '2035-01-01'];
+  const kept = dates.filter((date) => keepsIds(date, Date.parse('2027-03-31T23:00Z')));
+  expect(kept).toEqual(['2027-03-01', '2027-04-01']);
 });

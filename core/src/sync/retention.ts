@@ -29,6 +29,12 @@ export function oldestDayWithIds(serverTime: number): CalendarDate {
   return addDays(localDate(serverTime, 0), -DAY_IDS_KEPT_DAYS);
 }
 
+/** A day that a wrong clock dated years ahead would never grow old, so it keeps none either. */
+export function keepsIds(date: CalendarDate, serverTime: number): boolean {
+  const oldest = oldestDayWithIds(serverTime);
+  return date >= oldest && date <= addDays(oldest, 2 * DAY_IDS_KEPT_DAYS);
+}
+
 export function blankIds(day: DayRow): DayRow {
   return { ...day, articleIds: [] };
 }

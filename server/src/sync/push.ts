@@ -1,6 +1,6 @@
 import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS, type PushReply, type Refusal } from '@learning-feed/core/sync/protocol';
-import { blankIds, oldestDayWithIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
+import { blankIds, keepsIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
 import { ROW_KINDS, rowSchema, type Row } from '@learning-feed/core/sync/rows';
 import { isFutureStamp } from '@learning-feed/core/sync/stamp';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
@@ -102,13 +102,12 @@ async function store(
 
   const held = await findHeld(connection, userId, changes);
   const addsRecent = changes.some(({ row }) => row.kind === 'recent' && !held.has(keyOf(row)));
-  const oldestWithIds = oldestDayWithIds(now);
   const refused: Refusal[] = [];
 
   for (const { index, row } of changes) {
     const before = held.get(keyOf(row));
     const merged = mergeRows(before, row);
-    const after = merged.kind === 'day' && merged.id < oldestWithIds ? blankIds(merged) : merged;
+    const after = merged.kind === 'day' && !keepsIds(merged.id, now) ? blankIds(merged) : merged;
     if (before && sameRow(before, after)) continue;
 
     // Recent rows have a cap of their own.
