@@ -1,22 +1,21 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { framing } from '@learning-feed/core/picture/framing';
 import { useQuery } from '@tanstack/react-query';
-import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ImageProps } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { useStores } from '../../../shell/storesContext';
-import { AppText } from '../../../ui/AppText';
 import { categoryLook } from '../../../ui/categoryLook';
-import { OVER_PICTURE, PLATE, space, useTheme } from '../../../ui/theme';
+import { OVER_PICTURE, PLATE, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { WikiImage } from '../../../ui/WikiImage';
 import { PictureViewer } from '../../picture/PictureViewer';
 import { usePage } from '../pageContext';
+import { LeadCredit } from './LeadCredit';
 
 /** The stage is taller for a square or a portrait, but always leaves room for the lead. */
 const ASPECTS = { landscape: 1.6, other: 1.25 };
-const TALLEST = 340;
+const TALLEST = 400;
 
 type ShownProps = Pick<ImageProps, 'style' | 'blurRadius' | 'onLoad'> & { card: Card };
 
@@ -40,7 +39,6 @@ function LeadImage({ card, ...props }: ShownProps): ReactElement {
 
 export function LeadPicture({ card, url }: { card: Card; url: string }): ReactElement {
   const t = useMessages();
-  const theme = useTheme();
   const [loaded, setLoaded] = useState(false);
   const [viewing, setViewing] = useState(false);
 
@@ -58,7 +56,8 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
     <>
       <Touchable onPress={() => setViewing(true)}>
         <View
-          aria-hidden
+          role="img"
+          aria-label={t.picture.view(card.title)}
           style={[styles.stage, loaded ? styles.behindPicture : gradient, { height: room.height }]}
         >
           {!loaded && (
@@ -79,12 +78,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
             />
           </View>
         </View>
-        <View style={styles.credit}>
-          <Info size={13} color={theme.muted} />
-          <AppText variant="caption" tone="muted">
-            {t.picture.credit}
-          </AppText>
-        </View>
+        <LeadCredit lang={card.lang} url={loaded ? url : null} />
       </Touchable>
 
       {viewing && (
@@ -111,11 +105,4 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', overflow: 'hidden' },
   plate: { backgroundColor: PLATE },
   picture: { position: 'absolute' },
-  credit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.sm,
-  },
 });
