@@ -9,7 +9,7 @@ interface Props {
   header?: ReactNode;
   /** Stays in place below the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Set when the content is a list, which scrolls and pads itself. */
+  /** Set when the content is a list, which scrolls, pads itself and keeps to the column. */
   list?: boolean;
   /** Set when the tab bar, not this screen, clears the home bar. */
   tab?: boolean;
@@ -25,17 +25,15 @@ export function Screen({ children, header, footer, list, tab }: Props): ReactEle
       style={[styles.fill, { backgroundColor: theme.background }]}
     >
       <SafeAreaView edges={tab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
-        <View style={[styles.fill, column]}>
-          {header}
-          {list ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        <View style={column}>{header}</View>
+        {list ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -43,8 +41,10 @@ export function Screen({ children, header, footer, list, tab }: Props): ReactEle
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: space.md, padding: space.xl, paddingTop: space.xs },
+  // The column is inside the scroller, since a tablet is held and scrolled by its margins.
+  content: { ...column, flexGrow: 1, gap: space.md, padding: space.xl, paddingTop: space.xs },
   footer: {
+    ...column,
     gap: space.sm,
     paddingHorizontal: space.xl,
     paddingTop: space.sm,

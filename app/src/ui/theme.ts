@@ -75,7 +75,7 @@ export const radius = { sm: 10, md: 16, lg: 20, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 /** Content stops growing at this width on a tablet. */
-export const column = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
+export const column = { width: '100%', maxWidth: 680, marginHorizontal: 'auto' } as const;
 
 export const SERIF = Platform.select({
   ios: 'Georgia',

@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { Segmented } from '../../ui/Segmented';
 import { TabTitle } from '../../ui/TabTitle';
-import { space } from '../../ui/theme';
+import { column, space } from '../../ui/theme';
 import { useSyncOnFocus } from '../account/useSyncOnFocus';
 import { ShelfList } from './ShelfList';
 import { matching, shelved, SHELVES, type Shelf } from './shelves';
@@ -88,6 +88,6 @@ export function LibraryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  control: { ...column, paddingHorizontal: space.xl, paddingBottom: space.sm },
   grow: { flexGrow: 1 },
 });

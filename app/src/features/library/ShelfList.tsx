@@ -1,7 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { memo, useCallback, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStores } from '../../shell/storesContext';
+import { column } from '../../ui/theme';
 import { LibraryRow } from './LibraryRow';
 import type { ShelfRow } from './shelves';
 
@@ -18,7 +19,11 @@ export const ShelfList = memo(function ShelfList({ rows }: { rows: ShelfRow[] })
 
   // A row that Undo brings back has a new stamp, so it never returns swiped aside.
   const renderRow = useCallback(
-    ({ item }: { item: ShelfRow }) => <LibraryRow key={item.stamp} row={item} onRemove={remove} />,
+    ({ item }: { item: ShelfRow }) => (
+      <View style={column}>
+        <LibraryRow key={item.stamp} row={item} onRemove={remove} />
+      </View>
+    ),
     [remove],
   );
 

@@ -47,7 +47,7 @@ export function Reader({ opened, anchor }: Props): ReactElement {
   // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
   const frame = useSafeAreaFrame();
   const [size, onLayout] = useSize();
-  const width = (size?.width ?? Math.min(frame.width, column.maxWidth)) - 2 * space.xl;
+  const width = Math.min((size ?? frame).width, column.maxWidth) - 2 * space.xl;
   const fontSize = useStore(settings, (state) => textPoints(state.textSize));
   const [tableScrolls] = useState(() => createTableScrolls(services.clock));
   const page = useMemo(

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-nat
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
-import { space } from '../../../ui/theme';
+import { column, space } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
 import { useSize } from '../../../ui/useSize';
@@ -54,6 +54,7 @@ export function QuestionView({ round, question, onChoose, onNext }: Props): Reac
       ref={scroller}
       onLayout={onLayout}
       onContentSizeChange={keepInView}
+      style={styles.scroller}
       contentContainerStyle={styles.content}
     >
       <AppText role="heading" aria-live="polite" variant="smallLabel" tone={verdict ?? 'muted'}>
@@ -95,7 +96,15 @@ export function QuestionView({ round, question, onChoose, onNext }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  // On a tablet the answers stay within sight of the question.
+  scroller: { maxHeight: 800, marginVertical: 'auto' },
+  content: {
+    ...column,
+    flexGrow: 1,
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
   options: { gap: space.sm, marginTop: 'auto', paddingVertical: space.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingBottom: space.sm },
   button: { flexGrow: 1, paddingHorizontal: space.md },

@@ -6,7 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { ArticleRow } from '../../../ui/ArticleRow';
 import { Panel } from '../../../ui/Panel';
 import { ScoreRing } from '../../../ui/ScoreRing';
-import { space, useTheme } from '../../../ui/theme';
+import { column, space, useTheme } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useOpenArticle } from '../../reader/useOpenArticle';
 import { scoreOf, verdictsOf, type Round, type Verdict } from './round';
@@ -73,7 +73,7 @@ export function Results({ round, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.xl, paddingVertical: space.sm },
+  content: { ...column, paddingHorizontal: space.xl, paddingVertical: space.sm },
   summary: {
     alignItems: 'center',
     gap: space.sm,

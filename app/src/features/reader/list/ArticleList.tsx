@@ -3,7 +3,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../ui/theme';
+import { column, space } from '../../../ui/theme';
 import { BlockRow } from '../blocks/BlockRow';
 import { FoldButton } from '../blocks/FoldButton';
 import { LoadingLines } from '../loading/LoadingLines';
@@ -53,8 +53,8 @@ export function ArticleList({
     if (focused) list.current?.getScrollableNode()?.focus?.();
   }, [focused]);
 
-  const renderRow = useCallback(
-    ({ item: row }: { item: Row }) => {
+  const contentOf = useCallback(
+    (row: Row) => {
       switch (row.kind) {
         case 'head':
           return <ArticleHead card={card} body={body} />;
@@ -76,13 +76,16 @@ export function ArticleList({
     },
     [card, body, toggle],
   );
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => <View style={column}>{contentOf(item)}</View>,
+    [contentOf],
+  );
 
   return (
     <LegendList
       ref={list}
       data={rows}
       keyExtractor={keyOfRow}
-
       renderItem={renderRow}
       extraData={renderRow}
       recycleItems={false}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../../ui/theme';
+import { column, space, useTheme } from '../../../ui/theme';
 
 interface Props {
   /** Called by Android's back button, which closes the tool before the article. */
@@ -28,5 +28,5 @@ export function ToolTray({ onClose, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tray: { paddingHorizontal: space.md, paddingVertical: space.sm, borderTopWidth: 1 },
+  tray: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, borderTopWidth: 1 },
 });
