@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    padding: space.xxl,
+    padding: space.xl,
   },
   disc: { padding: space.xl, borderRadius: radius.pill },
 });

@@ -38,7 +38,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       >
         <Rise
           from={space.xxl}
-          style={[styles.sheet, column, { backgroundColor: theme.background }]}
+          style={[
+            styles.sheet,
+            column,
+            { backgroundColor: theme.background, boxShadow: `0 0 0 1px ${theme.line}` },
+          ]}
         >
           <View style={styles.head}>
             <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>

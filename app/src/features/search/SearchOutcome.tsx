@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: space.sm,
-    marginHorizontal: -space.xxl,
+    marginHorizontal: -space.xl,
   },
   idea: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg },
   loadingRow: {

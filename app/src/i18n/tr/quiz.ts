@@ -35,7 +35,7 @@ export const quiz: Messages['quiz'] = {
 
   review: 'Tekrar',
   due: (count) => `Tekrar · ${count} madde`,
-  nothingDue: 'Bugün bekleyen madde yok',
+  nothingDue: 'Bugün bekleyen yok',
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: (most) =>

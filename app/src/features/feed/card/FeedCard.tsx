@@ -1,6 +1,7 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useMessages } from '../../../i18n/useMessages';
 import { useStores } from '../../../shell/storesContext';
 import { AppText } from '../../../ui/AppText';
@@ -17,12 +18,14 @@ import { reasonText } from './reasonText';
 import { SwipeHint } from './SwipeHint';
 
 const LARGEST_EMBLEM = 220;
+/** On a lower screen the text is set smaller, to leave room for the picture. */
+const ROOMY_HEIGHT = 640;
 /** A card cannot scroll, so its text follows the system's font scale only this far. */
 const MOST_FONT_SCALE = 1.4;
 
-function titleSize({ length }: string): TextStyle | undefined {
-  if (length > 60) return { fontSize: 20, lineHeight: 27 };
-  if (length > 26) return { fontSize: 25, lineHeight: 33 };
+function titleSize({ length }: string, compact: boolean): TextStyle | undefined {
+  if (length > (compact ? 26 : 60)) return { fontSize: 20, lineHeight: 26 };
+  if (compact || length > 26) return { fontSize: 25, lineHeight: 33 };
   return undefined;
 }
 
@@ -34,6 +37,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   // Cards are recycled, so what has loaded is remembered by its address.
   const [loadedUrl, setLoadedUrl] = useState<string | null>();
 
+  const compact = useSafeAreaFrame().height < ROOMY_HEIGHT;
   const loaded = loadedUrl === card.imageUrl;
   const { Icon } = categoryLook(card.category);
   const open = (): void => openArticle(card);
@@ -98,11 +102,15 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
             onAccessibilityAction={({ nativeEvent }) =>
               pager.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
             }
-            style={titleSize(card.title)}
+            style={titleSize(card.title, compact)}
           >
             {card.title}
           </AppText>
-          <AppText numberOfLines={6} maxFontSizeMultiplier={MOST_FONT_SCALE}>
+          <AppText
+            variant={compact ? 'small' : 'body'}
+            numberOfLines={6}
+            maxFontSizeMultiplier={MOST_FONT_SCALE}
+          >
             {reason.kind === 'onThisDay' ? reason.text : card.hook}
           </AppText>
           <CardActions card={card} onOpen={open} />

@@ -15,6 +15,8 @@ import { OriginalButton } from '../tools/OriginalButton';
 import { useOpenArticle } from '../useOpenArticle';
 
 const MOST_RELATED = 5;
+/** The reward for a read appears about here, and must not cover the licence. */
+const REWARD_ROOM = 88;
 
 function Related({ card }: { card: Card }): ReactElement | null {
   const t = useMessages();
@@ -74,7 +76,12 @@ export function ArticleFoot({
 }
 
 const styles = StyleSheet.create({
-  foot: { gap: space.xl, paddingHorizontal: space.xl, paddingVertical: space.xxl },
+  foot: {
+    gap: space.xl,
+    paddingHorizontal: space.xl,
+    paddingTop: space.xxl,
+    paddingBottom: REWARD_ROOM,
+  },
   rule: { height: 1 },
   heading: { paddingBottom: space.sm },
 });
