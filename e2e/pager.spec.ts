@@ -70,3 +70,12 @@ test('the card stays through a resize, the reader and another tab', async ({ app
   await app.tab('Feed').click();
   await restsOn(app, title);
 });
+
+test('a mouse wheel reaches the last filter', async ({ app, page }) => {
+  await app.onboard();
+  await expect(app.radio('Sports')).not.toBeInViewport();
+
+  await app.radio('All').hover();
+  await page.mouse.wheel(0, 600);
+  await expect(app.radio('Sports')).toBeInViewport();
+});

@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { launchApp } from '../../src/launch';
 import type { DevSettings } from '../devSettings';
+import { keepKeyboardFocus } from './keyboardFocus';
 import { Preview } from './Preview';
 import { browserServices } from './services';
+import { scrollRowByWheel } from './sidewaysWheel';
 
 declare const devSettings: DevSettings;
 
@@ -20,6 +22,8 @@ addEventListener('keydown', (event) => {
   event.preventDefault();
   event.target.click();
 });
+addEventListener('wheel', scrollRowByWheel, { capture: true, passive: true });
+keepKeyboardFocus();
 
 createRoot(document.getElementById('app') as HTMLElement).render(
   <Preview launch={launchApp(browserServices(devSettings))} standIn={devSettings.standIn} />,

@@ -20,6 +20,12 @@ body {
   scrollbar-width: none;
 }
 
+/* An article shows that the focus has reached it, but wears no ring while the arrows scroll it. */
+.stepping [role='document']:focus-visible {
+  outline: auto !important;
+  outline-offset: -2px;
+}
+
 .pager {
   display: flex;
   flex: 1;

@@ -13,6 +13,8 @@ const DayBars = lazy(() => import('./DayBars'));
 const BARS_HEIGHT = 104;
 /** The chart library leaves this much above its highest bar. */
 const HEADROOM = 10;
+/** The library's bars lie in a button that does nothing, at which a browser's Tab would stop. */
+const INERT = { inert: true };
 
 interface Props {
   days: readonly DayRow[];
@@ -75,7 +77,7 @@ export function ChartPanel({ days }: Props): ReactElement {
       <AppText role="heading" aria-level={2} variant="label">
         {t.progress.chart}
       </AppText>
-      <View aria-hidden onLayout={onLayout} style={styles.bars}>
+      <View aria-hidden {...INERT} onLayout={onLayout} style={styles.bars}>
         <ErrorBoundary fallback={counts}>
           <Suspense fallback={counts}>
             {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}

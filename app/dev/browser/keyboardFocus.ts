@@ -1,0 +1,48 @@
+const FOCUSABLE = 'input, button:not([tabindex="-1"]), [tabindex="0"]';
+const PRESS_KEYS = ['Enter', ' ', 'Escape'];
+
+const isUsable = (element: Element): boolean =>
+  element.checkVisibility() && !element.closest('[aria-hidden=true], :disabled');
+
+/** The first control in the nearest of these containers that still has one. */
+function firstControl(containers: HTMLElement[]): HTMLElement | undefined {
+  return containers
+    .flatMap((container) => [...container.querySelectorAll<HTMLElement>(FOCUSABLE)])
+    .find(isUsable);
+}
+
+/**
+ * A press may hide or remove its own button, and a browser then drops the focus, where a phone
+ * would move it. Here it goes back to what opened the screen, or else to the nearest control.
+ */
+export function keepKeyboardFocus(): void {
+  /** The buttons that opened the screens which now cover them. */
+  let covered: HTMLElement[] = [];
+  /** The element that was last pressed, and its ancestors. */
+  let path: HTMLElement[] = [];
+
+  function restore(): void {
+    const { activeElement, body } = document;
+    const [pressed] = path;
+    if (pressed && !pressed.checkVisibility()) covered.push(pressed);
+
+    const opener = covered.findLast(isUsable);
+    covered = [...new Set(covered)].filter((one) => one.isConnected && !one.checkVisibility());
+
+    const isLost = !activeElement || activeElement === body || !isUsable(activeElement);
+    if (isLost) (opener ?? firstControl(path))?.focus({ preventScroll: true });
+  }
+
+  const changes = new MutationObserver(() => requestAnimationFrame(restore));
+
+  function onKey(event: KeyboardEvent): void {
+    document.body.classList.toggle('stepping', event.key === 'Tab' || event.key === 'Enter');
+    if (!PRESS_KEYS.includes(event.key)) return changes.disconnect();
+
+    path = event.composedPath().filter((target) => target instanceof HTMLElement);
+    changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+  }
+
+  addEventListener('keydown', onKey, { capture: true });
+  addEventListener('pointerdown', () => changes.disconnect(), { capture: true });
+}
