@@ -110,3 +110,14 @@ test('the closing card fits a small phone after forty reads', async ({ app }) =>
     await expect(app.card.getByText(text)).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('offline, where the chart cannot load, its counts show as numbers', async ({ app, page }) => {
+  await page.context().setOffline(true);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().includes('DayBars')),
+    app.tab('Progress').click(),
+  ]);
+  await app.tab('Feed').click();
+  await app.tab('Progress').click();
+  await expect(page.getByText('0'.repeat(14))).toBeVisible();
+});

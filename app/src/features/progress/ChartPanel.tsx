@@ -1,6 +1,5 @@
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { lazy, Suspense, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useMessages } from '../../i18n/useMessages';
 import { AppText } from '../../ui/AppText';
@@ -8,7 +7,7 @@ import { Panel } from '../../ui/Panel';
 import { space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 
-const DayBars = lazy(() => import('./DayBars'));
+const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: Counts })));
 
 const BARS_HEIGHT = 104;
 /** The chart library leaves this much above its highest bar. */
@@ -78,11 +77,9 @@ export function ChartPanel({ days }: Props): ReactElement {
         {t.progress.chart}
       </AppText>
       <View aria-hidden {...INERT} onLayout={onLayout} style={styles.bars}>
-        <ErrorBoundary fallback={counts}>
-          <Suspense fallback={counts}>
-            {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}
-          </Suspense>
-        </ErrorBoundary>
+        <Suspense fallback={counts}>
+          {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}
+        </Suspense>
       </View>
       <Weekdays days={days} />
     </Panel>
