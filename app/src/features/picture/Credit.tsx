@@ -36,10 +36,10 @@ export function Credit({ lang, url }: { lang: Language; url: string }): ReactEle
 
   if (!credit) {
     return (
-      <>
+      <View accessible role="progressbar" aria-label={t.common.loading} style={styles.loading}>
         <Skeleton width="50%" height={type.small.lineHeight} />
         <Skeleton width="80%" height={TOUCH_TARGET} />
-      </>
+      </View>
     );
   }
 
@@ -69,6 +69,7 @@ export function Credit({ lang, url }: { lang: Language; url: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  loading: { gap: space.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   link: { minHeight: TOUCH_TARGET, maxWidth: '100%', paddingHorizontal: space.lg },
 });
