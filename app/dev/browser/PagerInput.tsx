@@ -5,6 +5,7 @@ import {
   useState,
   type PointerEvent,
   type ReactElement,
+  type SyntheticEvent,
 } from 'react';
 import type { PagerInputProps } from '../../src/services';
 import { createWheelReader } from './wheelGesture';
@@ -13,6 +14,10 @@ const KEYS: Record<string, number> = { ArrowDown: 1, PageDown: 1, ' ': 1, ArrowU
 /** A press becomes a drag after this many pixels, and turns the page after that many. */
 const DRAG_FROM = 8;
 const TURN_FROM = 40;
+
+/** React also hands up the events of a dialog that a card has opened. */
+const isOnPage = ({ currentTarget, target }: SyntheticEvent): boolean =>
+  currentTarget !== target && currentTarget.contains(target as Node);
 
 /** A browser's own snapping takes a hard fling over several cards, and a light wheel tick over none. */
 export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps): ReactElement {
@@ -42,6 +47,10 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
     return () => window.removeEventListener('keydown', onKey);
   }, [active]);
 
+  function settle(): void {
+    if (frame.current?.checkVisibility() && !press.current?.dragging) onTurn(0);
+  }
+
   function move(event: PointerEvent): void {
     if (!press.current || !event.isPrimary || event.buttons === 0) return;
 
@@ -68,15 +77,16 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
       tabIndex={-1}
       className="pager"
       onWheel={(event) => {
-        const step = event.ctrlKey ? 0 : readWheel(event);
+        const step = event.ctrlKey || !isOnPage(event) ? 0 : readWheel(event);
         if (step !== 0) turn(step);
       }}
-      onPointerDown={({ clientY, isPrimary, button }) => {
-        if (isPrimary && button === 0) press.current = { y: clientY, dragging: false };
+      onPointerDown={(event) => {
+        if (!event.isPrimary || event.button !== 0 || !isOnPage(event)) return;
+        press.current = { y: event.clientY, dragging: false };
       }}
-      onFocus={({ target }) => {
-        // Focusing a button halts a turn that is under way, wherever the button comes into view.
-        if (target.matches('button:focus-visible')) requestAnimationFrame(() => onTurn(0));
+      onFocus={(event) => {
+        // The browser scrolls a focused button into view, which may be halfway between two pages.
+        if (isOnPage(event)) requestAnimationFrame(settle);
       }}
       onPointerMove={move}
       onPointerUp={release}
