@@ -49,6 +49,13 @@ export function createHand({ page, step, sight, giveUp }: Visitor, random: Rando
 
     swipe: (up: number) => step(`swipe up by ${up}`, () => drag(MIDDLE, 0, -up)),
 
+    tapWhileTurning: () =>
+      onAny(
+        () => true,
+        'turn the page and at once tap',
+        ({ x, y }) => keyboard.press('ArrowDown').then(() => mouse.click(x, y)),
+      ),
+
     swipeAside: () =>
       onAny(
         ({ role }) => role === 'button',

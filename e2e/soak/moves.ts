@@ -8,7 +8,17 @@ import { TROUBLES } from './world';
 
 const ADDRESSES = ['reader@example.com', ' Reader@Example.com ', 'other@example.com'];
 const TEXTS = ['a', 'Mar', 'the', 'İL', ' ', '123456', '"(*', '<b>%&', '🙂', 'long '.repeat(80)];
-const KEYS = ['Tab', 'Shift+Tab', 'Enter', 'Space', 'Escape', 'ArrowUp', 'PageDown', 'End', 'Home'];
+const KEYS = [
+  'Tab',
+  'Shift+Tab',
+  'Enter',
+  'Space',
+  'Escape',
+  'ArrowUp',
+  'PageDown+Tab',
+  'End',
+  'Home',
+];
 const SKIPS_MS = [5000, 61_000, 20 * 60_000, DAY_MS, 3 * DAY_MS];
 /** How long the visitor waits for a reply before doing something else. */
 const PAUSE_MS = 500;
@@ -51,6 +61,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
         () => hand.swipe(anyOf([250, 250, 20, -250])),
         () => hand.turnWheel(anyOf([120, 2000, -120])),
         () => hand.press('ArrowDown', anyOf([1, 2, 12])),
+        hand.tapWhileTurning,
       ])();
       if (random() < 0.4) await hand.tap(t().library.save);
     }
