@@ -12,6 +12,8 @@ import { column, DARK, OVER_PICTURE, space, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
 
+export const TAB_BAR_HEIGHT = 58;
+
 const ICONS = { Feed: Layers, Search, Library: Bookmark, Progress: Flame, Settings };
 const UNDER_FEED = { ...DARK, surface: OVER_PICTURE.background, accent: OVER_PICTURE.accent };
 
@@ -25,7 +27,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       style={[
         styles.bar,
-        { paddingBottom: insets.bottom, backgroundColor: theme.surface, borderColor: theme.line },
+        {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingBottom: insets.bottom,
+          backgroundColor: theme.surface,
+          borderColor: theme.line,
+        },
       ]}
     >
       <View role="tablist" style={[styles.tabs, column]}>
@@ -61,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
   selected: { fontWeight: '600' },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,15 +21,17 @@ export function FeedPage({ page, height }: { page: Page; height: number }): Reac
   const offScreen = useStore(useStores().pager, ({ pages, position }) => pages[position] !== page);
   const insets = useSafeAreaInsets();
 
+  // The neighbours are drawn when there is time, so they delay neither a launch nor a swipe.
+  const unhurried = useDeferredValue<Page | null>(page, null);
+  const drawn = offScreen ? unhurried : page;
+
   return (
     <View
       role="article"
       aria-hidden={offScreen}
       style={{ height, paddingTop: insets.top + HEADER_HEIGHT, overflow: 'hidden' }}
     >
-      <OffScreenContext value={offScreen}>
-        <Content page={page} />
-      </OffScreenContext>
+      <OffScreenContext value={offScreen}>{drawn && <Content page={drawn} />}</OffScreenContext>
     </View>
   );
 }

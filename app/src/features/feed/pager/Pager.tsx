@@ -100,6 +100,7 @@ export function Pager({ size }: { size: Size }): ReactElement {
       initialScrollIndex={firstPosition || undefined}
       drawDistance={height}
       recycleItems
+      showImmediately
       maintainVisibleContentPosition={false}
       showsVerticalScrollIndicator={false}
       style={styles.list}
