@@ -105,7 +105,7 @@ test("a save made offline is sent on reconnecting, and outlives the account's de
   await app.page.context().setOffline(true);
   const title = await saveCard(app);
   await app.tab('Settings').click();
-  await expect(app.page.getByText("Offline. Changes will sync when you're back.")).toBeVisible();
+  await expect(app.page.getByText('Offline. Changes will sync when you reconnect.')).toBeVisible();
   await app.page.context().setOffline(false);
   await expectSynced(app);
 
