@@ -6,12 +6,17 @@ export type Page = Pick<Card, 'lang' | 'title'>;
 
 /** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
 const SHORTEST_LEAD = 60;
-/** A first paragraph may lead up to a formula or a list. */
-const COMPLETES_LEAD = new Set<Block['kind']>(['equation', 'item']);
+const MID_SENTENCE = /^\p{Ll}/u;
 const NO_ANCHORS: readonly string[] = [];
 
 const followsLead = ({ kind, place }: Block): boolean =>
   place.box !== null || ['box', 'figure', 'gallery', 'caption', 'note'].includes(kind);
+
+/** A first paragraph may lead up to a formula or a list, and its sentence may go on after that. */
+function completesLead(block: Block): boolean {
+  if (block.kind === 'paragraph') return MID_SENTENCE.test(block.runs[0]?.text ?? '');
+  return block.kind === 'equation' || block.kind === 'item';
+}
 
 /** The article so far, and what the readers of its elements have to share. */
 export class Draft {
@@ -55,7 +60,7 @@ export class Draft {
       return;
     }
 
-    const isOfLead = this.hasLead ? COMPLETES_LEAD.has(block.kind) : block.kind === 'paragraph';
+    const isOfLead = this.hasLead ? completesLead(block) : block.kind === 'paragraph';
     if (!isOfLead) this.endLead();
     this.hasLead ||= block.kind === 'paragraph' && block.length >= SHORTEST_LEAD;
     this.blocks.push(block);

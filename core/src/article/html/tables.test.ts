@@ -113,9 +113,10 @@ describe('boxes', () => {
     expect(blocks.map(({ place }) => place.box)).toEqual([null, null, null, id, id, id, null]);
   });
 
-  test('it does not come between the first paragraph and its formula', () => {
-    const outline = outlineOf(`${infobox}<p>${LEAD}</p><dl><dd><math><mi>x</mi></math></dd></dl>`);
-    expect(outline.slice(1, 3)).toEqual(['equation: x', 'box: ']);
+  test('it does not break into a first sentence that runs through a formula', () => {
+    const formula = '<dl><dd><math><mi>x</mi></math></dd></dl>';
+    const outline = outlineOf(`${infobox}<p>${LEAD}</p>${formula}<p>where x is 1.</p><p>More</p>`);
+    expect(outline.slice(1, 4)).toEqual(['equation: x', 'paragraph: where x is 1.', 'box: ']);
   });
 
   test('without a first paragraph it stays above the first heading', () => {
