@@ -32,7 +32,8 @@ export function viteConfig(): InlineConfig {
     plugins: [react(), reactNativeGlobals],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-    build: { chunkSizeWarningLimit: 2500 },
+    // The minifier would rewrite `light-dark()` into a form that ignores the chosen theme.
+    build: { cssMinify: false, chunkSizeWarningLimit: 2500 },
   };
 }
 
