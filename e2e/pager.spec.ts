@@ -79,3 +79,34 @@ test('a mouse wheel reaches the last filter', async ({ app, page }) => {
   await page.mouse.wheel(0, 600);
   await expect(app.radio('Sports')).toBeInViewport();
 });
+
+test("gestures in a card's picture viewer do not turn the feed behind it", async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  while ((await app.card.locator('img').count()) === 0) await app.swipe();
+  const title = await app.cardTitle();
+
+  await app.button('Picture and credit').click();
+  await page.mouse.move(200, 420);
+  await page.mouse.down();
+  await page.mouse.move(200, 200, { steps: 4 });
+  await page.mouse.up();
+  await page.mouse.wheel(0, 120);
+  await app.button('Close').click();
+  await restsOn(app, title);
+});
+
+test('focus that lands on a card out of view does not leave the feed half scrolled', async ({
+  app,
+}) => {
+  await app.onboard();
+  const share = await app.button('Share').elementHandle();
+  const title = await app.swipe();
+  await restsOn(app, title);
+
+  // A closing sheet gives the focus back to the button that opened it.
+  await share!.evaluate((button) => button.focus());
+  await restsOn(app, title);
+});

@@ -55,14 +55,11 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
 
   function stuck() {
     const { feed, account } = messagesOf(sight);
-    const excuses = [
-      feed.offline,
-      feed.failed,
-      account.status.syncing,
-      account.status.failed,
-      account.status.offline,
-    ];
-    const excuse = excuses.find((text) => sight.text.includes(text));
+    const { syncing, failed, offline } = account.status;
+    // The feed and sync promise to try again. The reader and search wait for a tap on Retry.
+    const excuse =
+      [feed.offline, feed.failed].find((text) => sight.feed?.text.includes(text)) ??
+      [syncing, failed, offline].find((text) => sight.text.includes(text));
 
     if (sight.loading) return 'A spinner or skeleton is stuck';
     if (excuse) return `The app still says "${excuse}"`;
