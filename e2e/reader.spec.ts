@@ -201,3 +201,11 @@ test('the picture is credited under it, and opens with the way to its file page'
   await expect(page.getByText(/^Author: /)).toBeVisible();
   await expect(app.button('File page')).toBeVisible();
 });
+
+test("a formula is drawn in the theme's ink", async ({ page }) => {
+  const stroke = page.getByRole('img', { name: 'mgh' }).locator('path').first();
+  await expect(stroke).toHaveCSS('fill', 'rgb(22, 24, 29)');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(stroke).toHaveCSS('fill', 'rgb(244, 245, 247)');
+});

@@ -21,9 +21,12 @@ body {
 }
 
 /* An article shows that the focus has reached it, but wears no ring while the arrows scroll it. */
-.stepping [role='document']:focus-visible {
-  outline: auto !important;
-  outline-offset: -2px;
+.stepping :has(> [role='document']:focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: 2px;
+  outline: auto;
+  pointer-events: none;
 }
 
 .pager {
