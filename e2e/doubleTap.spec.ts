@@ -32,3 +32,15 @@ test('a button that steps counts both halves', async ({ app }) => {
   await app.button('Larger text').dblclick();
   await expect(app.page.getByText('22 pt')).toBeVisible();
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test("a tap on a sheet's button counts, however soon it comes", async ({ app }) => {
+    await app.onboard();
+    await app.tab('Settings').tap();
+    await app.button(/^Clear local data/).tap();
+    await app.button('Erase everything').tap();
+    await expect(app.button('Continue')).toBeVisible();
+  });
+});

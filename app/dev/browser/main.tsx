@@ -7,6 +7,7 @@ import { keepKeyboardFocus } from './keyboardFocus';
 import { Preview } from './Preview';
 import { browserServices } from './services';
 import { scrollRowByWheel } from './sidewaysWheel';
+import { coverTappedSpot } from './tappedSpot';
 
 declare const devSettings: DevSettings;
 
@@ -23,6 +24,7 @@ addEventListener('keydown', (event) => {
   event.target.click();
 });
 addEventListener('wheel', scrollRowByWheel, { capture: true, passive: true });
+addEventListener('click', coverTappedSpot, { capture: true });
 keepKeyboardFocus();
 
 createRoot(document.getElementById('app') as HTMLElement).render(

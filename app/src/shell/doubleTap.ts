@@ -1,6 +1,6 @@
 /** The two halves of a double tap end this close together, in milliseconds and in points. */
-const DOUBLE_TAP_MS = 400;
-const DOUBLE_TAP_REACH = 24;
+export const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_REACH = 24;
 
 /** A press by a screen reader or a phone's keyboard has no time or place. */
 interface Press {
