@@ -31,8 +31,8 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
     return wanted(sight);
   }
 
-  const isWhole = ({ controls, feed }: Sight) =>
-    controls.length > 0 && (!feed || (feed.text !== '' && feed.offBy < 1));
+  const isWhole = ({ controls, feed, loading }: Sight) =>
+    controls.length > 0 && (!feed || ((feed.text !== '' || loading) && feed.offBy < 1));
 
   async function step(description: string, act: () => unknown) {
     trail.push(`${trail.length + 1}. ${new URL(page.url()).pathname}: ${description}`);
