@@ -21,7 +21,7 @@ const CROP_FROM_TOP = 0.15;
 const DRAWING_MARGIN = 0.04;
 
 /** Maps, diagrams and logos are nearly always drawings, and photographs JPEGs. */
-const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
+export const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
 
 export function isCroppable(url: string, { width, height }: Size): boolean {
   return isPhotograph(url) && Math.max(width / height, height / width) < EXTREME_ASPECT;

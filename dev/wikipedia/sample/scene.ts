@@ -14,7 +14,7 @@ const HEIGHTS = [800, 800, 800, 900, 900, 1100];
 const CRISP = { quality: 90, chromaSubsampling: '4:4:4' };
 
 const NOTO_CREDIT = {
-  artist: 'Learning Feed, from Noto Emoji by Google (Apache 2.0)',
+  artist: 'After Google’s Noto Emoji (Apache 2.0)',
   licence: 'CC BY 4.0',
   licenceUrl: 'https://creativecommons.org/licenses/by/4.0',
 };

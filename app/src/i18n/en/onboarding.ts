@@ -2,7 +2,7 @@ import { MAX_INTERESTS } from '@learning-feed/core/model/settings';
 
 export const onboarding = {
   welcome: 'Learn something with every swipe',
-  promise: 'A Wikipedia feed that follows your curiosity. No ads, no tracking.',
+  promise: 'A Wikipedia feed that follows your curiosity.\nNo ads, no tracking.',
   haveBackup: 'I have a backup',
   language: 'Language',
   curious: 'What are you curious about?',

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 
 export const onboarding: Messages['onboarding'] = {
   welcome: 'Her kaydırmada yeni bir bilgi',
-  promise: 'Merakına göre şekillenen bir Vikipedi akışı. Reklam yok, takip yok.',
+  promise: 'Merakına göre şekillenen bir Vikipedi akışı.\nReklam yok, takip yok.',
   haveBackup: 'Yedeğim var',
   language: 'Dil',
   curious: 'Neleri merak ediyorsun?',

@@ -1,5 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
-import { framing, type Size } from '@learning-feed/core/picture/framing';
+import { framing, isPhotograph, type Size } from '@learning-feed/core/picture/framing';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ export function CardPicture({ card, room, loaded, onLoad }: Props): ReactElement
 
   return (
     <View style={[styles.frame, frame, !loaded && styles.unseen]}>
-      <View aria-hidden style={styles.plate}>
+      <View aria-hidden style={[styles.window, !isPhotograph(card.imageUrl) && styles.plate]}>
         <WikiImage url={card.imageUrl} onLoad={onLoad} style={[styles.picture, picture]} />
       </View>
       {loaded && (
@@ -55,9 +55,10 @@ export function CardPicture({ card, room, loaded, onLoad }: Props): ReactElement
 const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'box-none' },
   unseen: { opacity: 0 },
-  plate: {
+  // Under a photograph, which is opaque, a plate would only show as a pale rim.
+  plate: { backgroundColor: PLATE },
+  window: {
     flex: 1,
-    backgroundColor: PLATE,
     borderRadius: radius.lg,
     overflow: 'hidden',
     pointerEvents: 'none',
