@@ -6,12 +6,13 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { AccountDialogs } from '../features/account/AccountDialogs';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { FeedScreen } from '../features/feed/FeedScreen';
+import { FirstCard } from '../features/feed/FirstCard';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { AccountOfferScreen } from '../features/onboarding/AccountOfferScreen';
 import { InterestsScreen } from '../features/onboarding/InterestsScreen';
@@ -47,14 +48,14 @@ function Tabs(): ReactElement {
   );
 }
 
-// With Metro's inline requires, `getComponent` runs a screen's modules only when it first opens.
-const Screens = memo(function Screens({
-  statusBarStyle,
-}: {
+interface ScreensProps {
+  onboarded: boolean;
   statusBarStyle: 'light' | 'dark';
-}): ReactElement {
+}
+
+// With Metro's inline requires, `getComponent` runs a screen's modules only when it first opens.
+const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProps): ReactElement {
   const { settings } = useStores();
-  const onboarded = useStore(settings, (state) => state.onboarded);
   // A new reader who left to fetch a mailed code comes back to where they were.
   const firstStep = useStore(settings, (state) =>
     state.interests.length > 0 ? 'AccountOffer' : 'Welcome',
@@ -67,7 +68,7 @@ const Screens = memo(function Screens({
     >
       {onboarded ? (
         <>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Tabs" component={Tabs} options={{ animation: 'none' }} />
           <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
           <Stack.Screen name="Original" getComponent={() => OriginalScreen} />
           <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
@@ -103,6 +104,9 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
   const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
   const statusBarStyle = dark || onFeed ? 'light' : 'dark';
 
+  const onboarded = useStore(useStores().settings, (state) => state.onboarded);
+  const tabsMounted = useDeferredValue(onboarded);
+
   return (
     <NavigationContainer
       ref={container}
@@ -114,7 +118,8 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
     >
       {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}
       <StatusBar barStyle={`${statusBarStyle}-content`} />
-      <Screens statusBarStyle={statusBarStyle} />
+      <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
+      {onboarded && !tabsMounted && <FirstCard />}
       <ShareSheet />
       <AccountDialogs />
       <NoticeBar atTop={onFeed} />

@@ -1,7 +1,7 @@
 import type { Size } from '@learning-feed/core/picture/framing';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -29,7 +29,7 @@ function snapping(count: number): object {
 }
 
 /** Keeps a list of full-height pages at the position that the store holds. */
-export function Pager({ size }: { size: Size }): ReactElement {
+export const Pager = memo(function Pager(size: Size): ReactElement {
   const {
     pager,
     feed,
@@ -118,7 +118,7 @@ export function Pager({ size }: { size: Size }): ReactElement {
       {pagesList}
     </PagerInput>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
