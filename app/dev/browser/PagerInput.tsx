@@ -1,6 +1,6 @@
 import {
-  useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type PointerEvent,
@@ -41,7 +41,7 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
     if (!event.repeat) turn(step);
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!active) return;
     window.addEventListener('keydown', onKey);
     return () => window.removeEventListener('keydown', onKey);

@@ -6,6 +6,9 @@ import { launchForTest } from '../../../test/launch';
 import { layOut, press, renderApp } from '../../../test/renderApp';
 import { searchReplies } from '../../../test/searchReplies';
 
+// The list schedules work of its own, which must not run between a test's steps.
+jest.useFakeTimers();
+
 const HEIGHT = 731.43;
 const pagerView = () =>
   screen.UNSAFE_getAllByType(ScrollView).find(({ props }) => !props.horizontal);

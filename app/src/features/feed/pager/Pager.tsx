@@ -1,7 +1,16 @@
 import type { Size } from '@learning-feed/core/picture/framing';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -54,7 +63,7 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
 
   // The list's visibility events miss a page that takes another's place, so they are not used.
   const current = keyOfPage(pages[position] ?? 'end');
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (focused) pager.getState().turnBy(0);
     else feed.getState().leave();
   }, [pager, feed, focused, current]);
