@@ -1,6 +1,7 @@
 import { parseArticle } from '@learning-feed/core/article/parse';
 import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
 import { localDate } from '@learning-feed/core/model/calendar';
+import type { Card } from '@learning-feed/core/model/card';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { classify, FEED_TOPICS } from '@learning-feed/core/model/topic';
@@ -10,10 +11,10 @@ import type { WikipediaAddress } from '../../app/src/services';
 import type { ContentSource } from '../../app/src/wikipedia/contentSource';
 import { isWikipediaImage } from '../../app/src/wikipedia/images';
 
-/** Has this title, a free picture and a science topic in both editions. */
-const KNOWN = 'Mars';
 /** With fewer fit cards than this, the feed loosens its search. */
 const ENOUGH = 5;
+
+type IllustratedCard = Card & { imageUrl: string };
 
 export interface Finding {
   holds: boolean;
@@ -33,19 +34,24 @@ export function assumptions(
   address: WikipediaAddress,
   lang: Language,
 ): Assumption[] {
-  let summary: ReturnType<ContentSource['summary']> | undefined;
-  const known = (): ReturnType<ContentSource['summary']> =>
-    (summary ??= wikipedia.summary(lang, KNOWN));
-  const pictures: string[] = [];
+  const illustrated: IllustratedCard[] = [];
+
+  /** The article that the later checks ask about. */
+  function subject(): IllustratedCard {
+    if (!illustrated[0]) throw new Error('topic search gave no card with a picture');
+    return illustrated[0];
+  }
 
   async function topicYield(category: Category): Promise<Finding> {
     const [topic] = FEED_TOPICS[category];
     const fit = (await wikipedia.byTopic(lang, { topic, looseness: 0, draw: 0 })).filter(isFit);
-    pictures.push(...fit.flatMap(({ card }) => card.imageUrl ?? []));
+    for (const { card } of fit) {
+      if (card.imageUrl) illustrated.push({ ...card, imageUrl: card.imageUrl });
+    }
     return count(fit, ENOUGH, `fit cards of ${topic}`);
   }
 
-  async function loads(url: string | null | undefined): Promise<Finding> {
+  async function loads(url: string | null): Promise<Finding> {
     if (!url) return { holds: false, seen: 'no picture' };
     if (!isWikipediaImage(url, address)) return { holds: false, seen: `unknown host: ${url}` };
 
@@ -60,13 +66,13 @@ export function assumptions(
   }
 
   async function credit(): Promise<Finding> {
-    const { author, licence } = await wikipedia.credit(lang, pictures[0] ?? '');
+    const { author, licence } = await wikipedia.credit(lang, subject().imageUrl);
     return { holds: licence !== null, seen: `${author}, ${licence}` };
   }
 
   async function article(): Promise<Finding> {
-    const html = await wikipedia.articleHtml(lang, KNOWN);
-    const parsed = parseArticle(html, { lang, title: KNOWN });
+    const html = await wikipedia.articleHtml(lang, subject().title);
+    const parsed = parseArticle(html, { lang, title: subject().title });
     if (!html.includes('id="pcs"')) return { holds: false, seen: 'only Parsoid HTML' };
     return parsed.status === 'refused'
       ? { holds: false, seen: parsed.reason }
@@ -74,8 +80,8 @@ export function assumptions(
   }
 
   async function category(): Promise<Finding> {
-    const found = classify(await wikipedia.topics(lang, (await known()).pageId)).category;
-    return { holds: found === 'science', seen: String(found) };
+    const found = classify(await wikipedia.topics(lang, subject().pageId)).category;
+    return { holds: found !== null, seen: String(found) };
   }
 
   async function daily(): Promise<Finding> {
@@ -101,23 +107,26 @@ export function assumptions(
       'A random summary comes',
       async () => ({ holds: true, seen: (await wikipedia.random(lang)).card.title }),
     ],
-    ["A card's picture loads", () => loads(pictures[0])],
+    ["A card's picture loads", () => loads(subject().imageUrl)],
+    ["A row's thumbnail loads", () => loads(resized(subject().imageUrl, PICTURE_WIDTHS.row))],
     [
-      "A row's thumbnail loads",
-      () => loads(pictures[0] && resized(pictures[0], PICTURE_WIDTHS.row)),
+      "A summary's picture loads",
+      async () => loads((await wikipedia.summary(lang, subject().title)).imageUrl),
     ],
-    ["A summary's picture loads", async () => loads((await known()).imageUrl)],
     ['A picture has a licence', credit],
     ['mobile-html gives a readable article', article],
     ['An article has a category', category],
     [
       'Related articles come',
-      async () => count(await wikipedia.similar(lang, KNOWN, 5), 5, 'cards'),
+      async () => count(await wikipedia.similar(lang, subject().title, 5), 5, 'cards'),
     ],
-    ['Title search finds', async () => count(await wikipedia.searchTitles(lang, 'mar'), 1, 'hits')],
+    [
+      'Title search finds',
+      async () => count(await wikipedia.searchTitles(lang, subject().title.slice(0, 4)), 1, 'hits'),
+    ],
     [
       'Full-text search finds',
-      async () => count((await wikipedia.searchText(lang, 'mars')).hits, 1, 'hits'),
+      async () => count((await wikipedia.searchText(lang, subject().title)).hits, 1, 'hits'),
     ],
     ["Today's featured article and events come", daily],
   ];

@@ -3,6 +3,8 @@ import { makeCard } from '../../../../core/test/cards';
 import { launchForTest } from '../../../test/launch';
 import { press, renderApp } from '../../../test/renderApp';
 
+jest.useFakeTimers();
+
 async function openSettings(app = launchForTest()) {
   await renderApp(app);
   await press('Settings', 'tab');
