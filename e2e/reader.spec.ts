@@ -169,6 +169,8 @@ test('a body that fits on one screen counts after ten seconds', async ({ app, pa
   await expect.poll(() => progressOf(app)).toBe(1);
   await expect(page.getByText('+15 XP')).toBeHidden();
 
+  // The jump of the clock would time out a request for the category that was still under way.
+  await expect(article(app).getByText(/^Technology/)).toBeVisible();
   await page.clock.fastForward(10_000);
   await expect(page.getByText('+15 XP')).toBeVisible();
 });
