@@ -6,6 +6,8 @@ export default defineConfig({
   globalSetup: './e2e/support/serve.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A journey that passes only on its second try is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '100%',
   reporter: 'list',
   timeout: 90_000,
