@@ -26,14 +26,7 @@ interface Props extends Omit<Rows, 'jumpTo'> {
   scroller: Scroller;
 }
 
-export function ArticleList({
-  card,
-  body,
-  scroller,
-  rows,
-  toggle,
-  forgetStart,
-}: Props): ReactElement {
+export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props): ReactElement {
   const list = useRef<LegendListRef>(null);
   const { fontSize, width } = usePage();
   const focused = useIsFocused();
@@ -95,10 +88,7 @@ export function ArticleList({
       onScroll={scroller.onScroll}
       onLayout={scroller.onLayout}
       onItemSizeChanged={scroller.onRowResized}
-      onUserScroll={() => {
-        scroller.release();
-        forgetStart();
-      }}
+      onUserScroll={letGo}
       role="document"
       aria-label={card.title}
       aria-busy={body.status === 'loading' || body.status === 'parsing'}

@@ -13,8 +13,8 @@ export interface Rows {
   toggle(fold: Fold): void;
   /** Opens the fold that hides the line, if one does. */
   jumpTo(destination: Destination): void;
-  /** The reader has begun at the top, and is not to be taken elsewhere when the body arrives. */
-  forgetStart(): void;
+  /** The reader has taken over, and is not to be moved when more of the body arrives. */
+  letGo(): void;
 }
 
 /** Null until that much of the body is parsed. */
@@ -50,13 +50,20 @@ export function useRows(body: Body, scroller: Scroller, startOf: () => Start): R
     );
   }, []);
 
+  function letGo(): void {
+    scroller.release();
+    setStart(undefined);
+    setDestination(undefined);
+  }
+
   const startPosition = start === undefined ? null : positionOf(start, body);
   if (startPosition) jumpTo(startPosition);
 
-  // By now the list has the rows of any fold that was opened for it.
+  // By now the list has the rows of any fold that was opened for it. A line among the last that are
+  // parsed cannot reach the top of the screen yet, so the jump is made again as the body grows.
   useEffect(() => {
     if (destination) scroller.jumpTo(destination);
-  }, [scroller, destination]);
+  }, [scroller, destination, body]);
 
-  return { rows, toggle, jumpTo, forgetStart: () => setStart(undefined) };
+  return { rows, toggle, jumpTo, letGo };
 }
