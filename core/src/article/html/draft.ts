@@ -8,9 +8,10 @@ export type Page = Pick<Card, 'lang' | 'title'>;
 const SHORTEST_LEAD = 60;
 const MID_SENTENCE = /^\p{Ll}/u;
 const NO_ANCHORS: readonly string[] = [];
+const RUNNING_TEXT = ['paragraph', 'heading', 'equation', 'item', 'term', 'code'];
 
 const followsLead = ({ kind, place }: Block): boolean =>
-  place.box !== null || ['box', 'figure', 'gallery', 'caption', 'note'].includes(kind);
+  place.box !== null || !RUNNING_TEXT.includes(kind);
 
 /** A first paragraph may lead up to a formula or a list, and its sentence may go on after that. */
 function completesLead(block: Block): boolean {
@@ -53,7 +54,7 @@ export class Draft {
     return this.anchors.length === 0 ? NO_ANCHORS : this.anchors.splice(0);
   }
 
-  /** Notes, the infobox and pictures follow the lead, so that it stays where the card's text was. */
+  /** Notes, boxes, tables and pictures follow the lead, so that it stays where the card's text was. */
   add(block: Block): void {
     if (this.waiting && !this.hasLead && followsLead(block)) {
       this.waiting.push(block);

@@ -85,7 +85,8 @@ describe('tables', () => {
   });
 
   test('a row too large for a block becomes ordinary blocks, in its place', () => {
-    const outline = outlineOf(table(`<tr><td>a<tr><td>${`<p>${LEAD}</p>`.repeat(50)}<tr><td>z`));
+    const rows = `<tr><td>a<tr><td>${`<p>${LEAD}</p>`.repeat(50)}<tr><td>z`;
+    const [, ...outline] = outlineOf(`<h2>Mills</h2>${table(rows)}`);
     expect(outline).toEqual(['table: a', ...Array(50).fill(`paragraph: ${LEAD}`), 'table: z']);
   });
 });
@@ -111,6 +112,11 @@ describe('boxes', () => {
     ]);
     expect(title).toBeNull();
     expect(blocks.map(({ place }) => place.box)).toEqual([null, null, null, id, id, id, null]);
+  });
+
+  test('a table that is no infobox follows it too, and the list that it leads up to', () => {
+    const html = `<table><caption>Tides<tr><td>High<td>Low</table><p>${LEAD}</p><ul><li>One</ul>`;
+    expect(blocksOf(html).map(({ kind }) => kind)).toEqual(['paragraph', 'item', 'title', 'table']);
   });
 
   test('it does not break into a first sentence that runs through a formula', () => {

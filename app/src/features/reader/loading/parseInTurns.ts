@@ -1,6 +1,5 @@
 import { createArticleParser, type ParseState } from '@learning-feed/core/article/parse';
 import type { Card } from '@learning-feed/core/model/card';
-import { leadFirst, leadStart } from '@learning-feed/core/reading/leadFirst';
 import type { Clock, Unsubscribe } from '../../../services';
 
 /** Fewer would not fill the screen in place of the summary. */
@@ -24,9 +23,9 @@ export function parseInTurns(
 
     const { status, article } = state;
     const isDue = clock.now() - reportedAt >= REPORT_EVERY_MS;
-    if (status === 'done' || (isDue && leadStart(article.blocks.slice(0, -FIRST_BLOCKS)) >= 0)) {
+    if (status === 'done' || (isDue && article.blocks.length > FIRST_BLOCKS)) {
       reportedAt = clock.now();
-      report({ status, article: { ...article, blocks: leadFirst(article.blocks) } });
+      report(state);
     }
     if (status === 'parsing') timer = setTimeout(takeTurn, 0);
   }
