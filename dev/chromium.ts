@@ -4,7 +4,7 @@ import which from 'which';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
 
 /** How journeys and benchmarks start the Chromium that is installed on this computer. */
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(...flags: string[]): LaunchOptions {
   const setting = process.env.CHROMIUM_PATH;
   const executablePath = (setting ? [setting] : NAMES)
     .map((name) => which.sync(name, { nothrow: true }))
@@ -23,6 +23,7 @@ export function chromiumOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ...flags,
     ],
   };
 }
