@@ -6,6 +6,7 @@ import { useMessages } from '../../i18n/useMessages';
 import { useOpenUrl } from '../../shell/useOpenUrl';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { Loading } from '../../ui/Loading';
 import { Skeleton } from '../../ui/Skeleton';
 import { space, TOUCH_TARGET, type } from '../../ui/theme';
 import { useCredit } from './useCredit';
@@ -36,10 +37,10 @@ export function Credit({ lang, url }: { lang: Language; url: string }): ReactEle
 
   if (!credit) {
     return (
-      <View accessible role="progressbar" aria-label={t.common.loading} style={styles.loading}>
+      <Loading style={styles.loading}>
         <Skeleton width="50%" height={type.small.lineHeight} />
         <Skeleton width="80%" height={TOUCH_TARGET} />
-      </View>
+      </Loading>
     );
   }
 

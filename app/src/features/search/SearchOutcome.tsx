@@ -11,6 +11,7 @@ import { useStores } from '../../shell/storesContext';
 import { ArticleRow } from '../../ui/ArticleRow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
 import { Skeleton } from '../../ui/Skeleton';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { THUMBNAIL_SIZE } from '../../ui/Thumbnail';
@@ -43,10 +44,8 @@ function Invitation({ onSearch }: Searches): ReactElement {
 }
 
 function LoadingRows(): ReactElement {
-  const t = useMessages();
-
   return (
-    <View accessible role="progressbar" aria-label={t.common.loading}>
+    <Loading>
       {[0, 1, 2, 3].map((row) => (
         <View key={row} style={styles.loadingRow}>
           <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
@@ -56,7 +55,7 @@ function LoadingRows(): ReactElement {
           </View>
         </View>
       ))}
-    </View>
+    </Loading>
   );
 }
 

@@ -8,19 +8,13 @@ import { useMessages } from '../../../i18n/useMessages';
 import { useStores } from '../../../shell/storesContext';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { Loading } from '../../../ui/Loading';
 import { Skeleton } from '../../../ui/Skeleton';
 import { column, space } from '../../../ui/theme';
 
 function CardSkeleton(): ReactElement {
-  const t = useMessages();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t.common.loading}
-      style={[styles.skeleton, column]}
-    >
+    <Loading style={[styles.skeleton, column]}>
       <View style={styles.picture}>
         <Skeleton height="100%" />
       </View>
@@ -29,7 +23,7 @@ function CardSkeleton(): ReactElement {
       <Skeleton />
       <Skeleton width="80%" />
       <Skeleton height={52} />
-    </View>
+    </Loading>
   );
 }
 

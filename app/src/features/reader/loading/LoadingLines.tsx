@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useMessages } from '../../../i18n/useMessages';
+import { StyleSheet } from 'react-native';
+import { Loading } from '../../../ui/Loading';
 import { Skeleton } from '../../../ui/Skeleton';
 import { space } from '../../../ui/theme';
 
 export function LoadingLines(): ReactElement {
-  const t = useMessages();
-
   return (
-    <View accessible role="progressbar" aria-label={t.common.loading} style={styles.lines}>
+    <Loading style={styles.lines}>
       <Skeleton />
       <Skeleton width="94%" />
       <Skeleton />
       <Skeleton width="60%" />
-    </View>
+    </Loading>
   );
 }
 
