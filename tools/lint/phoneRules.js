@@ -49,6 +49,10 @@ export const phoneRules = {
         name,
         message: "React Native's version misreads addresses.",
       })),
+      ...['encodeURI', 'encodeURIComponent'].map((name) => ({
+        name,
+        message: 'It throws on half an emoji. Use percentEncoded.',
+      })),
       ...['Atomics', 'SharedArrayBuffer'].map((name) => ({ name, message: 'Hermes lacks it.' })),
     ],
     'no-restricted-properties': [

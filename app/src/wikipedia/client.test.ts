@@ -31,11 +31,23 @@ test.each([
   ['B++', 'B%2B%2B'],
   ['Who goes there?', 'Who_goes_there%3F'],
   ['Q&A', 'Q%26A'],
+  ['𐰀', '%F0%90%B0%80'],
 ])('%s opens', async (title, path) => {
   wiki.addPage('en', { title, lead: 'It has a lead.' });
 
   expect(await client().articleHtml('en', title)).toContain('It has a lead.');
   expect(wiki.requests.at(-1).url).toContain(`/mobile-html/${path}`);
+});
+
+test('half an emoji, in a title, a search or a reply, still makes an address', async () => {
+  const title = 'Smile \ud83d';
+  const wikipedia = client();
+  const { id } = wiki.addPage('en', { title: 'Smile \ufffd', lead: 'A face.' });
+  const reply = JSON.stringify({ query: { pages: [{ pageid: id, ns: 0, title }] } });
+
+  expect(await wikipedia.articleHtml('en', title)).toContain('A face.');
+  expect(await wikipedia.searchTitles('en', title)).toMatchObject([{ id: `en:${id}` }]);
+  expect(readCandidates('en', reply)[0].card.sourceUrl).toMatch(/\/Smile_%EF%BF%BD$/);
 });
 
 test('a redirect gives the card of its target', async () => {

@@ -3,6 +3,7 @@ import { titleInPath } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { categoryOfTopic } from '@learning-feed/core/model/topic';
+import { percentEncoded } from '@learning-feed/core/model/url';
 import { PICTURE_WIDTHS } from '@learning-feed/core/picture/thumbnail';
 import type { TopicSearch } from './contentSource';
 
@@ -42,7 +43,7 @@ const WITHOUT_BIOGRAPHIES: readonly Category[] = ['science', 'technology', 'natu
 
 function query(parameters: Record<string, string | number>): string {
   const pairs = Object.entries(parameters).map(
-    ([name, value]) => `&${name}=${encodeURIComponent(value)}`,
+    ([name, value]) => `&${name}=${percentEncoded(String(value))}`,
   );
   return `/w/api.php?action=query&format=json&formatversion=2&origin=*&uselang=content${pairs.join('')}`;
 }

@@ -3,6 +3,7 @@ import { CATEGORIES } from './category';
 import { LANGUAGES, type Language } from './language';
 import { wholeNumber } from './numbers';
 import { TOPICS } from './topic';
+import { percentEncoded } from './url';
 
 /** The longest that each field of a card may be, in UTF-16 units, on a device and on the server. */
 export const CARD_LIMITS = {
@@ -24,7 +25,7 @@ export function articleId(lang: Language, pageId: number): string {
 
 /** A title as one segment of an address. */
 export function titleInPath(title: string): string {
-  return encodeURIComponent(title.replaceAll(' ', '_'));
+  return percentEncoded(title.replaceAll(' ', '_'));
 }
 
 /** The canonical address of a page, which leaves these few signs unescaped. */

@@ -7,6 +7,7 @@ import {
   type Tokens,
 } from '@learning-feed/core/account/api';
 import type { Language } from '@learning-feed/core/model/language';
+import { percentEncoded } from '@learning-feed/core/model/url';
 import {
   pullReplySchema,
   pushReplySchema,
@@ -81,7 +82,7 @@ export function createAccountApi(server: string, services: Pick<Services, 'fetch
     deleteAccount: (token) => call('/account', { method: 'DELETE', token }, v.null()),
     push: (token, changes) => call('/sync', { token, body: { changes } }, pushReplySchema),
     pull(token, cursor) {
-      const query = cursor === null ? '' : `?since=${encodeURIComponent(cursor)}`;
+      const query = cursor === null ? '' : `?since=${percentEncoded(cursor)}`;
       return call(`/sync${query}`, { method: 'GET', token }, pullReplySchema);
     },
   };
