@@ -7,6 +7,7 @@ import type { Mailer } from './auth/mailer';
 import { accountRoutes, requireSignIn, signInRoutes } from './auth/routes';
 import type { Database } from './db/database';
 import { loggingOptions, type LogStream } from './logging';
+import { allowRateLimits } from './rateLimit';
 import { sweepRegularly } from './sweep';
 import { ensureEpoch, readEpoch } from './sync/epoch';
 import { syncRoutes } from './sync/routes';
@@ -83,6 +84,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
     return { status: 'ok' };
   });
 
+  allowRateLimits(server);
   server.register(signInRoutes, { context, mailer, codesPerIpHour });
   server.register(async (signedIn) => {
     requireSignIn(signedIn, context);

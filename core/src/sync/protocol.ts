@@ -9,12 +9,15 @@ export const SYNC_LIMITS = {
   pushBytes: 2_500_000,
   pullRows: 100,
   rowsPerAccount: 50_000,
+  /** For an account's pushes, and again for its pulls. Sending a full account takes about 1,000. */
+  requestsPerHour: 5000,
 } as const;
 
 const refusalSchema = v.object({
   /** The row's place in `changes`, since an invalid row may have no id. */
   index: v.number(),
-  reason: v.picklist(['invalid', 'future_stamp', 'account_full']),
+  /** A later server may add reasons. To this release they mean that the row was not taken. */
+  reason: v.fallback(v.picklist(['invalid', 'future_stamp', 'account_full']), 'invalid'),
 });
 
 /** The answer to `POST /sync` with `{ changes }`. Every row that is not refused has been stored. */

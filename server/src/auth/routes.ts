@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import {
   addressProblem,
   MAX_ADDRESS_LENGTH,
@@ -7,10 +6,11 @@ import {
 } from '@learning-feed/core/account/address';
 import { CODE_LENGTH, CODE_TRIES, normalizeCode } from '@learning-feed/core/account/code';
 import { LANGUAGES } from '@learning-feed/core/model/language';
-import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
-import { ApiError, retryAfter } from '../apiError';
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../apiError';
 import { jsonBody, requiredString } from '../bodySchema';
 import type { Context } from '../context';
+import { perIpHour } from '../rateLimit';
 import { deleteAccount, signIn } from './accounts';
 import { issueCode } from './codes';
 import type { Mailer } from './mailer';
@@ -51,21 +51,11 @@ function readCode(typed: string): string {
   throw new ApiError('invalid_code', `A code has ${CODE_LENGTH} digits.`);
 }
 
-function perIpHour(max: number): RouteShorthandOptions {
-  return { config: { rateLimit: { max, timeWindow: '1 hour' } } };
-}
-
 export async function signInRoutes(
   server: FastifyInstance,
   options: { context: Context; mailer: Mailer; codesPerIpHour: number },
 ): Promise<void> {
   const { context, mailer, codesPerIpHour } = options;
-
-  await server.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: (_request, { ttl }) =>
-      new ApiError('too_many_requests', 'Too many requests from this network.', retryAfter(ttl)),
-  });
 
   server.post('/auth/otp/request', perIpHour(codesPerIpHour), async (request, reply) => {
     const { email, language = 'en' } = requestBody.validateSync(request.body);

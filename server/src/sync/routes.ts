@@ -4,6 +4,7 @@ import { array, object } from 'yup';
 import { ApiError } from '../apiError';
 import { jsonBody, requiredString } from '../bodySchema';
 import type { Context } from '../context';
+import { perAccountHour } from '../rateLimit';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -15,12 +16,14 @@ const pullQuery = object({ since: requiredString.optional() }).strict();
 const pushBody = jsonBody.shape({ changes: array().required(NOT_A_LIST).typeError(NOT_A_LIST) });
 
 export function syncRoutes(server: FastifyInstance, context: Context): void {
-  server.get('/sync', async (request) => {
+  const limited = perAccountHour(SYNC_LIMITS.requestsPerHour);
+
+  server.get('/sync', limited, async (request) => {
     const { since = '' } = pullQuery.validateSync(request.query);
     return pull(context, request.userId, since);
   });
 
-  server.post('/sync', { bodyLimit: pushBytes }, async (request) => {
+  server.post('/sync', { ...limited, bodyLimit: pushBytes }, async (request) => {
     const { changes } = pushBody.validateSync(request.body);
     if (changes.length > pushRows) {
       throw new ApiError('batch_too_large', `A push may hold at most ${pushRows} changes.`);

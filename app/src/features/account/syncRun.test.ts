@@ -1,4 +1,5 @@
 import { streakOf, totalXp } from '@learning-feed/core/progress/history';
+import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
 import { shownRecent } from '@learning-feed/core/sync/retention';
 import { makeCard } from '../../../../core/test/cards';
 import { makeDay } from '../../../../core/test/rows';
@@ -50,6 +51,29 @@ test('a library of several batches arrives whole', async () => {
   await syncInTurn(phone, tablet);
 
   expect(tablet.listed('saved')).toHaveLength(260);
+});
+
+test('a sync that meets the hourly limit goes on from where it stopped', async () => {
+  const limit = jest.replaceProperty(SYNC_LIMITS, 'requestsPerHour', 2);
+  const strict = await serverForTest({ now: () => Date.now() }).finally(limit.restore);
+  const [first, second, stranger] = [1, 2, 3].map(() => createPhone(strict));
+  for (let pageId = 1; pageId <= 210; pageId++) first.save(pageId);
+
+  async function hoursToSync(device: Phone) {
+    let hours = 0;
+    for (await device.signIn(); device.sync().phase === 'failed' && hours < 9; hours++) {
+      passTime(HOUR);
+      await device.syncNow();
+    }
+    return hours;
+  }
+
+  expect([await hoursToSync(first), await hoursToSync(second)]).toEqual([3, 1]);
+  expect(second.listed('saved')).toHaveLength(210);
+
+  stranger.save(1);
+  await stranger.signIn('other@example.com');
+  expect(stranger.sync().countUnsent()).toBe(0);
 });
 
 test('a stale device brings nothing back, and a later save or read wins', async () => {
@@ -147,6 +171,17 @@ test('a row that the server refuses is set aside and blocks nothing', async () =
   await syncInTurn(phone, tablet);
   expect(tablet.listed('saved')).toEqual([1, 2, 3]);
   expect(phone.sync().setAside).toBe(0);
+});
+
+test('a refusal for a reason that only a later server knows sets that row aside', async () => {
+  phone.network = async (_route, send) =>
+    new Response((await (await send()).text()).replace('"invalid"', '"a_later_reason"'));
+  phone.save(1, makeCard(1, { hook: 'long'.repeat(100) }));
+  tablet.save(2);
+  await syncInTurn(tablet, phone);
+
+  expect(phone.listed('saved')).toEqual([1, 2]);
+  expect(phone.sync()).toMatchObject({ phase: 'idle', setAside: 1 });
 });
 
 test('a row from a later release blocks nothing, and arrives after an update', async () => {
