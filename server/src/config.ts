@@ -6,7 +6,8 @@ export const DEFAULT_CODES_PER_IP_HOUR = 100;
 
 const SECRET_RULE =
   'AUTH_SECRET must be at least 32 random characters. Make one with: openssl rand -hex 32';
-const SMTP_RULE = 'SMTP_URL must be an address such as smtps://user:password@mail.example.com';
+const SMTP_RULE =
+  'SMTP_URL must be an address such as smtps://user:password@mail.example.com, with the user and password percent-encoded';
 const FROM_RULE = 'MAIL_FROM must be a sender such as "Learning Feed <sign-in@example.com>"';
 const PORT_RULE = 'PORT must be a whole number from 0 to 65535';
 const CODES_RULE = 'CODES_PER_IP_HOUR must be a whole number above 0';
@@ -20,13 +21,21 @@ function isStrong(secret: string): boolean {
 }
 
 function isSmtpUrl(url: string): boolean {
-  return /^smtps?:\/\//.test(url) && URL.canParse(url) && new URL(url).hostname !== '';
+  if (!/^smtps?:\/\//.test(url) || !URL.canParse(url)) return false;
+
+  // A bare / ? or # in a password ends the host early, and mail would go to some other machine.
+  const { hostname, pathname, search, hash } = new URL(url);
+  return hostname !== '' && !`${pathname}${search}${hash}`.includes('@');
 }
 
 // Anything else with a scheme is a slip, and `:memory:` would lose every account at a restart.
 const isDatabaseUrl = (url: string): boolean => isPostgresUrl(url) || !/^([\w+]{2,})?:/.test(url);
 
-const isRange = (range: string): boolean => isIP(range.replace(/\/\d+$/, '')) !== 0;
+function isRange(range: string): boolean {
+  const [, address = '', bits = 1] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  return isIP(address) !== 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
+}
+
 const isOrigin = (url: string): boolean => URL.canParse(url) && new URL(url).origin === url;
 
 const list = array(string().defined())

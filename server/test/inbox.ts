@@ -7,7 +7,7 @@ const fromQuotedPrintable = (body: string) =>
   decodeURIComponent(body.replaceAll('=\r\n', '').replaceAll('=', '%'));
 
 /** A real SMTP server on loopback. `beforeAccepting` can hold a delivery up. */
-export async function startInbox(beforeAccepting = async () => {}) {
+export async function startInbox(beforeAccepting = async () => {}, smtpOptions = {}) {
   const mails: { to: string[]; head: string; body: string }[] = [];
 
   const smtp = new SMTPServer({
@@ -20,7 +20,10 @@ export async function startInbox(beforeAccepting = async () => {}) {
       await beforeAccepting();
       accept();
     },
+    ...smtpOptions,
   });
+  // A sender that refuses the certificate hangs up, which smtp-server reports as an error.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   return {

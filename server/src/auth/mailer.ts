@@ -33,10 +33,14 @@ const WORDING: Record<Language, (code: string) => { subject: string; paragraphs:
 };
 
 export function smtpMailer(url: string, from: string): Mailer {
+  const { protocol, hostname } = new URL(url);
+  const isLocalRelay = protocol === 'smtp:' && LOOPBACK_HOSTS.includes(hostname);
+
   const transport = createTransport({
     url,
-    // Neither a code nor the SMTP password crosses a network in the clear.
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(url).hostname),
+    // Neither a code nor the SMTP password crosses a network in the clear. A relay on this machine
+    // needs no TLS, but often offers it with a self-signed certificate.
+    ...(isLocalRelay ? { tls: { rejectUnauthorized: false } } : { requireTLS: true }),
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
