@@ -6,7 +6,7 @@ import { Client } from 'pg';
 
 export type Dialect = 'SQLite' | 'PostgreSQL';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -21,7 +21,7 @@ export interface Finding {
   seen: string;
 }
 
-export type Assumption = [claim: string, check: () => Promise<Finding>];
+type Assumption = [claim: string, check: () => Promise<Finding>];
 
 const count = (found: readonly unknown[], least: number, what: string): Finding => ({
   holds: found.length >= least,

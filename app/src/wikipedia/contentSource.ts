@@ -4,7 +4,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
 import type { PictureCredit } from '@learning-feed/core/picture/credit';
 
-export type ContentFault =
+type ContentFault =
   /** No reply: offline, or timed out. */
   | 'unreachable'
   /** A 429, a 5xx or a busy search. The gate is now backing off. */

@@ -7,7 +7,7 @@ export const MAX_INTERESTS = 5;
 export const THEMES = ['light', 'dark', 'system'] as const;
 export const TEXT_SIZES = [1, 2, 3, 4, 5] as const;
 
-export type TextSize = (typeof TEXT_SIZES)[number];
+type TextSize = (typeof TEXT_SIZES)[number];
 
 /** Body text runs from 14 to 22 points. */
 export function textPoints(size: TextSize): number {

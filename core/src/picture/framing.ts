@@ -5,7 +5,7 @@ export interface Size {
   height: number;
 }
 
-export interface Framing {
+interface Framing {
   frame: Size;
   /** Where the picture lies, from the frame's corner. What sticks out is cropped. */
   picture: Size & { left: number; top: number };

@@ -161,10 +161,8 @@ describe('search', () => {
     expect(await wiki.ranked({ generator: 'prefixsearch', gpssearch: ' merk' })).toEqual([
       'Mercury',
     ]);
-    expect((await wiki.query({ list: 'search', srsearch: 'icy comit' })).query).toMatchObject({
-      search: [],
-      searchinfo: { suggestion: 'icy comet' },
-    });
+    const misspelt = { generator: 'search', gsrsearch: 'icy comit', gsrinfo: 'suggestion' };
+    expect((await wiki.query(misspelt)).query.searchinfo.suggestion).toBe('icy comet');
   });
 
   test('a random draw repeats only for the same URL, and only while the CDN would hold it', async () => {

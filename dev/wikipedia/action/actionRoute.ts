@@ -3,7 +3,6 @@ import { seededRandom } from '../../../core/test/random';
 import type { Content, Page } from '../content';
 import type { Edition } from '../edition';
 import { ApiError, type ApiCall, type Json } from './apiCall';
-import { addLists } from './lists';
 import { pageSet } from './pageSet';
 import { addProps } from './props';
 
@@ -24,7 +23,6 @@ function answer(call: ApiCall): Json {
   const entries = pageSet(call);
   addProps(call, entries);
   if (entries.length > 0) call.query.pages = entries.map(({ json }) => json);
-  addLists(call);
 
   return {
     batchcomplete: 'excontinue' in call.continuation ? undefined : true,

@@ -4,7 +4,7 @@ import type { MediaFile } from '../pictures/mediaFile';
 import { numberFor } from '../seeded';
 import { isValidTitle, normalTitle, titleKey } from '../titles';
 import { ApiError, toInteger, unrecognized, values, type ApiCall, type Json } from './apiCall';
-import { LISTS } from './lists';
+import { GENERATORS } from './generators';
 
 const FILE_NAMESPACE = { en: 'File:', tr: 'Dosya:' };
 const FILE_PREFIX = { en: /^(File|Image):/i, tr: /^(File|Image|Dosya|Resim):/i };
@@ -75,11 +75,11 @@ function byIds(call: ApiCall): Entry[] {
 }
 
 function generated(call: ApiCall, generator: string): Entry[] {
-  const list = LISTS.get(generator);
-  if (!list) throw new ApiError('badvalue', unrecognized('generator', generator));
+  const generate = GENERATORS.get(generator);
+  if (!generate) throw new ApiError('badvalue', unrecognized('generator', generator));
 
   const offset = Number(call.params.get('gsroffset') ?? call.params.get('gpsoffset'));
-  return list(call, 'g').map((page, rank) => entryOf(page, offset + rank + 1));
+  return generate(call).map((page, rank) => entryOf(page, offset + rank + 1));
 }
 
 /** The pages that a query is about. They come in order of id; only `index` tells their rank. */

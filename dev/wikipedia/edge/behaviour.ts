@@ -59,7 +59,7 @@ export function tooManyRequests(reply: FastifyReply, retryAfter: number | undefi
 }
 
 function applies({ fault, match, times }: Behaviour, request: LoggedRequest): boolean {
-  if (times === 0 || (fault === 'busy' && !/[?&]g?srsearch=/.test(request.url))) return false;
+  if (times === 0 || (fault === 'busy' && !/[?&]gsrsearch=/.test(request.url))) return false;
   return typeof match === 'function'
     ? match(request)
     : unescape(request.url).search(match ?? '') >= 0;

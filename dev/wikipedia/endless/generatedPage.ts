@@ -26,7 +26,7 @@ const MIDDLES = 'ba de di do fa ga ka ke la li lo ma me mi na ne no ra ri ta te 
 const ENDS = 'n ra lis mon dor na ria vik sen th la ros nd ver mir sa ton rk lia'.split(' ');
 const NAMES = STARTS.length * MIDDLES.length * ENDS.length;
 
-export interface Order {
+interface Order {
   lang: Language;
   seed: number;
   /** The page's id, which also gives it its name. */

@@ -36,7 +36,6 @@ export function restRoutes(app: FastifyInstance, edition: Edition): void {
 
   htmlRoute(`${rest}/page/mobile-html/:title`, 'mobile-html');
   htmlRoute(`${rest}/page/html/:title`, 'parsoid');
-  htmlRoute(`/${lang}/w/rest.php/v1/page/:title/html`, 'parsoid');
 
   app.get<ByTitle>(`${rest}/page/summary/:title`, ({ params }, reply) => {
     const page = edition.byTitle(params.title);

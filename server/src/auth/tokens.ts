@@ -9,7 +9,7 @@ const ACCESS_SECONDS = 15 * 60;
  * What a refresh token says. The seed is drawn at sign-in and stored only as a hash; each rotation
  * counts one generation on. So a token always has the same successor, and its age can be read off it.
  */
-export interface RefreshClaims {
+interface RefreshClaims {
   seed: string;
   generation: number;
 }
