@@ -44,7 +44,7 @@ const BUSY = new ApiError(
   'cirrussearch-too-busy-error',
   'Search is currently too busy. Please try again later.',
 );
-const MISSHAPEN = { query: { pages: 'none' }, pageid: 'seven', title: 7, tfa: [], events: {} };
+const MISSHAPEN = { query: { pages: 'none' }, pageid: 'seven', title: 7, tfa: [] };
 
 const wait = (ms: number): Promise<void> => setTimeout(ms, undefined, { ref: false });
 

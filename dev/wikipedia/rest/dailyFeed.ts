@@ -11,11 +11,8 @@ const EVENTS_A_DAY = 8;
 const SHORTEST_FEATURED_LEAD = 200;
 const YEAR = { en: /(?<=\b[Ii]n )(1\d|20)\d\d\b/, tr: /\b(1\d|20)\d\d(?= yılında|['’][dt][ae]\b)/ };
 
-interface DailyFeed {
-  /** `day` is `MM/DD`. */
-  events(day: string): Json[];
-  featured(year: string, day: string): Json;
-}
+/** `day` is `MM/DD`. */
+type DailyFeed = (year: string, day: string) => Json;
 
 /** Picks by date among the pages that the edition starts with, so a day's picks never change. */
 export function createDailyFeed({ lang, pages }: Edition): DailyFeed {
@@ -52,5 +49,5 @@ export function createDailyFeed({ lang, pages }: Edition): DailyFeed {
     return { tfa: page && inFeed(page), onthisday: events(day) };
   }
 
-  return { events, featured };
+  return featured;
 }

@@ -25,7 +25,7 @@ export function restRoutes(app: FastifyInstance, edition: Edition): void {
   const { lang } = edition;
   const rest = `/${lang}/api/rest_v1`;
   const random = seededRandom(`random ${lang}`);
-  const daily = createDailyFeed(edition);
+  const featured = createDailyFeed(edition);
 
   function htmlRoute(path: string, form: HtmlForm): void {
     app.get<ByTitle>(path, ({ params }, reply) => {
@@ -53,12 +53,6 @@ export function restRoutes(app: FastifyInstance, edition: Edition): void {
   );
 
   app.get<ByDate>(`${rest}/feed/featured/:year(^\\d{4}$)/${DAY}`, ({ params }) =>
-    daily.featured(params.year, `${params.month}/${params.day}`),
+    featured(params.year, `${params.month}/${params.day}`),
   );
-
-  for (const type of ['events', 'selected']) {
-    app.get<ByDate>(`${rest}/feed/onthisday/${type}/${DAY}`, ({ params }) => ({
-      [type]: daily.events(`${params.month}/${params.day}`),
-    }));
-  }
 }
