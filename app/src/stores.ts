@@ -4,6 +4,7 @@ import { createBackupStore, type BackupStore } from './features/backup/backupSto
 import { createFeedStore, type FeedStore } from './features/feed/feedStore';
 import { createPagerStore, type PagerStore } from './features/feed/pager/pagerStore';
 import { createProfileStore, type ProfileStore } from './features/feed/profileStore';
+import { createSwipeHintStore, type SwipeHintStore } from './features/feed/swipeHintStore';
 import { createLibraryStore, type LibraryStore } from './features/library/libraryStore';
 import { createProgressStore, type ProgressStore } from './features/progress/progressStore';
 import { createQuizStore, type QuizStore } from './features/quiz/quizStore';
@@ -41,6 +42,7 @@ export interface Stores {
   profile: ProfileStore;
   feed: FeedStore;
   pager: PagerStore;
+  swipeHint: SwipeHintStore;
   library: LibraryStore;
   articles: ArticleStore;
   review: ReviewStore;
@@ -89,6 +91,7 @@ export function createStores(
   return {
     ...reading,
     pager: createPagerStore(reading),
+    swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),
     share: createShareStore(reading),

@@ -64,7 +64,7 @@ test('only a new reader’s first card says to swipe', async () => {
   await swipeTo(1);
 
   expect(screen.queryByText('Swipe up for more')).toBeNull();
-  expect(launchForTest(services).pager.getState().hintedId).toBeUndefined();
+  expect(launchForTest(services).swipeHint.getState().cardId).toBeUndefined();
 });
 
 test('a screen reader turns the page by an action', async () => {

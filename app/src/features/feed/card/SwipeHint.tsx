@@ -9,7 +9,7 @@ import { OVER_PICTURE, space } from '../../../ui/theme';
 
 export function SwipeHint({ cardId }: { cardId: string }): ReactElement | null {
   const t = useMessages();
-  const shown = useStore(useStores().pager, ({ hintedId }) => hintedId === cardId);
+  const shown = useStore(useStores().swipeHint, (hint) => hint.cardId === cardId);
   if (!shown) return null;
 
   return (

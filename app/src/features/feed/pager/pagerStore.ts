@@ -2,7 +2,6 @@ import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { calendarDateSchema, type CalendarDate } from '@learning-feed/core/model/calendar';
 import { clamp } from '@learning-feed/core/model/numbers';
 import { goalMet } from '@learning-feed/core/progress/day';
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Stores } from '../../../stores';
 
@@ -14,8 +13,6 @@ export const keyOfPage = (page: Page): string => (typeof page === 'string' ? pag
 interface Layout {
   pages: Page[];
   position: number;
-  /** The card that tells a new reader to swipe. After their first swipe, no other does. */
-  hintedId: string | undefined;
 }
 
 interface PagerState extends Layout {
@@ -33,9 +30,6 @@ type Needs = Pick<Stores, 'storage' | 'notices' | 'device' | 'replica' | 'feed'>
 /** Lays the feed's cards out as pages, with the day's closing card among them once a day. */
 export function createPagerStore({ storage, notices, device, replica, feed }: Needs): PagerStore {
   const record = storage.record('closedDay', { version: 1, schema: calendarDateSchema });
-  const swiped = storage.record('hasSwiped', { version: 1, schema: v.boolean() });
-  let hasSwiped = swiped.read() ?? false;
-  let hintedId: string | undefined;
   let closedDay = record.read();
   /** Until it is seen, the closing card is always the next page. Then it stays where it was met. */
   let met: { date: CalendarDate; after: string | undefined } | null = null;
@@ -62,10 +56,9 @@ export function createPagerStore({ storage, notices, device, replica, feed }: Ne
       built = { items, place, pages };
     }
 
-    if (!hasSwiped) hintedId = items[0]?.card.id;
     onDayCard &&= place > 0;
     const cardPosition = place > 0 && index >= place ? index + 1 : index;
-    return { pages: built.pages, position: onDayCard ? place : cardPosition, hintedId };
+    return { pages: built.pages, position: onDayCard ? place : cardPosition };
   }
 
   function turnTo(wanted: number): void {
@@ -73,11 +66,6 @@ export function createPagerStore({ storage, notices, device, replica, feed }: Ne
     const { items, show, leave } = feed.getState();
     const position = clamp(wanted, 0, pages.length - 1);
     const place = pages.indexOf('day');
-    if (position > 0 && !hasSwiped) {
-      hasSwiped = true;
-      swiped.write(true);
-    }
-
     onDayCard = position === place;
 
     if (onDayCard) {
