@@ -1,7 +1,15 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+// The headless shell comes first: it has no window to draw around each page, and takes less time.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
 
 /** How journeys and benchmarks start the Chromium that is installed on this computer. */
 export function chromiumOptions(...flags: string[]): LaunchOptions {
