@@ -12,8 +12,6 @@ const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: Counts })
 const BARS_HEIGHT = 104;
 /** The chart library leaves this much above its highest bar. */
 const HEADROOM = 10;
-/** The library's bars lie in a button that does nothing, at which a browser's Tab would stop. */
-const INERT = { inert: true };
 
 interface Props {
   days: readonly DayRow[];
@@ -76,7 +74,7 @@ export function ChartPanel({ days }: Props): ReactElement {
       <AppText role="heading" aria-level={2} variant="label">
         {t.progress.chart}
       </AppText>
-      <View aria-hidden {...INERT} onLayout={onLayout} style={styles.bars}>
+      <View aria-hidden onLayout={onLayout} style={styles.bars}>
         <Suspense fallback={counts}>
           {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}
         </Suspense>

@@ -48,6 +48,8 @@ export default function DayBars({ days, width, height }: Props): ReactElement {
       showReferenceLine1
       referenceLine1Position={DAILY_GOAL}
       referenceLine1Config={{ color: theme.muted, thickness: 1, dashWidth: 3, dashGap: 3, width }}
+      // With a pointer, which no touch reaches, the bars are not wrapped in a button that takes the focus.
+      pointerConfig={{}}
       disablePress
       disableScroll
     />
