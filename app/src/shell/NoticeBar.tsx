@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useMessages } from '../i18n/useMessages';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Pinned } from '../ui/Pinned';
 import { Rise } from '../ui/Rise';
 import { column, DARK, radius, space, ThemeContext } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -35,10 +36,14 @@ export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
       {notice && (
         <ThemeContext value={DARK}>
           <Rise style={[styles.bar, column]}>
-            <AppText variant="small" style={styles.text}>
-              {notice.text(t)}
-            </AppText>
-            {notice.undo && <Button kind="plain" label={t.common.undo} onPress={undo} />}
+            <Pinned>
+              <AppText variant="small" style={styles.text}>
+                {notice.text(t)}
+              </AppText>
+              {notice.undo && (
+                <Button kind="plain" label={t.common.undo} onPress={undo} style={styles.undo} />
+              )}
+            </Pinned>
           </Rise>
         </ThemeContext>
       )}
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
   text: { flex: 1, padding: space.lg },
+  undo: { paddingLeft: space.xs },
 });

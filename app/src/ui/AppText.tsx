@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { type, useTheme } from './theme';
+import { MostFontScaleContext } from './Pinned';
+import { MOST_FONT_SCALE, type, useTheme } from './theme';
 
 type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'right' | 'wrong';
 
@@ -18,9 +19,11 @@ export function AppText({
   ...props
 }: Props): ReactElement {
   const theme = useTheme();
+  const mostScale = Math.min(MOST_FONT_SCALE[variant], useContext(MostFontScaleContext));
 
   return (
     <Text
+      maxFontSizeMultiplier={mostScale}
       {...props}
       style={[type[variant], { color: theme[tone] }, centred && { textAlign: 'center' }, style]}
     />

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { space } from './theme';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
 interface Props {
   title: string;
@@ -25,11 +26,13 @@ export function ArticleRow({
   onPress,
   children,
 }: Props): ReactElement {
+  const { narrow } = useRoom();
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Thumbnail url={imageUrl} category={category} />
       <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={narrow ? 4 : 2}>
           {title}
         </AppText>
         {detail ? (

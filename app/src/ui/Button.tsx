@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
   label: { flexShrink: 1 },
 });

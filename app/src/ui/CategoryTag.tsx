@@ -13,7 +13,7 @@ export function CategoryTag({ category }: { category: Category }): ReactElement 
   return (
     <View style={[styles.tag, { backgroundColor: colour }]}>
       <Icon size={14} color={OVER_PICTURE.text} />
-      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.name}>
+      <AppText variant="caption" style={styles.name}>
         {t.common.categories[category]}
       </AppText>
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { radius, space, useTheme } from './theme';
+import { useRoom } from './useRoom';
 
 interface Props {
   icon: LucideIcon;
@@ -15,17 +16,20 @@ interface Props {
 /** Fills the place of content that is missing, for whatever reason. */
 export function EmptyState({ icon: Icon, title, hint, children }: Props): ReactElement {
   const theme = useTheme();
+  const { narrow, short } = useRoom();
 
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: theme.accentSoft }]}>
-        <Icon size={30} color={theme.accent} />
-      </View>
-      <AppText variant="title" centred aria-live="polite">
+      {!(narrow && short) && (
+        <View style={[styles.disc, { backgroundColor: theme.accentSoft }]}>
+          <Icon size={30} color={theme.accent} />
+        </View>
+      )}
+      <AppText variant="title" centred aria-live="polite" style={styles.words}>
         {title}
       </AppText>
       {hint !== undefined && (
-        <AppText tone="muted" centred>
+        <AppText tone="muted" centred style={styles.words}>
           {hint}
         </AppText>
       )}
@@ -40,7 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    padding: space.xl,
+    paddingVertical: space.xl,
   },
+  words: { width: '100%', maxWidth: 320 },
   disc: { padding: space.xl, borderRadius: radius.pill },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Pinned } from './Pinned';
+import { ScreenScroller } from './ScreenScroller';
 import { column, space, useTheme } from './theme';
 
 interface Props {
@@ -25,15 +27,15 @@ export function Screen({ children, header, footer, list, tab }: Props): ReactEle
       style={[styles.fill, { backgroundColor: theme.background }]}
     >
       <SafeAreaView edges={tab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
-        <View style={column}>{header}</View>
-        {list ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View style={column}>
+          <Pinned>{header}</Pinned>
+        </View>
+        {list ? children : <ScreenScroller>{children}</ScreenScroller>}
+        {footer ? (
+          <View style={styles.footer}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -41,8 +43,6 @@ export function Screen({ children, header, footer, list, tab }: Props): ReactEle
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // The column is inside the scroller, since a tablet is held and scrolled by its margins.
-  content: { ...column, flexGrow: 1, gap: space.md, padding: space.xl, paddingTop: space.xs },
   footer: {
     ...column,
     gap: space.sm,

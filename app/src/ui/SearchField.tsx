@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
 import { IconButton } from './IconButton';
+import { PINNED_FONT_SCALE } from './Pinned';
 import { radius, space, type, useTheme } from './theme';
 
 interface Props {
@@ -41,6 +42,7 @@ export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Pro
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         style={[styles.input, { color: theme.text }]}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { radius, space, TOUCH_TARGET, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
 interface Props<T> {
   label: string;
@@ -23,6 +24,8 @@ export function Segmented<T extends string>({
   tabs,
 }: Props<T>): ReactElement {
   const theme = useTheme();
+  // With large text, each option starts from the width of its own name.
+  const flexBasis = useRoom().narrow ? 'auto' : 0;
 
   return (
     <View
@@ -39,9 +42,14 @@ export function Segmented<T extends string>({
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option)}
-            style={[styles.option, chosen && { backgroundColor: theme.accent }]}
+            style={[styles.option, { flexBasis }, chosen && { backgroundColor: theme.accent }]}
           >
-            <AppText variant="smallLabel" tone={chosen ? 'onAccent' : 'muted'} centred>
+            <AppText
+              variant="smallLabel"
+              tone={chosen ? 'onAccent' : 'muted'}
+              centred
+              maxFontSizeMultiplier={1.3}
+            >
               {nameOf(option)}
             </AppText>
           </Touchable>
@@ -54,7 +62,8 @@ export function Segmented<T extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 2, borderWidth: 1, borderRadius: radius.pill },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

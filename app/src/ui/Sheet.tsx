@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Pinned } from './Pinned';
 import { Rise } from './Rise';
 import { column, radius, SCRIM, space, useTheme } from './theme';
 import { useSingleTap } from './useSingleTap';
@@ -45,9 +46,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           ]}
         >
           <View style={styles.head}>
-            <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-              {title}
-            </AppText>
+            <Pinned>
+              <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                {title}
+              </AppText>
+            </Pinned>
             <IconButton icon={X} label={t.common.close} onPress={onClose} />
           </View>
           <ScrollView

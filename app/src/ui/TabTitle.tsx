@@ -5,7 +5,7 @@ import { space } from './theme';
 
 export function TabTitle({ title }: { title: string }): ReactElement {
   return (
-    <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.title}>
+    <AppText role="heading" variant="display" style={styles.title}>
       {title}
     </AppText>
   );

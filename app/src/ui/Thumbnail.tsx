@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { categoryLook } from './categoryLook';
 import { OVER_PICTURE, PLATE, radius } from './theme';
+import { useRoom } from './useRoom';
 import { WikiImage } from './WikiImage';
 
 export const THUMBNAIL_SIZE = 60;
@@ -13,10 +14,11 @@ interface Props {
   category: Category | null;
 }
 
-/** A small square picture, over its category's gradient until it loads. */
-export function Thumbnail({ url, category }: Props): ReactElement {
+/** A small square picture, over its category's gradient until it loads. It gives way to large text. */
+export function Thumbnail({ url, category }: Props): ReactElement | null {
   const { Icon, gradient } = categoryLook(category);
   const [loaded, setLoaded] = useState<string | null>();
+  if (useRoom().narrow) return null;
 
   return (
     <View aria-hidden style={[styles.square, gradient]}>

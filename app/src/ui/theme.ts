@@ -71,7 +71,8 @@ export const PLATE = '#F6F4EF';
 export const SCRIM = 'rgba(0, 0, 0, 0.55)';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
-export const radius = { sm: 10, md: 16, lg: 20, pill: 999 } as const;
+/** A `button` is a pill while its label takes one line. */
+export const radius = { sm: 10, md: 16, lg: 20, button: 26, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 /** Content stops growing at this width on a tablet. */
@@ -97,6 +98,19 @@ export const type = {
   smallLabel: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far each style follows the system's text size. Large type needs less, and would break its words. */
+export const MOST_FONT_SCALE: Record<keyof typeof type, number> = {
+  display: 1.2,
+  title: 1.5,
+  rowTitle: 1.7,
+  figure: 1.5,
+  body: 2,
+  label: 1.8,
+  small: 2,
+  smallLabel: 2,
+  caption: 2,
+};
 
 export const ThemeContext = createContext(LIGHT);
 

@@ -7,9 +7,11 @@ import { useMessages } from '../../i18n/useMessages';
 import { useAppNavigation } from '../../shell/routes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { CardFan } from '../../ui/CardFan';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { radius, space, useTheme } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { Intro } from './Intro';
 import { useCanSignIn } from './useAccount';
 
@@ -25,6 +27,7 @@ export function AccountPrompt({ onDone }: { onDone(): void }): ReactElement | nu
   const theme = useTheme();
   const navigation = useAppNavigation();
   const canSignIn = useCanSignIn();
+  const { narrow, short } = useRoom();
 
   useEffect(() => {
     if (!canSignIn) onDone();
@@ -42,11 +45,12 @@ export function AccountPrompt({ onDone }: { onDone(): void }): ReactElement | nu
   return (
     <Screen footer={footer}>
       <View style={styles.prompt}>
+        {!short && !narrow && <CardFan categories={['technology', 'sports', 'art_culture']} />}
         <Intro title={t.promptTitle} text={t.promptText} />
         <Panel style={styles.benefits}>
           {BENEFITS.map(({ name, Icon }) => (
             <View key={name} style={styles.benefit}>
-              <View style={[styles.disc, { backgroundColor: theme.accentSoft }]}>
+              <View style={!narrow && [styles.disc, { backgroundColor: theme.accentSoft }]}>
                 <Icon size={22} color={theme.accent} />
               </View>
               <AppText style={styles.text}>{t.benefits[name]}</AppText>

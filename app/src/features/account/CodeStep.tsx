@@ -57,7 +57,6 @@ export function CodeStep({ header, mail }: { header: ReactNode; mail: Mail }): R
         onSubmitEditing={submit}
         inputMode="numeric"
         autoComplete="one-time-code"
-        maxFontSizeMultiplier={1.4}
         style={styles.code}
       />
       {resent && !problem && (

@@ -6,7 +6,7 @@ import { space } from '../../ui/theme';
 export function Intro({ title, text }: { title: string; text: string }): ReactElement {
   return (
     <View style={styles.intro}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="display">
         {title}
       </AppText>
       <AppText tone="muted">{text}</AppText>

@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { AppText } from '../../ui/AppText';
+import { PINNED_FONT_SCALE } from '../../ui/Pinned';
+import { KeepInViewContext } from '../../ui/ScreenScroller';
 import { radius, space, type, useTheme } from '../../ui/theme';
 import { Warning } from '../../ui/Warning';
 import type { SignInProblem } from './signInStore';
@@ -11,6 +13,7 @@ type Props = TextInputProps & { label: string; problem: SignInProblem | null };
 export function SignInField({ label, problem, style, ...input }: Props): ReactElement {
   const t = useMessages().account;
   const theme = useTheme();
+  const keepInView = useContext(KeepInViewContext);
   const [focused, setFocused] = useState(false);
 
   const calmBorder = focused ? theme.accent : theme.muted;
@@ -22,11 +25,12 @@ export function SignInField({ label, problem, style, ...input }: Props): ReactEl
   const tries = problem?.triesLeft ? ` ${t.triesLeft(problem.triesLeft)}` : '';
 
   return (
-    <View style={styles.field}>
+    <View onLayout={keepInView} style={styles.field}>
       <AppText aria-hidden variant="smallLabel">
         {label}
       </AppText>
       <TextInput
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
         {...input}
         aria-label={label}
         autoFocus

@@ -37,17 +37,18 @@ export function SyncStatus(): ReactElement {
   const { Icon, colour, text } = describe();
 
   return (
-    <View style={styles.status}>
-      <Icon size={20} color={colour} />
-      <AppText variant="small" tone="muted" style={styles.text}>
-        {text}
-      </AppText>
-      {paused ? (
-        <Button label={t.choose} onPress={() => session.getState().putOffChoice(false)} />
-      ) : (
-        <IconButton icon={RefreshCw} label={t.syncNow} onPress={() => void syncNow()} />
-      )}
-    </View>
+    <>
+      <View style={styles.status}>
+        <Icon size={20} color={colour} />
+        <AppText variant="small" tone="muted" style={styles.text}>
+          {text}
+        </AppText>
+        {!paused && (
+          <IconButton icon={RefreshCw} label={t.syncNow} onPress={() => void syncNow()} />
+        )}
+      </View>
+      {paused && <Button label={t.choose} onPress={() => session.getState().putOffChoice(false)} />}
+    </>
   );
 }
 

@@ -1,11 +1,12 @@
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Pinned } from '../../ui/Pinned';
 import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { GoalPill } from '../progress/GoalPill';
@@ -23,37 +24,35 @@ export function FeedHeader(): ReactElement {
   const row = useRef<ScrollViewInstance>(null);
   const offsets = useRef(new Map<Category | null, number>());
 
-  function choose(filter: Category | null): void {
-    feed.getState().setFilter(filter);
-    row.current?.scrollTo({ x: (offsets.current.get(filter) ?? 0) - PEEK });
-  }
+  useEffect(() => {
+    const offset = offsets.current.get(chosen);
+    if (offset !== undefined) row.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
+  }, [chosen]);
 
   return (
-    <View style={[styles.header, { top, left, right }]}>
-      <GoalPill />
-      <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
-        <View role="radiogroup" aria-label={t.feed.filter} style={styles.filters}>
-          {FILTERS.map((filter) => (
-            <Touchable
-              key={filter ?? 'all'}
-              role="radio"
-              aria-checked={filter === chosen}
-              onPress={() => choose(filter)}
-              onLayout={({ nativeEvent }) => offsets.current.set(filter, nativeEvent.layout.x)}
-              style={[styles.chip, filter === chosen && styles.chosen]}
-            >
-              <AppText
-                variant="smallLabel"
-                tone={filter === chosen ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={1.6}
+    <Pinned>
+      <View style={[styles.header, { top, left, right }]}>
+        <GoalPill />
+        <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
+          <View role="radiogroup" aria-label={t.feed.filter} style={styles.filters}>
+            {FILTERS.map((filter) => (
+              <Touchable
+                key={filter ?? 'all'}
+                role="radio"
+                aria-checked={filter === chosen}
+                onPress={() => feed.getState().setFilter(filter)}
+                onLayout={({ nativeEvent }) => offsets.current.set(filter, nativeEvent.layout.x)}
+                style={[styles.chip, filter === chosen && styles.chosen]}
               >
-                {filter ? t.common.categories[filter] : t.feed.all}
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
-      </ScrollView>
-    </View>
+                <AppText variant="smallLabel" tone={filter === chosen ? 'onAccent' : 'text'}>
+                  {filter ? t.common.categories[filter] : t.feed.all}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </Pinned>
   );
 }
 
@@ -77,6 +76,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: OVER_PICTURE.line,
     backgroundColor: OVER_PICTURE.surface,
   },
   chosen: { backgroundColor: OVER_PICTURE.accent },

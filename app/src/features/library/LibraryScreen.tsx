@@ -89,5 +89,5 @@ export function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   control: { ...column, paddingHorizontal: space.xl, paddingBottom: space.sm },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: space.xl },
 });

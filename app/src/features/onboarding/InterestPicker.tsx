@@ -8,6 +8,7 @@ import { AppText } from '../../ui/AppText';
 import { categoryLook } from '../../ui/categoryLook';
 import { OVER_PICTURE, radius, space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useRoom } from '../../ui/useRoom';
 
 const ROWS = [CATEGORIES.slice(0, 2), CATEGORIES.slice(2, 4), CATEGORIES.slice(4)];
 
@@ -19,6 +20,7 @@ interface Props {
 function Tile({ category, chosen, onChange }: Props & { category: Category }): ReactElement {
   const t = useMessages();
   const theme = useTheme();
+  const { short } = useRoom();
   const { Icon, colour, tint, gradient } = categoryLook(category);
   const checked = chosen.includes(category);
   const restingColour = theme.dark ? tint : colour;
@@ -33,6 +35,7 @@ function Tile({ category, chosen, onChange }: Props & { category: Category }): R
       }
       style={[
         styles.tile,
+        short && styles.snug,
         checked
           ? gradient
           : { backgroundColor: theme.surface, boxShadow: `0 0 0 1px ${theme.line}` },
@@ -45,7 +48,7 @@ function Tile({ category, chosen, onChange }: Props & { category: Category }): R
       <AppText
         variant="label"
         maxFontSizeMultiplier={1.4}
-        style={checked && { color: OVER_PICTURE.text }}
+        style={[styles.name, checked && { color: OVER_PICTURE.text }]}
       >
         {t.common.categories[category]}
       </AppText>
@@ -78,5 +81,8 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.lg,
   },
+  snug: { padding: space.md },
+  // A name may run into the margin rather than wrap.
+  name: { marginRight: -space.sm },
   icons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -7,11 +7,13 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { TopBar } from '../../ui/TopBar';
+import { useRoom } from '../../ui/useRoom';
 import { InterestPicker } from './InterestPicker';
 
 export function InterestsScreen({ navigation }: ScreenProps<'Interests'>): ReactElement {
   const t = useMessages();
   const language = useLanguage();
+  const { short } = useRoom();
   const { services, settings, feed } = useStores();
   const [chosen, setChosen] = useState(() => settings.getState().interests);
 
@@ -40,10 +42,12 @@ export function InterestsScreen({ navigation }: ScreenProps<'Interests'>): React
         </>
       }
     >
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant={short ? 'title' : 'display'}>
         {t.onboarding.curious}
       </AppText>
-      <AppText tone="muted">{t.onboarding.pick}</AppText>
+      <AppText variant={short ? 'small' : 'body'} tone="muted">
+        {t.onboarding.pick}
+      </AppText>
       <InterestPicker chosen={chosen} onChange={setChosen} />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import type { Category } from '@learning-feed/core/model/category';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,48 +8,19 @@ import { useStores } from '../../shell/storesContext';
 import { AppMark } from '../../ui/AppMark';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { categoryLook } from '../../ui/categoryLook';
+import { CardFan } from '../../ui/CardFan';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
-import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
+import { space, TOUCH_TARGET } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { BackupSheets } from '../backup/BackupSheets';
-
-const FAN: { category: Category; side: number }[] = [
-  { category: 'history', side: -1 },
-  { category: 'nature', side: 1 },
-  { category: 'science', side: 0 },
-];
-
-function CardFan(): ReactElement {
-  return (
-    <View aria-hidden style={styles.fan}>
-      {FAN.map(({ category, side }) => {
-        const { Icon, gradient } = categoryLook(category);
-        const transform = [
-          { translateX: `${side * 62}%` },
-          { rotate: `${side * 11}deg` },
-          { scale: side === 0 ? 1 : 0.86 },
-        ] as const;
-
-        return (
-          <View key={category} style={[styles.card, gradient, { transform }]}>
-            <View style={styles.icon}>
-              <Icon size="60%" strokeWidth={1.5} color={OVER_PICTURE.text} />
-            </View>
-            <View style={[styles.line, styles.titleLine]} />
-            <View style={styles.line} />
-          </View>
-        );
-      })}
-    </View>
-  );
-}
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useMessages();
   const language = useLanguage();
   const { settings, backup } = useStores();
   const { busy, pickFile } = useStore(backup);
+  const { narrow, short } = useRoom();
 
   return (
     <Screen
@@ -62,7 +32,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       }
       footer={
         <>
-          <Button label={t.common.continue} onPress={() => navigation.navigate('Interests')} />
+          <Segmented
+            label={t.onboarding.language}
+            options={LANGUAGES}
+            value={language}
+            nameOf={(option) => LANGUAGE_NAMES[option]}
+            onChange={(chosen) => settings.getState().update({ language: chosen })}
+          />
+          <Button
+            label={t.common.continue}
+            onPress={() => navigation.navigate('Interests')}
+            style={styles.next}
+          />
           <Button
             kind="plain"
             label={t.onboarding.haveBackup}
@@ -73,18 +54,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </>
       }
     >
-      <CardFan />
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      {!(narrow && short) && <CardFan categories={['history', 'nature', 'science']} />}
+      <AppText role="heading" variant="display">
         {t.onboarding.welcome}
       </AppText>
       <AppText tone="muted">{t.onboarding.promise}</AppText>
-      <Segmented
-        label={t.onboarding.language}
-        options={LANGUAGES}
-        value={language}
-        nameOf={(option) => LANGUAGE_NAMES[option]}
-        onChange={(chosen) => settings.getState().update({ language: chosen })}
-      />
       <BackupSheets />
     </Screen>
   );
@@ -98,19 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingTop: space.xl,
   },
-  fan: { flexGrow: 1, minHeight: 130, alignItems: 'center', justifyContent: 'center' },
-  card: {
-    position: 'absolute',
-    height: '72%',
-    maxHeight: 220,
-    aspectRatio: 0.66,
-    gap: 6,
-    padding: space.md,
-    borderRadius: radius.lg,
-    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.22)',
-  },
-  icon: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  line: { height: 6, borderRadius: radius.pill, backgroundColor: OVER_PICTURE.text, opacity: 0.35 },
-  titleLine: { width: '60%', height: 9, opacity: 0.9 },
+  next: { marginTop: space.sm },
   restore: { minHeight: TOUCH_TARGET, marginBottom: -space.sm },
 });

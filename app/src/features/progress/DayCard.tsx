@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Pinned } from '../../ui/Pinned';
 import { column, LIGHT, OVER_PICTURE, space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { QuizButton } from '../quiz/QuizButton';
@@ -28,21 +29,16 @@ function Summary({ roomy }: { roomy: boolean }): ReactElement {
             <GoalBadge size={104} />
           </View>
         )}
-        <AppText
-          role="heading"
-          variant={roomy ? 'display' : 'title'}
-          centred
-          maxFontSizeMultiplier={1.2}
-        >
+        <AppText role="heading" variant={roomy ? 'display' : 'title'} centred>
           {t.progress.goalMet}
         </AppText>
-        <AppText variant="label" centred maxFontSizeMultiplier={1.4} style={styles.gains}>
+        <AppText variant="label" centred style={styles.gains}>
           {t.progress.gains(streak.current, dayXp(day))}
         </AppText>
       </View>
       <DayReads day={day} />
       <QuizButton />
-      <AppText variant="small" tone="muted" centred maxFontSizeMultiplier={1.4}>
+      <AppText variant="small" tone="muted" centred>
         {t.progress.stopOrSwipe}
       </AppText>
     </>
@@ -54,12 +50,12 @@ export function DayCard(): ReactElement {
   const [size, onLayout] = useSize();
 
   return (
-    <>
+    <Pinned>
       <View style={[StyleSheet.absoluteFill, styles.glow]} />
       <View onLayout={onLayout} style={[styles.page, column]}>
         {size && <Summary roomy={size.height >= ROOMY_HEIGHT} />}
       </View>
-    </>
+    </Pinned>
   );
 }
 

@@ -21,7 +21,7 @@ function Read({ card }: { card: Card }): ReactElement {
   return (
     <Touchable onPress={() => openArticle(card)} style={styles.line}>
       <Icon size={20} color={tint} />
-      <AppText variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.wide}>
+      <AppText variant="rowTitle" numberOfLines={1} style={styles.wide}>
         {card.title}
       </AppText>
       <ChevronRight size={18} color={OVER_PICTURE.muted} />
@@ -48,7 +48,7 @@ export function DayReads({ day }: { day: DayRow }): ReactElement {
       ))}
       {listed.length > 0 && listed.length < day.articlesRead && (
         <View style={styles.line}>
-          <AppText tone="muted" centred maxFontSizeMultiplier={1.6} style={styles.wide}>
+          <AppText tone="muted" centred style={styles.wide}>
             {t.progress.moreReads(day.articlesRead - listed.length)}
           </AppText>
         </View>

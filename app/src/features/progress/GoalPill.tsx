@@ -23,7 +23,7 @@ export function GoalPill(): ReactElement {
       style={styles.pill}
     >
       <Ring share={read / DAILY_GOAL} size={20} thickness={3.5} />
-      <AppText variant="smallLabel" maxFontSizeMultiplier={1.6}>
+      <AppText variant="smallLabel">
         {read}/{DAILY_GOAL}
       </AppText>
     </Touchable>
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: 14,
     borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: OVER_PICTURE.line,
     backgroundColor: OVER_PICTURE.surface,
   },
 });

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../i18n/useMessages';
 import { useStores } from '../../shell/storesContext';
 import { AppText } from '../../ui/AppText';
+import { Pinned } from '../../ui/Pinned';
 import { Ring } from '../../ui/Ring';
 import { Rise } from '../../ui/Rise';
 import { DARK, radius, space, ThemeContext } from '../../ui/theme';
@@ -70,7 +71,9 @@ export function ReadReward({ reward }: { reward: Reward | null }): ReactElement 
       style={[styles.place, { bottom: insets.bottom + space.xl }]}
     >
       <ThemeContext value={DARK}>
-        {shown && (shown.reachedGoal ? <GoalReached {...shown} /> : <ReadCounted {...shown} />)}
+        <Pinned>
+          {shown && (shown.reachedGoal ? <GoalReached {...shown} /> : <ReadCounted {...shown} />)}
+        </Pinned>
       </ThemeContext>
     </View>
   );

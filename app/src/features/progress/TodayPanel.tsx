@@ -8,18 +8,20 @@ import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
 import { ScoreRing } from '../../ui/ScoreRing';
 import { space } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 
 export function TodayPanel({ streak }: { streak: number }): ReactElement {
   const t = useMessages();
   const day = useStore(useStores().progress, (state) => state.day);
+  const { narrow } = useRoom();
   const read = day.articlesRead;
   const nudge = streak > 0 ? t.progress.extendStreak(streak + 1) : t.progress.startStreak;
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={!narrow && styles.abreast}>
       <ScoreRing count={read} outOf={DAILY_GOAL} label={t.progress.dailyGoal(read, DAILY_GOAL)} />
       <View style={styles.words}>
-        <AppText variant="title" maxFontSizeMultiplier={1.5}>
+        <AppText variant="title">
           {goalMet(day) ? t.progress.goalMet : t.progress.toGo(DAILY_GOAL - read)}
         </AppText>
         <AppText variant="small" tone="muted">
@@ -31,6 +33,6 @@ export function TodayPanel({ streak }: { streak: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  words: { flex: 1, gap: 2 },
+  abreast: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flexShrink: 1, gap: 2 },
 });

@@ -21,11 +21,13 @@ export function UnavailableButton({ icon: Icon, label, reason }: Props): ReactEl
       aria-disabled
       style={[styles.button, { borderColor: theme.line }]}
     >
-      <Icon size={20} color={theme.muted} />
-      <AppText variant="label" tone="muted">
-        {label}
-      </AppText>
-      <AppText variant="small" tone="muted" style={styles.reason}>
+      <View style={styles.name}>
+        <Icon size={16} color={theme.muted} />
+        <AppText variant="label" tone="muted">
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="small" tone="muted" centred>
         {reason}
       </AppText>
     </View>
@@ -34,15 +36,12 @@ export function UnavailableButton({ icon: Icon, label, reason }: Props): ReactEl
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
     alignSelf: 'stretch',
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderWidth: 2,
-    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderRadius: radius.button,
   },
-  reason: { flex: 1, textAlign: 'right' },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

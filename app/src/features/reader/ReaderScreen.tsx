@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../shell/routes';
-import { AppText } from '../../ui/AppText';
+import { Headline } from '../../ui/Headline';
 import { Screen } from '../../ui/Screen';
 import { TopBar } from '../../ui/TopBar';
 import { LoadingLines } from './loading/LoadingLines';
@@ -19,9 +19,7 @@ export function ReaderScreen({
 
   return (
     <Screen header={<TopBar onBack={navigation.goBack} />}>
-      <AppText role="heading" variant="display">
-        {params.title}
-      </AppText>
+      <Headline title={params.title} />
       {problem ? <ProblemPanel problem={problem} onRetry={retry} /> : <LoadingLines />}
       {problem && problem !== 'offline' && <OriginalButton card={params} />}
     </Screen>

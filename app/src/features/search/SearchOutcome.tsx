@@ -145,7 +145,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: space.sm,
-    marginHorizontal: -space.xl,
   },
   idea: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg },
   loadingRow: {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { radius, space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useRoom } from '../../ui/useRoom';
 
 interface Props {
   icon: LucideIcon;
@@ -23,12 +24,15 @@ export function SettingsRow({
   onPress,
 }: Props): ReactElement {
   const theme = useTheme();
+  const { narrow } = useRoom();
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.badge, { backgroundColor: theme[`${tone}Soft`] }]}>
-        <Icon size={20} color={theme[tone]} />
-      </View>
+      {!narrow && (
+        <View style={[styles.badge, { backgroundColor: theme[`${tone}Soft`] }]}>
+          <Icon size={20} color={theme[tone]} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="small" tone="muted">

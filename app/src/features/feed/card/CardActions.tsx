@@ -9,15 +9,22 @@ import { useStores } from '../../../shell/storesContext';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { space } from '../../../ui/theme';
+import { useRoom } from '../../../ui/useRoom';
 import { SaveButton } from '../../library/SaveButton';
 
 export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
   const t = useMessages();
   const { pager, share } = useStores();
+  const { narrow } = useRoom();
 
   return (
     <View style={styles.actions}>
-      <Button icon={BookOpen} label={t.common.open} onPress={onOpen} style={styles.open} />
+      <Button
+        icon={narrow ? undefined : BookOpen}
+        label={t.common.open}
+        onPress={onOpen}
+        style={styles.open}
+      />
       <SaveButton disc card={card} />
       <IconButton
         disc
@@ -38,10 +45,9 @@ export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): R
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     marginTop: space.sm,
   },
-  open: { flexGrow: 1, paddingHorizontal: space.md },
+  open: { flex: 1, paddingHorizontal: space.xs },
 });

@@ -53,7 +53,13 @@ export function CardPicture({ card, room, loaded, onLoad }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', pointerEvents: 'box-none' },
+  // The faint edge sets a night sky apart from its own blur.
+  frame: {
+    position: 'absolute',
+    borderRadius: radius.lg,
+    boxShadow: `0 0 0 1px ${OVER_PICTURE.line}`,
+    pointerEvents: 'box-none',
+  },
   unseen: { opacity: 0 },
   // Under a photograph, which is opaque, a plate would only show as a pale rim.
   plate: { backgroundColor: PLATE },

@@ -1,13 +1,15 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { useStores } from '../../../shell/storesContext';
 import { AppText } from '../../../ui/AppText';
 import { categoryLook } from '../../../ui/categoryLook';
 import { CategoryTag } from '../../../ui/CategoryTag';
+import { Headline } from '../../../ui/Headline';
+import { Pinned } from '../../../ui/Pinned';
 import { column, OVER_PICTURE, space } from '../../../ui/theme';
+import { useRoom } from '../../../ui/useRoom';
 import { useSingleTap } from '../../../ui/useSingleTap';
 import { useSize } from '../../../ui/useSize';
 import { useOpenArticle } from '../../reader/useOpenArticle';
@@ -18,33 +20,26 @@ import { reasonText } from './reasonText';
 import { SwipeHint } from './SwipeHint';
 
 const LARGEST_EMBLEM = 220;
-/** On a lower screen the text is set smaller, to leave room for the picture. */
-const ROOMY_HEIGHT = 640;
-/** A card cannot scroll, so its text follows the system's font scale only this far. */
-const MOST_FONT_SCALE = 1.4;
-
-function titleSize({ length }: string, compact: boolean): TextStyle | undefined {
-  if (length > (compact ? 26 : 60)) return { fontSize: 20, lineHeight: 26 };
-  if (compact || length > 26) return { fontSize: 25, lineHeight: 33 };
-  return undefined;
-}
+/** Where large text leaves less height than this, the card does without its picture. */
+const LOWEST_PICTURE = 56;
 
 export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const t = useMessages();
   const { pager } = useStores();
   const openArticle = useOpenArticle();
-  const [room, onLayout] = useSize();
+  const [stage, onLayout] = useSize();
   // Cards are recycled, so what has loaded is remembered by its address.
   const [loadedUrl, setLoadedUrl] = useState<string | null>();
 
-  const compact = useSafeAreaFrame().height < ROOMY_HEIGHT;
+  const { short } = useRoom();
+  const room = stage && stage.height >= LOWEST_PICTURE ? stage : null;
   const loaded = loadedUrl === card.imageUrl;
   const { Icon } = categoryLook(card.category);
   const open = (): void => openArticle(card);
   const onTapPicture = useSingleTap(open);
 
   return (
-    <>
+    <Pinned>
       <Backdrop card={card} withPicture={loaded} />
 
       <View style={[styles.stage, column]}>
@@ -80,21 +75,14 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
         <View style={[styles.text, column]}>
           <View style={styles.labels}>
             {card.category && <CategoryTag category={card.category} />}
-            <AppText
-              variant="caption"
-              tone="muted"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MOST_FONT_SCALE}
-              style={styles.reason}
-            >
+            <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.reason}>
               {reasonText(reason, t)}
             </AppText>
           </View>
-          <AppText
-            role="heading"
-            variant="display"
+          <Headline
+            title={card.title}
+            place={short ? 'shortCard' : 'card'}
             numberOfLines={5}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}
             accessibilityActions={[
               { name: 'next', label: t.feed.next },
               { name: 'previous', label: t.feed.previous },
@@ -102,22 +90,15 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
             onAccessibilityAction={({ nativeEvent }) =>
               pager.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
             }
-            style={titleSize(card.title, compact)}
-          >
-            {card.title}
-          </AppText>
-          <AppText
-            variant={compact ? 'small' : 'body'}
-            numberOfLines={6}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}
-          >
+          />
+          <AppText variant={short ? 'small' : 'body'} numberOfLines={short ? 5 : 6}>
             {reason.kind === 'onThisDay' ? reason.text : card.hook}
           </AppText>
           <CardActions card={card} onOpen={open} />
           <SwipeHint cardId={card.id} />
         </View>
       </View>
-    </>
+    </Pinned>
   );
 }
 

@@ -9,6 +9,7 @@ import { useStores } from '../../../shell/storesContext';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Loading } from '../../../ui/Loading';
+import { Pinned } from '../../../ui/Pinned';
 import { Skeleton } from '../../../ui/Skeleton';
 import { column, space } from '../../../ui/theme';
 
@@ -40,14 +41,19 @@ export function EndPage(): ReactElement {
   }[status];
 
   return (
-    <EmptyState {...cause}>
-      <Button label={t.common.retry} onPress={retry} style={styles.retry} />
-      {filter && <Button kind="plain" label={t.feed.showAll} onPress={() => setFilter(null)} />}
-    </EmptyState>
+    <Pinned>
+      <View style={styles.page}>
+        <EmptyState {...cause}>
+          <Button label={t.common.retry} onPress={retry} style={styles.retry} />
+          {filter && <Button kind="plain" label={t.feed.showAll} onPress={() => setFilter(null)} />}
+        </EmptyState>
+      </View>
+    </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, paddingHorizontal: space.xl },
   skeleton: { flex: 1, gap: space.md, padding: space.xl, paddingTop: 0 },
   picture: { flex: 1, marginBottom: space.md },
   retry: { minWidth: 160, marginTop: space.sm },

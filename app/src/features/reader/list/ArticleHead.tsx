@@ -4,11 +4,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
+import { Headline } from '../../../ui/Headline';
 import { space, type } from '../../../ui/theme';
 import type { Body } from '../loading/useBody';
 import { LeadPicture } from './LeadPicture';
-
-const LONG_TITLE = 32;
 
 export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactElement {
   const t = useMessages();
@@ -29,15 +28,7 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
         <View style={styles.noPicture} />
       )}
       <View style={styles.words}>
-        <AppText
-          role="heading"
-          variant="display"
-          selectable
-          maxFontSizeMultiplier={1.5}
-          style={card.title.length > LONG_TITLE && styles.longTitle}
-        >
-          {card.title}
-        </AppText>
+        <Headline selectable title={card.title} />
         <AppText variant="small" tone="muted" style={styles.facts}>
           {facts.filter(Boolean).join(' · ')}
         </AppText>
@@ -49,7 +40,6 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
 const styles = StyleSheet.create({
   noPicture: { height: space.xl },
   words: { gap: 2, paddingHorizontal: space.xl },
-  longTitle: { fontSize: 26, lineHeight: 34 },
   // The line keeps its room while it is empty, so that the lead does not move when it fills.
   facts: { minHeight: type.small.lineHeight },
 });

@@ -6,6 +6,7 @@ import { Image, StyleSheet, View, type ImageProps } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { useStores } from '../../../shell/storesContext';
 import { categoryLook } from '../../../ui/categoryLook';
+import { Pinned } from '../../../ui/Pinned';
 import { OVER_PICTURE, PLATE, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { WikiImage } from '../../../ui/WikiImage';
@@ -78,7 +79,9 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
             />
           </View>
         </View>
-        <LeadCredit lang={card.lang} url={loaded ? url : null} />
+        <Pinned>
+          <LeadCredit lang={card.lang} url={loaded ? url : null} />
+        </Pinned>
       </Touchable>
 
       {viewing && (

@@ -5,6 +5,7 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Panel } from '../../../ui/Panel';
 import { space, useTheme } from '../../../ui/theme';
+import { useRoom } from '../../../ui/useRoom';
 import { PROBLEM_ICONS, type Problem } from './problem';
 
 interface Props {
@@ -17,13 +18,14 @@ interface Props {
 export function ProblemPanel({ problem, underSummary, onRetry }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
+  const { narrow } = useRoom();
   const Icon = PROBLEM_ICONS[problem];
   const { title, hint } = t.reader.problems[problem];
 
   return (
     <Panel>
       <View role="alert" style={styles.cause}>
-        <Icon size={22} color={theme.muted} />
+        {!narrow && <Icon size={22} color={theme.muted} />}
         <View style={styles.words}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="small" tone="muted">

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Pinned } from '../../../ui/Pinned';
 import { column, space, useTheme } from '../../../ui/theme';
 
 interface Props {
@@ -24,7 +25,11 @@ export function ToolTray({ onClose, children }: Props): ReactElement {
     return () => listener.remove();
   }, [focused, onClose]);
 
-  return <View style={[styles.tray, { borderColor: theme.line }]}>{children}</View>;
+  return (
+    <View style={[styles.tray, { borderColor: theme.line }]}>
+      <Pinned>{children}</Pinned>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,10 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+
+export const PINNED_FONT_SCALE = 1.4;
+
+export const MostFontScaleContext = createContext(Infinity);
+
+/** Goes round whatever cannot scroll, whose text follows the system's size only part of the way. */
+export function Pinned({ children }: { children: ReactNode }): ReactElement {
+  return <MostFontScaleContext value={PINNED_FONT_SCALE}>{children}</MostFontScaleContext>;
+}
