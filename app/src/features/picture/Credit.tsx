@@ -44,7 +44,8 @@ export function Credit({ lang, url }: { lang: Language; url: string }): ReactEle
     );
   }
 
-  const { author, licence, licenceUrl, filePageUrl } = credit;
+  const { author, licenceUrl, filePageUrl } = credit;
+  const licence = credit.licence && t.picture.licence(credit.licence);
   const facts = [author ? t.picture.author(author) : t.picture.noAuthor, !licenceUrl && licence];
   const link = (label: string, address: string): ReactElement => (
     <Button

@@ -5,6 +5,8 @@ export const picture = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   author: (name: string) => `Author: ${name}`,
+  /** Commons names licences in English. All but one of the usual names are abbreviations. */
+  licence: (name: string) => name,
   noAuthor: 'See the file page for the author.',
   filePage: 'File page',
   failed: "The picture couldn't be loaded.",

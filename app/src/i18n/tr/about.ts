@@ -13,11 +13,11 @@ export const about: Messages['about'] = {
     hint: 'Reklam, kullanım analizi ya da takip yok.',
     wikipedia: {
       title: "Vikipedi'ye",
-      text: 'Aramaların gider. Açtığın, önizlediğin ya da kaydettiğin maddeler ile gördüğün ya da paylaştığın görseller de oradan istenir. Kartlar “uzay” gibi genel konulara göre, sevdiğin konularda daha sık istenir. Her site gibi Vikipedi de IP adresini görür.',
+      text: 'Aramaların iletilir. Açtığın, önizlediğin ya da kaydettiğin maddeler ile gördüğün ya da paylaştığın görseller oradan indirilir. Kartlar “uzay” gibi genel konu adlarıyla aranır; sevdiğin konular daha sık sorgulanır. Her site gibi Vikipedi de IP adresini görür.',
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
-      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların ve günlük ilerlemen gider. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
+      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
     },
     yours: {
       title: 'Senin seçtiğin yere',
@@ -33,7 +33,7 @@ export const about: Messages['about'] = {
     title: 'Lisanslar',
     articles: {
       title: 'Maddeler',
-      text: `Vikipedi katılımcıları tarafından yazılmıştır ve ${TEXT_LICENCE.name} lisansıyla kullanılır. Kartlar ve sorular bu metinlerin aynı lisansla kısaltılmış hâlidir. Her maddede özgün sayfanın bağlantısı bulunur; yazarlar o sayfanın geçmişinde listelenir.`,
+      text: `Vikipedi katılımcıları tarafından yazılmıştır ve ${TEXT_LICENCE.name} lisansıyla kullanılır. Kartlar ve sorular bu metinlerden kısaltılmıştır ve aynı lisansa tabidir. Her maddede özgün sayfanın bağlantısı bulunur; yazarlar o sayfanın geçmişinde listelenir.`,
     },
     pictures: {
       title: 'Görseller',

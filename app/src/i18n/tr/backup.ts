@@ -12,7 +12,7 @@ export const backup: Messages['backup'] = {
       ? 'Yedek dışa aktarıldı'
       : `Yedek dışa aktarıldı. En eski ${common.number(reviewsLeftOut)} tekrar dosyaya sığmadı.`,
 
-  ask: 'Yedek içe aktarılsın mı?',
+  ask: 'Yedek içe aktarılsın\u00a0mı?',
   madeOn: (date) =>
     new Date(date).toLocaleDateString('tr-TR', {
       day: 'numeric',
@@ -23,7 +23,7 @@ export const backup: Messages['backup'] = {
   holds: {
     saved: 'Kaydedilen maddeler',
     recent: 'Son okunanlar',
-    days: 'İlerleme kaydedilen günler',
+    days: 'Kayıtlı günler',
     reviews: 'Tekrar edilecek maddeler',
     muted: 'Gizlenen maddeler',
   },
@@ -37,32 +37,32 @@ export const backup: Messages['backup'] = {
   problems: {
     empty: {
       title: 'Bu dosya boş',
-      advice: 'Hiçbir şey değişmedi. Dosyayı yeniden kopyala ya da yeni bir yedek al.',
+      advice: 'Verilerine dokunulmadı. Dosyayı yeniden kopyala ya da yeni bir yedek al.',
     },
     not_backup: {
       title: 'Bu bir Learning Feed yedeği değil',
-      advice: 'Hiçbir şey değişmedi. Adı “learning-feed” ile başlayan bir .json dosyası seç.',
+      advice: 'Verilerine dokunulmadı. Adı “learning-feed” ile başlayan bir .json dosyası seç.',
     },
     cut: {
-      title: 'Bu yedek yarım kalmış',
-      advice: 'Hiçbir şey değişmedi. Dosyanın tamamını indirip ya da kopyalayıp yeniden dene.',
+      title: 'Bu yedek eksik',
+      advice: 'Verilerine dokunulmadı. Dosyanın tamamını indirip ya da kopyalayıp yeniden dene.',
     },
     damaged: {
       title: 'Bu yedek bozulmuş',
       advice:
-        'Hiçbir şey değişmedi. Dosyayı dışa aktarıldığı hâliyle kullan ya da yeni bir yedek al.',
+        'Verilerine dokunulmadı. Dosyayı dışa aktarıldığı hâliyle kullan ya da yeni bir yedek al.',
     },
     newer: {
       title: 'Bu yedek daha yeni bir sürüme ait',
-      advice: 'Hiçbir şey değişmedi. Uygulamayı güncelleyip yeniden dene.',
+      advice: 'Verilerine dokunulmadı. Uygulamayı güncelleyip yeniden dene.',
     },
     too_large: {
       title: 'Bu dosya çok büyük',
-      advice: `Hiçbir şey değişmedi. Bir yedek en çok ${BACKUP_BYTES.read / MEGABYTE} MB olabilir; doğru dosyayı seçtiğinden emin ol.`,
+      advice: `Verilerine dokunulmadı. Bir yedek en çok ${BACKUP_BYTES.read / MEGABYTE} MB olabilir; doğru dosyayı seçtiğinden emin ol.`,
     },
     pick_failed: {
       title: 'Dosya okunamadı',
-      advice: 'Hiçbir şey değişmedi. Dosya buluttaysa önce cihazına indir.',
+      advice: 'Verilerine dokunulmadı. Dosya buluttaysa önce cihazına indir.',
     },
     import_failed: {
       title: 'İçe aktarma tamamlanamadı',

@@ -15,7 +15,7 @@ export const common: Messages['common'] = {
   number: (value) => value.toLocaleString('tr-TR'),
   percent: (share) => `%${Math.round(share * 100)}`,
   writeFailed: 'Kaydedilemedi. Cihazında yer açıp yeniden dene.',
-  crashed: 'Bir şeyler ters gitti',
+  crashed: 'Bir sorun oluştu',
   crashedHint: 'Kaydettiğin maddeler ve okuma serin güvende.',
   restart: 'Yeniden başlat',
   tabs: {

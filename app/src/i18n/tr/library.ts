@@ -7,7 +7,7 @@ export const library: Messages['library'] = {
   readyOffline: 'İndirildi',
   shareRead: (percent) => `${percent} okundu`,
   noMatches: 'Eşleşen madde yok',
-  noMatchesHint: 'Daha az harf ya da başka bir kelime dene.',
+  noMatchesHint: 'Aramanı kısalt ya da başka bir kelime dene.',
   saved: {
     name: 'Kaydedilenler',
     filter: 'Kaydedilenlerde ara',
@@ -19,7 +19,7 @@ export const library: Messages['library'] = {
     name: 'Son okunanlar',
     filter: 'Son okunanlarda ara',
     empty: 'Okuduğun maddeler burada görünür',
-    emptyHint: 'Bir kart aç; istediğin zaman buradan devam edersin.',
+    emptyHint: 'Açtığın maddelere buradan dönüp kaldığın yerden devam edebilirsin.',
     removed: 'Son okunanlardan kaldırıldı',
   },
   toFeed: 'Akışa göz at',

@@ -3,13 +3,11 @@ import type { Messages } from '../en';
 
 export const onboarding: Messages['onboarding'] = {
   welcome: 'Her kaydırmada yeni bir bilgi',
-  promise: 'Merakına göre şekillenen bir Vikipedi akışı.\nReklam yok, takip yok.',
+  promise: 'Sana özel bir Vikipedi akışı.\nReklam yok, takip yok.',
   haveBackup: 'Yedeğim var',
   language: 'Dil',
   curious: 'Neleri merak ediyorsun?',
   pick: 'En az üç, en çok beş alan seç. Akışın zamanla seni tanır.',
   selected: (count) =>
-    count === MAX_INTERESTS
-      ? `${count} alan seçildi, daha fazlası seçilemez`
-      : `${count} alan seçildi`,
+    count === MAX_INTERESTS ? `${count} alan seçildi, sınıra ulaştın` : `${count} alan seçildi`,
 };

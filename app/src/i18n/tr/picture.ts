@@ -7,6 +7,7 @@ export const picture: Messages['picture'] = {
   zoomIn: 'Yakınlaştır',
   zoomOut: 'Uzaklaştır',
   author: (name) => `Eser sahibi: ${name}`,
+  licence: (name) => name.replace(/^public domain$/i, 'Kamu malı'),
   noAuthor: 'Eser sahibi için dosya sayfasına bak.',
   filePage: 'Dosya sayfası',
   failed: 'Görsel yüklenemedi.',

@@ -17,8 +17,9 @@ export const progress: Messages['progress'] = {
   chartDay: (date, read) => `${date}: ${read} madde`,
   weekdays: ['P', 'P', 'S', 'Ç', 'P', 'C', 'C'],
   remembered: 'Aklında kalanlar',
-  rememberedOf: (count, read) => `Okuduğun ${read} maddeden tahminen ${count} tanesi.`,
-  rememberedNone: 'Bir madde oku; tekrar ettikçe aklında kalsın.',
+  rememberedOf: (count, read) =>
+    `Okuduğun ${read} maddeden tahminen ${count} tanesini hatırlıyorsun.`,
+  rememberedNone: 'Okuyup tekrar ettiğin maddeler burada birikir.',
   otherCategory: 'Diğer',
   moreReads: (count) => `ve ${count} madde daha`,
   stopOrSwipe: 'İster mola ver, ister devam et.',

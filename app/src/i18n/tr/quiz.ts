@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const quiz: Messages['quiz'] = {
   quiz: 'Test',
   practice: 'Test · alıştırma',
-  locked: 'Kilidi açmak için 5 madde oku',
+  locked: '5 madde okuyunca açılır',
   invitation: 'Okuduklarından beş soru',
   invitationHint: (xp) => `Günün ilk testinde her doğru yanıt ${xp} XP kazandırır.`,
 
@@ -22,7 +22,7 @@ export const quiz: Messages['quiz'] = {
   verdict: { right: 'Doğru', wrong: 'Yanlış' },
   reread: 'Yeniden oku',
 
-  leaveTitle: 'Testten çıkılsın mı?',
+  leaveTitle: 'Testten çıkılsın\u00a0mı?',
   leaveText: 'Kazandığın XP sende kalır. Bugün çözeceğin diğer testler alıştırma sayılır.',
   leave: 'Çık',
 
@@ -40,5 +40,5 @@ export const quiz: Messages['quiz'] = {
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: (most) =>
     `Okuduğun madde önce ertesi gün, sonra giderek daha seyrek sorulur. Günde en çok ${most} soru.`,
-  reviewOutcome: 'Bildiklerin daha geç, bilemediklerin daha erken yeniden sorulur.',
+  reviewOutcome: 'Bildiklerini daha seyrek, bilemediklerini daha sık soracağız.',
 };

@@ -23,7 +23,7 @@ export const reader: Messages['reader'] = {
   openInBrowser: 'Tarayıcıda aç',
   licence: 'Metni Vikipedi katılımcıları yazdı; düzeni bu uygulamaya uyarlandı. Lisans:',
   linkFailed: 'Bağlantı açılamadı.',
-  copyFailed: 'Madde çevrimdışı okumak için saklanamadı. Cihazında yer aç.',
+  copyFailed: 'Madde indirilemedi. Çevrimdışı okuyabilmek için cihazında yer aç.',
   summaryOnly: 'Yalnızca özet gösteriliyor.',
   problems: {
     offline: { title: 'Çevrimdışısın', hint: 'Maddenin tamamını okumak için internete bağlan.' },

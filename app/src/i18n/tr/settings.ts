@@ -2,7 +2,8 @@ import type { Messages } from '../en';
 
 export const settings: Messages['settings'] = {
   language: 'Dil',
-  languageHint: 'Uygulama, yeni kartlar ve arama için. Kaydettiğin maddeler kendi dilinde kalır.',
+  languageHint:
+    'Uygulamanın, yeni kartların ve aramanın dili. Kaydettiğin maddeler kendi dilinde kalır.',
   theme: 'Tema',
   themes: { light: 'Açık', dark: 'Koyu', system: 'Sistem' },
   interests: 'İlgi alanları',
@@ -13,41 +14,41 @@ export const settings: Messages['settings'] = {
     title: 'Beğenilerin',
     hint: 'Akışın senden öğrendikleri',
     intro:
-      'Akış; açtığın, kaydettiğin, paylaştığın, üzerinde durduğun ve geçtiğin kartlardan öğrenir. Bunların hepsi bu cihazda olur.',
+      'Akış seni açtığın, kaydettiğin, paylaştığın, vakit ayırdığın ve atladığın kartlardan tanır. Bu bilgiler yalnızca cihazında işlenir.',
     mix: 'Kategori dağılımı',
     mixHint: 'On kartın sekizi bu oranlara göre seçilir. Kalan ikisi sürprizdir.',
     likes: {
       title: 'Daha çok',
-      hint: 'İlgini çeken konular ve kelimeler. Unutturmak istediğine dokun.',
+      hint: 'İlgini çeken konular ve kelimeler. Çıkarmak istediğine dokun.',
       none: 'Henüz bir şey yok. Beğendiğin kartları aç ya da kaydet.',
     },
     dislikes: {
       title: 'Daha az',
-      hint: 'Geçtiğin konular ve kelimeler. Unutturmak istediğine dokun.',
-      none: 'Henüz bir şey yok. Hep geçtiğin konular burada görünür.',
+      hint: 'Atladığın konular ve kelimeler. Çıkarmak istediğine dokun.',
+      none: 'Henüz bir şey yok. Sık atladığın konular burada görünür.',
     },
     muted: {
       title: 'Gizlenenler',
       hint: 'Akışında gösterilmezler. Gizlemeyi kaldırmak için göz simgesine dokun.',
       none: '“İlgilenmiyorum” dediğin maddeler burada görünür.',
     },
-    forget: (subject) => `Unut: ${subject}`,
-    forgotten: 'Unutuldu',
+    forget: (subject) => `Listeden çıkar: ${subject}`,
+    forgotten: 'Listeden çıkarıldı',
     unmute: (title) => `Gizlemeyi kaldır: ${title}`,
     unmuted: 'Gizleme kaldırıldı',
     showMore: 'Daha fazla göster',
     reset: 'Tümünü sıfırla',
-    resetAsk: 'Akışın öğrendikleri sıfırlansın mı?',
+    resetAsk: 'Akışın öğrendikleri sıfırlansın\u00a0mı?',
     resetText:
-      'Sevdiklerin, sevmediklerin ve gizlediğin maddeler unutulur; dağılım ilgi alanlarına göre yeniden başlar. Kitaplığın ve ilerlemen korunur.',
+      'Sevdiklerin, sevmediklerin ve gizlediğin maddeler unutulur; dağılım ilgi alanlarına göre yeniden belirlenir. Kitaplığın ve ilerlemen korunur.',
     resetConfirm: 'Sıfırla',
-    wasReset: 'Akış, ilgi alanlarına göre yeniden başlıyor.',
+    wasReset: 'Akışın ilgi alanlarına göre sıfırlandı.',
   },
 
   clear: {
     title: 'Yerel verileri temizle',
     hint: 'Bu cihazda baştan başla',
-    ask: 'Yerel veriler temizlensin mi?',
+    ask: 'Yerel veriler temizlensin\u00a0mi?',
     text: 'Kitaplığın, ilerlemen, tekrarların, beğenilerin ve ayarların bu cihazdan kalıcı olarak silinir. Saklamak istiyorsan önce yedek al.',
     signsOut: 'Oturumun kapanır. Eşitlenmiş olanlar hesabında kalır.',
     confirm: 'Her şeyi sil',

@@ -16,7 +16,8 @@ interface Props {
 export function LeadCredit({ lang, url }: Props): ReactElement {
   const t = useMessages();
   const { data: credit } = useCredit(lang, url);
-  const [first = t.picture.credit, licence] = [credit?.author, credit?.licence].filter(Boolean);
+  const terms = credit?.licence && t.picture.licence(credit.licence);
+  const [first = t.picture.credit, licence] = [credit?.author, terms].filter(Boolean);
 
   return (
     <View style={styles.line}>

@@ -74,7 +74,7 @@ export function Caption({ card, picture, scale }: Props): ReactElement {
           {printedAddress(card)}
         </Print>
         <Print pixels={20 * scale} style={styles.credits}>
-          {creditLines(picture, MESSAGES[card.lang].share).join('\n')}
+          {creditLines(picture, MESSAGES[card.lang]).join('\n')}
         </Print>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { framing, type Size } from '@learning-feed/core/picture/framing';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PLATE } from '../../../ui/theme';
+import { OVER_PICTURE, PLATE } from '../../../ui/theme';
 import { WikiImage } from '../../../ui/WikiImage';
 import { PX } from './pixels';
 import type { CreditedPicture } from './smallPrint';
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   blurred: { position: 'absolute', top: '-25%', left: '-15%', width: '130%', height: '150%' },
   shade: { backgroundColor: 'rgba(0, 0, 0, 0.35)' },
   plate: { backgroundColor: PLATE, overflow: 'hidden' },
-  framed: { borderRadius: 28 * PX },
+  framed: { borderRadius: 28 * PX, boxShadow: `0 0 0 ${2 * PX}px ${OVER_PICTURE.line}` },
   sharp: { position: 'absolute' },
 });

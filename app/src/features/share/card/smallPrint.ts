@@ -26,12 +26,13 @@ function withTerms(credit: string, licenceUrl: string | null): string {
 }
 
 /** What the licences ask for: who made each part, how it was changed, and on what terms. */
-export function creditLines(picture: CreditedPicture | null, t: Messages['share']): string[] {
-  const text = withTerms(t.textCredit(TEXT_LICENCE.name), TEXT_LICENCE.url);
+export function creditLines(picture: CreditedPicture | null, t: Messages): string[] {
+  const text = withTerms(t.share.textCredit(TEXT_LICENCE.name), TEXT_LICENCE.url);
   if (!picture) return [text];
 
   const { author, licence, licenceUrl } = picture.credit;
-  const change = isCroppable(picture.url, picture.size) && t.cropped;
-  const credit = t.pictureCredit([author, change, licence].filter(Boolean).join(', '));
+  const change = isCroppable(picture.url, picture.size) && t.share.cropped;
+  const terms = licence && t.picture.licence(licence);
+  const credit = t.share.pictureCredit([author, change, terms].filter(Boolean).join(', '));
   return [text, withTerms(credit, licenceUrl)];
 }
