@@ -25,11 +25,11 @@ export function EmptyState({ icon: Icon, title, hint, children }: Props): ReactE
           <Icon size={30} color={theme.accent} />
         </View>
       )}
-      <AppText variant="title" centred aria-live="polite" style={styles.words}>
+      <AppText variant="title" centred aria-live="polite" style={styles.title}>
         {title}
       </AppText>
       {hint !== undefined && (
-        <AppText tone="muted" centred style={styles.words}>
+        <AppText tone="muted" centred>
           {hint}
         </AppText>
       )}
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xl,
   },
-  words: { width: '100%', maxWidth: 320 },
+  title: { width: '100%', maxWidth: 320 },
   disc: { padding: space.xl, borderRadius: radius.pill },
 });

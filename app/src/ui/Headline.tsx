@@ -8,7 +8,7 @@ import { column, MOST_FONT_SCALE, space, type } from './theme';
 const SIZES = { large: type.display.fontSize, medium: 25, small: 20 };
 const LEADING = type.display.lineHeight / type.display.fontSize;
 /** In ems, and on the wide side for the bold serif. */
-const LETTER_WIDTH = 0.62;
+const LETTER_WIDTH = 0.68;
 
 /** The most characters that are set large and medium, and how far the system's text size is followed. */
 const PLACES = {

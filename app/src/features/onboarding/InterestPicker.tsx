@@ -46,7 +46,7 @@ function Tile({ category, chosen, onChange }: Props & { category: Category }): R
         {checked && <CircleCheck size={24} color={OVER_PICTURE.text} />}
       </View>
       <AppText
-        variant="label"
+        variant={short ? 'smallLabel' : 'label'}
         maxFontSizeMultiplier={1.4}
         style={[styles.name, checked && { color: OVER_PICTURE.text }]}
       >
@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   },
   snug: { padding: space.md },
   // A name may run into the margin rather than wrap.
-  name: { marginRight: -space.sm },
+  name: { marginRight: -space.xs },
   icons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

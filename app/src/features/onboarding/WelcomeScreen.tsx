@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.xl,
     paddingTop: space.xl,
+    paddingBottom: space.sm,
   },
   next: { marginTop: space.sm },
   restore: { minHeight: TOUCH_TARGET, marginBottom: -space.sm },

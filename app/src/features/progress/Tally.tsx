@@ -29,5 +29,5 @@ export function Tally({ icon: Icon, name, value }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tally: { flexGrow: 1, minWidth: '28%', gap: 2, padding: space.md, paddingRight: space.xs },
+  tally: { flexGrow: 1, minWidth: '30%', gap: 2, padding: space.md, paddingRight: space.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
-import { radius, space, useTheme } from '../../../ui/theme';
+import { MOST_FONT_SCALE, radius, space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import type { Verdict } from './round';
 import { VERDICT_LOOKS } from './verdictLook';
@@ -33,7 +33,9 @@ export function Option({ text, verdict, answered, onPress }: Props): ReactElemen
       onPress={onPress}
       style={[styles.option, colours]}
     >
-      <AppText style={styles.text}>{text}</AppText>
+      <AppText maxFontSizeMultiplier={MOST_FONT_SCALE.label} style={styles.text}>
+        {text}
+      </AppText>
       <View style={styles.mark}>
         {look && <look.Icon size={MARK_SIZE} color={colours.borderColor} />}
       </View>

@@ -2,7 +2,7 @@ import { BLANK, type Question } from '@learning-feed/core/quiz/question';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { AppText } from '../../../ui/AppText';
-import { SERIF, useTheme } from '../../../ui/theme';
+import { MOST_FONT_SCALE, SERIF, useTheme } from '../../../ui/theme';
 
 interface Props {
   question: Question;
@@ -28,7 +28,10 @@ export function Prompt({ question, answered, compact }: Props): ReactElement {
     <>
       {kind !== 'title' && <AppText variant={compact ? 'rowTitle' : 'title'}>{card.title}</AppText>}
       {(answered || kind !== 'description') && (
-        <AppText style={compact ? styles.compact : styles.roomy}>
+        <AppText
+          maxFontSizeMultiplier={MOST_FONT_SCALE[compact ? 'label' : 'title']}
+          style={compact ? styles.compact : styles.roomy}
+        >
           {answered ? sentence : riddle}
         </AppText>
       )}
