@@ -82,7 +82,8 @@ describe('taste', () => {
       of('space', description),
       'dismiss',
     ]);
-    const { dislikes } = leaningsOf(after([...dismissed, dismissed[2]]).taste);
+    const later = times(25, (at) => [[of('music', coined(at)), 'glance']]);
+    const { dislikes } = leaningsOf(after([...dismissed, dismissed[2], ...later]).taste);
 
     expect(dislikes.flatMap(({ word }) => word ?? [])).toEqual(['asteroid']);
   });
@@ -112,7 +113,7 @@ describe('taste', () => {
 
   test('keeps a strong dislike while thousands of other words come and go', () => {
     const { taste } = after([
-      [of('sports', 'Boxer'), 'dismiss'],
+      ...times(2, () => [[of('sports', 'Boxer'), 'dismiss']]),
       ...times(600, (at) => [
         [
           of('music', times(4, (word) => coined(4 * at + word)).join(' ')),

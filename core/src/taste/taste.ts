@@ -81,11 +81,10 @@ function faded(opinions: Taste['opinions']): Taste['opinions'] {
   const wane = (value: number, rest: number, halfLife: number): number =>
     rounded(rest + (value - rest) * 0.5 ** (FADE_EVERY / halfLife));
 
-  const fade = ({ word, topic, liking, doubt }: Opinion): Opinion => ({
-    word,
-    topic,
-    liking: wane(liking, 0, HALF_LIFE.liking),
-    doubt: wane(doubt, firstDoubt(word), HALF_LIFE.certainty),
+  const fade = (opinion: Opinion): Opinion => ({
+    ...opinion,
+    liking: wane(opinion.liking, 0, HALF_LIFE.liking),
+    doubt: wane(opinion.doubt, firstDoubt(opinion.word), HALF_LIFE.certainty),
   });
 
   return Object.fromEntries(
