@@ -29,12 +29,14 @@ export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: C
     if (classified.category !== null || !failed) profile.getState().signal(classified, 'open');
   }, [visit, profile, classified, failed]);
 
-  const wantsRelated = useStore(visit, (state) => state.counted || state.progress >= NEAR_THE_END);
-  const { data: related } = useRelated(card, wantsRelated && !failed);
+  const counted = useStore(visit, (state) => state.counted);
+  const nearTheEnd = useStore(visit, (state) => state.progress >= NEAR_THE_END);
+  const { data: related } = useRelated(card, (counted || nearTheEnd) && !failed);
 
+  // These cards will say "Because you read …", so a glance brings none.
   useEffect(() => {
-    if (classified && related) feed.getState().offerRelated(classified, related);
-  }, [feed, classified, related]);
+    if (counted && classified && related) feed.getState().offerRelated(classified, related);
+  }, [feed, counted, classified, related]);
 
   return { visit, card };
 }
