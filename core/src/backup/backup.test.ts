@@ -20,6 +20,11 @@ test.each([
   expect(readBackup(file)).toEqual({ backup: makeBackup() });
 });
 
+test('accents that were split from their letters are joined again', () => {
+  const saved = [{ ...makeSaved(1), card: makeCard(1, { hook: 'ö'.repeat(160) }) }];
+  expect(readBackup(edited({ saved }).normalize('NFD'))).toMatchObject({ backup: { saved } });
+});
+
 test('a file is plain ASCII, whatever its titles hold', () => {
   expect(text).toMatch(/^[ -~]+$/);
 });

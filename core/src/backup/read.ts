@@ -21,8 +21,9 @@ function whyNotJson(text: string): Refusal {
 
 /** All of a file or none of it: one bad row refuses the whole. */
 export function readBackup(file: string): Reading {
-  // A byte-order mark counts as white space here, but not in JSON.
-  const text = file.trim();
+  // A byte-order mark counts as white space here, but not in JSON. Accents that a program has split
+  // from their letters would take a hook past its length.
+  const text = file.trim().normalize();
 
   let json: unknown;
   try {
