@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../model/calendar';
-import { daysSince, intervalOf, wasMissed, type Review } from './review';
+import { daysSince, intervalOf, wasMissed, wasReviewedOn, type Review } from './review';
 
 export const REVIEWS_PER_DAY = 10;
 
@@ -10,7 +10,7 @@ function daysOverdue(review: Review, today: CalendarDate): number {
 }
 
 export function answeredOn(reviews: readonly Review[], today: CalendarDate): number {
-  return reviews.filter(({ date, lastAnswer }) => lastAnswer && date === today).length;
+  return reviews.filter((review) => wasReviewedOn(review, today)).length;
 }
 
 /**

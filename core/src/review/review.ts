@@ -12,7 +12,9 @@ export const reviewSchema = v.object({
   difficulty: between(1, 10),
   /** The day of the last answer, or of the read until there is one. */
   date: calendarDateSchema,
-  lastAnswer: v.nullable(v.object({ at: instantSchema, right: v.boolean() })),
+  lastAnswer: v.nullable(
+    v.object({ at: instantSchema, right: v.boolean(), inQuiz: v.optional(v.boolean()) }),
+  ),
 });
 
 export type Review = v.InferOutput<typeof reviewSchema>;
@@ -54,4 +56,14 @@ export function isLater(review: Review, other: Review): boolean {
 
 export function wasMissed({ lastAnswer }: Review): boolean {
   return lastAnswer?.right === false;
+}
+
+export function wasReviewedOn({ date, lastAnswer }: Review, today: CalendarDate): boolean {
+  return date === today && lastAnswer !== null && !lastAnswer.inQuiz;
+}
+
+/** A miss in the quiz counts as one in review, but takes none of the day's reviews. */
+export function missedInQuiz(review: Review, at: number, today: CalendarDate): Review {
+  if (wasMissed(review)) return review;
+  return answered(review, { at, right: false, inQuiz: !wasReviewedOn(review, today) }, today);
 }

@@ -1,3 +1,5 @@
+import { answeredOn, dueReviews } from '@learning-feed/core/review/due';
+import { rememberedByCategory } from '@learning-feed/core/review/remembered';
 import { makeCard } from '../../../../core/test/cards';
 import { answer } from '../../../test/answering';
 import { habitRig } from '../../../test/habitRig';
@@ -33,6 +35,17 @@ test('clearing Recent does not lock the quiz again', () => {
     app.replica.edit({ kind: 'recent', id, deleted: true });
 
   expect(app.quiz.getState().start()).toBe(true);
+});
+
+test("a missed article is not remembered, leads tomorrow's review and takes none of today's", () => {
+  const app = startedQuiz('2027-03-10T12:00+03:00');
+  const missed = app.quiz.getState().round.questions[3].card;
+  answer(app.quiz, true, true, true, false, true);
+
+  const reviews = app.relaunch().review.getState().reviews();
+  expect(rememberedByCategory(reviews, '2027-03-10')).toEqual([{ category: 'science', count: 4 }]);
+  expect(answeredOn(reviews, '2027-03-10')).toBe(0);
+  expect(dueReviews(reviews, '2027-03-11')[0].card).toEqual(missed);
 });
 
 test('each right answer earns 5 XP, and the attempt is stored', () => {

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { randomUuid } from '@learning-feed/core/model/random';
 import { emptyDay, quizEarnsXp, scoreQuiz, XP } from '@learning-feed/core/progress/day';
+import type { Question } from '@learning-feed/core/quiz/question';
 import { buildQuiz, QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
 import { instantSchema } from '@learning-feed/core/sync/stamp';
 import * as v from 'valibot';
@@ -35,17 +36,19 @@ export type QuizStore = StoreApi<QuizState>;
 type Needs = Pick<Stores, 'services' | 'storage' | 'replica' | 'review' | 'feed' | 'progress'>;
 
 export function createQuizStore(needs: Needs): QuizStore {
-  const { services, storage, replica, feed, progress } = needs;
+  const { services, storage, replica, review, feed, progress } = needs;
   const { clock, random } = services;
   const attempts = storage.table('quizzes', { version: 1, schema: attemptSchema });
 
   // Each answer is stored as it is given, so leaving half-way loses nothing.
-  function noteAnswer(right: boolean): void {
+  function noteAnswer({ card }: Question, right: boolean): void {
     const { attempt: before, paidDay } = store.getState();
     if (!before) return;
 
     const attempt = { ...before, answered: before.answered + 1 };
     if (right) attempt.score += 1;
+    else review.getState().noteQuizMiss(card.id);
+
     if (right && paidDay && replica.edit(scoreQuiz(emptyDay(paidDay), attempt.score)))
       attempt.xp = attempt.score * XP.correctAnswer;
 
@@ -57,7 +60,7 @@ export function createQuizStore(needs: Needs): QuizStore {
     round: null,
     attempt: null,
     paidDay: null,
-    ...roundMoves(api, services.device, (_question, right) => noteAnswer(right)),
+    ...roundMoves(api, services.device, noteAnswer),
 
     isUnlocked: () => countedReads(needs).length >= QUIZ_LENGTH,
 

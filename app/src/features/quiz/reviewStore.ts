@@ -1,8 +1,9 @@
-import { localDate } from '@learning-feed/core/model/calendar';
+import { localDate, type CalendarDate } from '@learning-feed/core/model/calendar';
 import {
   answered,
   enrol,
   isLater,
+  missedInQuiz,
   reviewSchema,
   type Review,
 } from '@learning-feed/core/review/review';
@@ -16,6 +17,7 @@ interface ReviewState {
   /** The same array until a review changes. The first call reads them all: keep it out of launch. */
   reviews(): readonly Review[];
   noteAnswer(id: string, right: boolean): void;
+  noteQuizMiss(id: string): void;
   /** Per article, the later review wins. False when they could not all be stored. */
   importReviews(reviews: readonly Review[]): boolean;
 }
@@ -29,9 +31,18 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
   const { clock } = services;
   const table = cachedTable(storage.table('reviews', { version: 1, schema: reviewSchema }));
   const keep = (review: Review): boolean => table.write(review.card.id, review);
+  const today = (): CalendarDate => device.getState().today;
 
   function publish(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  function revise(id: string, change: (review: Review) => Review): void {
+    const review = table.read(id);
+    if (!review) return;
+
+    keep(change(review));
+    publish();
   }
 
   function enrolIfCounted(id: string): void {
@@ -52,13 +63,9 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
     revision: 0,
     reviews: table.readAll,
 
-    noteAnswer(id, right) {
-      const review = table.read(id);
-      if (!review) return;
-
-      keep(answered(review, { at: clock.now(), right }, device.getState().today));
-      publish();
-    },
+    noteAnswer: (id, right) =>
+      revise(id, (review) => answered(review, { at: clock.now(), right }, today())),
+    noteQuizMiss: (id) => revise(id, (review) => missedInQuiz(review, clock.now(), today())),
 
     importReviews(reviews) {
       const whole = reviews.every(keepIfLater);
