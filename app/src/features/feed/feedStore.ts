@@ -222,10 +222,13 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     watch();
     if (settling === undefined) advance();
   });
-  // "Because you read …" must not tell one account what another has read.
+  // Neither the feed's reasons nor the quiz's options may tell one account of another's reading.
   replica.subscribe(({ source }) => {
     if (source !== 'clear') return;
     pools.removeRelated();
+    shown.clear();
+    dwell.discard();
+    profile.getState().reset();
     restart(queue.filter);
   });
   lifetime.addEventListener('abort', () => clearTimeout(settling));

@@ -146,14 +146,16 @@ test('related articles join the feed without a request, except those already rea
   );
 });
 
-test("starting fresh leaves no card that names the last account's reading", async () => {
-  const { state, swipe, replica } = openFeed();
+test("starting fresh leaves nothing that tells of the last account's reading", async () => {
+  const { state, swipe, look, learned, replica } = await spaceFan(60);
   const read = makeRecent(9000);
   replica.edit(read);
-  await swipe(1);
+  state().dismiss((await look()).card.id);
   state().offerRelated(read.card, [makeCandidate(9001), makeCandidate(9002)]);
 
   replica.clear();
 
+  expect(leaningsOf(learned().taste)).toEqual({ likes: [], dislikes: [] });
+  expect([learned().mutedTitles, state().shownCards()]).toEqual([[], []]);
   expect((await swipe(60)).map(({ reason }) => reason.kind)).not.toContain('related');
 });

@@ -4,10 +4,11 @@ import type { Storage } from '../../storage/storage';
 
 const KEPT = 100;
 
-export interface Shown {
+interface Shown {
   add(card: Card): void;
   /** The newest last. */
   cards(): Card[];
+  clear(): void;
 }
 
 /** The last cards that were on screen, in a ring of rows. */
@@ -24,5 +25,6 @@ export function createShown(storage: Storage): Shown {
     },
     cards: () =>
       Array.from({ length: KEPT }, (_, age) => ring.read(String((next + age) % KEPT)) ?? []).flat(),
+    clear: () => ring.ids().forEach(ring.remove),
   };
 }
