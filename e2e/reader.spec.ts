@@ -78,6 +78,7 @@ test("jumps and a restored position do not count as reading; the reader's own ke
   await expect.poll(() => progressOf(app)).toBeGreaterThan(0.8);
   await app.button('Contents').click();
   await app.button('Chapter 11').click();
+  await expect(article(app)).toBeFocused();
   await turnWheel(app, 40);
   await app.button('Back').click();
 

@@ -92,7 +92,11 @@ export function Reader({ opened, anchor }: Props): ReactElement {
           aside={aside}
           card={card}
           body={body}
-          onJump={goTo}
+          onJump={(block) => {
+            goTo(block);
+            // A closing sheet first gives the focus back to its button.
+            requestAnimationFrame(scroller.focus);
+          }}
           onClose={() => setAside(null)}
         />
       )}

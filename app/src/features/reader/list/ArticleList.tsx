@@ -16,8 +16,11 @@ import type { Scroller } from './scroller';
 import { Summary } from './Summary';
 import type { Rows } from './useRows';
 
-/** The list sizes its pool of views by this, and goes by measured rows from then on. */
-const LOWEST_ROW = 28;
+/**
+ * The list makes a pool of views for one screen of such rows, and goes by measured rows from then
+ * on. It draws two screens, so this is half of the lowest row.
+ */
+const ESTIMATED_ROW = 14;
 const DRAW_DISTANCE = 400;
 
 interface Props extends Omit<Rows, 'jumpTo'> {
@@ -41,10 +44,9 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
   useLayoutEffect(() => scroller.hold(), [scroller, fontSize, width, focused]);
   useEffect(() => scroller.onLayout(), [scroller, rows]);
 
-  // Where there is a keyboard, its arrows scroll whatever has the focus.
   useEffect(() => {
-    if (focused) list.current?.getScrollableNode()?.focus?.();
-  }, [focused]);
+    if (focused) scroller.focus();
+  }, [scroller, focused]);
 
   const contentOf = useCallback(
     (row: Row) => {
@@ -82,7 +84,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
       renderItem={renderRow}
       extraData={renderRow}
       recycleItems={false}
-      estimatedItemSize={LOWEST_ROW}
+      estimatedItemSize={ESTIMATED_ROW}
       drawDistance={DRAW_DISTANCE}
       showImmediately
       onScroll={scroller.onScroll}

@@ -21,6 +21,8 @@ export interface Scroller {
   hold(): void;
   /** The reader has taken over. */
   release(): void;
+  /** Where there is a keyboard, its arrows scroll whatever has the focus. */
+  focus(): void;
   onScroll(): void;
   onLayout(): void;
   onRowResized(row: { index: number }): void;
@@ -90,6 +92,7 @@ export function createScroller(see: (sight: Sight, top: Position | null) => void
 
   return {
     top: () => top,
+    focus: () => list?.getScrollableNode()?.focus?.(),
     onScroll: () => look('scroll'),
     onLayout: () => look('layout'),
 
