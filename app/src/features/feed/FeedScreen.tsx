@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../../shell/storesContext';
 import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { FeedHeader } from './FeedHeader';
@@ -10,13 +12,15 @@ export function FeedScreen(): ReactElement {
   const expected = useExpectedSize();
   const [measured, onLayout] = useSize();
   const size = measured ?? expected;
+  const hasCards = useStore(useStores().feed, ({ items }) => items.length > 0);
 
   return (
     <ThemeContext value={OVER_PICTURE}>
       <View onLayout={onLayout} style={styles.screen}>
         <FeedHeader />
-        {/* A new height makes a new pager, which opens on the same card. */}
-        <Pager key={size.height} {...size} />
+        {/* A new height makes a new pager, which opens on the same card. So do the first cards,
+            since a list sizes its pool of views by the pages that it starts with. */}
+        <Pager key={`${size.height} ${hasCards}`} {...size} />
       </View>
     </ThemeContext>
   );
