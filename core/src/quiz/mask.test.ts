@@ -35,6 +35,7 @@ it.each([
   ['Tuz Gölü', 'Tuz Gölü, sığ bir göldür.', '____, sığ bir ____.'],
   ['Şehir', 'Bir şehrin nüfusu büyüktür.', 'Bir ____ nüfusu büyüktür.'],
   ['Kara delik', 'Karadelik, yoğun bir cisimdir.', '____, yoğun bir cisimdir.'],
+  ['Celaleddin Rumi', 'Celâleddîn-i Rûmî, 13. yüzyılda yaşadı.', '____, 13. yüzyılda yaşadı.'],
 ])('masks %s in Turkish', (title, sentence, masked) => {
   expect(maskTitle(sentence, title, 'tr')).toBe(masked);
 });

@@ -109,10 +109,10 @@ export function maskTitle(sentence: string, title: string, lang: Language): stri
     ...[name, qualifier].filter(Boolean).flatMap((part) => wholeNameSpans(sentence, part)),
     ...acronymSpans(words, name, lang),
     ...titleWordSpans(words, title, lang),
-  ];
+  ].map((span) => withGivenNames(span, sentence));
 
   return joinNames(spans, sentence, title)
-    .map((span) => withQuotes(withGivenNames(span, sentence), sentence))
+    .map((span) => withQuotes(span, sentence))
     .reduceRight(
       (text, { start, end }) => text.slice(0, start) + BLANK + text.slice(end),
       sentence,
