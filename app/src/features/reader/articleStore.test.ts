@@ -101,6 +101,22 @@ describe('opened articles', () => {
     expect(site.asked).toHaveLength(2);
   });
 
+  test('an old copy stays when a full device cannot note its renewal', async () => {
+    const { services, site, launch } = phone();
+    const app = launch();
+    app.toggleSaved(makeCard(1));
+    await pass();
+
+    services.disk.full = true;
+    jest.setSystemTime(Date.now() + 8 * DAY_MS);
+    await app.open(makeCard(1));
+    await pass();
+
+    site.up = false;
+    expect(app.isReadyOffline('en:1')).toBe(true);
+    expect(await app.open(makeCard(1))).toContain('Subject 1');
+  });
+
   test('one whose file is lost is fetched again', async () => {
     const { files, launch } = phone();
     const app = launch();
@@ -179,6 +195,18 @@ describe('saved articles', () => {
     app.toggleSaved(makeCard(20_000));
     await pass();
     expect(app.isReadyOffline('en:20000')).toBe(true);
+  });
+
+  test('a new save follows at once on a download that was under way', async () => {
+    const { services, launch } = phone();
+    services.files.download = () => new Promise((done) => setTimeout(done, 2000));
+    const app = launch();
+    app.replica.mergeBackup(cards(50).map((card) => savedRow({ ...card, imageUrl: PICTURE })));
+    await pass(4000);
+
+    app.toggleSaved(makeCard(99));
+    await pass(1500);
+    expect(app.isReadyOffline('en:99')).toBe(true);
   });
 
   test('a launch reads only the saved rows that it goes on to fetch', async () => {

@@ -93,13 +93,14 @@ export function createCopies(
       return false;
     }
 
+    const isRenewal = copies.read(card.id) !== undefined;
     const copy = { card, length: html.length, storedAt: clock.now() };
     const listed =
       copies.write(card.id, copy) && titles.write(titleKey(card.lang, card.title), card.id);
 
     // Nothing would ever remove a file that no row names.
     if (listed) touch([card.id]);
-    else drop(card.id);
+    else if (!isRenewal) drop(card.id);
     return listed;
   }
 

@@ -49,6 +49,7 @@ export function createDownloads(
   let sortedKeys: string[] | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let working = false;
+  let savedMeanwhile = false;
   let failures = 0;
 
   const queue = (): string[] => (sortedKeys ??= table.ids().sort());
@@ -96,6 +97,7 @@ export function createDownloads(
 
     const { key, card } = save;
     working = true;
+    savedMeanwhile = false;
     const text = await fetchText(card);
     const outcome = text === 'done' ? await fetchPicture(key, card) : text;
     working = false;
@@ -107,7 +109,7 @@ export function createDownloads(
     failures = outcome === 'done' ? 0 : failures + 1;
 
     // A full device is tried again when the reader saves another or comes back to the app.
-    if (outcome !== 'no-room' && sortedKeys.length > 0) workIn(pause());
+    if (outcome !== 'no-room' && sortedKeys.length > 0) workIn(savedMeanwhile ? 0 : pause());
   }
 
   function pause(): number {
@@ -131,6 +133,7 @@ export function createDownloads(
     addNew(saves) {
       saves.forEach(enter);
       sortedKeys?.push(...saves.map(keyOf));
+      savedMeanwhile = true;
       workIn(0);
     },
 
