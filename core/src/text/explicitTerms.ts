@@ -27,37 +27,41 @@ export const EXPLICIT = terms(`
   sex (toy|doll|position|act|shop|club|tape|show|party|tourism|machine|manual|organ|offender)s?,
   (oral|anal|group|phone|vaginal|penetrative|casual) sex, cybersex, sexting, sexually explicit,
   sexual (intercourse|penetration|arousal|stimulation|pleasure|gratification|fetish*|fantas*),
-  sexual (act|practice|position|roleplay)s?, (human|a) sexual activity, in human sexuality,
-  av (idol|actress), toplessness, masturbat*, orgasm*, ejaculat*,
+  sexual (act|practice|position|roleplay)s?, (human|a|is|(form|type|episode) of) sexual activity,
+  in human sexuality, av (idol|actress), toplessness, upskirt*, erogenous, masturbat*, orgasm*,
+  ejaculat*, seminal fluid,
   fellatio, cunnilingus, anilingus, bukkake, gang bang, dildos?, paraphili*, (paedo|pedo)phil*,
   (necro|zoo|copro)philia*, bestiality, child sexual abuse, child molest*, serial rapist,
-  penis, penises, penile, vaginas?, vulvas?, clitor*, labia (majora|minora), foreskin, scrotum,
-  pubic hair, genital (mutilation|piercing|modification)s?, nude (photograph|model)*,
+  penis, penises, penile, vaginas?, vulvas?, clitor(is|al|id|o)*, labia (majora|minora), foreskin,
+  scrotum, pubic hair, genital (mutilation|piercing|modification)s?, nude (photograph|model)*,
 
   serial (killer|murderer), (snuff|splatter) films?, shock sites?, disembowel*, flaying,
-  (torture|execution) (method|device|technique)s?,
-  (method|form|instrument)s? of (tortur*|execution|capital punishment), suicide methods?,
+  degloving, (torture|execution) (method|device|technique)s?, suicide methods?,
+  (method|form|instrument)s? of (* ){0,2}(tortur*|capital punishment),
+  (method|form|instrument)s? of ((ritual|public|summary|extrajudicial) ){0,2}execution,
 
   erotik, erotizm~, sadomazo*, striptiz*, mastürbasyon~, orgazm~, ejakülasyon~, ereksiyon~,
   (oral|anal|grup|sanal|vajinal) seks~, seks (oyunca|pozisyon|film|kased|kaset|turizm|shop)*,
-  cinsel (birleşme|uyarılma|haz|zevk|tatmin|fantezi|fetiş|fetişizm|pozisyon|eylem|uygulama)~,
-  cinsel (ilişki pozisyon|aktivite)~, yetişkin film*,
+  cinsel (birleşme|uyarılma|uyarım|haz|zevk|tatmin|fantezi|fetiş|fetişizm|eylem|uygulama)~,
+  cinsel (ilişki )?pozisyon~, cinsel (bir )?(aktivite|etkinlik)(ler|si)?(den)?([dt]ir)?,
+  yetişkin film*, erojen,
   parafili~, pedofil*, nekrofil*, zoofili~, penis~, vajina~, vulva~, klitoris~,
   sünnet derisi~, kadın sünneti~, kasık kılı~, cinsel organ~,
 
-  seri katil(dir|di)?, (işkence|idam|infaz|intihar) (yöntem|alet|tekni|metod|biçim|şekl)*, deri yüzme~
+  seri katil(dir|di)?, deri(si)? yüzme~,
+  (işkence|idam|idam cezası|infaz|intihar) (yöntem|alet|aracı|tekni|metod|biçim|şekl|türü)*
 `);
 
 /** Terms that history, law and biology also use in passing. They count in a title, or together. */
 export const SUGGESTIVE = terms(`
   sexual (abuse|assault|violence|slavery|activity|activities), sexually (abus|assault)*, rapes?,
   raped, raping, rapists?, molest(ed|ation), incest, incestuous, prostitut*, brothels?, orgy, orgies,
-  nudity, fetishism, bondage, voyeurism, coitus, genitals?, genitalia, vaginal, testicles?, semen,
+  nudity, fetishism, bondage, voyeurism, coitus, genitals?, genitalia, vaginal, testicles?,
   anus, circumcision, castrat(ed|ion), fuck*, cunt,
   tortur(e|es|ed|ing), behead*, decapitat*, dismember*, mutilat*, impale(d|ment), cannibalism,
   (burned|burnt|boiled|buried|skinned) alive, self harm, self immolation, seppuku, putrefaction,
 
-  seks~, cinsel (ilişki|istismar|saldırı|şiddet|taciz|kölelik)~, tecavüz*, ensest~,
+  seks~, cinsel (ilişki|aktivite|istismar|saldırı|şiddet|taciz|kölelik)~, tecavüz*, ensest~,
   fuhuş~, fuhş~, fahişe*, genelev~, çıplaklık, fetişizm~, röntgencilik, genital, vajinal, anüs~,
   hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*
 `);
@@ -66,7 +70,7 @@ export const SUGGESTIVE = terms(`
 export const INNOCENT = terms(`
   (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
   (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),
-  anti (porn*|torture|rape),
+  anti (porn*|torture|rape), same sex( sexual (acts?|activit*))?, eşcinsel cinsel (aktivite|etkinli|eylem)*,
   (sexual|filial|galactic|market) cannibalism,
   meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
   işkenceye karşı, işkencenin önlenmesi~

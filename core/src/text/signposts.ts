@@ -29,16 +29,16 @@ const FIRST_SENTENCES = [
   /\b(?:may|can|could) (?:also )?refer to(?:$|:| any| several| one of| the following)/,
   /\b(?:ships|vessels|submarines) of .{0,60} (?:been named|borne the name)/,
   /^(?:this|the following|below)\b[^.]{0,25}\b(?:lists?|index)\b/,
-  /^this article concerns the period /,
+  /^this (?:article|page) (?:concerns the period|contains|shows|details) /,
   /(?:şu|aşağidaki|birden fazla) anlam(?:lar)?a gel(?:ebilir|iyor olabilir|ir:|mektedir:)/,
   /(?:kastedil\S+|ilgili|biri) olabilir:|(?:için kullanilabilir|ifade edebilir):$/,
   /birden fazla madde bulun/,
-  /^(?:bu liste|aşağida[^.]* liste|bu (?:madde|sayfa)[^.]* liste)/,
+  /^(?:bu liste|bu sayfada|aşağida[^.]* liste|bu (?:madde|sayfa)[^.]* liste)/,
 ];
 
 /** A line above a list of namesakes. */
 const LEADS = [
-  /may also refer to:/,
+  /may (?:also )?refer to:|anlamlara gelebilir:/,
   /\b(?:people|persons) with (?:the|this|that) (?:sur|given |family )?name(?: include|.{0,30}:)/,
   /(?:adli|isimli|soyadli|(?:isme|ada) sahip|(?:adi|adini|ismi) taşiyan) (?:\S+ )?(?:kişiler|yerleşim|yerler)[^.]{0,40}:/,
 ];
