@@ -33,6 +33,7 @@ export const OPENERS = wordSet(`
   Under Over Among Along Alongside Throughout Through Upon Unlike Like Despite Due Because According
   Although Though While When Where If However Today Now Once Also Often Together Prior Following
   Originally Initially Formerly Currently Previously Historically Traditionally Widely Commonly
+  Primarily Mainly Mostly Predominantly
   Born Known Built Set Based Named Made Held Led Written Formed Located Founded Created Released Owned
   Established Situated Directed Produced Developed Designed Published Considered Regarded Launched
   Voiced Opened Introduced Described Headquartered Starring Having Being Beginning Starting Nicknamed

@@ -12,6 +12,11 @@ it.each([
     'Moss is green. It is soft.',
   ],
   [
+    'the page numbers of footnotes',
+    'Moss is green.:\u200a1,\u200a16\u200a It is soft:\u200axi\u200a and damp.:20–21 Its ratio: 3:2.',
+    'Moss is green. It is soft and damp. Its ratio: 3:2.',
+  ],
+  [
     'a lost pronunciation',
     'Moss ( ( listen); plural mosses) is green () .',
     'Moss (plural mosses) is green.',

@@ -17,6 +17,8 @@ const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}](?<![\t-\r\u200c\u200d])/gu;
 const RESIDUE = [
   /\[(?<=(?:[\p{Ll}.,;)"”]{2}|\. )\[)(?:(?:\d{1,3}|[a-z]|not?e? \d+)\]\[?)+(?!\p{Ll})/gu,
   /\[(?:[a-z ]{1,30} needed|kaynak [^\]]{1,30}|[\p{Ll} ]{1,30}\?)\]/gu,
+  // A footnote's page numbers, which stand between hair spaces or right after a stop.
+  /:\u200a(?:,\u200a|[^\u200a\n]){1,40}(?:\u200a|$)|:(?<=\p{Ll}{2}[.,]:)\d[\d–-]*(?!\S)/gu,
   /ⓘ|\( ?(?:listen|dinle|help·info|yardım·bilgi) ?\)/g,
   /\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
 ];

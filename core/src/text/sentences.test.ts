@@ -12,6 +12,7 @@ const CASES = {
     'Acme Inc. is owned by Anvil Co., Ltd.|Products include rockets.',
     'Lt. Gen. Example lost Example v. The State in St. Louis.|He retired.',
     'Symphony No. 5, Op. 67, is heard in Dr. No.|Critics noticed.',
+    'He plays for Leeds A.F.C.|Primarily a winger, he scores.',
     'It sank in World War I.|Divers found it.',
     'Scurvy is a lack of vitamin C.|Sailors had it.',
     'Joan was a daughter of Edward I.|Joan married twice.',
