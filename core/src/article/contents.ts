@@ -2,7 +2,7 @@ import { flatten } from './flatten';
 import type { Block, RichText } from './model';
 import { plainText, textsOf } from './text';
 
-export interface ContentsEntry {
+interface ContentsEntry {
   /** The index of the heading's block. */
   block: number;
   level: number;

@@ -11,7 +11,7 @@ export type Refusal = 'too-large' | 'too-deep';
 export type ParseState =
   { status: 'parsing' | 'done'; article: Article } | { status: 'refused'; reason: Refusal };
 
-export interface ArticleParser {
+interface ArticleParser {
   /** Parses on for a few milliseconds of the given clock. Call it again while it is `parsing`. */
   step(now: () => number): ParseState;
 }

@@ -8,7 +8,7 @@ const DEFINITION: Record<Language, RegExp> = {
 
 const LONGEST_SUBJECT = 6;
 
-export interface Definition {
+interface Definition {
   /** The words that the hook opens with. */
   subject: string;
   predicate: string;

@@ -13,7 +13,7 @@ const FEWEST_CLUES = 3;
 const REFERS_BACK =
   /^(?:This|These|That|Those|However|But|Then|Another|Bu|Bun\S+|Ancak|Fakat|Ardından|Aynı|Böylece)[ ,]/;
 
-export interface NumberFact extends Pick<Question, 'prompt' | 'sentence'> {
+interface NumberFact extends Pick<Question, 'prompt' | 'sentence'> {
   /** The number as the article writes it. */
   answer: string;
 }

@@ -13,7 +13,7 @@ export interface Sight {
 }
 
 /** One opening of an article. */
-export interface Visit {
+interface Visit {
   /** Time with the screen focused and the app in front. */
   spentMs: number;
   /** The `spentMs` since which the body has fitted on one screen. */

@@ -5,7 +5,7 @@ import { chanceOfRecall, wasMissed, type Review } from './review';
 /** An article that is read and never reviewed falls under this in about two weeks. */
 const LEAST_CHANCE = 0.7;
 
-export interface Remembered {
+interface Remembered {
   category: Category | null;
   count: number;
 }

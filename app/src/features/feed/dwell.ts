@@ -5,7 +5,7 @@ import type { Clock } from '../../services';
 const DWELL_MS = 4000;
 const SKIP_MS = 1500;
 
-export interface Dwell {
+interface Dwell {
   /** The reader moved on, to another card or to the end of the feed. */
   turnTo(card: Card | null): void;
   /** The card went out of sight, though the reader did not pass it by. */

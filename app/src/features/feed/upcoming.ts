@@ -11,7 +11,7 @@ const KEPT = 15;
 const schema = v.array(v.object({ id: v.string(), slot: slotSchema }));
 
 /** The order of the cards that were drawn last, so that a relaunch has only those to read. */
-export interface Upcoming {
+interface Upcoming {
   keep(items: readonly Drawn[]): void;
   /** Those still unseen, since a card leaves the pools when it is shown. */
   restore(lang: Language): Drawn[];

@@ -12,7 +12,7 @@ import { createRecovery } from './recovery';
 export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty';
 
 /** Keeps the pools filled. */
-export interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
+interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
   /** Fetches a first pool for each of these categories, and nothing else. */
   warm(categories: readonly Category[], demand: Demand): void;
   meet(demand: Demand): void;
