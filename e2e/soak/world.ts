@@ -11,6 +11,11 @@ import { startDevServer } from '../../server/dev/start';
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
 const LOOPBACK = { host: '127.0.0.1', port: 0 };
+/**
+ * The rest of a longer skip only sets the date. Once Playwright's clock has been run on by 2³¹ ms
+ * in all, which is 25 days, its timers stop at the next restart.
+ */
+const LONGEST_RUN_MS = 20 * 60_000;
 
 export const TROUBLES: Behaviour[] = [
   { delayMs: 1500 },
@@ -91,7 +96,9 @@ export async function startWorld(page: Page) {
 
     async skip(ms: number) {
       skippedMs += ms;
-      await page.clock.fastForward(ms);
+      const run = Math.min(ms, LONGEST_RUN_MS);
+      if (run < ms) await page.clock.setSystemTime(now() - run);
+      await page.clock.fastForward(run);
     },
 
     async close() {
