@@ -20,6 +20,15 @@ body {
   scrollbar-width: none;
 }
 
+/* As on a phone, an icon keeps its size beside text that wraps. */
+svg {
+  flex-shrink: 0;
+}
+
+:focus-visible {
+  outline-color: light-dark(#4338ca, #a5b4fc);
+}
+
 /* An article shows that the focus has reached it, but wears no ring while the arrows scroll it. */
 .stepping :has(> [role='document']:focus-visible)::after {
   content: '';

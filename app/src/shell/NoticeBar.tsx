@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Pinned } from '../ui/Pinned';
 import { Rise } from '../ui/Rise';
-import { column, DARK, radius, space, ThemeContext } from '../ui/theme';
+import { column, DARK, OVER_PICTURE, radius, space, ThemeContext } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useStores } from './storesContext';
 
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    borderWidth: 1,
+    borderColor: OVER_PICTURE.line,
     borderRadius: radius.md,
     backgroundColor: DARK.line,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',

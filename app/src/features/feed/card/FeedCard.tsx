@@ -21,7 +21,7 @@ import { SwipeHint } from './SwipeHint';
 
 const LARGEST_EMBLEM = 220;
 /** Where large text leaves less height than this, the card does without its picture. */
-const LOWEST_PICTURE = 56;
+const LOWEST_PICTURE = 72;
 
 export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const t = useMessages();

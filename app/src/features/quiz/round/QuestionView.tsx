@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-nat
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+import { Pinned } from '../../../ui/Pinned';
 import { column, space } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
@@ -50,54 +51,63 @@ export function QuestionView({ round, question, onChoose, onNext }: Props): Reac
   }
 
   return (
-    <ScrollView
-      ref={scroller}
-      onLayout={onLayout}
-      onContentSizeChange={keepInView}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      <AppText role="heading" aria-live="polite" variant="smallLabel" tone={verdict ?? 'muted'}>
-        {status}
-      </AppText>
-      {size && (
-        <Prompt question={question} answered={answered} compact={size.height < ROOMY_HEIGHT} />
-      )}
-      <View role="group" aria-label={t.quiz.options} style={styles.options}>
-        {question.options.map((text, option) => (
-          <Option
-            key={option}
-            text={text}
-            verdict={verdictOn(option)}
-            answered={answered}
-            onPress={() => onChoose(option)}
-          />
-        ))}
-      </View>
-      <View style={styles.buttons}>
-        {verdict === 'wrong' && (
+    <View onLayout={onLayout} style={styles.question}>
+      <Pinned>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="smallLabel"
+          tone={verdict ?? 'muted'}
+          style={styles.status}
+        >
+          {status}
+        </AppText>
+      </Pinned>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={keepInView}
+        contentContainerStyle={styles.content}
+      >
+        {size && (
+          <Prompt question={question} answered={answered} compact={size.height < ROOMY_HEIGHT} />
+        )}
+        <View role="group" aria-label={t.quiz.options} style={styles.options}>
+          {question.options.map((text, option) => (
+            <Option
+              key={option}
+              text={text}
+              verdict={verdictOn(option)}
+              answered={answered}
+              onPress={() => onChoose(option)}
+            />
+          ))}
+        </View>
+        <View style={styles.buttons}>
+          {verdict === 'wrong' && (
+            <Button
+              kind="secondary"
+              icon={BookOpen}
+              label={t.quiz.reread}
+              onPress={() => openArticle(question.card)}
+              style={styles.button}
+            />
+          )}
           <Button
-            kind="secondary"
-            icon={BookOpen}
-            label={t.quiz.reread}
-            onPress={() => openArticle(question.card)}
+            label={t.common.continue}
+            disabled={!answered}
+            onPress={onNext}
             style={styles.button}
           />
-        )}
-        <Button
-          label={t.common.continue}
-          disabled={!answered}
-          onPress={onNext}
-          style={styles.button}
-        />
-      </View>
-    </ScrollView>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // On a tablet the answers stay within sight of the question.
-  scroller: { maxHeight: 800, marginVertical: 'auto' },
+  question: { flex: 1, maxHeight: 800, marginVertical: 'auto' },
+  status: { ...column, paddingHorizontal: space.xl, paddingTop: space.sm },
   content: {
     ...column,
     flexGrow: 1,

@@ -3,6 +3,7 @@ import type { Size } from '@learning-feed/core/picture/framing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../ui/theme';
+import { useRoom } from '../../../ui/useRoom';
 import { Prose } from '../text/Prose';
 import { ArticlePicture } from './ArticlePicture';
 
@@ -38,7 +39,7 @@ export function SingleFigure({ figure, room }: { figure: Figure; room: number })
   return <Captioned figure={figure} room={{ width: room, height: TALLEST }} />;
 }
 
-/** Two abreast, so that every picture and caption shows without a sideways gesture. */
+/** Two abreast where their captions fit, so that every picture shows without a sideways gesture. */
 export function Gallery({
   figures,
   room,
@@ -46,7 +47,7 @@ export function Gallery({
   figures: readonly Figure[];
   room: number;
 }): ReactElement {
-  const width = Math.floor((room - space.md) / 2);
+  const width = useRoom().narrow ? room : Math.floor((room - space.md) / 2);
 
   return (
     <View style={styles.gallery}>

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.md,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
   name: { flexShrink: 1 },
 });
