@@ -14,8 +14,13 @@ import { SaveButton } from '../../library/SaveButton';
 
 export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
   const t = useMessages();
-  const { pager, share } = useStores();
+  const { feed, notices, share } = useStores();
   const { narrow } = useRoom();
+
+  function dismiss(): void {
+    const undo = feed.getState().dismiss(card.id);
+    notices.getState().show({ text: (messages) => messages.feed.dismissed, undo });
+  }
 
   return (
     <View style={styles.actions}>
@@ -32,12 +37,7 @@ export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): R
         label={t.common.share}
         onPress={() => share.getState().open(card)}
       />
-      <IconButton
-        disc
-        icon={EyeOff}
-        label={t.feed.notInterested}
-        onPress={() => pager.getState().dismiss(card.id)}
-      />
+      <IconButton disc icon={EyeOff} label={t.feed.notInterested} onPress={dismiss} />
     </View>
   );
 }

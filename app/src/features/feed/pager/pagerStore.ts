@@ -19,16 +19,14 @@ interface PagerState extends Layout {
   /** The page at this position is now on screen. */
   turnTo(position: number): void;
   turnBy(step: number): void;
-  /** "Not interested", with its Undo. */
-  dismiss(id: string): void;
 }
 
 export type PagerStore = StoreApi<PagerState>;
 
-type Needs = Pick<Stores, 'storage' | 'notices' | 'device' | 'replica' | 'feed'>;
+type Needs = Pick<Stores, 'storage' | 'device' | 'replica' | 'feed'>;
 
 /** Lays the feed's cards out as pages, with the day's closing card among them once a day. */
-export function createPagerStore({ storage, notices, device, replica, feed }: Needs): PagerStore {
+export function createPagerStore({ storage, device, replica, feed }: Needs): PagerStore {
   const record = storage.record('closedDay', { version: 1, schema: calendarDateSchema });
   let closedDay = record.read();
   /** Until it is seen, the closing card is always the next page. Then it stays where it was met. */
@@ -79,14 +77,9 @@ export function createPagerStore({ storage, notices, device, replica, feed }: Ne
     refresh();
   }
 
-  function dismiss(id: string): void {
-    notices.getState().show({ text: (t) => t.feed.dismissed, undo: feed.getState().dismiss(id) });
-  }
-
   const store = createStore<PagerState>((_set, get) => ({
     ...layOut(),
     turnTo,
-    dismiss,
     turnBy: (step) => turnTo(get().position + step),
   }));
 
