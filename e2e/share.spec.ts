@@ -106,6 +106,20 @@ test('a link shared from the feed is copied', async ({ app, page, context }) => 
   );
 });
 
+test("a tap on a card's title opens it, and Back closes the sheet with the reader", async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.card.getByRole('heading').click();
+  await expect(app.button('Contents')).toBeVisible();
+  await app.button('Share').click();
+  await expect(preview(app)).toBeVisible();
+
+  await page.goBack();
+  await expect(preview(app)).toBeHidden();
+});
+
 test('a capture that cannot load offline says so, and works once back', async ({
   app,
   page,

@@ -93,6 +93,7 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
 });
 
 export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): ReactElement {
+  const { settings, share } = useStores();
   const { dark, background } = useTheme();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }),
@@ -101,10 +102,15 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
 
   const container = useNavigationContainerRef<Routes & TabRoutes>();
   const [onFeed, setOnFeed] = useState(false);
-  const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
   const statusBarStyle = dark || onFeed ? 'light' : 'dark';
 
-  const onboarded = useStore(useStores().settings, (state) => state.onboarded);
+  function noteScreen(): void {
+    setOnFeed(container.getCurrentRoute()?.name === 'Feed');
+    // The sheet lies over every screen, and a browser's Back takes away the one that opened it.
+    share.getState().close();
+  }
+
+  const onboarded = useStore(settings, (state) => state.onboarded);
   const tabsMounted = useDeferredValue(onboarded);
 
   return (

@@ -36,7 +36,8 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const loaded = loadedUrl === card.imageUrl;
   const { Icon } = categoryLook(card.category);
   const open = (): void => openArticle(card);
-  const onTapPicture = useSingleTap(open);
+  // The picture and the text open it too. The keyboard and screen readers have the Open button.
+  const opensOnTap = { onPress: useSingleTap(open), accessible: false, tabIndex: -1 } as const;
 
   return (
     <Pinned>
@@ -52,12 +53,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
               style={styles.emblem}
             />
           )}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onTapPicture}
-            style={StyleSheet.absoluteFill}
-          />
+          <Pressable {...opensOnTap} style={StyleSheet.absoluteFill} />
           {room && (
             <CardPicture
               key={card.id}
@@ -79,21 +75,23 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
               {reasonText(reason, t)}
             </AppText>
           </View>
-          <Headline
-            title={card.title}
-            place={short ? 'shortCard' : 'card'}
-            numberOfLines={5}
-            accessibilityActions={[
-              { name: 'next', label: t.feed.next },
-              { name: 'previous', label: t.feed.previous },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              pager.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
-            }
-          />
-          <AppText variant={short ? 'small' : 'body'} numberOfLines={short ? 5 : 6}>
-            {reason.kind === 'onThisDay' ? reason.text : card.hook}
-          </AppText>
+          <Pressable {...opensOnTap} style={styles.words}>
+            <Headline
+              title={card.title}
+              place={short ? 'shortCard' : 'card'}
+              numberOfLines={5}
+              accessibilityActions={[
+                { name: 'next', label: t.feed.next },
+                { name: 'previous', label: t.feed.previous },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                pager.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
+              }
+            />
+            <AppText variant={short ? 'small' : 'body'} numberOfLines={short ? 5 : 6}>
+              {reason.kind === 'onThisDay' ? reason.text : card.hook}
+            </AppText>
+          </Pressable>
           <CardActions card={card} onOpen={open} />
           <SwipeHint cardId={card.id} />
         </View>
@@ -116,6 +114,7 @@ const styles = StyleSheet.create({
     backgroundImage: 'linear-gradient(rgba(8, 9, 12, 0), rgba(8, 9, 12, 0.5))',
   },
   text: { gap: space.sm, padding: space.xl, paddingTop: space.lg },
+  words: { gap: space.sm },
   labels: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   reason: { flex: 1, fontSize: 13 },
 });
