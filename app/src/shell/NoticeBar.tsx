@@ -35,7 +35,7 @@ export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
     <View role="status" aria-live="polite" style={[styles.place, place]}>
       {notice && (
         <ThemeContext value={DARK}>
-          <Rise style={[styles.bar, column]}>
+          <Rise style={[styles.bar, column, !notice.undo && styles.untouchable]}>
             <Pinned>
               <AppText variant="small" style={styles.text}>
                 {notice.text(t)}
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: DARK.line,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
+  untouchable: { pointerEvents: 'none' },
   text: { flex: 1, padding: space.lg },
   undo: { paddingLeft: space.xs },
 });
