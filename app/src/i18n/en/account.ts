@@ -41,7 +41,8 @@ export const account = {
     superseded_code: 'That code is from an earlier e-mail. Use the newest one.',
     expired_code: 'That code has expired or was used. Ask for a new one.',
     no_tries_left: 'Too many wrong tries. Ask for a new code.',
-    code_too_soon: 'A code went out less than a minute ago. Enter that one, or wait for a new one.',
+    code_too_soon:
+      'A code went out less than a minute ago. Enter it if it is unused, or wait for a new one.',
     too_many_codes: 'This address has had too many codes today. Try again tomorrow.',
     too_many_requests: 'Too many sign-in attempts came from this network. Try again in an hour.',
     mail_failed: "The e-mail couldn't be sent. Check the address and try again.",
@@ -86,5 +87,5 @@ export const account = {
     `The saved articles, recent reads and progress here belong to an earlier account. Nothing goes to ${address} until you choose.`,
   merge: 'Merge into this account',
   fresh: 'Start fresh',
-  freshText: 'Starting fresh removes them from this device.',
+  freshText: 'Starting fresh removes them from this device, with what the feed has learned.',
 };

@@ -40,7 +40,8 @@ export const account: Messages['account'] = {
     superseded_code: 'Bu kod eski bir e-postaya ait. En son geleni kullan.',
     expired_code: 'Bu kod kullanılmış ya da süresi dolmuş. Yeni kod iste.',
     no_tries_left: 'Deneme hakkın kalmadı. Yeni kod iste.',
-    code_too_soon: 'Az önce bir kod gönderdik. Onu gir ya da yenisi için bir dakika bekle.',
+    code_too_soon:
+      'Az önce bir kod gönderdik. Kullanmadıysan onu gir; kullandıysan yenisi için bir dakika bekle.',
     too_many_codes: 'Bu adrese bugün çok fazla kod gönderildi. Yarın yeniden dene.',
     too_many_requests: 'Bu ağdan çok fazla giriş denemesi yapıldı. Bir saat sonra yeniden dene.',
     mail_failed: 'E-posta gönderilemedi. Adresi kontrol edip yeniden dene.',
@@ -85,5 +86,5 @@ export const account: Messages['account'] = {
     `Bu cihazda kayıtlı maddeler, son okunanlar ve ilerleme önceki bir hesaba ait. Sen seçene kadar ${address} hesabına hiçbir şey gönderilmez.`,
   merge: 'Bu hesapla birleştir',
   fresh: 'Sıfırdan başla',
-  freshText: 'Sıfırdan başlarsan bunlar bu cihazdan silinir.',
+  freshText: 'Sıfırdan başlarsan bunlar ve akışın öğrendikleri bu cihazdan silinir.',
 };
