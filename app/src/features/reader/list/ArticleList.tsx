@@ -16,11 +16,8 @@ import type { Scroller } from './scroller';
 import { Summary } from './Summary';
 import type { Rows } from './useRows';
 
-/**
- * The list makes a pool of views for one screen of such rows, and goes by measured rows from then
- * on. It draws two screens, so this is half of the lowest row.
- */
-const ESTIMATED_ROW = 14;
+/** The list sizes its pool of views by this, and goes by measured rows from then on. */
+const LOWEST_ROW = 28;
 const DRAW_DISTANCE = 400;
 
 interface Props extends Omit<Rows, 'jumpTo'> {
@@ -84,7 +81,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
       renderItem={renderRow}
       extraData={renderRow}
       recycleItems={false}
-      estimatedItemSize={ESTIMATED_ROW}
+      estimatedItemSize={LOWEST_ROW}
       drawDistance={DRAW_DISTANCE}
       showImmediately
       onScroll={scroller.onScroll}
