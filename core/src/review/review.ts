@@ -62,8 +62,11 @@ export function wasReviewedOn({ date, lastAnswer }: Review, today: CalendarDate)
   return date === today && lastAnswer !== null && !lastAnswer.inQuiz;
 }
 
-/** A miss in the quiz counts as one in review, but takes none of the day's reviews. */
+/** A miss in the quiz counts as one in review, but neither takes nor puts off a review of the day. */
 export function missedInQuiz(review: Review, at: number, today: CalendarDate): Review {
   if (wasMissed(review)) return review;
-  return answered(review, { at, right: false, inQuiz: !wasReviewedOn(review, today) }, today);
+
+  const miss = { at, right: false, inQuiz: !wasReviewedOn(review, today) };
+  const isDue = daysSince(review, today) >= intervalOf(review);
+  return isDue ? { ...review, lastAnswer: miss } : answered(review, miss, today);
 }

@@ -48,6 +48,15 @@ test("a missed article is not remembered, leads tomorrow's review and takes none
   expect(dueReviews(reviews, '2027-03-11')[0].card).toEqual(missed);
 });
 
+test('a missed article that was due for review stays due', () => {
+  const app = startedQuiz('2027-03-10T12:00+03:00');
+  app.resumeAt('2027-03-11T12:00+03:00');
+  app.quiz.getState().start();
+  answer(app.quiz, false, false, false, false, false);
+
+  expect(dueReviews(app.review.getState().reviews(), '2027-03-11')).toHaveLength(5);
+});
+
 test('each right answer earns 5 XP, and the attempt is stored', () => {
   const app = startedQuiz();
   answer(app.quiz, true, false, true, true, false);
