@@ -164,6 +164,8 @@ test('a link is previewed, saved and opened by keyboard, and is one article unde
 });
 
 test('a body that fits on one screen counts after ten seconds', async ({ app, page }) => {
+  // The fake clock starts in 1970 for an instant, and an open article would count the years as read.
+  await page.goto('about:blank');
   await page.clock.install();
   await app.launch();
   await openBySearch(app, 'Millpond');
