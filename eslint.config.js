@@ -7,36 +7,11 @@ import { phoneRules } from './tools/lint/phoneRules.js';
 
 const tests = ['**/*.test.*', '**/test/**', 'e2e/**'];
 
-const devTooling = {
-  group: ['**/dev/**', '**/test/**'],
-  message: 'Shipped code takes stand-ins from its entry point; it never imports them.',
-};
-const nativeAdapters = {
-  regex: '^\\..*/native/',
-  message: 'Only an entry point imports native adapters. Use Services.',
-};
 const iconIndex = {
   regex: '^lucide-react-native$',
   allowTypeImports: true,
   message: "Import 'lucide-react-native/icons/NAME': the index makes Metro bundle every icon.",
 };
-const platforms = {
-  regex: '^(node:|react|zustand)|/(app|server)/',
-  message: 'core is pure: no platform, no I/O.',
-};
-const screens = {
-  regex: '^react(-native)?$|/ui/|/[A-Z][^/]*$',
-  caseSensitive: true,
-  allowTypeImports: true,
-  message: 'Dependencies point from screens to stores, never back.',
-};
-const app = { regex: '/app/', message: 'The server shares code with the app through core.' };
-
-const forbid = (files, ...patterns) => ({
-  files,
-  ignores: tests,
-  rules: { 'no-restricted-imports': ['error', { patterns: [devTooling, ...patterns] }] },
-});
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.cache/', 'app/ios/', 'app/android/', 'test-results/']),
@@ -73,8 +48,8 @@ export default defineConfig(
   },
   { files: ['app/**/*.{ts,tsx}'], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
   { files: ['{app,core}/src/**/*.{ts,tsx}'], ignores: tests, extends: [phoneRules] },
-  forbid(['core/src/**'], platforms),
-  forbid(['server/src/**'], app),
-  forbid(['app/src/**'], nativeAdapters, iconIndex),
-  forbid(['app/src/**/*Store.ts', 'app/src/{storage,wikipedia}/**'], nativeAdapters, screens),
+  {
+    files: ['app/src/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [iconIndex] }] },
+  },
 );

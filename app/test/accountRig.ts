@@ -1,11 +1,11 @@
 import { makeCard } from '../../core/test/cards';
-import { createAccount } from '../src/features/account/account';
-import { createSettingsStore } from '../src/features/settings/settingsStore';
-import type { Services } from '../src/services';
-import { createDeviceStore } from '../src/shell/deviceStore';
-import { createNoticeStore } from '../src/shell/noticeStore';
+import { createDeviceStore } from '../src/platform/deviceStore';
+import type { Services } from '../src/platform/services';
 import { createReplica } from '../src/storage/replica';
 import { createStorage } from '../src/storage/storage';
+import { createAccount } from '../src/stores/account/account';
+import { createNoticeStore } from '../src/stores/notices/noticeStore';
+import { createSettingsStore } from '../src/stores/settings/settingsStore';
 import { fakeServices } from './fakeServices';
 
 export const ADDRESS = 'reader@example.com';

@@ -1,5 +1,5 @@
 import { seededRandom } from '../../core/test/random';
-import type { Services } from '../src/services';
+import type { Services } from '../src/platform/services';
 import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
 import { memoryDisk, memoryFiles, memorySecret } from './memory';
 
@@ -42,6 +42,12 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       shareLink: async () => 'shared',
     },
     documents: { save: async () => true, pick: async () => null },
+    renderer: {
+      typefaces: { serif: 'serif', monospace: 'monospace' },
+      linesGrow: false,
+      nativeDriver: true,
+      listUnderKeyboard: {},
+    },
     WebPage: () => null,
     PagerInput: null,
     ...overrides,

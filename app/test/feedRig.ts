@@ -1,12 +1,12 @@
 import type { Settings } from '@learning-feed/core/model/settings';
 import { createStore, type ExtractState } from 'zustand/vanilla';
 import { seededRandom } from '../../core/test/random';
-import { createFeedStore, type FeedStore } from '../src/features/feed/feedStore';
-import { createProfileStore, type ProfileStore } from '../src/features/feed/profileStore';
-import type { SettingsStore } from '../src/features/settings/settingsStore';
-import type { DeviceStore } from '../src/shell/deviceStore';
+import type { DeviceStore } from '../src/platform/deviceStore';
 import { createReplica, type Replica } from '../src/storage/replica';
 import { createStorage } from '../src/storage/storage';
+import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
+import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
+import type { SettingsStore } from '../src/stores/settings/settingsStore';
 import type { ContentSource } from '../src/wikipedia/contentSource';
 import { memoryDisk } from './memory';
 

@@ -1,5 +1,5 @@
-import { launchApp } from '../src/launch';
-import type { Services } from '../src/services';
+import type { Services } from '../src/platform/services';
+import { launchApp } from '../src/stores/launch';
 import { fakeServices } from './fakeServices';
 
 const launches: ReturnType<typeof launchApp>[] = [];

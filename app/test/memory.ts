@@ -1,4 +1,4 @@
-import type { FileStore, KeyValueStore, SecretStore } from '../src/services';
+import type { FileStore, KeyValueStore, SecretStore } from '../src/platform/services';
 
 /** Key-value stores in memory. While `full` is set, every write fails. */
 export function memoryDisk() {

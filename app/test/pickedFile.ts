@@ -1,4 +1,4 @@
-import type { PickedDocument } from '../src/services';
+import type { PickedDocument } from '../src/platform/services';
 
 export const pickedFile = (text: string): PickedDocument => ({
   bytes: text.length,

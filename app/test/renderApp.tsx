@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../src/App';
+import { App } from '../src/shell/App';
 import { launchForTest } from './launch';
 
 /** Jest lays nothing out, so this gives every view that asks for its size the same one. */

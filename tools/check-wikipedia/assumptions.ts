@@ -7,7 +7,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { classify, FEED_TOPICS } from '@learning-feed/core/model/topic';
 import { PICTURE_WIDTHS, resized } from '@learning-feed/core/picture/thumbnail';
 import { isFit } from '@learning-feed/core/text/fit';
-import type { WikipediaAddress } from '../../app/src/services';
+import type { WikipediaAddress } from '../../app/src/platform/services';
 import type { ContentSource } from '../../app/src/wikipedia/contentSource';
 import { isWikipediaImage } from '../../app/src/wikipedia/images';
 

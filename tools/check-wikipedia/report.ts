@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { createStore } from 'zustand/vanilla';
-import type { WikipediaAddress } from '../../app/src/services';
-import { systemClock } from '../../app/src/shell/systemClock';
+import type { WikipediaAddress } from '../../app/src/platform/services';
+import { systemClock } from '../../app/src/platform/systemClock';
 import { createWikipedia } from '../../app/src/wikipedia/client';
 import { assumptions, type Finding } from './assumptions';
 

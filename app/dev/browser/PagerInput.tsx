@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type SyntheticEvent,
 } from 'react';
-import type { PagerInputProps } from '../../src/services';
+import type { PagerInputProps } from '../../src/platform/services';
 import { createWheelReader } from './wheelGesture';
 
 const KEYS: Record<string, number> = { ArrowDown: 1, PageDown: 1, ' ': 1, ArrowUp: -1, PageUp: -1 };

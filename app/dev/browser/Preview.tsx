@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { App } from '../../src/App';
-import type { Launch } from '../../src/launch';
+import { App } from '../../src/shell/App';
+import type { Launch } from '../../src/stores/launch';
 import { linking } from './linking';
 
 const SAMPLE_LABEL = { en: 'Sample content', tr: 'Örnek içerik' };

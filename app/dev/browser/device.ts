@@ -1,4 +1,4 @@
-import type { Device, Unsubscribe } from '../../src/services';
+import type { Device, Unsubscribe } from '../../src/platform/services';
 
 function listen(target: EventTarget, events: string[], listener: () => void): Unsubscribe {
   const listening = new AbortController();

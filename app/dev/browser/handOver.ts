@@ -1,4 +1,4 @@
-import type { Documents, ShareOutcome, Sharing } from '../../src/services';
+import type { Documents, ShareOutcome, Sharing } from '../../src/platform/services';
 
 /** Long enough for a download to have started. */
 const RELEASE_MS = 60_000;

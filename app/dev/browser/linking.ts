@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import type { Routes } from '../../src/shell/routes';
+import type { Routes } from '../../src/ui/routes';
 
 /** Gives each screen an address, so that the browser's Back and Reload work. */
 export const linking: LinkingOptions<Routes> = {

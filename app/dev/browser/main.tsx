@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { launchApp } from '../../src/launch';
+import { launchApp } from '../../src/stores/launch';
 import type { DevSettings } from '../devSettings';
 import { keepKeyboardFocus } from './keyboardFocus';
 import { Preview } from './Preview';

@@ -1,5 +1,5 @@
-import { systemClock } from '../../src/shell/systemClock';
-import type { Services } from '../../src/services';
+import type { Services } from '../../src/platform/services';
+import { systemClock } from '../../src/platform/systemClock';
 import { onSite } from '../../src/wikipedia/address';
 import type { DevSettings } from '../devSettings';
 import { device } from './device';
@@ -26,6 +26,12 @@ export function browserServices({
     device,
     sharing,
     documents,
+    renderer: {
+      typefaces: { serif: 'Georgia, "Noto Serif", serif', monospace: 'monospace' },
+      linesGrow: true,
+      nativeDriver: false,
+      listUnderKeyboard: {},
+    },
     PagerInput,
     WebPage: ({ url, title, onLoad }) => (
       <iframe

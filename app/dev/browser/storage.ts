@@ -1,5 +1,5 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
-import type { FileStore, KeyValueStore, SecretStore } from '../../src/services';
+import type { FileStore, KeyValueStore, SecretStore } from '../../src/platform/services';
 
 export function localStore(prefix: string): KeyValueStore {
   return {

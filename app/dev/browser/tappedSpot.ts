@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/shell/doubleTap';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/platform/doubleTap';
 
 /**
  * A touch on the button that another has just brought under the finger counts as a double tap.

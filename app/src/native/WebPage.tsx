@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { Networking } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { WebPageProps } from '../services';
-import { useOpenUrl } from '../shell/useOpenUrl';
+import type { WebPageProps } from '../platform/services';
+import { useOpenUrl } from '../ui/useOpenUrl';
 
 const WIKIPEDIA = /^https:\/\/([a-z-]+\.)+wikipedia\.org\//;
 

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
-import type { Device, Unsubscribe } from '../services';
+import type { Device, Unsubscribe } from '../platform/services';
 
 const HAPTICS = {
   tap: 'impactLight',

@@ -1,5 +1,5 @@
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
-import type { Documents } from '../services';
+import type { Documents } from '../platform/services';
 import { outgoingPath, readText, removePath, writeText } from './disk';
 
 function noneIfCancelled(error: unknown): [] {

@@ -1,5 +1,5 @@
 import { downloadFile, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
-import type { FileStore } from '../services';
+import type { FileStore } from '../platform/services';
 import { readText, removePath, writeText } from './disk';
 
 async function download(

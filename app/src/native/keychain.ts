@@ -7,7 +7,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { SecretStore } from '../services';
+import type { SecretStore } from '../platform/services';
 
 /** Android can lose a key for good, and only a new sign-in helps. Other failures pass. */
 function noneIfKeyIsLost(error: { code?: string }): false {

@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import type { KeyValueStore } from '../services';
+import type { KeyValueStore } from '../platform/services';
 
 export function mmkvStore(id: string): KeyValueStore {
   // By default, one failed checksum makes MMKV discard the whole store.

@@ -2,9 +2,9 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Appearance, AppRegistry } from 'react-native';
 import { useStore } from 'zustand';
 import { name } from '../../app.json';
-import { App } from '../App';
-import { launchApp } from '../launch';
-import type { Services } from '../services';
+import type { Services } from '../platform/services';
+import { App } from '../shell/App';
+import { launchApp } from '../stores/launch';
 
 export function registerApp(services: Services): void {
   const launch = launchApp(services);

@@ -1,12 +1,13 @@
 import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
-import type { Services, WikipediaAddress } from '../services';
-import { systemClock } from '../shell/systemClock';
+import type { Services, WikipediaAddress } from '../platform/services';
+import { systemClock } from '../platform/systemClock';
 import { onSite } from '../wikipedia/address';
 import { phoneDevice } from './device';
 import { documents } from './documents';
 import { folderFiles } from './files';
 import { keychainSecret } from './keychain';
 import { mmkvStore } from './mmkv';
+import { renderer } from './renderer';
 import { sharing } from './sharing';
 import { WebPage } from './WebPage';
 
@@ -42,6 +43,7 @@ export function phoneServices({
     device: phoneDevice(),
     sharing,
     documents,
+    renderer,
     WebPage: (props) => <WebPage {...props} url={onSite(site, props.url)} />,
     PagerInput: null,
   };

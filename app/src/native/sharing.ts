@@ -2,7 +2,7 @@ import { moveFile } from '@dr.pogodin/react-native-fs';
 import { PixelRatio, Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
-import type { ShareOutcome, Sharing } from '../services';
+import type { ShareOutcome, Sharing } from '../platform/services';
 import { outgoingPath } from './disk';
 
 async function openSheet(options: ShareOptions): Promise<ShareOutcome> {

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useMessages } from '../i18n/useMessages';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { useStores } from './storesContext';
+import { useStores } from '../ui/storesContext';
+import { useMessages } from '../ui/useMessages';
 
 export function CrashScreen(): ReactElement {
   const t = useMessages();

@@ -9,28 +9,27 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
-import { AccountDialogs } from '../features/account/AccountDialogs';
-import { SignInScreen } from '../features/account/SignInScreen';
-import { FeedScreen } from '../features/feed/FeedScreen';
-import { FirstCard } from '../features/feed/FirstCard';
-import { LibraryScreen } from '../features/library/LibraryScreen';
-import { AccountOfferScreen } from '../features/onboarding/AccountOfferScreen';
-import { InterestsScreen } from '../features/onboarding/InterestsScreen';
-import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
-import { ProgressScreen } from '../features/progress/ProgressScreen';
-import { QuizScreen } from '../features/quiz/QuizScreen';
-import { ReviewScreen } from '../features/quiz/ReviewScreen';
-import { OriginalScreen } from '../features/reader/OriginalScreen';
-import { ReaderScreen } from '../features/reader/ReaderScreen';
-import { SearchScreen } from '../features/search/SearchScreen';
-import { AboutScreen } from '../features/settings/about/AboutScreen';
-import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { TasteScreen } from '../features/settings/taste/TasteScreen';
-import { ShareSheet } from '../features/share/ShareSheet';
+import { AccountDialogs } from '../screens/account/AccountDialogs';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { FirstCard } from '../screens/feed/FirstCard';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { AccountOfferScreen } from '../screens/onboarding/AccountOfferScreen';
+import { InterestsScreen } from '../screens/onboarding/InterestsScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { QuizScreen } from '../screens/quiz/QuizScreen';
+import { ReviewScreen } from '../screens/quiz/ReviewScreen';
+import { OriginalScreen } from '../screens/reader/OriginalScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/about/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TasteScreen } from '../screens/settings/taste/TasteScreen';
+import type { Routes, TabRoutes } from '../ui/routes';
+import { useStores } from '../ui/storesContext';
 import { useTheme } from '../ui/theme';
 import { NoticeBar } from './NoticeBar';
-import type { Routes, TabRoutes } from './routes';
-import { useStores } from './storesContext';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -93,7 +92,7 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
 });
 
 export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): ReactElement {
-  const { settings, share } = useStores();
+  const { settings } = useStores();
   const { dark, background } = useTheme();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }),
@@ -103,12 +102,7 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
   const container = useNavigationContainerRef<Routes & TabRoutes>();
   const [onFeed, setOnFeed] = useState(false);
   const statusBarStyle = dark || onFeed ? 'light' : 'dark';
-
-  function noteScreen(): void {
-    setOnFeed(container.getCurrentRoute()?.name === 'Feed');
-    // The sheet lies over every screen, and a browser's Back takes away the one that opened it.
-    share.getState().close();
-  }
+  const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
 
   const onboarded = useStore(settings, (state) => state.onboarded);
   const tabsMounted = useDeferredValue(onboarded);
@@ -126,7 +120,6 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
       <StatusBar barStyle={`${statusBarStyle}-content`} />
       <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
       {onboarded && !tabsMounted && <FirstCard />}
-      <ShareSheet />
       <AccountDialogs />
       <NoticeBar atTop={onFeed} />
     </NavigationContainer>

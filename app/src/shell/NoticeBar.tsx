@@ -2,14 +2,14 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Pinned } from '../ui/Pinned';
 import { Rise } from '../ui/Rise';
+import { useStores } from '../ui/storesContext';
 import { column, DARK, OVER_PICTURE, radius, space, ThemeContext } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { useStores } from './storesContext';
+import { useMessages } from '../ui/useMessages';
 
 const SHOWN_MS = 6000;
 /** Clears the feed's filter row above, or the tab bar below. */

@@ -6,13 +6,11 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from '../ui/AppText';
-import { column, DARK, OVER_PICTURE, space, useTheme } from '../ui/theme';
+import type { TabRoutes } from '../ui/routes';
+import { column, DARK, OVER_PICTURE, space, TAB_BAR_HEIGHT, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import type { TabRoutes } from './routes';
-
-export const TAB_BAR_HEIGHT = 58;
+import { useMessages } from '../ui/useMessages';
 
 const ICONS = { Feed: Layers, Search, Library: Bookmark, Progress: Flame, Settings };
 const UNDER_FEED = { ...DARK, surface: OVER_PICTURE.background, accent: OVER_PICTURE.accent };

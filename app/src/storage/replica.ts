@@ -11,7 +11,7 @@ import {
 } from '@learning-feed/core/sync/rows';
 import { nextStamp } from '@learning-feed/core/sync/stamp';
 import { restamped } from '@learning-feed/core/sync/wrongClock';
-import type { Services, Unsubscribe } from '../services';
+import type { Services, Unsubscribe } from '../platform/services';
 import { createReplicaLedger, highestStamp, listOfUnsent } from './replicaLedger';
 import { createReplicaTable, type Entry, type Mark, type ReplicaTable } from './replicaTable';
 import type { Storage } from './storage';

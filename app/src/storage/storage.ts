@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { KeyValueStore, Services } from '../services';
+import type { KeyValueStore, Services } from '../platform/services';
 
 /** `records` holds the single records; `unreadable` holds whatever failed validation. */
 const STORES = [

@@ -1,11 +1,11 @@
 import type { Category } from '@learning-feed/core/model/category';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { categoryLook } from './categoryLook';
 import { Meter } from './Meter';
 import { space, useTheme } from './theme';
+import { useMessages } from './useMessages';
 
 interface Props {
   category: Category | null;

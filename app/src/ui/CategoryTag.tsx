@@ -1,10 +1,10 @@
 import type { Category } from '@learning-feed/core/model/category';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { categoryLook } from './categoryLook';
 import { OVER_PICTURE, radius, space } from './theme';
+import { useMessages } from './useMessages';
 
 export function CategoryTag({ category }: { category: Category }): ReactElement {
   const t = useMessages();

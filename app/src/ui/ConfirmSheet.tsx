@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { useMessages } from './useMessages';
 
 interface Props {
   title: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
+import { useMessages } from './useMessages';
 
 /** Holds skeletons, which a screen reader meets as one "Loading". */
 export function Loading(props: Pick<ViewProps, 'style' | 'children'>): ReactElement {

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, useAnimatedValue, type StyleProp, type ViewStyle } from 'react-native';
-import { NATIVE_DRIVER } from './theme';
+import { useStores } from './storesContext';
 import { useReducedMotion } from './useReducedMotion';
 
 interface Props {
@@ -12,6 +12,7 @@ interface Props {
 
 /** A view that slides into place when it first appears. */
 export function Rise({ children, from = 16, style }: Props): ReactElement {
+  const { nativeDriver } = useStores().services.renderer;
   const offset = useAnimatedValue(from);
   const duration = useReducedMotion() ? 0 : 220;
 
@@ -20,11 +21,11 @@ export function Rise({ children, from = 16, style }: Props): ReactElement {
       toValue: 0,
       duration,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: NATIVE_DRIVER,
+      useNativeDriver: nativeDriver,
     });
     rise.start();
     return () => rise.stop();
-  }, [offset, duration]);
+  }, [offset, duration, nativeDriver]);
 
   return (
     <Animated.View style={[style, { transform: [{ translateY: offset }] }]}>

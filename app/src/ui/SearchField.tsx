@@ -2,10 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
 import { IconButton } from './IconButton';
 import { PINNED_FONT_SCALE } from './Pinned';
 import { radius, space, type, useTheme } from './theme';
+import { useMessages } from './useMessages';
 
 interface Props {
   label: string;

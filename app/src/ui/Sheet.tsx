@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Pinned } from './Pinned';
 import { Rise } from './Rise';
 import { column, radius, SCRIM, space, useTheme } from './theme';
+import { useMessages } from './useMessages';
 import { useSingleTap } from './useSingleTap';
 
 interface Props {

@@ -1,10 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { space } from './theme';
+import { useMessages } from './useMessages';
 
 interface Props {
   onBack(): void;

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Image, type ImageProps } from 'react-native';
 import { useStore } from 'zustand';
-import { useStores } from '../shell/storesContext';
 import { isWikipediaImage } from '../wikipedia/images';
+import { useStores } from './storesContext';
 
 type Props = Omit<ImageProps, 'source' | 'onError'> & {
   url: string | null;

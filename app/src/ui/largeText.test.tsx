@@ -1,19 +1,21 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
+import { launchForTest } from '../../test/launch';
 import { AppText } from './AppText';
 import { Pinned } from './Pinned';
 import { KeepInViewContext, ScreenScroller } from './ScreenScroller';
+import { StoresContext } from './storesContext';
 
 test('titles and pinned text grow less than text that scrolls', () => {
   render(
-    <>
+    <StoresContext value={launchForTest()}>
       <AppText>Scrolling</AppText>
       <Pinned>
         <AppText>Pinned</AppText>
         <AppText variant="display">Title</AppText>
       </Pinned>
-    </>,
+    </StoresContext>,
   );
 
   expect(

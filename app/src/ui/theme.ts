@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 export interface Theme {
   dark: boolean;
@@ -75,22 +75,14 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 export const radius = { sm: 10, md: 16, lg: 20, button: 26, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
+export const TAB_BAR_HEIGHT = 58;
 /** Content stops growing at this width on a tablet. */
 export const column = { width: '100%', maxWidth: 680, marginHorizontal: 'auto' } as const;
 
-export const SERIF = Platform.select({
-  ios: 'Georgia',
-  android: 'serif',
-  default: 'Georgia, "Noto Serif", serif',
-});
-
-/** react-native-web has no native animation driver, and warns when asked for it. */
-export const NATIVE_DRIVER = Platform.select({ native: true, default: false });
-
 export const type = {
-  display: { fontFamily: SERIF, fontSize: 31, lineHeight: 41, fontWeight: '700' },
-  title: { fontFamily: SERIF, fontSize: 21, lineHeight: 28, fontWeight: '700' },
-  rowTitle: { fontFamily: SERIF, fontSize: 17, lineHeight: 23, fontWeight: '700' },
+  display: { fontSize: 31, lineHeight: 41, fontWeight: '700' },
+  title: { fontSize: 21, lineHeight: 28, fontWeight: '700' },
+  rowTitle: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
   figure: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 24 },
   label: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

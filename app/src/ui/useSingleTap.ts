@@ -1,5 +1,5 @@
 import type { GestureResponderEvent } from 'react-native';
-import { useStores } from '../shell/storesContext';
+import { useStores } from './storesContext';
 
 /** Drops the second half of a double tap, also when the first half was on another control. */
 export function useSingleTap(onPress: () => void): (event?: GestureResponderEvent) => void {

@@ -1,4 +1,4 @@
-import type { WikipediaAddress } from '../services';
+import type { WikipediaAddress } from '../platform/services';
 
 export const LIVE_WIKIPEDIA = {
   site: 'https://{lang}.wikipedia.org',
@@ -11,8 +11,3 @@ export function onSite(site: string, url: string): string {
     site.replace('{lang}', lang),
   );
 }
-
-export const TEXT_LICENCE = {
-  name: 'CC BY-SA 4.0',
-  url: 'https://creativecommons.org/licenses/by-sa/4.0/',
-} as const;

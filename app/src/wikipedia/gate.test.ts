@@ -1,5 +1,5 @@
 import { fakeServices } from '../../test/fakeServices';
-import { createDeviceStore } from '../shell/deviceStore';
+import { createDeviceStore } from '../platform/deviceStore';
 import { createWikipedia } from './client';
 
 const NO_HITS = '{"batchcomplete":true}';

@@ -1,7 +1,6 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
-import type { Services } from '../services';
-import { hasReconnected } from '../shell/deviceStore';
-import type { Stores } from '../stores';
+import { hasReconnected, type DeviceStore } from '../platform/deviceStore';
+import type { Services } from '../platform/services';
 import { ContentError, isFault, type Ask } from './contentSource';
 
 const AT_ONCE = 3;
@@ -18,7 +17,9 @@ export class RateLimit extends ContentError {
   }
 }
 
-export interface ClientNeeds extends Pick<Stores, 'device' | 'lifetime'> {
+export interface ClientNeeds {
+  device: DeviceStore;
+  lifetime: AbortSignal;
   services: Pick<Services, 'wikipedia' | 'fetch' | 'clock' | 'random'>;
 }
 

@@ -1,4 +1,4 @@
-import { withTimeLimit } from '../shell/timeLimit';
+import { withTimeLimit } from '../platform/timeLimit';
 import { ContentError } from './contentSource';
 import { RateLimit, type ClientNeeds } from './gate';
 

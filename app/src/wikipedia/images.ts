@@ -1,4 +1,4 @@
-import type { WikipediaAddress } from '../services';
+import type { WikipediaAddress } from '../platform/services';
 
 const FILE_PATH = /\/wikipedia\/([\w-]+)\/(?:thumb\/)?[\da-f]\/[\da-f]{2}\/([^/?#]+)/;
 

@@ -1,15 +1,19 @@
+import type { Language } from '@learning-feed/core/model/language';
 import { QueryClient } from '@tanstack/react-query';
-import { isBack } from '../shell/deviceStore';
-import type { Stores } from '../stores';
+import { isBack, type DeviceStore } from '../platform/deviceStore';
 import { isFault } from './contentSource';
 
 const FRESH_MS = 10 * 60_000;
 
+interface Needs {
+  device: DeviceStore;
+  lifetime: AbortSignal;
+}
+
+export const cardKey = (lang: Language, title: string): string[] => ['card', lang, title];
+
 /** Caches what the reader and search fetch, and asks again for what failed once the device is back. */
-export function createQueries({
-  device,
-  lifetime,
-}: Pick<Stores, 'device' | 'lifetime'>): QueryClient {
+export function createQueries({ device, lifetime }: Needs): QueryClient {
   const queries = new QueryClient({
     defaultOptions: {
       queries: {

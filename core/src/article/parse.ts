@@ -2,6 +2,7 @@ import { decodeHTML } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { Draft, type Page } from './html/draft';
 import type { ElementReader } from './html/element';
+import { Rulebook } from './html/rulebook';
 import { Scope } from './html/scope';
 import { ARTICLE_LIMITS } from './limits';
 import type { Article } from './model';
@@ -64,7 +65,7 @@ export function createArticleParser(html: string, page: Page): ArticleParser {
   let position = 0;
 
   const draft = new Draft(page);
-  const stream = streamTo(Scope.root(draft), () => {
+  const stream = streamTo(Scope.root(draft, new Rulebook()), () => {
     refusal = 'too-deep';
   });
 

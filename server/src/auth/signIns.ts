@@ -1,11 +1,11 @@
 import type { Tokens } from '@learning-feed/core/account/api';
 import { DAY_MS } from '@learning-feed/core/model/calendar';
+import { memoized } from '@learning-feed/core/model/memoized';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
-import { prepared } from '../db/prepared';
 import { sha256 } from './keys';
 import { revoke } from './revocations';
 import { issueTokens, readAccessToken, readRefreshToken } from './tokens';
@@ -78,7 +78,7 @@ export async function refreshSignIn(context: Context, token: string): Promise<To
   throw notSignedIn();
 }
 
-const findSignIn = prepared(({ db, tables: { refreshToken } }) =>
+const findSignIn = memoized(({ db, tables: { refreshToken } }: Connection) =>
   db
     .select({ userId: refreshToken.userId })
     .from(refreshToken)

@@ -3,7 +3,10 @@ import type * as schema from './postgresSchema';
 
 export type Tables = typeof schema;
 
-/** Typed for PostgreSQL. Queries keep to what SQLite understands too, and the tests run on both. */
+/**
+ * Typed for PostgreSQL. Queries keep to what SQLite understands too, and the tests run on both.
+ * Building a query costs more than running it, so the busy routes memoize theirs by connection.
+ */
 export interface Connection {
   db: Pick<NodePgDatabase, 'select' | 'insert' | 'update' | 'delete'>;
   tables: Tables;

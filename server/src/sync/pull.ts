@@ -1,10 +1,10 @@
+import { memoized } from '@learning-feed/core/model/memoized';
 import { SYNC_LIMITS, type PullReply } from '@learning-feed/core/sync/protocol';
 import { eq, sql } from 'drizzle-orm';
 import { ApiError } from '../apiError';
 import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
-import { prepared } from '../db/prepared';
 import { rowTables, type Revised } from './rowTables';
 
 interface Cursor {
@@ -28,7 +28,7 @@ function readCursor(since: string, head: Cursor): number {
   return Number(revision);
 }
 
-const findHead = prepared(({ db, tables: { users, epoch } }) =>
+const findHead = memoized(({ db, tables: { users, epoch } }: Connection) =>
   db
     .select({ epoch: epoch.value, revision: users.revision })
     .from(users)

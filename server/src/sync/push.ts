@@ -1,3 +1,4 @@
+import { memoized } from '@learning-feed/core/model/memoized';
 import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS, type PushReply, type Refusal } from '@learning-feed/core/sync/protocol';
 import { blankIds, keepsIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
@@ -8,7 +9,6 @@ import * as v from 'valibot';
 import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
-import { prepared } from '../db/prepared';
 import { rowTables } from './rowTables';
 
 interface Change {
@@ -18,7 +18,7 @@ interface Change {
 
 const keyOf = ({ kind, id }: Row): string => `${kind} ${id}`;
 
-const statements = prepared(({ db, tables: { users, recent } }) => {
+const statements = memoized(({ db, tables: { users, recent } }: Connection) => {
   const userId = sql.placeholder('userId');
   // Ranked as `beyondRecentCap` ranks them on a device, without fetching every row at every push.
   const beyondCap = db

@@ -1,3 +1,4 @@
+import { memoized } from '@learning-feed/core/model/memoized';
 import {
   dayRowSchema,
   recentRowSchema,
@@ -9,7 +10,6 @@ import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import * as v from 'valibot';
 import type { Connection, Tables } from '../db/database';
-import { prepared } from '../db/prepared';
 
 type SyncedTable = Tables['saved' | 'recent' | 'dailyStat'];
 
@@ -105,7 +105,7 @@ function rowTable(
   };
 }
 
-export const rowTables = prepared((connection): Record<RowKind, RowTable> => ({
+export const rowTables = memoized((connection: Connection): Record<RowKind, RowTable> => ({
   saved: rowTable(connection, 'saved', connection.tables.saved, savedRowSchema),
   recent: rowTable(connection, 'recent', connection.tables.recent, recentRowSchema),
   day: rowTable(connection, 'day', connection.tables.dailyStat, dayRowSchema),

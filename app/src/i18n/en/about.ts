@@ -1,4 +1,4 @@
-import { TEXT_LICENCE } from '../../wikipedia/address';
+import { TEXT_LICENCE } from '@learning-feed/core/model/licence';
 
 export const about = {
   title: 'About',

@@ -1,10 +1,10 @@
 import { anchorsOf, flatten, lengthOf, sideBySide } from '../flatten';
 import type { Block, FactBlock, Place } from '../model';
 import { plainText, textsOf } from '../text';
+import type { RowLayout, SourceCell } from './containers';
 import { captioned } from './figures';
 import type { Emit } from './flow';
 import type { Rule } from './scope';
-import type { RowLayout, SourceCell } from './tables';
 
 function box(titleOf: (blocks: Block[]) => string | null): Rule {
   return (scope) => {

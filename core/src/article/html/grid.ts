@@ -3,9 +3,9 @@ import { BLOCK_LIMITS } from '../limits';
 import type { Block, Cell, Place } from '../model';
 import { plainText } from '../text';
 import { Columns } from './columns';
+import type { RowLayout, SourceCell } from './containers';
 import { backgroundOf, positiveInteger, type Attributes } from './element';
 import type { Emit } from './flow';
-import type { RowLayout, SourceCell } from './tables';
 
 interface GridOptions {
   id: number;

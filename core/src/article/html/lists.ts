@@ -1,17 +1,7 @@
 import { BLOCK_LIMITS } from '../limits';
+import type { List, Numbering } from './containers';
 import { decoded, type Attributes } from './element';
 import type { Rule, Scope } from './scope';
-
-type Numbering = (number: number) => string;
-
-export interface List {
-  /** Set by a class on the list or around it, and passed on to the lists inside. */
-  layout: 'marked' | 'unmarked' | 'inline';
-  numbering: Numbering | null;
-  next: number;
-}
-
-export const NO_LIST: List = { layout: 'marked', numbering: null, next: 1 };
 
 const BULLETS = '•◦▪';
 const LIST_STYLE = /list-style(?:-type)?\s*:\s*([a-z-]+)/;

@@ -1,13 +1,17 @@
-import type { Attributes } from './element';
-import { HIDDEN_CLASSES } from './hidden';
+import { decoded, SKIP, type Attributes, type ElementReader } from './element';
+import { readFormula } from './formulas';
+import { HIDDEN_CLASSES, isHidden } from './hidden';
 import { direction, legendSquare, stack } from './prose';
 import { CLASS_RULES, TAG_RULES } from './rules';
-import type { Rule } from './scope';
+import { Scope, type Opener, type Rule } from './scope';
 
 type Verdict = readonly Rule[] | 'hidden';
 
 const NO_RULES: readonly Rule[] = [];
 const STYLED_SPAN = [stack, legendSquare];
+
+/** Parsoid numbers every element ("mwAQ"), and only the dropped back links lead to a mark. */
+const isLinkTarget = (id: string): boolean => !id.startsWith('mw') && !id.startsWith('cite_ref');
 
 function classVerdict(classes: string): Verdict {
   const names = classes.split(/\s+/);
@@ -17,11 +21,24 @@ function classVerdict(classes: string): Verdict {
 }
 
 /** Finds the rules of each element of one page. An element without any keeps its text. */
-export class Rulebook {
+export class Rulebook implements Opener {
   /** A page repeats a few hundred class attributes many thousands of times. */
   private readonly verdicts = new Map<string, Verdict>();
 
-  rulesFor(name: string, attributes: Attributes): Verdict {
+  open(parent: Scope, name: string, attributes: Attributes): ElementReader {
+    const rules = this.rulesFor(name, attributes);
+    if (rules === 'hidden' || isHidden(name, attributes, parent.within === 'fold')) return SKIP;
+    if (name === 'math') return readFormula(parent, attributes);
+
+    const scope = rules.length === 0 ? parent : new Scope(parent);
+    for (const rule of rules) rule(scope, attributes, name);
+
+    const { id } = attributes;
+    if (id && isLinkTarget(id)) parent.draft.addAnchor(decoded(id));
+    return scope;
+  }
+
+  private rulesFor(name: string, attributes: Attributes): Verdict {
     const ofClass = attributes.class ? this.ofClass(attributes.class) : NO_RULES;
     if (ofClass === 'hidden') return 'hidden';
 

@@ -1,19 +1,20 @@
 import type { Block, Place, TextStyle } from '../model';
+import { NO_LIST, type List, type Table } from './containers';
 import type { Draft } from './draft';
-import { decoded, SKIP, type Attributes, type ElementReader } from './element';
+import type { Attributes, ElementReader } from './element';
 import { Flow, PLAIN, type Emit, type Setting } from './flow';
-import { readFormula } from './formulas';
-import { isHidden } from './hidden';
-import { NO_LIST, type List } from './lists';
-import { Rulebook } from './rulebook';
-import type { Table } from './tables';
 
 /** What a tag or a class means. It adjusts the element's scope, which starts as its parent's. */
 export type Rule = (scope: Scope, attributes: Attributes, name: string) => void;
 
+/** Decides what reads an element that opens within a scope. */
+export interface Opener {
+  open(parent: Scope, name: string, attributes: Attributes): ElementReader;
+}
+
 interface Inheritance extends Setting {
   draft: Draft;
-  rulebook: Rulebook;
+  opener: Opener;
   flow: Flow;
   /** How many enclosing elements divert their blocks. */
   diversions: number;
@@ -35,13 +36,10 @@ const TOP: Place = {
   box: null,
 };
 
-/** Parsoid numbers every element ("mwAQ"), and only the dropped back links lead to a mark. */
-const isLinkTarget = (id: string): boolean => !id.startsWith('mw') && !id.startsWith('cite_ref');
-
 /** Reads ordinary content: all that is neither hidden nor a formula. */
 export class Scope implements ElementReader, Inheritance {
   readonly draft: Draft;
-  readonly rulebook: Rulebook;
+  readonly opener: Opener;
   flow: Flow;
   diversions: number;
   kind: Setting['kind'];
@@ -52,9 +50,9 @@ export class Scope implements ElementReader, Inheritance {
   within: Inheritance['within'];
   private closers: (() => void)[] | null = null;
 
-  private constructor(parent: Inheritance) {
+  constructor(parent: Inheritance) {
     this.draft = parent.draft;
-    this.rulebook = parent.rulebook;
+    this.opener = parent.opener;
     this.flow = parent.flow;
     this.diversions = parent.diversions;
     this.kind = parent.kind;
@@ -65,10 +63,10 @@ export class Scope implements ElementReader, Inheritance {
     this.within = parent.within;
   }
 
-  static root(draft: Draft): Scope {
+  static root(draft: Draft, opener: Opener): Scope {
     const scope = new Scope({
       draft,
-      rulebook: new Rulebook(),
+      opener,
       flow: new Flow(draft, (block) => draft.add(block)),
       diversions: 0,
       kind: 'paragraph',
@@ -84,16 +82,7 @@ export class Scope implements ElementReader, Inheritance {
   }
 
   open(name: string, attributes: Attributes): ElementReader {
-    const rules = this.rulebook.rulesFor(name, attributes);
-    if (rules === 'hidden' || isHidden(name, attributes, this.within === 'fold')) return SKIP;
-    if (name === 'math') return readFormula(this, attributes);
-
-    const scope = rules.length === 0 ? this : new Scope(this);
-    for (const rule of rules) rule(scope, attributes, name);
-
-    const { id } = attributes;
-    if (id && isLinkTarget(id)) this.draft.addAnchor(decoded(id));
-    return scope;
+    return this.opener.open(this, name, attributes);
   }
 
   text(text: string): void {

@@ -1,27 +1,8 @@
-import type { Block } from '../model';
 import { factRows } from './boxes';
-import { hasClass, type Attributes } from './element';
+import type { RowLayout, SourceCell } from './containers';
+import { hasClass } from './element';
 import { Grid } from './grid';
 import type { Rule } from './scope';
-
-/** A cell as it was written. What becomes of it depends on its row and its table. */
-export interface SourceCell {
-  header: boolean;
-  attributes: Attributes;
-  blocks: Block[];
-}
-
-/** Turns rows into blocks. */
-export interface RowLayout {
-  addRow(cells: SourceCell[], attributes: Attributes): void;
-  end?(): void;
-}
-
-export interface Table {
-  layout: RowLayout;
-  /** The cells so far of the row that is open. */
-  row: SourceCell[] | null;
-}
 
 export const table: Rule = (scope, attributes) => {
   const { draft, flow, place } = scope;

@@ -1,0 +1,60 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
+import { categoryLook } from '../../../ui/categoryLook';
+import { useStores } from '../../../ui/storesContext';
+import { LIGHT } from '../../../ui/theme';
+import { Caption } from './Caption';
+import { Emblem } from './Emblem';
+import { Illustration } from './Illustration';
+import { CARD_SIZE } from './pixels';
+import type { CreditedPicture } from './smallPrint';
+import { useCaptionFit } from './useCaptionFit';
+
+interface Props {
+  card: Card;
+  /** Null for the gradient. It stays the same for as long as the card is mounted. */
+  picture: CreditedPicture | null;
+  /** Set while a picture may yet take the gradient's place. */
+  provisional: boolean;
+}
+
+/** The image that is passed on. Its text lies on paper, never on the picture, so it always reads. */
+export function ShareCard({ card, picture, provisional }: Props): ReactElement {
+  const { noteDrawn, dropPicture } = useStores().share.getState();
+  const view = useRef<HostInstance>(null);
+  const { scale, room, onLayout } = useCaptionFit();
+  const [loaded, setLoaded] = useState(picture === null);
+  const drawn = room !== null && loaded && !provisional;
+
+  useEffect(() => {
+    if (!drawn) return;
+    noteDrawn(view.current);
+    return () => noteDrawn(null);
+  }, [drawn, noteDrawn]);
+
+  // Android can capture only a view that has not been flattened into its parent.
+  return (
+    <View ref={view} collapsable={false} style={styles.card}>
+      <View style={[styles.room, categoryLook(card.category).gradient]}>
+        {room && picture && (
+          <Illustration
+            picture={picture}
+            room={room}
+            onLoad={() => setLoaded(true)}
+            onFail={dropPicture}
+          />
+        )}
+        {room && !(picture && loaded) && <Emblem category={card.category} room={room} />}
+      </View>
+      <View onLayout={onLayout}>
+        <Caption card={card} picture={picture} scale={scale} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...CARD_SIZE, backgroundColor: LIGHT.background },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

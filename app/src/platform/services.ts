@@ -1,0 +1,135 @@
+import type { Language } from '@learning-feed/core/model/language';
+import type { Random } from '@learning-feed/core/model/random';
+import type { ComponentType, ReactNode } from 'react';
+import type { HostInstance, ScrollViewProps } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+/** Small strings, read and written at once. `set` throws when it cannot write. */
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+/** Large things, such as article bodies, in one flat folder. Names match `[\w.-]+`. */
+export interface FileStore {
+  /** Resolves to null when there is no such file. */
+  read(name: string): Promise<string | null>;
+  /** A reader sees the old text or the new, never a part. */
+  write(name: string, text: string): Promise<void>;
+  /** Rejects, and leaves no file, unless the whole reply arrived with status 200. */
+  download(name: string, url: string): Promise<void>;
+  /** An address at which `Image` can show a downloaded file, or null when there is none. */
+  uri(name: string): Promise<string | null>;
+  /** Removing a file that is not there is no error. */
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** The one secret that the app keeps: the tokens of a sign-in. */
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Clock {
+  now(): number;
+  /** Minutes east of Greenwich, at present. */
+  utcOffset(): number;
+}
+
+export interface Device {
+  language: Language;
+  /** Reports each change of connection. Null means that the system does not know yet. */
+  onConnection(listener: (online: boolean | null) => void): Unsubscribe;
+  onForeground(listener: (inFront: boolean) => void): Unsubscribe;
+  haptic(kind: 'tap' | 'success' | 'failure'): void;
+  /** Hands an address to the system's browser. */
+  openUrl(url: string): Promise<void>;
+}
+
+/** A browser without a share sheet downloads the picture or copies the link instead. */
+export type ShareOutcome = 'shared' | 'dismissed' | 'downloaded' | 'copied';
+
+export interface Sharing {
+  /** Draws a mounted view as a PNG of exactly this many pixels, and resolves to its address. */
+  capture(view: HostInstance, size: { width: number; height: number }): Promise<string>;
+  shareImage(image: { uri: string; fileName: string; title: string }): Promise<ShareOutcome>;
+  shareLink(link: { url: string; title: string }): Promise<ShareOutcome>;
+}
+
+export interface PickedDocument {
+  bytes: number;
+  text(): Promise<string>;
+}
+
+/** JSON files that the reader keeps outside the app. */
+export interface Documents {
+  /** Resolves to false when the reader backs out. */
+  save(fileName: string, text: string): Promise<boolean>;
+  /** Resolves to null when the reader backs out. */
+  pick(): Promise<PickedDocument | null>;
+}
+
+export interface WebPageProps {
+  url: string;
+  title: string;
+  onLoad(): void;
+  onError(): void;
+}
+
+export interface PagerInputProps {
+  /** False while another screen covers the feed. */
+  active: boolean;
+  /** The pages are being held this far from their rest, towards the next one. */
+  onDrag(distance: number): void;
+  /** A gesture ended: go one page back, stay, or go one on. */
+  onTurn(step: number): void;
+  children: ReactNode;
+}
+
+export type Typeface = 'serif' | 'monospace';
+
+/** Where React Native's renderers differ in what they can draw. */
+export interface Renderer {
+  typefaces: Record<Typeface, string>;
+  /** Whether a line of a set height grows around something taller. On a phone it does not. */
+  linesGrow: boolean;
+  /** Whether `Animated` has a native driver. */
+  nativeDriver: boolean;
+  /** For a list under a text field. The list's web build would pass these on to a `div`. */
+  listUnderKeyboard: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>;
+}
+
+export interface WikipediaAddress {
+  /** Without a closing slash; `{lang}` stands for the edition. */
+  site: string;
+  /** Pictures load from these origins and from nowhere else. */
+  imageOrigins: readonly string[];
+  /** Sent with every request to Wikipedia, pictures included. */
+  headers: Record<string, string>;
+}
+
+/** Everything that differs between a phone, a browser and a test. An entry point fills it in. */
+export interface Services {
+  wikipedia: WikipediaAddress;
+  /** Without a closing slash. Null in a build that offers no accounts. */
+  accountServer: string | null;
+  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  /** Stores of different names share no keys, so listing one costs nothing of another. */
+  openStore(name: string): KeyValueStore;
+  files: FileStore;
+  secrets: SecretStore;
+  clock: Clock;
+  random: Random;
+  device: Device;
+  sharing: Sharing;
+  documents: Documents;
+  renderer: Renderer;
+  WebPage: ComponentType<WebPageProps>;
+  /** Turns the feed's pages by wheel, keys and pointer. Null on phones, whose scroll view does it. */
+  PagerInput: ComponentType<PagerInputProps> | null;
+}

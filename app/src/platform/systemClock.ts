@@ -1,0 +1,6 @@
+import type { Clock } from './services';
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  utcOffset: () => -new Date().getTimezoneOffset(),
+};

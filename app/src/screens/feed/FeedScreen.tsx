@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ShareSheet } from '../../parts/share/ShareSheet';
+import { useStores } from '../../ui/storesContext';
+import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
+import { FeedHeader } from './FeedHeader';
+import { Pager } from './pager/Pager';
+import { useExpectedSize } from './pager/useExpectedSize';
+
+export function FeedScreen(): ReactElement {
+  const expected = useExpectedSize();
+  const [measured, onLayout] = useSize();
+  const size = measured ?? expected;
+  const hasCards = useStore(useStores().feed, ({ items }) => items.length > 0);
+
+  return (
+    <>
+      <ThemeContext value={OVER_PICTURE}>
+        <View onLayout={onLayout} style={styles.screen}>
+          <FeedHeader />
+          {/* A new height makes a new pager, which opens on the same card. So do the first cards,
+            since a list sizes its pool of views by the pages that it starts with. */}
+          <Pager key={`${size.height} ${hasCards}`} {...size} />
+        </View>
+      </ThemeContext>
+      <ShareSheet />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: OVER_PICTURE.background },
+});

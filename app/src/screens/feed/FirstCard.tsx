@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStores } from '../../ui/storesContext';
+import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
+import { FeedPage } from './pager/FeedPage';
+import { useExpectedSize } from './pager/useExpectedSize';
+
+/** Gives a new reader their first card to read while the tabs and the pager mount behind it. */
+export function FirstCard(): ReactElement {
+  const page = useStore(useStores().pager, ({ pages }) => pages[0] ?? 'end');
+  const { height } = useExpectedSize();
+
+  return (
+    <ThemeContext value={OVER_PICTURE}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
+        <FeedPage page={page} height={height} />
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: OVER_PICTURE.background, pointerEvents: 'box-only' },
+});

@@ -1,0 +1,53 @@
+import type { Card } from '@learning-feed/core/model/card';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SaveButton } from '../../../parts/article/SaveButton';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { useStores } from '../../../ui/storesContext';
+import { space } from '../../../ui/theme';
+import { useMessages } from '../../../ui/useMessages';
+import { useRoom } from '../../../ui/useRoom';
+
+export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
+  const t = useMessages();
+  const { feed, notices, share } = useStores();
+  const { narrow } = useRoom();
+
+  function dismiss(): void {
+    const undo = feed.getState().dismiss(card.id);
+    notices.getState().show({ text: (messages) => messages.feed.dismissed, undo });
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        icon={narrow ? undefined : BookOpen}
+        label={t.common.open}
+        onPress={onOpen}
+        style={styles.open}
+      />
+      <SaveButton disc card={card} />
+      <IconButton
+        disc
+        icon={Share2}
+        label={t.common.share}
+        onPress={() => share.getState().open(card)}
+      />
+      <IconButton disc icon={EyeOff} label={t.feed.notInterested} onPress={dismiss} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.sm,
+  },
+  open: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,60 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Layers from 'lucide-react-native/icons/layers';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Loading } from '../../../ui/Loading';
+import { Pinned } from '../../../ui/Pinned';
+import { Skeleton } from '../../../ui/Skeleton';
+import { useStores } from '../../../ui/storesContext';
+import { column, space } from '../../../ui/theme';
+import { useMessages } from '../../../ui/useMessages';
+
+function CardSkeleton(): ReactElement {
+  return (
+    <Loading style={[styles.skeleton, column]}>
+      <View style={styles.picture}>
+        <Skeleton height="100%" />
+      </View>
+      <Skeleton width="28%" height={26} />
+      <Skeleton width="62%" height={34} />
+      <Skeleton />
+      <Skeleton width="80%" />
+      <Skeleton height={52} />
+    </Loading>
+  );
+}
+
+/** What follows the last card. */
+export function EndPage(): ReactElement {
+  const t = useMessages();
+  const { status, filter, retry, setFilter } = useStore(useStores().feed);
+  if (status === 'loading' || status === 'ready') return <CardSkeleton />;
+
+  const cause = {
+    offline: { icon: WifiOff, title: t.feed.offline },
+    error: { icon: CloudAlert, title: t.feed.failed, hint: t.feed.failedHint },
+    empty: { icon: Layers, title: t.feed.empty },
+  }[status];
+
+  return (
+    <Pinned>
+      <View style={styles.page}>
+        <EmptyState {...cause}>
+          <Button label={t.common.retry} onPress={retry} style={styles.retry} />
+          {filter && <Button kind="plain" label={t.feed.showAll} onPress={() => setFilter(null)} />}
+        </EmptyState>
+      </View>
+    </Pinned>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, paddingHorizontal: space.xl },
+  skeleton: { flex: 1, gap: space.md, padding: space.xl, paddingTop: 0 },
+  picture: { flex: 1, marginBottom: space.md },
+  retry: { minWidth: 160, marginTop: space.sm },
+});

@@ -1,0 +1,134 @@
+import type { Size } from '@learning-feed/core/picture/framing';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {
+  Platform,
+  StyleSheet,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { useStore } from 'zustand';
+import { keyOfPage, type Page } from '../../../stores/feed/pagerStore';
+import { useStores } from '../../../ui/storesContext';
+import { useReducedMotion } from '../../../ui/useReducedMotion';
+import { FeedPage } from './FeedPage';
+
+/**
+ * One page a swipe. iOS limits a fling only when paging. Android pages by whole pixels and would
+ * drift when a page's height is fractional, so it snaps to each page's own offset.
+ */
+function snapping(count: number): object {
+  if (Platform.OS === 'ios') return { pagingEnabled: true };
+
+  return {
+    snapToIndices: Array.from({ length: count }, (_, index) => index),
+    disableIntervalMomentum: true,
+    decelerationRate: 'fast',
+  };
+}
+
+/** Keeps a list of full-height pages at the position that the store holds. */
+export const Pager = memo(function Pager(size: Size): ReactElement {
+  const {
+    pager,
+    feed,
+    services: { PagerInput },
+  } = useStores();
+  const pages = useStore(pager, (state) => state.pages);
+  const position = useStore(pager, (state) => state.position);
+  const focused = useIsFocused();
+  const reducedMotion = useReducedMotion();
+
+  const { height } = size;
+  const list = useRef<LegendListRef>(null);
+  const [firstPosition] = useState(position);
+  /** The page that the list is showing, or is on its way to. */
+  const heading = useRef<number | null>(position);
+
+  const scrollTo = useCallback(
+    (page: number, animated: boolean) =>
+      void list.current?.scrollToOffset({ offset: page * height, animated }),
+    [height],
+  );
+
+  // The list's visibility events miss a page that takes another's place, so they are not used.
+  const current = keyOfPage(pages[position] ?? 'end');
+  useLayoutEffect(() => {
+    if (focused) pager.getState().turnBy(0);
+    else feed.getState().leave();
+  }, [pager, feed, focused, current]);
+
+  useEffect(() => {
+    if (focused && heading.current !== position) scrollTo(position, false);
+    heading.current = focused ? position : null;
+  }, [focused, position, scrollTo]);
+
+  const scrolling = useMemo(() => {
+    if (PagerInput) return {};
+
+    function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+      const nearest = Math.round(nativeEvent.contentOffset.y / height);
+      if (heading.current === null || heading.current === nearest) return;
+      heading.current = nearest;
+      pager.getState().turnTo(nearest);
+    }
+    return { ...snapping(pages.length), onScroll, scrollsToTop: false };
+  }, [PagerInput, pager, pages.length, height]);
+
+  function turn(step: number): void {
+    pager.getState().turnBy(step);
+    heading.current = pager.getState().position;
+    scrollTo(heading.current, !reducedMotion);
+  }
+
+  const pageHeight = useCallback(() => height, [height]);
+  const renderPage = useCallback(
+    ({ item }: { item: Page }) => <FeedPage page={item} height={height} />,
+    [height],
+  );
+
+  const pagesList = (
+    <LegendList
+      ref={list}
+      data={pages}
+      keyExtractor={keyOfPage}
+      renderItem={renderPage}
+      getFixedItemSize={pageHeight}
+      estimatedItemSize={height}
+      estimatedListSize={size}
+      initialScrollIndex={firstPosition || undefined}
+      drawDistance={height}
+      recycleItems
+      showImmediately
+      maintainVisibleContentPosition={false}
+      showsVerticalScrollIndicator={false}
+      style={styles.list}
+      {...scrolling}
+    />
+  );
+
+  if (!PagerInput) return pagesList;
+  return (
+    <PagerInput
+      active={focused}
+      onTurn={turn}
+      onDrag={(distance) => scrollTo(position + distance / height, false)}
+    >
+      {pagesList}
+    </PagerInput>
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

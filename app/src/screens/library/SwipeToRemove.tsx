@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useStores } from '../../ui/storesContext';
+import { space, useTheme } from '../../ui/theme';
+import { useReducedMotion } from '../../ui/useReducedMotion';
+import { useSize } from '../../ui/useSize';
+
+/** Whichever way a finger first moves this far decides between swiping and scrolling. */
+const SLOP = 14;
+/** A row goes when it is let go past this share of its width, or would coast there. */
+const REMOVING_SHARE = 0.35;
+const COASTING_SECONDS = 0.1;
+
+interface Props {
+  /** False when the row stays after all. */
+  onRemove(): boolean;
+  /** A mouse that lets go of a row also clicks it, so its buttons are to ignore presses meanwhile. */
+  children(swiping: boolean): ReactNode;
+}
+
+export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
+  const theme = useTheme();
+  const { nativeDriver } = useStores().services.renderer;
+  const [size, onLayout] = useSize();
+  const [swiping, setSwiping] = useState(false);
+  const offset = useAnimatedValue(0);
+  // Never 0: the swipe has to outlast the click that ends it.
+  const duration = useReducedMotion() ? 1 : 160;
+
+  function slide(toValue: number, then: () => void): void {
+    Animated.timing(offset, { toValue, duration, useNativeDriver: nativeDriver }).start(then);
+  }
+
+  const close = (): void => slide(0, () => setSwiping(false));
+
+  const pan = usePanGesture({
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => setSwiping(true),
+    onUpdate: ({ translationX }) => offset.setValue(translationX),
+
+    onDeactivate({ translationX, velocityX, canceled }) {
+      const direction = Math.sign(translationX);
+      const reach = direction * (translationX + velocityX * COASTING_SECONDS);
+      if (canceled || !size || reach < size.width * REMOVING_SHARE) return close();
+
+      slide(direction * size.width, () => {
+        if (!onRemove()) close();
+      });
+    },
+  });
+
+  return (
+    <View onLayout={onLayout} style={styles.frame}>
+      {swiping && (
+        <View style={[styles.beneath, { backgroundColor: theme.wrongSoft }]}>
+          <Trash size={22} color={theme.wrong} />
+          <Trash size={22} color={theme.wrong} />
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View
+          style={{ backgroundColor: theme.background, transform: [{ translateX: offset }] }}
+        >
+          {children(swiping)}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  beneath: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xxl,
+  },
+});

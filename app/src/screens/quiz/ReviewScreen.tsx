@@ -1,0 +1,35 @@
+import { REVIEWS_PER_DAY } from '@learning-feed/core/review/due';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ReviewButton } from '../../parts/quiz/ReviewButton';
+import { AppText } from '../../ui/AppText';
+import { EmptyState } from '../../ui/EmptyState';
+import { useStores } from '../../ui/storesContext';
+import { useMessages } from '../../ui/useMessages';
+import { RoundScreen } from './round/RoundScreen';
+
+export function ReviewScreen(): ReactElement {
+  const t = useMessages();
+  const state = useStore(useStores().reviewRound);
+
+  return (
+    <RoundScreen
+      state={state}
+      earnings={
+        <AppText tone="muted" centred>
+          {t.quiz.reviewOutcome}
+        </AppText>
+      }
+      invitation={
+        <EmptyState
+          icon={RotateCcw}
+          title={t.quiz.reviewInvitation}
+          hint={t.quiz.reviewHint(REVIEWS_PER_DAY)}
+        >
+          <ReviewButton />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { textPoints } from '@learning-feed/core/model/settings';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ShareSheet } from '../../parts/share/ShareSheet';
+import { Screen } from '../../ui/Screen';
+import { useStores } from '../../ui/storesContext';
+import { column, space } from '../../ui/theme';
+import { useSize } from '../../ui/useSize';
+import { createTableScrolls } from './blocks/tableScrolls';
+import { ArticleList } from './list/ArticleList';
+import { createScroller } from './list/scroller';
+import { useRows } from './list/useRows';
+import { useBody } from './loading/useBody';
+import { FoundContext, PageContext } from './pageContext';
+import { ReadReward } from './ReadReward';
+import { AsideView } from './tools/AsideView';
+import { FindBar } from './tools/FindBar';
+import { ReaderBar } from './tools/ReaderBar';
+import { TextSizeBar } from './tools/TextSizeBar';
+import { useAside } from './tools/useAside';
+import { useFind } from './tools/useFind';
+import { useVisit } from './useVisit';
+
+interface Props {
+  opened: Card;
+  anchor: string | undefined;
+}
+
+export function Reader({ opened, anchor }: Props): ReactElement {
+  const { services, settings, articles } = useStores();
+  const body = useBody(opened);
+  const { visit, card } = useVisit(opened, body);
+  const reward = useStore(visit, (state) => state.reward);
+
+  const [scroller] = useState(() => createScroller(visit.getState().see));
+  const { jumpTo, ...rows } = useRows(
+    body,
+    scroller,
+    () => anchor ?? articles.getState().position(card.id),
+  );
+  const { aside, setAside, goTo, follow, view } = useAside(body.blocks, jumpTo);
+  const find = useFind(body.blocks, jumpTo);
+  const [sizing, setSizing] = useState(false);
+
+  // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
+  const frame = useSafeAreaFrame();
+  const [size, onLayout] = useSize();
+  const width = Math.min((size ?? frame).width, column.maxWidth) - 2 * space.xl;
+  const fontSize = useStore(settings, (state) => textPoints(state.textSize));
+  const [tableScrolls] = useState(() => createTableScrolls(services.clock));
+  const page = useMemo(
+    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow, view }),
+    [card.lang, fontSize, width, tableScrolls, follow, view],
+  );
+
+  const bar = (
+    <ReaderBar
+      card={card}
+      visit={visit}
+      hasBody={body.blocks.length > 0}
+      onContents={() => setAside({ kind: 'contents', topBlock: scroller.top()?.block ?? -1 })}
+      onFind={() => {
+        setSizing(false);
+        find.type(find.typed === null ? '' : null);
+      }}
+      onTextSize={() => {
+        find.type(null);
+        setSizing(!sizing);
+      }}
+    />
+  );
+
+  return (
+    <PageContext value={page}>
+      <Screen list header={bar}>
+        <View style={styles.toolsBelow}>
+          {find.typed !== null && <FindBar {...find} />}
+          {sizing && <TextSizeBar onClose={() => setSizing(false)} />}
+          <View onLayout={onLayout} style={styles.article}>
+            <FoundContext value={find.found}>
+              <ArticleList card={card} body={body} scroller={scroller} {...rows} />
+            </FoundContext>
+            <ReadReward reward={reward} />
+          </View>
+        </View>
+      </Screen>
+
+      {aside && (
+        <AsideView
+          aside={aside}
+          card={card}
+          body={body}
+          onJump={(block) => {
+            goTo(block);
+            // A closing sheet first gives the focus back to its button.
+            requestAnimationFrame(scroller.focus);
+          }}
+          onClose={() => setAside(null)}
+        />
+      )}
+      <ShareSheet />
+    </PageContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The keyboard and screen readers reach a tool before the article, which is all but endless.
+  toolsBelow: { flex: 1, flexDirection: 'column-reverse' },
+  article: { flex: 1 },
+});

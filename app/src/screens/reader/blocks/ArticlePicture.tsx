@@ -1,0 +1,57 @@
+import type { Figure } from '@learning-feed/core/article/model';
+import type { Size } from '@learning-feed/core/picture/framing';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PLATE, radius, useTheme } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useMessages } from '../../../ui/useMessages';
+import { WikiImage } from '../../../ui/WikiImage';
+import { usePage } from '../pageContext';
+
+interface ImageProps {
+  url: string;
+  alt?: string;
+  size: Size;
+}
+
+/** The plate comes with the picture, so that a dark page has no bright gaps while it loads. */
+export function PlatedImage({ url, alt, size }: ImageProps): ReactElement {
+  const [loaded, setLoaded] = useState(false);
+
+  return (
+    <View style={[size, loaded && styles.plate]}>
+      <WikiImage url={url} alt={alt || undefined} onLoad={() => setLoaded(true)} style={size} />
+    </View>
+  );
+}
+
+/** A picture that opens full screen. */
+export function ArticlePicture({ figure, size }: { figure: Figure; size: Size }): ReactElement {
+  const t = useMessages();
+  const theme = useTheme();
+  const { view } = usePage();
+  const { url, alt } = figure.picture;
+
+  return (
+    <Touchable
+      aria-label={t.picture.view(alt)}
+      onPress={() => view(figure)}
+      style={[styles.frame, size, { backgroundColor: theme.line }]}
+    >
+      <ImageIcon size={24} color={theme.muted} style={styles.icon} />
+      <PlatedImage url={url} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { backgroundColor: PLATE },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm / 2,
+    overflow: 'hidden',
+  },
+  icon: { position: 'absolute' },
+});

@@ -1,0 +1,45 @@
+import { readingMinutes } from '@learning-feed/core/article/reading';
+import type { Card } from '@learning-feed/core/model/card';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../ui/AppText';
+import { Headline } from '../../../ui/Headline';
+import { space, type } from '../../../ui/theme';
+import { useMessages } from '../../../ui/useMessages';
+import type { Body } from '../loading/useBody';
+import { LeadPicture } from './LeadPicture';
+
+export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactElement {
+  const t = useMessages();
+  const minutes = useMemo(
+    () => (body.status === 'done' ? readingMinutes(body.blocks) : null),
+    [body],
+  );
+  const facts = [
+    card.category && t.common.categories[card.category],
+    minutes && t.reader.minutes(minutes),
+  ];
+
+  return (
+    <View>
+      {card.imageUrl ? (
+        <LeadPicture card={card} url={card.imageUrl} />
+      ) : (
+        <View style={styles.noPicture} />
+      )}
+      <View style={styles.words}>
+        <Headline selectable title={card.title} />
+        <AppText variant="small" tone="muted" style={styles.facts}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  noPicture: { height: space.xl },
+  words: { gap: 2, paddingHorizontal: space.xl },
+  // The line keeps its room while it is empty, so that the lead does not move when it fills.
+  facts: { minHeight: type.small.lineHeight },
+});

@@ -1,0 +1,125 @@
+import { clamp } from '@learning-feed/core/model/numbers';
+import type { Sight } from '@learning-feed/core/reading/visit';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import type { Position } from '../../../stores/articles/copies';
+import type { Row } from './rows';
+
+type Layout = ReturnType<LegendListRef['getState']>;
+
+export interface Destination extends Position {
+  /** How far down the screen the line should stand, from 0 to 1. */
+  down?: number;
+}
+
+/** Translates between the list's pixels, which change with every layout, and the article's lines. */
+export interface Scroller {
+  attach(list: LegendListRef | null): void;
+  /** The line at the top of the screen; null while that shows the title. */
+  top(): Position | null;
+  jumpTo(destination: Destination): void;
+  /** Keeps the top line in its place while the rows take new sizes. */
+  hold(): void;
+  /** The reader has taken over. */
+  release(): void;
+  /** Where there is a keyboard, its arrows scroll whatever has the focus. */
+  focus(): void;
+  onScroll(): void;
+  onLayout(): void;
+  onRowResized(row: { index: number }): void;
+}
+
+/** The row at an offset, and the share of it that lies above. Only rows near the screen have sure places. */
+function rowAt(layout: Layout, offset: number, near: number): { row: Row; share: number } {
+  const { data, positionAtIndex, sizeAtIndex } = layout;
+
+  let index = clamp(near, 0, data.length - 1);
+  while (index > 0 && positionAtIndex(index) > offset) index -= 1;
+  while (index + 1 < data.length && positionAtIndex(index + 1) <= offset + 1) index += 1;
+
+  const share = (offset - positionAtIndex(index)) / sizeAtIndex(index) || 0;
+  return { row: data[index], share: clamp(share, 0, 1) };
+}
+
+function progressAt(layout: Layout, offset: number, near: number): number | null {
+  const {
+    row: { span },
+    share,
+  } = rowAt(layout, offset, near);
+  return span && span[0] + share * (span[1] - span[0]);
+}
+
+const indexOf = ({ data }: Layout, { block }: Position): number =>
+  data.filter((row: Row) => row.index <= block).length - 1;
+
+export function createScroller(see: (sight: Sight, top: Position | null) => void): Scroller {
+  let list: LegendListRef | null = null;
+  let top: Position | null = null;
+  let held: Destination | null = null;
+  let movesUnderWay = 0;
+  let jumped = false;
+  let lastCause: Sight['cause'] = 'layout';
+
+  function look(cause: Sight['cause']): void {
+    if (!list || movesUnderWay > 0) return;
+    lastCause = cause;
+
+    const layout = list.getState();
+    const { row, share } = rowAt(layout, layout.scroll, layout.start);
+    top = row.index < 0 ? null : { block: row.index, share };
+
+    const progress = progressAt(layout, layout.scroll + layout.scrollLength, layout.start);
+    if (progress === null) return;
+
+    const fitsOneScreen = progressAt(layout, layout.scrollLength, 0) === 1;
+    see({ progress, fitsOneScreen, cause: jumped ? 'jump' : cause }, top);
+    jumped = false;
+  }
+
+  async function moveToHeld(): Promise<void> {
+    if (!list || !held) return;
+
+    const layout = list.getState();
+    const index = indexOf(layout, held);
+    // A row that was never on screen has no size yet. Measuring it brings us here again.
+    const viewOffset =
+      (held.down ?? 0) * layout.scrollLength - (held.share * layout.sizeAtIndex(index) || 0);
+
+    movesUnderWay += 1;
+    await list.scrollToIndex({ index, viewOffset, animated: false });
+    movesUnderWay -= 1;
+    look('layout');
+  }
+
+  return {
+    top: () => top,
+    focus: () => list?.getScrollableNode()?.focus?.(),
+    onScroll: () => look('scroll'),
+    onLayout: () => look('layout'),
+
+    attach(mounted) {
+      list = mounted;
+    },
+
+    jumpTo(destination) {
+      top = held = destination;
+      jumped = true;
+      void moveToHeld();
+    },
+
+    hold() {
+      held = top;
+      void moveToHeld();
+    },
+
+    release() {
+      held = null;
+    },
+
+    onRowResized({ index }) {
+      const isHeld = list && held && index === indexOf(list.getState(), held);
+      // The list tells of a size before it has moved the rows below. Measuring a row corrects
+      // the last sight, which went by an estimate.
+      void Promise.resolve().then(() => (isHeld ? moveToHeld() : look(lastCause)));
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { sourceOf } from '@learning-feed/core/article/contents';
+import type { Figure, Link } from '@learning-feed/core/article/model';
+import { plainText } from '@learning-feed/core/article/text';
+import type { Card } from '@learning-feed/core/model/card';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PictureViewer } from '../../../parts/picture/PictureViewer';
+import { AppText } from '../../../ui/AppText';
+import { Sheet } from '../../../ui/Sheet';
+import { useMessages } from '../../../ui/useMessages';
+import { WikiImage } from '../../../ui/WikiImage';
+import { LoadingLines } from '../loading/LoadingLines';
+import type { Body } from '../loading/useBody';
+import { Prose } from '../text/Prose';
+import { Contents } from './Contents';
+import { LinkPreview } from './LinkPreview';
+import { OriginalButton } from './OriginalButton';
+
+export type Aside =
+  | { kind: 'contents'; topBlock: number }
+  | { kind: 'picture'; figure: Figure }
+  | Extract<Link, { kind: 'article' | 'reference' }>;
+
+interface Props {
+  aside: Aside;
+  card: Card;
+  body: Body;
+  onJump(block: number): void;
+  onClose(): void;
+}
+
+/** A link in a source reuses its sheet, since iOS cannot present one while another is leaving. */
+export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactElement {
+  const t = useMessages();
+  const original = <OriginalButton card={card} onLeave={onClose} />;
+
+  switch (aside.kind) {
+    case 'contents':
+      return (
+        <Sheet title={t.reader.contents} onClose={onClose}>
+          <Contents blocks={body.blocks} topBlock={aside.topBlock} onChoose={onJump} />
+          {original}
+        </Sheet>
+      );
+
+    case 'picture': {
+      const { picture, caption } = aside.figure;
+      const image = <WikiImage url={picture.url} style={StyleSheet.absoluteFill} />;
+
+      return (
+        <PictureViewer
+          lang={card.lang}
+          url={picture.largeUrl}
+          caption={plainText(caption) || picture.alt}
+          preview={{ image, size: picture }}
+          onClose={onClose}
+        />
+      );
+    }
+
+    case 'article':
+      return (
+        <Sheet title={aside.title} onClose={onClose}>
+          <LinkPreview title={aside.title} anchor={aside.anchor} onLeave={onClose} />
+        </Sheet>
+      );
+
+    case 'reference': {
+      const source = sourceOf(body.blocks, aside.anchor);
+      const lacking =
+        body.status === 'parsing' ? (
+          <LoadingLines />
+        ) : (
+          <>
+            <AppText tone="muted">{t.reader.noSource}</AppText>
+            {original}
+          </>
+        );
+
+      return (
+        <Sheet title={t.reader.source} onClose={onClose}>
+          {source ? <Prose runs={source} voice="source" /> : lacking}
+        </Sheet>
+      );
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { useFocusEffect } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createVisitStore, type VisitStore } from '../../stores/visit/visitStore';
+import { useStores } from '../../ui/storesContext';
+import type { Body } from './loading/useBody';
+import { useClassified } from './loading/useClassified';
+import { useRelated } from './loading/useRelated';
+
+/** From this much progress on, the related cards are worth their request. */
+const NEAR_THE_END = 0.8;
+
+/** The visit that this screen is, and its card with as much of a category as is known. */
+export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: Card } {
+  const stores = useStores();
+  const { profile, feed } = stores;
+  const [visit] = useState(() => createVisitStore(stores, opened));
+  const classified = useClassified(opened, body);
+  const card = classified ?? opened;
+  const failed = body.status === 'failed';
+
+  useFocusEffect(visit.getState().attend);
+
+  useEffect(() => {
+    if (!classified) return;
+    visit.getState().classify(classified);
+    // An opening moves the weights only once, so it waits if a retry may yet bring a category.
+    if (classified.category !== null || !failed) profile.getState().signal(classified, 'open');
+  }, [visit, profile, classified, failed]);
+
+  const counted = useStore(visit, (state) => state.counted);
+  const nearTheEnd = useStore(visit, (state) => state.progress >= NEAR_THE_END);
+  const { data: related } = useRelated(card, (counted || nearTheEnd) && !failed);
+
+  // These cards will say "Because you read …", so a glance brings none.
+  useEffect(() => {
+    if (counted && classified && related) feed.getState().offerRelated(classified, related);
+  }, [feed, counted, classified, related]);
+
+  return { visit, card };
+}

@@ -1,0 +1,89 @@
+import {
+  errorReplySchema,
+  signInReplySchema,
+  tokensSchema,
+  type ErrorReply,
+  type SignInReply,
+  type Tokens,
+} from '@learning-feed/core/account/api';
+import type { Language } from '@learning-feed/core/model/language';
+import { percentEncoded } from '@learning-feed/core/model/url';
+import {
+  pullReplySchema,
+  pushReplySchema,
+  type PulledPage,
+  type PushReply,
+} from '@learning-feed/core/sync/protocol';
+import type { Row } from '@learning-feed/core/sync/rows';
+import * as v from 'valibot';
+import type { Services } from '../../platform/services';
+import { withTimeLimit } from '../../platform/timeLimit';
+
+export interface AccountApi {
+  requestCode(email: string, language: Language): Promise<unknown>;
+  verifyCode(email: string, code: string): Promise<SignInReply>;
+  refresh(refreshToken: string): Promise<Tokens>;
+  logout(refreshToken: string): Promise<unknown>;
+  deleteAccount(token: string): Promise<unknown>;
+  push(token: string, changes: Row[]): Promise<PushReply>;
+  pull(token: string, cursor: string | null): Promise<PulledPage>;
+}
+
+class Refused extends Error {
+  readonly reply: ErrorReply;
+
+  constructor(reply: ErrorReply) {
+    super(reply.message);
+    this.reply = reply;
+  }
+}
+
+/** Why the server said no. Null when it never answered, whatever a proxy or a captive portal said for it. */
+export function refusalOf(error: unknown): ErrorReply | null {
+  return error instanceof Refused ? error.reply : null;
+}
+
+interface Call {
+  method?: 'GET' | 'POST' | 'DELETE';
+  token?: string;
+  body?: object;
+}
+
+export function createAccountApi(server: string, services: Pick<Services, 'fetch'>): AccountApi {
+  function call<T>(
+    path: string,
+    { method = 'POST', token, body }: Call,
+    schema: v.GenericSchema<unknown, T>,
+  ): Promise<T> {
+    return withTimeLimit(async (signal) => {
+      const response = await services.fetch(server + path, {
+        method,
+        headers: {
+          ...(body && { 'Content-Type': 'application/json' }),
+          ...(token && { Authorization: `Bearer ${token}` }),
+        },
+        body: body && JSON.stringify(body),
+        signal,
+      });
+      const reply: unknown = response.status === 204 ? null : await response.json();
+
+      if (!response.ok) throw new Refused(v.parse(errorReplySchema, reply));
+      return v.parse(schema, reply);
+    });
+  }
+
+  return {
+    requestCode: (email, language) =>
+      call('/auth/otp/request', { body: { email, language } }, v.null()),
+    verifyCode: (email, code) =>
+      call('/auth/otp/verify', { body: { email, code } }, signInReplySchema),
+    refresh: (refreshToken) => call('/auth/refresh', { body: { refreshToken } }, tokensSchema),
+    logout: (refreshToken) => call('/auth/logout', { body: { refreshToken } }, v.null()),
+    deleteAccount: (token) => call('/account', { method: 'DELETE', token }, v.null()),
+    push: (token, changes) => call('/sync', { token, body: { changes } }, pushReplySchema),
+    pull(token, cursor) {
+      const query = cursor === null ? '' : `?since=${percentEncoded(cursor)}`;
+      return call(`/sync${query}`, { method: 'GET', token }, pullReplySchema);
+    },
+  };
+}

@@ -1,0 +1,129 @@
+import { BACKUP_BYTES } from '@learning-feed/core/backup/limits';
+import { backupText, makeBackup } from '../../../../core/test/backups';
+import { makeCard } from '../../../../core/test/cards';
+import { makeDay, makeSaved } from '../../../../core/test/rows';
+import { createFakeServer } from '../../../../server/test/fakeServer';
+import { ADDRESS } from '../../../test/accountRig';
+import { fakeServices } from '../../../test/fakeServices';
+import { launchForTest } from '../../../test/launch';
+import { pickedFile } from '../../../test/pickedFile';
+import type { PickedDocument, Services } from '../../platform/services';
+
+function newPhone(overrides: Partial<Services> = {}) {
+  const documents = { save: jest.fn().mockResolvedValue(true), pick: jest.fn() };
+  const services = fakeServices({ documents, ...overrides });
+  const app = launchForTest(services);
+
+  async function pick(file: PickedDocument | null) {
+    documents.pick.mockResolvedValue(file);
+    await app.backup.getState().pickFile();
+  }
+
+  return {
+    ...app,
+    documents,
+    disk: services.disk,
+    pick,
+    savedIds: () =>
+      app.replica
+        .list('saved')
+        .flatMap((row) => (row.deleted ? [] : row.id))
+        .sort(),
+    async exported(): Promise<string> {
+      await app.backup.getState().exportFile();
+      return documents.save.mock.lastCall[1];
+    },
+    async take(text: string) {
+      await pick(pickedFile(text));
+      await app.backup.getState().importOffered();
+    },
+  };
+}
+
+test('a new phone holds what the file does, also after a restart', async () => {
+  const phone = newPhone();
+  await phone.take(backupText());
+
+  const restarted = newPhone({ openStore: phone.disk.openStore });
+  const { date, ...contents } = makeBackup();
+  expect(JSON.parse(await restarted.exported())).toMatchObject(contents);
+});
+
+test('a file holds nothing of the sign-in or of sync', async () => {
+  const server = createFakeServer({ now: Date.now });
+  const phone = newPhone({ accountServer: 'http://localhost', fetch: server.fetch });
+  await phone.account!.signIn.getState().requestCode(ADDRESS);
+  await phone.account!.signIn.getState().verify(server.codeFor(ADDRESS)!);
+  phone.library.getState().toggleSaved(makeCard(1));
+
+  const secrets = Object.values(JSON.parse((await phone.services.secrets.read())!));
+  const text = await phone.exported();
+  expect(text).toContain('Subject 1');
+  for (const secret of [...secrets, ADDRESS, 'cursor', 'pending'])
+    expect(text).not.toContain(secret);
+});
+
+test('an import merges with what is here, and a second one changes nothing', async () => {
+  const phone = newPhone();
+  phone.replica.mergeBackup([makeSaved(3, 1), makeSaved(7), makeDay('2027-03-09', [6, 7, 8])]);
+  phone.replica.edit({ kind: 'saved', id: 'en:2', deleted: true });
+  phone.profile.getState().dismiss(makeCard(8));
+  phone.progress.getState().countRead(makeCard(4));
+  phone.review.getState().noteAnswer('en:4', true);
+
+  await phone.take(backupText());
+  expect(phone.savedIds()).toEqual(['en:1', 'en:7']);
+  expect(phone.replica.get('day', '2027-03-09')?.articlesRead).toBe(5);
+  expect(phone.review.getState().reviews()).toMatchObject([{ lastAnswer: { right: true } }]);
+  expect(phone.profile.getState()).toMatchObject({
+    weights: makeBackup().profile.weights,
+    mutedTitles: [...makeBackup().profile.mutedTitles, 'Subject 8'],
+  });
+
+  const once = await phone.exported();
+  await phone.take(backupText());
+  expect(await phone.exported()).toBe(once);
+});
+
+const unreadable = () => Promise.reject(new Error('No such file'));
+
+test.each([
+  ['too_large', { bytes: BACKUP_BYTES.read + 1, text: unreadable }],
+  ['pick_failed', { bytes: 1, text: unreadable }],
+  ['cut', pickedFile(backupText().slice(0, -1))],
+  [null, null],
+])('a pick that ends in %s leaves nothing to import', async (problem, file) => {
+  const phone = newPhone();
+  const before = phone.disk.contents();
+
+  await phone.pick(file);
+  expect(phone.backup.getState()).toMatchObject({ problem, busy: null });
+  await phone.backup.getState().importOffered();
+  expect(phone.disk.contents()).toEqual(before);
+});
+
+test('an import onto a full device says so, and can be repeated', async () => {
+  const phone = newPhone();
+  phone.disk.full = true;
+  await phone.take(backupText());
+  expect(phone.backup.getState().problem).toBe('import_failed');
+  expect(phone.settings.getState().language).toBe('en');
+
+  phone.disk.full = false;
+  await phone.take(backupText());
+  expect(phone.savedIds()).toEqual(['en:1', 'en:2']);
+});
+
+test('an export is announced only when the file was saved', async () => {
+  const phone = newPhone();
+  phone.documents.save.mockResolvedValueOnce(false).mockImplementationOnce(unreadable);
+
+  await phone.exported();
+  await phone.exported();
+  expect(phone.backup.getState().problem).toBe('export_failed');
+  expect(phone.notices.getState().notice).toBeNull();
+
+  await Promise.all([phone.exported(), phone.exported()]);
+  expect(phone.documents.save).toHaveBeenCalledTimes(3);
+  expect(phone.notices.getState().notice).not.toBeNull();
+});

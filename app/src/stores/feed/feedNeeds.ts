@@ -1,0 +1,18 @@
+import type { DeviceStore } from '../../platform/deviceStore';
+import type { Services } from '../../platform/services';
+import type { Replica } from '../../storage/replica';
+import type { Storage } from '../../storage/storage';
+import type { ContentSource } from '../../wikipedia/contentSource';
+import type { ProfileStore } from '../profile/profileStore';
+import type { SettingsStore } from '../settings/settingsStore';
+
+export interface FeedNeeds {
+  storage: Storage;
+  lifetime: AbortSignal;
+  wikipedia: ContentSource;
+  settings: SettingsStore;
+  device: DeviceStore;
+  replica: Replica;
+  profile: ProfileStore;
+  services: Pick<Services, 'clock' | 'random'>;
+}

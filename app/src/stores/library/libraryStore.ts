@@ -1,0 +1,60 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../../platform/services';
+import type { Replica } from '../../storage/replica';
+import type { NoticeStore } from '../notices/noticeStore';
+import type { ProfileStore } from '../profile/profileStore';
+import { noteRecentRead } from './recentRead';
+import type { ShelfRow } from './shelves';
+
+interface LibraryState {
+  isSaved(id: string): boolean;
+  toggleSaved(card: Card): void;
+  /** `progress` runs from 0 to 1. Each call is an edit to sync, so it is not for every scroll. */
+  noteRead(card: Card, progress: number): void;
+  /** Offers Undo, which brings the row back to its place. */
+  remove(row: ShelfRow): boolean;
+}
+
+export type LibraryStore = StoreApi<LibraryState>;
+
+interface Needs {
+  services: Services;
+  notices: NoticeStore;
+  replica: Replica;
+  profile: ProfileStore;
+}
+
+export function createLibraryStore(needs: Needs): LibraryStore {
+  const { services, notices, replica, profile } = needs;
+
+  function save(card: Card): void {
+    const savedAt = services.clock.now();
+    if (!replica.edit({ kind: 'saved', id: card.id, deleted: false, card, savedAt })) return;
+
+    services.device.haptic('tap');
+    profile.getState().signal(card, 'save');
+  }
+
+  function remove(row: ShelfRow): boolean {
+    if (!replica.edit({ kind: row.kind, id: row.id, deleted: true })) return false;
+
+    notices.getState().show({
+      text: (t) => t.library[row.kind].removed,
+      undo: () => replica.edit(row),
+    });
+    return true;
+  }
+
+  return createStore<LibraryState>(() => ({
+    isSaved: (id) => replica.get('saved', id)?.deleted === false,
+    noteRead: (card, progress) => noteRecentRead(needs, card, { progress }),
+    remove,
+
+    toggleSaved(card) {
+      const row = replica.get('saved', card.id);
+      if (row?.deleted === false) remove(row);
+      else save(card);
+    },
+  }));
+}

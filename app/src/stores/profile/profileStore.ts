@@ -1,0 +1,168 @@
+import type { Card } from '@learning-feed/core/model/card';
+import {
+  joinMuted,
+  profileSchema,
+  afterReaction,
+  startingProfile,
+  type Profile,
+} from '@learning-feed/core/taste/profile';
+import { forget, type Look } from '@learning-feed/core/taste/taste';
+import { followInterests } from '@learning-feed/core/taste/weights';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceStore } from '../../platform/deviceStore';
+import type { Services } from '../../platform/services';
+import type { Storage } from '../../storage/storage';
+import type { SettingsStore } from '../settings/settingsStore';
+import { createMarks, SIGNALS, type Signal } from './marks';
+
+type Undo = () => void;
+
+interface ProfileState extends Profile {
+  /** Each signal counts once for a card, ever. */
+  signal(card: Card, signal: Signal): void;
+  /** Tells how long a feed card held the reader. */
+  noteLook(card: Card, look: Look): void;
+  dismiss(card: Card): Undo;
+  /** Drops one like or dislike, by its key in `leaningsOf(taste)`. */
+  forget(key: string): Undo;
+  unmute(title: string): Undo;
+  /** Back to the weights of the chosen interests, with nothing learned or muted. */
+  reset(): void;
+  exportProfile(): Profile;
+  /** Takes a backup's weights and taste, and joins the muted titles. Import its settings first. */
+  importProfile(imported: Profile): void;
+}
+
+export type ProfileStore = StoreApi<ProfileState>;
+
+interface Needs {
+  storage: Storage;
+  settings: SettingsStore;
+  device: DeviceStore;
+  services: Pick<Services, 'clock'>;
+}
+
+type Change = (profile: Profile) => Profile;
+
+/** A change can be undone until this many others have followed it. */
+const UNDO_DEPTH = 50;
+/** The taste is the one large record, so mere looks store it only this often, and on leaving. */
+const LOOKS_PER_WRITE = 10;
+
+export function createProfileStore({ services, storage, settings, device }: Needs): ProfileStore {
+  const { entries } = profileSchema;
+  const records = {
+    weights: storage.record('weights', { version: 1, schema: entries.weights }),
+    mutedTitles: storage.record('mutedTitles', { version: 1, schema: entries.mutedTitles }),
+    taste: storage.record('taste', { version: 1, schema: entries.taste }),
+    updatedAt: storage.record('profileUpdatedAt', { version: 1, schema: entries.updatedAt }),
+  };
+  const marks = createMarks(storage);
+
+  const fresh = (): Profile => startingProfile(settings.getState().interests);
+  let profile: Profile = {
+    weights: records.weights.read() ?? fresh().weights,
+    mutedTitles: records.mutedTitles.read() ?? fresh().mutedTitles,
+    taste: records.taste.read() ?? fresh().taste,
+    updatedAt: records.updatedAt.read() ?? fresh().updatedAt,
+  };
+  let history: { before: Profile; change: Change; at: number }[] = [];
+  let unstoredLooks = 0;
+
+  function storeTaste(): void {
+    records.taste.write(profile.taste);
+    unstoredLooks = 0;
+  }
+
+  function apply(change: Change, at = services.clock.now()): void {
+    history = [...history.slice(-UNDO_DEPTH), { before: profile, change, at }];
+    profile = { ...change(profile), updatedAt: at };
+  }
+
+  function publish(): void {
+    const { weights, mutedTitles } = store.getState();
+    if (profile.weights !== weights) records.weights.write(profile.weights);
+    if (profile.mutedTitles !== mutedTitles) records.mutedTitles.write(profile.mutedTitles);
+    records.updatedAt.write(profile.updatedAt);
+    store.setState(profile);
+  }
+
+  function commit(change: Change, at?: number): void {
+    apply(change, at);
+    storeTaste();
+    publish();
+  }
+
+  /** Replays what came after a change without it, which is exact whatever was clamped meanwhile. */
+  function undo(change: Change): void {
+    const place = history.findIndex((step) => step.change === change);
+    const [undone, ...later] = place < 0 ? [] : history.splice(place);
+    if (!undone) return;
+
+    profile = undone.before;
+    for (const step of later) apply(step.change, step.at);
+    storeTaste();
+    publish();
+  }
+
+  function undoable(change: Change): Undo {
+    commit(change);
+    return () => undo(change);
+  }
+
+  const store = createStore<ProfileState>(() => ({
+    ...profile,
+
+    signal(card, signal) {
+      if (marks.add(signal, card)) commit((held) => afterReaction(held, card, signal));
+    },
+
+    noteLook(card, look) {
+      // After a save, say, the time spent on a card adds nothing to what is known of the taste.
+      const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
+      apply((held) => ({
+        ...afterReaction(held, card, look),
+        ...(isJudged && { taste: held.taste }),
+      }));
+
+      unstoredLooks += 1;
+      if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
+      publish();
+    },
+
+    dismiss: (card) => undoable((held) => afterReaction(held, card, 'dismiss')),
+
+    forget: (key) => undoable((held) => ({ ...held, taste: forget(held.taste, key) })),
+
+    unmute: (title) =>
+      undoable((held) => ({
+        ...held,
+        mutedTitles: held.mutedTitles.filter((muted) => muted !== title),
+      })),
+
+    reset: () => commit(fresh),
+
+    exportProfile: () => profile,
+
+    importProfile(imported) {
+      const take: Change = (held) => ({
+        ...imported,
+        mutedTitles: joinMuted(imported.mutedTitles, held.mutedTitles),
+      });
+      commit(take, imported.updatedAt);
+    },
+  }));
+
+  settings.subscribe(({ interests }, before) => {
+    if (interests.join() === before.interests.join()) return;
+    commit((held) => ({
+      ...held,
+      weights: followInterests(held.weights, before.interests, interests),
+    }));
+  });
+  device.subscribe(({ inFront }) => {
+    if (!inFront && unstoredLooks > 0) storeTaste();
+  });
+
+  return store;
+}

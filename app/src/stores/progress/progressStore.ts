@@ -1,0 +1,57 @@
+import type { Card } from '@learning-feed/core/model/card';
+import { countRead, emptyDay, type CountedRead } from '@learning-feed/core/progress/day';
+import type { DayRow } from '@learning-feed/core/sync/rows';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DeviceStore } from '../../platform/deviceStore';
+import type { Services } from '../../platform/services';
+import type { Replica } from '../../storage/replica';
+import { noteRecentRead } from '../library/recentRead';
+
+export type Reward = Pick<CountedRead, 'xp' | 'reachedGoal'>;
+
+interface ProgressState {
+  /** Today's row, which is the only day that a launch reads. */
+  day: DayRow;
+  /** Null when the read earns nothing: it has counted today, or it could not be stored. */
+  countRead(card: Card): Reward | null;
+}
+
+export type ProgressStore = StoreApi<ProgressState>;
+
+interface Needs {
+  services: Services;
+  device: DeviceStore;
+  replica: Replica;
+}
+
+export function createProgressStore(needs: Needs): ProgressStore {
+  const { services, device, replica } = needs;
+
+  function todaysRow(): DayRow {
+    const { today } = device.getState();
+    return replica.get('day', today) ?? emptyDay(today);
+  }
+
+  const store = createStore<ProgressState>(() => ({
+    day: todaysRow(),
+
+    countRead(card) {
+      const counted = countRead(todaysRow(), card);
+      if (counted && !replica.edit(counted.day)) return null;
+
+      // Review enrols every recent row that is counted, wherever it comes from.
+      noteRecentRead(needs, card, { counted: true });
+      if (counted?.reachedGoal) services.device.haptic('success');
+      return counted && { xp: counted.xp, reachedGoal: counted.reachedGoal };
+    },
+  }));
+
+  device.subscribe(({ today }, before) => {
+    if (today !== before.today) store.setState({ day: todaysRow() });
+  });
+  replica.subscribe(({ kind }) => {
+    if (kind === 'day') store.setState({ day: todaysRow() });
+  });
+
+  return store;
+}

@@ -1,0 +1,101 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createDeviceStore, type DeviceStore } from '../platform/deviceStore';
+import { watchTaps, type IsSecondTap } from '../platform/doubleTap';
+import type { Services } from '../platform/services';
+import { createReplica, type Replica } from '../storage/replica';
+import { createStorage, type Storage } from '../storage/storage';
+import { createWikipedia } from '../wikipedia/client';
+import type { ContentSource } from '../wikipedia/contentSource';
+import { createQueries } from '../wikipedia/queries';
+import { createAccount, type Account } from './account/account';
+import { createArticleStore, type ArticleStore } from './articles/articleStore';
+import { createBackupStore, type BackupStore } from './backup/backupStore';
+import { createFeedStore, type FeedStore } from './feed/feedStore';
+import { createPagerStore, type PagerStore } from './feed/pagerStore';
+import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
+import { createLibraryStore, type LibraryStore } from './library/libraryStore';
+import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
+import { createProfileStore, type ProfileStore } from './profile/profileStore';
+import { createProgressStore, type ProgressStore } from './progress/progressStore';
+import { createQuizStore, type QuizStore } from './quiz/quizStore';
+import { createReviewRoundStore, type ReviewRoundStore } from './quiz/reviewRoundStore';
+import { createReviewStore, type ReviewStore } from './review/reviewStore';
+import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createShareStore, type ShareStore } from './share/shareStore';
+
+export interface Stores {
+  services: Services;
+  /** Ends with `stop`. Timers and requests end with it, and nothing more is stored. */
+  lifetime: AbortSignal;
+  stop(): void;
+  restart(): void;
+
+  notices: NoticeStore;
+  storage: Storage;
+  device: DeviceStore;
+  isSecondTap: IsSecondTap;
+  wikipedia: ContentSource;
+  queries: QueryClient;
+  replica: Replica;
+  settings: SettingsStore;
+
+  profile: ProfileStore;
+  feed: FeedStore;
+  pager: PagerStore;
+  swipeHint: SwipeHintStore;
+  library: LibraryStore;
+  articles: ArticleStore;
+  review: ReviewStore;
+  progress: ProgressStore;
+  quiz: QuizStore;
+  reviewRound: ReviewRoundStore;
+  share: ShareStore;
+  backup: BackupStore;
+  account: Account | null;
+}
+
+/** Builds the stores in layers: each may use those of the layers before it. */
+export function createStores(
+  given: Pick<Stores, 'services' | 'lifetime' | 'stop' | 'restart'>,
+): Stores {
+  const notices = createNoticeStore();
+  const onWriteFailure = (): void => notices.getState().show({ text: (t) => t.common.writeFailed });
+
+  const platform = {
+    ...given,
+    notices,
+    storage: createStorage({ ...given, onWriteFailure }),
+    device: createDeviceStore(given),
+    isSecondTap: watchTaps(),
+  };
+  const data = {
+    ...platform,
+    wikipedia: createWikipedia(platform),
+    queries: createQueries(platform),
+    replica: createReplica(platform),
+    settings: createSettingsStore(platform),
+  };
+  const learning = {
+    ...data,
+    profile: createProfileStore(data),
+    review: createReviewStore(data),
+  };
+  const reading = {
+    ...learning,
+    feed: createFeedStore(learning),
+    library: createLibraryStore(learning),
+    articles: createArticleStore(learning),
+    progress: createProgressStore(learning),
+  };
+
+  return {
+    ...reading,
+    pager: createPagerStore(reading),
+    swipeHint: createSwipeHintStore(reading),
+    quiz: createQuizStore(reading),
+    reviewRound: createReviewRoundStore(reading),
+    share: createShareStore(reading),
+    backup: createBackupStore(reading),
+    account: createAccount(data),
+  };
+}
