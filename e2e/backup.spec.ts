@@ -59,7 +59,7 @@ test('a backup takes the place of onboarding', async ({ app }) => {
   await pickFile(app, backupText(), 'I have a backup');
   await app.button('Import backup').click();
 
-  await expect(app.button('Aç')).toBeVisible();
+  await expect(app.button('Oku')).toBeVisible();
   await app.tab('Kitaplık').click();
   await expect(app.button(/^Kaldır: /)).toHaveCount(2);
 });

@@ -67,7 +67,7 @@ test("the system's own views follow the chosen theme", async () => {
 });
 
 test('the web view keeps to Wikipedia, and leaves no cookies', async () => {
-  await press('Aç');
+  await press('Oku');
   await press(tr.reader.viewOriginal);
   const page = screen.root.find((node) => node.type === 'RNCWebView');
   const mayLoad = (url: string, frame = {}) => {

@@ -25,7 +25,7 @@ export const about: Messages['about'] = {
     },
     kept: {
       title: 'Hiçbir sunucuya gitmeyenler',
-      text: 'Kategori dağılımın, öğrenilen kelimeler, gizlediğin maddeler, tekrar yanıtların ve bir kartta geçirdiğin süre.',
+      text: 'Kategori dağılımın, öğrenilen kelimeler, gizlediğin maddeler, günlük tekrar yanıtların ve bir kartta geçirdiğin süre.',
     },
   },
 

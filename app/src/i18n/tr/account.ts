@@ -3,13 +3,12 @@ import { common } from './common';
 
 export const account: Messages['account'] = {
   title: 'Hesap',
-  pitch:
-    'Giriş yap; kaydettiklerin, son okudukların ve okuma serin tüm cihazlarında seninle olsun.',
+  pitch: 'Giriş yap; kaydettiklerin, son okudukların ve ilerlemen tüm cihazlarında seninle olsun.',
   promptTitle: 'Öğrendiklerin seninle kalsın',
   promptText: 'Hesap açmak zorunlu değil. Her şey hesapsız da çalışır.',
   benefits: {
     library: 'Kaydettiklerin ve son okudukların her cihazında',
-    streak: 'Telefonun değişse de serin bozulmaz',
+    streak: 'Telefonun değişse de günlük seri bozulmaz',
     privacy: 'Şifre yok. Akışının öğrendikleri bu cihazda kalır',
   },
   signIn: 'Giriş yap',

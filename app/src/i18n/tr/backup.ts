@@ -4,7 +4,7 @@ import { common } from './common';
 
 export const backup: Messages['backup'] = {
   title: 'Yedekleme',
-  hint: 'Kitaplığın, ilerlemen, tekrarların, beğenilerin ve ayarların tek dosyada: ister sakla, ister yeni telefonuna taşı.',
+  hint: 'Kitaplığın, ilerlemen, günlük tekrarların, akış tercihlerin ve ayarların tek dosyada: ister sakla, ister yeni telefonuna taşı.',
   export: 'Dışa aktar',
   import: 'İçe aktar',
   exported: (reviewsLeftOut) =>
@@ -24,11 +24,11 @@ export const backup: Messages['backup'] = {
     saved: 'Kaydedilen maddeler',
     recent: 'Son okunanlar',
     days: 'Kayıtlı günler',
-    reviews: 'Tekrar edilecek maddeler',
+    reviews: 'Günlük tekrardaki maddeler',
     muted: 'Gizlenen maddeler',
   },
   effect:
-    'Bunlar cihazdakilerle birleştirilir; aynı madde için son değişiklik geçerli olur. Ayarların ve beğenilerin yedektekilerle değiştirilir.',
+    'Bunlar cihazdakilerle birleştirilir; aynı madde için son değişiklik geçerli olur. Ayarların ve akış tercihlerin yedektekilerle değiştirilir.',
   confirm: 'Yedeği içe aktar',
   imported: 'Yedek içe aktarıldı',
 

@@ -33,8 +33,8 @@ export const quiz: Messages['quiz'] = {
   record: (percent, quizzes) => `${quizzes} testte ${percent} doğru`,
   done: 'Bitti',
 
-  review: 'Tekrar',
-  due: (count) => `Tekrar · ${count} madde`,
+  review: 'Günlük tekrar',
+  due: (count) => `Günlük tekrar · ${count} madde`,
   nothingDue: 'Bugün bekleyen yok',
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',

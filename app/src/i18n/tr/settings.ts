@@ -11,7 +11,7 @@ export const settings: Messages['settings'] = {
   saveInterests: 'İlgi alanlarını kaydet',
 
   taste: {
-    title: 'Beğenilerin',
+    title: 'Akış tercihlerin',
     hint: 'Akışın senden öğrendikleri',
     intro:
       'Akış seni açtığın, kaydettiğin, paylaştığın, vakit ayırdığın ve atladığın kartlardan tanır. Bu bilgiler yalnızca cihazında işlenir.',
@@ -49,7 +49,7 @@ export const settings: Messages['settings'] = {
     title: 'Yerel verileri temizle',
     hint: 'Bu cihazda baştan başla',
     ask: 'Yerel veriler temizlensin\u00a0mi?',
-    text: 'Kitaplığın, ilerlemen, tekrarların, beğenilerin ve ayarların bu cihazdan kalıcı olarak silinir. Saklamak istiyorsan önce yedek al.',
+    text: 'Kitaplığın, ilerlemen, günlük tekrarların, akış tercihlerin ve ayarların bu cihazdan kalıcı olarak silinir. Saklamak istiyorsan önce yedek al.',
     signsOut: 'Oturumun kapanır. Eşitlenmiş olanlar hesabında kalır.',
     confirm: 'Her şeyi sil',
     failed: 'Verilerin bir kısmı silinemedi. Yeniden dene.',
