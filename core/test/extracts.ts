@@ -32,5 +32,10 @@ export function cardFromLead(
   overrides: Partial<Card> = {},
 ): Card {
   const hook = hookOf(extract, overrides.lang ?? 'en', title);
-  return makeCard(pageId, { title, hook, lead: cleanLead(extract), ...overrides });
+  return makeCard(pageId, {
+    title,
+    hook,
+    lead: cleanLead(extract, overrides.lang ?? 'en'),
+    ...overrides,
+  });
 }

@@ -38,7 +38,7 @@ function inspect({ title, extract, description }: Page, lang: Language): Verdict
     lang,
     title,
     description,
-    lead: cleanLead(extract),
+    lead: cleanLead(extract, lang),
     hook: hookOf(extract, lang, title),
   };
 

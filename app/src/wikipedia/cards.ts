@@ -51,7 +51,7 @@ export function cardOf(
     title,
     hook: hookOf(extract, lang, title),
     description: description ? cutAtWord(description, CARD_LIMITS.description) : null,
-    lead: cleanLead(extract),
+    lead: cleanLead(extract, lang),
     imageUrl: thumbnail?.source ?? null,
     imageSize: thumbnail ? { width: thumbnail.width, height: thumbnail.height } : null,
     sourceUrl: sourceUrlOf(lang, title),

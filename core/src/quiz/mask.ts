@@ -1,5 +1,5 @@
 import type { Language } from '../model/language';
-import { OPENERS } from '../text/abbreviations';
+import { OPENERS } from '../text/sentences';
 import { foldAccents, foldCase } from '../text/fold';
 import { isCapitalised, placedWordsOf, wordsOf, type PlacedWord, type Span } from '../text/words';
 import { cluesOf, isFunctionWord } from './clues';

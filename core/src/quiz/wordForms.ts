@@ -1,5 +1,5 @@
 import type { Language } from '../model/language';
-import { TURKISH_ENDINGS } from '../text/inflection';
+import { TURKISH_ENDINGS } from '../language/tr/endings';
 
 const ENDINGS: Record<Language, RegExp> = {
   en: /^(?:e?s|.?(?:ed|ing|ers?)|i?an?s?|ns?|ese|ish|i[cs]?|al|y|u[sm]|ae)?$/,

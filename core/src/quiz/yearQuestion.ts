@@ -1,6 +1,6 @@
 import type { Card } from '../model/card';
 import type { Language } from '../model/language';
-import { MONTH } from '../text/months';
+import { RULES } from '../language/languages';
 import { numberFact } from './numberFacts';
 import { BLANK, OPTION_COUNT, type Question, type ReviewSources } from './question';
 
@@ -10,7 +10,7 @@ const YEAR = '(?:1\\d|20)\\d\\d(?<!\\d{4}.+)(?!.*\\d{4})';
 /** The year in which something happened. "After 1900" would make earlier options true as well. */
 const DATED: Record<Language, RegExp> = {
   en: new RegExp(
-    `(?<=(?:\\b[Ii]n|(?:is|was) an?|${MONTH.en}(?: \\d\\d?,)?) )${YEAR}(?<![Aa]s of .{0,20})(?![\\w–/-]| BC| [km]+\\b)`,
+    `(?<=(?:\\b[Ii]n|(?:is|was) an?|${RULES.en.prose.month}(?: \\d\\d?,)?) )${YEAR}(?<![Aa]s of .{0,20})(?![\\w–/-]| BC| [km]+\\b)`,
     'g',
   ),
   tr: new RegExp(

@@ -1,5 +1,9 @@
-import { EXPLICIT, INNOCENT, SUGGESTIVE } from './explicitTerms';
+import { terms } from './terms';
 import { wordsOf } from './words';
+
+const EXPLICIT = terms('explicit');
+const SUGGESTIVE = terms('suggestive');
+const INNOCENT = terms('innocent');
 
 /** So many different terms in one lead are no longer a passing mention. */
 const DWELLING_TERMS = 3;

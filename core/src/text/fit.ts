@@ -30,7 +30,7 @@ export function opensLikeStub({ lead, lang }: Pick<Card, 'lead' | 'lang'>): bool
 export function isFit({ card, bytes, disambiguation }: Judged): boolean {
   if (disambiguation || (bytes !== null && bytes < STUB_BYTES)) return false;
 
-  const text = withoutHatnotes(card.lead);
+  const text = withoutHatnotes(card.lead, card.lang);
   if (!hasProse(text, card.title)) return false;
 
   const [paragraph = ''] = text.split('\n', 1);
@@ -42,7 +42,7 @@ export function isFit({ card, bytes, disambiguation }: Judged): boolean {
   };
 
   return (
-    !isSignpost(page) &&
+    !isSignpost(page, card.lang) &&
     !isExplicit(page.title, `${page.description} ${page.firstSentence}`, page.lead)
   );
 }

@@ -62,7 +62,7 @@ it('is one tidy line that fits a card, and is empty only without text', () => {
       const hook = hookOf(extract, lang, 'Moss');
       expect(hook.length).toBeLessThanOrEqual(CARD_LIMITS.hook);
       expect(hook).not.toMatch(/\n| {2}|^ | $|displaystyle/);
-      expect(hook === '').toBe(cleanLead(extract) === '');
+      expect(hook === '').toBe(cleanLead(extract, lang) === '');
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -38,7 +38,7 @@ function firstSentence(paragraph: string, lang: Language, title: string): string
  * where there is no text. Given the title, it keeps the brackets and stops that are part of it.
  */
 export function hookOf(extract: string, lang: Language, title = ''): string {
-  const [first = '', second = ''] = cleanLead(extract)
+  const [first = '', second = ''] = cleanLead(extract, lang)
     .split('\n', 2)
     .map((paragraph) => withoutAsides(paragraph, title) || paragraph);
   const sentence = firstSentence(isCaption(first, second, title) ? second : first, lang, title);

@@ -3,6 +3,8 @@ import { messyExtract } from '../../test/extracts';
 import { CARD_LIMITS } from '../model/card';
 import { cleanLead } from './lead';
 
+const clean = (extract: string) => cleanLead(extract, /[çğış]|Yosun/.test(extract) ? 'tr' : 'en');
+
 it.each([
   ['blanks', '\n Moss  is\u00a0green. \r\n\r\n\tIt is soft. ', 'Moss is green.\nIt is soft.'],
   ['invisible characters', 'Mo\u00adss\u200e is\u0000 green.', 'Moss is green.'],
@@ -59,7 +61,7 @@ it.each([
   ],
   ['coordinates', '41°01′K 28°58′D\n\nHaliç bir koydur.', 'Haliç bir koydur.'],
 ])('clears up %s', (_, extract, lead) => {
-  expect(cleanLead(extract)).toBe(lead);
+  expect(clean(extract)).toBe(lead);
 });
 
 it.each([
@@ -70,7 +72,7 @@ it.each([
   'Yosun bitkidir (deniz yosunu için bakınız: alg). Yeşildir.',
   'The <b> tag stays text.',
 ])('leaves %j alone', (text) => {
-  expect(cleanLead(text)).toBe(text);
+  expect(clean(text)).toBe(text);
 });
 
 it.each([
@@ -80,11 +82,11 @@ it.each([
   ['Moss is green. Its kinds are:\nPeat moss\nRock…', 'Moss is green.'],
   ['Moss is a plant that grows in...', 'Moss is a plant that grows in…'],
 ])('ends the cut extract %j at its last whole sentence, if any', (extract, lead) => {
-  expect(cleanLead(extract)).toBe(lead);
+  expect(clean(extract)).toBe(lead);
 });
 
 it('ends a long lead at a whole sentence', () => {
-  const lead = cleanLead('Moss is a small plant. '.repeat(50_000));
+  const lead = clean('Moss is a small plant. '.repeat(50_000));
   expect(lead.length).toBeGreaterThan(CARD_LIMITS.lead - 30);
   expect(lead).toMatch(/plant\.$/);
 });
@@ -92,7 +94,7 @@ it('ends a long lead at a whole sentence', () => {
 it('gives tidy text within the limit, whatever it is given', () => {
   fc.assert(
     fc.property(messyExtract, (extract) => {
-      const lead = cleanLead(extract);
+      const lead = clean(extract);
       expect(lead.length).toBeLessThanOrEqual(CARD_LIMITS.lead);
       expect(lead).not.toMatch(/\s\s|^\s|\s$|displaystyle|(?!\n)[\p{Cc}\p{Cs}]/u);
     }),

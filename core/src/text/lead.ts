@@ -1,4 +1,6 @@
+import { RULES } from '../language/languages';
 import { CARD_LIMITS } from '../model/card';
+import type { Language } from '../model/language';
 import { cutAtWord } from './cut';
 import { plainFormulas } from './formulas';
 import { withoutHatnotes } from './hatnotes';
@@ -13,14 +15,12 @@ const EXTRACT_LIMIT = 5 * CARD_LIMITS.lead;
 /** Control and formatting characters, but for blanks and the joiners that some scripts need. */
 const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}](?<![\t-\r\u200c\u200d])/gu;
 
-/** What footnotes, audio buttons and archived links leave behind in plain text. */
+/** What footnotes and audio buttons leave behind in plain text. */
 const RESIDUE = [
   /\[(?<=(?:[\p{Ll}.,;)"”]{2}|\. )\[)(?:(?:\d{1,3}|[a-z]|not?e? \d+)\]\[?)+(?!\p{Ll})/gu,
-  /\[(?:[a-z ]{1,30} needed|kaynak [^\]]{1,30}|[\p{Ll} ]{1,30}\?)\]/gu,
+  /\[[\p{Ll} ]{1,30}\?\]|ⓘ/gu,
   // A footnote's page numbers, which stand between hair spaces or right after a stop.
   /:\u200a(?:,\u200a|[^\u200a\n]){1,40}(?:\u200a|$)|:(?<=\p{Ll}{2}[.,]:)\d[\d–-]*(?!\S)/gu,
-  /ⓘ|\( ?(?:listen|dinle|help·info|yardım·bilgi) ?\)/g,
-  /\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
 ];
 
 function tidyBlanks(text: string): string {
@@ -54,31 +54,30 @@ function tidyPunctuation(text: string): string {
 }
 
 /** Drops what follows the last whole sentence of a text that an ellipsis cut short. */
-function withoutCutSentence(text: string): string {
+function withoutCutSentence(text: string, lang: Language): string {
   const uncut = text.replace(/ ?(?:\.{3}|…)$/, '');
   if (uncut === text) return text;
 
   const paragraphs = `${uncut} …`.split('\n');
   while (paragraphs.length > 0) {
-    // Turkish has the more doubtful stops, so its rules are the safe ones for either language.
-    const whole = sentencesOf(paragraphs.pop() ?? '', 'tr').filter(endsWithStop);
+    const whole = sentencesOf(paragraphs.pop() ?? '', lang).filter(endsWithStop);
     if (whole.length > 0) return [...paragraphs, whole.join(' ')].join('\n');
   }
   return `${uncut}…`;
 }
 
 /** An extract as plain, readable text that fits a card, with one paragraph to a line. */
-export function cleanLead(extract: string): string {
+export function cleanLead(extract: string, lang: Language): string {
   const visible = extract
     .slice(0, EXTRACT_LIMIT)
     .normalize()
     .replaceAll('\r\n', '\n')
     .replace(INVISIBLE, '');
-  const prose = RESIDUE.reduce(
+  const prose = [...RESIDUE, RULES[lang].prose.residue].reduce(
     (text, residue) => text.replace(residue, ''),
     plainFormulas(visible),
   );
   const text = tidyPunctuation(tidyBlanks(prose));
 
-  return withoutCutSentence(cutAtWord(withoutHatnotes(text) || text, CARD_LIMITS.lead));
+  return withoutCutSentence(cutAtWord(withoutHatnotes(text, lang) || text, CARD_LIMITS.lead), lang);
 }

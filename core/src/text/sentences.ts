@@ -1,6 +1,16 @@
+import { ofEveryLanguage, RULES } from '../language/languages';
+import type { ProseRules } from '../language/rules';
 import type { Language } from '../model/language';
-import { ANYWHERE, BEFORE_NAME, BEFORE_NUMBER, OPENERS } from './abbreviations';
-import { wordsOf } from './words';
+import { wordSet, wordsOf } from './words';
+
+/** Leads are full of foreign names, so each list holds every language. */
+const sharedList = (pick: (prose: ProseRules) => string): ReadonlySet<string> =>
+  wordSet(ofEveryLanguage(({ prose }) => pick(prose)).join(' '));
+
+const BEFORE_NAME = sharedList(({ abbreviations }) => abbreviations.beforeName);
+const BEFORE_NUMBER = sharedList(({ abbreviations }) => abbreviations.beforeNumber);
+const ANYWHERE = sharedList(({ abbreviations }) => abbreviations.anywhere);
+export const OPENERS = sharedList(({ openers }) => openers);
 
 /** How far a stop's surroundings are read, in characters. It keeps the work linear. */
 const NEAR = 40;
@@ -16,15 +26,7 @@ const STOPS = new RegExp(`${BRACKETED}|${QUOTED}|${STOP}`, 'g');
 const ENGLISH_VERB = / (?:is|was|are|were|refers) /;
 const NAME_AND_VERB =
   /^(\p{Lu}\p{L}+)(?: \p{Lu}\p{L}+)? (?:is|was|has|had|also|became|began|grew|won|wrote|\p{Ll}+ed) /u;
-const TURKISH_PREDICATE = /\p{L}{3}(?:[dtln][ıiuü]r|[dt][ıiuü])$/u;
-const TURKISH_ORDINAL = /(?:^|[^\p{L}\d.,]|\D[.,])(?:\d{1,3}|[IVXL]+)$/u;
-const INITIALS = /^(?:\p{L}{1,4}\.)+\p{L}{1,2}$|^\p{Lu}$/u;
 const NO_VOWEL = /^[B-DF-HJ-NP-TV-ZÇŞ][b-df-hj-np-tv-xzçğş]{1,3}$/;
-const TURKISH_UNIT = /^[b-df-hj-np-tv-zçş]{1,3}$/;
-
-/** A capital letter that labels the noun before it, and is nobody's initial. */
-const LABEL =
-  /\b(?:War|[Vv]itamin|[Hh]epatitis|S[eé]rie|[Ss]eries|Group|Division|Class|[Tt]ype|Grade|Part|OS|(?:King|Queen|Emperor|Pope|Tsar|Sultan) \S+) [A-Z]$/;
 
 /** Abbreviations after which a name seldom goes on. */
 const CLOSES_NAME = / (?:Inc|Ltd|Corp|etc|Washington,? D\.C)$/;
@@ -54,14 +56,7 @@ function returnsToSubject({ head, after }: Stop): boolean {
   return name !== undefined && verbAt > 0 && wordsOf(head.slice(0, verbAt)).includes(name);
 }
 
-/** Whether the full stop after this word may belong to the word. */
-function mayOwnStop(word: string, tail: string, lang: Language): boolean {
-  if (ANYWHERE.has(word) || NO_VOWEL.test(word)) return true;
-  if (lang === 'en') return INITIALS.test(word) && !/°[CF]$/.test(tail) && !LABEL.test(tail);
-  return INITIALS.test(word) || TURKISH_UNIT.test(word) || TURKISH_ORDINAL.test(tail);
-}
-
-function endsSentence(stop: Stop, lang: Language): boolean {
+function endsSentence(stop: Stop, prose: ProseRules): boolean {
   const { head, tail, mark, isQuoted, after } = stop;
   const word = /[\p{L}\d.'’]*$/u.exec(tail.slice(tail.lastIndexOf(' ') + 1))?.[0] ?? '';
 
@@ -74,9 +69,11 @@ function endsSentence(stop: Stop, lang: Language): boolean {
   if (CLOSES_NAME.test(tail) && ENGLISH_VERB.test(head)) {
     return /^\p{Lu}\p{Ll}+ \p{Ll}/u.test(after) || opensSentence(stop);
   }
-  if (mayOwnStop(word, tail, lang)) return opensSentence(stop) || returnsToSubject(stop);
+  if (ANYWHERE.has(word) || NO_VOWEL.test(word) || prose.ownsStop(word, tail)) {
+    return opensSentence(stop) || returnsToSubject(stop);
+  }
 
-  if (lang === 'tr' && TURKISH_PREDICATE.test(word) && !isQuoted) return true;
+  if (prose.closesSentence(word) && !isQuoted) return true;
 
   // A long number is a year that ends its sentence, unless it numbers a street or an anniversary.
   if (/^\d+$/.test(word) && /^(?:Sokak|Cadde|Tugay|Alay|Yıl)/.test(after)) return false;
@@ -102,7 +99,7 @@ export function sentencesOf(paragraph: string, lang: Language): string[] {
       after: paragraph.slice(next, next + NEAR),
     };
 
-    if (endsSentence(stop, lang)) {
+    if (endsSentence(stop, RULES[lang].prose)) {
       sentences.push(paragraph.slice(start, next - 1));
       start = next;
     }

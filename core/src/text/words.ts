@@ -28,6 +28,15 @@ export function isCapitalised(word: string): boolean {
   return /^\p{Lu}/u.test(word);
 }
 
+export function isLowerCase(word: string): boolean {
+  return word === word.toLowerCase();
+}
+
+/** "B" or "U.S", as they stand before their last full stop. */
+export function isInitials(word: string): boolean {
+  return /^(?:\p{L}{1,4}\.)+\p{L}{1,2}$|^\p{Lu}$/u.test(word);
+}
+
 /** A set from a list that is written as running text. */
 export function wordSet(list: string): ReadonlySet<string> {
   return new Set(wordsOf(list));

@@ -100,7 +100,7 @@ function pageOf(lang: Language, recording: Recording, gallery: Gallery): Page {
   };
 
   // A plain-text extract spells out its formulas as TeX, which no article's HTML does.
-  const body = lead.includes('{\\') ? cleanLead(lead) : lead;
+  const body = lead.includes('{\\') ? cleanLead(lead, lang) : lead;
   const page = { ...writtenPage(lang, { ...facts, lead: body }), lead };
   if (!article) return page;
   return { ...page, html: (asked) => articles.find(({ form }) => form === asked)?.html ?? null };

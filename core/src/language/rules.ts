@@ -1,0 +1,71 @@
+/** All that the rules know of one language. Each language fills in every part. */
+export interface LanguageRules {
+  prose: ProseRules;
+  screening: ScreeningTerms;
+  signposts: SignpostRules;
+  taste: TasteRules;
+}
+
+/** How a lead is cleaned and split. A word list is running text. */
+export interface ProseRules {
+  /** A pattern for the name of any month. */
+  month: string;
+  /** What Wikipedia puts above a lead: pointers to other pages, notices and coordinates. */
+  hatnotes: readonly RegExp[];
+  /** What notices, audio buttons and archived links leave behind in plain text. */
+  residue: RegExp;
+  abbreviations: {
+    beforeName: string;
+    /** Abbreviations only where a number follows: "No. 5", but "Dr. No. The film…". */
+    beforeNumber: string;
+    /** Those that may stand inside a sentence or at its end. */
+    anywhere: string;
+  };
+  /** Words that open a sentence, and hardly ever continue a name. */
+  openers: string;
+  /** Whether the full stop after `word`, with which `text` ends, may belong to the word. */
+  ownsStop(word: string, text: string): boolean;
+  /** Whether a full stop after this word ends the sentence, whatever follows. */
+  closesSentence(word: string): boolean;
+}
+
+/**
+ * Terms are patterns separated by commas, in which `*` is any ending and `~` is a noun's endings.
+ * No list names an orientation or a gender identity: who a person is is never explicit.
+ */
+export interface ScreeningTerms {
+  /** A pattern for what may follow a noun in case-folded text, or for nothing. */
+  nounEndings: string;
+  /** Terms that settle it, where they say what the subject is. */
+  explicit: string;
+  /** Terms that history, law and biology also use in passing. They count in a title, or together. */
+  suggestive: string;
+  /** Phrases in which such a term means something else. */
+  innocent: string;
+}
+
+/** How a page that only points to others reads, in case-folded text. */
+export interface SignpostRules {
+  titles: readonly RegExp[];
+  descriptions: readonly RegExp[];
+  firstSentences: readonly RegExp[];
+  /** A line above a list of namesakes. */
+  leads: readonly RegExp[];
+  /** A title such as "1917" may be a work, so its first sentence has to name one. */
+  doubtfulTitle: RegExp;
+  namesWork: RegExp;
+}
+
+export interface TasteRules {
+  /**
+   * Words that say nothing of what a subject is. Nationalities and words such as "player" are among
+   * them, so that turning down an Italian football player costs neither Italy nor tennis anything.
+   */
+  commonWords: string;
+  /** Verbs, nationalities and nouns with a case ending tell of a subject without naming it. */
+  asides: RegExp;
+  /** A word's first letters stand for it, which joins "football" to "footballer". */
+  stemOf(word: string): string;
+  /** The words that say what the subject is, the most telling first. Names are left out. */
+  tellingWords(description: string | null, hook: string, firstSentence: () => string): string[];
+}

@@ -1,0 +1,44 @@
+import { isInitials } from '../../text/words';
+import type { ProseRules } from '../rules';
+
+const PREDICATE = /\p{L}{3}(?:[dtln][ıiuü]r|[dt][ıiuü])$/u;
+const ORDINAL = /(?:^|[^\p{L}\d.,]|\D[.,])(?:\d{1,3}|[IVXL]+)$/u;
+const UNIT = /^[b-df-hj-np-tv-zçş]{1,3}$/;
+
+export const prose: ProseRules = {
+  month: '(?:Ocak|Şubat|Mart|Nisan|Mayıs|Haziran|Temmuz|Ağustos|Eylül|Ekim|Kasım|Aralık)',
+
+  hatnotes: [
+    /[^\n.]{1,150} için[^\n.]{0,100} (?:bakınız|bakın(?=\.)|bkz\. )/,
+    /[^\n.,;]{1,100} karıştırılmamalıdır/,
+    /[^\n.]{1,100} buraya yönlendiril/,
+    /Bu (?:madde|sayfa),? [^\n.]{1,150} (?:hakkındadır|ilgilidir)/,
+    /(?:Ana madde(?:ler)?|Ayrıca bakınız|Koordinatlar): /,
+    /\d{1,3}°[\d′″.]*[NSKG] \d/,
+  ],
+
+  residue:
+    /\[kaynak [^\]]{1,30}\]|\( ?(?:dinle|yardım·bilgi) ?\)|\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
+
+  abbreviations: {
+    beforeName: `
+      Doç Yrd Yard Ord Op Opr Uzm Öğr Gör Arş Av Müh Ecz Dt Hz Sn
+      Org Orgl Korg Tümg Tuğg Alb Yb Bnb Yzb Ütğm Tğm
+      İng Alm Fra Ar Far Lat Yun Osm İsp İt bkz bk örn ör ö y yak yakl diğ
+    `,
+    beforeNumber: `
+      doğ öl hük tah MÖ MS İÖ İS
+    `,
+    anywhere: `
+      vb vd yy Yy San Tic Şti Mah Cad Sok Apt Üniv Fak Ens Bel Gn Kur Top
+    `,
+  },
+
+  openers: `
+    Bu Bunlar Bunun Buna Bunlardan Burada Ayrıca Ancak Fakat Aynı Daha Günümüzde Bugün Halen Hâlen
+    Genellikle Özellikle Kendisi Onun Adını İsmini Kariyerine Şirket Şirketin Filmin Filmde Albüm
+  `,
+
+  ownsStop: (word, text) => isInitials(word) || UNIT.test(word) || ORDINAL.test(text),
+  closesSentence: (word) => PREDICATE.test(word),
+};

@@ -1,0 +1,30 @@
+import type { ScreeningTerms } from '../rules';
+import { TURKISH_ENDINGS } from './endings';
+
+export const screening: ScreeningTerms = {
+  nounEndings: TURKISH_ENDINGS,
+
+  explicit: `
+    erotik, erotizm~, sadomazo*, striptiz*, mastürbasyon~, orgazm~, ejakülasyon~, ereksiyon~,
+    (oral|anal|grup|sanal|vajinal) seks~, seks (oyunca|pozisyon|film|kased|kaset|turizm|shop)*,
+    cinsel (birleşme|uyarılma|uyarım|haz|zevk|tatmin|fantezi|fetiş|fetişizm|eylem|uygulama)~,
+    cinsel (ilişki )?pozisyon~, cinsel (bir )?(aktivite|etkinlik)(ler|si)?(den)?([dt]ir)?,
+    yetişkin film*, erojen,
+    parafili~, pedofil*, nekrofil*, zoofili~, penis~, vajina~, vulva~, klitoris~,
+    sünnet derisi~, kadın sünneti~, kasık kılı~, cinsel organ~,
+
+    seri katil(dir|di)?, deri(si)? yüzme~,
+    (işkence|idam|idam cezası|infaz|intihar) (yöntem|alet|aracı|tekni|metod|biçim|şekl|türü)*
+  `,
+
+  suggestive: `
+    seks~, cinsel (ilişki|aktivite|istismar|saldırı|şiddet|taciz|kölelik)~, tecavüz*, ensest~,
+    fuhuş~, fuhş~, fahişe*, genelev~, çıplaklık, fetişizm~, röntgencilik, genital, vajinal, anüs~,
+    hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*
+  `,
+
+  innocent: `
+    meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
+    işkenceye karşı, işkencenin önlenmesi~, eşcinsel cinsel (aktivite|etkinli|eylem)*,
+  `,
+};

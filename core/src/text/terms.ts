@@ -1,0 +1,25 @@
+import { ofEveryLanguage } from '../language/languages';
+import type { ScreeningTerms } from '../language/rules';
+import { foldCase } from './fold';
+
+function patternOf(list: string, nounEndings: string): string {
+  const patterns = foldCase(list)
+    .split(/,\s/)
+    .map((term) => term.trim().replaceAll('(', '(?:').replaceAll('*', '\\S*'))
+    .filter(Boolean);
+
+  // The endings are long, so all the nouns share one copy.
+  const nouns = patterns.filter((term) => term.endsWith('~')).map((term) => term.slice(0, -1));
+  const others = patterns.filter((term) => !term.endsWith('~'));
+  return [...others, ...(nouns.length > 0 ? [`(?:${nouns.join('|')})${nounEndings}`] : [])].join(
+    '|',
+  );
+}
+
+/** Matches one list's whole terms, of any language, in case-folded words between spaces. */
+export function terms(list: Exclude<keyof ScreeningTerms, 'nounEndings'>): RegExp {
+  const patterns = ofEveryLanguage(({ screening }) =>
+    patternOf(screening[list], screening.nounEndings),
+  );
+  return new RegExp(` (?:${patterns.join('|')})(?= )`, 'g');
+}
