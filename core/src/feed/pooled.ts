@@ -3,7 +3,7 @@ import { calendarDateSchema } from '../model/calendar';
 import { cardSchema } from '../model/card';
 import { byCategory, type Category } from '../model/category';
 
-const originSchema = v.variant('kind', [
+export const originSchema = v.variant('kind', [
   /** Listed under an article of this title that the reader opened. */
   v.object({ kind: v.literal('related'), title: v.string() }),
   v.object({ kind: v.literal('featured'), date: calendarDateSchema }),

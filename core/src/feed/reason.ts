@@ -1,27 +1,29 @@
-import type { Card } from '../model/card';
-import type { Category } from '../model/category';
-import { leaningOf, type Subject } from '../taste/leanings';
+import * as v from 'valibot';
+import { cardSchema, type Card } from '../model/card';
+import { CATEGORIES, type Category } from '../model/category';
+import { leaningOf, subjectSchema, type Subject } from '../taste/leanings';
 import { appealOf, NO_TASTE, type Taste } from '../taste/taste';
 import { traitsOf } from '../taste/traits';
 import type { Drawn } from './batch';
-import type { Origin } from './pooled';
+import { originSchema } from './pooled';
+
+const reasonSchema = v.variant('kind', [
+  originSchema,
+  /** The reader has shown a liking for this topic or word. */
+  subjectSchema,
+  /** Its category is a chosen interest, or one that was not chosen, or the filter. */
+  v.object({
+    kind: v.picklist(['interest', 'variety', 'filter']),
+    category: v.picklist(CATEGORIES),
+  }),
+  v.object({ kind: v.literal('surprise') }),
+]);
+
+export const feedItemSchema = v.object({ card: cardSchema, reason: reasonSchema });
 
 /** Why a card is in the feed. */
-export type Reason =
-  | Origin
-  /** The reader has shown a liking for this topic or word. */
-  | Subject
-  /** Its category is one that the reader chose. */
-  | { kind: 'interest'; category: Category }
-  /** Its category was not chosen, but has a weight like any other. */
-  | { kind: 'variety'; category: Category }
-  | { kind: 'filter'; category: Category }
-  | { kind: 'surprise' };
-
-export interface FeedItem {
-  card: Card;
-  reason: Reason;
-}
+export type Reason = v.InferOutput<typeof reasonSchema>;
+export type FeedItem = v.InferOutput<typeof feedItemSchema>;
 
 export interface Reader {
   taste: Taste;
@@ -40,20 +42,29 @@ function bestLiked(card: Card, taste: Taste): Subject | null {
   return subject;
 }
 
-export function reasonFor(
-  { card, origin, slot }: Drawn,
-  { taste, interests, filter }: Reader,
-): Reason {
+function ordinaryReason(card: Card, { taste, interests, filter }: Reader): Reason {
   const { category } = card;
-  if (origin) return origin;
-  if (slot.surprise || !category) return { kind: 'surprise' };
+  if (!category) return { kind: 'surprise' };
 
   const kind = interests.includes(category) ? 'interest' : 'variety';
   return bestLiked(card, taste) ?? { kind: filter ? 'filter' : kind, category };
 }
 
+export function reasonFor({ card, origin, slot }: Drawn, reader: Reader): Reason {
+  return origin ?? (slot.surprise ? { kind: 'surprise' } : ordinaryReason(card, reader));
+}
+
 /** A reason as it stands now. A liking learned since the draw is not why the card came. */
-export function currentReason(item: Drawn & FeedItem, reader: Reader): Reason {
-  const wasLiked = item.reason.kind === 'topic' || item.reason.kind === 'word';
-  return reasonFor(item, wasLiked ? reader : { ...reader, taste: NO_TASTE });
+export function currentReason({ card, reason }: FeedItem, reader: Reader): Reason {
+  switch (reason.kind) {
+    case 'topic':
+    case 'word':
+      return ordinaryReason(card, reader);
+    case 'interest':
+    case 'variety':
+    case 'filter':
+      return ordinaryReason(card, { ...reader, taste: NO_TASTE });
+    default:
+      return reason;
+  }
 }

@@ -1,7 +1,13 @@
-import { TOPICS, type Topic } from '../model/topic';
+import * as v from 'valibot';
+import { TOPICS } from '../model/topic';
 import type { Opinion, Taste } from './taste';
 
-export type Subject = { kind: 'topic'; topic: Topic } | { kind: 'word'; word: string };
+export const subjectSchema = v.variant('kind', [
+  v.object({ kind: v.literal('topic'), topic: v.picklist(TOPICS) }),
+  v.object({ kind: v.literal('word'), word: v.string() }),
+]);
+
+export type Subject = v.InferOutput<typeof subjectSchema>;
 
 /** A like or dislike that is sure enough to tell the reader. `key` is what `forget` takes. */
 export type Leaning = Subject & { key: string; liking: number };
