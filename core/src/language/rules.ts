@@ -1,5 +1,8 @@
+import type { FactRules } from './factRules';
+
 /** All that the rules know of one language. Each language fills in every part. */
 export interface LanguageRules {
+  facts: FactRules;
   prose: ProseRules;
   screening: ScreeningTerms;
   signposts: SignpostRules;
@@ -40,6 +43,8 @@ export interface ScreeningTerms {
   explicit: string;
   /** Terms that history, law and biology also use in passing. They count in a title, or together. */
   suggestive: string;
+  /** Atrocities and killings. They are fit for the feed, but not to greet a reader with. */
+  grim: string;
   /** Phrases in which such a term means something else. */
   innocent: string;
 }

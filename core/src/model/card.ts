@@ -9,6 +9,7 @@ import { percentEncoded } from './url';
 export const CARD_LIMITS = {
   title: 300,
   hook: 160,
+  fact: 240,
   description: 300,
   lead: 1200,
   url: 2500,
@@ -16,7 +17,11 @@ export const CARD_LIMITS = {
 
 const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
 
-export const articleIdSchema = v.pipe(v.string(), v.regex(/^(en|tr):[1-9]\d{0,15}$/));
+const ANY_LANGUAGE = `(?:${LANGUAGES.join('|')})`;
+const ARTICLE_ID = new RegExp(`^${ANY_LANGUAGE}:[1-9]\\d{0,15}$`);
+const SOURCE_URL = new RegExp(`^https://${ANY_LANGUAGE}\\.wikipedia\\.org/`);
+
+export const articleIdSchema = v.pipe(v.string(), v.regex(ARTICLE_ID));
 
 /** An article's identity: its edition and its page id after redirects. */
 export function articleId(lang: Language, pageId: number): string {
@@ -49,7 +54,7 @@ export const cardSchema = v.pipe(
     lead: text(CARD_LIMITS.lead),
     imageUrl: v.nullable(v.pipe(text(CARD_LIMITS.url), v.regex(/^https?:\/\//))),
     imageSize: v.nullable(v.object({ width: wholeNumber(1), height: wholeNumber(1) })),
-    sourceUrl: v.pipe(text(CARD_LIMITS.url), v.regex(/^https:\/\/(en|tr)\.wikipedia\.org\//)),
+    sourceUrl: v.pipe(text(CARD_LIMITS.url), v.regex(SOURCE_URL)),
     category: v.nullable(v.picklist(CATEGORIES)),
     /** The keyword that fetched the card, or that Wikipedia's topic model gave its article. */
     topic: v.nullable(v.picklist(TOPICS)),
@@ -59,6 +64,9 @@ export const cardSchema = v.pipe(
 
 /** All that the app knows of an article short of its body. */
 export type Card = v.InferOutput<typeof cardSchema>;
+
+/** What the rules on a card's words read. */
+export type CardText = Pick<Card, 'lang' | 'title' | 'description' | 'hook' | 'lead'>;
 
 /** A card as Wikipedia sent it, with what is needed to judge whether it is fit for the feed. */
 export interface Candidate {

@@ -1,16 +1,10 @@
-import { terms } from './terms';
-import { wordsOf } from './words';
+import { searchable, terms } from './terms';
 
 const EXPLICIT = terms('explicit');
 const SUGGESTIVE = terms('suggestive');
-const INNOCENT = terms('innocent');
 
 /** So many different terms in one lead are no longer a passing mention. */
 const DWELLING_TERMS = 3;
-
-function searchable(text: string): string {
-  return ` ${wordsOf(text).join(' ')} `.replace(INNOCENT, '');
-}
 
 /**
  * Whether a subject is sexually explicit or gory. The nearer a term is to saying what the subject

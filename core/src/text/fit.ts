@@ -46,3 +46,8 @@ export function isFit({ card, bytes, disambiguation }: Judged): boolean {
     !isExplicit(page.title, `${page.description} ${page.firstSentence}`, page.lead)
   );
 }
+
+/** Whether a line that stands by itself, such as a fact or an event, may be shown unasked. */
+export function isFitLine(line: string): boolean {
+  return !isExplicit(line, '', '');
+}

@@ -45,3 +45,9 @@ export function hookOf(extract: string, lang: Language, title = ''): string {
 
   return cutAtWord(sentence.replace(/ ?[:;,]$/, '…'), CARD_LIMITS.hook);
 }
+
+export function leadSentences(lead: string, lang: Language, title: string): string[] {
+  return lead
+    .split('\n')
+    .flatMap((paragraph) => sentencesOf(withoutAsides(paragraph, title), lang));
+}

@@ -1,6 +1,7 @@
 import { ofEveryLanguage } from '../language/languages';
 import type { ScreeningTerms } from '../language/rules';
 import { foldCase } from './fold';
+import { wordsOf } from './words';
 
 function patternOf(list: string, nounEndings: string): string {
   const patterns = foldCase(list)
@@ -22,4 +23,11 @@ export function terms(list: Exclude<keyof ScreeningTerms, 'nounEndings'>): RegEx
     patternOf(screening[list], screening.nounEndings),
   );
   return new RegExp(` (?:${patterns.join('|')})(?= )`, 'g');
+}
+
+const INNOCENT = terms('innocent');
+
+/** A text as the terms read it, without the phrases in which they mean something else. */
+export function searchable(text: string): string {
+  return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(INNOCENT, '');
 }

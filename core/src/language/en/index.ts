@@ -1,10 +1,12 @@
 import type { LanguageRules } from '../rules';
+import { facts } from './facts';
 import { prose } from './prose';
 import { screening } from './screening';
 import { signposts } from './signposts';
 import { taste } from './taste';
 
 export const en: LanguageRules = {
+  facts,
   prose,
   screening,
   signposts,

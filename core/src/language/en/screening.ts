@@ -33,6 +33,10 @@ export const screening: ScreeningTerms = {
     (burned|burnt|boiled|buried|skinned) alive, self harm, self immolation, seppuku, putrefaction,
   `,
 
+  grim: `
+    massacr*, genocid*, atrocit*, assassin*, murder*, kill(s|ed|ing|ings)?, terroris*, bombings?
+  `,
+
   innocent: `
     (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
     (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),

@@ -23,6 +23,10 @@ export const screening: ScreeningTerms = {
     hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*
   `,
 
+  grim: `
+    katliam*, soykırım*, suikast*, cinayet*, öldür*, terör*
+  `,
+
   innocent: `
     meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
     işkenceye karşı, işkencenin önlenmesi~, eşcinsel cinsel (aktivite|etkinli|eylem)*,

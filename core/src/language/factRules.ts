@@ -1,0 +1,4 @@
+export interface FactRules {
+  cues: RegExp;
+  leansBack: RegExp;
+}

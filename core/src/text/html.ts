@@ -1,0 +1,73 @@
+import { Parser } from 'htmlparser2';
+import { layoutText, tidy, tokenText } from '../formula/plainForm';
+import { wordSet } from './words';
+
+/** Several times what is asked for. It bounds the work on a reply that ignored the limit. */
+const HTML_LIMIT = 20_000;
+
+const BLOCKS = wordSet('p div li dt dd br h1 h2 h3 h4 h5 h6 blockquote');
+const UNREAD = wordSet('style script table figure figcaption rt rp annotation merror');
+const MATH_TOKENS = wordSet('mi mn mo ms mtext');
+
+/** The API cuts anywhere, closes the open tags and adds an ellipsis. Half a formula is a wrong one. */
+const CUT_FORMULA = /<math\b(?:(?!<\/math>)[^])*(?:<\/math>)?(?:\s*<\/\w+>)*\s*$/;
+const ELLIPSIS = /(?:\.{3}|…)$/;
+
+interface Element {
+  name: string;
+  attributes: Record<string, string>;
+  inFormula: boolean;
+  parts: string[];
+}
+
+/** Raised or lowered text: "10⁹" and "CO₂", but "19th", and nothing for a footnote's mark. */
+function scriptText(name: string, text: string): string {
+  if (/^\s*(?:\[|:|$)/.test(text)) return '';
+  if (name === 'sup' && /^(?:st|nd|rd|th|e|er|re|TM|[®™])$/.test(text)) return text;
+  return layoutText(`m${name}`, ['', text.replace('–', '−')], {}).trimEnd();
+}
+
+function textOf({ name, attributes, inFormula, parts }: Element): string {
+  const text = parts.join('');
+
+  if (UNREAD.has(name) || name === 'annotation-xml' || attributes.id === 'coordinates') return '';
+  if (name === 'math') return tidy(text);
+  if (MATH_TOKENS.has(name)) return tokenText(name, text, attributes);
+  if (inFormula) return layoutText(name, parts, attributes);
+  if (name === 'sup' || name === 'sub') return scriptText(name, text);
+  return BLOCKS.has(name) ? `\n${text}\n` : text;
+}
+
+/** An HTML extract as text, with one paragraph to a line. Unlike the API's own, it keeps 22/7 and bⁿ. */
+export function plainExtract(html: string): string {
+  const isCut = html.length > HTML_LIMIT || ELLIPSIS.test(html.slice(-3));
+  const whole = isCut
+    ? html.slice(0, HTML_LIMIT).replace(ELLIPSIS, '').replace(CUT_FORMULA, '')
+    : html;
+
+  const root: Element = { name: '', attributes: {}, inFormula: false, parts: [] };
+  const ancestors: Element[] = [];
+  let element = root;
+
+  new Parser({
+    onopentag(name, attributes) {
+      ancestors.push(element);
+      element = { name, attributes, inFormula: element.inFormula || name === 'math', parts: [] };
+    },
+    ontext(text) {
+      if (!element.inFormula || MATH_TOKENS.has(element.name)) {
+        element.parts.push(text.replaceAll('\n', ' '));
+      }
+    },
+    onclosetag() {
+      const text = textOf(element);
+      element = ancestors.pop() ?? root;
+      element.parts.push(text);
+    },
+  }).end(whole);
+
+  const text = textOf(root)
+    .replace(/ *\n\s*/g, '\n')
+    .trim();
+  return isCut ? `${text}…` : text;
+}
