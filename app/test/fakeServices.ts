@@ -1,4 +1,5 @@
 import { seededRandom } from '../../core/test/random';
+import { nodeFetch } from '../../dev/nodeFetch';
 import type { Services } from '../src/platform/services';
 import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
 import { memoryDisk, memoryFiles, memorySecret } from './memory';
@@ -65,5 +66,5 @@ export function reaching({
   origin: string;
 }): Pick<Services, 'wikipedia' | 'fetch'> {
   const headers = { 'User-Agent': 'LearningFeed/1.0 (https://example.org/contact)' };
-  return { wikipedia: { site, imageOrigins: [origin], headers }, fetch };
+  return { wikipedia: { site, imageOrigins: [origin], headers }, fetch: nodeFetch };
 }

@@ -1,18 +1,20 @@
 import { NativeModules } from 'react-native';
 import { createNativeDisk } from './nativeDisk';
+import { createNativeNetwork } from './nativeNetwork';
 import { searchReplies } from './searchReplies';
 
 // Only native halves are replaced, so every library's JavaScript runs. Under jest, MMKV uses memory.
 jest.mock('react-native-nitro-modules', () => ({}));
 
 export const disk = createNativeDisk();
+export const network = createNativeNetwork(searchReplies());
 
 const events = { addListener() {}, removeListeners() {} };
 
 export const native = {
   ReactNativeFs: disk.module,
   Appearance: { ...events, getColorScheme: () => 'light', setColorScheme: jest.fn() },
-  Networking: { ...events, clearCookies: jest.fn() },
+  Networking: { ...events, ...network.module, clearCookies: jest.fn() },
   RNCNetInfo: {
     ...events,
     configure() {},
@@ -46,11 +48,10 @@ export const native = {
 };
 Object.assign(NativeModules, native);
 
-const wikipedia = searchReplies();
+// A phone sets this up at launch, and the preset does not.
+globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 
-export const nativeFetch = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url) => {
-  if (url.startsWith('http')) return wikipedia(url);
-
+jest.spyOn(globalThis, 'fetch').mockImplementation(async (url) => {
   const bytes = disk.files.get(url.replace('file://', ''));
   if (!bytes) throw new TypeError('Network request failed');
   return new Response(bytes);

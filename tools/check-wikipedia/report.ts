@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { WikipediaAddress } from '../../app/src/platform/services';
 import { systemClock } from '../../app/src/platform/systemClock';
 import { createWikipedia } from '../../app/src/wikipedia/client';
+import { nodeFetch } from '../../dev/nodeFetch';
 import { assumptions, type Finding } from './assumptions';
 
 /** Tries each assumption through the app's own client, and gives how many do not hold. */
@@ -11,7 +12,7 @@ export async function report(
   print: (line: string) => void,
 ): Promise<number> {
   const wikipedia = createWikipedia({
-    services: { wikipedia: address, fetch, clock: systemClock, random: Math.random },
+    services: { wikipedia: address, fetch: nodeFetch, clock: systemClock, random: Math.random },
     device: createStore(() => ({ online: true, inFront: true, today: '' })),
     lifetime: new AbortController().signal,
   });

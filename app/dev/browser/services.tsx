@@ -1,5 +1,6 @@
 import type { Services } from '../../src/platform/services';
 import { systemClock } from '../../src/platform/systemClock';
+import { xhrFetch } from '../../src/platform/xhrFetch';
 import { onSite } from '../../src/wikipedia/address';
 import type { DevSettings } from '../devSettings';
 import { device } from './device';
@@ -17,7 +18,7 @@ export function browserServices({
     // A browser sends its own User-Agent, and any header of ours would cost a preflight.
     wikipedia: { site, imageOrigins, headers: {} },
     accountServer,
-    fetch: (url, init) => fetch(url, init),
+    fetch: xhrFetch,
     openStore: (name) => localStore(`${dataName}/${name}/`),
     files: indexedFiles(dataName),
     secrets: localSecret(`${dataName}/secret`),

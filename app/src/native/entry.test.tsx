@@ -1,4 +1,4 @@
-import { native, nativeFetch } from '../../test/nativeModules';
+import { native, network } from '../../test/nativeModules';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
 import { layOut, press } from '../../test/renderApp';
@@ -34,10 +34,10 @@ beforeEach(open);
 test("the entry shows a first card, in the device's language, having called only Wikipedia", async () => {
   expect(await screen.findByRole('heading', { name: /^Subject/ })).toBeOnTheScreen();
 
-  expect(nativeFetch).toHaveBeenCalled();
-  for (const [url, init] of nativeFetch.mock.calls) {
+  expect(network.requests).not.toEqual([]);
+  for (const { url, ...request } of network.requests) {
     expect(url).toMatch(/^https:\/\/tr\.wikipedia\.org\//);
-    expect(init).toMatchObject({ headers: { 'User-Agent': userAgent }, credentials: 'omit' });
+    expect(request).toMatchObject({ headers: { 'user-agent': userAgent }, withCredentials: false });
   }
 });
 

@@ -1,6 +1,7 @@
 import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import type { Services, WikipediaAddress } from '../platform/services';
 import { systemClock } from '../platform/systemClock';
+import { xhrFetch } from '../platform/xhrFetch';
 import { onSite } from '../wikipedia/address';
 import { phoneDevice } from './device';
 import { documents } from './documents';
@@ -33,8 +34,7 @@ export function phoneServices({
   return {
     wikipedia: { site, imageOrigins, headers },
     accountServer,
-    // Unlike a browser, React Native keeps and sends every site's cookies unless told not to.
-    fetch: (url, init) => fetch(url, { ...init, credentials: 'omit' }),
+    fetch: xhrFetch,
     openStore: (name) => mmkvStore(`${dataName}.${name}`),
     files: folderFiles(`${DocumentDirectoryPath}/${dataName}.files`, headers),
     secrets: keychainSecret(`${dataName}.tokens`),

@@ -35,6 +35,25 @@ export interface SecretStore {
   clear(): Promise<void>;
 }
 
+export interface HttpRequest {
+  method?: 'GET' | 'POST' | 'DELETE';
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+  /** Called whenever a part of the reply arrives. */
+  onProgress(): void;
+}
+
+export interface HttpReply {
+  ok: boolean;
+  status: number;
+  headers: { get(name: string): string | null };
+  text(): Promise<string>;
+}
+
+/** As much of `fetch` as the app uses, and progress. Call it through `transfer`. */
+export type Fetch = (url: string, request: HttpRequest) => Promise<HttpReply>;
+
 export interface Clock {
   now(): number;
   /** Minutes east of Greenwich, at present. */
@@ -118,7 +137,7 @@ export interface Services {
   wikipedia: WikipediaAddress;
   /** Without a closing slash. Null in a build that offers no accounts. */
   accountServer: string | null;
-  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+  fetch: Fetch;
   /** Stores of different names share no keys, so listing one costs nothing of another. */
   openStore(name: string): KeyValueStore;
   files: FileStore;

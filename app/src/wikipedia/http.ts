@@ -1,4 +1,4 @@
-import { withTimeLimit } from '../platform/timeLimit';
+import { transfer, type Transferred } from '../platform/transfer';
 import { ContentError } from './contentSource';
 import { RateLimit, type ClientNeeds } from './gate';
 
@@ -10,7 +10,7 @@ function retryAfterMs(header: string, now: number): number {
   return Math.min(ms || 0, LONGEST_RETRY_AFTER_MS);
 }
 
-function faultOf({ status, headers }: Response, now: number): ContentError {
+function faultOf({ status, headers }: Transferred, now: number): ContentError {
   const retryAfter = headers.get('Retry-After') ?? '';
 
   if (status === 429 || (status >= 500 && retryAfter !== ''))
@@ -28,11 +28,10 @@ export async function fetchText(
   const cancellers = asker ? [lifetime, asker] : [lifetime];
 
   try {
-    return await withTimeLimit(async (signal) => {
-      const response = await services.fetch(url, { headers: services.wikipedia.headers, signal });
-      if (!response.ok) throw faultOf(response, services.clock.now());
-      return response.text();
-    }, cancellers);
+    const { headers } = services.wikipedia;
+    const reply = await transfer(services.fetch, url, { headers }, cancellers);
+    if (!reply.ok) throw faultOf(reply, services.clock.now());
+    return reply.text;
   } catch (error) {
     if (error instanceof ContentError) throw error;
 

@@ -16,8 +16,8 @@ import {
 } from '@learning-feed/core/sync/protocol';
 import type { Row } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
-import type { Services } from '../../platform/services';
-import { withTimeLimit } from '../../platform/timeLimit';
+import type { HttpRequest, Services } from '../../platform/services';
+import { transfer } from '../../platform/transfer';
 
 export interface AccountApi {
   requestCode(email: string, language: Language): Promise<unknown>;
@@ -44,32 +44,29 @@ export function refusalOf(error: unknown): ErrorReply | null {
 }
 
 interface Call {
-  method?: 'GET' | 'POST' | 'DELETE';
+  method?: HttpRequest['method'];
   token?: string;
   body?: object;
 }
 
 export function createAccountApi(server: string, services: Pick<Services, 'fetch'>): AccountApi {
-  function call<T>(
+  async function call<T>(
     path: string,
     { method = 'POST', token, body }: Call,
     schema: v.GenericSchema<unknown, T>,
   ): Promise<T> {
-    return withTimeLimit(async (signal) => {
-      const response = await services.fetch(server + path, {
-        method,
-        headers: {
-          ...(body && { 'Content-Type': 'application/json' }),
-          ...(token && { Authorization: `Bearer ${token}` }),
-        },
-        body: body && JSON.stringify(body),
-        signal,
-      });
-      const reply: unknown = response.status === 204 ? null : await response.json();
-
-      if (!response.ok) throw new Refused(v.parse(errorReplySchema, reply));
-      return v.parse(schema, reply);
+    const { ok, status, text } = await transfer(services.fetch, server + path, {
+      method,
+      headers: {
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: body && JSON.stringify(body),
     });
+    const reply: unknown = status === 204 ? null : JSON.parse(text);
+
+    if (!ok) throw new Refused(v.parse(errorReplySchema, reply));
+    return v.parse(schema, reply);
   }
 
   return {
