@@ -3,7 +3,7 @@ import { createStore, type ExtractState } from 'zustand/vanilla';
 import { seededRandom } from '../../core/test/random';
 import type { DeviceStore } from '../src/platform/deviceStore';
 import { createReplica, type Replica } from '../src/storage/replica';
-import { createStorage } from '../src/storage/storage';
+import { createStorage, type Storage } from '../src/storage/storage';
 import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
 import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
 import type { SettingsStore } from '../src/stores/settings/settingsStore';
@@ -28,6 +28,7 @@ export interface FeedRig {
   settings: SettingsStore;
   device: DeviceStore;
   replica: Replica;
+  storage: Storage;
   disk: Disk;
   stop(): void;
 }
@@ -68,5 +69,5 @@ export function startFeed({
   const replica = createReplica(data);
   const profile = createProfileStore(data);
   const feed = createFeedStore({ ...data, replica, profile });
-  return { feed, profile, settings, device, replica, disk, stop: () => life.abort() };
+  return { feed, profile, settings, device, replica, storage, disk, stop: () => life.abort() };
 }

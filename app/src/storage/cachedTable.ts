@@ -1,7 +1,7 @@
-import type { Table } from './storage';
+import type { Table } from './table';
 
 /** Reads each row from storage only once. `readAll` gives the same array until a row changes. */
-export function cachedTable<T>(table: Table<T>): Table<T> {
+export function cachedTable<T>(table: Table<T>): Table<T> & { forget(): void } {
   const loaded = new Map<string, T>();
   let allLoaded = false;
   let all: T[] | undefined;
@@ -32,6 +32,12 @@ export function cachedTable<T>(table: Table<T>): Table<T> {
     remove(id) {
       table.remove(id);
       loaded.delete(id);
+      all = undefined;
+    },
+
+    forget() {
+      loaded.clear();
+      allLoaded = false;
       all = undefined;
     },
   };

@@ -26,7 +26,7 @@ function device() {
       lifetime: new AbortController().signal,
       onWriteFailure() {},
     });
-    return createReplica({ storage, services: { clock } });
+    return { ...createReplica({ storage, services: { clock } }), wipe: storage.wipeAccount };
   }
   return { disk, clock, calls, launch, replica: launch() };
 }
@@ -130,10 +130,10 @@ test('only the newest 200 recent rows stay in storage', () => {
   expect(replica.get('recent', 'en:5')).toBeUndefined();
 });
 
-test('clearing leaves no tombstones to send', () => {
+test('a wipe leaves no tombstones to send', () => {
   const { replica, launch } = device();
   replica.mergeBackup([makeSaved(1), makeRecent(1), makeDay(DATE, [1])]);
-  replica.clear();
+  replica.wipe();
 
   expect(replica.list('saved')).toEqual([]);
   expect(launch().unsent()).toEqual({ pending: [], refused: [] });

@@ -20,9 +20,9 @@ type Unstamped<R> = R extends Row ? Omit<R, 'stamp'> : never;
 
 interface ReplicaChange {
   kind: RowKind;
-  /** The rows that changed or are gone. */
+  /** The rows that changed or are gone. A wipe takes them all, and names none. */
   ids: readonly string[];
-  source: 'edit' | 'backup' | 'server' | 'clear';
+  source: 'edit' | 'backup' | 'server' | 'wipe';
 }
 
 /** The device's copy of the saved articles, recent reads and days. Its writes are false when they fail. */
@@ -41,8 +41,6 @@ export interface Replica {
   /** Brings back the rows that a wrong clock stamped in the future. */
   restamp(serverTime: number): boolean;
   markAllPending(): boolean;
-  /** Forgets every row and writes no tombstones. */
-  clear(): void;
 }
 
 interface Needs {
@@ -149,6 +147,11 @@ export function createReplica({ storage, services }: Needs): Replica {
     return { pending, refused };
   }
 
+  storage.onWipe(() => {
+    for (const kind of ROW_KINDS)
+      listeners.forEach((listener) => listener({ kind, ids: [], source: 'wipe' }));
+  });
+
   return {
     get: (kind, id) => tables[kind].read(id)?.row,
     list: (kind) => tables[kind].rows(),
@@ -186,14 +189,6 @@ export function createReplica({ storage, services }: Needs): Replica {
       const markPending = ({ row, mark }: Entry): boolean =>
         mark === 'pending' || tableOf(row.kind).write(asPending(row));
       return ledger.update({ unsent: null }) && allEntries().every(markPending);
-    },
-
-    clear() {
-      for (const kind of ROW_KINDS) {
-        const ids = tableOf(kind).ids();
-        ids.forEach(tableOf(kind).remove);
-        announce({ kind, ids, source: 'clear' });
-      }
     },
   };
 }

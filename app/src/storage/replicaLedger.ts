@@ -38,8 +38,9 @@ export function highestStamp(rows: readonly Row[], atLeast: number): number {
 
 /** What the replica would otherwise have to read every row to learn. It is written before the rows are. */
 export function createReplicaLedger(storage: Storage): ReplicaLedger {
-  const record = storage.record('replica', { version: 1, schema: ledgerSchema });
+  const record = storage.record('replica', { owner: 'account', version: 1, schema: ledgerSchema });
   let ledger = record.read() ?? BLANK;
+  storage.onWipe(() => (ledger = BLANK));
 
   return {
     read: () => ledger,

@@ -1,6 +1,5 @@
 import type { Row } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
-import { cachedTable } from './cachedTable';
 import type { Storage } from './storage';
 
 const MARKS = ['pending', 'sent', 'refused'] as const;
@@ -30,8 +29,9 @@ export function createReplicaTable<R extends Row>(
   rowSchema: v.GenericSchema<unknown, R>,
 ): ReplicaTable<R> {
   const schema = v.object({ row: rowSchema, mark: v.picklist(MARKS) });
-  const table = cachedTable(storage.table<Entry<R>>(name, { version: 1, schema }));
+  const table = storage.cachedTable<Entry<R>>(name, { owner: 'account', version: 1, schema });
   let rows: R[] | undefined;
+  storage.onWipe(() => (rows = undefined));
 
   return {
     read: table.read,

@@ -12,7 +12,7 @@ function open() {
     lifetime,
     onWriteFailure,
     storage,
-    days: storage.table('days', { version: 1, schema: v.number() }),
+    days: storage.table('days', { owner: 'account', version: 1, schema: v.number() }),
   };
 }
 
@@ -49,4 +49,30 @@ test('a late reply cannot write after the data is cleared', () => {
 
   days.write('b', 2);
   expect(days.ids()).toEqual([]);
+});
+
+test.each(['five', Infinity])('%s, which would be gone after a restart, is refused', (value) => {
+  const { days, onWriteFailure } = open();
+  days.write('a', 1);
+
+  expect(days.write('a', value)).toBe(false);
+  expect(onWriteFailure).toHaveBeenCalledTimes(1);
+  expect(days.read('a')).toBe(1);
+});
+
+test('a wipe takes what belongs to the account, from the disk and from memory', () => {
+  const { disk, storage, days } = open();
+  const text = { version: 1, schema: v.string() };
+  const notes = storage.cachedTable('notes', { owner: 'account', ...text });
+  disk.openStore('days').set('a', 'torn');
+  days.write('a', 1);
+  notes.write('a', 'mine');
+  storage.record('lastSearch', { owner: 'account', ...text }).write('lichen');
+  storage.record('theme', { owner: 'device', ...text }).write('dark');
+  const listener = jest.fn(notes.readAll);
+  storage.onWipe(listener);
+
+  storage.wipeAccount();
+  expect(disk.contents()).toEqual(['records/theme={"version":1,"value":"dark"}']);
+  expect(listener).toHaveReturnedWith([]);
 });

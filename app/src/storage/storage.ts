@@ -1,39 +1,15 @@
-import * as v from 'valibot';
+import type { Format } from '@learning-feed/core/format/format';
 import type { KeyValueStore, Services } from '../platform/services';
+import { cachedTable } from './cachedTable';
+import { createTable, type Table } from './table';
 
-/** `records` holds the single records; `unreadable` holds whatever failed validation. */
-const STORES = [
-  'records',
-  'unreadable',
-  'pools',
-  'seen',
-  'shown',
-  'saved',
-  'recent',
-  'days',
-  'quizzes',
-  'reviews',
-  'articles',
-  'titles',
-  'downloads',
-  'positions',
-] as const;
+const RECORDS = 'records';
+/** Holds whatever failed validation and had to make way. */
+const UNREADABLE = 'unreadable';
 
-type StoreName = (typeof STORES)[number];
-
-interface Format<T> {
-  version: number;
-  schema: v.GenericSchema<unknown, T>;
-}
-
-/** Rows of one format, one key each, so a write costs the same however many there are. */
-export interface Table<T> {
-  read(id: string): T | undefined;
-  /** False when the row could not be stored. The reader has then been told. */
-  write(id: string, value: T): boolean;
-  remove(id: string): void;
-  ids(): string[];
-  readAll(): readonly T[];
+export interface Declaration<T> extends Format<T> {
+  /** `account` for whatever tells of one person's reading, whether or not it syncs. */
+  owner: 'device' | 'account';
 }
 
 interface StoredRecord<T> {
@@ -43,95 +19,78 @@ interface StoredRecord<T> {
   remove(): void;
 }
 
+/** A store declares its tables and records as it is built, which opens nothing. Wiping follows from that. */
 export interface Storage {
-  table<T>(name: Exclude<StoreName, 'records' | 'unreadable'>, format: Format<T>): Table<T>;
-  record<T>(key: string, format: Format<T>): StoredRecord<T>;
+  table<T>(name: string, declaration: Declaration<T>): Table<T>;
+  /** Reads each row only once. `readAll` gives the same array until a row changes. */
+  cachedTable<T>(name: string, declaration: Declaration<T>): Table<T>;
+  record<T>(key: string, declaration: Declaration<T>): StoredRecord<T>;
+  /** Removes all that belongs to the account, and writes no tombstones. */
+  wipeAccount(): void;
+  /** After a wipe, stores drop what they hold in memory, in the order in which they were built. */
+  onWipe(listener: () => void): void;
   clear(): void;
 }
 
 interface Needs {
   services: Pick<Services, 'openStore'>;
-  /** Once this ends, late replies can no longer write. */
   lifetime: AbortSignal;
   onWriteFailure(): void;
 }
 
-function decode<T>(text: string, format: Format<T>): T | undefined {
-  try {
-    const { version, value } = JSON.parse(text) as { version: unknown; value: unknown };
-    return version === format.version ? v.parse(format.schema, value) : undefined;
-  } catch {
-    return undefined;
-  }
-}
+export function createStorage({ services, ...needs }: Needs): Storage {
+  const opened: Record<string, KeyValueStore> = {};
+  const store = (name: string): KeyValueStore => (opened[name] ??= services.openStore(name));
 
-export function createStorage({ services, lifetime, onWriteFailure }: Needs): Storage {
-  const opened: Partial<Record<StoreName, KeyValueStore>> = {};
-  const store = (name: StoreName): KeyValueStore => (opened[name] ??= services.openStore(name));
+  const tables = { device: new Set([RECORDS]), account: new Set([UNREADABLE]) };
+  const accountRecords = new Set<string>();
+  const caches: (() => void)[] = [];
+  const listeners: (() => void)[] = [];
 
-  function table<T>(name: StoreName, format: Format<T>): Table<T> {
-    const checked = new Set<string>();
-
-    /** An unreadable row stays where a later release may read it, until its key is needed. */
-    function keepIfUnreadable(id: string): void {
-      const text = checked.has(id) ? undefined : store(name).get(id);
-      if (text === undefined || decode(text, format) !== undefined) return;
-
-      const aside = store('unreadable');
+  function open<T>(name: string, format: Format<T>): Table<T> {
+    function setAside(id: string, text: string): void {
+      const aside = store(UNREADABLE);
       aside.set(`${aside.keys().length}/${name}/${id}`, text);
     }
+    return createTable({ ...needs, store: () => store(name), setAside }, format);
+  }
 
-    function change(id: string, apply: (target: KeyValueStore) => void): boolean {
-      if (lifetime.aborted) return false;
-      try {
-        keepIfUnreadable(id);
-        checked.add(id);
-        apply(store(name));
-        return true;
-      } catch {
-        onWriteFailure();
-        return false;
-      }
-    }
+  function table<T>(name: string, declaration: Declaration<T>): Table<T> {
+    tables[declaration.owner].add(name);
+    return open(name, declaration);
+  }
 
-    function read(id: string): T | undefined {
-      const text = store(name).get(id);
-      if (text === undefined) return undefined;
-
-      const value = decode(text, format);
-      if (value !== undefined) checked.add(id);
-      return value;
-    }
-
-    const ids = (): string[] => store(name).keys();
-
-    return {
-      read,
-      ids,
-      readAll: () =>
-        ids()
-          .map(read)
-          .filter((value) => value !== undefined),
-      write: (id, value) =>
-        change(id, (target) => target.set(id, JSON.stringify({ version: format.version, value }))),
-      remove: (id) => void change(id, (target) => target.remove(id)),
-    };
+  function empty(name: string): void {
+    for (const key of store(name).keys()) store(name).remove(key);
   }
 
   return {
     table,
-    record(key, format) {
-      const records = table('records', format);
+
+    cachedTable(name, declaration) {
+      const cached = cachedTable(table(name, declaration));
+      caches.push(cached.forget);
+      return cached;
+    },
+
+    record(key, declaration) {
+      if (declaration.owner === 'account') accountRecords.add(key);
+
+      const records = open(RECORDS, declaration);
       return {
         read: () => records.read(key),
         write: (value) => records.write(key, value),
         remove: () => records.remove(key),
       };
     },
-    clear() {
-      for (const target of STORES.map(store)) {
-        for (const key of target.keys()) target.remove(key);
-      }
+
+    wipeAccount() {
+      tables.account.forEach(empty);
+      for (const key of accountRecords) store(RECORDS).remove(key);
+      for (const reset of [...caches, ...listeners]) reset();
     },
+
+    onWipe: (listener) => void listeners.push(listener),
+    clear: () => [...tables.device, ...tables.account].forEach(empty),
   };
 }

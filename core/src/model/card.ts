@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { selfVersioned } from '../format/format';
 import { CATEGORIES } from './category';
 import { LANGUAGES, type Language } from './language';
 import { wholeNumber } from './numbers';
@@ -41,7 +42,7 @@ export function sourceUrlOf(lang: Language, title: string): string {
   return `https://${lang}.wikipedia.org/wiki/${path}`;
 }
 
-export const cardSchema = v.pipe(
+const fields = v.pipe(
   v.object({
     id: articleIdSchema,
     lang: v.picklist(LANGUAGES),
@@ -61,6 +62,9 @@ export const cardSchema = v.pipe(
   }),
   v.check((card) => card.id === articleId(card.lang, card.pageId), 'id must be lang:pageId'),
 );
+
+/** A card is versioned here, and not in each of the things that hold one. */
+export const cardSchema = selfVersioned({ version: 1, schema: fields });
 
 /** All that the app knows of an article short of its body. */
 export type Card = v.InferOutput<typeof cardSchema>;

@@ -62,7 +62,7 @@ export function createSessionStore({
   lifetime,
 }: Needs): SessionStore {
   const keys = { api, secrets: services.secrets };
-  const record = storage.record('session', { version: 1, schema: sessionSchema });
+  const record = storage.record('session', { owner: 'device', version: 1, schema: sessionSchema });
   const stored = record.read() ?? { user: null, ownerId: null, expired: null };
 
   // The iOS keychain outlives an uninstall, so tokens alone never mean that anyone is signed in.
@@ -120,7 +120,7 @@ export function createSessionStore({
         const { user } = get();
         if (!user) return;
 
-        if (choice === 'fresh') replica.clear();
+        if (choice === 'fresh') storage.wipeAccount();
         keep({ ownerId: user.id });
       },
 

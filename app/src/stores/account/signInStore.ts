@@ -83,7 +83,7 @@ export function createSignInStore({
   settings,
   notices,
 }: Needs): SignInStore {
-  const record = storage.record('signIn', { version: 1, schema: mailSchema });
+  const record = storage.record('signIn', { owner: 'device', version: 1, schema: mailSchema });
   const stored = record.read();
   if (stored && clock.now() - stored.sentAt > CODE_MINUTES * 60_000) record.remove();
 

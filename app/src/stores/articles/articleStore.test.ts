@@ -248,7 +248,7 @@ describe('saved articles', () => {
     await pass(100);
     expect(files.size).toBe(1);
 
-    app.replica.clear();
+    app.storage.wipeAccount();
     await pass(MINUTE);
 
     expect(files.size).toBe(0);

@@ -65,20 +65,17 @@ export function createArticleStore(needs: Needs): ArticleStore {
   }));
 
   replica.subscribe(({ kind, ids, source }) => {
-    if (source === 'clear') {
-      downloads.clear();
-      copies.clear();
-    } else if (kind === 'saved') {
-      const rows = ids.flatMap((id) => replica.get('saved', id) ?? []);
-      const saves = rows.filter((row) => !row.deleted);
+    if (kind !== 'saved') return;
 
-      // What is no longer saved goes back to the cache, so that Undo costs no request.
-      copies.touch(rows.filter((row) => row.deleted).map(({ id }) => id));
-      if (saves.length === 0) return;
+    const rows = ids.flatMap((id) => replica.get('saved', id) ?? []);
+    const saves = rows.filter((row) => !row.deleted);
 
-      if (source === 'edit') downloads.addNew(saves);
-      else downloads.addArrived(saves);
-    }
+    // What is no longer saved goes back to the cache, so that Undo costs no request.
+    copies.touch(rows.filter((row) => row.deleted).map(({ id }) => id));
+    if (saves.length === 0) return;
+
+    if (source === 'edit') downloads.addNew(saves);
+    else downloads.addArrived(saves);
   });
 
   return store;

@@ -32,7 +32,6 @@ export interface Copies {
   keepPosition(id: string, position: Position | null): void;
   /** Makes these the newest in the cache, and drops what no longer fits in it. */
   touch(ids: readonly string[]): void;
-  clear(): void;
 }
 
 const htmlFile = (id: string): string => `${id.replace(':', '-')}.html`;
@@ -51,10 +50,18 @@ export function createCopies(
   { services: { files, clock }, storage, replica, notices, lifetime }: Needs,
   onChange: () => void,
 ): Copies {
-  const copies = storage.table('articles', { version: 1, schema: copySchema });
-  const titles = storage.table('titles', { version: 1, schema: articleIdSchema });
-  const positions = storage.table('positions', { version: 1, schema: positionSchema });
-  const cached = storage.record('cachedArticles', { version: 1, schema: cachedSchema });
+  const copies = storage.table('articles', { owner: 'account', version: 1, schema: copySchema });
+  const titles = storage.table('titles', { owner: 'account', version: 1, schema: articleIdSchema });
+  const positions = storage.table('positions', {
+    owner: 'account',
+    version: 1,
+    schema: positionSchema,
+  });
+  const cached = storage.record('cachedArticles', {
+    owner: 'account',
+    version: 1,
+    schema: cachedSchema,
+  });
 
   const reportFailure = (): void => notices.getState().show({ text: (t) => t.reader.copyFailed });
 
@@ -109,6 +116,11 @@ export function createCopies(
     return listed;
   }
 
+  storage.onWipe(() => {
+    files.clear().catch(reportFailure);
+    onChange();
+  });
+
   // The reader and a download may bring the same article at once, so writes take turns.
   let lastWrite = Promise.resolve(true);
 
@@ -145,12 +157,6 @@ export function createCopies(
     keepPosition(id, position) {
       if (position && copies.read(id)) positions.write(id, position);
       else positions.remove(id);
-    },
-
-    clear() {
-      copies.ids().forEach(drop);
-      cached.remove();
-      onChange();
     },
   };
 }

@@ -24,7 +24,6 @@ interface Downloads {
   addNew(saves: readonly SavedArticle[]): void;
   /** What came by sync or from a backup. */
   addArrived(saves: readonly SavedArticle[]): void;
-  clear(): void;
 }
 
 /** Keys sort by the time of saving, so the queue is put in order without reading a row. */
@@ -47,6 +46,7 @@ export function createDownloads(
   copies: Copies,
 ): Downloads {
   const table = storage.table('downloads', {
+    owner: 'account',
     version: 1,
     schema: v.object({ pictureTries: v.number() }),
   });
@@ -128,6 +128,7 @@ export function createDownloads(
   }
 
   workIn(AFTER_LAUNCH_MS);
+  storage.onWipe(() => (sortedKeys = undefined));
   lifetime.addEventListener('abort', () => clearTimeout(timer));
   device.subscribe((now, before) => {
     if (isBack(now, before)) workIn(0);
@@ -146,11 +147,6 @@ export function createDownloads(
       saves.every(enter);
       sortedKeys = undefined;
       if (timer === undefined) workIn(PACE.fewMs);
-    },
-
-    clear() {
-      table.ids().forEach(table.remove);
-      sortedKeys = undefined;
     },
   };
 }

@@ -223,10 +223,8 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     if (settling === undefined) advance();
   });
   // Neither the feed's reasons nor the quiz's options may tell one account of another's reading.
-  replica.subscribe(({ source }) => {
-    if (source !== 'clear') return;
+  storage.onWipe(() => {
     pools.removeRelated();
-    shown.clear();
     dwell.discard();
     profile.getState().reset();
     restart(queue.filter);

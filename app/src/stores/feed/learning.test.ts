@@ -147,13 +147,13 @@ test('related articles join the feed without a request, except those already rea
 });
 
 test("starting fresh leaves nothing that tells of the last account's reading", async () => {
-  const { state, swipe, look, learned, replica } = await spaceFan(60);
+  const { state, swipe, look, learned, replica, storage } = await spaceFan(60);
   const read = makeRecent(9000);
   replica.edit(read);
   state().dismiss((await look()).card.id);
   state().offerRelated(read.card, [makeCandidate(9001), makeCandidate(9002)]);
 
-  replica.clear();
+  storage.wipeAccount();
 
   expect(leaningsOf(learned().taste)).toEqual({ likes: [], dislikes: [] });
   expect([learned().mutedTitles, state().shownCards()]).toEqual([[], []]);

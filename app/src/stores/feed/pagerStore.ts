@@ -35,7 +35,11 @@ interface Needs {
 
 /** Lays the feed's cards out as pages, with the day's closing card among them once a day. */
 export function createPagerStore({ storage, device, replica, feed }: Needs): PagerStore {
-  const record = storage.record('closedDay', { version: 1, schema: calendarDateSchema });
+  const record = storage.record('closedDay', {
+    owner: 'account',
+    version: 1,
+    schema: calendarDateSchema,
+  });
   let closedDay = record.read();
   /** Until it is seen, the closing card is always the next page. Then it stays where it was met. */
   let met: { date: CalendarDate; after: string | undefined } | null = null;
@@ -98,6 +102,7 @@ export function createPagerStore({ storage, device, replica, feed }: Needs): Pag
   feed.subscribe(refresh);
   device.subscribe(refresh);
   replica.subscribe(refresh);
+  storage.onWipe(() => (closedDay = undefined));
 
   return store;
 }

@@ -8,13 +8,12 @@ interface Shown {
   add(card: Card): void;
   /** The newest last. */
   cards(): Card[];
-  clear(): void;
 }
 
 /** The last cards that were on screen, in a ring of rows. */
 export function createShown(storage: Storage): Shown {
-  const ring = storage.table('shown', { version: 1, schema: cardSchema });
-  const head = storage.record('shownHead', { version: 1, schema: v.number() });
+  const ring = storage.table('shown', { owner: 'account', version: 1, schema: cardSchema });
+  const head = storage.record('shownHead', { owner: 'account', version: 1, schema: v.number() });
   let next = head.read() ?? 0;
 
   return {
@@ -25,6 +24,5 @@ export function createShown(storage: Storage): Shown {
     },
     cards: () =>
       Array.from({ length: KEPT }, (_, age) => ring.read(String((next + age) % KEPT)) ?? []).flat(),
-    clear: () => ring.ids().forEach(ring.remove),
   };
 }

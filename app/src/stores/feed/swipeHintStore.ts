@@ -12,7 +12,11 @@ interface Needs {
 
 /** Names the card that tells a new reader to swipe. After their first swipe, no other does. */
 export function createSwipeHintStore({ storage, feed }: Needs): SwipeHintStore {
-  const hasSwiped = storage.record('hasSwiped', { version: 1, schema: v.boolean() });
+  const hasSwiped = storage.record('hasSwiped', {
+    owner: 'device',
+    version: 1,
+    schema: v.boolean(),
+  });
   const firstId = (): string | undefined => feed.getState().items[0]?.card.id;
 
   return createStore((set) => {

@@ -18,7 +18,7 @@ interface Upcoming {
 }
 
 export function createUpcoming(storage: Storage, pools: Pools): Upcoming {
-  const record = storage.record('upcoming', { version: 1, schema });
+  const record = storage.record('upcoming', { owner: 'device', version: 1, schema });
 
   return {
     keep(items) {

@@ -19,13 +19,12 @@ export interface Marks {
 const ROWS = 509;
 const IDS_PER_ROW = 128;
 
-const format = { version: 1, schema: v.string() };
-
 /** Sets of article ids, hashed into short rows so that no question or addition loads a whole set. */
 export function createMarks(storage: Storage): Marks {
-  const table = storage.table('seen', format);
+  const table = storage.table('seen', { owner: 'account', version: 1, schema: v.string() });
   // Also keeps the marks that a full device refuses, until the app closes.
   const rows = new Map<string, string>();
+  storage.onWipe(() => rows.clear());
 
   const keyOf = (mark: Mark, { lang, pageId }: Card): string => `${mark}/${lang}/${pageId % ROWS}`;
 

@@ -52,10 +52,18 @@ const LOOKS_PER_WRITE = 10;
 export function createProfileStore({ services, storage, settings, device }: Needs): ProfileStore {
   const { entries } = profileSchema;
   const records = {
-    weights: storage.record('weights', { version: 1, schema: entries.weights }),
-    mutedTitles: storage.record('mutedTitles', { version: 1, schema: entries.mutedTitles }),
-    taste: storage.record('taste', { version: 1, schema: entries.taste }),
-    updatedAt: storage.record('profileUpdatedAt', { version: 1, schema: entries.updatedAt }),
+    weights: storage.record('weights', { owner: 'account', version: 1, schema: entries.weights }),
+    mutedTitles: storage.record('mutedTitles', {
+      owner: 'account',
+      version: 1,
+      schema: entries.mutedTitles,
+    }),
+    taste: storage.record('taste', { owner: 'account', version: 1, schema: entries.taste }),
+    updatedAt: storage.record('profileUpdatedAt', {
+      owner: 'account',
+      version: 1,
+      schema: entries.updatedAt,
+    }),
   };
   const marks = createMarks(storage);
 

@@ -125,7 +125,7 @@ test('on a full device the quiz still runs, and claims no XP that was not stored
 test("starting fresh drops the last account's attempts", () => {
   const app = startedQuiz();
   answer(app.quiz, true, true, true, true, true);
-  app.replica.clear();
+  app.storage.wipeAccount();
 
   expect(app.quiz.getState().scores()).toEqual([]);
   expect(app.quiz.getState().isUnlocked()).toBe(false);

@@ -50,7 +50,11 @@ interface Needs {
 export function createQuizStore(needs: Needs): QuizStore {
   const { services, storage, replica, review, feed, progress } = needs;
   const { clock, random } = services;
-  const attempts = storage.table('quizzes', { version: 1, schema: attemptSchema });
+  const attempts = storage.table('quizzes', {
+    owner: 'account',
+    version: 1,
+    schema: attemptSchema,
+  });
 
   // Each answer is stored as it is given, so leaving half-way loses nothing.
   function noteAnswer({ card }: Question, right: boolean): void {
@@ -98,11 +102,7 @@ export function createQuizStore(needs: Needs): QuizStore {
     },
   }));
 
-  replica.subscribe(({ source }) => {
-    if (source !== 'clear') return;
-    attempts.ids().forEach(attempts.remove);
-    store.setState({ round: null, attempt: null, paidDay: null });
-  });
+  storage.onWipe(() => store.setState({ round: null, attempt: null, paidDay: null }));
 
   return store;
 }

@@ -63,7 +63,7 @@ test("starting fresh drops the last account's reviews", () => {
   const app = habitRig(march(10));
   app.read(1);
   expect(askedOn(app, 11)).toEqual([1]);
-  app.replica.clear();
+  app.storage.wipeAccount();
 
   expect(askedOn(app, 11)).toEqual([]);
   expect(app.relaunch().review.getState().reviews()).toEqual([]);

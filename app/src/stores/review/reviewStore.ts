@@ -10,7 +10,6 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import type { Services } from '../../platform/services';
-import { cachedTable } from '../../storage/cachedTable';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 
@@ -37,7 +36,11 @@ interface Needs {
 /** Keeps a review for every counted read, whether it was made here, synced or imported. */
 export function createReviewStore({ services, storage, device, replica }: Needs): ReviewStore {
   const { clock } = services;
-  const table = cachedTable(storage.table('reviews', { version: 1, schema: reviewSchema }));
+  const table = storage.cachedTable('reviews', {
+    owner: 'account',
+    version: 1,
+    schema: reviewSchema,
+  });
   const keep = (review: Review): boolean => table.write(review.card.id, review);
   const today = (): CalendarDate => device.getState().today;
 
@@ -82,13 +85,12 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
     },
   }));
 
-  replica.subscribe(({ kind, ids, source }) => {
-    if (source === 'clear') table.ids().forEach(table.remove);
-    else if (kind === 'recent') ids.forEach(enrolIfCounted);
-    else return;
-
+  replica.subscribe(({ kind, ids }) => {
+    if (kind !== 'recent') return;
+    ids.forEach(enrolIfCounted);
     publish();
   });
+  storage.onWipe(publish);
 
   return store;
 }

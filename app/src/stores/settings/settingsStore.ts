@@ -17,7 +17,11 @@ interface Needs {
 }
 
 export function createSettingsStore({ services, storage }: Needs): SettingsStore {
-  const record = storage.record('settings', { version: 1, schema: settingsSchema });
+  const record = storage.record('settings', {
+    owner: 'device',
+    version: 1,
+    schema: settingsSchema,
+  });
   const initial: Settings = record.read() ?? {
     language: services.device.language,
     theme: 'system',

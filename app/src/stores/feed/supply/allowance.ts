@@ -22,7 +22,11 @@ export interface Allowance {
 }
 
 export function createAllowance(storage: Storage): Allowance {
-  const record = storage.record('requestCredit', { version: 1, schema: v.number() });
+  const record = storage.record('requestCredit', {
+    owner: 'device',
+    version: 1,
+    schema: v.number(),
+  });
   let credit = record.read() ?? FIRST_CREDIT;
   let sinceNewTopic = 0;
 

@@ -20,7 +20,7 @@ interface DailyCard {
   origin: Origin;
 }
 
-const format = { version: 1, schema: calendarDateSchema };
+const format = { owner: 'device', version: 1, schema: calendarDateSchema } as const;
 
 /** Returns what fetches a language's picks of the day: once a day, or once a launch while it fails. */
 export function createDaily(needs: Needs): (lang: Language) => Promise<void> {

@@ -26,7 +26,7 @@ interface Needs {
 
 /** Fetched cards, one row each. A card stays here until it has been on screen. */
 export function createPools({ storage, profile }: Needs): Pools {
-  const table = storage.table('pools', { version: 1, schema: pooledSchema });
+  const table = storage.table('pools', { owner: 'device', version: 1, schema: pooledSchema });
   const loaded: Partial<Record<Language, Map<string, Pooled>>> = {};
 
   function edition(lang: Language): Map<string, Pooled> {

@@ -1,0 +1,85 @@
+import { readFormat, type Format } from '@learning-feed/core/format/format';
+import type { KeyValueStore } from '../platform/services';
+
+/** Rows of one format, one key each, so a write costs the same however many there are. */
+export interface Table<T> {
+  read(id: string): T | undefined;
+  /** False when the row could not be stored, or could not be read again. The reader has then been told. */
+  write(id: string, value: T): boolean;
+  remove(id: string): void;
+  ids(): string[];
+  readAll(): readonly T[];
+}
+
+interface Needs {
+  /** Opens the store when it is first needed. */
+  store(): KeyValueStore;
+  /** Once this ends, late replies can no longer write. */
+  lifetime: AbortSignal;
+  setAside(id: string, text: string): void;
+  onWriteFailure(): void;
+}
+
+function decode<T>(text: string, format: Format<T>): T | undefined {
+  try {
+    const { version, value } = JSON.parse(text) as { version: unknown; value: unknown };
+    const reading = readFormat(format, version, value);
+    return reading.outcome === 'read' ? reading.value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function createTable<T>(
+  { store, lifetime, setAside, onWriteFailure }: Needs,
+  format: Format<T>,
+): Table<T> {
+  /** What was last read or written, so that changing it need not validate it again. */
+  let lastReadable: string | undefined;
+
+  /** An unreadable row stays where a later release may read it, until its key is needed. */
+  function keepIfUnreadable(id: string): void {
+    const text = id === lastReadable ? undefined : store().get(id);
+    if (text !== undefined && decode(text, format) === undefined) setAside(id, text);
+  }
+
+  function change(id: string, apply: () => void): boolean {
+    if (lifetime.aborted) return false;
+    try {
+      keepIfUnreadable(id);
+      lastReadable = id;
+      apply();
+      return true;
+    } catch {
+      onWriteFailure();
+      return false;
+    }
+  }
+
+  // The text is what is checked, since JSON has no place for some values, such as NaN.
+  function encode(value: T): string {
+    const text = JSON.stringify({ version: format.version, value });
+    if (decode(text, format) === undefined) throw new Error('The value does not fit its format');
+    return text;
+  }
+
+  function read(id: string): T | undefined {
+    const text = store().get(id);
+    const value = text === undefined ? undefined : decode(text, format);
+    if (value !== undefined) lastReadable = id;
+    return value;
+  }
+
+  const ids = (): string[] => store().keys();
+
+  return {
+    read,
+    ids,
+    readAll: () =>
+      ids()
+        .map(read)
+        .filter((value) => value !== undefined),
+    write: (id, value) => change(id, () => store().set(id, encode(value))),
+    remove: (id) => void change(id, () => store().remove(id)),
+  };
+}
