@@ -5,6 +5,7 @@ import type { DeviceStore } from '../src/platform/deviceStore';
 import { createReplica, type Replica } from '../src/storage/replica';
 import { createStorage, type Storage } from '../src/storage/storage';
 import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
+import { createMarks } from '../src/stores/profile/marks';
 import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
 import type { SettingsStore } from '../src/stores/settings/settingsStore';
 import type { ContentSource } from '../src/wikipedia/contentSource';
@@ -65,7 +66,15 @@ export function startFeed({
     update: set,
   }));
 
-  const data = { services, storage, settings, device, lifetime, wikipedia };
+  const data = {
+    services,
+    storage,
+    settings,
+    device,
+    lifetime,
+    wikipedia,
+    marks: createMarks(storage),
+  };
   const replica = createReplica(data);
   const profile = createProfileStore(data);
   const feed = createFeedStore({ ...data, replica, profile });

@@ -15,6 +15,7 @@ import { createPagerStore, type PagerStore } from './feed/pagerStore';
 import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
+import { createMarks, type Marks } from './profile/marks';
 import { createProfileStore, type ProfileStore } from './profile/profileStore';
 import { createProgressStore, type ProgressStore } from './progress/progressStore';
 import { createQuizStore, type QuizStore } from './quiz/quizStore';
@@ -38,6 +39,7 @@ export interface Stores {
   queries: QueryClient;
   replica: Replica;
   settings: SettingsStore;
+  marks: Marks;
 
   profile: ProfileStore;
   feed: FeedStore;
@@ -74,6 +76,7 @@ export function createStores(
     queries: createQueries(platform),
     replica: createReplica(platform),
     settings: createSettingsStore(platform),
+    marks: createMarks(platform.storage),
   };
   const learning = {
     ...data,

@@ -5,7 +5,7 @@ import { CATEGORIES } from '../model/category';
 import { categoryOfTopic, TOPICS } from '../model/topic';
 import { startingProfile } from '../taste/profile';
 import { fillSlots } from './batch';
-import { stockOf } from './pooled';
+import { availableOf } from './pooled';
 import { planBatch } from './slots';
 
 const profile = startingProfile(['science', 'history', 'sports']);
@@ -26,11 +26,11 @@ function fill(
   cards,
   { filter = null, atLeast = Infinity, seed = 1, recent = [], following = [] } = {},
 ) {
-  const stock = stockOf(cards, filter);
+  const available = availableOf(cards, filter);
   const { drawn, open } = fillSlots(slots, {
     profile,
     filter,
-    stock,
+    available,
     recent,
     following,
     atLeast,

@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '../model/category';
 import type { Profile } from '../taste/profile';
 import { chooseCard, runningTopics, type Surroundings } from './choose';
-import type { Pooled, Stock } from './pooled';
+import type { Pooled, Available } from './pooled';
 import { drawCategory, type Slot } from './slots';
 
 /** A card in its slot. */
@@ -10,7 +10,7 @@ export type Drawn = Pooled & { slot: Slot };
 export interface Draw extends Omit<Surroundings, 'taste'> {
   profile: Profile;
   filter: Category | null;
-  stock: Stock;
+  available: Available;
   /** How many cards are wanted now, even if other categories have to stand in for late ones. */
   atLeast: number;
 }
@@ -27,19 +27,19 @@ function nextSlot(slots: readonly Slot[], recent: readonly Pooled[]): Slot | und
   return allowed.find(isCrowded) ?? allowed[0] ?? slots[0];
 }
 
-/** Fills the slots that the stock can fill. The rest stay open, so no card waits for a slow pool. */
+/** Fills the slots that the pools can fill. The rest stay open, so no card waits for a slow pool. */
 export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[]; open: Slot[] } {
   const { profile, filter, following, atLeast, random } = draw;
-  const stock = { ...draw.stock };
+  const available = { ...draw.available };
   const recent = [...draw.recent];
   const open = [...slots];
   const drawn: Drawn[] = [];
   const surroundings = { taste: profile.taste, recent, following, random };
 
-  const has = (shelf: keyof Stock): boolean => stock[shelf].length > 0;
-  const shelfOf = (slot: Slot): keyof Stock =>
+  const has = (shelf: keyof Available): boolean => available[shelf].length > 0;
+  const shelfOf = (slot: Slot): keyof Available =>
     slot.surprise && has('daily') ? 'daily' : slot.category;
-  const standIn = ({ surprise }: Slot): keyof Stock =>
+  const standIn = ({ surprise }: Slot): keyof Available =>
     drawCategory(CATEGORIES.filter(has), surprise, profile.weights, random) ??
     (has('daily') ? 'daily' : 'other');
 
@@ -50,13 +50,13 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
     if (!slot) break;
 
     const shelf = ready.length > 0 ? shelfOf(slot) : standIn(slot);
-    const chosen = chooseCard(stock[shelf], slot.surprise, surroundings);
+    const chosen = chooseCard(available[shelf], slot.surprise, surroundings);
     if (!chosen) break;
 
     const isThird = runningTopics(surroundings).some((topic) => topic === chosen.card.topic);
     if (isThird && !pressed) break;
 
-    stock[shelf] = stock[shelf].filter((pooled) => pooled !== chosen);
+    available[shelf] = available[shelf].filter((pooled) => pooled !== chosen);
     open.splice(open.indexOf(slot), 1);
     recent.push(chosen);
     drawn.push({ ...chosen, slot });

@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category } from '../model/category';
+import type { Language } from '../model/language';
 import { sum } from '../model/numbers';
 import type { Random } from '../model/random';
 import { FEED_TOPICS, type Topic } from '../model/topic';
@@ -6,7 +7,7 @@ import { isSure } from '../taste/leanings';
 import type { Profile } from '../taste/profile';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { topicTrait } from '../taste/traits';
-import type { Stock } from './pooled';
+import type { Available } from './pooled';
 import { BATCH_SIZE } from './slots';
 
 /** A pool is short when it holds fewer than this besides its part of a batch. */
@@ -22,41 +23,47 @@ const WORD_ODDS = 0.6;
 const GLUT = 0.02;
 const CHANCE = 0.3;
 
-export interface Outlook {
+/** What the reader's feed draws on at this moment. */
+export interface Demand {
+  lang: Language;
   profile: Profile;
   filter: Category | null;
-  stock: Stock;
+  available: Available;
+  /** The reader has no card left to go to. */
+  urgent: boolean;
 }
 
-function shareOf(category: Category, { profile: { weights }, filter }: Outlook): number {
+function shareOf(category: Category, { profile: { weights }, filter }: Demand): number {
   if (filter) return Number(category === filter);
   return weights[category] / sum(Object.values(weights));
 }
 
 /** The categories that the feed draws from, the likeliest first. */
-export function categoriesInUse(outlook: Outlook): Category[] {
-  return CATEGORIES.filter((category) => shareOf(category, outlook) > 0).sort(
-    (a, b) => shareOf(b, outlook) - shareOf(a, outlook),
+export function categoriesInUse(demand: Demand): Category[] {
+  return CATEGORIES.filter((category) => shareOf(category, demand) > 0).sort(
+    (a, b) => shareOf(b, demand) - shareOf(a, demand),
   );
 }
 
-export function isShort(category: Category, outlook: Outlook): boolean {
-  return outlook.stock[category].length < RESERVE + BATCH_SIZE * shareOf(category, outlook);
+export function isShort(category: Category, demand: Demand): boolean {
+  return demand.available[category].length < RESERVE + BATCH_SIZE * shareOf(category, demand);
 }
 
-function countOf(topic: Topic, category: Category, stock: Stock): number {
-  return stock[category].filter(({ card }) => card.topic === topic).length;
+function countOf(topic: Topic, category: Category, available: Available): number {
+  return available[category].filter(({ card }) => card.topic === topic).length;
 }
 
 /** A category's topics, the one most worth fetching first. */
 export function rankTopics(
   category: Category,
-  { profile, stock }: Outlook,
+  { profile, available }: Demand,
   random: Random,
 ): Topic[] {
   const worthOf = (topic: Topic): number => {
     const { liking, doubt } = opinionOf(profile.taste, topicTrait(topic));
-    return liking + Math.sqrt(doubt) + CHANCE * random() - GLUT * countOf(topic, category, stock);
+    return (
+      liking + Math.sqrt(doubt) + CHANCE * random() - GLUT * countOf(topic, category, available)
+    );
   };
 
   return FEED_TOPICS[category]
@@ -66,25 +73,25 @@ export function rankTopics(
 }
 
 /** What a filtered feed needs when its pool is too much of one topic to avoid three in a row. */
-export function reliefTopics(outlook: Outlook, random: Random): Topic[] {
-  const { filter, stock } = outlook;
+export function reliefTopics(demand: Demand, random: Random): Topic[] {
+  const { filter, available } = demand;
   if (!filter) return [];
 
   const fills = (topic: Topic): boolean =>
-    stock[filter].length - countOf(topic, filter, stock) < BATCH_SIZE / 3;
-  const others = rankTopics(filter, outlook, random).filter((topic) => !fills(topic));
+    available[filter].length - countOf(topic, filter, available) < BATCH_SIZE / 3;
+  const others = rankTopics(filter, demand, random).filter((topic) => !fills(topic));
   return others.length < FEED_TOPICS[filter].length ? others : [];
 }
 
 /** Topics of the reader's main categories that have never had their chance. */
-export function untriedTopics(outlook: Outlook, random: Random): Topic[] {
-  const { profile, stock } = outlook;
+export function untriedTopics(demand: Demand, random: Random): Topic[] {
+  const { profile, available } = demand;
 
-  return CATEGORIES.filter((category) => shareOf(category, outlook) >= MAJOR_SHARE)
-    .sort((a, b) => stock[a].length - stock[b].length)
+  return CATEGORIES.filter((category) => shareOf(category, demand) >= MAJOR_SHARE)
+    .sort((a, b) => available[a].length - available[b].length)
     .flatMap((category) =>
-      rankTopics(category, outlook, random).filter(
-        (topic) => !profile.taste.opinions[topic] && countOf(topic, category, stock) === 0,
+      rankTopics(category, demand, random).filter(
+        (topic) => !profile.taste.opinions[topic] && countOf(topic, category, available) === 0,
       ),
     );
 }
@@ -104,13 +111,13 @@ function hopesOf(taste: Taste): Map<Topic, number> {
 }
 
 /** Topics whose fresh cards should beat what is pooled, the greatest gain first. */
-export function promisingTopics(outlook: Outlook): Topic[] {
-  const { taste } = outlook.profile;
+export function promisingTopics(demand: Demand): Topic[] {
+  const { taste } = demand.profile;
   const hopes = hopesOf(taste);
 
-  const gains = categoriesInUse(outlook).flatMap((category) => {
-    const share = shareOf(category, outlook);
-    const cards = outlook.stock[category].map(({ card }) => card);
+  const gains = categoriesInUse(demand).flatMap((category) => {
+    const share = shareOf(category, demand);
+    const cards = demand.available[category].map(({ card }) => card);
     const appeals = cards.map((card) => appealOf(taste, card)).sort((a, b) => b - a);
     const afterNextBatch = appeals[Math.floor(BATCH_SIZE * share)] ?? 0;
     const topics = new Set(cards.map(({ topic }) => topic));

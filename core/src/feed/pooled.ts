@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { calendarDateSchema } from '../model/calendar';
+import { calendarDateSchema, type CalendarDate } from '../model/calendar';
 import { cardSchema } from '../model/card';
 import { byCategory, type Category } from '../model/category';
 
@@ -12,6 +12,16 @@ export const originSchema = v.variant('kind', [
     date: calendarDateSchema,
     year: v.number(),
     text: v.string(),
+  }),
+  v.object({
+    kind: v.literal('didYouKnow'),
+    text: v.string(),
+    /** Where the text names the card's subject. */
+    bold: v.object({ start: v.number(), end: v.number() }),
+    /** A line is never updated, so it shows when it was written: "2019", or "2010–2019". */
+    year: v.string(),
+    /** The archive page to credit. Null for today's main page. */
+    page: v.nullable(v.string()),
   }),
 ]);
 
@@ -28,23 +38,33 @@ export type Origin = v.InferOutput<typeof originSchema>;
 export type Pooled = v.InferOutput<typeof pooledSchema>;
 
 /** The cards that can be drawn. `other` holds those without a category. */
-export type Stock = Record<Category | 'other' | 'daily', Pooled[]>;
+export type Available = Record<Category | 'other' | 'daily', Pooled[]>;
 
 /** The one day on which a card may be shown, if it is a daily pick. */
 export function pickDate({ origin }: Pooled): string | null {
-  return origin && origin.kind !== 'related' ? origin.date : null;
+  return origin && 'date' in origin ? origin.date : null;
+}
+
+/** Muting a title also hides the cards that came because it was read. */
+export function mayShow(pooled: Pooled, muted: ReadonlySet<string>, today: CalendarDate): boolean {
+  const { card, origin } = pooled;
+  if (muted.has(card.title) || (origin?.kind === 'related' && muted.has(origin.title)))
+    return false;
+  return (pickDate(pooled) ?? today) === today;
 }
 
 /** A filtered feed has no surprise slots, so there a daily pick is a card like any other. */
-export function stockOf(cards: readonly Pooled[], filter: Category | null): Stock {
-  const stock: Stock = { ...byCategory(() => []), other: [], daily: [] };
+export function availableOf(cards: readonly Pooled[], filter: Category | null): Available {
+  const available: Available = { ...byCategory(() => []), other: [], daily: [] };
 
   for (const pooled of cards) {
-    stock[!filter && pickDate(pooled) ? 'daily' : (pooled.card.category ?? 'other')].push(pooled);
+    available[!filter && pickDate(pooled) ? 'daily' : (pooled.card.category ?? 'other')].push(
+      pooled,
+    );
   }
-  return stock;
+  return available;
 }
 
-export function hasCards(stock: Stock, filter: Category | null): boolean {
-  return (filter ? [stock[filter]] : Object.values(stock)).some(({ length }) => length > 0);
+export function hasCards(available: Available, filter: Category | null): boolean {
+  return (filter ? [available[filter]] : Object.values(available)).some(({ length }) => length > 0);
 }

@@ -16,10 +16,6 @@ export const feed = {
     read: (title: string) => `Because you read ${title}`,
     liked: (subject: string) => `You like ${subject}`,
     word: (word: string) => `You like cards that mention “${word}”`,
-    interest: 'One of your interests',
-    variety: 'For variety',
-    filter: 'From your filter',
-    surprise: 'Something different',
     featured: "Today's featured article",
     onThisDay: (year: number) =>
       year < 0 ? `On this day in ${-year} BC` : `On this day in ${year}`,

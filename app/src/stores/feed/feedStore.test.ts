@@ -106,8 +106,8 @@ describe('the filter', () => {
     const items = await swipe(60);
     const topics = items.map(({ card }) => card.topic);
 
-    expect(items.map(({ reason }) => reason)).toEqual(
-      Array(60).fill({ kind: 'filter', category: 'art_culture' }),
+    expect(items.map(({ card, reason }) => [card.category, reason.kind])).toEqual(
+      Array(60).fill(['art_culture', 'mix']),
     );
     expect(
       topics.filter((topic, at) => topic === topics[at + 1] && topic === topics[at + 2]),

@@ -1,3 +1,4 @@
+import type { Demand } from '@learning-feed/core/feed/demand';
 import { pickDate } from '@learning-feed/core/feed/pooled';
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
@@ -6,12 +7,10 @@ import type { Language } from '@learning-feed/core/model/language';
 import { clamp } from '@learning-feed/core/model/numbers';
 import { areAlike } from '@learning-feed/core/taste/traits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createMarks } from '../profile/marks';
 import { createDwell } from './dwell';
 import type { FeedNeeds } from './feedNeeds';
 import { createQueue, type Queue } from './queue';
 import { createShown } from './shown';
-import type { Demand } from './supply/fetcher';
 import { createPools } from './supply/pools';
 import { createSupply, type SupplyStatus } from './supply/supply';
 import { createUpcoming } from './upcoming';
@@ -46,12 +45,11 @@ export type FeedStore = StoreApi<FeedState>;
 const SETTLE_MS = 1500;
 
 export function createFeedStore(needs: FeedNeeds): FeedStore {
-  const { services, storage, settings, device, replica, profile, lifetime } = needs;
-  const marks = createMarks(storage);
+  const { services, storage, settings, device, replica, profile, marks, lifetime } = needs;
   const shown = createShown(storage);
   const pools = createPools(needs);
   const upcoming = createUpcoming(storage, pools);
-  const supply = createSupply({ ...needs, pools, marks, onChange: advance, onDailyPicks });
+  const supply = createSupply({ ...needs, pools, onChange: advance, onDailyPicks });
   const dwell = createDwell(services.clock, profile.getState().noteLook);
 
   let queue = openQueue(null);
@@ -61,16 +59,16 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   let settling = queue.items().length > 0 ? setTimeout(advance, SETTLE_MS) : undefined;
 
   function openQueue(filter: Category | null, lang = settings.getState().language): Queue {
-    const opened = createQueue({ ...needs, pools, marks }, lang, filter);
+    const opened = createQueue({ ...needs, pools }, lang, filter);
     if (!filter) opened.insert(0, upcoming.restore(lang));
     return opened;
   }
 
-  function demandOf({ lang, filter, stock, items }: Queue): Demand {
+  function demandOf({ lang, filter, available, items }: Queue): Demand {
     return {
       lang,
       filter,
-      stock: stock(),
+      available: available(),
       profile: profile.getState(),
       urgent: index >= items().length - 1,
     };
@@ -128,7 +126,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     if (!marks.add('seen', card)) return;
 
     shown.add(card);
-    supply.cardShown(queue.filter !== null);
+    supply.cardShown();
   }
 
   function dismiss(id: string): () => void {
@@ -183,7 +181,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
     retry() {
       if (store.getState().status === 'empty') supply.renew();
-      supply.insist();
+      supply.retry();
       advance();
     },
 

@@ -1,17 +1,12 @@
 import { fillSlots, type Draw, type Drawn } from '@learning-feed/core/feed/batch';
 import { RECENT_CARDS } from '@learning-feed/core/feed/choose';
-import { pickDate, stockOf, type Pooled, type Stock } from '@learning-feed/core/feed/pooled';
-import {
-  reasonFor,
-  currentReason,
-  type FeedItem,
-  type Reader,
-} from '@learning-feed/core/feed/reason';
+import { availableOf, mayShow, type Pooled, type Available } from '@learning-feed/core/feed/pooled';
+import { reasonFor, currentReason, type FeedItem } from '@learning-feed/core/feed/reason';
 import { planBatch, type Slot } from '@learning-feed/core/feed/slots';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
+import type { Taste } from '@learning-feed/core/taste/taste';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Marks } from '../profile/marks';
 import type { FeedNeeds } from './feedNeeds';
 import type { Pools } from './supply/pools';
 
@@ -27,7 +22,7 @@ export interface Queue {
   /** The same array for as long as nothing in it changes. */
   items(): Queued[];
   /** The pooled cards that could still join the queue. */
-  stock(): Stock;
+  available(): Available;
   insert(place: number, cards: readonly Drawn[]): void;
   removeAt(place: number): void;
   /** Draws what is due, and says if there was any. While `patient`, slots wait for their pools. */
@@ -41,11 +36,11 @@ export interface Queue {
 }
 
 export function createQueue(
-  needs: FeedNeeds & { pools: Pools; marks: Marks },
+  needs: FeedNeeds & { pools: Pools },
   lang: Language,
   filter: Category | null,
 ): Queue {
-  const { settings, device, profile, pools, marks } = needs;
+  const { device, profile, pools, marks } = needs;
   const { random } = needs.services;
   const dealt = new Set<string>();
   let items: Queued[] = [];
@@ -54,22 +49,16 @@ export function createQueue(
   function allowed<T extends Pooled>(cards: readonly T[]): T[] {
     const muted = new Set(profile.getState().mutedTitles);
     const { today } = device.getState();
-    return cards.filter(
-      (pooled) => !muted.has(pooled.card.title) && (pickDate(pooled) ?? today) === today,
-    );
+    return cards.filter((pooled) => mayShow(pooled, muted, today));
   }
 
-  const stock = (): Stock =>
-    stockOf(
+  const available = (): Available =>
+    availableOf(
       allowed(pools.all(lang)).filter(({ card }) => !dealt.has(card.id)),
       filter,
     );
 
-  const reader = (): Reader => ({
-    taste: profile.getState().taste,
-    interests: settings.getState().interests,
-    filter,
-  });
+  const taste = (): Taste => profile.getState().taste;
 
   function drawAt(place: number, atLeast: number): Draw {
     const recent = items.slice(Math.max(0, place - RECENT_CARDS), place);
@@ -77,7 +66,7 @@ export function createQueue(
     return {
       profile: profile.getState(),
       filter,
-      stock: stock(),
+      available: available(),
       recent,
       following,
       atLeast,
@@ -86,7 +75,7 @@ export function createQueue(
   }
 
   function insert(place: number, cards: readonly Drawn[]): void {
-    const added = allowed(cards).map((drawn) => ({ reason: reasonFor(drawn, reader()), ...drawn }));
+    const added = allowed(cards).map((drawn) => ({ reason: reasonFor(drawn, taste()), ...drawn }));
     if (added.length === 0) return;
 
     for (const { card } of added) dealt.add(card.id);
@@ -109,7 +98,7 @@ export function createQueue(
     lang,
     filter,
     items: () => items,
-    stock,
+    available,
     insert,
     removeAt,
 
@@ -144,7 +133,7 @@ export function createQueue(
 
     explain(index) {
       for (const item of items.slice(index)) {
-        const reason = currentReason(item, reader());
+        const reason = currentReason(item, taste());
         if (shallow(reason, item.reason)) continue;
         items = items.map((other) => (other === item ? { ...item, reason } : other));
       }

@@ -6,7 +6,7 @@ export const SIGNALS = ['open', 'save', 'share'] as const;
 
 export type Signal = (typeof SIGNALS)[number];
 
-/** `seen` in the feed, or `read` in the reader. Rows are cached, so only one store may add each mark. */
+/** `seen` in the feed, or `read` in the reader. */
 type Mark = 'seen' | 'read' | Signal;
 
 export interface Marks {

@@ -13,7 +13,7 @@ import type { DeviceStore } from '../../platform/deviceStore';
 import type { Services } from '../../platform/services';
 import type { Storage } from '../../storage/storage';
 import type { SettingsStore } from '../settings/settingsStore';
-import { createMarks, SIGNALS, type Signal } from './marks';
+import { SIGNALS, type Marks, type Signal } from './marks';
 
 type Undo = () => void;
 
@@ -39,6 +39,7 @@ interface Needs {
   storage: Storage;
   settings: SettingsStore;
   device: DeviceStore;
+  marks: Marks;
   services: Pick<Services, 'clock'>;
 }
 
@@ -49,7 +50,13 @@ const UNDO_DEPTH = 50;
 /** The taste is the one large record, so mere looks store it only this often, and on leaving. */
 const LOOKS_PER_WRITE = 10;
 
-export function createProfileStore({ services, storage, settings, device }: Needs): ProfileStore {
+export function createProfileStore({
+  services,
+  storage,
+  settings,
+  device,
+  marks,
+}: Needs): ProfileStore {
   const { entries } = profileSchema;
   const records = {
     weights: storage.record('weights', { owner: 'account', version: 1, schema: entries.weights }),
@@ -65,7 +72,6 @@ export function createProfileStore({ services, storage, settings, device }: Need
       schema: entries.updatedAt,
     }),
   };
-  const marks = createMarks(storage);
 
   const fresh = (): Profile => startingProfile(settings.getState().interests);
   let profile: Profile = {

@@ -1,7 +1,7 @@
 import type { Reason } from '@learning-feed/core/feed/reason';
 import type { Messages } from '../../../i18n/en';
 
-export function reasonText(reason: Reason, t: Messages): string {
+export function reasonText(reason: Reason, t: Messages): string | null {
   const { reasons } = t.feed;
 
   switch (reason.kind) {
@@ -13,7 +13,9 @@ export function reasonText(reason: Reason, t: Messages): string {
       return reasons.liked(t.common.topics[reason.topic]);
     case 'word':
       return reasons.word(reason.word);
+    case 'featured':
+      return reasons.featured;
     default:
-      return reasons[reason.kind];
+      return null;
   }
 }

@@ -5,7 +5,7 @@ import {
   rankTopics,
   reliefTopics,
   untriedTopics,
-  type Outlook,
+  type Demand,
 } from '@learning-feed/core/feed/demand';
 import { hasCards } from '@learning-feed/core/feed/pooled';
 import type { Candidate } from '@learning-feed/core/model/card';
@@ -21,12 +21,6 @@ import { createSources, type Source, type Sources } from './sources';
 
 /** One of the gate's three places stays free for an article that the reader opens. */
 const AT_ONCE = 2;
-
-export interface Demand extends Outlook {
-  lang: Language;
-  /** The reader has no card left to go to. */
-  urgent: boolean;
-}
 
 /** Chooses the requests to make, and makes them. */
 export interface Fetcher {
@@ -83,7 +77,7 @@ export function createFetcher(needs: Needs): Fetcher {
   }
 
   function refill(categories: readonly Category[], demand: Demand): void {
-    const isStarving = !demand.filter && !hasCards(demand.stock, null);
+    const isStarving = !demand.filter && !hasCards(demand.available, null);
     // While requests are failing, one at a time is enough to learn when they work again.
     const limit = recovery.trouble() ? 1 : AT_ONCE;
 

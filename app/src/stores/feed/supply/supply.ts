@@ -1,10 +1,11 @@
+import type { Demand } from '@learning-feed/core/feed/demand';
 import { hasCards } from '@learning-feed/core/feed/pooled';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Marks } from '../../profile/marks';
 import type { FeedNeeds } from '../feedNeeds';
-import { createAllowance, type Allowance } from './allowance';
+import { createAllowance } from './allowance';
 import { createDaily } from './daily';
-import { createFetcher, type Demand, type Fetcher } from './fetcher';
+import { createFetcher, type Fetcher } from './fetcher';
 import { createIntake, type Intake } from './intake';
 import type { Pools } from './pools';
 import { createRecovery } from './recovery';
@@ -18,8 +19,10 @@ interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
   meet(demand: Demand): void;
   status(demand: Demand): SupplyStatus;
   /** The reader asked to try again. */
-  insist(): void;
-  cardShown: Allowance['cardShown'];
+  retry(): void;
+  /** Begins again from the first cards of every source, for a reader who goes round again. */
+  startOver(): void;
+  cardShown(): void;
   takeRelated: Intake['admitRelated'];
 }
 
@@ -49,8 +52,8 @@ export function createSupply(needs: Needs): Supply {
       if (!fetcher.isFetching(demand.lang)) void fetchDaily(demand.lang);
     },
 
-    status({ lang, filter, stock }) {
-      if (hasCards(stock, filter)) return 'ready';
+    status({ lang, filter, available }) {
+      if (hasCards(available, filter)) return 'ready';
 
       const isDue = fetcher.isFetching(lang) || !needs.device.getState().inFront;
       return recovery.trouble() ?? (isDue ? 'loading' : 'empty');
@@ -58,8 +61,9 @@ export function createSupply(needs: Needs): Supply {
 
     isFetching: fetcher.isFetching,
     renew: fetcher.renew,
-    insist: recovery.insist,
-    cardShown: allowance.cardShown,
+    retry: recovery.insist,
+    startOver: fetcher.renew,
+    cardShown: () => allowance.cardShown(false),
     takeRelated: intake.admitRelated,
   };
 }
