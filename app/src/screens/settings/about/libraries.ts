@@ -9,6 +9,7 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     '@react-navigation/native',
     '@react-navigation/native-stack',
     '@tanstack/react-query',
+    'color2k',
     'htmlparser2',
     'react',
     'react-error-boundary',
