@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -87,6 +88,7 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   allowRateLimits(server);
   server.register(signInRoutes, { context, mailer, codesPerIpHour });
   server.register(async (signedIn) => {
+    await signedIn.register(compress, { encodings: ['gzip'], globalDecompression: false });
     requireSignIn(signedIn, context);
     accountRoutes(signedIn, context);
     syncRoutes(signedIn, context);
