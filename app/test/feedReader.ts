@@ -1,4 +1,5 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
+import { isCardPage } from '../src/stores/feed/pages';
 import { createCannedContent } from './cannedContent';
 import { startFeed, type FeedRig } from './feedRig';
 
@@ -21,12 +22,13 @@ export function openFeed({
   rigs.push(rig);
 
   const state = rig.feed.getState;
-  const current = () => state().items[state().index];
+  const cards = () => state().pages.filter(isCardPage);
+  const current = () => [state().pages[state().position]].find(isCardPage);
 
   /** Lets replies arrive and shows the card that the feed is at. */
   async function look() {
     await pass();
-    state().show(state().index);
+    state().setVisible(true);
     await pass();
     return current();
   }
@@ -37,7 +39,7 @@ export function openFeed({
     while (passed.length < count && (await look())) {
       passed.push(current());
       await pass(ms);
-      state().show(state().index + 1);
+      state().turnBy(1);
     }
     await pass();
     return passed;
@@ -47,7 +49,9 @@ export function openFeed({
     ...rig,
     wikipedia,
     state,
+    cards,
     current,
+    undo: () => rig.notices.getState().undo(),
     look,
     swipe,
     learned: () => rig.profile.getState().exportProfile(),

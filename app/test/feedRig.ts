@@ -5,6 +5,7 @@ import type { DeviceStore } from '../src/platform/deviceStore';
 import { createReplica, type Replica } from '../src/storage/replica';
 import { createStorage, type Storage } from '../src/storage/storage';
 import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
+import { createNoticeStore, type NoticeStore } from '../src/stores/notices/noticeStore';
 import { createMarks } from '../src/stores/profile/marks';
 import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
 import type { SettingsStore } from '../src/stores/settings/settingsStore';
@@ -29,6 +30,7 @@ export interface FeedRig {
   settings: SettingsStore;
   device: DeviceStore;
   replica: Replica;
+  notices: NoticeStore;
   storage: Storage;
   disk: Disk;
   stop(): void;
@@ -77,6 +79,17 @@ export function startFeed({
   };
   const replica = createReplica(data);
   const profile = createProfileStore(data);
-  const feed = createFeedStore({ ...data, replica, profile });
-  return { feed, profile, settings, device, replica, storage, disk, stop: () => life.abort() };
+  const notices = createNoticeStore();
+  const feed = createFeedStore({ ...data, replica, profile, notices });
+  return {
+    feed,
+    profile,
+    settings,
+    device,
+    replica,
+    notices,
+    storage,
+    disk,
+    stop: () => life.abort(),
+  };
 }

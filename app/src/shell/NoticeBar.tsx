@@ -19,30 +19,38 @@ const BAR_CLEARANCE = 72;
 export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
   const t = useMessages();
   const insets = useSafeAreaInsets();
-  const { notice, hide, undo } = useStore(useStores().notices);
+  const { notice, covered, expire, undo } = useStore(useStores().notices);
   const place = atTop
     ? { top: insets.top + BAR_CLEARANCE }
     : { bottom: insets.bottom + BAR_CLEARANCE };
 
-  useAnnouncement(notice && notice.text(t));
+  useAnnouncement(notice && [notice.subject, notice.text(t)].filter(Boolean).join('. '));
   useEffect(() => {
     if (!notice) return;
-    const timer = setTimeout(hide, SHOWN_MS);
+    const timer = setTimeout(expire, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [notice, hide]);
+  }, [notice, expire]);
 
   return (
     <View role="status" aria-live="polite" style={[styles.place, place]}>
       {notice && (
         <ThemeContext value={DARK}>
-          <Rise style={[styles.bar, column, !notice.undo && styles.untouchable]}>
+          <Rise style={[column, !notice.undo && styles.untouchable]}>
+            {covered.length > 0 && <View style={[styles.bar, styles.coveredEdge]} />}
             <Pinned>
-              <AppText variant="small" style={styles.text}>
-                {notice.text(t)}
-              </AppText>
-              {notice.undo && (
-                <Button kind="plain" label={t.common.undo} onPress={undo} style={styles.undo} />
-              )}
+              <View style={styles.bar}>
+                <View style={styles.words}>
+                  {notice.subject !== undefined && (
+                    <AppText variant="smallLabel" numberOfLines={1}>
+                      {notice.subject}
+                    </AppText>
+                  )}
+                  <AppText variant="small">{notice.text(t)}</AppText>
+                </View>
+                {notice.undo && (
+                  <Button kind="plain" label={t.common.undo} onPress={undo} style={styles.undo} />
+                )}
+              </View>
             </Pinned>
           </Rise>
         </ThemeContext>
@@ -63,6 +71,13 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
   untouchable: { pointerEvents: 'none' },
-  text: { flex: 1, padding: space.lg },
+  coveredEdge: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    top: space.sm,
+    bottom: -space.sm,
+  },
+  words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
   undo: { paddingLeft: space.xs },
 });

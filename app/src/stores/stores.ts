@@ -11,7 +11,6 @@ import { createAccount, type Account } from './account/account';
 import { createArticleStore, type ArticleStore } from './articles/articleStore';
 import { createBackupStore, type BackupStore } from './backup/backupStore';
 import { createFeedStore, type FeedStore } from './feed/feedStore';
-import { createPagerStore, type PagerStore } from './feed/pagerStore';
 import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
@@ -43,7 +42,6 @@ export interface Stores {
 
   profile: ProfileStore;
   feed: FeedStore;
-  pager: PagerStore;
   swipeHint: SwipeHintStore;
   library: LibraryStore;
   articles: ArticleStore;
@@ -93,7 +91,6 @@ export function createStores(
 
   return {
     ...reading,
-    pager: createPagerStore(reading),
     swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),

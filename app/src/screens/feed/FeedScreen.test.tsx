@@ -53,7 +53,7 @@ test('the pager snaps a page at a time, and follows the scroll with no visibilit
   }
 
   for (let page = 1; page <= 12; page++) await swipeTo(page);
-  expect(await shownTitle()).toBe(feed.getState().items[12].card.title);
+  expect(await shownTitle()).toBe(feed.getState().pages[12].card.title);
   expect(feed.getState().shownCards()).toHaveLength(13);
 });
 
@@ -73,7 +73,7 @@ test('a screen reader turns the page by an action', async () => {
     nativeEvent: { actionName: 'next' },
   });
   await layOut();
-  expect(feed.getState().index).toBe(1);
+  expect(feed.getState().position).toBe(1);
 });
 
 test('a double tap on the bookmark saves, and a later tap unsaves', async () => {
@@ -92,7 +92,7 @@ test('a double tap on the bookmark saves, and a later tap unsaves', async () => 
 });
 
 test("the day's closing card comes next once the goal is met, and only once", async () => {
-  const { services, feed, pager, progress } = await renderFeed();
+  const { services, feed, progress } = await renderFeed();
   await swipeTo(1);
   await act(async () =>
     [1, 2, 3, 4, 5].forEach((id) => progress.getState().countRead(makeCard(9000 + id))),
@@ -100,7 +100,11 @@ test("the day's closing card comes next once the goal is met, and only once", as
 
   await swipeTo(2);
   await swipeTo(3);
-  expect(pager.getState().pages.lastIndexOf('day')).toBe(2);
-  expect(feed.getState().index).toBe(2);
-  expect(launchForTest(services).pager.getState().pages).not.toContain('day');
+  const kinds = (store) => store.getState().pages.map(({ kind }) => kind);
+  expect(kinds(feed).lastIndexOf('day')).toBe(2);
+  expect(feed.getState().position).toBe(3);
+
+  const relaunched = launchForTest(services).feed;
+  relaunched.getState().setVisible(true);
+  expect(kinds(relaunched)).not.toContain('day');
 });

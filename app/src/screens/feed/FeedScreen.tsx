@@ -13,16 +13,18 @@ export function FeedScreen(): ReactElement {
   const expected = useExpectedSize();
   const [measured, onLayout] = useSize();
   const size = measured ?? expected;
-  const hasCards = useStore(useStores().feed, ({ items }) => items.length > 0);
+  const { feed } = useStores();
+  const placeKey = useStore(feed, (state) => state.placeKey);
+  const hasCards = useStore(feed, ({ pages }) => pages.length > 1);
 
   return (
     <>
       <ThemeContext value={OVER_PICTURE}>
         <View onLayout={onLayout} style={styles.screen}>
           <FeedHeader />
-          {/* A new height makes a new pager, which opens on the same card. So do the first cards,
-            since a list sizes its pool of views by the pages that it starts with. */}
-          <Pager key={`${size.height} ${hasCards}`} {...size} />
+          {/* A new place or height makes a new pager, which opens on the current page. So do the first
+            cards, since a list sizes its pool of views by the pages that it starts with. */}
+          <Pager key={`${placeKey} ${size.height} ${hasCards}`} {...size} />
         </View>
       </ThemeContext>
       <ShareSheet />

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { END_PAGE } from '../../stores/feed/pages';
 import { useStores } from '../../ui/storesContext';
 import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
-import { FeedPage } from './pager/FeedPage';
+import { PageView } from './pager/PageView';
 import { useExpectedSize } from './pager/useExpectedSize';
 
 /** Gives a new reader their first card to read while the tabs and the pager mount behind it. */
 export function FirstCard(): ReactElement {
-  const page = useStore(useStores().pager, ({ pages }) => pages[0] ?? 'end');
+  const page = useStore(useStores().feed, ({ pages }) => pages[0] ?? END_PAGE);
   const { height } = useExpectedSize();
 
   return (
     <ThemeContext value={OVER_PICTURE}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
-        <FeedPage page={page} height={height} />
+        <PageView page={page} height={height} />
       </View>
     </ThemeContext>
   );

@@ -3,6 +3,7 @@ import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 import type { ContentSource } from '../../wikipedia/contentSource';
+import type { NoticeStore } from '../notices/noticeStore';
 import type { Marks } from '../profile/marks';
 import type { ProfileStore } from '../profile/profileStore';
 import type { SettingsStore } from '../settings/settingsStore';
@@ -14,6 +15,7 @@ export interface FeedNeeds {
   settings: SettingsStore;
   device: DeviceStore;
   replica: Replica;
+  notices: NoticeStore;
   marks: Marks;
   profile: ProfileStore;
   services: Pick<Services, 'clock' | 'random'>;

@@ -96,25 +96,22 @@ test.each([
   ['a reset', (profile) => profile.reset()],
   ['forgetting the topic', (profile) => profile.forget('space')],
 ])('after %s, no waiting card claims that it is liked', async (_, act) => {
-  const { state, profile } = await spaceFan(98);
-  const claims = () =>
-    state()
-      .items.slice(state().index)
-      .filter(({ reason }) => reason.kind === 'topic');
-  expect(claims()).not.toEqual([]);
+  const { state, cards, swipe, profile } = await spaceFan(98);
+  const claims = (pages) => pages.filter(({ reason }) => reason.kind === 'topic');
+  expect(claims(cards().slice(state().position))).not.toEqual([]);
 
   act(profile.getState());
-  expect(claims()).toEqual([]);
+  expect(claims(await swipe(12))).toEqual([]);
 });
 
 test('changed interests bring a new batch at once', async () => {
-  const { state, settings, look } = openFeed();
+  const { cards, settings, look } = openFeed();
   await look();
   const interests = ['technology', 'art_culture', 'nature'];
 
   settings.getState().update({ interests });
 
-  const planned = state().items.filter(({ reason }) => reason.kind === 'mix');
+  const planned = cards().filter(({ reason }) => reason.kind === 'mix');
   expect(planned).toHaveLength(1 + 8);
   expect(planned.filter(({ card }) => interests.includes(card.category)).length).toBeGreaterThan(4);
 });
@@ -148,6 +145,7 @@ test("starting fresh leaves nothing that tells of the last account's reading", a
   state().dismiss((await look()).card.id);
   state().offerRelated(read.card, [makeCandidate(9001), makeCandidate(9002)]);
 
+  state().setVisible(false);
   storage.wipeAccount();
 
   expect(leaningsOf(learned().taste)).toEqual({ likes: [], dislikes: [] });

@@ -1,50 +1,51 @@
-import { fillSlots, type Draw, type Drawn } from '@learning-feed/core/feed/batch';
+import { fillSlots, type Drawn } from '@learning-feed/core/feed/batch';
 import { RECENT_CARDS } from '@learning-feed/core/feed/choose';
-import { availableOf, mayShow, type Pooled, type Available } from '@learning-feed/core/feed/pooled';
-import { reasonFor, currentReason, type FeedItem } from '@learning-feed/core/feed/reason';
+import type { Demand } from '@learning-feed/core/feed/demand';
+import { availableOf, mayShow, type Available, type Pooled } from '@learning-feed/core/feed/pooled';
+import { currentReason, reasonFor } from '@learning-feed/core/feed/reason';
 import { planBatch, type Slot } from '@learning-feed/core/feed/slots';
-import type { Category } from '@learning-feed/core/model/category';
-import type { Language } from '@learning-feed/core/model/language';
-import type { Taste } from '@learning-feed/core/taste/taste';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { FeedNeeds } from './feedNeeds';
+import { cardPage, isCardPage, type FeedPage } from './pages';
+import type { Place } from './places';
 import type { Pools } from './supply/pools';
 
-/** The next batch is drawn when fewer cards than this follow the one on screen. */
-const LOW_WATER = 3;
+/** The next batch is drawn when fewer unseen cards than this follow the one on screen. */
+const FEWEST_AHEAD = 3;
 
-type Queued = Drawn & FeedItem;
-
-/** The cards of one language and filter, in the order in which the reader meets them. */
+/** Draws cards from the pools into a place's pages, and looks after those not yet seen. */
 export interface Queue {
-  lang: Language;
-  filter: Category | null;
-  /** The same array for as long as nothing in it changes. */
-  items(): Queued[];
-  /** The pooled cards that could still join the queue. */
-  available(): Available;
-  insert(place: number, cards: readonly Drawn[]): void;
-  removeAt(place: number): void;
+  /** What the supply needs to know, to keep this queue going. */
+  demand(): Demand;
+  unseen(): Drawn[];
+  append(cards: readonly Drawn[]): void;
   /** Draws what is due, and says if there was any. While `patient`, slots wait for their pools. */
-  extend(index: number, patient: boolean): boolean;
-  /** Chooses again for the unseen cards after `index` that are unwanted or no longer allowed. */
-  redraw(index: number, isUnwanted?: (item: Queued) => boolean): void;
-  /** Puts the unseen cards after `index` back, so that a new batch can take their place. */
-  withdraw(index: number): void;
-  /** From `index` on, replaces the reasons that are no longer true. */
-  explain(index: number): void;
+  extend(patient: boolean): boolean;
+  /** Chooses again for the unseen cards that are unwanted or no longer allowed. */
+  redraw(isUnwanted?: (drawn: Drawn) => boolean): void;
+  /** Leaves the unseen cards to their pools, so that a new batch can take their place. */
+  withdraw(): void;
+  /** Turns to an unseen card, put right below the current one. */
+  showFreshCard(): void;
+  /** Removes muted cards, and replaces nearby reasons that are no longer true. */
+  tidy(): void;
 }
 
 export function createQueue(
-  needs: FeedNeeds & { pools: Pools },
-  lang: Language,
-  filter: Category | null,
+  { device, profile, services: { random } }: FeedNeeds,
+  pools: Pools,
+  { lang, filter, list }: Place,
 ): Queue {
-  const { device, profile, pools, marks } = needs;
-  const { random } = needs.services;
-  const dealt = new Set<string>();
-  let items: Queued[] = [];
+  const drawnCards = new Map<string, Drawn>();
   let open: Slot[] = [];
+  let removedTitles: readonly string[] = [];
+
+  const end = (): number => list.pages().length - 1;
+  const isListed = (id: string): boolean => drawnCards.has(id) || list.wasSeen(id);
+  const isUnseen = ({ key }: FeedPage): boolean => !list.wasSeen(key) && drawnCards.has(key);
+  const drawnOn = (pages: readonly FeedPage[]): Drawn[] =>
+    pages.flatMap(({ key }) => drawnCards.get(key) ?? []);
+  const unseen = (): Drawn[] => drawnOn(list.pages().filter(isUnseen));
 
   function allowed<T extends Pooled>(cards: readonly T[]): T[] {
     const muted = new Set(profile.getState().mutedTitles);
@@ -52,90 +53,104 @@ export function createQueue(
     return cards.filter((pooled) => mayShow(pooled, muted, today));
   }
 
-  const available = (): Available =>
-    availableOf(
-      allowed(pools.all(lang)).filter(({ card }) => !dealt.has(card.id)),
-      filter,
+  const drawable = <T extends Pooled>(cards: readonly T[]): T[] =>
+    allowed(cards).filter(({ card }) => !isListed(card.id));
+
+  const available = (): Available => availableOf(drawable(pools.all(lang)), filter);
+
+  function insert(at: number, cards: readonly Drawn[]): void {
+    const { taste } = profile.getState();
+    for (const drawn of cards) drawnCards.set(drawn.card.id, drawn);
+    list.insert(
+      at,
+      cards.map((drawn) => cardPage({ card: drawn.card, reason: reasonFor(drawn, taste) })),
     );
+  }
 
-  const taste = (): Taste => profile.getState().taste;
-
-  function drawAt(place: number, atLeast: number): Draw {
-    const recent = items.slice(Math.max(0, place - RECENT_CARDS), place);
-    const following = items.slice(place, place + 2);
-    return {
+  /** Returns the slots that stay open. */
+  function fill(at: number, slots: readonly Slot[], atLeast: number): Slot[] {
+    const pages = list.pages();
+    const filled = fillSlots(slots, {
       profile: profile.getState(),
       filter,
       available: available(),
-      recent,
-      following,
+      recent: drawnOn(pages.slice(Math.max(0, at - RECENT_CARDS), at)),
+      following: drawnOn(pages.slice(at, at + 2)),
       atLeast,
       random,
-    };
+    });
+
+    insert(at, filled.drawn);
+    return filled.open;
   }
 
-  function insert(place: number, cards: readonly Drawn[]): void {
-    const added = allowed(cards).map((drawn) => ({ reason: reasonFor(drawn, taste()), ...drawn }));
-    if (added.length === 0) return;
+  function extend(patient: boolean): boolean {
+    const current = list.current();
+    const needsOne = current.kind === 'end' || isUnseen(current);
+    const ahead = unseen().length - Number(needsOne);
 
-    for (const { card } of added) dealt.add(card.id);
-    items = [...items.slice(0, place), ...added, ...items.slice(place)];
-  }
+    if (open.length === 0) {
+      if (ahead >= FEWEST_AHEAD) return false;
+      open = planBatch(profile.getState().weights, filter, random);
+    }
 
-  function removeAt(place: number): void {
-    items = items.filter((_, other) => other !== place);
-  }
-
-  const unseenAfter = (index: number): Queued[] =>
-    items.slice(index + 1).filter(({ card }) => !marks.has('seen', card));
-
-  function putBack(item: Queued): void {
-    removeAt(items.indexOf(item));
-    dealt.delete(item.card.id);
+    const wanted = open.length;
+    open = fill(end(), open, patient ? 1 - ahead : Infinity);
+    return open.length < wanted;
   }
 
   return {
-    lang,
-    filter,
-    items: () => items,
-    available,
-    insert,
-    removeAt,
+    unseen,
+    extend,
+    append: (cards) => insert(end(), drawable(cards)),
 
-    extend(index, patient) {
-      const ahead = items.length - 1 - index;
-      if (open.length === 0) {
-        if (ahead >= LOW_WATER) return false;
-        open = planBatch(profile.getState().weights, filter, random);
-      }
+    demand: () => ({
+      lang,
+      filter,
+      available: available(),
+      profile: profile.getState(),
+      urgent: list.position() >= end() - 1,
+    }),
 
-      const filled = fillSlots(open, drawAt(items.length, patient ? 1 - ahead : Infinity));
-      open = filled.open;
-      insert(items.length, filled.drawn);
-      return filled.drawn.length > 0;
-    },
+    redraw(isUnwanted) {
+      const waiting = unseen();
+      const kept = allowed(waiting).filter((drawn) => !isUnwanted?.(drawn));
 
-    redraw(index, isUnwanted) {
-      const unseen = unseenAfter(index);
-      const kept = allowed(unseen).filter((item) => !isUnwanted?.(item));
-
-      for (const item of unseen.filter((other) => !kept.includes(other))) {
-        const place = items.indexOf(item);
-        putBack(item);
-        insert(place, fillSlots([item.slot], drawAt(place, 1)).drawn);
+      for (const { card, slot } of waiting.filter((drawn) => !kept.includes(drawn))) {
+        const at = list.pages().findIndex(({ key }) => key === card.id);
+        list.remove(({ key }) => key === card.id);
+        drawnCards.delete(card.id);
+        fill(at, [slot], 1);
       }
     },
 
-    withdraw(index) {
-      unseenAfter(index).forEach(putBack);
+    withdraw() {
+      const waiting = unseen();
+      list.remove(isUnseen);
+      for (const { card } of waiting) drawnCards.delete(card.id);
       open = [];
     },
 
-    explain(index) {
-      for (const item of items.slice(index)) {
-        const reason = currentReason(item, taste());
-        if (shallow(reason, item.reason)) continue;
-        items = items.map((other) => (other === item ? { ...item, reason } : other));
+    showFreshCard() {
+      if (list.current().kind === 'end' || isUnseen(list.current())) return;
+      if (unseen().length === 0) extend(false);
+
+      const fresh = list.pages().slice(list.position()).find(isUnseen);
+      if (fresh) list.show(fresh, list.position() + 1);
+    },
+
+    tidy() {
+      const { mutedTitles, taste } = profile.getState();
+      if (mutedTitles !== removedTitles) {
+        const muted = new Set(mutedTitles);
+        list.remove((page) => isCardPage(page) && muted.has(page.card.title));
+        removedTitles = mutedTitles;
+      }
+
+      const nearby = list.pages().slice(Math.max(0, list.position() - 1), list.position() + 2);
+      for (const page of nearby.filter(isCardPage)) {
+        const reason = currentReason(page, taste);
+        if (!shallow(reason, page.reason)) list.replace({ ...page, reason });
       }
     },
   };

@@ -17,13 +17,13 @@ export function createSwipeHintStore({ storage, feed }: Needs): SwipeHintStore {
     version: 1,
     schema: v.boolean(),
   });
-  const firstId = (): string | undefined => feed.getState().items[0]?.card.id;
+  const firstId = (): string | undefined => feed.getState().pages[0]?.key;
 
   return createStore((set) => {
     if (hasSwiped.read()) return { cardId: undefined };
 
-    const unsubscribe = feed.subscribe(({ index }) => {
-      if (index === 0) return set({ cardId: firstId() });
+    const unsubscribe = feed.subscribe(({ position }) => {
+      if (position === 0) return set({ cardId: firstId() });
       hasSwiped.write(true);
       unsubscribe();
     });

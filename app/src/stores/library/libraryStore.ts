@@ -41,6 +41,7 @@ export function createLibraryStore(needs: Needs): LibraryStore {
 
     notices.getState().show({
       text: (t) => t.library[row.kind].removed,
+      subject: row.card.title,
       undo: () => replica.edit(row),
     });
     return true;

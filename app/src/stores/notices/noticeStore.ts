@@ -3,28 +3,52 @@ import type { Messages } from '../../i18n/en';
 
 interface Notice {
   text(t: Messages): string;
+  /** What was acted on, such as an article's title, which tells one Undo from the next. */
+  subject?: string;
   undo?(): void;
 }
 
 interface NoticeState {
   notice: Notice | null;
+  /** The notices that it covers and that can still be undone, the newest first. */
+  covered: Notice[];
   show(notice: Notice): void;
-  hide(): void;
+  /** The notice's time is up. If its Undo went unused, those that it covers go with it. */
+  expire(): void;
+  /** Undoes the notice, and shows the one before it. */
   undo(): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
 
-/** The one brief message on screen. A newer one takes its place. */
+const MOST_COVERED = 19;
+
+/** The one brief message on screen. Acts in quick succession are undone one by one, the last first. */
 export function createNoticeStore(): NoticeStore {
-  return createStore<NoticeState>((set, get) => ({
-    notice: null,
-    show: (notice) => set({ notice }),
-    hide: () => set({ notice: null }),
-    undo() {
-      const { notice, hide } = get();
-      hide();
-      notice?.undo?.();
-    },
-  }));
+  return createStore<NoticeState>((set, get) => {
+    const showFirst = ([notice, ...covered]: Notice[]): void =>
+      set({ notice: notice ?? null, covered });
+
+    return {
+      notice: null,
+      covered: [],
+
+      show(next) {
+        const { notice, covered } = get();
+        const undoable = notice?.undo ? [notice, ...covered] : covered;
+        showFirst([next, ...undoable.slice(0, MOST_COVERED)]);
+      },
+
+      expire() {
+        const { notice, covered } = get();
+        showFirst(notice?.undo ? [] : covered);
+      },
+
+      undo() {
+        const { notice, covered } = get();
+        showFirst(covered);
+        notice?.undo?.();
+      },
+    };
+  });
 }

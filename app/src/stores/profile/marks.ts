@@ -1,4 +1,6 @@
 import type { Card } from '@learning-feed/core/model/card';
+import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
+import type { Language } from '@learning-feed/core/model/language';
 import * as v from 'valibot';
 import type { Storage } from '../../storage/storage';
 
@@ -13,6 +15,9 @@ export interface Marks {
   has(mark: Mark, card: Card): boolean;
   /** False when the card had the mark already. */
   add(mark: Mark, card: Card): boolean;
+  remove(mark: Mark, card: Card): void;
+  /** No card of this category, or of any, counts as seen or read until it is marked again. */
+  startRound(lang: Language, category: Category | null): void;
 }
 
 // A prime number of rows spreads any run of page ids evenly: about 65,000 ids a mark and language.
@@ -24,7 +29,17 @@ export function createMarks(storage: Storage): Marks {
   const table = storage.table('seen', { owner: 'account', version: 1, schema: v.string() });
   // Also keeps the marks that a full device refuses, until the app closes.
   const rows = new Map<string, string>();
-  storage.onWipe(() => rows.clear());
+  const roundsRecord = storage.record('feedRounds', {
+    owner: 'account',
+    version: 1,
+    schema: v.record(v.string(), v.number()),
+  });
+  let rounds = roundsRecord.read() ?? {};
+
+  storage.onWipe(() => {
+    rows.clear();
+    rounds = {};
+  });
 
   const keyOf = (mark: Mark, { lang, pageId }: Card): string => `${mark}/${lang}/${pageId % ROWS}`;
 
@@ -34,19 +49,40 @@ export function createMarks(storage: Storage): Marks {
     return ids;
   }
 
+  /** After the first round an id carries the round's number, so the earlier marks cease to match. */
+  function idOf(mark: Mark, { lang, category, pageId }: Card): string {
+    const round = mark === 'seen' || mark === 'read' ? rounds[`${lang}/${category}`] : undefined;
+    return round ? `${pageId}.${round}` : String(pageId);
+  }
+
   const has = (mark: Mark, card: Card): boolean =>
-    ` ${row(keyOf(mark, card))} `.includes(` ${card.pageId} `);
+    ` ${row(keyOf(mark, card))} `.includes(` ${idOf(mark, card)} `);
+
+  function change(key: string, edit: (ids: string[]) => string[]): void {
+    const ids = edit(row(key).split(' ')).slice(0, IDS_PER_ROW).join(' ').trim();
+    rows.set(key, ids);
+    table.write(key, ids);
+  }
 
   return {
     has,
+
     add(mark, card) {
       if (has(mark, card)) return false;
-
-      const key = keyOf(mark, card);
-      const ids = `${card.pageId} ${row(key)}`.trim().split(' ', IDS_PER_ROW).join(' ');
-      rows.set(key, ids);
-      table.write(key, ids);
+      change(keyOf(mark, card), (ids) => [idOf(mark, card), ...ids]);
       return true;
+    },
+
+    remove(mark, card) {
+      change(keyOf(mark, card), (ids) => ids.filter((id) => id !== idOf(mark, card)));
+    },
+
+    startRound(lang, category) {
+      for (const each of category ? [category] : [...CATEGORIES, null]) {
+        const key = `${lang}/${each}`;
+        rounds[key] = (rounds[key] ?? 0) + 1;
+      }
+      roundsRecord.write(rounds);
     },
   };
 }

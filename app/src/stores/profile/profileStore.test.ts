@@ -89,7 +89,7 @@ test('one title can be unmuted, and a reset forgets everything for good', () => 
 test('an import takes the weights and taste, joins the muted titles and hides their cards', async () => {
   const [old, fresh] = [openFeed(), openFeed()];
   await fresh.look();
-  const waiting = fresh.state().items[4].card;
+  const waiting = fresh.cards()[4].card;
   old.profile.getState().dismiss(waiting);
   fresh.profile.getState().dismiss(boxer);
 

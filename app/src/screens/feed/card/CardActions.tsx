@@ -14,13 +14,9 @@ import { useRoom } from '../../../ui/useRoom';
 
 export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
   const t = useMessages();
-  const { feed, notices, share } = useStores();
+  const { feed, share } = useStores();
   const { narrow } = useRoom();
-
-  function dismiss(): void {
-    const undo = feed.getState().dismiss(card.id);
-    notices.getState().show({ text: (messages) => messages.feed.dismissed, undo });
-  }
+  const dismiss = (): void => feed.getState().dismiss(card.id);
 
   return (
     <View style={styles.actions}>

@@ -25,7 +25,7 @@ const LOWEST_PICTURE = 72;
 
 export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const t = useMessages();
-  const { pager } = useStores();
+  const { feed } = useStores();
   const openArticle = useOpenArticle();
   const [stage, onLayout] = useSize();
   // Cards are recycled, so what has loaded is remembered by its address.
@@ -85,7 +85,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
                 { name: 'previous', label: t.feed.previous },
               ]}
               onAccessibilityAction={({ nativeEvent }) =>
-                pager.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
+                feed.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
               }
             />
             <AppText variant={short ? 'small' : 'body'} numberOfLines={short ? 5 : 6}>

@@ -31,7 +31,10 @@ function CardSkeleton(): ReactElement {
 /** What follows the last card. */
 export function EndPage(): ReactElement {
   const t = useMessages();
-  const { status, filter, retry, setFilter } = useStore(useStores().feed);
+  const { feed } = useStores();
+  const status = useStore(feed, (state) => state.status);
+  const filter = useStore(feed, (state) => state.filter);
+  const { retry, setFilter } = feed.getState();
   if (status === 'loading' || status === 'ready') return <CardSkeleton />;
 
   const cause = {

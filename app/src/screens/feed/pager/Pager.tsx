@@ -18,10 +18,10 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useStore } from 'zustand';
-import { keyOfPage, type Page } from '../../../stores/feed/pagerStore';
+import type { FeedPage } from '../../../stores/feed/pages';
 import { useStores } from '../../../ui/storesContext';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
-import { FeedPage } from './FeedPage';
+import { PageView } from './PageView';
 
 /**
  * One page a swipe. iOS limits a fling only when paging. Android pages by whole pixels and would
@@ -37,22 +37,23 @@ function snapping(count: number): object {
   };
 }
 
+const keyOfPage = ({ key }: FeedPage): string => key;
+
 /** Keeps a list of full-height pages at the position that the store holds. */
 export const Pager = memo(function Pager(size: Size): ReactElement {
   const {
-    pager,
     feed,
     services: { PagerInput },
   } = useStores();
-  const pages = useStore(pager, (state) => state.pages);
-  const position = useStore(pager, (state) => state.position);
+  const pages = useStore(feed, (state) => state.pages);
+  const position = useStore(feed, (state) => state.position);
   const focused = useIsFocused();
   const reducedMotion = useReducedMotion();
 
   const { height } = size;
   const list = useRef<LegendListRef>(null);
   const [firstPosition] = useState(position);
-  /** The page that the list is showing, or is on its way to. */
+  /** Where the list is scrolled to, or is on its way to, so that a swipe is not scrolled again. */
   const heading = useRef<number | null>(position);
 
   const scrollTo = useCallback(
@@ -61,12 +62,7 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
     [height],
   );
 
-  // The list's visibility events miss a page that takes another's place, so they are not used.
-  const current = keyOfPage(pages[position] ?? 'end');
-  useLayoutEffect(() => {
-    if (focused) pager.getState().turnBy(0);
-    else feed.getState().leave();
-  }, [pager, feed, focused, current]);
+  useLayoutEffect(() => feed.getState().setVisible(focused), [feed, focused]);
 
   useEffect(() => {
     if (focused && heading.current !== position) scrollTo(position, false);
@@ -80,20 +76,20 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
       const nearest = Math.round(nativeEvent.contentOffset.y / height);
       if (heading.current === null || heading.current === nearest) return;
       heading.current = nearest;
-      pager.getState().turnTo(nearest);
+      feed.getState().turnTo(nearest);
     }
     return { ...snapping(pages.length), onScroll, scrollsToTop: false };
-  }, [PagerInput, pager, pages.length, height]);
+  }, [PagerInput, feed, pages.length, height]);
 
   function turn(step: number): void {
-    pager.getState().turnBy(step);
-    heading.current = pager.getState().position;
+    feed.getState().turnBy(step);
+    heading.current = feed.getState().position;
     scrollTo(heading.current, !reducedMotion);
   }
 
   const pageHeight = useCallback(() => height, [height]);
   const renderPage = useCallback(
-    ({ item }: { item: Page }) => <FeedPage page={item} height={height} />,
+    ({ item }: { item: FeedPage }) => <PageView page={item} height={height} />,
     [height],
   );
 

@@ -16,7 +16,7 @@ const LOOKS = {
 interface Props {
   side: keyof typeof LOOKS;
   leanings: readonly Leaning[];
-  onForget(key: string): void;
+  onForget(key: string, name: string): void;
 }
 
 export function Leanings({ side, leanings, onForget }: Props): ReactElement {
@@ -31,7 +31,7 @@ export function Leanings({ side, leanings, onForget }: Props): ReactElement {
     <Touchable
       key={leaning.key}
       aria-label={t.settings.taste.forget(nameOf(leaning))}
-      onPress={() => onForget(leaning.key)}
+      onPress={() => onForget(leaning.key, nameOf(leaning))}
       style={[styles.chip, { backgroundColor: theme[fill] }]}
     >
       <AppText variant="smallLabel" tone={tone} style={styles.name}>

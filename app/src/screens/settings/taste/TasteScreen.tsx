@@ -16,16 +16,14 @@ import { MutedTitles } from './MutedTitles';
 
 export function TasteScreen({ navigation }: ScreenProps<'Taste'>): ReactElement {
   const t = useMessages().settings.taste;
-  const { profile, notices } = useStores();
-  const { weights, taste, mutedTitles, forget, unmute, reset } = useStore(profile);
+  const { profile, notices, feed } = useStores();
+  const { weights, taste, mutedTitles, forget, reset } = useStore(profile);
   const { likes, dislikes } = useMemo(() => leaningsOf(taste), [taste]);
   const [asking, setAsking] = useState(false);
   const { show } = notices.getState();
 
-  const onForget = (key: string): void =>
-    show({ text: ({ settings }) => settings.taste.forgotten, undo: forget(key) });
-  const onUnmute = (title: string): void =>
-    show({ text: ({ settings }) => settings.taste.unmuted, undo: unmute(title) });
+  const onForget = (key: string, subject: string): void =>
+    show({ text: ({ settings }) => settings.taste.forgotten, subject, undo: forget(key) });
 
   function onReset(): void {
     setAsking(false);
@@ -40,7 +38,7 @@ export function TasteScreen({ navigation }: ScreenProps<'Taste'>): ReactElement 
         <Mix weights={weights} />
         <Leanings side="likes" leanings={likes} onForget={onForget} />
         <Leanings side="dislikes" leanings={dislikes} onForget={onForget} />
-        <MutedTitles titles={mutedTitles} onUnmute={onUnmute} />
+        <MutedTitles titles={mutedTitles} onUnmute={feed.getState().unmute} />
         <Button kind="danger" icon={RotateCcw} label={t.reset} onPress={() => setAsking(true)} />
       </Screen>
 

@@ -130,7 +130,7 @@ describe('faults', () => {
       const { state, wikipedia, mend, swipe } = brokenFeed(fault);
 
       await pass(300_000);
-      expect(state()).toMatchObject({ items: [], status: 'error' });
+      expect(state()).toMatchObject({ pages: [{ kind: 'end' }], status: 'error' });
       expect(wikipedia.calls.length).toBeLessThan(35);
 
       mend();

@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { Page } from '../../../stores/feed/pagerStore';
+import type { FeedPage } from '../../../stores/feed/pages';
 import { useStores } from '../../../ui/storesContext';
 import { OffScreenContext } from '../../../ui/Touchable';
 import { FeedCard } from '../card/FeedCard';
@@ -10,19 +10,27 @@ import { DayCard } from '../day/DayCard';
 import { HEADER_HEIGHT } from '../FeedHeader';
 import { EndPage } from './EndPage';
 
-const Content = memo(function Content({ page }: { page: Page }): ReactElement {
-  if (page === 'end') return <EndPage />;
-  if (page === 'day') return <DayCard />;
-  return <FeedCard card={page.card} reason={page.reason} />;
+const Content = memo(function Content({ page }: { page: FeedPage }): ReactElement {
+  switch (page.kind) {
+    case 'card':
+      return <FeedCard card={page.card} reason={page.reason} />;
+    case 'day':
+      return <DayCard />;
+    case 'end':
+      return <EndPage />;
+  }
 });
 
 /** One screenful, below the header. Only the page in view is there for screen readers and the keyboard. */
-export function FeedPage({ page, height }: { page: Page; height: number }): ReactElement {
-  const offScreen = useStore(useStores().pager, ({ pages, position }) => pages[position] !== page);
+export function PageView({ page, height }: { page: FeedPage; height: number }): ReactElement {
+  const offScreen = useStore(
+    useStores().feed,
+    ({ pages, position }) => pages[position]?.key !== page.key,
+  );
   const insets = useSafeAreaInsets();
 
   // The neighbours are drawn when there is time, so they delay neither a launch nor a swipe.
-  const unhurried = useDeferredValue<Page | null>(page, null);
+  const unhurried = useDeferredValue<FeedPage | null>(page, null);
   const drawn = offScreen ? unhurried : page;
 
   return (

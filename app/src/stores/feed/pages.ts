@@ -1,0 +1,24 @@
+import type { FeedItem } from '@learning-feed/core/feed/reason';
+
+export interface CardPage extends FeedItem {
+  kind: 'card';
+  key: string;
+}
+
+/** Comes between the cards, and is not one of a batch's ten. `day` closes a day whose goal is met. */
+export interface ExtraPage {
+  kind: 'day';
+  key: string;
+}
+
+/** Always the last page. It says why no card follows. */
+export const END_PAGE = { kind: 'end', key: 'end' } as const;
+
+/** One screenful. It stays the same object for as long as it draws the same. */
+export type FeedPage = CardPage | ExtraPage | typeof END_PAGE;
+
+export function cardPage({ card, reason }: FeedItem): CardPage {
+  return { kind: 'card', key: card.id, card, reason };
+}
+
+export const isCardPage = (page: FeedPage): page is CardPage => page.kind === 'card';
