@@ -120,17 +120,23 @@ test("a second account is asked about the first one's reading, and can start fre
 }) => {
   const app = await accounts.newDevice();
   await saveCard(app);
+  await app.tab('Search').click();
+  await app.page.getByRole('searchbox').fill('saturn');
   await signIn(app, accounts);
   await expectSynced(app);
   await app.button('Sign out').click();
 
   await signIn(app, accounts, 'other@example.com');
-  await app.button('Close').click();
-  await expect(app.page.getByText('Sync is waiting for your choice.')).toBeVisible();
-  await app.button('Choose').click();
+  await app.button('Back').click();
+  await expect(app.page.getByText('Not signed in.')).toBeVisible();
+
+  await signIn(app, accounts, 'other@example.com');
   await app.button('Start fresh').click();
+  await app.button('Erase and start fresh').click();
   await expectSynced(app);
 
+  await app.tab('Search').click();
+  await expect(app.page.getByRole('searchbox')).toHaveValue('');
   await app.tab('Library').click();
   await expect(app.page.getByText('Nothing saved yet')).toBeVisible();
 });

@@ -128,7 +128,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
   async function signIn() {
     const { account } = t();
     if (sight().accessToken) await signOut();
-    await tapSetting(account.signIn, account.choose);
+    await tapSetting(account.signIn);
     await hand.tap(account.changeAddress);
     await hand.type(anyOf(ADDRESSES));
     await hand.tap(account.sendCode);
@@ -136,6 +136,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
     await hand.type(world.mailedCode());
     await pause();
     await hand.tap(anyOf([account.merge, account.merge, account.fresh]));
+    await hand.tap(account.erase);
   }
 
   async function signOut() {

@@ -64,7 +64,7 @@ export async function look() {
     .filter((key) => key.startsWith('test/saved/'))
     .map((key) => JSON.parse(localStorage[key]).value);
   const session = record('session');
-  const syncs = session?.user && session.user.id === session.ownerId;
+  const syncs = session?.user && session.user.id === session.ownerId && !session.hadGuest;
 
   return {
     launch,

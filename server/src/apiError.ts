@@ -6,11 +6,7 @@ import { ValidationError } from 'yup';
 export class ApiError extends Error {
   readonly reply: ErrorReply;
 
-  constructor(
-    error: ErrorCode,
-    message: string,
-    details?: Pick<ErrorReply, 'retryAfter' | 'triesLeft'>,
-  ) {
+  constructor(error: ErrorCode, message: string, details?: Omit<ErrorReply, 'error' | 'message'>) {
     super(message);
     this.reply = { error, message, ...details };
   }

@@ -67,6 +67,8 @@ export function createFakeServer({ now }: { now(): number }) {
 
   function userOf(authorization: string) {
     const token = accessTokens.get(authorization);
+    if (token && users.get(token.signIn.user.address) !== token.signIn.user)
+      refuse('unauthorized', { accountDeleted: true });
     if (!token || token.signIn.ended || now() >= token.issuedAt + ACCESS_MS) refuse('unauthorized');
     return token.signIn.user;
   }

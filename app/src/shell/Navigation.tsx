@@ -9,7 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
-import { AccountDialogs } from '../screens/account/AccountDialogs';
+import { useFreshStarts } from '../parts/account/useAccount';
+import { ResumeSignIn } from '../screens/account/ResumeSignIn';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { FirstCard } from '../screens/feed/FirstCard';
@@ -36,13 +37,17 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
 
 function Tabs(): ReactElement {
+  const freshStarts = useFreshStarts();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
-      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tab.Group navigationKey={String(freshStarts)}>
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+        <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
+        <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Tab.Group>
     </Tab.Navigator>
   );
 }
@@ -120,7 +125,7 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
       <StatusBar barStyle={`${statusBarStyle}-content`} />
       <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
       {onboarded && !tabsMounted && <FirstCard />}
-      <AccountDialogs />
+      <ResumeSignIn />
       <NoticeBar atTop={onFeed} />
     </NavigationContainer>
   );

@@ -10,6 +10,7 @@ interface Props {
   confirmLabel: string;
   onConfirm(): void;
   onClose(): void;
+  /** What has begun cannot be called back, so the sheet stays until it is over. */
   busy?: boolean;
   /** A warning or an error, shown under the text. */
   children?: ReactNode;
@@ -28,11 +29,11 @@ export function ConfirmSheet({
   const t = useMessages();
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} locked={busy}>
       <AppText tone="muted">{text}</AppText>
       {children}
       <Button kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
-      <Button kind="plain" label={t.common.cancel} onPress={onClose} />
+      <Button kind="plain" label={t.common.cancel} disabled={busy} onPress={onClose} />
     </Sheet>
   );
 }

@@ -14,15 +14,18 @@ interface Props {
   title: string;
   /** Called by the close button, a tap outside, Android's back button and Escape. */
   onClose(): void;
+  /** Turns all of those off. */
+  locked?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, locked, children }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const onTapOutside = useSingleTap(onClose);
+  const close = (): void => (locked ? undefined : onClose());
+  const onTapOutside = useSingleTap(close);
 
   return (
     <Modal
@@ -30,11 +33,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <View
         collapsable={false}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={close}
         style={[styles.overlay, { paddingTop: insets.top + space.xl }]}
       >
         <Rise
@@ -51,7 +54,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
                 {title}
               </AppText>
             </Pinned>
-            <IconButton icon={X} label={t.common.close} onPress={onClose} />
+            <IconButton icon={X} label={t.common.close} disabled={locked} onPress={close} />
           </View>
           <ScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}

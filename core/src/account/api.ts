@@ -37,6 +37,8 @@ export const errorReplySchema = v.object({
   retryAfter: v.optional(v.number()),
   /** With `wrong_code` and `superseded_code`. */
   triesLeft: v.optional(v.number()),
+  /** With `unauthorized`, for an access token whose account has been deleted. */
+  accountDeleted: v.optional(v.boolean()),
 });
 
 export const tokensSchema = v.object({ accessToken: v.string(), refreshToken: v.string() });

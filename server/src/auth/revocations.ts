@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import type { Connection } from '../db/database';
 import { sha256 } from './keys';
 
@@ -14,6 +15,14 @@ export async function revoke(
     .insert(tables.revoked)
     .values({ hash: sha256(id), expiresAt })
     .onConflictDoNothing();
+}
+
+export async function isRevoked({ db, tables }: Connection, id: string): Promise<boolean> {
+  const found = await db
+    .select()
+    .from(tables.revoked)
+    .where(eq(tables.revoked.hash, sha256(id)));
+  return found.length > 0;
 }
 
 /** Resolves to a test of whether an id has been revoked. */

@@ -7,7 +7,7 @@ import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
 import { sha256 } from './keys';
-import { revoke } from './revocations';
+import { isRevoked, revoke } from './revocations';
 import { issueTokens, readAccessToken, readRefreshToken } from './tokens';
 
 const IDLE_MS = 90 * DAY_MS;
@@ -91,9 +91,13 @@ export async function authenticate(context: Context, accessToken: string): Promi
   const claims = readAccessToken(context, accessToken);
   if (!claims) throw notSignedIn();
 
-  const [signIn] = await context.database.run((connection) =>
-    findSignIn(connection).execute(claims),
-  );
-  if (signIn?.userId !== claims.userId) throw notSignedIn();
-  return claims.userId;
+  return context.database.run(async (connection) => {
+    const [signIn] = claims.expired ? [] : await findSignIn(connection).execute(claims);
+    if (signIn?.userId === claims.userId) return claims.userId;
+
+    // However late it asks, a device that missed the deletion can tell it from a sign-out.
+    if (await isRevoked(connection, claims.userId))
+      throw new ApiError('unauthorized', 'The account was deleted.', { accountDeleted: true });
+    throw notSignedIn();
+  });
 }

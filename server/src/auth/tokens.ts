@@ -37,17 +37,17 @@ export function readRefreshToken(keys: Keys, token: string): RefreshClaims | nul
   return sameSecret(token, signRefreshToken(keys, claims)) ? claims : null;
 }
 
-/** Null unless this server issued the token and it has not expired. */
+/** Null unless this server issued the token. */
 export function readAccessToken(
   { keys, now }: Context,
   token: string,
-): { userId: string; tokenHash: string } | null {
+): { userId: string; tokenHash: string; expired: boolean } | null {
   try {
-    const { sub, sid } = jwt.verify(token, keys.access, {
+    const { sub, sid, exp } = jwt.verify(token, keys.access, {
       algorithms: ['HS256'],
-      clockTimestamp: seconds(now()),
-    }) as { sub: string; sid: string };
-    return { userId: sub, tokenHash: sid };
+      ignoreExpiration: true,
+    }) as { sub: string; sid: string; exp: number };
+    return { userId: sub, tokenHash: sid, expired: seconds(now()) >= exp };
   } catch {
     return null;
   }

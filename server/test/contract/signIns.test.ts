@@ -5,6 +5,7 @@ import { eachServer } from './eachServer';
 
 const MINUTE = 60_000;
 const UNAUTHORIZED = refusal(401, 'unauthorized');
+const DELETED = refusal(401, 'unauthorized', { accountDeleted: true });
 
 eachServer(({ api, clock, newAddress }) => {
   async function twoDevices() {
@@ -94,9 +95,12 @@ eachServer(({ api, clock, newAddress }) => {
 
     expect(again.userId).not.toBe(phone.userId);
     for (const device of [phone, tablet]) {
-      expect(await api.push(device, [makeSaved(2)])).toEqual(UNAUTHORIZED);
+      expect(await api.push(device, [makeSaved(2)])).toEqual(DELETED);
       expect(await api.refresh(device)).toEqual(UNAUTHORIZED);
     }
     expect((await api.pullAll(again)).rows).toEqual([]);
+
+    clock.now += 200 * DAY_MS;
+    expect(await api.deleteAccount(phone)).toEqual(DELETED);
   });
 });

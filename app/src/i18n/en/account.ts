@@ -17,13 +17,14 @@ export const account = {
   skip: 'Skip',
 
   addressText: "We'll e-mail you a six-digit code. If you're new, that also creates your account.",
+  lapsedText: 'The code we sent has expired. Send a new one to sign in.',
   address: 'E-mail address',
   addressExample: 'name@example.com',
   addressUse: 'Your address is used only to sign you in.',
   sendCode: 'Send code',
   codeTitle: 'Check your e-mail',
   codeText: (address: string, minutes: number) =>
-    `We sent a code to ${address}. It works for ${minutes} minutes.`,
+    `We sent a code to ${address}. It expires in ${minutes === 1 ? '1 minute' : `${minutes} minutes`}.`,
   code: 'Six-digit code',
   resend: 'Send a new code',
   resendIn: (seconds: number) => `You can ask for a new code in ${seconds} s`,
@@ -57,12 +58,10 @@ export const account = {
     syncing: 'Syncing…',
     offline: 'Offline. Changes will sync when you reconnect.',
     failed: "Can't sync right now. Your changes are safe here, and we'll keep trying.",
-    paused: 'Sync is waiting for your choice.',
   },
   setAside: (count: number) =>
     `Synced, except for ${changes(count)} that the server refused. Nothing is lost on this device.`,
   syncNow: 'Sync now',
-  choose: 'Choose',
 
   signOut: 'Sign out',
   signOutAnyway: 'Sign out anyway',
@@ -79,13 +78,29 @@ export const account = {
   deleteTitle: 'Delete your account?',
   deleteText: (address: string) =>
     `The account for ${address} and all that it holds will be erased from the server for good. Your reading stays on this device.`,
+  deleting: 'Deleting…',
   deleteFailed: "The server didn't confirm the deletion. Check your connection and try again.",
+  notDeleted:
+    'Your account was not deleted, because your sign-in had ended. Sign in again, then delete it.',
+  notDeletedNotice: 'Not deleted: sign in again.',
   deleted: 'Account deleted. Your reading stays on this device.',
 
-  takeOverTitle: 'Keep the reading on this device?',
-  takeOverText: (address: string) =>
-    `The saved articles, recent reads and progress here belong to an earlier account. Nothing goes to ${address} until you choose.`,
+  choiceTitle: 'Keep the reading on this device?',
+  readingOf: {
+    another: 'It belongs to an earlier account. Choose to finish signing in.',
+    deleted: 'Its account was deleted, so this is the only copy.',
+    guest: 'Someone else began to sign in here, so some of it may be theirs.',
+  },
+  mergeTitle: "It's mine",
+  mergeText: (address: string) => `Add its library and progress to ${address}.`,
   merge: 'Merge into this account',
+  freshTitle: "I don't want it",
+  freshText: 'Erase it, and keep only what your account holds.',
   fresh: 'Start fresh',
-  freshText: 'Starting fresh removes them from this device, with what the feed has learned.',
+  eraseTitle: 'Erase the reading on this device?',
+  eraseText:
+    'Its library, XP, streak and all that the feed has learned will go. Whatever no account holds is lost for good.',
+  onlyCopy: 'This is the only copy: the account that held it was deleted.',
+  erase: 'Erase and start fresh',
+  signInCancelled: 'Not signed in. Nothing on this device was changed.',
 };

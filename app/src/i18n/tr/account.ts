@@ -15,13 +15,14 @@ export const account: Messages['account'] = {
   skip: 'Şimdilik geç',
 
   addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır.',
+  lapsedText: 'Gönderdiğimiz kodun süresi doldu. Giriş yapmak için yeni bir kod iste.',
   address: 'E-posta adresi',
   addressExample: 'ad@example.com',
   addressUse: 'Adresin yalnızca giriş yapman için kullanılır.',
   sendCode: 'Kod gönder',
-  codeTitle: 'Kodun yolda',
+  codeTitle: 'E-postana bak',
   codeText: (address, minutes) =>
-    `${address} adresine bir kod gönderdik. Kod ${minutes} dakika geçerli.`,
+    `${address} adresine bir kod gönderdik. Kod ${minutes} dakika daha geçerli.`,
   code: 'Altı haneli kod',
   resend: 'Yeni kod gönder',
   resendIn: (seconds) => `${seconds} sn sonra yeni kod isteyebilirsin`,
@@ -55,12 +56,10 @@ export const account: Messages['account'] = {
     syncing: 'Eşitleniyor…',
     offline: 'Çevrimdışısın. Değişiklikler bağlanınca eşitlenecek.',
     failed: 'Şu an eşitlenemiyor. Değişikliklerin burada güvende; denemeyi sürdüreceğiz.',
-    paused: 'Eşitleme için seçim yapman gerekiyor.',
   },
   setAside: (count) =>
     `Sunucunun kabul etmediği ${common.number(count)} değişiklik dışında her şey eşitlendi. Bu cihazda hiçbir şey kaybolmadı.`,
   syncNow: 'Şimdi eşitle',
-  choose: 'Seç',
 
   signOut: 'Çıkış yap',
   signOutAnyway: 'Yine de çıkış yap',
@@ -77,13 +76,28 @@ export const account: Messages['account'] = {
   deleteTitle: 'Hesabın silinsin\u00a0mi?',
   deleteText: (address) =>
     `${address} hesabı ve içindeki her şey sunucudan kalıcı olarak silinecek. Verilerin bu cihazda kalır.`,
+  deleting: 'Siliniyor…',
   deleteFailed: 'Sunucu silme işlemini onaylamadı. Bağlantını kontrol edip yeniden dene.',
+  notDeleted: 'Oturumun kapanmış olduğu için hesabın silinmedi. Yeniden giriş yapıp tekrar dene.',
+  notDeletedNotice: 'Hesap silinmedi: yeniden giriş yap.',
   deleted: 'Hesap silindi. Verilerin bu cihazda duruyor.',
 
-  takeOverTitle: 'Bu cihazdaki veriler kalsın\u00a0mı?',
-  takeOverText: (address) =>
-    `Bu cihazda kayıtlı maddeler, son okunanlar ve ilerleme önceki bir hesaba ait. Sen seçene kadar ${address} hesabına hiçbir şey gönderilmez.`,
+  choiceTitle: 'Bu cihazdaki veriler kalsın\u00a0mı?',
+  readingOf: {
+    another: 'Önceki bir hesaba aitler. Girişi tamamlamak için birini seç.',
+    deleted: 'Ait oldukları hesap silindi; tek kopya bu cihazda.',
+    guest: 'Burada başka biri de giriş yapmayı denedi; bir kısmı ona ait olabilir.',
+  },
+  mergeTitle: 'Bunlar benim',
+  mergeText: (address) => `Kitaplık ve ilerleme ${address} hesabına eklenir.`,
   merge: 'Bu hesapla birleştir',
+  freshTitle: 'Bunları istemiyorum',
+  freshText: 'Cihazdan silinir, yalnızca hesabındakiler kalır.',
   fresh: 'Sıfırdan başla',
-  freshText: 'Sıfırdan başlarsan bunlar ve akışın öğrendikleri bu cihazdan silinir.',
+  eraseTitle: 'Bu cihazdaki veriler silinsin\u00a0mi?',
+  eraseText:
+    'Kitaplık, XP, günlük seri ve akışın öğrendikleri silinecek. Bir hesapta kayıtlı olmayanlar geri getirilemez.',
+  onlyCopy: 'Tek kopya bu: verilerin ait olduğu hesap silindi.',
+  erase: 'Sil ve sıfırdan başla',
+  signInCancelled: 'Giriş yapılmadı. Bu cihazda hiçbir şey değişmedi.',
 };

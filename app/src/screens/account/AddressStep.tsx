@@ -16,7 +16,7 @@ interface Props {
 
 export function AddressStep({ header, address, onChange }: Props): ReactElement {
   const t = useMessages().account;
-  const { busy, problem, requestCode, clearProblem } = useStore(useAccount().signIn);
+  const { busy, lapsed, problem, requestCode, clearProblem } = useStore(useAccount().signIn);
   const send = (): void => void requestCode(address);
 
   function change(typed: string): void {
@@ -29,7 +29,7 @@ export function AddressStep({ header, address, onChange }: Props): ReactElement 
       header={header}
       footer={<Button label={t.sendCode} busy={busy !== null} onPress={send} />}
     >
-      <Intro title={t.signIn} text={t.addressText} />
+      <Intro title={t.signIn} text={lapsed ? t.lapsedText : t.addressText} />
       <SignInField
         label={t.address}
         placeholder={t.addressExample}

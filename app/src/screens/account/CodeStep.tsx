@@ -1,10 +1,10 @@
-import { CODE_LENGTH, CODE_MINUTES, normalizeCode } from '@learning-feed/core/account/code';
+import { CODE_LENGTH, normalizeCode } from '@learning-feed/core/account/code';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Intro } from '../../parts/account/Intro';
 import { useAccount } from '../../parts/account/useAccount';
-import type { Mail } from '../../stores/account/signInStore';
+import type { Mail } from '../../stores/account/mail';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -12,10 +12,12 @@ import { space, type } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { ResendButton } from './ResendButton';
 import { SignInField } from './SignInField';
+import { useMailAge } from './useMailAge';
 
 export function CodeStep({ header, mail }: { header: ReactNode; mail: Mail }): ReactElement {
   const t = useMessages().account;
   const { busy, problem, requestCode, verify, clearProblem, reset } = useStore(useAccount().signIn);
+  const { minutesLeft, secondsUntilResend } = useMailAge(mail);
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
 
@@ -47,7 +49,7 @@ export function CodeStep({ header, mail }: { header: ReactNode; mail: Mail }): R
       header={header}
       footer={<Button label={t.signIn} busy={busy === 'verifying'} onPress={submit} />}
     >
-      <Intro title={t.codeTitle} text={t.codeText(mail.address, CODE_MINUTES)} />
+      <Intro title={t.codeTitle} text={t.codeText(mail.address, minutesLeft)} />
       <SignInField
         label={t.code}
         placeholder={'•'.repeat(CODE_LENGTH)}
@@ -59,15 +61,14 @@ export function CodeStep({ header, mail }: { header: ReactNode; mail: Mail }): R
         autoComplete="one-time-code"
         style={styles.code}
       />
-      {resent && !problem && (
+      {resent && secondsUntilResend > 0 && !problem && (
         <AppText role="status" aria-live="polite" variant="small" tone="right">
           {t.resent}
         </AppText>
       )}
       <View>
         <ResendButton
-          key={mail.sentAt}
-          mail={mail}
+          secondsToWait={secondsUntilResend}
           busy={busy === 'sending'}
           onPress={() => void resend()}
         />

@@ -1,6 +1,6 @@
 import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import type { SignInProblem } from '../../stores/account/signInStore';
+import type { SignInProblem } from '../../stores/account/signInProblem';
 import { AppText } from '../../ui/AppText';
 import { PINNED_FONT_SCALE } from '../../ui/Pinned';
 import { KeepInViewContext } from '../../ui/ScreenScroller';

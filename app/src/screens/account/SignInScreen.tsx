@@ -1,18 +1,23 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useCanSignIn } from '../../parts/account/useAccount';
+import { awaitsChoice } from '../../stores/account/session';
 import type { ScreenProps } from '../../ui/routes';
 import { useStores } from '../../ui/storesContext';
 import { TopBar } from '../../ui/TopBar';
 import { AddressStep } from './AddressStep';
+import { ChoiceStep } from './ChoiceStep';
 import { CodeStep } from './CodeStep';
 
 function Steps({ onBack }: { onBack(): void }): ReactElement {
   const { session, signIn } = useAccount();
   const mail = useStore(signIn, (state) => state.mail);
+  const choosing = useStore(session, awaitsChoice);
   const [address, setAddress] = useState(mail?.address ?? session.getState().expired ?? '');
 
   const header = <TopBar onBack={onBack} />;
+  if (choosing) return <ChoiceStep header={header} />;
+
   return mail ? (
     <CodeStep header={header} mail={mail} />
   ) : (
@@ -40,5 +45,5 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     [account, navigation],
   );
 
-  return account && <Steps onBack={close} />;
+  return canSignIn ? <Steps onBack={close} /> : null;
 }

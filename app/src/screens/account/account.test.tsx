@@ -22,7 +22,12 @@ async function reopenAwaitingCode() {
   first.stop();
 
   const app = await renderApp(launchForTest(services));
-  return { ...app, code: server.codeFor(ADDRESS)!, goOffline: () => (services.fetch = offline) };
+  return {
+    ...app,
+    server,
+    code: server.codeFor(ADDRESS)!,
+    goOffline: () => (services.fetch = offline),
+  };
 }
 
 const codeField = () => screen.getByLabelText('Six-digit code');
@@ -60,6 +65,43 @@ test('with the server down, deleting fails visibly and signing out warns of unse
   );
   await press('Sign out anyway');
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('hours later the screen says that the code has expired, and offers a new one', async () => {
+  await reopenAwaitingCode();
+  jest.setSystemTime(Date.now() + 3 * 3_600_000);
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByText(/The code we sent has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(ADDRESS);
+});
+
+test('a deletion under way cannot be cancelled, and starting fresh then warns of the only copy', async () => {
+  const { code, server, profile } = await reopenAwaitingCode();
+  await enter(code);
+  act(() => void profile.getState().dismiss(makeSaved(1).card));
+  await press('Settings', 'tab');
+  await press('Delete account');
+
+  const { fetch } = server;
+  let deliver;
+  const held = new Promise((resolve) => (deliver = resolve));
+  server.fetch = (url, init) => held.then(() => fetch(url, init));
+  await press('Delete for good');
+  for (const name of ['Cancel', 'Close'])
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  await act(async () => deliver());
+
+  await press('Sign in');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), ADDRESS);
+  await press('Send code');
+  await enter(server.codeFor(ADDRESS)!);
+  await press('Start fresh');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^This is the only copy/);
+  expect(profile.getState().mutedTitles).toHaveLength(1);
+
+  await press('Erase and start fresh');
+  expect(profile.getState().mutedTitles).toEqual([]);
 });
 
 test('a build with no account server offers no account', async () => {

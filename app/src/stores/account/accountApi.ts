@@ -76,7 +76,14 @@ export function createAccountApi(server: string, services: Pick<Services, 'fetch
       call('/auth/otp/verify', { body: { email, code } }, signInReplySchema),
     refresh: (refreshToken) => call('/auth/refresh', { body: { refreshToken } }, tokensSchema),
     logout: (refreshToken) => call('/auth/logout', { body: { refreshToken } }, v.null()),
-    deleteAccount: (token) => call('/account', { method: 'DELETE', token }, v.null()),
+    deleteAccount(token) {
+      const send = (): Promise<null> => call('/account', { method: 'DELETE', token }, v.null());
+      // If only the reply was lost, the answer to a second request says that the account is gone.
+      return send().catch((error: unknown) => {
+        if (refusalOf(error)) throw error;
+        return send();
+      });
+    },
     push: (token, changes) => call('/sync', { token, body: { changes } }, pushReplySchema),
     pull(token, cursor) {
       const query = cursor === null ? '' : `?since=${percentEncoded(cursor)}`;

@@ -8,8 +8,9 @@ import {
   settle,
   type Phone,
 } from '../../../test/accountRig';
+import { en } from '../../i18n/en';
 import { createAccountApi } from './accountApi';
-import { holdsAnothersReading } from './sessionStore';
+import { awaitsChoice } from './session';
 
 const OTHER = 'other@example.com';
 const REFRESH = 'POST /auth/refresh';
@@ -112,7 +113,7 @@ describe('when another account signs in', () => {
     phone.restart();
     await phone.syncNow();
 
-    expect(holdsAnothersReading(phone.session())).toBe(true);
+    expect(awaitsChoice(phone.session())).toBe(true);
     expect(phone.sync().countUnsent()).toBe(1);
     expect(phone.listed('saved')).toEqual([1, 2]);
     expect(await savedInAccount(OTHER)).toEqual([9]);
@@ -130,12 +131,33 @@ describe('when another account signs in', () => {
     expect(await savedInAccount(ADDRESS)).toEqual([1]);
   });
 
-  test('the first account can come back without being asked', async () => {
-    await phone.session().signOut();
-    await phone.signIn();
+  test.each([['fresh', [1]]] as const)(
+    'and backs out, it is not signed in, and the first is asked too: %s leaves %j',
+    async (choice, saved) => {
+      phone.form().leave();
+      expect(phone.session().user).toBeNull();
+      phone.save(3);
+      phone.remove('saved', 1);
+      phone.restart();
 
-    expect(await savedInAccount(ADDRESS)).toEqual([1, 2]);
-  });
+      await phone.signIn();
+      expect(await savedInAccount(ADDRESS)).toEqual([1]);
+
+      phone.form().choose(choice);
+      await phone.syncNow();
+      expect(phone.listed('saved')).toEqual(saved);
+      expect(await savedInAccount(ADDRESS)).toEqual(saved);
+      expect(await savedInAccount(OTHER)).toEqual([9]);
+    },
+  );
+});
+
+test('an account that comes back to its own device is not asked', async () => {
+  await phone.session().signOut();
+  phone.save(1);
+  await phone.signIn();
+
+  expect(await savedInAccount(ADDRESS)).toEqual([1]);
 });
 
 test.each(['GET /sync', REFRESH])(
@@ -159,6 +181,8 @@ test.each(['GET /sync', REFRESH])(
     await settle();
     deliver();
     await signedIn;
+    phone.form().choose('merge');
+    await phone.syncNow();
 
     expect(phone.session().user?.address).toBe(OTHER);
     expect(phone.listed('saved')).toEqual([]);
@@ -207,9 +231,44 @@ test('deleting the account keeps the reading, and uploads it again only if the r
   expect(await savedInAccount(ADDRESS)).toEqual([1]);
 });
 
-test('a deletion that does not reach the server leaves the reader signed in', async () => {
-  interceptOnce('DELETE /account', () => Promise.reject(new TypeError('Network request failed')));
+describe('a deletion', () => {
+  const cut = () => Promise.reject(new TypeError('Network request failed'));
+  const loseReply: Phone['network'] = (_route, send) => send().then(cut);
+  const notice = () => phone.notices.getState().notice?.text(en);
 
-  expect(await phone.session().deleteAccount()).toBe(false);
-  expect(phone.session().user?.address).toBe(ADDRESS);
+  test('that does not reach the server leaves the reader signed in', async () => {
+    phone.network = cut;
+
+    expect(await phone.session().deleteAccount()).toBe(false);
+    expect(phone.session().user?.address).toBe(ADDRESS);
+  });
+
+  test('whose reply is lost is still reported as done', async () => {
+    interceptOnce('DELETE /account', loseReply);
+
+    expect(await phone.session().deleteAccount()).toBe(true);
+    expect(phone.session()).toMatchObject({ user: null, expired: null, ownerDeleted: true });
+    expect(notice()).toMatch(/^Account deleted/);
+  });
+
+  test('whose every reply is lost is reported at the next contact, days later', async () => {
+    phone.network = loseReply;
+    expect(await phone.session().deleteAccount()).toBe(false);
+
+    passTime(72 * HOUR);
+    phone.network = (_route, send) => send();
+    phone.restart();
+    await phone.syncNow();
+    expect(notice()).toMatch(/^Account deleted/);
+  });
+
+  test('after the sign-in has ended says that nothing was deleted', async () => {
+    phone.save(1);
+    await phone.syncNow();
+    passTime(91 * 24 * HOUR);
+
+    expect(await phone.session().deleteAccount()).toBe(false);
+    expect(notice()).toBe('Not deleted: sign in again.');
+    expect(await savedInAccount(ADDRESS)).toEqual([1]);
+  });
 });

@@ -1,53 +1,35 @@
 import type { SignInReply } from '@learning-feed/core/account/api';
-import { ROW_KINDS } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../platform/services';
-import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { AccountApi } from './accountApi';
+import { awaitsChoice, sessionSchema, type Choice, type Session } from './session';
 import { createAuthorize, discardTokens, keepTokens, type Authorize } from './tokens';
-
-const sessionSchema = v.object({
-  /** The cursor is kept with the sign-in, so that a new one can never inherit it. */
-  user: v.nullable(
-    v.object({ id: v.string(), address: v.string(), cursor: v.nullable(v.string()) }),
-  ),
-  /** Whose reading the device holds. It outlasts signing out, and the account itself. */
-  ownerId: v.nullable(v.string()),
-  /** The address of a sign-in that ended without the reader asking. */
-  expired: v.nullable(v.string()),
-});
-
-type Session = v.InferOutput<typeof sessionSchema>;
 
 interface SessionState extends Session {
   /** Belongs to one sign-in; null while signed out. */
   authorize: Authorize | null;
   /** False when the sign-in could not be kept on the device. */
   begin(address: string, tokens: SignInReply): Promise<boolean>;
-  /** Decides what becomes of the reading that an earlier account left on the device. */
-  takeOver(choice: 'merge' | 'fresh'): void;
-  choicePutOff: boolean;
-  putOffChoice(putOff: boolean): void;
+  /** Makes the device's reading this account's, or erases it. */
+  takeOver(choice: Choice): void;
+  /** Screens start again with each, and so forget what the last person typed. */
+  freshStarts: number;
   keepCursor(cursor: string | null): boolean;
   signOut(): Promise<void>;
   /** False when the server did not confirm it. */
   deleteAccount(): Promise<boolean>;
+  /** A deletion failed because the sign-in had already ended. */
+  notDeleted: boolean;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
-/** Nothing syncs until the reader has chosen what to do with that reading. */
-export function holdsAnothersReading({ user, ownerId }: Session): boolean {
-  return user !== null && user.id !== ownerId;
-}
-
 interface Needs {
   services: Services;
   storage: Storage;
-  replica: Replica;
   notices: NoticeStore;
   lifetime: AbortSignal;
   api: AccountApi;
@@ -57,7 +39,6 @@ export function createSessionStore({
   api,
   services,
   storage,
-  replica,
   notices,
   lifetime,
 }: Needs): SessionStore {
@@ -75,12 +56,17 @@ export function createSessionStore({
       return kept;
     }
 
-    function end(expired: string | null): Promise<void> {
-      const ended = { user: null, authorize: null, choicePutOff: false, expired };
+    function end(cause: Partial<Session>): Promise<void> {
+      const ended = { user: null, authorize: null, expired: null, ...cause };
       // A full device signs out too: the record that it could not change is void without tokens.
       if (!keep(ended)) set(ended);
       discarding = discardTokens(keys);
       return discarding;
+    }
+
+    function endDeleted(): Promise<void> {
+      notices.getState().show({ text: (t) => t.account.deleted });
+      return end({ ownerDeleted: true });
     }
 
     function authorizeFor({ id, address }: { id: string; address: string }): Authorize {
@@ -88,8 +74,9 @@ export function createSessionStore({
         ...keys,
         userId: id,
         isCurrent: () => !lifetime.aborted && get().authorize === authorize,
+        onDeleted: () => void endDeleted(),
         onExpired() {
-          void end(address);
+          void end({ expired: address });
           notices.getState().show({ text: (t) => t.account.expiredNotice });
         },
       });
@@ -99,6 +86,8 @@ export function createSessionStore({
     return {
       ...stored,
       authorize: stored.user && authorizeFor(stored.user),
+      freshStarts: 0,
+      notDeleted: false,
 
       async begin(address, tokens) {
         await discarding;
@@ -111,28 +100,28 @@ export function createSessionStore({
         }
 
         const user = { id: tokens.userId, address, cursor: null };
-        const holdsReading = ROW_KINDS.some((kind) => replica.list(kind).length > 0);
-        const ownerId = holdsReading ? (get().ownerId ?? user.id) : user.id;
-        return keep({ user, ownerId, expired: null, authorize: authorizeFor(user) });
+        const ownerId = get().ownerId ?? user.id;
+        const authorize = authorizeFor(user);
+        return keep({ user, ownerId, authorize, expired: null, notDeleted: false });
       },
 
       takeOver(choice) {
-        const { user } = get();
-        if (!user) return;
+        const { user, freshStarts } = get();
+        if (!user || !awaitsChoice(get())) return;
 
-        if (choice === 'fresh') storage.wipeAccount();
-        keep({ ownerId: user.id });
+        if (choice === 'fresh') {
+          storage.wipeAccount();
+          set({ freshStarts: freshStarts + 1 });
+        }
+        keep({ ownerId: user.id, ownerDeleted: false, hadGuest: false });
       },
-
-      choicePutOff: false,
-      putOffChoice: (choicePutOff) => set({ choicePutOff }),
 
       keepCursor(cursor) {
         const { user } = get();
         return user !== null && (user.cursor === cursor || keep({ user: { ...user, cursor } }));
       },
 
-      signOut: () => end(null),
+      signOut: () => end(awaitsChoice(get()) ? { hadGuest: true } : {}),
 
       async deleteAccount() {
         const { authorize } = get();
@@ -141,9 +130,13 @@ export function createSessionStore({
         try {
           await authorize(api.deleteAccount);
         } catch {
-          return false;
+          if (get().expired !== null) {
+            set({ notDeleted: true });
+            notices.getState().show({ text: (t) => t.account.notDeletedNotice });
+          }
+          return get().ownerDeleted === true;
         }
-        await end(null);
+        await endDeleted();
         return true;
       },
     };

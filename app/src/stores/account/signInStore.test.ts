@@ -8,7 +8,7 @@ import {
   passTime,
   type Phone,
 } from '../../../test/accountRig';
-import { secondsUntilResend } from './signInStore';
+import { ageOf } from './mail';
 
 let server: ReturnType<typeof createFakeServer>;
 let phone: Phone;
@@ -19,7 +19,7 @@ beforeEach(() => {
   phone = createPhone(server);
 });
 
-const countdown = () => secondsUntilResend(phone.form().mail!, Date.now());
+const countdown = () => ageOf(phone.form().mail!, Date.now()).secondsUntilResend;
 
 test.each([
   ['Okur@Example.com ', 'okur@example.com'],
@@ -74,6 +74,37 @@ test('a double tap spends one try', async () => {
   await Promise.all([phone.form().verify('999999'), phone.form().verify('999999')]);
 
   expect(phone.form().problem).toEqual({ cause: 'wrong_code', triesLeft: 2 });
+});
+
+test('a wrong code spends one try, however often it is sent', async () => {
+  await phone.form().requestCode(ADDRESS);
+  for (const code of ['999999', '999999', '888888', '999999']) await phone.form().verify(code);
+
+  expect(phone.form().problem).toEqual({ cause: 'wrong_code', triesLeft: 1 });
+  expect(await phone.form().verify(server.codeFor(ADDRESS)!)).toBe(true);
+});
+
+test('a code that never reached the server can be sent again', async () => {
+  await phone.form().requestCode(ADDRESS);
+  jest.spyOn(phone, 'network').mockRejectedValueOnce(new TypeError('Network request failed'));
+
+  expect(await phone.form().verify(server.codeFor(ADDRESS)!)).toBe(false);
+  expect(await phone.form().verify(server.codeFor(ADDRESS)!)).toBe(true);
+});
+
+test('a code is "just sent" for a minute, and awaited for ten', async () => {
+  await phone.form().requestCode(ADDRESS);
+  await phone.form().requestCode(ADDRESS);
+  const after = (ms: number) => {
+    passTime(ms);
+    phone.form().dropOutdated();
+    return phone.form();
+  };
+
+  expect(after(MINUTE - 1).problem?.cause).toBe('code_too_soon');
+  expect(after(1)).toMatchObject({ mail: { address: ADDRESS }, problem: null });
+  expect(after(9 * MINUTE - 1).lapsed).toBe(false);
+  expect(after(1)).toMatchObject({ mail: null, lapsed: true });
 });
 
 test('the code can be entered after the app was ended, and the countdown has run on', async () => {

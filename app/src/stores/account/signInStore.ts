@@ -1,70 +1,37 @@
-import {
-  addressProblem,
-  normalizeAddress,
-  type AddressProblem,
-} from '@learning-feed/core/account/address';
-import type { ErrorCode } from '@learning-feed/core/account/api';
-import { CODE_LENGTH, CODE_MINUTES, RESEND_SECONDS } from '@learning-feed/core/account/code';
-import * as v from 'valibot';
+import { addressProblem, normalizeAddress } from '@learning-feed/core/account/address';
+import { CODE_LENGTH, RESEND_SECONDS } from '@learning-feed/core/account/code';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../platform/services';
 import type { Storage } from '../../storage/storage';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import { refusalOf, type AccountApi } from './accountApi';
+import { ageOf, mailSchema, type Mail } from './mail';
+import { awaitsChoice, type Choice } from './session';
 import type { SessionStore } from './sessionStore';
-
-/** The refusals that a reader can do something about. Any other is the server's trouble. */
-const EXPLAINED = [
-  'invalid_code',
-  'wrong_code',
-  'superseded_code',
-  'expired_code',
-  'no_tries_left',
-  'code_too_soon',
-  'too_many_codes',
-  'too_many_requests',
-  'mail_failed',
-] as const satisfies ErrorCode[];
-
-export interface SignInProblem {
-  cause: AddressProblem | (typeof EXPLAINED)[number] | 'unreachable' | 'not_kept';
-  triesLeft?: number;
-}
-
-const mailSchema = v.object({ address: v.string(), sentAt: v.number() });
-
-export type Mail = v.InferOutput<typeof mailSchema>;
+import { problemOf, type SignInProblem } from './signInProblem';
 
 interface SignInState {
   /** The mail whose code is awaited. It is stored, since the system may end the app while the reader fetches it. */
   mail: Mail | null;
+  /** The last code expired before it was entered. */
+  lapsed: boolean;
   busy: 'sending' | 'verifying' | null;
   problem: SignInProblem | null;
   /** True when a new code was sent. */
   requestCode(typedAddress: string): Promise<boolean>;
-  /** True when the reader is now signed in. */
+  /** True when the code was right. That signs the reader in, unless a choice is still to be made. */
   verify(code: string): Promise<boolean>;
+  choose(choice: Choice): void;
+  /** Takes back what time has made untrue. */
+  dropOutdated(): void;
   clearProblem(): void;
-  /** The code can still be entered until the app closes. */
+  /** A code can still be entered until the app closes. An open choice ends the sign-in. */
   leave(): void;
   reset(): void;
 }
 
 export type SignInStore = StoreApi<SignInState>;
-
-export function secondsUntilResend({ sentAt }: Mail, now: number): number {
-  // A clock that was set back must not lock the button; the server has the last word anyway.
-  return now < sentAt ? 0 : Math.max(0, RESEND_SECONDS - Math.floor((now - sentAt) / 1000));
-}
-
-function problemOf(error: unknown): SignInProblem {
-  const refusal = refusalOf(error);
-  return {
-    cause: EXPLAINED.find((cause) => cause === refusal?.error) ?? 'unreachable',
-    triesLeft: refusal?.triesLeft,
-  };
-}
 
 interface Needs {
   services: Services;
@@ -85,12 +52,22 @@ export function createSignInStore({
 }: Needs): SignInStore {
   const record = storage.record('signIn', { owner: 'device', version: 1, schema: mailSchema });
   const stored = record.read();
-  if (stored && clock.now() - stored.sentAt > CODE_MINUTES * 60_000) record.remove();
+  if (stored && ageOf(stored, clock.now()).minutesLeft === 0) record.remove();
+
+  /** The codes tried for this mail, so that none spends a second try. */
+  const refused = new Map<string, SignInProblem>();
 
   return createStore<SignInState>((set, get) => {
     function awaitCode(mail: Mail): void {
+      refused.clear();
       record.write(mail);
-      set({ mail });
+      set({ mail, lapsed: false });
+    }
+
+    function welcome(): void {
+      const { user } = session.getState();
+      if (user && !awaitsChoice(session.getState()))
+        notices.getState().show({ text: (t) => t.account.signedInAs(user.address) });
     }
 
     async function attempt(
@@ -126,24 +103,50 @@ export function createSignInStore({
       const { mail } = get();
       if (!mail || code.length !== CODE_LENGTH) return { cause: 'invalid_code' };
 
-      const tokens = await api.verifyCode(mail.address, code);
+      const known = refused.get(code);
+      if (known) return { ...known, triesLeft: [...refused.values()].at(-1)?.triesLeft };
+
+      const tokens = await api.verifyCode(mail.address, code).catch((error: unknown) => {
+        if (refusalOf(error)?.triesLeft) refused.set(code, problemOf(error));
+        throw error;
+      });
       if (!(await session.getState().begin(mail.address, tokens))) return { cause: 'not_kept' };
 
       get().reset();
-      notices.getState().show({ text: (t) => t.account.signedInAs(mail.address) });
+      welcome();
       return null;
     }
 
     return {
       mail: record.read() ?? null,
+      lapsed: false,
       busy: null,
       problem: null,
       requestCode: (typed) => attempt('sending', () => send(normalizeAddress(typed))),
       verify: (code) => attempt('verifying', () => check(code)),
+      choose(choice) {
+        session.getState().takeOver(choice);
+        welcome();
+      },
+      dropOutdated() {
+        const { mail, problem, busy, reset } = get();
+        if (!mail || busy) return;
+
+        const { minutesLeft, secondsUntilResend } = ageOf(mail, clock.now());
+        if (secondsUntilResend === 0 && problem?.cause === 'code_too_soon') set({ problem: null });
+        if (minutesLeft > 0) return;
+
+        reset();
+        set({ lapsed: true });
+      },
       clearProblem: () => set({ problem: null }),
       leave() {
         record.remove();
-        set({ problem: null });
+        set({ problem: null, lapsed: false });
+        if (!awaitsChoice(session.getState())) return;
+
+        void session.getState().signOut();
+        notices.getState().show({ text: (t) => t.account.signInCancelled });
       },
       reset() {
         record.remove();

@@ -5,7 +5,8 @@ import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import { refusalOf, type AccountApi } from './accountApi';
 import { createCursor } from './cursor';
-import { holdsAnothersReading, type SessionStore } from './sessionStore';
+import { awaitsChoice } from './session';
+import type { SessionStore } from './sessionStore';
 import { runSync } from './syncRun';
 import type { Authorize } from './tokens';
 
@@ -55,7 +56,7 @@ export function createSyncStore({
   let cursor = createCursor(session);
 
   const permitOf = (state = session.getState()): Authorize | null =>
-    lifetime.aborted || holdsAnothersReading(state) ? null : state.authorize;
+    lifetime.aborted || awaitsChoice(state) ? null : state.authorize;
 
   function enter(phase: SyncState['phase'], runAfterMs?: number): void {
     clearTimeout(timer);

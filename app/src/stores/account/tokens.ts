@@ -43,9 +43,17 @@ interface SignIn extends Keys {
   /** False once this sign-in is over. Nothing is sent after that, and late replies are dropped. */
   isCurrent(): boolean;
   onExpired(): void;
+  onDeleted(): void;
 }
 
-export function createAuthorize({ api, secrets, userId, isCurrent, onExpired }: SignIn): Authorize {
+export function createAuthorize({
+  api,
+  secrets,
+  userId,
+  isCurrent,
+  onExpired,
+  onDeleted,
+}: SignIn): Authorize {
   let accessToken: string | undefined;
   let renewal: Promise<string> | undefined;
 
@@ -87,7 +95,9 @@ export function createAuthorize({ api, secrets, userId, isCurrent, onExpired }: 
     try {
       return await whileCurrent(request(tried));
     } catch (error) {
-      if (!isUnauthorized(error)) throw error;
+      const deleted = refusalOf(error)?.accountDeleted;
+      if (deleted) onDeleted();
+      if (deleted || !isUnauthorized(error)) throw error;
 
       // Requests that fail together share one renewal, since each renewal spends the refresh token.
       const renewed = accessToken === tried ? await (renewal ??= renew()) : accessToken;

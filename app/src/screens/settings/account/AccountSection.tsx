@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { UnsentWarning } from '../../../parts/account/UnsentWarning';
 import { useAccount } from '../../../parts/account/useAccount';
+import { isSignedIn } from '../../../stores/account/session';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
@@ -12,6 +13,7 @@ import { Section } from '../../../ui/Section';
 import { useStores } from '../../../ui/storesContext';
 import { space } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
+import { Warning } from '../../../ui/Warning';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SyncStatus } from './SyncStatus';
 
@@ -65,15 +67,20 @@ function SignedIn({ address }: { address: string }): ReactElement {
 function Standing(): ReactElement {
   const t = useMessages().account;
   const navigation = useAppNavigation();
-  const { user, expired } = useStore(useAccount().session);
+  const session = useStore(useAccount().session);
+  const { user, expired, notDeleted } = session;
 
-  if (user) return <SignedIn address={user.address} />;
+  if (user && isSignedIn(session)) return <SignedIn address={user.address} />;
 
   return (
     <>
-      <AppText variant="small" tone="muted">
-        {expired ? t.expired : t.pitch}
-      </AppText>
+      {notDeleted ? (
+        <Warning text={t.notDeleted} />
+      ) : (
+        <AppText variant="small" tone="muted">
+          {expired ? t.expired : t.pitch}
+        </AppText>
+      )}
       <Button icon={LogIn} label={t.signIn} onPress={() => navigation.navigate('SignIn')} />
     </>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../../parts/account/useAccount';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
-import { useStores } from '../../../ui/storesContext';
 import { useMessages } from '../../../ui/useMessages';
 import { Warning } from '../../../ui/Warning';
 
@@ -13,22 +12,19 @@ export function DeleteAccountSheet({
   onClose(): void;
 }): ReactElement {
   const t = useMessages().account;
-  const { notices } = useStores();
   const { session } = useAccount();
   const [phase, setPhase] = useState<'asking' | 'deleting' | 'failed'>('asking');
 
   async function deleteAccount(): Promise<void> {
     setPhase('deleting');
-    if (await session.getState().deleteAccount())
-      notices.getState().show({ text: ({ account }) => account.deleted });
-    else setPhase('failed');
+    if (!(await session.getState().deleteAccount())) setPhase('failed');
   }
 
   return (
     <ConfirmSheet
       title={t.deleteTitle}
       text={t.deleteText(address)}
-      confirmLabel={t.deleteForGood}
+      confirmLabel={phase === 'deleting' ? t.deleting : t.deleteForGood}
       busy={phase === 'deleting'}
       onConfirm={() => void deleteAccount()}
       onClose={onClose}

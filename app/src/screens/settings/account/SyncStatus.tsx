@@ -8,9 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '../../../parts/account/useAccount';
-import { holdsAnothersReading } from '../../../stores/account/sessionStore';
 import { AppText } from '../../../ui/AppText';
-import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useStores } from '../../../ui/storesContext';
 import { space, useTheme } from '../../../ui/theme';
@@ -19,13 +17,10 @@ import { useMessages } from '../../../ui/useMessages';
 export function SyncStatus(): ReactElement {
   const t = useMessages().account;
   const theme = useTheme();
-  const { session, sync } = useAccount();
-  const { phase, setAside, syncNow } = useStore(sync);
-  const paused = useStore(session, holdsAnothersReading);
+  const { phase, setAside, syncNow } = useStore(useAccount().sync);
   const offline = useStore(useStores().device, (state) => state.online === false);
 
   function describe(): { Icon: LucideIcon; colour: string; text: string } {
-    if (paused) return { Icon: CloudAlert, colour: theme.goal, text: t.status.paused };
     if (offline && phase !== 'idle')
       return { Icon: CloudOff, colour: theme.muted, text: t.status.offline };
     if (phase === 'failed') return { Icon: CloudAlert, colour: theme.goal, text: t.status.failed };
@@ -37,18 +32,13 @@ export function SyncStatus(): ReactElement {
   const { Icon, colour, text } = describe();
 
   return (
-    <>
-      <View style={styles.status}>
-        <Icon size={20} color={colour} />
-        <AppText variant="small" tone="muted" style={styles.text}>
-          {text}
-        </AppText>
-        {!paused && (
-          <IconButton icon={RefreshCw} label={t.syncNow} onPress={() => void syncNow()} />
-        )}
-      </View>
-      {paused && <Button label={t.choose} onPress={() => session.getState().putOffChoice(false)} />}
-    </>
+    <View style={styles.status}>
+      <Icon size={20} color={colour} />
+      <AppText variant="small" tone="muted" style={styles.text}>
+        {text}
+      </AppText>
+      <IconButton icon={RefreshCw} label={t.syncNow} onPress={() => void syncNow()} />
+    </View>
   );
 }
 
