@@ -48,6 +48,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       linesGrow: false,
       nativeDriver: true,
       listUnderKeyboard: {},
+      listOfTexts: {},
     },
     WebPage: () => null,
     PagerInput: null,

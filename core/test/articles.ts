@@ -1,6 +1,6 @@
 import type { Article, Block, Run } from '../src/article/model';
 import { parseArticle } from '../src/article/parse';
-import { plainText, textsOf } from '../src/article/text';
+import { articleText, plainText, textsOf } from '../src/article/text';
 
 export const PAGE = { lang: 'en', title: 'Tide mill' } as const;
 
@@ -25,3 +25,6 @@ export function image(width = 250, height = 200): string {
   const src = `//example.org/thumb/a/ab/Mill.jpg/${width}px-Mill.jpg`;
   return `<img src="${src}" width="${width}" height="${height}" data-file-width="4000">`;
 }
+
+/** What `inspect` prints. */
+export const printed = (html: string): string => articleText(articleOf(html));

@@ -32,6 +32,7 @@ export function browserServices({
       linesGrow: true,
       nativeDriver: false,
       listUnderKeyboard: {},
+      listOfTexts: {},
     },
     PagerInput,
     WebPage: ({ url, title, onLoad }) => (

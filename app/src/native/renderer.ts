@@ -9,4 +9,5 @@ export const renderer: Renderer = {
   linesGrow: false,
   nativeDriver: true,
   listUnderKeyboard: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
+  listOfTexts: { scrollsChildToFocus: false },
 };

@@ -121,6 +121,8 @@ export interface Renderer {
   nativeDriver: boolean;
   /** For a list under a text field. The list's web build would pass these on to a `div`. */
   listUnderKeyboard: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>;
+  /** Likewise, for a list of selectable texts. Android would scroll a tapped one into view. */
+  listOfTexts: Pick<ScrollViewProps, 'scrollsChildToFocus'>;
 }
 
 export interface WikipediaAddress {

@@ -1,6 +1,7 @@
 import { flatten } from './flatten';
 import type { Block, RichText } from './model';
-import { plainText, textsOf } from './text';
+import { plainForm } from './plainForm';
+import { textsOf } from './text';
 
 interface ContentsEntry {
   /** The index of the heading's block. */
@@ -16,7 +17,7 @@ export function contentsOf(blocks: readonly Block[]): ContentsEntry[] {
     const words = block.runs.filter(
       (run) => run.kind !== 'text' || run.style.link?.kind !== 'reference',
     );
-    const title = plainText(words).trim();
+    const title = plainForm(words).trim();
     return title ? [{ block: index, level: block.level, title }] : [];
   });
 }

@@ -5,7 +5,7 @@ import { plainText } from './text';
 /** A figure that has to stand among text is scaled down to this many points. */
 const MAX_PICTURE_WIDTH = 160;
 
-const plain = (text: string): TextRun => ({ kind: 'text', text, style: {} });
+export const plain = (text: string): TextRun => ({ kind: 'text', text, style: {} });
 
 const LINE_BREAK = plain('\n');
 const DOT = plain(' · ');
@@ -35,6 +35,7 @@ function figureRuns({ picture, caption }: Figure): RichText {
 function blockRuns(block: Block): RichText {
   switch (block.kind) {
     case 'box':
+    case 'chart':
       return [];
     case 'fact':
       return sideBySide([block.label, block.value]);
@@ -48,6 +49,7 @@ function blockRuns(block: Block): RichText {
       return joined(rows.map(sideBySide), LINE_BREAK);
     }
     case 'heading':
+    case 'branch':
       return block.runs;
     default: {
       if (block.marker === null) return block.runs;
@@ -65,10 +67,11 @@ export function anchorsOf(blocks: readonly Block[]): string[] {
   return blocks.flatMap((block) => block.anchors);
 }
 
-/** Blocks as the lines of one text, for a cell or a caption. Null if that would be too long. */
+/** Blocks as the lines of one text, for a cell or a caption. Null if they are too long, or drawn. */
 export function flatten(blocks: readonly Block[]): RichText | null {
   const { textLength, textRuns } = BLOCK_LIMITS;
   if (blocks.length > textRuns || lengthOf(blocks) > textLength) return null;
+  if (blocks.some(({ kind }) => kind === 'chart' || kind === 'branch')) return null;
 
   const runs = joined(blocks.map(blockRuns), LINE_BREAK);
   return runs.length > textRuns || plainText(runs).length > textLength ? null : runs;

@@ -13,6 +13,8 @@ export const BLOCK_LIMITS = {
   textRuns: 300,
   /** Characters of MathML. A longer formula is shown in its plain form. */
   formulaLength: 40_000,
+  /** Characters of SVG. A longer chart is left to the original page. */
+  chartLength: 150_000,
   /** Deeper lists are indented no further. */
   depth: 8,
   galleryFigures: 8,

@@ -1,3 +1,4 @@
+import type { Script } from '../formula/scripts';
 import type { TopicScore } from '../model/topic';
 
 export type Direction = 'ltr' | 'rtl';
@@ -17,14 +18,30 @@ export interface TextStyle {
   italic?: boolean;
   underline?: boolean;
   strike?: boolean;
+  /** A line over it, as over digits that repeat. */
+  bar?: boolean;
   code?: boolean;
   small?: boolean;
-  script?: 'sub' | 'sup';
+  script?: Script;
   /** Set where text runs against its block. Neighbouring runs that have it are one phrase. */
   direction?: Direction;
-  /** A CSS colour. Only the square in a map's or a table's legend has one. */
+  /** The colours of the words and behind them, as the page chose them for a light ground. */
   colour?: string;
+  ground?: string;
+  /** It spells out sounds. */
+  phonetic?: boolean;
+  /** Part of an aside on how a name is said, which shows on a tap. */
+  folded?: boolean;
   link?: Link;
+}
+
+/** A place marked on a map. `x` and `y` are shares of the map's sides. */
+export interface Pin {
+  x: number;
+  y: number;
+  /** Null for a name without a dot, such as a sea's. */
+  colour: string | null;
+  label: string;
 }
 
 export interface Picture {
@@ -35,6 +52,7 @@ export interface Picture {
   width: number;
   height: number;
   alt: string;
+  pins?: Pin[];
 }
 
 export interface TextRun {
@@ -57,7 +75,27 @@ interface PictureRun {
   picture: Picture;
 }
 
-export type Run = TextRun | FormulaRun | PictureRun;
+/** A patch of colour: the key of a legend, or a bar of a chart. */
+export interface KeyRun {
+  kind: 'key';
+  text: string;
+  shape: 'square' | 'dot' | 'solid' | 'dashed' | 'dotted' | 'bar';
+  /** More than one make stripes. */
+  colours: readonly string[];
+  /** The length of a bar. */
+  ems?: number;
+}
+
+export type Omitted = 'chart' | 'map' | 'diagram' | 'sound';
+
+/** Stands for something that only the original page can show. */
+interface OmissionRun {
+  kind: 'omission';
+  text: '';
+  what: Omitted;
+}
+
+export type Run = TextRun | FormulaRun | PictureRun | KeyRun | OmissionRun;
 
 export type RichText = readonly Run[];
 
@@ -128,6 +166,26 @@ interface GalleryBlock extends BlockBase {
   figures: readonly Figure[];
 }
 
+export interface ChartBlock extends BlockBase {
+  kind: 'chart';
+  /** Drawn for a light ground. It has a view box and no size of its own. */
+  svg: string;
+  width: number;
+  height: number;
+  /** The words in it. */
+  label: string;
+}
+
+/** A row of a family tree of species. */
+export interface BranchBlock extends BlockBase {
+  kind: 'branch';
+  /** What is drawn before the name, with one of "│├└┬─" or a space for each level. */
+  lines: string;
+  /** How many levels the whole tree has. */
+  levels: number;
+  runs: RichText;
+}
+
 export interface Cell {
   /** Counted from the top of its block. */
   row: number;
@@ -170,7 +228,15 @@ export interface FactBlock extends BlockBase {
 }
 
 export type Block =
-  TextBlock | HeadingBlock | FigureBlock | GalleryBlock | TableBlock | BoxBlock | FactBlock;
+  | TextBlock
+  | HeadingBlock
+  | FigureBlock
+  | GalleryBlock
+  | TableBlock
+  | BoxBlock
+  | FactBlock
+  | ChartBlock
+  | BranchBlock;
 
 /** What the page says of itself. Parsoid HTML says none of it. */
 export interface ArticleHead {

@@ -5,6 +5,7 @@ import type { Block } from './model';
 const CHARACTERS_A_MINUTE = 1_400;
 /** A picture takes about the room of this many characters. */
 const PICTURE_LENGTH = 200;
+const PICTURES = ['figure', 'gallery', 'chart'];
 
 const isBody = ({ place }: Block): boolean => !place.reference && place.box === null;
 
@@ -33,7 +34,7 @@ export function readingMinutes(blocks: readonly Block[]): number {
  */
 export function progressMarks(blocks: readonly Block[]): number[] {
   const sizes = measureBody(blocks, ({ kind, length }) =>
-    kind === 'figure' || kind === 'gallery' ? length + PICTURE_LENGTH : length,
+    PICTURES.includes(kind) ? length + PICTURE_LENGTH : length,
   );
   const total = sum(sizes) || 1;
 

@@ -1,4 +1,5 @@
 import type { Article, Block, RichText } from './model';
+import { plainForm } from './plainForm';
 
 export function plainText(runs: RichText): string {
   return runs.reduce((text, run) => text + run.text, '');
@@ -8,6 +9,7 @@ export function plainText(runs: RichText): string {
 export function textsOf(block: Block): RichText[] {
   switch (block.kind) {
     case 'box':
+    case 'chart':
       return [];
     case 'fact':
       return [block.label, block.value];
@@ -23,13 +25,15 @@ export function textsOf(block: Block): RichText[] {
 }
 
 function linesOf(block: Block): string[] {
+  if (block.kind === 'chart') return [`[chart] ${block.label}`.trim()];
+  if (block.kind === 'branch') return [`${block.lines} ${plainForm(block.runs)}`];
   if (block.kind === 'table') {
     const rows = Array.from({ length: block.rowCount }, (): string[] => []);
-    for (const cell of block.cells) rows[cell.row]?.push(plainText(cell.runs));
+    for (const cell of block.cells) rows[cell.row]?.push(plainForm(cell.runs));
     return rows.map((cells) => cells.join('\t'));
   }
 
-  const texts = textsOf(block).map(plainText);
+  const texts = textsOf(block).map(plainForm);
   if (block.kind === 'fact') return [texts.join('\t')];
 
   const indent = '  '.repeat(block.place.depth);

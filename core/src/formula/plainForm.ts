@@ -1,13 +1,9 @@
 /** Writes MathML on one line, as one would type it: "x = (−b ± √(b² − 4ac))/(2a)". */
 
+import { isSingleTerm, pairs, SIGNS, smallForm, type Script } from './scripts';
+
 type Attributes = Readonly<Record<string, string | undefined>>;
 
-function pairs(from: string, to: string): ReadonlyMap<string, string> {
-  return new Map([...from].map((character, index) => [character, to.charAt(index)]));
-}
-
-export const RAISED = pairs('0123456789+−-=()ni′″‴∘∗†', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱ′″‴°*†');
-export const LOWERED = pairs('0123456789+−-=()', '₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎');
 const DOUBLE_STRUCK = pairs('CHNPQRZ', 'ℂℍℕℙℚℝℤ');
 const ACCENTS = pairs(
   '^ˆ~˜¯‾―˙¨→ˇ',
@@ -18,8 +14,6 @@ const SPACED_OPERATORS = new Set('=≠<>≤≥≈≡≅∼∝+−±∓×÷⋅∈
 const BRACES = new Set('⏞⏟');
 const FUNCTION_APPLICATION = '\u2061';
 const INVISIBLE = /[\u200b\u2061-\u2064]/g;
-/** One number, one letter with its scripts, or one pair of brackets. */
-const SINGLE_TERM = /^√?([\d.]+|[^\s()]\p{M}?[²³¹⁰-₎′]*|\([^()]*\))$/u;
 
 /** Evens out spaces, and closes up a sign that follows no operand: "= − b" is "= −b". */
 export function tidy(text: string): string {
@@ -34,17 +28,16 @@ export function tidy(text: string): string {
 
 function grouped(part: string): string {
   const text = tidy(part);
-  return text.length < 2 || SINGLE_TERM.test(text) ? text : `(${text})`;
+  return isSingleTerm(text) ? text : `(${text})`;
 }
 
-function script(part: string, forms: ReadonlyMap<string, string>, sign: string): string {
-  const small = [...part.replaceAll(' ', '')].map((character) => forms.get(character));
-  return small.includes(undefined) ? `${sign}${grouped(part)} ` : small.join('');
+function script(part: string, level: Script): string {
+  return smallForm(part.replaceAll(' ', ''), level) ?? `${SIGNS[level]}${grouped(part)} `;
 }
 
 function scripted(base: string, below: string, above: string): string {
-  const lower = script(below, LOWERED, '_');
-  const upper = script(above, RAISED, '^');
+  const lower = script(below, 'sub');
+  const upper = script(above, 'sup');
   return base.trimEnd() + (upper ? lower.trimEnd() + upper : lower);
 }
 

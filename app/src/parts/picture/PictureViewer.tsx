@@ -20,14 +20,17 @@ interface Props {
   caption: string;
   /** A copy that is already at hand. It shows until the picture has loaded, or if it never does. */
   preview?: { image: ReactNode; size: Size };
+  /** Lies over the picture, and zooms with it. */
+  overlay?: ReactNode;
   onClose(): void;
 }
 
 function FullPicture({
   url,
   preview,
+  overlay,
   room,
-}: Pick<Props, 'url' | 'preview'> & { room: Size }): ReactElement {
+}: Pick<Props, 'url' | 'preview' | 'overlay'> & { room: Size }): ReactElement {
   const t = useMessages();
   const [loaded, setLoaded] = useState<Size>();
 
@@ -52,13 +55,21 @@ function FullPicture({
           }
           style={StyleSheet.absoluteFill}
         />
+        {overlay}
       </View>
     </Zoomable>
   );
 }
 
 /** A picture on the full screen, with its credit. Open for as long as it is mounted. */
-export function PictureViewer({ lang, url, caption, preview, onClose }: Props): ReactElement {
+export function PictureViewer({
+  lang,
+  url,
+  caption,
+  preview,
+  overlay,
+  onClose,
+}: Props): ReactElement {
   const t = useMessages();
   const insets = useSafeAreaInsets();
   const [room, onLayout] = useSize();
@@ -89,7 +100,7 @@ export function PictureViewer({ lang, url, caption, preview, onClose }: Props): 
             <IconButton icon={X} label={t.common.close} onPress={onClose} />
           </View>
           <View onLayout={onLayout} style={styles.room}>
-            {room && <FullPicture url={url} preview={preview} room={room} />}
+            {room && <FullPicture url={url} preview={preview} overlay={overlay} room={room} />}
           </View>
           <ScrollView style={[styles.about, column]} contentContainerStyle={styles.words}>
             {caption !== '' && <AppText selectable>{caption}</AppText>}

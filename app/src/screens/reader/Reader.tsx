@@ -41,7 +41,7 @@ export function Reader({ opened, anchor }: Props): ReactElement {
     scroller,
     () => anchor ?? articles.getState().position(card.id),
   );
-  const { aside, setAside, goTo, follow, view } = useAside(body.blocks, jumpTo);
+  const { aside, setAside, goTo, follow, view, viewOriginal } = useAside(card, body.blocks, jumpTo);
   const find = useFind(body.blocks, jumpTo);
   const [sizing, setSizing] = useState(false);
 
@@ -52,8 +52,8 @@ export function Reader({ opened, anchor }: Props): ReactElement {
   const fontSize = useStore(settings, (state) => textPoints(state.textSize));
   const [tableScrolls] = useState(() => createTableScrolls(services.clock));
   const page = useMemo(
-    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow, view }),
-    [card.lang, fontSize, width, tableScrolls, follow, view],
+    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow, view, viewOriginal }),
+    [card.lang, fontSize, width, tableScrolls, follow, view, viewOriginal],
   );
 
   const bar = (

@@ -14,6 +14,7 @@ interface Page {
   tableScrolls: TableScrolls;
   follow(link: Link): void;
   view(figure: Figure): void;
+  viewOriginal(): void;
 }
 
 export interface Found {

@@ -31,6 +31,9 @@ function textWidth(text: string, header: boolean): number {
 function rigidWidth(runs: RichText): number {
   return runs.reduce((widest, run) => {
     if (run.kind === 'text') return widest;
+    if (run.kind === 'key') return Math.max(widest, run.ems ?? NARROWEST);
+    if (run.kind === 'omission') return Math.max(widest, UNWRAPPED.cell);
+
     const width = run.kind === 'picture' ? run.picture.width * POINT : run.text.length * CHARACTER;
     return Math.max(widest, width);
   }, 0);

@@ -1,4 +1,4 @@
-import type { Block } from '../model';
+import type { Block, Picture, RichText } from '../model';
 import type { Attributes } from './element';
 
 export type Numbering = (number: number) => string;
@@ -24,6 +24,21 @@ export interface RowLayout {
   addRow(cells: SourceCell[], attributes: Attributes): void;
   end?(): void;
 }
+
+export interface Clade {
+  /** What is written over its branch, at its end and under it. */
+  names: RichText[];
+  branches: Clade[];
+}
+
+/** The nearest element around that gives its descendants a special meaning. */
+export type Within =
+  /** The wrapper of a collapsed table. */
+  | { kind: 'fold' }
+  | { kind: 'fraction' | 'tiers'; parts: RichText[] }
+  | { kind: 'overlay'; picture: Picture | null }
+  | { kind: 'pin' }
+  | { kind: 'clade'; clade: Clade };
 
 export interface Table {
   layout: RowLayout;

@@ -1,22 +1,21 @@
 import type { Card } from '../../model/card';
 import type { Article, ArticleHead, Block } from '../model';
+import { foldPronunciation } from '../pronunciation';
+import { plainText } from '../text';
 
 /** Which article the HTML is of: its links are relative to that. */
 export type Page = Pick<Card, 'lang' | 'title'>;
 
-/** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
-const SHORTEST_LEAD = 60;
-const MID_SENTENCE = /^\p{Ll}/u;
 const NO_ANCHORS: readonly string[] = [];
 const RUNNING_TEXT = ['paragraph', 'heading', 'equation', 'item', 'term', 'code'];
+/** A shorter paragraph above the lead is a stray line, such as a place's coordinates. */
+const SHORTEST_LEAD = 60;
+const SENTENCE_END = /\p{L}{2}[.:]/u;
 
-const followsLead = ({ kind, place }: Block): boolean =>
-  place.box !== null || !RUNNING_TEXT.includes(kind);
-
-/** A first paragraph may lead up to a formula or a list, and its sentence may go on after that. */
-function completesLead(block: Block): boolean {
-  if (block.kind === 'paragraph') return MID_SENTENCE.test(block.runs[0]?.text ?? '');
-  return block.kind === 'equation' || block.kind === 'item';
+/** Whether the article's own text has begun with this block. */
+function opensText(block: Block): boolean {
+  if (block.kind !== 'paragraph') return true;
+  return block.length >= SHORTEST_LEAD || SENTENCE_END.test(plainText(block.runs).slice(-3));
 }
 
 /** The article so far, and what the readers of its elements have to share. */
@@ -25,11 +24,13 @@ export class Draft {
   readonly head: ArticleHead = { title: null, description: null, topics: [] };
   /** The mark that stands for each source in the text, such as "[a]", by the source's anchor. */
   readonly marks = new Map<string, string>();
+  /** Grows with whatever can be seen, so an element can tell that it held nothing. */
+  shown = 0;
 
   private blocks: Block[] = [];
-  /** What waits for the first paragraph to go ahead of it. Null once that is settled. */
+  /** What waits for the introduction to go ahead of it. Null once that has ended. */
   private waiting: Block[] | null = [];
-  private hasLead = false;
+  private hasText = false;
   private anchors: string[] = [];
   private lastId = 0;
 
@@ -54,20 +55,30 @@ export class Draft {
     return this.anchors.length === 0 ? NO_ANCHORS : this.anchors.splice(0);
   }
 
-  /** Notes, boxes, tables and pictures follow the lead, so that it stays where the card's text was. */
+  /**
+   * The introduction reads straight through, from where the card's text was. Its notes and boxes
+   * follow it, and so do the tables and pictures that stood above it.
+   */
   add(block: Block): void {
-    if (this.waiting && !this.hasLead && followsLead(block)) {
-      this.waiting.push(block);
-      return;
-    }
+    const inBox = block.kind === 'box' || block.place.box !== null;
+    if (block.kind === 'heading' && !inBox) this.endIntroduction();
 
-    const isOfLead = this.hasLead ? completesLead(block) : block.kind === 'paragraph';
-    if (!isOfLead) this.endLead();
-    this.hasLead ||= block.kind === 'paragraph' && block.length >= SHORTEST_LEAD;
-    this.blocks.push(block);
+    if (!this.waiting) {
+      this.blocks.push(block);
+    } else if (
+      inBox ||
+      block.kind === 'note' ||
+      !(this.hasText || RUNNING_TEXT.includes(block.kind))
+    ) {
+      this.waiting.push(block);
+    } else {
+      const isLead = !this.hasText && block.kind === 'paragraph';
+      this.blocks.push(isLead ? { ...block, runs: foldPronunciation(block.runs) } : block);
+      this.hasText ||= opensText(block);
+    }
   }
 
-  endLead(): void {
+  endIntroduction(): void {
     if (this.waiting) this.blocks = this.blocks.concat(this.waiting);
     this.waiting = null;
   }

@@ -36,12 +36,3 @@ export function positiveInteger(value: string | undefined): number | null {
 export function hasClass(attributes: Attributes, name: string): boolean {
   return attributes.class !== undefined && ` ${attributes.class} `.includes(` ${name} `);
 }
-
-const BACKGROUND = /background(?:-color)?\s*:([^;!]+)/i;
-const COLOUR = /^(#[\da-f]{3}|#[\da-f]{6}|rgb\(\d+, ?\d+, ?\d+\)|[a-z]+)$/;
-const NO_COLOUR = new Set(['none', 'transparent', 'inherit', 'initial', 'unset', 'currentcolor']);
-
-export function backgroundOf({ style, bgcolor }: Attributes): string | null {
-  const colour = (style?.match(BACKGROUND)?.[1] ?? bgcolor)?.trim().toLowerCase();
-  return colour && COLOUR.test(colour) && !NO_COLOUR.has(colour) ? colour : null;
-}

@@ -59,13 +59,13 @@ describe('figures', () => {
     ).toEqual(['figure: The wheel']);
   });
 
-  test('a film shows its still, and a sound keeps its caption', () => {
+  test('a film shows its still, and a sound its notice and its caption', () => {
     const film = `<video poster="${THUMB}/M.webm/250px--M.webm.jpg" width="250" height="140">Cannot play</video>`;
 
     expect(
       outlineOf(`<figure>${film}<figcaption>Turning</figcaption></figure>
       <figure><audio></audio><figcaption>Creaking</figcaption></figure>`),
-    ).toEqual(['figure: Turning', 'caption: Creaking']);
+    ).toEqual(['figure: Turning', 'caption: ', 'caption: Creaking']);
   });
 
   test('a long gallery comes in groups, without an indent', () => {

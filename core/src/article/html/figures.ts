@@ -1,14 +1,24 @@
+import { colourOf } from '../colour';
 import { anchorsOf, flatten, lengthOf } from '../flatten';
 import { BLOCK_LIMITS } from '../limits';
 import type { Block, FigureBlock } from '../model';
+import { keyOf } from './keys';
 import { pictureOf } from './pictures';
+import { PIN_COLOUR } from './pins';
 import type { Rule } from './scope';
 
 /** Flags, icons and rare letters are at most this large, in points, and stay in their line. */
 const INLINE = { width: 100, height: 50 };
+/** The dots of location maps and their legends, such as "Blue_pog.svg". */
+const DOT = /\/([A-Za-z]+)_pog\.svg/;
 
 export const image: Rule = (scope, attributes) => {
-  const { flow, draft, place } = scope;
+  const { flow, draft, place, within } = scope;
+  const dot = DOT.exec(attributes.src ?? attributes['data-src'] ?? '')?.[1];
+  if (dot || within?.kind === 'pin') {
+    return flow.add(keyOf('dot', [colourOf(dot ?? '') ?? PIN_COLOUR]), scope);
+  }
+
   const picture = pictureOf(attributes, draft.page.lang);
   if (!picture) return;
 
@@ -17,7 +27,8 @@ export const image: Rule = (scope, attributes) => {
   } else {
     flow.endBlock();
     const anchors = draft.takeAnchors();
-    flow.emit({ kind: 'figure', place, anchors, length: 0, picture, caption: [] });
+    flow.addBlock({ kind: 'figure', place, anchors, length: 0, picture, caption: [] });
+    if (within?.kind === 'overlay') within.picture ??= picture;
   }
 };
 

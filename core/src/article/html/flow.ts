@@ -24,6 +24,8 @@ const LOOSE_SPACE = /[ \t\r\n]+/g;
 /** Templates prop empty elements open with it, which would make blank lines here. */
 const ZERO_WIDTH_SPACE = '\u200b';
 const LOW_SURROGATE = /[\udc00-\udfff]/;
+const THIN_SPACE = '\u2009';
+const TERM = /^[\p{L}\p{N}(√]/u;
 const WORD = /\p{L}{2}/u;
 
 /** Hardly any text has loose space, and these searches cost far less than the replacement. */
@@ -78,7 +80,9 @@ export class Flow {
     let text = preformatted ? source : collapseSpace(source);
     if (!preformatted && this.afterSpace && text[0] === ' ') text = text.slice(1);
     if (text === '' || (this.afterSpace && text === ZERO_WIDTH_SPACE)) return;
+    if (this.separator === THIN_SPACE && !TERM.test(text)) this.separator = '';
     if (this.separator) this.writeSeparator(setting);
+    if (text.trim() !== '') this.draft.shown += 1;
 
     while (this.length + text.length > LONG_TEXT || this.runs.length > MANY_RUNS) {
       const wanted = this.runs.length > MANY_RUNS ? 0 : LONG_TEXT - this.length;
@@ -99,10 +103,17 @@ export class Flow {
     const { textLength, textRuns } = BLOCK_LIMITS;
     if (this.runs.length >= textRuns || this.length + run.text.length > textLength) this.endBlock();
 
+    if (run.kind !== 'text') this.draft.shown += 1;
     this.setting ??= setting;
     this.runs.push(run);
     this.length += run.text.length;
     this.afterSpace = false;
+  }
+
+  addBlock(block: Block): void {
+    this.endBlock();
+    this.draft.shown += 1;
+    this.emit(block);
   }
 
   /** Parts what came before from what comes next, if there turns out to be both. */
@@ -110,6 +121,21 @@ export class Flow {
     this.trimEnd();
     if (this.runs.length > 0) this.separator = separator;
     this.afterSpace = true;
+  }
+
+  /** As `separate` with a space, but a line break that is there already stays. */
+  separateWords(): void {
+    const blank = this.runs
+      .slice(-2)
+      .map((run) => run.text)
+      .join('');
+    const isNewLine = this.separator === '\n' || blank.slice(blank.trimEnd().length).includes('\n');
+    this.separate(isNewLine ? '\n' : ' ');
+  }
+
+  /** Keeps a number or a letter that may follow from running into what came before. */
+  separateTerms(): void {
+    if (this.runs.length > 0) this.separator ||= THIN_SPACE;
   }
 
   endBlock(): void {

@@ -4,8 +4,9 @@ import type { Block, Cell, Place } from '../model';
 import { plainText } from '../text';
 import { Columns } from './columns';
 import type { RowLayout, SourceCell } from './containers';
-import { backgroundOf, positiveInteger, type Attributes } from './element';
+import { positiveInteger, type Attributes } from './element';
 import type { Emit } from './flow';
+import { Tints } from './tints';
 
 interface GridOptions {
   id: number;
@@ -58,6 +59,7 @@ function continuation(cell: Cell, rowsDown: number): Cell {
 export class Grid implements RowLayout {
   private readonly options: GridOptions;
   private readonly columns = new Columns();
+  private readonly tints = new Tints();
   /** Held until the table ends, since its last row can still widen a column. */
   private readonly blocks: Block[] = [];
   private group = emptyGroup();
@@ -72,7 +74,7 @@ export class Grid implements RowLayout {
   addRow(sources: SourceCell[], attributes: Attributes): void {
     if (sources.length === 0 && this.reaching.length === 0) return;
 
-    const cells = this.placed(sources, backgroundOf(attributes));
+    const cells = this.placed(sources, attributes);
     const blocks = sources.flatMap((source) => source.blocks);
     const length = lengthOf(blocks);
     const runCount = cells?.reduce((count, cell) => count + cell.runs.length, 0) ?? 0;
@@ -103,7 +105,7 @@ export class Grid implements RowLayout {
   }
 
   /** Null for a row that does not fit in a grid. */
-  private placed(sources: SourceCell[], rowTint: string | null): Cell[] | null {
+  private placed(sources: SourceCell[], row: Attributes): Cell[] | null {
     const cells: Cell[] = [];
     let column = 0;
     let passed = 0;
@@ -121,7 +123,7 @@ export class Grid implements RowLayout {
 
       const rowSpan = positiveInteger(attributes.rowspan) ?? 1;
       const columnSpan = Math.min(positiveInteger(attributes.colspan) ?? 1, room);
-      const tint = backgroundOf(attributes) ?? rowTint;
+      const tint = this.tints.of(attributes, row, header);
       cells.push({ row: this.group.rowCount, column, rowSpan, columnSpan, header, tint, runs });
       column += columnSpan;
     }

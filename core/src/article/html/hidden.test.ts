@@ -16,7 +16,7 @@ test.each([
   '<div role="navigation">x</div>',
   '<span class="pcs-edit-section-link-container">x</span>',
   '<span class="mw-cite-backlink">x</span>',
-  '<audio>x</audio>',
+  '<iframe>x</iframe>',
 ])('%s never shows', (html) => {
   expect(shown(`<div>a ${html}b</div>`)).toBe('a b');
 });

@@ -2,7 +2,7 @@ import { nameSet, type Attributes } from './element';
 
 const HIDDEN_TAGS = nameSet(
   'script style noscript template title rp',
-  'audio map svg iframe object noembed noframes annotation annotation-xml',
+  'map iframe object noembed noframes annotation annotation-xml',
   'nav button select textarea',
 );
 
@@ -18,6 +18,8 @@ export const HIDDEN_CLASSES = nameSet(
   'pcs-collapse-table-collapsed-container pcs-collapse-table-collapsed-bottom',
   'pagelib_collapse_table_collapsed_container pagelib_collapse_table_collapsed_bottom',
   'pcs-ref-backlink-container mw-cite-backlink taxobox-edit-taxonomy',
+  // The slices of a pie chart, which is drawn from its legend.
+  'smooth-pie',
   // Navigation.
   'navbox navbar toc catlinks printfooter mw-jump-link mw-header mw-footer mw-indicators',
   // Messages for editors, and the icons of notices.

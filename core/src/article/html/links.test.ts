@@ -15,7 +15,7 @@ test.each([
   ['./Tide_mill#History', { kind: 'anchor', anchor: 'History' }],
   ['#History', { kind: 'anchor', anchor: 'History' }],
   ['./Tide_mill#cite_note-4', { kind: 'reference', anchor: 'cite_note-4' }],
-  ['./Help:IPA', external('https://en.wikipedia.org/wiki/Help:IPA')],
+  ['./Help:Maps', external('https://en.wikipedia.org/wiki/Help:Maps')],
   ['./User_talk:Miller', external('https://en.wikipedia.org/wiki/User_talk:Miller')],
   ['//example.org/?a=1&amp;copy=2', external('https://example.org/?a=1&copy=2')],
   ['http://example.org', external('http://example.org')],

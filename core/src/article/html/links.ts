@@ -12,6 +12,7 @@ const NAMESPACES = nameSet(
   'Vikiproje',
 );
 const TALK = / (talk|tartışma|mesaj)$/;
+const SOUND_GUIDE = /\/wiki\/(Help|Yard[^:/]+):(IPA|UFA|Pronunciation)/;
 
 function isArticle(title: string): boolean {
   const colon = title.indexOf(':');
@@ -59,6 +60,7 @@ export const link: Rule = (scope, attributes) => {
   if (!target) return;
 
   scope.style = { ...scope.style, link: target };
+  if (target.kind === 'external' && SOUND_GUIDE.test(target.url)) scope.style.phonetic = true;
   if (target.kind === 'reference') {
     scope.onClose(() => draft.marks.set(target.anchor, flow.lastRun?.text ?? ''));
   }

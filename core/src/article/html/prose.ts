@@ -1,10 +1,9 @@
 import type { TextKind, TextStyle } from '../model';
-import { backgroundOf, hasClass, nameSet } from './element';
+import { nameSet } from './element';
 import type { Rule } from './scope';
 
 const PHRASE_TAGS = nameSet('span bdi bdo a b i em q cite code sup');
-const LOWERED = /vertical-align\s*:\s*-/;
-const OFF_ITS_OWN_LINE = /display\s*:\s*inline|position\s*:\s*absolute/;
+const OFF_ITS_OWN_LINE = /display\s*:\s*inline|position\s*:\s*absolute|^top:/;
 
 export const block: Rule = (scope) => scope.standApart();
 
@@ -54,16 +53,11 @@ export const citation: Rule = (scope) => {
 
 export const lineBreak: Rule = (scope) => {
   if (scope.kind === 'code') scope.text('\n');
-  else if (scope.within !== 'stack') scope.flow.separate('\n');
-};
-
-/** An ion's charge is set over its count with a break that must not break the sentence. */
-export const stack: Rule = (scope, { style = '' }) => {
-  if (style.includes('inline-block') && LOWERED.test(style)) scope.within = 'stack';
+  else scope.flow.separate('\n');
 };
 
 export const fold: Rule = (scope) => {
-  scope.within = 'fold';
+  scope.within = { kind: 'fold' };
 };
 
 export const direction: Rule = (scope, { dir }, name) => {
@@ -72,24 +66,4 @@ export const direction: Rule = (scope, { dir }, name) => {
   const against = dir !== scope.place.direction;
   if (PHRASE_TAGS.has(name)) scope.style = { ...scope.style, direction: against ? dir : undefined };
   else if (against) scope.place = { ...scope.place, direction: dir };
-};
-
-/** A blank span with a background is the key of a legend. */
-export const legendSquare: Rule = (scope, attributes) => {
-  const { flow } = scope;
-  const colour = backgroundOf(attributes);
-  if (!colour) return;
-
-  // With a style of its own, whatever the span holds starts a new run.
-  const before = flow.lastRun;
-  scope.style = { ...scope.style };
-
-  scope.onClose(() => {
-    const last = flow.lastRun;
-    const isBlank = last === before || (last?.kind === 'text' && last.text.trim() === '');
-    if (!isBlank && !hasClass(attributes, 'legend-color')) return;
-
-    flow.separate(' ');
-    flow.add({ kind: 'text', text: '■', style: { colour } }, scope);
-  });
 };

@@ -1,8 +1,13 @@
 import { infobox, sidebar } from './boxes';
+import { branchContent, branchLabel, cladogram } from './clades';
 import { figure, gallery, image, video } from './figures';
 import { meta, pageHeader } from './head';
+import { font } from './inlineStyles';
+import { chartBar } from './keys';
 import { link } from './links';
 import { definition, item, list, listLayout, term } from './lists';
+import { diagram, omitted, omittedIfBlank } from './omissions';
+import { pie } from './pies';
 import {
   block,
   blockOf,
@@ -17,6 +22,7 @@ import {
   styled,
 } from './prose';
 import type { Rule } from './scope';
+import { fraction, part, rubyText, script, tiers } from './scripts';
 import { cell, row, table } from './tables';
 
 function byName(rules: Record<string, Rule>): ReadonlyMap<string, readonly Rule[]> {
@@ -50,6 +56,9 @@ export const TAG_RULES = byName({
   figcaption: blockOf('caption'),
   img: image,
   video,
+  audio: omitted('sound'),
+  canvas: omitted('chart'),
+  'wiki-chart': omittedIfBlank('chart'),
 
   a: link,
   'b strong mark': styled({ bold: true }),
@@ -57,9 +66,11 @@ export const TAG_RULES = byName({
   'u ins': styled({ underline: true }),
   's del strike': styled({ strike: true }),
   'code kbd samp tt': styled({ code: true }),
-  'small rt': styled({ small: true }),
-  sub: styled({ script: 'sub' }),
-  sup: styled({ script: 'sup' }),
+  small: styled({ small: true }),
+  font,
+  rt: rubyText,
+  sub: script('sub'),
+  sup: script('sup'),
 
   meta,
   header: pageHeader,
@@ -76,15 +87,25 @@ export const CLASS_RULES = byName({
 
   hlist: listLayout('inline'),
   plainlist: listLayout('unmarked'),
-  'clade-leaf': definition,
+
+  clade: cladogram,
+  'clade-label': branchLabel,
+  'clade-leaf clade-leafR clade-slabel': branchContent,
+  'PieChartTemplate smooth-pie-container': pie,
+  'bar-chart-bar-line': chartBar,
+  'mw-graph timeline-wrapper ext-chart enwiki-chart': omittedIfBlank('chart'),
+  'mw-kartographer-map': omittedIfBlank('map'),
+  'ahnentafel routemap': diagram,
 
   'gallery tmulti': gallery,
   'gallerybox tsingle locmap': figure,
-  'thumbcaption gallerycaption gallerytext infobox-caption': blockOf('caption'),
+  'thumbcaption gallerycaption gallerytext infobox-caption legend': blockOf('caption'),
   'pcs-lazy-load-placeholder pagelib_lazy_load_placeholder': image,
 
-  num: styled({ script: 'sup' }),
-  den: styled({ script: 'sub' }),
+  'frac sfrac': fraction,
+  'num den': part,
+  'template-chem2-su': tiers,
+  'IPA IPA-label respell ext-phonos haudio': styled({ phonetic: true }),
   mvar: styled({ italic: true }),
   monospaced: styled({ code: true }),
 });

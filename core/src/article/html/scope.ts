@@ -1,5 +1,6 @@
-import type { Block, Place, TextStyle } from '../model';
-import { NO_LIST, type List, type Table } from './containers';
+import { anchorsOf, flatten } from '../flatten';
+import type { Block, Place, RichText, TextStyle } from '../model';
+import { NO_LIST, type List, type Table, type Within } from './containers';
 import type { Draft } from './draft';
 import type { Attributes, ElementReader } from './element';
 import { Flow, PLAIN, type Emit, type Setting } from './flow';
@@ -20,8 +21,7 @@ interface Inheritance extends Setting {
   diversions: number;
   list: List;
   table: Table | null;
-  /** In the wrapper of a collapsed table, or in scripts that are stacked by a line break. */
-  within: 'fold' | 'stack' | null;
+  within: Within | null;
 }
 
 /** Each table or figure around a block handles it once more. Deeper ones just keep their text. */
@@ -76,7 +76,7 @@ export class Scope implements ElementReader, Inheritance {
       table: null,
       within: null,
     });
-    scope.onClose(() => draft.endLead());
+    scope.onClose(() => draft.endIntroduction());
     scope.standApart();
     return scope;
   }
@@ -113,6 +113,29 @@ export class Scope implements ElementReader, Inheritance {
     this.flow = new Flow(this.draft, emit);
     this.onClose(onEnd);
     this.standApart();
+  }
+
+  /** Puts other text in the place of the element's. Content too large for one text stays as it is. */
+  rewrite(change: (runs: RichText) => RichText, separator?: string): void {
+    const { flow, draft } = this;
+    const blocks: Block[] = [];
+    const inner = new Flow(draft, (block) => blocks.push(block));
+    this.flow = inner;
+
+    this.onClose(() => {
+      inner.endBlock();
+      this.flow = flow;
+
+      const runs = flatten(blocks);
+      if (!runs) return blocks.forEach((block) => flow.addBlock(block));
+
+      for (const anchor of anchorsOf(blocks)) draft.addAnchor(anchor);
+      if (separator) flow.separate(separator);
+      for (const run of change(runs)) {
+        // A copy, since the flow writes on into its last run.
+        if (run.kind !== 'text' || run.text !== '') flow.add({ ...run }, this);
+      }
+    });
   }
 
   /** Holds the element's blocks back, and hands them over at its end. */

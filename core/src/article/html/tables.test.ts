@@ -71,7 +71,7 @@ describe('tables', () => {
       table(`<tr bgcolor="Gold"><td>a<td style="background: #cfc;">b
       <tr><td style="background:url(x.png)">c`),
     );
-    expect(cells.map(({ tint }) => tint)).toEqual(['gold', '#cfc', null]);
+    expect(cells.map(({ tint }) => tint)).toEqual(['#ffd700', '#ccffcc', null]);
   });
 
   test('a table that only arranges others gives way to them', () => {
@@ -96,22 +96,22 @@ describe('boxes', () => {
     <tr><td colspan="2">${image()}<div>From the pond</div></td></tr>
     <tr><th>Built</th><td>1785</td><td>brick</td></tr></table>`;
 
-  test('notes and the infobox follow the first paragraph, a row to a block, under one toggle', () => {
+  test('notes and the infobox follow the introduction, a row to a block, under one toggle', () => {
     const html = `<div class="hatnote">Note</div>${infobox}<p>${LEAD}</p><p>More</p>`;
     const blocks = blocksOf(html);
-    const { id, title } = blocks[2];
+    const { id, title } = blocks[3];
 
     expect(outlineOf(html)).toEqual([
       `paragraph: ${LEAD}`,
+      'paragraph: More',
       'note: Note',
       'box: ',
       'title: Eling',
       'figure: From the pond',
       'fact: Built|1785 · brick',
-      'paragraph: More',
     ]);
     expect(title).toBeNull();
-    expect(blocks.map(({ place }) => place.box)).toEqual([null, null, null, id, id, id, null]);
+    expect(blocks.map(({ place }) => place.box)).toEqual([null, null, null, null, id, id, id]);
   });
 
   test('a table that is no infobox follows it too, and the list that it leads up to', () => {
@@ -121,7 +121,9 @@ describe('boxes', () => {
 
   test('it does not break into a first sentence that runs through a formula', () => {
     const formula = '<dl><dd><math><mi>x</mi></math></dd></dl>';
-    const outline = outlineOf(`${infobox}<p>${LEAD}</p>${formula}<p>where x is 1.</p><p>More</p>`);
+    const outline = outlineOf(
+      `${infobox}<p>${LEAD}</p>${formula}<p>where x is 1.</p><h2>More</h2>`,
+    );
     expect(outline.slice(1, 4)).toEqual(['equation: x', 'paragraph: where x is 1.', 'box: ']);
   });
 

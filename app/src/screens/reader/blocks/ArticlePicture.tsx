@@ -8,6 +8,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { useMessages } from '../../../ui/useMessages';
 import { WikiImage } from '../../../ui/WikiImage';
 import { usePage } from '../pageContext';
+import { Pins } from './Pins';
 
 interface ImageProps {
   url: string;
@@ -31,7 +32,7 @@ export function ArticlePicture({ figure, size }: { figure: Figure; size: Size })
   const t = useMessages();
   const theme = useTheme();
   const { view } = usePage();
-  const { url, alt } = figure.picture;
+  const { url, alt, pins } = figure.picture;
 
   return (
     <Touchable
@@ -41,6 +42,7 @@ export function ArticlePicture({ figure, size }: { figure: Figure; size: Size })
     >
       <ImageIcon size={24} color={theme.muted} style={styles.icon} />
       <PlatedImage url={url} size={size} />
+      {pins && <Pins pins={pins} />}
     </Touchable>
   );
 }

@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { usePage } from '../pageContext';
+import { Branch } from './Branch';
+import { Chart } from './Chart';
 import { Fact } from './Fact';
 import { Gallery, SingleFigure } from './Figures';
 import { Table } from './Table';
@@ -12,6 +14,8 @@ const BOX_INSET = space.lg + 1;
 const QUOTATION_BAR = 3;
 /** However deep a list, its text keeps this share of the width. */
 const LEAST_ROOM = 0.65;
+/** How the first row of a tree starts. */
+const ROOT = /^[─┬]/;
 
 function Content({ block, room }: { block: Block; room: number }): ReactElement | null {
   switch (block.kind) {
@@ -23,6 +27,10 @@ function Content({ block, room }: { block: Block; room: number }): ReactElement 
       return <SingleFigure figure={block} room={room} />;
     case 'gallery':
       return <Gallery figures={block.figures} room={room} />;
+    case 'chart':
+      return <Chart block={block} room={room} />;
+    case 'branch':
+      return <Branch block={block} room={room} />;
     case 'table':
       return <Table block={block} room={room} />;
     case 'fact':
@@ -34,6 +42,7 @@ function Content({ block, room }: { block: Block; room: number }): ReactElement 
 
 function gapAbove(block: Block): number {
   if (block.kind === 'table' && block.firstRow > 0) return 0;
+  if (block.kind === 'branch' && !ROOT.test(block.lines)) return 0;
   if (block.place.box !== null) return block.kind === 'title' ? space.md : space.sm;
   if (block.kind === 'heading') return block.level === 2 ? space.xxl : space.xl + space.xs;
   if (block.kind === 'figure' || block.kind === 'gallery') return space.xl;

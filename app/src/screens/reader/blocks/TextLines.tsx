@@ -1,9 +1,11 @@
 import type { HeadingBlock, TextBlock, TextKind } from '@learning-feed/core/article/model';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { Prose } from '../text/Prose';
 import type { Voice } from '../text/voices';
+import { Omission } from './Omission';
+import { Sideways } from './Sideways';
 
 /** Of each level of a list. An item's marker hangs in it. */
 export const INDENT = 26;
@@ -52,11 +54,12 @@ function Lines({ block, room }: Props): ReactElement {
   const { kind, runs, place } = block;
   const voice = voiceOf(block);
 
+  if (runs[0]?.kind === 'omission' && runs.length === 1) return <Omission what={runs[0].what} />;
+
   if (kind === 'code' || kind === 'equation') {
     return (
-      <ScrollView
-        horizontal
-        tabIndex={0}
+      <Sideways
+        room={room}
         style={
           kind === 'code' && [
             styles.listing,
@@ -66,23 +69,20 @@ function Lines({ block, room }: Props): ReactElement {
         contentContainerStyle={styles[kind]}
       >
         <Prose runs={runs} voice={voice} room={room - space.md} leastScale={LEAST_EQUATION_SCALE} />
-      </ScrollView>
+      </Sideways>
     );
   }
 
   const headsPartOfBox = kind === 'title' && place.box !== null;
-  return (
-    <Prose
-      runs={runs}
-      voice={voice}
-      room={room}
-      style={[
-        styles[place.direction],
-        kind === 'note' && styles.note,
-        headsPartOfBox && [styles.band, { backgroundColor: theme.background }],
-      ]}
-    />
-  );
+  const look = [
+    styles[place.direction],
+    kind === 'note' && styles.note,
+    headsPartOfBox && styles.centred,
+  ];
+  const prose = <Prose runs={runs} voice={voice} room={room} style={look} />;
+  if (!headsPartOfBox) return prose;
+
+  return <View style={[styles.band, { backgroundColor: theme.background }]}>{prose}</View>;
 }
 
 export function TextLines({ block, room }: Props): ReactElement {
@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl', textAlign: 'right' },
   note: { fontStyle: 'italic' },
-  band: { padding: space.sm, borderRadius: radius.sm, textAlign: 'center' },
+  band: { padding: space.sm, borderRadius: radius.sm },
+  centred: { textAlign: 'center' },
   marker: { minWidth: INDENT, paddingHorizontal: space.xs },
   item: { flex: 1 },
   listing: { borderWidth: 1, borderRadius: radius.sm },

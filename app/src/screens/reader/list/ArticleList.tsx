@@ -3,6 +3,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStores } from '../../../ui/storesContext';
 import { column, space } from '../../../ui/theme';
 import { BlockRow } from '../blocks/BlockRow';
 import { FoldButton } from '../blocks/FoldButton';
@@ -29,6 +30,7 @@ interface Props extends Omit<Rows, 'jumpTo'> {
 export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props): ReactElement {
   const list = useRef<LegendListRef>(null);
   const { fontSize, width } = usePage();
+  const { listOfTexts } = useStores().services.renderer;
   const focused = useIsFocused();
 
   // A covered screen may have no layout at all, so the scroller is not to look at it.
@@ -76,6 +78,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
   return (
     <LegendList
       ref={list}
+      {...listOfTexts}
       data={rows}
       keyExtractor={keyOfRow}
       renderItem={renderRow}

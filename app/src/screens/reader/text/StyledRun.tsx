@@ -1,25 +1,41 @@
+import { readableOn } from '@learning-feed/core/article/colour';
 import type { TextRun } from '@learning-feed/core/article/model';
-import { LOWERED, RAISED } from '@learning-feed/core/formula/plainForm';
+import { barred, smallForm } from '@learning-feed/core/formula/scripts';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { useStores } from '../../../ui/storesContext';
 import { TextLink } from '../../../ui/TextLink';
 import { useTheme } from '../../../ui/theme';
 import { usePage } from '../pageContext';
+import { Barred } from './Barred';
 import { HIGHLIGHTS, type Highlight } from './highlights';
+import { inksOn, type Inks } from './inks';
 
 /** Sizes and shifts are in ems of the text around. */
 const SMALL = 0.86;
 const SCRIPT = 0.68;
-const SCRIPTS = { sup: { forms: RAISED, shift: -0.34 }, sub: { forms: LOWERED, shift: 0.24 } };
-/** An exponent or an index. Anything longer or in brackets is a remark, which has to be able to wrap. */
-const SHORT_SCRIPT = /^[^[\]\n]{1,12}$/;
+const FOOTNOTE_MARK = 0.6;
+const SHIFTS = { sup: -0.34, sub: 0.24 };
+/** An exponent or an index. Words or brackets make a remark, which has to be able to wrap. */
+const SHORT_SCRIPT = /^([^[\]\n]{1,12}|(?!.*\p{L}{4})[^[\]\n]{1,30})$/u;
+/** "[when?]", or the page number that follows a footnote mark. */
+const MARK = /[[\]]|^\s*:/;
+/** A longer stretch under a bar has to be able to wrap, and takes Unicode's bar instead. */
+const LONGEST_BARRED = 20;
 
 interface Props {
   run: TextRun;
   /** Of the text around. */
-  font: TextStyle & { fontSize: number };
+  font: TextStyle & { fontSize: number; color: string };
+  inks: Inks;
   found: Highlight | undefined;
+}
+
+function linesOf({ underline, strike, link }: TextRun['style']): TextStyle['textDecorationLine'] {
+  const underlined = underline || (link && link.kind !== 'reference');
+
+  if (strike) return underlined ? 'underline line-through' : 'line-through';
+  return underlined ? 'underline' : 'none';
 }
 
 /**
@@ -27,48 +43,63 @@ interface Props {
  * small forms where there are any, and is otherwise a view in the line, which can be moved.
  * Marks and remarks stay text: their brackets set them apart even where `top` does nothing.
  */
-export function StyledRun({ run: { text, style }, font, found }: Props): ReactElement {
+export function StyledRun({
+  run: { text, style },
+  font,
+  inks: around,
+  found,
+}: Props): ReactElement {
   const theme = useTheme();
   const { typefaces } = useStores().services.renderer;
   const { follow } = usePage();
-  const { link } = style;
+  const { link, script, ground, colour } = style;
   const { fontSize } = font;
 
+  const inks = ground ? inksOn(ground, theme) : around;
+  const isMark = link?.kind === 'reference' || (script && MARK.test(text));
+  const usualInk = isMark ? inks.muted : ground ? inks.text : font.color;
+  const ink = colour ? readableOn(inks.ground, colour) : usualInk;
+
+  const isShort = script && !isMark && SHORT_SCRIPT.test(text);
+  const small = isShort ? smallForm(text, script) : null;
+  const isRuled = style.bar && text.length <= LONGEST_BARRED;
+  const words = style.bar && !isRuled ? barred(small ?? text) : (small ?? text);
+
   const look: StyleProp<TextStyle> = [
+    { color: ink, textDecorationLine: linesOf(style) },
+    // A link keeps the colour of its sentence, and only a faint line tells of it.
+    link && { textDecorationColor: style.strike ? ink : `${inks.accent}66` },
     style.bold && styles.bold,
     style.italic && styles.italic,
-    style.underline && styles.underline,
-    style.strike && styles.strike,
     (style.small || style.code) && { fontSize: fontSize * SMALL },
-    style.code && { fontFamily: typefaces.monospace, backgroundColor: theme.line },
-    style.colour !== undefined && { color: style.colour },
+    style.code && { fontFamily: typefaces.monospace },
+    (style.code || ground !== undefined) && { backgroundColor: inks.ground },
+    script &&
+      small === null && {
+        fontSize: fontSize * (isMark ? FOOTNOTE_MARK : SCRIPT),
+        top: fontSize * SHIFTS[script],
+      },
     found && HIGHLIGHTS[found],
   ];
-  const script = style.script && SCRIPTS[style.script];
-  const shifted = script && { fontSize: fontSize * SCRIPT, top: fontSize * script.shift };
 
-  if (link) {
-    return (
-      <TextLink onPress={() => follow(link)} style={[look, shifted]}>
-        {text}
-      </TextLink>
-    );
-  }
-  if (!script || !SHORT_SCRIPT.test(text)) return <Text style={[look, shifted]}>{text}</Text>;
-
-  const forms = [...text].map((character) => script.forms.get(character));
-  if (!forms.includes(undefined)) return <Text style={look}>{forms.join('')}</Text>;
-
-  return (
-    <View>
-      <Text style={[font, look, shifted]}>{text}</Text>
-    </View>
+  const isView = isRuled || (isShort && small === null);
+  const drawn = link ? (
+    <TextLink onPress={() => follow(link)} style={[isView && font, look]}>
+      {words}
+    </TextLink>
+  ) : (
+    <Text style={[isView && font, look]}>{words}</Text>
   );
+  if (isRuled)
+    return (
+      <Barred fontSize={fontSize} colour={ink}>
+        {drawn}
+      </Barred>
+    );
+  return isView ? <View>{drawn}</View> : drawn;
 }
 
 const styles = StyleSheet.create({
   bold: { fontWeight: '700' },
   italic: { fontStyle: 'italic' },
-  underline: { textDecorationLine: 'underline' },
-  strike: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
 import { sourceOf } from '@learning-feed/core/article/contents';
 import type { Figure, Link } from '@learning-feed/core/article/model';
-import { plainText } from '@learning-feed/core/article/text';
+import { plainForm } from '@learning-feed/core/article/plainForm';
 import type { Card } from '@learning-feed/core/model/card';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { AppText } from '../../../ui/AppText';
 import { Sheet } from '../../../ui/Sheet';
 import { useMessages } from '../../../ui/useMessages';
 import { WikiImage } from '../../../ui/WikiImage';
+import { Pins } from '../blocks/Pins';
 import { LoadingLines } from '../loading/LoadingLines';
 import type { Body } from '../loading/useBody';
 import { Prose } from '../text/Prose';
@@ -51,8 +52,9 @@ export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactE
         <PictureViewer
           lang={card.lang}
           url={picture.largeUrl}
-          caption={plainText(caption) || picture.alt}
+          caption={plainForm(caption) || picture.alt}
           preview={{ image, size: picture }}
+          overlay={picture.pins && <Pins pins={picture.pins} />}
           onClose={onClose}
         />
       );

@@ -1,6 +1,8 @@
 import { blockOfAnchor } from '@learning-feed/core/article/contents';
 import type { Block, Figure, Link } from '@learning-feed/core/article/model';
+import type { Card } from '@learning-feed/core/model/card';
 import { useCallback, useState } from 'react';
+import { useAppNavigation } from '../../../ui/routes';
 import { useOpenUrl } from '../../../ui/useOpenUrl';
 import type { Destination } from '../list/scroller';
 import type { Aside } from './AsideView';
@@ -13,13 +15,16 @@ interface Asides {
   goTo(block: number): void;
   follow(link: Link): void;
   view(figure: Figure): void;
+  viewOriginal(): void;
 }
 
 export function useAside(
+  { lang, title }: Card,
   blocks: readonly Block[],
   jumpTo: (destination: Destination) => void,
 ): Asides {
   const openUrl = useOpenUrl();
+  const navigation = useAppNavigation();
   const [aside, setAside] = useState<Aside | null>(null);
 
   const goTo = useCallback(
@@ -46,5 +51,10 @@ export function useAside(
 
   const view = useCallback((figure: Figure) => setAside({ kind: 'picture', figure }), []);
 
-  return { aside, setAside, goTo, follow, view };
+  const viewOriginal = useCallback(() => {
+    setAside(null);
+    navigation.navigate('Original', { lang, title });
+  }, [navigation, lang, title]);
+
+  return { aside, setAside, goTo, follow, view, viewOriginal };
 }

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+/** In ems. A phone stands a view on the baseline, so the text's descent has to hang out of it. */
+const DESCENT = 0.26;
+const BAR_HEIGHT = 0.86;
+
+interface Props {
+  fontSize: number;
+  colour: string;
+  children: ReactNode;
+}
+
+/** Text under a bar. React Native has no overline, and most fonts misplace Unicode's on a digit. */
+export function Barred({ fontSize, colour, children }: Props): ReactElement {
+  const em = fontSize * useWindowDimensions().fontScale;
+
+  return (
+    <View>
+      <View style={{ marginBottom: -DESCENT * em }}>{children}</View>
+      <View style={[styles.bar, { bottom: BAR_HEIGHT * em, backgroundColor: colour }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', left: 0, right: 0, height: 1 },
+});
