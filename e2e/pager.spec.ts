@@ -73,11 +73,11 @@ test('the card stays through a resize, the reader and another tab', async ({ app
 
 test('a mouse wheel reaches the last filter', async ({ app, page }) => {
   await app.onboard();
-  await expect(app.radio('Sports')).not.toBeInViewport();
+  await expect(app.radio('Nature')).not.toBeInViewport();
 
   await app.radio('All').hover();
   await page.mouse.wheel(0, 600);
-  await expect(app.radio('Sports')).toBeInViewport();
+  await expect(app.radio('Nature')).toBeInViewport();
 });
 
 test("gestures in a card's picture viewer do not turn the feed behind it", async ({

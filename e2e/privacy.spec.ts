@@ -68,7 +68,7 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
   };
 
   const outgoing = requests.filter(
-    (request) => !request.url().startsWith(`${process.env.APP_URL}/`),
+    (request) => new URL(request.url()).origin !== process.env.APP_URL,
   );
   expect(outgoing.length).toBeGreaterThan(20);
 

@@ -8,6 +8,7 @@ import {
   type SyntheticEvent,
 } from 'react';
 import type { PagerInputProps } from '../../src/platform/services';
+import { SIDEWAYS_SLOP } from '../../src/ui/sideways';
 import { createWheelReader } from './wheelGesture';
 
 const KEYS: Record<string, number> = { ArrowDown: 1, PageDown: 1, ' ': 1, ArrowUp: -1, PageUp: -1 };
@@ -22,7 +23,8 @@ const isOnPage = ({ currentTarget, target }: SyntheticEvent): boolean =>
 /** A browser's own snapping takes a hard fling over several cards, and a light wheel tick over none. */
 export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
-  const press = useRef<{ y: number; dragging: boolean } | null>(null);
+  const press = useRef<{ x: number; y: number; dragging: boolean } | null>(null);
+  const wentSideways = useRef(false);
   const [readWheel] = useState(createWheelReader);
 
   function turn(step: number): void {
@@ -55,11 +57,18 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
     if (!press.current || !event.isPrimary || event.buttons === 0) return;
 
     const distance = press.current.y - event.clientY;
-    if (!press.current.dragging && Math.abs(distance) > DRAG_FROM) {
+    const across = Math.abs(press.current.x - event.clientX);
+    if (!press.current.dragging && Math.abs(distance) > Math.max(DRAG_FROM, across)) {
       press.current.dragging = true;
       event.currentTarget.setPointerCapture(event.pointerId);
     }
-    if (press.current.dragging) onDrag(distance);
+
+    if (press.current.dragging) {
+      onDrag(distance);
+    } else if (across > SIDEWAYS_SLOP) {
+      wentSideways.current = true;
+      press.current = null;
+    }
   }
 
   function release(event: PointerEvent): void {
@@ -82,7 +91,12 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
       }}
       onPointerDown={(event) => {
         if (!event.isPrimary || event.button !== 0 || !isOnPage(event)) return;
-        press.current = { y: event.clientY, dragging: false };
+        press.current = { x: event.clientX, y: event.clientY, dragging: false };
+        wentSideways.current = false;
+      }}
+      onClickCapture={(event) => {
+        // A mouse that lets go of a sideways swipe also clicks what it began on.
+        if (wentSideways.current && event.detail > 0 && isOnPage(event)) event.stopPropagation();
       }}
       onFocus={(event) => {
         // The browser scrolls a focused button into view, which may be halfway between two pages.

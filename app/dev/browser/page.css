@@ -53,11 +53,6 @@ svg {
   will-change: scroll-position;
 }
 
-/* On a layer of its own, a card's backdrop is not blurred again whenever something above it changes. */
-.pager article > [aria-hidden] {
-  will-change: transform;
-}
-
 .pager * {
   touch-action: none;
 }

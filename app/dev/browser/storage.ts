@@ -23,22 +23,31 @@ export function localSecret(key: string): SecretStore {
 
 export function indexedFiles(database: string): FileStore {
   const files = createStore(database, 'files');
+  /** An address keeps its file alive until it is revoked. */
+  const addresses = new Map<string, string>();
+
+  function revoke(name: string): void {
+    URL.revokeObjectURL(addresses.get(name) ?? '');
+    addresses.delete(name);
+  }
 
   return {
     read: async (name) => (await get<Blob>(name, files))?.text() ?? null,
     write: (name, text) => set(name, new Blob([text]), files),
-    remove: (name) => del(name, files),
-    clear: () => clear(files),
+    remove: (name) => del(name, files).then(() => revoke(name)),
+    clear: () => clear(files).then(() => [...addresses.keys()].forEach(revoke)),
 
     async download(name, url) {
       const response = await fetch(url);
       if (!response.ok) throw new Error(`HTTP ${response.status}`);
       await set(name, await response.blob(), files);
+      revoke(name);
     },
 
     async uri(name) {
       const file = await get<Blob>(name, files);
-      return file ? URL.createObjectURL(file) : null;
+      if (file && !addresses.has(name)) addresses.set(name, URL.createObjectURL(file));
+      return addresses.get(name) ?? null;
     },
   };
 }

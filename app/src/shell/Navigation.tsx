@@ -1,3 +1,4 @@
+import { MIN_INTERESTS } from '@learning-feed/core/model/settings';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
@@ -59,10 +60,10 @@ interface ScreensProps {
 
 // With Metro's inline requires, `getComponent` runs a screen's modules only when it first opens.
 const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProps): ReactElement {
-  const { settings } = useStores();
+  const { settings, account } = useStores();
   // A new reader who left to fetch a mailed code comes back to where they were.
   const firstStep = useStore(settings, (state) =>
-    state.interests.length > 0 ? 'AccountOffer' : 'Welcome',
+    account && state.interests.length >= MIN_INTERESTS ? 'AccountOffer' : 'Welcome',
   );
 
   return (

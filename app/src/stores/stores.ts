@@ -15,6 +15,7 @@ import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
 import { createMarks, type Marks } from './profile/marks';
+import { createPictureStore, type PictureStore } from './pictures/pictureStore';
 import { createProfileStore, type ProfileStore } from './profile/profileStore';
 import { createProgressStore, type ProgressStore } from './progress/progressStore';
 import { createQuizStore, type QuizStore } from './quiz/quizStore';
@@ -42,6 +43,7 @@ export interface Stores {
 
   profile: ProfileStore;
   feed: FeedStore;
+  pictures: PictureStore;
   swipeHint: SwipeHintStore;
   library: LibraryStore;
   articles: ArticleStore;
@@ -91,6 +93,7 @@ export function createStores(
 
   return {
     ...reading,
+    pictures: createPictureStore(reading),
     swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),

@@ -1,4 +1,5 @@
 import type { Category } from '@learning-feed/core/model/category';
+import type { Size } from '@learning-feed/core/picture/framing';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
@@ -11,6 +12,7 @@ interface Props {
   title: string;
   detail: string | null;
   imageUrl: string | null;
+  imageSize?: Size | null;
   category: Category | null;
   onPress(): void;
   /** A further line under the detail. */
@@ -22,6 +24,7 @@ export function ArticleRow({
   title,
   detail,
   imageUrl,
+  imageSize,
   category,
   onPress,
   children,
@@ -30,7 +33,7 @@ export function ArticleRow({
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Thumbnail url={imageUrl} category={category} />
+      <Thumbnail url={imageUrl} size={imageSize} category={category} />
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={narrow ? 4 : 2}>
           {title}

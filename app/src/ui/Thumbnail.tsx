@@ -1,5 +1,6 @@
 import type { Category } from '@learning-feed/core/model/category';
-import { PICTURE_WIDTHS, resized } from '@learning-feed/core/picture/thumbnail';
+import type { Size } from '@learning-feed/core/picture/framing';
+import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { categoryLook } from './categoryLook';
@@ -11,11 +12,12 @@ export const THUMBNAIL_SIZE = 60;
 
 interface Props {
   url: string | null;
+  size?: Size | null;
   category: Category | null;
 }
 
 /** A small square picture, over its category's gradient until it loads. It gives way to large text. */
-export function Thumbnail({ url, category }: Props): ReactElement | null {
+export function Thumbnail({ url, size, category }: Props): ReactElement | null {
   const { Icon, gradient } = categoryLook(category);
   const [loaded, setLoaded] = useState<string | null>();
   if (useRoom().narrow) return null;
@@ -25,7 +27,7 @@ export function Thumbnail({ url, category }: Props): ReactElement | null {
       <Icon size={24} color={OVER_PICTURE.muted} />
       <WikiImage
         key={url}
-        url={url && resized(url, PICTURE_WIDTHS.row)}
+        url={pictureAt({ imageUrl: url, imageSize: size }, PICTURE_WIDTHS.row)}
         onLoad={() => setLoaded(url)}
         style={[StyleSheet.absoluteFill, loaded === url && { backgroundColor: PLATE }]}
       />

@@ -12,6 +12,8 @@ interface CategoryLook {
   Icon: LucideIcon;
   /** Carries white text. */
   colour: string;
+  /** The same hue, behind a card. */
+  deep: string;
   /** The same hue, for icons on a dark surface. */
   tint: string;
   gradient: { backgroundColor: string; backgroundImage: string };
@@ -20,6 +22,7 @@ interface CategoryLook {
 const look = (Icon: LucideIcon, colour: string, deep: string, tint: string): CategoryLook => ({
   Icon,
   colour,
+  deep,
   tint,
   gradient: {
     backgroundColor: deep,

@@ -12,7 +12,7 @@ interface Framing {
 }
 
 /** How much wider, or taller, than its frame a photograph may be. */
-const MOST_CROP = { sideways: 1.45, upright: 1.25 };
+const MOST_CROP = { sideways: 1.55, upright: 1.6 };
 const EXTREME_ASPECT = 2;
 /** A picture is never drawn larger than this many points to a pixel. */
 const MOST_ENLARGEMENT = 1.5;
@@ -23,7 +23,7 @@ const DRAWING_MARGIN = 0.04;
 /** Maps, diagrams and logos are nearly always drawings, and photographs JPEGs. */
 export const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
 
-export function isCroppable(url: string, { width, height }: Size): boolean {
+function isCroppable(url: string, { width, height }: Size): boolean {
   return isPhotograph(url) && Math.max(width / height, height / width) < EXTREME_ASPECT;
 }
 
@@ -43,17 +43,20 @@ export function framing(url: string, image: Size, room: Size): Framing {
 
   // A vector drawing has no margin of its own, and would touch the frame's rounded corners.
   const scale = /\.svg\.png$/i.test(url) ? 1 - 2 * DRAWING_MARGIN : 1;
+  return { frame, picture: covering(image, frame, scale) };
+}
+
+/** Places a picture so that it fills a frame, however much that crops. */
+export function covering(image: Size, frame: Size, scale = 1): Framing['picture'] {
+  const aspect = image.width / image.height;
   const width = Math.max(frame.width, frame.height * aspect) * scale;
   const height = width / aspect;
   const spare = frame.height - height;
 
   return {
-    frame,
-    picture: {
-      width,
-      height,
-      left: (frame.width - width) / 2,
-      top: spare * (spare < 0 ? CROP_FROM_TOP : 0.5),
-    },
+    width,
+    height,
+    left: (frame.width - width) / 2,
+    top: spare * (spare < 0 ? CROP_FROM_TOP : 0.5),
   };
 }

@@ -43,7 +43,9 @@ describe('a card whose picture is an original', () => {
 
   test('does not repeat a name of over 160 bytes', () => {
     const leafOf = (letters) =>
-      pictureAt(cardWith(800, `${'%C3%B6'.repeat(letters)}.JPG`), 960).split('/').pop();
+      pictureAt(cardWith(800, `${'%C3%B6'.repeat(letters)}.JPG`), 960)
+        .split('/')
+        .pop();
 
     expect(leafOf(78)).toMatch(/^500px-%C3%B6/);
     expect(leafOf(79)).toBe('500px-thumbnail.jpg');

@@ -36,6 +36,20 @@ export function streakOf(days: readonly DayRow[], today: CalendarDate): Streak {
   return streak;
 }
 
+/** The current streak, from no more days than it is long. */
+export function currentStreak(
+  dayAt: (date: CalendarDate) => DayRow | undefined,
+  today: CalendarDate,
+): number {
+  const days: DayRow[] = [];
+
+  for (let date = addDays(today, 1); ; date = addDays(date, -1)) {
+    const day = dayAt(date);
+    if (day && goalMet(day)) days.push(day);
+    else if (date < today) return streakOf(days, today).current;
+  }
+}
+
 /** The 14 days that end today, oldest first, with days of no reading filled in. */
 export function lastDays(days: readonly DayRow[], today: CalendarDate): DayRow[] {
   const byDate = new Map(days.map((day) => [day.id, day]));

@@ -1,5 +1,5 @@
-const SHARE_THAT_COUNTS = 0.8;
-const TIME_THAT_COUNTS_MS = 60_000;
+export const SHARE_THAT_COUNTS = 0.8;
+export const TIME_THAT_COUNTS_MS = 60_000;
 const ONE_SCREEN_MS = 10_000;
 
 /** What is on screen of a whole article. A summary gives no sights, so only time can count it. */

@@ -1,9 +1,13 @@
+import { dayAndMonthIn } from '../dayAndMonth';
+
 export const feed = {
   filter: 'Category',
   all: 'All',
   swipeHint: 'Swipe up for more',
   notInterested: 'Not interested',
   dismissed: "You'll see fewer like this.",
+  saved: 'Saved to your library',
+  alreadySaved: 'Already saved',
   pictureCredit: 'Picture and credit',
   next: 'Next card',
   previous: 'Previous card',
@@ -16,8 +20,21 @@ export const feed = {
     read: (title: string) => `Because you read ${title}`,
     liked: (subject: string) => `You like ${subject}`,
     word: (word: string) => `You like cards that mention “${word}”`,
+  },
+  special: {
+    didYouKnow: 'Did you know…',
+    onThisDay: 'On this day',
     featured: "Today's featured article",
-    onThisDay: (year: number) =>
-      year < 0 ? `On this day in ${-year} BC` : `On this day in ${year}`,
+  },
+  fromYear: (year: string) => `From ${year}`,
+  year: (year: number) => (year < 0 ? `${-year} BC` : `${year}`),
+  dayAndMonth: dayAndMonthIn('en-GB'),
+  goal: {
+    withStreak: (goal: string, days: number) => (days > 0 ? `${goal}, ${days}-day streak` : goal),
+    title: 'What counts as a read',
+    counts: (share: string, seconds: number) =>
+      `Open a card, then scroll through ${share} of its article or stay with it for ${seconds} seconds.`,
+    doesNotCount: "Swiping past a card doesn't count, and each article counts once a day.",
+    seeProgress: 'See your progress',
   },
 };

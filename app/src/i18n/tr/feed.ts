@@ -1,3 +1,4 @@
+import { dayAndMonthIn } from '../dayAndMonth';
 import type { Messages } from '../en';
 
 export const feed: Messages['feed'] = {
@@ -6,6 +7,8 @@ export const feed: Messages['feed'] = {
   swipeHint: 'Devamı için yukarı kaydır',
   notInterested: 'İlgilenmiyorum',
   dismissed: 'Benzerlerini daha az göreceksin.',
+  saved: 'Kitaplığına kaydedildi',
+  alreadySaved: 'Zaten kayıtlı',
   pictureCredit: 'Görsel ve künyesi',
   next: 'Sonraki kart',
   previous: 'Önceki kart',
@@ -18,7 +21,21 @@ export const feed: Messages['feed'] = {
     read: (title) => `${title} maddesini okuduğun için`,
     liked: (subject) => `İlgini çekiyor: ${subject}`,
     word: (word) => `İçinde “${word}” geçen kartları seviyorsun`,
+  },
+  special: {
+    didYouKnow: 'Biliyor muydun?',
+    onThisDay: 'Tarihte bugün',
     featured: 'Günün seçkin maddesi',
-    onThisDay: (year) => (year < 0 ? `Tarihte bugün: MÖ ${-year}` : `Tarihte bugün: ${year}`),
+  },
+  fromYear: (year) => `${year} arşivi`,
+  year: (year) => (year < 0 ? `MÖ ${-year}` : `${year}`),
+  dayAndMonth: dayAndMonthIn('tr-TR'),
+  goal: {
+    withStreak: (goal, days) => (days > 0 ? `${goal}, ${days} günlük seri` : goal),
+    title: 'Ne zaman okunmuş sayılır?',
+    counts: (share, seconds) =>
+      `Bir kartı aç; ardından maddede ${share} ilerle ya da ${seconds} saniye kal.`,
+    doesNotCount: 'Kaydırıp geçtiğin kartlar sayılmaz. Her madde günde bir kez sayılır.',
+    seeProgress: 'İlerlemeni gör',
   },
 };

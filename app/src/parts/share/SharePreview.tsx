@@ -6,6 +6,7 @@ import { useStores } from '../../ui/storesContext';
 import { radius, space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { useSize } from '../../ui/useSize';
+import { isSpecial } from '../card/specialLook';
 import { useCredit } from '../picture/useCredit';
 import { CARD_SIZE } from './card/pixels';
 import { ShareCard } from './card/ShareCard';
@@ -20,8 +21,9 @@ export function SharePreview({ card }: { card: Card }): ReactElement {
   const [size, onLayout] = useSize();
   const maxWidth = useWindowDimensions().height * MOST_OF_WINDOW * ASPECT;
 
-  const dropped = useStore(useStores().share, (state) => state.pictureDropped);
-  const url = dropped || !card.imageSize ? null : card.imageUrl;
+  const { pictureDropped, reason } = useStore(useStores().share);
+  const special = reason && isSpecial(reason) ? reason : null;
+  const url = pictureDropped || !card.imageSize ? null : card.imageUrl;
   const { data: credit, isLoading } = useCredit(card.lang, url);
   const picture =
     url && card.imageSize && credit?.shareable ? { url, size: card.imageSize, credit } : null;
@@ -37,7 +39,13 @@ export function SharePreview({ card }: { card: Card }): ReactElement {
       <View aria-hidden style={styles.window}>
         {size && (
           <View style={[styles.lens, { transform: [{ scale: size.width / CARD_SIZE.width }] }]}>
-            <ShareCard key={picture?.url} card={card} picture={picture} provisional={isLoading} />
+            <ShareCard
+              key={picture?.url}
+              card={card}
+              special={special}
+              picture={picture}
+              provisional={isLoading}
+            />
           </View>
         )}
       </View>

@@ -8,6 +8,7 @@ import { useSize } from '../../ui/useSize';
 import { FeedHeader } from './FeedHeader';
 import { Pager } from './pager/Pager';
 import { useExpectedSize } from './pager/useExpectedSize';
+import { SideSwipe } from './swipe/SideSwipe';
 
 export function FeedScreen(): ReactElement {
   const expected = useExpectedSize();
@@ -18,17 +19,17 @@ export function FeedScreen(): ReactElement {
   const hasCards = useStore(feed, ({ pages }) => pages.length > 1);
 
   return (
-    <>
+    <View onLayout={onLayout} style={styles.screen}>
+      <FeedHeader />
       <ThemeContext value={OVER_PICTURE}>
-        <View onLayout={onLayout} style={styles.screen}>
-          <FeedHeader />
+        <SideSwipe>
           {/* A new place or height makes a new pager, which opens on the current page. So do the first
             cards, since a list sizes its pool of views by the pages that it starts with. */}
           <Pager key={`${placeKey} ${size.height} ${hasCards}`} {...size} />
-        </View>
+        </SideSwipe>
       </ThemeContext>
       <ShareSheet />
-    </>
+    </View>
   );
 }
 

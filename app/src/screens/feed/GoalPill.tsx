@@ -1,46 +1,37 @@
-import { DAILY_GOAL } from '@learning-feed/core/progress/day';
+import { DAILY_GOAL, goalMet } from '@learning-feed/core/progress/day';
+import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
-import { Ring } from '../../ui/Ring';
-import { useAppNavigation } from '../../ui/routes';
 import { useStores } from '../../ui/storesContext';
-import { OVER_PICTURE, radius, space, TOUCH_TARGET } from '../../ui/theme';
+import { OVER_PICTURE, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useMessages } from '../../ui/useMessages';
 
-/** Today's count, for the feed's header. */
-export function GoalPill(): ReactElement {
+/** The streak and today's count. The flame fills once today's goal is met. */
+export function GoalPill({ onPress, style }: { onPress(): void; style: ViewStyle }): ReactElement {
   const t = useMessages();
-  const navigation = useAppNavigation();
-  const read = useStore(useStores().progress, ({ day }) => day.articlesRead);
+  const { day, streak } = useStore(useStores().progress);
+  const colour = streak > 0 ? OVER_PICTURE.goal : OVER_PICTURE.muted;
 
   return (
     <Touchable
-      aria-label={t.progress.dailyGoal(read, DAILY_GOAL)}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
-      style={styles.pill}
+      aria-label={t.feed.goal.withStreak(
+        t.progress.dailyGoal(day.articlesRead, DAILY_GOAL),
+        streak,
+      )}
+      onPress={onPress}
+      style={[style, styles.pill]}
     >
-      <Ring share={read / DAILY_GOAL} size={20} thickness={3.5} />
+      <Flame size={17} color={colour} fill={goalMet(day) ? colour : 'none'} />
       <AppText variant="smallLabel">
-        {read}/{DAILY_GOAL}
+        {streak} · {day.articlesRead}/{DAILY_GOAL}
       </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    height: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingLeft: space.md,
-    paddingRight: 14,
-    borderRadius: radius.pill,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: OVER_PICTURE.line,
-    backgroundColor: OVER_PICTURE.surface,
-  },
+  pill: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingLeft: space.md },
 });

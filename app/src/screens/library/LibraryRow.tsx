@@ -60,6 +60,7 @@ export const LibraryRow = memo(function LibraryRow({ row, onRemove }: Props): Re
               title={card.title}
               detail={detailOf(card)}
               imageUrl={card.imageUrl}
+              imageSize={card.imageSize}
               category={card.category}
               onPress={() => swiping || openArticle(card)}
             >

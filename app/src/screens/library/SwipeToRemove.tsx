@@ -2,16 +2,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { SIDEWAYS, sidewaysReach } from '../../ui/sideways';
 import { useStores } from '../../ui/storesContext';
 import { space, useTheme } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/useReducedMotion';
 import { useSize } from '../../ui/useSize';
 
-/** Whichever way a finger first moves this far decides between swiping and scrolling. */
-const SLOP = 14;
 /** A row goes when it is let go past this share of its width, or would coast there. */
 const REMOVING_SHARE = 0.35;
-const COASTING_SECONDS = 0.1;
 
 interface Props {
   /** False when the row stays after all. */
@@ -36,17 +34,14 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
   const close = (): void => slide(0, () => setSwiping(false));
 
   const pan = usePanGesture({
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
+    ...SIDEWAYS,
     onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) => offset.setValue(translationX),
 
-    onDeactivate({ translationX, velocityX, canceled }) {
-      const direction = Math.sign(translationX);
-      const reach = direction * (translationX + velocityX * COASTING_SECONDS);
-      if (canceled || !size || reach < size.width * REMOVING_SHARE) return close();
+    onDeactivate(end) {
+      if (end.canceled || !size || sidewaysReach(end) < size.width * REMOVING_SHARE) return close();
 
-      slide(direction * size.width, () => {
+      slide(Math.sign(end.translationX) * size.width, () => {
         if (!onRemove()) close();
       });
     },

@@ -1,3 +1,4 @@
+import { MIN_INTERESTS } from '@learning-feed/core/model/settings';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../ui/routes';
 import { useStores } from '../../ui/storesContext';
@@ -8,7 +9,7 @@ export function AccountOfferScreen({ navigation }: ScreenProps<'AccountOffer'>):
 
   function finish(): void {
     const { interests, update } = settings.getState();
-    if (interests.length > 0) update({ onboarded: true });
+    if (interests.length >= MIN_INTERESTS) update({ onboarded: true });
     else navigation.popTo('Interests');
   }
 

@@ -5,13 +5,14 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Intro } from '../../parts/account/Intro';
 import { useCanSignIn } from '../../parts/account/useAccount';
+import { GoalBadge } from '../../parts/progress/GoalBadge';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { CardFan } from '../../ui/CardFan';
 import { Panel } from '../../ui/Panel';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { radius, space, useTheme } from '../../ui/theme';
+import { TopBar } from '../../ui/TopBar';
 import { useMessages } from '../../ui/useMessages';
 import { useRoom } from '../../ui/useRoom';
 
@@ -37,15 +38,19 @@ export function AccountPrompt({ onDone }: { onDone(): void }): ReactElement | nu
 
   const footer = (
     <>
-      <Button label={t.signIn} onPress={() => navigation.navigate('SignIn')} />
-      <Button kind="secondary" label={t.skip} onPress={onDone} />
+      <Button label={t.skip} onPress={onDone} />
+      <Button kind="secondary" label={t.signIn} onPress={() => navigation.navigate('SignIn')} />
     </>
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen header={<TopBar onBack={() => navigation.popTo('Interests')} />} footer={footer}>
       <View style={styles.prompt}>
-        {!short && !narrow && <CardFan categories={['technology', 'sports', 'art_culture']} />}
+        {!short && !narrow && (
+          <View style={styles.badge}>
+            <GoalBadge size={128} />
+          </View>
+        )}
         <Intro title={t.promptTitle} text={t.promptText} />
         <Panel style={styles.benefits}>
           {BENEFITS.map(({ name, Icon }) => (
@@ -63,7 +68,8 @@ export function AccountPrompt({ onDone }: { onDone(): void }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingTop: space.lg },
+  prompt: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  badge: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   benefits: { gap: space.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: { padding: space.md, borderRadius: radius.pill },

@@ -1,5 +1,6 @@
 import { MIN_INTERESTS } from '@learning-feed/core/model/settings';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { InterestPicker } from '../../parts/interests/InterestPicker';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -15,15 +16,14 @@ export function InterestsScreen({ navigation }: ScreenProps<'Interests'>): React
   const language = useLanguage();
   const { short } = useRoom();
   const { services, settings, feed } = useStores();
-  const [chosen, setChosen] = useState(() => settings.getState().interests);
+  const { interests: chosen, update } = useStore(settings);
 
   // Cards are fetched while the reader chooses, so that the first is there when they finish.
   useEffect(() => feed.getState().warm(language, chosen), [feed, language, chosen]);
 
   function finish(): void {
-    const offersAccounts = services.accountServer !== null;
-    settings.getState().update({ interests: chosen, onboarded: !offersAccounts });
-    if (offersAccounts) navigation.navigate('AccountOffer');
+    if (services.accountServer === null) update({ onboarded: true });
+    else navigation.navigate('AccountOffer');
   }
 
   return (
@@ -48,7 +48,7 @@ export function InterestsScreen({ navigation }: ScreenProps<'Interests'>): React
       <AppText variant={short ? 'small' : 'body'} tone="muted">
         {t.onboarding.pick}
       </AppText>
-      <InterestPicker chosen={chosen} onChange={setChosen} />
+      <InterestPicker chosen={chosen} onChange={(interests) => update({ interests })} />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { BackupSheets } from '../../parts/backup/BackupSheets';
 import { AppMark } from '../../ui/AppMark';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { CardFan } from '../../ui/CardFan';
 import type { ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
@@ -14,6 +13,7 @@ import { useStores } from '../../ui/storesContext';
 import { space, TOUCH_TARGET } from '../../ui/theme';
 import { LANGUAGE_NAMES, useLanguage, useMessages } from '../../ui/useMessages';
 import { useRoom } from '../../ui/useRoom';
+import { ExampleCard } from './ExampleCard';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useMessages();
@@ -54,11 +54,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </>
       }
     >
-      {!(narrow && short) && <CardFan categories={['history', 'nature', 'science']} />}
-      <AppText role="heading" variant="display">
+      {!(narrow && short) && <ExampleCard />}
+      <AppText role="heading" variant={short ? 'title' : 'display'}>
         {t.onboarding.welcome}
       </AppText>
-      <AppText tone="muted">{t.onboarding.promise}</AppText>
+      <AppText variant={short ? 'small' : 'body'} tone="muted">
+        {t.onboarding.promise}
+      </AppText>
       <BackupSheets />
     </Screen>
   );

@@ -52,8 +52,8 @@ function Weekdays({ days }: Props): ReactElement {
               variant="caption"
               tone={isToday ? 'text' : 'muted'}
               centred
-              maxFontSizeMultiplier={1.3}
-              style={isToday && styles.today}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.weekday, isToday && styles.today]}
             >
               {t.progress.weekdays[date.getUTCDay()]}
             </AppText>
@@ -90,5 +90,7 @@ const styles = StyleSheet.create({
   counts: { marginTop: 'auto' },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
+  // Two letters must fit a fourteenth of the narrowest screen.
+  weekday: { fontSize: 10.5 },
   today: { fontWeight: '700' },
 });

@@ -12,6 +12,7 @@ async function openProgress(app: ReturnType<typeof habitRig>) {
   await jest.advanceTimersByTimeAsync(0);
   await renderApp(app);
   await press(/^Daily goal/);
+  await press('See your progress');
 }
 
 /** The styles of everything that the chart library has drawn. */

@@ -4,6 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSyncOnFocus } from '../../parts/account/useSyncOnFocus';
+import { TodayPanel } from '../../parts/progress/TodayPanel';
 import { useHistory } from '../../parts/progress/useHistory';
 import { QuizButton } from '../../parts/quiz/QuizButton';
 import { ReviewButton } from '../../parts/quiz/ReviewButton';
@@ -14,7 +15,6 @@ import { useMessages } from '../../ui/useMessages';
 import { ChartPanel } from './ChartPanel';
 import { RememberedPanel } from './RememberedPanel';
 import { Tally } from './Tally';
-import { TodayPanel } from './TodayPanel';
 
 export function ProgressScreen(): ReactElement {
   const t = useMessages();
@@ -23,7 +23,7 @@ export function ProgressScreen(): ReactElement {
 
   return (
     <Screen tab header={<TabTitle title={t.common.tabs.Progress} />}>
-      <TodayPanel streak={streak.current} />
+      <TodayPanel />
       <View style={styles.tallies}>
         <Tally icon={Flame} name={t.progress.streak} value={streak.current} />
         <Tally icon={Trophy} name={t.progress.bestStreak} value={streak.best} />

@@ -10,6 +10,8 @@ import type { ShelfRow } from './shelves';
 interface LibraryState {
   isSaved(id: string): boolean;
   toggleSaved(card: Card): void;
+  /** For a swipe, which may be a slip. An article that is saved stays as it is. */
+  saveWithUndo(card: Card): void;
   /** `progress` runs from 0 to 1. Each call is an edit to sync, so it is not for every scroll. */
   noteRead(card: Card, progress: number): void;
   /** Offers Undo, which brings the row back to its place. */
@@ -28,12 +30,13 @@ interface Needs {
 export function createLibraryStore(needs: Needs): LibraryStore {
   const { services, notices, replica, profile } = needs;
 
-  function save(card: Card): void {
+  function save(card: Card): boolean {
     const savedAt = services.clock.now();
-    if (!replica.edit({ kind: 'saved', id: card.id, deleted: false, card, savedAt })) return;
+    if (!replica.edit({ kind: 'saved', id: card.id, deleted: false, card, savedAt })) return false;
 
     services.device.haptic('tap');
     profile.getState().signal(card, 'save');
+    return true;
   }
 
   function remove(row: ShelfRow): boolean {
@@ -47,7 +50,7 @@ export function createLibraryStore(needs: Needs): LibraryStore {
     return true;
   }
 
-  return createStore<LibraryState>(() => ({
+  return createStore<LibraryState>((_set, get) => ({
     isSaved: (id) => replica.get('saved', id)?.deleted === false,
     noteRead: (card, progress) => noteRecentRead(needs, card, { progress }),
     remove,
@@ -56,6 +59,16 @@ export function createLibraryStore(needs: Needs): LibraryStore {
       const row = replica.get('saved', card.id);
       if (row?.deleted === false) remove(row);
       else save(card);
+    },
+
+    saveWithUndo(card) {
+      if (get().isSaved(card.id) || !save(card)) return;
+
+      notices.getState().show({
+        text: (t) => t.feed.saved,
+        subject: card.title,
+        undo: () => replica.edit({ kind: 'saved', id: card.id, deleted: true }),
+      });
     },
   }));
 }

@@ -1,5 +1,6 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { countRead, emptyDay, type CountedRead } from '@learning-feed/core/progress/day';
+import { currentStreak } from '@learning-feed/core/progress/history';
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
@@ -10,8 +11,9 @@ import { noteRecentRead } from '../library/recentRead';
 export type Reward = Pick<CountedRead, 'xp' | 'reachedGoal'>;
 
 interface ProgressState {
-  /** Today's row, which is the only day that a launch reads. */
+  /** Today's row. A launch reads no other days than those of the streak. */
   day: DayRow;
+  streak: number;
   /** Null when the read earns nothing: it has counted today, or it could not be stored. */
   countRead(card: Card): Reward | null;
 }
@@ -32,8 +34,13 @@ export function createProgressStore(needs: Needs): ProgressStore {
     return replica.get('day', today) ?? emptyDay(today);
   }
 
-  const store = createStore<ProgressState>(() => ({
+  const standing = (): Pick<ProgressState, 'day' | 'streak'> => ({
     day: todaysRow(),
+    streak: currentStreak((date) => replica.get('day', date), device.getState().today),
+  });
+
+  const store = createStore<ProgressState>(() => ({
+    ...standing(),
 
     countRead(card) {
       const counted = countRead(todaysRow(), card);
@@ -47,10 +54,10 @@ export function createProgressStore(needs: Needs): ProgressStore {
   }));
 
   device.subscribe(({ today }, before) => {
-    if (today !== before.today) store.setState({ day: todaysRow() });
+    if (today !== before.today) store.setState(standing());
   });
   replica.subscribe(({ kind }) => {
-    if (kind === 'day') store.setState({ day: todaysRow() });
+    if (kind === 'day') store.setState(standing());
   });
 
   return store;

@@ -1,3 +1,4 @@
+import type { Reason } from '@learning-feed/core/feed/reason';
 import type { Card } from '@learning-feed/core/model/card';
 import { foldAccents } from '@learning-feed/core/text/fold';
 import type { HostInstance } from 'react-native';
@@ -18,10 +19,12 @@ type Way = 'image' | 'link';
 interface ShareState {
   /** The card whose share sheet is open. */
   card: Card | null;
+  /** Why it was in the feed, if it is shared from there. */
+  reason: Reason | null;
   pictureDropped: boolean;
   busy: Way | null;
   failed: Way | null;
-  open(card: Card): void;
+  open(card: Card, reason?: Reason): void;
   close(): void;
   dropPicture(): void;
   /** Gives the card's view once all of it is laid out and loaded, and null when that ends. */
@@ -50,10 +53,10 @@ export function createShareStore({ services: { sharing }, profile, notices }: Ne
   let stopWaiting: ((view: HostInstance | null) => void) | undefined;
 
   return createStore<ShareState>((set, get) => {
-    function show(card: Card | null): void {
+    function show(card: Card | null, reason: Reason | null = null): void {
       turn += 1;
       stopWaiting?.(null);
-      set({ card, pictureDropped: false, busy: null, failed: null });
+      set({ card, reason, pictureDropped: false, busy: null, failed: null });
     }
 
     async function untilDrawn(): Promise<HostInstance | null> {
@@ -99,6 +102,7 @@ export function createShareStore({ services: { sharing }, profile, notices }: Ne
 
     return {
       card: null,
+      reason: null,
       pictureDropped: false,
       busy: null,
       failed: null,

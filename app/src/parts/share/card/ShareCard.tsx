@@ -1,11 +1,11 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
-import { categoryLook } from '../../../ui/categoryLook';
 import { useStores } from '../../../ui/storesContext';
-import { LIGHT } from '../../../ui/theme';
+import { OVER_PICTURE } from '../../../ui/theme';
+import { Emblem } from '../../card/Emblem';
+import type { Special } from '../../card/specialLook';
 import { Caption } from './Caption';
-import { Emblem } from './Emblem';
 import { Illustration } from './Illustration';
 import { CARD_SIZE } from './pixels';
 import type { CreditedPicture } from './smallPrint';
@@ -13,14 +13,15 @@ import { useCaptionFit } from './useCaptionFit';
 
 interface Props {
   card: Card;
+  special: Special | null;
   /** Null for the gradient. It stays the same for as long as the card is mounted. */
   picture: CreditedPicture | null;
   /** Set while a picture may yet take the gradient's place. */
   provisional: boolean;
 }
 
-/** The image that is passed on. Its text lies on paper, never on the picture, so it always reads. */
-export function ShareCard({ card, picture, provisional }: Props): ReactElement {
+/** The image that is passed on. */
+export function ShareCard({ card, special, picture, provisional }: Props): ReactElement {
   const { noteDrawn, dropPicture } = useStores().share.getState();
   const view = useRef<HostInstance>(null);
   const { scale, room, onLayout } = useCaptionFit();
@@ -36,7 +37,7 @@ export function ShareCard({ card, picture, provisional }: Props): ReactElement {
   // Android can capture only a view that has not been flattened into its parent.
   return (
     <View ref={view} collapsable={false} style={styles.card}>
-      <View style={[styles.room, categoryLook(card.category).gradient]}>
+      <View style={styles.room}>
         {room && picture && (
           <Illustration
             picture={picture}
@@ -48,13 +49,13 @@ export function ShareCard({ card, picture, provisional }: Props): ReactElement {
         {room && !(picture && loaded) && <Emblem category={card.category} room={room} />}
       </View>
       <View onLayout={onLayout}>
-        <Caption card={card} picture={picture} scale={scale} />
+        <Caption card={card} special={special} picture={picture} scale={scale} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SIZE, backgroundColor: LIGHT.background },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  card: { ...CARD_SIZE, overflow: 'hidden', backgroundColor: OVER_PICTURE.background },
+  room: { flex: 1 },
 });

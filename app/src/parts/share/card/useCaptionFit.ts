@@ -1,16 +1,15 @@
 import type { Size } from '@learning-feed/core/picture/framing';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { IMAGE_PIXELS } from '../../../stores/share/shareStore';
-import { PX } from './pixels';
+import { CARD_SIZE } from './pixels';
 
-const TALLEST_CAPTION = 0.68 * IMAGE_PIXELS.height;
+const TALLEST_CAPTION = 0.62 * CARD_SIZE.height;
 const SHRINK = 0.9;
 const LEAST_SCALE = 0.5;
 
 interface Fit {
   scale: number;
-  /** The pixels that are left for the picture. Null until the caption fits. */
+  /** What is left for the picture. Null until the caption fits. */
   room: Size | null;
 }
 
@@ -19,8 +18,8 @@ export function useCaptionFit(): Fit & { onLayout(event: LayoutChangeEvent): voi
   const [fit, setFit] = useState<Fit>({ scale: 1, room: null });
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const height = nativeEvent.layout.height / PX;
-    const room = { width: IMAGE_PIXELS.width, height: IMAGE_PIXELS.height - height };
+    const { height } = nativeEvent.layout;
+    const room = { width: CARD_SIZE.width, height: CARD_SIZE.height - height };
 
     setFit(({ scale }) =>
       height > TALLEST_CAPTION && scale > LEAST_SCALE

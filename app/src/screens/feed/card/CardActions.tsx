@@ -1,4 +1,4 @@
-import type { Card } from '@learning-feed/core/model/card';
+import type { FeedItem } from '@learning-feed/core/feed/reason';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -8,18 +8,18 @@ import { SaveButton } from '../../../parts/article/SaveButton';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useStores } from '../../../ui/storesContext';
-import { space } from '../../../ui/theme';
+import { column, space } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
 import { useRoom } from '../../../ui/useRoom';
 
-export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): ReactElement {
+export function CardActions({ card, reason, onOpen }: FeedItem & { onOpen(): void }): ReactElement {
   const t = useMessages();
   const { feed, share } = useStores();
-  const { narrow } = useRoom();
+  const { narrow, short } = useRoom();
   const dismiss = (): void => feed.getState().dismiss(card.id);
 
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, column, short && styles.tight]}>
       <Button
         icon={narrow ? undefined : BookOpen}
         label={t.common.open}
@@ -31,7 +31,7 @@ export function CardActions({ card, onOpen }: { card: Card; onOpen(): void }): R
         disc
         icon={Share2}
         label={t.common.share}
-        onPress={() => share.getState().open(card)}
+        onPress={() => share.getState().open(card, reason)}
       />
       <IconButton disc icon={EyeOff} label={t.feed.notInterested} onPress={dismiss} />
     </View>
@@ -43,7 +43,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginTop: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
   },
+  tight: { paddingVertical: space.sm },
   open: { flex: 1, paddingHorizontal: space.xs },
 });

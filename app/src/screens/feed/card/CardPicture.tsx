@@ -1,75 +1,64 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { framing, isPhotograph, type Size } from '@learning-feed/core/picture/framing';
-import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { PictureViewer } from '../../../parts/picture/PictureViewer';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Emblem } from '../../../parts/card/Emblem';
+import { CardImage } from '../../../parts/picture/CardImage';
 import { OVER_PICTURE, PLATE, radius, space } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
-import { useMessages } from '../../../ui/useMessages';
-import { WikiImage } from '../../../ui/WikiImage';
+import { useSize } from '../../../ui/useSize';
+import { CreditButton } from './CreditButton';
+
+/** Where the text leaves less height than this, the card does without its picture. */
+const LOWEST_PICTURE = 72;
+
+function Framed({ card, room }: { card: Card; room: Size }): ReactElement {
+  const { imageUrl: url, imageSize: size } = card;
+  const { frame, picture } = url && size ? framing(url, size, room) : { frame: room };
+  const emblem = <Emblem category={card.category} room={frame} />;
+
+  return (
+    <View style={[styles.frame, frame, url !== null && !isPhotograph(url) && styles.plate]}>
+      <CardImage card={card} fallback={emblem} style={[styles.picture, picture]} />
+      {url !== null && size && <CreditButton key={card.id} card={card} url={url} size={size} />}
+    </View>
+  );
+}
 
 interface Props {
   card: Card;
-  room: Size;
-  loaded: boolean;
-  onLoad(): void;
+  /** The text has taken all the height, and may need more. */
+  onNoRoom(): void;
 }
 
-/** The card's picture, sharp and framed, with the way to its credit. Unseen until it has loaded. */
-export function CardPicture({ card, room, loaded, onLoad }: Props): ReactElement | null {
-  const t = useMessages();
-  const [viewing, setViewing] = useState(false);
-  if (!card.imageUrl || !card.imageSize) return null;
+/** The card's picture, or else its category's emblem, in whatever height the text leaves. */
+export function CardPicture({ card, onNoRoom }: Props): ReactElement {
+  const [room, noteRoom] = useSize();
 
-  const { frame, picture } = framing(card.imageUrl, card.imageSize, room);
+  function onLayout(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    if (width > 0 && height < 1) onNoRoom();
+    noteRoom(event);
+  }
 
   return (
-    <View style={[styles.frame, frame, !loaded && styles.unseen]}>
-      <View aria-hidden style={[styles.window, !isPhotograph(card.imageUrl) && styles.plate]}>
-        <WikiImage url={card.imageUrl} onLoad={onLoad} style={[styles.picture, picture]} />
-      </View>
-      {loaded && (
-        <Touchable
-          aria-label={t.feed.pictureCredit}
-          onPress={() => setViewing(true)}
-          style={styles.credit}
-        >
-          <View style={styles.creditDisc}>
-            <Info size={18} color={OVER_PICTURE.text} />
-          </View>
-        </Touchable>
-      )}
-      {viewing && (
-        <PictureViewer
-          lang={card.lang}
-          url={card.imageUrl}
-          caption={card.title}
-          onClose={() => setViewing(false)}
-        />
-      )}
+    <View onLayout={onLayout} style={styles.room}>
+      {room && room.height >= LOWEST_PICTURE && <Framed card={card} room={room} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The faint edge sets a night sky apart from its own blur.
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: -space.xs },
+  // The faint edge sets a night sky apart from the backdrop.
   frame: {
     position: 'absolute',
+    overflow: 'hidden',
     borderRadius: radius.lg,
-    boxShadow: `0 0 0 1px ${OVER_PICTURE.line}`,
-    pointerEvents: 'box-none',
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: OVER_PICTURE.line,
   },
-  unseen: { opacity: 0 },
   // Under a photograph, which is opaque, a plate would only show as a pale rim.
   plate: { backgroundColor: PLATE },
-  window: {
-    flex: 1,
-    borderRadius: radius.lg,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
   picture: { position: 'absolute' },
-  credit: { position: 'absolute', right: 0, bottom: 0, padding: space.sm },
-  creditDisc: { padding: 5, borderRadius: radius.pill, backgroundColor: OVER_PICTURE.surface },
 });

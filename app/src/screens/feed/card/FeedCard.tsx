@@ -1,120 +1,80 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
+import { wordingOf } from '@learning-feed/core/feed/wording';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenArticle } from '../../../parts/article/useOpenArticle';
-import { AppText } from '../../../ui/AppText';
+import { backdrop } from '../../../parts/card/backdrop';
+import { isSpecial, SPECIAL_LOOKS } from '../../../parts/card/specialLook';
 import { categoryLook } from '../../../ui/categoryLook';
-import { CategoryTag } from '../../../ui/CategoryTag';
-import { Headline } from '../../../ui/Headline';
 import { Pinned } from '../../../ui/Pinned';
-import { useStores } from '../../../ui/storesContext';
-import { column, OVER_PICTURE, space } from '../../../ui/theme';
-import { useMessages } from '../../../ui/useMessages';
+import { column, space } from '../../../ui/theme';
 import { useRoom } from '../../../ui/useRoom';
 import { useSingleTap } from '../../../ui/useSingleTap';
-import { useSize } from '../../../ui/useSize';
-import { Backdrop } from './Backdrop';
+import { ArticleFace } from './ArticleFace';
 import { CardActions } from './CardActions';
 import { CardPicture } from './CardPicture';
-import { reasonText } from './reasonText';
+import { DidYouKnowFace } from './DidYouKnowFace';
+import type { FaceProps } from './face';
+import { FeaturedFace } from './FeaturedFace';
+import { OnThisDayFace } from './OnThisDayFace';
 import { SwipeHint } from './SwipeHint';
+import { typeSizes } from './typeSizes';
 
-const LARGEST_EMBLEM = 220;
-/** Where large text leaves less height than this, the card does without its picture. */
-const LOWEST_PICTURE = 72;
+const SQUEEZE = { step: 0.94, least: 0.4 };
 
+function Face({ reason, ...props }: FaceProps): ReactElement {
+  switch (reason.kind) {
+    case 'didYouKnow':
+      return <DidYouKnowFace reason={reason} {...props} />;
+    case 'onThisDay':
+      return <OnThisDayFace reason={reason} {...props} />;
+    case 'featured':
+      return <FeaturedFace reason={reason} {...props} />;
+    default:
+      return <ArticleFace reason={reason} {...props} />;
+  }
+}
+
+/** Text is never cut. The picture gives way to it, and after that it is set smaller until it fits. */
 export function FeedCard({ card, reason }: FeedItem): ReactElement {
-  const t = useMessages();
-  const { feed } = useStores();
   const openArticle = useOpenArticle();
-  const [stage, onLayout] = useSize();
-  // Cards are recycled, so what has loaded is remembered by its address.
-  const [loadedUrl, setLoadedUrl] = useState<string | null>();
-
   const { short } = useRoom();
-  const room = stage && stage.height >= LOWEST_PICTURE ? stage : null;
-  const loaded = loadedUrl === card.imageUrl;
-  const { Icon } = categoryLook(card.category);
+  const { fontScale } = useWindowDimensions();
+
+  // Cards are recycled, so a squeeze is remembered with what it was for.
+  const [fit, setFit] = useState({ card, fontScale, squeeze: 1 });
+  const squeeze = fit.card === card && fit.fontScale === fontScale ? fit.squeeze : 1;
+
+  function squeezeText(): void {
+    if (squeeze > SQUEEZE.least) setFit({ card, fontScale, squeeze: squeeze * SQUEEZE.step });
+  }
+
   const open = (): void => openArticle(card);
-  // The picture and the text open it too. The keyboard and screen readers have the Open button.
-  const opensOnTap = { onPress: useSingleTap(open), accessible: false, tabIndex: -1 } as const;
+  const wording = wordingOf(card, reason);
+  const sizes = typeSizes({ title: card.title, ...wording }, { short, fontScale, squeeze });
+  const { deep } = isSpecial(reason) ? SPECIAL_LOOKS[reason.kind] : categoryLook(card.category);
+  // A new view reports its height even when that is nothing again.
+  const picture = <CardPicture key={squeeze} card={card} onNoRoom={squeezeText} />;
 
   return (
     <Pinned>
-      <Backdrop card={card} withPicture={loaded} />
-
-      <View style={[styles.stage, column]}>
-        <View onLayout={onLayout} style={styles.room}>
-          {room && !loaded && (
-            <Icon
-              size={Math.min(LARGEST_EMBLEM, room.height * 0.6)}
-              strokeWidth={0.9}
-              color={OVER_PICTURE.text}
-              style={styles.emblem}
-            />
-          )}
-          <Pressable {...opensOnTap} style={StyleSheet.absoluteFill} />
-          {room && (
-            <CardPicture
-              key={card.id}
-              card={card}
-              room={room}
-              loaded={loaded}
-              onLoad={() => setLoadedUrl(card.imageUrl)}
-            />
-          )}
-        </View>
-      </View>
-
-      <View style={styles.shade}>
-        <View style={styles.fade} />
-        <View style={[styles.text, column]}>
-          <View style={styles.labels}>
-            {card.category && <CategoryTag category={card.category} />}
-            <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.reason}>
-              {reasonText(reason, t)}
-            </AppText>
-          </View>
-          <Pressable {...opensOnTap} style={styles.words}>
-            <Headline
-              title={card.title}
-              place={short ? 'shortCard' : 'card'}
-              numberOfLines={5}
-              accessibilityActions={[
-                { name: 'next', label: t.feed.next },
-                { name: 'previous', label: t.feed.previous },
-              ]}
-              onAccessibilityAction={({ nativeEvent }) =>
-                feed.getState().turnBy(nativeEvent.actionName === 'next' ? 1 : -1)
-              }
-            />
-            <AppText variant={short ? 'small' : 'body'} numberOfLines={short ? 5 : 6}>
-              {reason.kind === 'onThisDay' ? reason.text : card.hook}
-            </AppText>
-          </Pressable>
-          <CardActions card={card} onOpen={open} />
-          <SwipeHint cardId={card.id} />
-        </View>
-      </View>
+      <View style={[StyleSheet.absoluteFill, backdrop(deep)]} />
+      {/* The keyboard and screen readers have the Open button. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={useSingleTap(open)}
+        style={[styles.face, column, short && styles.tight]}
+      >
+        <Face card={card} reason={reason} sizes={sizes} picture={picture} {...wording} />
+      </Pressable>
+      <CardActions card={card} reason={reason} onOpen={open} />
+      <SwipeHint cardId={card.id} />
     </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, zIndex: 1, paddingHorizontal: space.lg },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  emblem: { position: 'absolute', opacity: 0.22 },
-  // Dark enough for white text even when the picture behind it is pure white.
-  shade: { backgroundImage: 'linear-gradient(rgba(8, 9, 12, 0.5), rgba(8, 9, 12, 0.9))' },
-  fade: {
-    position: 'absolute',
-    bottom: '100%',
-    width: '100%',
-    height: 160,
-    backgroundImage: 'linear-gradient(rgba(8, 9, 12, 0), rgba(8, 9, 12, 0.5))',
-  },
-  text: { gap: space.sm, padding: space.xl, paddingTop: space.lg },
-  words: { gap: space.sm },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  reason: { flex: 1, fontSize: 13 },
+  face: { flex: 1, gap: space.sm, paddingHorizontal: space.xl },
+  tight: { gap: space.xs },
 });

@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    marginBottom: -space.md,
+    marginBottom: space.sm,
   },
 });

@@ -1,20 +1,17 @@
 import type { Reason } from '@learning-feed/core/feed/reason';
 import type { Messages } from '../../../i18n/en';
 
+/** Null for a reason that would tell the reader nothing. */
 export function reasonText(reason: Reason, t: Messages): string | null {
   const { reasons } = t.feed;
 
   switch (reason.kind) {
     case 'related':
       return reasons.read(reason.title);
-    case 'onThisDay':
-      return reasons.onThisDay(reason.year);
     case 'topic':
       return reasons.liked(t.common.topics[reason.topic]);
     case 'word':
       return reasons.word(reason.word);
-    case 'featured':
-      return reasons.featured;
     default:
       return null;
   }

@@ -28,6 +28,7 @@ function ResultRow({ card, verdict }: { card: Card; verdict: Verdict }): ReactEl
       title={card.title}
       detail={null}
       imageUrl={card.imageUrl}
+      imageSize={card.imageSize}
       category={card.category}
       onPress={() => openArticle(card)}
     >

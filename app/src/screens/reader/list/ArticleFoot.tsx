@@ -43,6 +43,7 @@ function Related({ card }: { card: Card }): ReactElement | null {
           title={related.title}
           detail={related.description ?? related.hook}
           imageUrl={related.imageUrl}
+          imageSize={related.imageSize}
           category={card.category}
           onPress={() => openArticle(related)}
         />

@@ -3,6 +3,7 @@ import { framing } from '@learning-feed/core/picture/framing';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ImageProps } from 'react-native';
+import { CardImage } from '../../../parts/picture/CardImage';
 import { PictureViewer } from '../../../parts/picture/PictureViewer';
 import { categoryLook } from '../../../ui/categoryLook';
 import { Pinned } from '../../../ui/Pinned';
@@ -18,7 +19,7 @@ import { LeadCredit } from './LeadCredit';
 const ASPECTS = { landscape: 1.6, other: 1.25 };
 const TALLEST = 400;
 
-type ShownProps = Pick<ImageProps, 'style' | 'blurRadius' | 'onLoad'> & { card: Card };
+type ShownProps = Pick<ImageProps, 'style' | 'onLoad'> & { card: Card };
 
 function StoredImage({ card, ...props }: ShownProps): ReactElement | null {
   const { articles } = useStores();
@@ -31,11 +32,11 @@ function StoredImage({ card, ...props }: ShownProps): ReactElement | null {
   return uri ? <Image accessibilityIgnoresInvertColors {...props} source={{ uri }} /> : null;
 }
 
-/** Wikipedia's picture, or else the one that was downloaded when the article was saved. */
+/** The feed's copy, or Wikipedia's, or else the one that was downloaded when the article was saved. */
 function LeadImage({ card, ...props }: ShownProps): ReactElement {
-  return (
-    <WikiImage url={card.imageUrl} fallback={<StoredImage card={card} {...props} />} {...props} />
-  );
+  const saved = <StoredImage card={card} {...props} />;
+  const fetched = <WikiImage url={card.imageUrl} fallback={saved} {...props} />;
+  return <CardImage card={card} fallback={fetched} {...props} />;
 }
 
 export function LeadPicture({ card, url }: { card: Card; url: string }): ReactElement {
@@ -43,7 +44,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
   const [loaded, setLoaded] = useState(false);
   const [viewing, setViewing] = useState(false);
 
-  const { Icon, gradient } = categoryLook(card.category);
+  const { Icon, gradient, deep } = categoryLook(card.category);
   const size = card.imageSize;
   const isLandscape = !size || size.width / size.height > ASPECTS.other;
   const width = usePage().width + 2 * space.xl;
@@ -59,17 +60,14 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
         <View
           role="img"
           aria-label={t.picture.view(card.title)}
-          style={[styles.stage, loaded ? styles.behindPicture : gradient, { height: room.height }]}
+          style={[
+            styles.stage,
+            loaded ? { backgroundColor: deep } : gradient,
+            { height: room.height },
+          ]}
         >
           {!loaded && (
             <Icon size={96} strokeWidth={1} color={OVER_PICTURE.text} style={styles.emblem} />
-          )}
-          {loaded && (
-            <LeadImage
-              card={card}
-              blurRadius={24}
-              style={[StyleSheet.absoluteFill, styles.blurred]}
-            />
           )}
           <View style={[styles.frame, frame, loaded && styles.plate]}>
             <LeadImage
@@ -102,9 +100,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
 
 const styles = StyleSheet.create({
   stage: { width: '100%', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  behindPicture: { backgroundColor: OVER_PICTURE.background },
   emblem: { position: 'absolute', opacity: 0.25 },
-  blurred: { opacity: 0.6, transform: [{ scale: 1.3 }] },
   frame: { position: 'absolute', overflow: 'hidden' },
   plate: { backgroundColor: PLATE },
   picture: { position: 'absolute' },

@@ -30,7 +30,9 @@ function Glimpse({ card, linked }: { card: Card; linked: string }): ReactElement
           {card.lead}
         </AppText>
       </View>
-      {card.imageUrl !== null && <Thumbnail url={card.imageUrl} category={card.category} />}
+      {card.imageUrl !== null && (
+        <Thumbnail url={card.imageUrl} size={card.imageSize} category={card.category} />
+      )}
     </View>
   );
 }

@@ -2,27 +2,25 @@ import type { Category } from '@learning-feed/core/model/category';
 import type { Size } from '@learning-feed/core/picture/framing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { categoryLook } from '../../../ui/categoryLook';
-import { OVER_PICTURE, radius } from '../../../ui/theme';
-import { PX } from './pixels';
+import { categoryLook } from '../../ui/categoryLook';
+import { OVER_PICTURE, radius } from '../../ui/theme';
 
 /** Diameters, in heights of the icon. */
-const RINGS = [1.75, 2.6, 3.45, 4.3];
-const LARGEST_ICON = 280;
+const RINGS = [1.9, 3];
+const ICON_SHARE = 0.38;
 
-/** Stands in for a picture: the category's icon, amid ripples. */
-export function Emblem({
-  category,
-  room,
-}: {
+interface Props {
   category: Category | null;
   room: Size;
-}): ReactElement {
+}
+
+/** Stands in for a picture: the category's icon on its gradient, amid ripples. */
+export function Emblem({ category, room }: Props): ReactElement {
   const { Icon, gradient } = categoryLook(category);
-  const size = Math.min(LARGEST_ICON, room.height * 0.45) * PX;
+  const size = Math.min(room.width, room.height) * ICON_SHARE;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.emblem, gradient]}>
+    <View style={[styles.emblem, room, gradient]}>
       {RINGS.map((ring) => (
         <View key={ring} style={[styles.ring, { width: ring * size, height: ring * size }]} />
       ))}
@@ -32,10 +30,15 @@ export function Emblem({
 }
 
 const styles = StyleSheet.create({
-  emblem: { alignItems: 'center', justifyContent: 'center' },
+  emblem: {
+    position: 'absolute',
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: {
     position: 'absolute',
     borderRadius: radius.pill,
-    backgroundColor: 'rgba(255, 255, 255, 0.04)',
+    backgroundColor: 'rgba(255, 255, 255, 0.05)',
   },
 });

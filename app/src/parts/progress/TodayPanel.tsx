@@ -10,9 +10,9 @@ import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { useRoom } from '../../ui/useRoom';
 
-export function TodayPanel({ streak }: { streak: number }): ReactElement {
+export function TodayPanel(): ReactElement {
   const t = useMessages();
-  const day = useStore(useStores().progress, (state) => state.day);
+  const { day, streak } = useStore(useStores().progress);
   const { narrow } = useRoom();
   const read = day.articlesRead;
   const nudge = streak > 0 ? t.progress.extendStreak(streak + 1) : t.progress.startStreak;
