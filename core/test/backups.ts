@@ -21,6 +21,7 @@ export function makeBackup(overrides: Partial<Backup> = {}): Backup {
       startingProfile(interests),
       makeCard(9, { title: 'Iğdır "çayı" 🫖' }),
       'dismiss',
+      [],
     ),
     saved: [makeSaved(1), makeSaved(2), makeTombstone('saved', 3)],
     recent: [makeRecent(4)],

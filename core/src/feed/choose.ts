@@ -1,6 +1,6 @@
 import type { Random } from '../model/random';
 import type { Topic } from '../model/topic';
-import { opinionOf, type Taste } from '../taste/taste';
+import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { traitsOf } from '../taste/traits';
 import type { Pooled } from './pooled';
 
@@ -74,13 +74,12 @@ export function chooseCard(
   function scoreOf(pooled: Pooled): number {
     const thread = threadOf(pooled);
     const pull = thread ? THREAD : 0;
-    let appeal = 0;
+    const appeal = appealOf(taste, pooled.card);
     let echo = thread ? (echoes.get(thread) ?? 0) : 0;
     let doubt = 0;
 
     for (const trait of traitsOf(pooled.card)) {
       const opinion = opinionOf(taste, trait);
-      appeal += opinion.liking;
       doubt = Math.max(doubt, opinion.doubt);
       echo += echoes.get(trait.key) ?? 0;
     }

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { cardSchema, type Card } from '../model/card';
-import { leaningOf, subjectSchema, type Subject } from '../taste/leanings';
+import { leaningsOn, subjectSchema, type Subject } from '../taste/leanings';
 import { appealOf, NO_TASTE, type Taste } from '../taste/taste';
-import { traitsOf } from '../taste/traits';
 import type { Drawn } from './batch';
 import { originSchema } from './pooled';
 
@@ -21,8 +20,7 @@ export type Reason = v.InferOutput<typeof reasonSchema>;
 export type FeedItem = v.InferOutput<typeof feedItemSchema>;
 
 function bestLiked(card: Card, taste: Taste): Subject | null {
-  const [best] = traitsOf(card)
-    .flatMap(({ key }) => leaningOf(taste, key) ?? [])
+  const [best] = leaningsOn(taste, card)
     .sort((a, b) => b.liking - a.liking);
 
   if (!best || best.liking < 0 || appealOf(taste, card) <= 0) return null;

@@ -3,9 +3,11 @@ import { CARD_LIMITS, type Card } from '../model/card';
 import type { Category } from '../model/category';
 import { instantSchema } from '../sync/stamp';
 import { learn, NO_TASTE, tasteSchema, type Reaction } from './taste';
-import { moveWeight, startingWeights, weightsSchema } from './weights';
+import { giveWay, moveWeight, startingWeights, weightsSchema, type Weights } from './weights';
 
 const MAX_MUTED = 500;
+/** For a reader's first cards, the steps are all that moves the weights. */
+const FIRST_LOOKS = 50;
 
 const WEIGHT_STEPS: Partial<Record<Reaction, number>> = {
   open: 0.05,
@@ -38,13 +40,20 @@ export function joinMuted(older: readonly string[], newer: readonly string[]): s
   return [...new Set([...older, ...newer].reverse())].slice(0, MAX_MUTED).reverse();
 }
 
-export function afterReaction(profile: Profile, card: Card, reaction: Reaction): Profile {
-  const { weights, mutedTitles, taste } = profile;
+function weightsAfter({ weights, taste }: Profile, { category }: Card, reaction: Reaction, interests: readonly Category[]): Weights {
   const step = WEIGHT_STEPS[reaction];
+  if (!step || !category) return weights;
+
+  const moved = moveWeight(weights, category, step);
+  return step > 0 && taste.looks >= FIRST_LOOKS ? giveWay(moved, step, [category, ...interests]) : moved;
+}
+
+export function afterReaction(profile: Profile, card: Card, reaction: Reaction, interests: readonly Category[]): Profile {
+  const { mutedTitles, taste } = profile;
 
   return {
     ...profile,
-    weights: step && card.category ? moveWeight(weights, card.category, step) : weights,
+    weights: weightsAfter(profile, card, reaction, interests),
     mutedTitles: reaction === 'dismiss' ? joinMuted(mutedTitles, [card.title]) : mutedTitles,
     taste: learn(taste, card, reaction),
   };

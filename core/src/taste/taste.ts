@@ -2,11 +2,13 @@ import * as v from 'valibot';
 import type { Card } from '../model/card';
 import { between, clamp } from '../model/numbers';
 import { TOPICS } from '../model/topic';
+import { rounded, takenBack, type Shift } from './amounts';
+import { scaledTallies, studyAppealOf, talliesAfterDismissal, talliesAfterRead, talliesSchema } from './studies';
 import { MAX_WORD_LENGTH, plainerWord, traitsOf, type Trait } from './traits';
 
 /*
- * A card's appeal is the sum of its traits' likings. When the reader reacts, the gap between the
- * reaction and that forecast is shared among the traits in proportion to the doubt about each (a
+ * A card's forecast is the sum of its traits' likings. When the reader reacts, the gap between the
+ * reaction and the forecast is shared among the traits in proportion to the doubt about each (a
  * Kalman filter without covariances). So a dull asteroid counts against "asteroid", not against a
  * topic that has pleased twenty times.
  */
@@ -15,7 +17,9 @@ const LOOKS = { skip: -0.5, glance: 0, dwell: 0.7 };
 const REACTIONS = { ...LOOKS, open: 1.4, save: 2, share: 2, dismiss: -4 };
 
 export type Look = keyof typeof LOOKS;
-export type Reaction = keyof typeof REACTIONS;
+type Rated = keyof typeof REACTIONS;
+/** A `read` is an opened article that went on to count. Its opening has taught the likings already. */
+export type Reaction = Rated | 'read';
 
 /** Variances: of a liking that was never tested, of the best known one, and of one reaction. */
 const FIRST_DOUBT = { topic: 0.25, word: 0.12 };
@@ -28,7 +32,7 @@ const TOPIC_BLAME = 0.2;
 // These count reactions.
 const USUAL_MEMORY = 100;
 const FADE_EVERY = 10;
-const HALF_LIFE = { liking: 1500, certainty: 100 };
+const HALF_LIFE = { liking: 1500, certainty: 100, reads: 300 };
 
 const MAX_LIKING = 4;
 
@@ -55,22 +59,27 @@ export const tasteSchema = v.object({
     v.record(v.pipe(v.string(), v.maxLength(MAX_WORD_LENGTH)), opinionSchema),
     v.maxEntries(MAX_TRAITS),
   ),
+  tallies: v.optional(talliesSchema, []),
 });
 
 export type Opinion = v.InferOutput<typeof opinionSchema>;
 export type Taste = v.InferOutput<typeof tasteSchema>;
 
-export const NO_TASTE: Taste = { sinceFade: 0, looks: 0, usual: 0, opinions: {} };
+export const NO_TASTE: Taste = { sinceFade: 0, looks: 0, usual: 0, opinions: {}, tallies: [] };
 
-const rounded = (value: number): number => Math.round(value * 1e4) / 1e4 || 0;
+const leftAfterFade = (halfLife: number): number => 0.5 ** (FADE_EVERY / halfLife);
 const firstDoubt = (word: string | null): number => FIRST_DOUBT[word === null ? 'topic' : 'word'];
 
 export function opinionOf(taste: Taste, { key, word }: Trait): Opinion {
   return taste.opinions[key] ?? { word, topic: null, liking: 0, doubt: firstDoubt(word) };
 }
 
-export function appealOf(taste: Taste, card: Card): number {
+function forecastOf(taste: Taste, card: Card): number {
   return traitsOf(card).reduce((sum, { key }) => sum + (taste.opinions[key]?.liking ?? 0), 0);
+}
+
+export function appealOf(taste: Taste, card: Card): number {
+  return forecastOf(taste, card) + studyAppealOf(taste.tallies, card);
 }
 
 /** Likings wane and doubts return; of the words, only the strongest are kept. */
@@ -79,7 +88,7 @@ function faded(opinions: Taste['opinions']): Taste['opinions'] {
     word === null ? MAX_LIKING : Math.abs(liking);
 
   const wane = (value: number, rest: number, halfLife: number): number =>
-    rounded(rest + (value - rest) * 0.5 ** (FADE_EVERY / halfLife));
+    rounded(rest + (value - rest) * leftAfterFade(halfLife));
 
   const fade = (opinion: Opinion): Opinion => ({
     ...opinion,
@@ -100,9 +109,9 @@ function withLook(taste: Taste, look: number): Taste {
   return { ...taste, looks, usual: rounded(taste.usual + (look - taste.usual) / looks) };
 }
 
-function revisedOpinions(taste: Taste, card: Card, reaction: Reaction): Taste['opinions'] {
+function revisedOpinions(taste: Taste, card: Card, reaction: Rated): Taste['opinions'] {
   const unusual = REACTIONS[reaction] - taste.usual;
-  const miss = unusual - appealOf(taste, card);
+  const miss = unusual - forecastOf(taste, card);
   // A card that fared no better than usual must not teach a liking, however low the forecast was.
   const gap = unusual > 0 ? miss : Math.min(0, miss);
 
@@ -130,16 +139,34 @@ function revisedOpinions(taste: Taste, card: Card, reaction: Reaction): Taste['o
 }
 
 export function learn(before: Taste, card: Card, reaction: Reaction): Taste {
+  if (reaction === 'read') return { ...before, tallies: talliesAfterRead(before.tallies, card) };
+
   const taste = reaction in LOOKS ? withLook(before, REACTIONS[reaction]) : before;
   const opinions = revisedOpinions(taste, card, reaction);
+  const tallies = reaction === 'dismiss' ? talliesAfterDismissal(taste.tallies, card) : taste.tallies;
   const sinceFade = taste.sinceFade + 1;
 
-  return sinceFade < FADE_EVERY && Object.keys(opinions).length <= MAX_TRAITS
-    ? { ...taste, sinceFade, opinions }
-    : { ...taste, sinceFade: 0, opinions: faded(opinions) };
+  if (sinceFade < FADE_EVERY && Object.keys(opinions).length <= MAX_TRAITS) {
+    return { ...taste, sinceFade, opinions, tallies };
+  }
+  return {
+    ...taste,
+    sinceFade: 0,
+    opinions: faded(opinions),
+    tallies: scaledTallies(tallies, () => leftAfterFade(HALF_LIFE.reads)),
+  };
+}
+
+export function takeBackLiking(taste: Taste, shift: Shift & { key: string; doubt: number }): Taste {
+  const held = taste.opinions[shift.key];
+  if (!held) return taste;
+
+  const liking = clamp(takenBack(held.liking, shift, 0), -MAX_LIKING, MAX_LIKING);
+  const doubt = rounded(clamp(held.doubt + shift.doubt, LEAST_DOUBT, firstDoubt(held.word)));
+  return { ...taste, opinions: { ...taste.opinions, [shift.key]: { ...held, liking, doubt } } };
 }
 
 export function forget(taste: Taste, key: string): Taste {
   const { [key]: forgotten, ...opinions } = taste.opinions;
-  return { ...taste, opinions };
+  return { ...taste, opinions, tallies: taste.tallies.filter((tally) => tally.key !== key) };
 }

@@ -19,6 +19,11 @@ const MAX_WORDS = 4;
 export const MAX_WORD_LENGTH = 24;
 const MIN_WORD_LENGTH = 3;
 
+const MAX_NAMES = 12;
+const OPENING_LENGTH = 400;
+/** A word with a capital that does not start a sentence. */
+const NAME = /(?<![.!?]) (\p{Lu}\p{L}+)/gu;
+
 const keyOf = (word: string, lang: Language): string =>
   `${lang}:${RULES[lang].taste.stemOf(foldCase(word))}`;
 
@@ -30,21 +35,31 @@ const COMMON_KEYS = new Set(
 
 export const topicTrait = (topic: Topic): Trait => ({ key: topic, word: null });
 
-function findTraits(card: Card): readonly Trait[] {
-  const { taste } = RULES[card.lang];
-  const firstSentence = (): string => sentencesOf(card.lead, card.lang)[0] ?? '';
+function wordTraits(candidates: readonly string[], lang: Language, most: number): Trait[] {
   const words = new Map<string, Trait>();
 
-  for (const word of taste.tellingWords(card.description, card.hook, firstSentence)) {
+  for (const word of candidates) {
     if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || /\d/.test(word)) continue;
-    if (taste.asides.test(word)) continue;
+    if (RULES[lang].taste.asides.test(word)) continue;
 
-    const key = keyOf(word, card.lang);
+    const key = keyOf(word, lang);
     if (!COMMON_KEYS.has(key)) words.set(key, words.get(key) ?? { key, word });
-    if (words.size === MAX_WORDS) break;
+    if (words.size === most) break;
   }
+  return [...words.values()];
+}
 
-  return [...(card.topic ? [topicTrait(card.topic)] : []), ...words.values()];
+function findTraits({ lang, topic, description, hook, lead }: Card): readonly Trait[] {
+  const firstSentence = (): string => sentencesOf(lead, lang)[0] ?? '';
+  const words = RULES[lang].taste.tellingWords(description, hook, firstSentence);
+  return [...(topic ? [topicTrait(topic)] : []), ...wordTraits(words, lang, MAX_WORDS)];
+}
+
+/** The names in a card's opening, such as "Ottoman" or "NASA", which tell what it is part of. */
+export function namesOf({ lang, lead }: Card): Trait[] {
+  const month = new RegExp(`^(${RULES[lang].prose.month})$`, 'u');
+  const names = [...lead.slice(0, OPENING_LENGTH).matchAll(NAME)].map(([, name = '']) => name);
+  return wordTraits(names.filter((name) => !month.test(name)), lang, MAX_NAMES);
 }
 
 // Every draw weighs every pooled card, and finding the words is most of that work.

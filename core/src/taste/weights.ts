@@ -1,11 +1,14 @@
 import * as v from 'valibot';
 import { byCategory, type Category } from '../model/category';
 import { between, clamp } from '../model/numbers';
+import { rounded, takenBack, type Shift } from './amounts';
 
 const LEAST = 0.05;
 const MOST = 1;
 const CHOSEN = 0.6;
 const NOT_CHOSEN = 0.15;
+/** At this rate an unchosen category holds its start by pleasing as much as the others do. */
+const GIVE_WAY = 0.6;
 
 export const weightsSchema = v.object(byCategory(() => between(LEAST, MOST)));
 
@@ -16,8 +19,24 @@ export function startingWeights(interests: readonly Category[]): Weights {
 }
 
 export function moveWeight(weights: Weights, category: Category, step: number): Weights {
-  const moved = Math.round((weights[category] + step) * 100) / 100;
-  return { ...weights, [category]: clamp(moved, LEAST, MOST) };
+  return { ...weights, [category]: clamp(rounded(weights[category] + step), LEAST, MOST) };
+}
+
+export function takeBackStep(weights: Weights, step: Shift & { category: Category }): Weights {
+  const weight = takenBack(weights[step.category], step, NOT_CHOSEN);
+  return { ...weights, [step.category]: clamp(weight, LEAST, MOST) };
+}
+
+/**
+ * Steps mostly go up, so alone they would carry every weight to 1. With each rise, the categories
+ * that are not spared lose a little of what they have gained; only one that pleases more stays up.
+ */
+export function giveWay(weights: Weights, step: number, spared: readonly Category[]): Weights {
+  return byCategory((category) => {
+    const weight = weights[category];
+    if (weight <= NOT_CHOSEN || spared.includes(category)) return weight;
+    return Math.max(NOT_CHOSEN, rounded(weight * (1 - GIVE_WAY * step)));
+  });
 }
 
 /** A new interest rises to the starting weight and a dropped one falls; the rest stay as learned. */

@@ -41,11 +41,14 @@ export function createLibraryStore(needs: Needs): LibraryStore {
 
   function remove(row: ShelfRow): boolean {
     if (!replica.edit({ kind: row.kind, id: row.id, deleted: true })) return false;
+    if (row.kind === 'saved') profile.getState().unsave(row.card);
 
     notices.getState().show({
       text: (t) => t.library[row.kind].removed,
       subject: row.card.title,
-      undo: () => replica.edit(row),
+      undo() {
+        if (replica.edit(row) && row.kind === 'saved') profile.getState().signal(row.card, 'save');
+      },
     });
     return true;
   }

@@ -4,12 +4,12 @@ import type { Language } from '@learning-feed/core/model/language';
 import * as v from 'valibot';
 import type { Storage } from '../../storage/storage';
 
-export const SIGNALS = ['open', 'save', 'share'] as const;
+export const SIGNALS = ['open', 'read', 'save', 'share'] as const;
 
 export type Signal = (typeof SIGNALS)[number];
 
-/** `seen` in the feed, or `read` in the reader. */
-type Mark = 'seen' | 'read' | Signal;
+/** A card is `seen` once it has been on screen in the feed. */
+type Mark = 'seen' | Signal;
 
 export interface Marks {
   has(mark: Mark, card: Card): boolean;

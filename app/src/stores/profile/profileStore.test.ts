@@ -1,4 +1,5 @@
 import { profileSchema, startingProfile } from '@learning-feed/core/taste/profile';
+import { appealOf } from '@learning-feed/core/taste/taste';
 import * as v from 'valibot';
 import { makeCard } from '../../../../core/test/cards';
 import { openFeed } from '../../../test/feedReader';
@@ -18,6 +19,35 @@ test('opening, saving and sharing each move the weight once, across restarts too
 
   expect(second.learned().weights.science).toBe(0.81);
   expect(second.learned()).toEqual(first.learned());
+});
+
+describe('unsaving', () => {
+  test('takes back the save and no more, after a restart too, and a new save counts again', () => {
+    const first = openFeed();
+    first.profile.getState().signal(comet, 'open');
+    const opened = first.learned();
+    first.profile.getState().signal(comet, 'save');
+    first.stop();
+
+    const { profile, learned } = openFeed({ disk: first.disk });
+    [1, 2].forEach(() => profile.getState().unsave(comet));
+    expect(learned().weights).toEqual(opened.weights);
+    expect(learned().taste.opinions).toEqual(opened.taste.opinions);
+
+    profile.getState().signal(comet, 'save');
+    expect(learned().weights).toEqual(first.learned().weights);
+  });
+
+  test('many saves, some past the highest weight, leads back to the start', () => {
+    const { profile, learned } = openFeed();
+    const comets = [1, 2, 3, 4, 5, 6, 7, 8].map((id) => ({ ...comet, id: `en:${id}`, pageId: id }));
+
+    for (const card of comets) profile.getState().signal(card, 'save');
+    for (const card of comets) profile.getState().unsave(card);
+
+    expect(learned().weights.science).toBe(0.6);
+    expect(appealOf(learned().taste, comet)).toBeCloseTo(0);
+  });
 });
 
 test('the profile knows when it last changed', () => {

@@ -1,4 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
+import { boostOf, boostSchema, withoutBoost } from '@learning-feed/core/taste/boost';
 import {
   joinMuted,
   profileSchema,
@@ -6,7 +7,7 @@ import {
   startingProfile,
   type Profile,
 } from '@learning-feed/core/taste/profile';
-import { forget, type Look } from '@learning-feed/core/taste/taste';
+import { forget, type Look, type Reaction } from '@learning-feed/core/taste/taste';
 import { followInterests } from '@learning-feed/core/taste/weights';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
@@ -18,8 +19,10 @@ import { SIGNALS, type Marks, type Signal } from './marks';
 type Undo = () => void;
 
 interface ProfileState extends Profile {
-  /** Each signal counts once for a card, ever. */
+  /** Each signal counts once for a card, wherever the reader came upon it. */
   signal(card: Card, signal: Signal): void;
+  /** Takes back what saving the card added. Saving it again counts again. */
+  unsave(card: Card): void;
   /** Tells how long a feed card held the reader. */
   noteLook(card: Card, look: Look): void;
   dismiss(card: Card): Undo;
@@ -72,6 +75,7 @@ export function createProfileStore({
       schema: entries.updatedAt,
     }),
   };
+  const boosts = storage.table('saveBoosts', { owner: 'account', version: 1, schema: boostSchema });
 
   const fresh = (): Profile => startingProfile(settings.getState().interests);
   let profile: Profile = {
@@ -82,6 +86,11 @@ export function createProfileStore({
   };
   let history: { before: Profile; change: Change; at: number }[] = [];
   let unstoredLooks = 0;
+
+  function reacting(card: Card, reaction: Reaction): Change {
+    const { interests } = settings.getState();
+    return (held) => afterReaction(held, card, reaction, interests);
+  }
 
   function storeTaste(): void {
     records.taste.write(profile.taste);
@@ -107,6 +116,12 @@ export function createProfileStore({
     publish();
   }
 
+  /** The saves so far had no part in the profile that this brings, so they have nothing to take back. */
+  function replace(change: Change, at?: number): void {
+    boosts.ids().forEach(boosts.remove);
+    commit(change, at);
+  }
+
   /** Replays what came after a change without it, which is exact whatever was clamped meanwhile. */
   function undo(change: Change): void {
     const place = history.findIndex((step) => step.change === change);
@@ -128,14 +143,27 @@ export function createProfileStore({
     ...profile,
 
     signal(card, signal) {
-      if (marks.add(signal, card)) commit((held) => afterReaction(held, card, signal));
+      if (!marks.add(signal, card)) return;
+
+      const before = profile;
+      commit(reacting(card, signal));
+      if (signal === 'save') boosts.write(card.id, boostOf(card, before, profile));
+    },
+
+    unsave(card) {
+      const boost = boosts.read(card.id);
+      if (!boost) return;
+
+      boosts.remove(card.id);
+      marks.remove('save', card);
+      commit((held) => withoutBoost(held, boost));
     },
 
     noteLook(card, look) {
       // After a save, say, the time spent on a card adds nothing to what is known of the taste.
       const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
-      apply((held) => ({
-        ...afterReaction(held, card, look),
+      const react = reacting(card, look);
+      apply((held) => ({ ...react(held),
         ...(isJudged && { taste: held.taste }),
       }));
 
@@ -144,7 +172,7 @@ export function createProfileStore({
       publish();
     },
 
-    dismiss: (card) => undoable((held) => afterReaction(held, card, 'dismiss')),
+    dismiss: (card) => undoable(reacting(card, 'dismiss')),
 
     forget: (key) => undoable((held) => ({ ...held, taste: forget(held.taste, key) })),
 
@@ -154,7 +182,7 @@ export function createProfileStore({
         mutedTitles: held.mutedTitles.filter((muted) => muted !== title),
       })),
 
-    reset: () => commit(fresh),
+    reset: () => replace(fresh),
 
     exportProfile: () => profile,
 
@@ -163,7 +191,7 @@ export function createProfileStore({
         ...imported,
         mutedTitles: joinMuted(imported.mutedTitles, held.mutedTitles),
       });
-      commit(take, imported.updatedAt);
+      replace(take, imported.updatedAt);
     },
   }));
 

@@ -12,6 +12,7 @@ import type { Services, Unsubscribe } from '../../platform/services';
 import type { ArticleStore } from '../articles/articleStore';
 import type { Position } from '../articles/copies';
 import type { LibraryStore } from '../library/libraryStore';
+import type { ProfileStore } from '../profile/profileStore';
 import type { ProgressStore, Reward } from '../progress/progressStore';
 
 interface VisitState {
@@ -32,13 +33,14 @@ interface Needs {
   services: Services;
   device: DeviceStore;
   library: LibraryStore;
+  profile: ProfileStore;
   progress: ProgressStore;
   articles: ArticleStore;
 }
 
 /** One opening of an article: times it, counts it as a read, and remembers where it ended. */
 export function createVisitStore(
-  { services: { clock }, device, library, progress, articles }: Needs,
+  { services: { clock }, device, library, profile, progress, articles }: Needs,
   opened: Card,
 ): VisitStore {
   let classified: Card | null = null;
@@ -62,6 +64,7 @@ export function createVisitStore(
       if (watching) timer = setTimeout(() => update(), wait);
     } else if (classified || !watching) {
       store.setState({ counted: true, reward: progress.getState().countRead(card()) });
+      profile.getState().signal(card(), 'read');
     }
   }
 
