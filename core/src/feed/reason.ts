@@ -20,8 +20,7 @@ export type Reason = v.InferOutput<typeof reasonSchema>;
 export type FeedItem = v.InferOutput<typeof feedItemSchema>;
 
 function bestLiked(card: Card, taste: Taste): Subject | null {
-  const [best] = leaningsOn(taste, card)
-    .sort((a, b) => b.liking - a.liking);
+  const [best] = leaningsOn(taste, card).sort((a, b) => b.liking - a.liking);
 
   if (!best || best.liking < 0 || appealOf(taste, card) <= 0) return null;
 

@@ -11,7 +11,9 @@ export const boostSchema = v.object({
     v.object({ category: v.picklist(CATEGORIES), from: v.number(), to: v.number() }),
   ),
   /** Each liking before and after, and how much doubt went. */
-  traits: v.array(v.object({ key: v.string(), from: v.number(), to: v.number(), doubt: v.number() })),
+  traits: v.array(
+    v.object({ key: v.string(), from: v.number(), to: v.number(), doubt: v.number() }),
+  ),
 });
 
 /** What one reaction to a card added to the profile, so that it can be taken back at any time. */
@@ -19,7 +21,11 @@ export type Boost = v.InferOutput<typeof boostSchema>;
 
 export function boostOf(card: Card, before: Profile, after: Profile): Boost {
   return {
-    weights: CATEGORIES.map((category) => ({ category, from: before.weights[category], to: after.weights[category] })).filter(({ from, to }) => from !== to),
+    weights: CATEGORIES.map((category) => ({
+      category,
+      from: before.weights[category],
+      to: after.weights[category],
+    })).filter(({ from, to }) => from !== to),
     traits: traitsOf(card).map((trait) => {
       const was = opinionOf(before.taste, trait);
       const is = opinionOf(after.taste, trait);

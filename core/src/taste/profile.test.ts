@@ -94,9 +94,7 @@ describe('weights', () => {
   });
 
   test('are left alone by a card without a category', () => {
-    expect(after([[makeCard(1, { category: null }), 'save']]).weights).toEqual(
-      START.weights,
-    );
+    expect(after([[makeCard(1, { category: null }), 'save']]).weights).toEqual(START.weights);
   });
 });
 

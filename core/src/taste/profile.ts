@@ -40,15 +40,27 @@ export function joinMuted(older: readonly string[], newer: readonly string[]): s
   return [...new Set([...older, ...newer].reverse())].slice(0, MAX_MUTED).reverse();
 }
 
-function weightsAfter({ weights, taste }: Profile, { category }: Card, reaction: Reaction, interests: readonly Category[]): Weights {
+function weightsAfter(
+  { weights, taste }: Profile,
+  { category }: Card,
+  reaction: Reaction,
+  interests: readonly Category[],
+): Weights {
   const step = WEIGHT_STEPS[reaction];
   if (!step || !category) return weights;
 
   const moved = moveWeight(weights, category, step);
-  return step > 0 && taste.looks >= FIRST_LOOKS ? giveWay(moved, step, [category, ...interests]) : moved;
+  return step > 0 && taste.looks >= FIRST_LOOKS
+    ? giveWay(moved, step, [category, ...interests])
+    : moved;
 }
 
-export function afterReaction(profile: Profile, card: Card, reaction: Reaction, interests: readonly Category[]): Profile {
+export function afterReaction(
+  profile: Profile,
+  card: Card,
+  reaction: Reaction,
+  interests: readonly Category[],
+): Profile {
   const { mutedTitles, taste } = profile;
 
   return {

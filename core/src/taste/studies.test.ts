@@ -14,7 +14,13 @@ describe.each([
 ])('in %s', (lang, name, lookalike) => {
   let pages = 0;
   const on = (subject) =>
-    makeCard(++pages, { lang, topic: null, description: null, hook: '', lead: LEADS[lang](subject) });
+    makeCard(++pages, {
+      lang,
+      topic: null,
+      description: null,
+      hook: '',
+      lead: LEADS[lang](subject),
+    });
   const after = (count, subject, reaction, taste = NO_TASTE) =>
     Array.from({ length: count }, () => on(subject)).reduce(
       (held, card) => learn(held, card, reaction),

@@ -60,7 +60,9 @@ export function talliesAfterRead(tallies: Tallies, card: Card): Tallies {
 }
 
 export function talliesAfterDismissal(tallies: Tallies, card: Card): Tallies {
-  return scaledTallies(tallies, ({ key }) => (subjectsOf(card).has(key) ? LEFT_AFTER_DISMISSAL : 1));
+  return scaledTallies(tallies, ({ key }) =>
+    subjectsOf(card).has(key) ? LEFT_AFTER_DISMISSAL : 1,
+  );
 }
 
 export const studiesOf = memoized((tallies: Tallies) =>

@@ -3,7 +3,13 @@ import type { Card } from '../model/card';
 import { between, clamp } from '../model/numbers';
 import { TOPICS } from '../model/topic';
 import { rounded, takenBack, type Shift } from './amounts';
-import { scaledTallies, studyAppealOf, talliesAfterDismissal, talliesAfterRead, talliesSchema } from './studies';
+import {
+  scaledTallies,
+  studyAppealOf,
+  talliesAfterDismissal,
+  talliesAfterRead,
+  talliesSchema,
+} from './studies';
 import { MAX_WORD_LENGTH, plainerWord, traitsOf, type Trait } from './traits';
 
 /*
@@ -143,7 +149,8 @@ export function learn(before: Taste, card: Card, reaction: Reaction): Taste {
 
   const taste = reaction in LOOKS ? withLook(before, REACTIONS[reaction]) : before;
   const opinions = revisedOpinions(taste, card, reaction);
-  const tallies = reaction === 'dismiss' ? talliesAfterDismissal(taste.tallies, card) : taste.tallies;
+  const tallies =
+    reaction === 'dismiss' ? talliesAfterDismissal(taste.tallies, card) : taste.tallies;
   const sinceFade = taste.sinceFade + 1;
 
   if (sinceFade < FADE_EVERY && Object.keys(opinions).length <= MAX_TRAITS) {

@@ -59,7 +59,11 @@ function findTraits({ lang, topic, description, hook, lead }: Card): readonly Tr
 export function namesOf({ lang, lead }: Card): Trait[] {
   const month = new RegExp(`^(${RULES[lang].prose.month})$`, 'u');
   const names = [...lead.slice(0, OPENING_LENGTH).matchAll(NAME)].map(([, name = '']) => name);
-  return wordTraits(names.filter((name) => !month.test(name)), lang, MAX_NAMES);
+  return wordTraits(
+    names.filter((name) => !month.test(name)),
+    lang,
+    MAX_NAMES,
+  );
 }
 
 // Every draw weighs every pooled card, and finding the words is most of that work.

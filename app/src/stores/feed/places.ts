@@ -8,7 +8,8 @@ import { cardPage, isCardPage, type CardPage } from './pages';
 
 /** So many pages above the current one, and below it, outlast the app. A launch reads them all. */
 const KEPT_PAGES = 30;
-const LONG_ABSENCE_MS = 6 * 60 * 60 * 1000;
+const MINUTE_MS = 60_000;
+const LONG_ABSENCE_MS = 6 * 60 * MINUTE_MS;
 
 const placeSchema = v.object({
   ids: v.array(v.string()),
@@ -45,6 +46,7 @@ export function createPlaces({ storage, services: { clock } }: FeedNeeds): Place
   function restore(key: string, lang: Language, filter: Filter): Place {
     const rowOf = (id: string): string => `${key}/${id}`;
     let kept = records.read(key) ?? { ids: [], keptAt: clock.now() };
+    const age = (): number => Math.abs(clock.now() - kept.keptAt);
 
     const earlier = kept.ids.flatMap((id) => cards.read(rowOf(id)) ?? []).map(cardPage);
     const current = earlier.find((page) => page.key === kept.currentId) ?? earlier.at(-1);
@@ -61,20 +63,22 @@ export function createPlaces({ storage, services: { clock } }: FeedNeeds): Place
       const position = list.position();
       const above = seenCards(position - KEPT_PAGES, position);
       const pages = [...above, ...seenCards(position + 1, position + KEPT_PAGES)];
-      const dropped = new Set(kept.ids);
+      const ids = pages.map((page) => page.key);
+      const currentId = above.at(-1)?.key;
+      if (currentId === kept.currentId && ids.join() === kept.ids.join() && age() < MINUTE_MS)
+        return;
 
+      const dropped = new Set(kept.ids);
       for (const { card, reason } of pages) {
         if (!dropped.delete(card.id)) cards.write(rowOf(card.id), { card, reason });
       }
       for (const id of dropped) cards.remove(rowOf(id));
 
-      const ids = pages.map((page) => page.key);
-      kept = { ids, currentId: above.at(-1)?.key, keptAt: clock.now() };
+      kept = { ids, currentId, keptAt: clock.now() };
       records.write(key, kept);
     }
 
-    const wasLeftLongAgo = (): boolean => clock.now() - kept.keptAt > LONG_ABSENCE_MS;
-    return { key, lang, filter, list, keep, wasLeftLongAgo };
+    return { key, lang, filter, list, keep, wasLeftLongAgo: () => age() > LONG_ABSENCE_MS };
   }
 
   return {

@@ -54,14 +54,17 @@ describe.each(['saved', 'recent'] as const)('the %s shelf', (shelf) => {
   });
 });
 
-test('saving raises the weight once, however often it is toggled', () => {
-  const { library, profile } = habitRig();
+test('the weight is raised for as long as the article is saved', () => {
+  const { library, profile, notices } = habitRig();
   const { toggleSaved, isSaved } = library.getState();
 
-  for (const saved of [true, false, true]) {
+  for (const saved of [true, false, true, false]) {
     toggleSaved(makeCard(1));
     expect(isSaved('en:1')).toBe(saved);
+    expect(profile.getState().weights.science).toBe(saved ? 0.68 : 0.6);
   }
+
+  notices.getState().undo();
   expect(profile.getState().weights.science).toBeCloseTo(0.68);
 });
 

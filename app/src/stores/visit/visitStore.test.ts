@@ -80,3 +80,13 @@ test('Recent gets the article on opening, and its progress when the app goes to 
   services.setInFront(false);
   expect(app.replica.get('recent', SEARCHED.id)).toMatchObject({ progress: 0.4, counted: false });
 });
+
+test('an article from Search teaches the feed once it counts as read', () => {
+  const { app, classify } = open();
+  const subjects = () => app.profile.getState().taste.tallies.map(({ key }) => key);
+  classify(CLASSIFIED);
+  expect(subjects()).toEqual([]);
+
+  jest.advanceTimersByTime(60_000);
+  expect(subjects()).toContain(CLASSIFIED.topic);
+});
