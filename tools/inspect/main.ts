@@ -1,9 +1,12 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
 
 const USAGE = `Usage: npm run -s inspect -- cards ${LANGUAGES.join('|')} FILE
+       npm run -s inspect -- quiz ${LANGUAGES.join('|')} FILE
        npm run -s inspect -- article FILE
 
 cards    For each JSON line {title, extract, description?}, prints {title, hook, fit, question}.
+quiz     Takes the first 100 such lines as read, and the rest as held. For each read, prints its quiz
+         question and first three review questions as {title, use, kind, prompt, options, answer}.
 article  Prints what the reader makes of an article's HTML.`;
 
 /** Runs the command that the arguments name. False if they name none. */
@@ -14,6 +17,11 @@ async function run([command, ...args]: readonly string[]): Promise<boolean> {
   if (command === 'cards' && lang && args.length === 2) {
     const { printCards } = await import('./cards');
     await printCards(lang, file);
+    return true;
+  }
+  if (command === 'quiz' && lang && args.length === 2) {
+    const { printQuiz } = await import('./quiz');
+    await printQuiz(lang, file);
     return true;
   }
   if (command === 'article' && args.length === 1) {

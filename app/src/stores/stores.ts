@@ -18,6 +18,7 @@ import { createMarks, type Marks } from './profile/marks';
 import { createPictureStore, type PictureStore } from './pictures/pictureStore';
 import { createProfileStore, type ProfileStore } from './profile/profileStore';
 import { createProgressStore, type ProgressStore } from './progress/progressStore';
+import { createKeptRelated, type KeptRelated } from './quiz/keptRelated';
 import { createQuizStore, type QuizStore } from './quiz/quizStore';
 import { createReviewRoundStore, type ReviewRoundStore } from './quiz/reviewRoundStore';
 import { createReviewStore, type ReviewStore } from './review/reviewStore';
@@ -49,6 +50,7 @@ export interface Stores {
   articles: ArticleStore;
   review: ReviewStore;
   progress: ProgressStore;
+  keptRelated: KeptRelated;
   quiz: QuizStore;
   reviewRound: ReviewRoundStore;
   share: ShareStore;
@@ -82,6 +84,7 @@ export function createStores(
     ...data,
     profile: createProfileStore(data),
     review: createReviewStore(data),
+    keptRelated: createKeptRelated(data.storage),
   };
   const reading = {
     ...learning,

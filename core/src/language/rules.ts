@@ -1,9 +1,11 @@
+import type { QuizRules } from './quizRules';
 import type { FactRules } from './factRules';
 
 /** All that the rules know of one language. Each language fills in every part. */
 export interface LanguageRules {
   facts: FactRules;
   prose: ProseRules;
+  quiz: QuizRules;
   screening: ScreeningTerms;
   signposts: SignpostRules;
   taste: TasteRules;

@@ -1,24 +1,37 @@
+import type { CardText } from '../model/card';
 import type { Language } from '../model/language';
+import { memoized } from '../model/memoized';
 import { foldAccents } from '../text/fold';
-import { wordSet, wordsOf } from '../text/words';
+import { wordsOf } from '../text/words';
+import { lexiconOf } from './lexicon';
 
-const FUNCTION_WORDS: Record<Language, ReadonlySet<string>> = {
-  en: wordSet(`
-    a an the of in on at to for from by with and or as is are was were be been it its he she his her
-    they that this who which has had not also s de la le von van der
-  `),
-  tr: wordSet(`
-    ve veya ya da de ile bir bu o icin olan olarak gibi the of and
-    in un nin nun a e i u ye yi yu ta te dan den tan ten nda nde daki deki dir dur tir tur
-  `),
-};
+/** Words that begin alike are taken for one: "footballer" and "football", "şarkıcı" and "şarkı". */
+const ROOT_LENGTH = 5;
 
 /** Takes an accent-folded word. */
 export function isFunctionWord(word: string, lang: Language): boolean {
-  return FUNCTION_WORDS[lang].has(word);
+  return lexiconOf(lang).functionWords.has(word);
 }
 
 /** The words of a text that say something of its subject, accent-folded. */
 export function cluesOf(text: string, lang: Language): string[] {
-  return wordsOf(foldAccents(text)).filter((word) => !isFunctionWord(word, lang));
+  const { functionWords } = lexiconOf(lang);
+  return wordsOf(foldAccents(text)).filter((word) => !functionWords.has(word));
+}
+
+export function rootsOf(text: string, lang: Language): string[] {
+  return cluesOf(text, lang).map((clue) => clue.slice(0, ROOT_LENGTH));
+}
+
+/** All that a card says, accent-folded. */
+export const foldedTextOf = memoized(({ title, description, lead }: CardText): string =>
+  foldAccents(`${title}\n${description ?? ''}\n${lead}`),
+);
+
+/** Whether a word of an accent-folded text begins with `start`, which may run over several words. */
+export function mentions(text: string, start: string): boolean {
+  for (let at = text.indexOf(start); at >= 0; at = text.indexOf(start, at + 1)) {
+    if (!/[a-z\d]/.test(text.charAt(at - 1))) return true;
+  }
+  return false;
 }

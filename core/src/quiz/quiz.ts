@@ -1,18 +1,49 @@
 import type { Card } from '../model/card';
 import { shuffled } from '../model/random';
-import type { Question, QuestionSources } from './question';
-import { titleQuestion } from './titleQuestion';
+import { extraFactOf } from './askable';
+import { keyOf, type Question, type QuestionSources } from './question';
+import { peersOf, type Peer } from './subjects/peers';
+import { hookQuestion } from './title/titleQuestion';
 
 export const QUIZ_LENGTH = 5;
 
+/** The key of a card's quiz question, however much of the lead it takes. */
+export const HOOK_KEY = keyOf('title', '');
+
 const hasText = ({ hook, description }: Card): boolean => hook !== '' || description !== null;
 
-/** A question on each of five random reads, or on all of them where there are fewer. */
-export function buildQuiz(sources: QuestionSources): Question[] {
-  const reads = new Map(sources.read.map((card) => [card.id, card]));
-  const cards = shuffled([...reads.values()], sources.random);
+/** No article is asked twice in a round, so one that has been would be no option at all. */
+export function peersInRound(
+  card: Card,
+  sources: QuestionSources,
+  round: readonly Question[],
+): Peer[] {
+  const asked = new Set(round.map((question) => question.card.title));
+  return peersOf(card, sources).filter((peer) => !asked.has(peer.card.title));
+}
+
+/** Asks which article a hook is from. Every card has this question. */
+export function quizQuestion(
+  card: Card,
+  sources: QuestionSources,
+  round: readonly Question[] = [],
+): Question {
+  const draft = hookQuestion(card, peersInRound(card, sources, round), sources.random);
+  return {
+    ...draft,
+    key: HOOK_KEY,
+    kind: 'title',
+    card,
+    extraFact: extraFactOf(card, draft.sentence),
+  };
+}
+
+/** A question on each of five random reads, those of `first` before any other, or on all there are. */
+export function buildQuiz(sources: QuestionSources, first: readonly Card[] = []): Question[] {
+  const drawn = [first, sources.read].flatMap((cards) => shuffled(cards, sources.random));
+  const cards = [...new Map(drawn.map((card) => [card.id, card])).values()];
 
   return [...cards.filter(hasText), ...cards.filter((card) => !hasText(card))]
     .slice(0, QUIZ_LENGTH)
-    .map((card) => titleQuestion(card, sources));
+    .reduce<Question[]>((round, card) => [...round, quizQuestion(card, sources, round)], []);
 }

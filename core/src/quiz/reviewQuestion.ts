@@ -1,18 +1,95 @@
 import type { Card } from '../model/card';
-import { shuffled } from '../model/random';
-import { descriptionQuestion } from './descriptionQuestion';
-import { quantityQuestion } from './quantityQuestion';
-import type { Question, ReviewSources } from './question';
-import { titleQuestion } from './titleQuestion';
-import { yearQuestion } from './yearQuestion';
+import { askableOf, extraFactOf } from './askable';
+import type { Draft, Question, QuestionSources } from './question';
+import { peersInRound } from './quiz';
+import type { Peer } from './subjects/peers';
+import { inOrder, waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
 
-const KINDS = [titleQuestion, descriptionQuestion, yearQuestion, quantityQuestion];
+/** So many of an article's latest keys are enough to keep its questions varied. */
+export const KEYS_KEPT = 6;
 
-/** A question on a card, of any kind that its lead supports. */
-export function reviewQuestion(card: Card, sources: ReviewSources): Question {
-  for (const ask of shuffled(KINDS, sources.random)) {
-    const question = ask(card, sources);
-    if (question) return question;
+/** What came before a question. */
+export interface Before {
+  /** The keys of the article's earlier questions, those of the quiz too, the latest last. */
+  asked?: readonly string[];
+  /** The keys of those that the reader called bad. */
+  dropped?: readonly string[];
+  /** The round's questions so far, on other articles. */
+  round?: readonly Question[];
+}
+
+function isGivenAway(
+  { sentence, answerSpans: [span] }: Draft,
+  round: readonly Question[],
+): boolean {
+  const answer = span && sentence.slice(span.start, span.end);
+  return round.some(
+    (earlier) =>
+      answer && `${earlier.card.title} ${earlier.sentence} ${earlier.extraFact}`.includes(answer),
+  );
+}
+
+function bestQuestion(
+  card: Card,
+  sources: QuestionSources,
+  { asked = [], dropped = [], round = [] }: Before,
+  waysOf: (article: Article) => Way[],
+): Question | null {
+  let peers: Peer[] | undefined;
+  const ways = waysOf({
+    card,
+    sources,
+    peers: () => (peers ??= peersInRound(card, sources, round)),
+  });
+  const allowed = inOrder(ways, asked).filter(({ key }) => !dropped.includes(key));
+
+  function questionOf({ key, kind, ask }: Way): Question | null {
+    const draft = ask();
+    return draft && { ...draft, key, kind, card, extraFact: extraFactOf(card, draft.sentence) };
   }
-  return titleQuestion(card, sources);
+
+  let givenAway: Question | null = null;
+  for (const way of allowed.filter(({ key }) => key !== asked.at(-1))) {
+    const question = questionOf(way);
+    if (question && (way.kind === 'title' || !isGivenAway(question, round))) return question;
+    givenAway ??= question;
+  }
+
+  const last = allowed.find(({ key }) => key === asked.at(-1));
+  return givenAway ?? (last ? questionOf(last) : null);
+}
+
+/**
+ * The next question on a card. It repeats the last only where the lead allows no other, and is null
+ * once the reader has dropped them all.
+ */
+export function reviewQuestion(
+  card: Card,
+  sources: QuestionSources,
+  before: Before = {},
+): Question | null {
+  return bestQuestion(card, sources, before, (article) => [
+    ...waysOfSentences(askableOf(card).others, article),
+    ...waysOfDefinition(article),
+  ]);
+}
+
+/** A question on whole sentences from anywhere in a card's article. Null where none would be fair. */
+export function passageQuestion(
+  card: Card,
+  passage: string,
+  sources: QuestionSources,
+  before: Before = {},
+): Question | null {
+  // The passage is judged as if it followed the definition, which is all that a reader is sure of.
+  const { definition } = askableOf(card);
+  const { others } = askableOf({ ...card, lead: `${definition ?? `${card.title}.`}\n${passage}` });
+
+  return bestQuestion(card, sources, before, (article) => [
+    ...waysOfSentences(
+      others.filter((sentence) => sentence !== definition),
+      article,
+    ),
+    ...(definition !== null && others.includes(definition) ? waysOfDefinition(article) : []),
+  ]);
 }

@@ -9,7 +9,11 @@ export const quiz = {
   ask: {
     title: 'Which article is this?',
     description: 'What is it?',
-    year: 'Which year?',
+    person: 'Who?',
+    place: 'Where?',
+    name: 'Which one?',
+    term: 'Which word?',
+    year: 'When?',
     quantity: 'Which number?',
   },
   options: 'Answers',

@@ -11,7 +11,11 @@ export const quiz: Messages['quiz'] = {
   ask: {
     title: 'Hangisi anlatılıyor?',
     description: 'Hangi tanım doğru?',
-    year: 'Hangi yıl?',
+    person: 'Kim?',
+    place: 'Neresi?',
+    name: 'Hangisi?',
+    term: 'Hangi sözcük?',
+    year: 'Ne zaman?',
     quantity: 'Hangi sayı?',
   },
   options: 'Seçenekler',

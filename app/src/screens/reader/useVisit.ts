@@ -14,7 +14,7 @@ const NEAR_THE_END = 0.8;
 /** The visit that this screen is, and its card with as much of a category as is known. */
 export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: Card } {
   const stores = useStores();
-  const { profile, feed } = stores;
+  const { profile, feed, keptRelated } = stores;
   const [visit] = useState(() => createVisitStore(stores, opened));
   const classified = useClassified(opened, body);
   const card = classified ?? opened;
@@ -35,8 +35,10 @@ export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: C
 
   // These cards will say "Because you read …", so a glance brings none.
   useEffect(() => {
-    if (counted && classified && related) feed.getState().offerRelated(classified, related);
-  }, [feed, counted, classified, related]);
+    if (!counted || !classified || !related) return;
+    feed.getState().offerRelated(classified, related);
+    keptRelated.keep(classified, related);
+  }, [feed, keptRelated, counted, classified, related]);
 
   return { visit, card };
 }

@@ -7,13 +7,10 @@ import { buildQuiz, QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
 import { instantSchema } from '@learning-feed/core/sync/stamp';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from '../../platform/services';
-import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
-import type { FeedStore } from '../feed/feedStore';
 import type { ProgressStore } from '../progress/progressStore';
-import type { ReviewStore } from '../review/reviewStore';
 import { countedReads } from './countedReads';
+import { questionSources, type SourceNeeds } from './questionSources';
 import { newRound, roundMoves, type RoundState } from './round';
 
 const attemptSchema = v.object({
@@ -38,17 +35,13 @@ interface QuizState extends RoundState {
 
 export type QuizStore = StoreApi<QuizState>;
 
-interface Needs {
-  services: Services;
+interface Needs extends SourceNeeds {
   storage: Storage;
-  replica: Replica;
-  review: ReviewStore;
-  feed: FeedStore;
   progress: ProgressStore;
 }
 
 export function createQuizStore(needs: Needs): QuizStore {
-  const { services, storage, replica, review, feed, progress } = needs;
+  const { services, storage, replica, review, progress } = needs;
   const { clock, random } = services;
   const attempts = storage.table('quizzes', {
     owner: 'account',
@@ -87,8 +80,7 @@ export function createQuizStore(needs: Needs): QuizStore {
         .map(({ score }) => score),
 
     start() {
-      const shown = feed.getState().shownCards();
-      const questions = buildQuiz({ read: countedReads(needs), shown, random });
+      const questions = buildQuiz(questionSources(needs));
       if (questions.length < QUIZ_LENGTH) return false;
 
       // Seeing the questions uses up the day's chance of XP.

@@ -1,27 +1,15 @@
+import type { Question } from '@learning-feed/core/quiz/question';
 import { reviewQuestion } from '@learning-feed/core/quiz/reviewQuestion';
 import { dueReviews } from '@learning-feed/core/review/due';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { DeviceStore } from '../../platform/deviceStore';
-import type { Services } from '../../platform/services';
-import type { Replica } from '../../storage/replica';
-import type { FeedStore } from '../feed/feedStore';
-import type { ReviewStore } from '../review/reviewStore';
-import { countedReads } from './countedReads';
+import { questionSources, type SourceNeeds } from './questionSources';
 import { newRound, roundMoves, type RoundState } from './round';
 
 export type ReviewRoundStore = StoreApi<RoundState>;
 
-interface Needs {
-  services: Services;
-  device: DeviceStore;
-  replica: Replica;
-  review: ReviewStore;
-  feed: FeedStore;
-}
-
 /** Asks the reviews that are due, from the cards kept with them: it needs no request and pays no XP. */
-export function createReviewRoundStore(needs: Needs): ReviewRoundStore {
-  const { services, device, review, feed } = needs;
+export function createReviewRoundStore(needs: SourceNeeds): ReviewRoundStore {
+  const { services, device, review } = needs;
   const { reviews, noteAnswer } = review.getState();
 
   return createStore<RoundState>((set, _get, api) => ({
@@ -33,9 +21,14 @@ export function createReviewRoundStore(needs: Needs): ReviewRoundStore {
       const due = dueReviews(reviews(), today);
       if (due.length === 0) return false;
 
-      const shown = feed.getState().shownCards();
-      const sources = { read: countedReads(needs), shown, random: services.random, today };
-      set({ round: newRound(due.map(({ card }) => reviewQuestion(card, sources))) });
+      const sources = questionSources(needs);
+      const round: Question[] = [];
+      for (const { card } of due) {
+        const question = reviewQuestion(card, sources, { round });
+        if (question) round.push(question);
+      }
+
+      set({ round: newRound(round) });
       return true;
     },
   }));

@@ -1,6 +1,7 @@
 import type { LanguageRules } from '../rules';
 import { facts } from './facts';
 import { prose } from './prose';
+import { quiz } from './quiz/index';
 import { screening } from './screening';
 import { signposts } from './signposts';
 import { taste } from './taste';
@@ -8,6 +9,7 @@ import { taste } from './taste';
 export const tr: LanguageRules = {
   facts,
   prose,
+  quiz,
   screening,
   signposts,
   taste,

@@ -1,24 +1,27 @@
-import type { Language } from '../model/language';
-import { OPENERS } from '../text/sentences';
-import { foldAccents, foldCase } from '../text/fold';
-import { isCapitalised, placedWordsOf, wordsOf, type PlacedWord, type Span } from '../text/words';
-import { cluesOf, isFunctionWord } from './clues';
-import { BLANK } from './question';
+import type { Language } from '../../model/language';
+import { OPENERS } from '../../text/sentences';
+import { foldAccents, foldCase } from '../../text/fold';
+import {
+  isCapitalised,
+  placedWordsOf,
+  wordsOf,
+  type PlacedWord,
+  type Span,
+} from '../../text/words';
+import { cluesOf, isFunctionWord } from '../clues';
+import { bareTitle, PARTICLES } from '../subjects/names';
 import { formsOf, soundAlike } from './wordForms';
 
 /** Up to this length, an accent makes another word: "su" and "şu", "göl" and "gol". */
 const SHORT_WORD = 3;
 
 /** What may stand between two parts of one name: middle names, initials, particles and quotes. */
-const INSIDE_NAME =
-  /^(?:[ "“”.'’–/-]|(?<!\p{L})(?:\p{Lu}[\p{L}\p{M}]*|d[aeiou]s?|del|della|v[ao]n|der|[ae]l|bin|ibn|y)(?!\p{L}))*$/u;
+const INSIDE_NAME = new RegExp(
+  `^(?:[ "“”.'’–/-]|(?<!\\p{L})(?:\\p{Lu}[\\p{L}\\p{M}]*|${PARTICLES})(?!\\p{L}))*$`,
+  'u',
+);
 
 const GIVEN_NAMES = /^(\p{Lu}[\p{L}.-]*) (?:\p{Lu}[\p{L}.-]* ){0,3}["“]?\p{Lu}$/u;
-
-/** A title without the bracket that tells it from its namesakes: "Mercury (planet)". */
-export function bareTitle(title: string): string {
-  return title.replace(/ \([^()]*\)$/, '');
-}
 
 /** Where the text spells out the whole name, with its symbols and small words: "C++", "The Who". */
 function wholeNameSpans(text: string, name: string): Span[] {
@@ -98,23 +101,17 @@ function withQuotes({ start, end }: Span, text: string): Span {
   return { start, end: text.charAt(end).match(quote) ? end + 1 : end };
 }
 
-/** A sentence with a blank for the title, and for each of its words in whatever form. */
-export function maskTitle(sentence: string, title: string, lang: Language): string {
+/** Where a sentence has a title, or any of its words in whatever form. */
+export function titleSpans(sentence: string, title: string, lang: Language): Span[] {
   const name = bareTitle(title);
-  const qualifier = title.slice(name.length + ' ('.length, -1);
   const words = placedWordsOf(sentence).filter(
     ({ word }) => !isFunctionWord(foldAccents(word), lang),
   );
   const spans = [
-    ...[name, qualifier].filter(Boolean).flatMap((part) => wholeNameSpans(sentence, part)),
+    ...wholeNameSpans(sentence, name),
     ...acronymSpans(words, name, lang),
-    ...titleWordSpans(words, title, lang),
+    ...titleWordSpans(words, name, lang),
   ].map((span) => withGivenNames(span, sentence));
 
-  return joinNames(spans, sentence, title)
-    .map((span) => withQuotes(span, sentence))
-    .reduceRight(
-      (text, { start, end }) => text.slice(0, start) + BLANK + text.slice(end),
-      sentence,
-    );
+  return joinNames(spans, sentence, name).map((span) => withQuotes(span, sentence));
 }

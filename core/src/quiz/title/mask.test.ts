@@ -1,6 +1,12 @@
 import fc from 'fast-check';
-import { LANGUAGES } from '../model/language';
-import { maskTitle } from './mask';
+import { LANGUAGES } from '../../model/language';
+import { titleSpans } from './mask';
+
+const maskTitle = (sentence, title, lang) =>
+  titleSpans(sentence, title, lang).reduceRight(
+    (text, { start, end }) => `${text.slice(0, start)}____${text.slice(end)}`,
+    sentence,
+  );
 
 it.each([
   ['Bill Example', 'William Henry "Bill" Example was a pilot.', '____ was a pilot.'],
@@ -10,7 +16,7 @@ it.each([
     'The Battle of Hastings was one of two battles.',
     'The ____ was one of two ____.',
   ],
-  ['Mercury (planet)', 'Mercury is the smallest planet.', '____ is the smallest ____.'],
+  ['Mercury (planet)', 'Mercury is the smallest planet.', '____ is the smallest planet.'],
   ['Astronomy', 'Astronomy is what astronomers do.', '____ is what ____ do.'],
   ['Italy', 'Italy lies on the Italian peninsula.', '____ lies on the ____ peninsula.'],
   ['Malmo', 'MALMÖ is a port.', '____ is a port.'],

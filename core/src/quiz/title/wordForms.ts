@@ -1,10 +1,5 @@
-import type { Language } from '../model/language';
-import { TURKISH_ENDINGS } from '../language/tr/endings';
-
-const ENDINGS: Record<Language, RegExp> = {
-  en: /^(?:e?s|.?(?:ed|ing|ers?)|i?an?s?|ns?|ese|ish|i[cs]?|al|y|u[sm]|ae)?$/,
-  tr: new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
-};
+import { RULES } from '../../language/languages';
+import type { Language } from '../../model/language';
 
 const SHORTEST_STEM = 3;
 
@@ -12,24 +7,15 @@ const SHORTEST_STEM = 3;
 const RECOGNISABLE = 5;
 const LONG_ROOT = 6;
 
-/** A Turkish stem changes before a vowel: "kitap" to "kitabı", "şehir" to "şehri". */
-function turkishVariants(stem: string): string[] {
-  const softened = stem.replace(/p$/, 'b').replace(/t$/, 'd').replace(/k$/, 'g');
-  const hardened = stem.replace(/b$/, 'p').replace(/d$/, 't').replace(/g$/, 'k');
-  return [stem, softened, hardened, stem.replace(/(?<=..)[iu](?=[lmnrz]$)/, '')];
-}
-
 /** The word itself, and whatever it may be an inflected form of. */
 function stemsOf(word: string, lang: Language): string[] {
-  const stems = [word];
+  const { grammar } = RULES[lang].quiz;
+  const cuts: string[] = [];
+
   for (let end = SHORTEST_STEM; end < word.length; end += 1) {
-    const ending = word.slice(end);
-    const isLikely = end > SHORTEST_STEM || lang === 'tr' || ending === 's';
-    if (isLikely && ENDINGS[lang].test(ending)) stems.push(word.slice(0, end));
+    if (grammar.endings.test(word.slice(end))) cuts.push(word.slice(0, end));
   }
-  return lang === 'tr'
-    ? stems.flatMap(turkishVariants)
-    : [...stems, word.replace(/(?<=...)[aeoy]$/, '')];
+  return grammar.stemsOf(word, cuts);
 }
 
 function beginAlike(a: string, b: string, length: number): boolean {
@@ -50,9 +36,10 @@ function holds(compound: string, part: string): boolean {
 export function formsOf(titleWord: string, lang: Language): (word: string) => boolean {
   if (titleWord.length === 1) return (word) => word === titleWord;
 
+  const { endings } = RULES[lang].quiz.grammar;
   const stems = stemsOf(titleWord, lang);
   return (word) =>
-    stems.some((stem) => word.startsWith(stem) && ENDINGS[lang].test(word.slice(stem.length))) ||
+    stems.some((stem) => word.startsWith(stem) && endings.test(word.slice(stem.length))) ||
     shareRoot(titleWord, word) ||
     holds(word, titleWord) ||
     holds(titleWord, word);

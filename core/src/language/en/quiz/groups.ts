@@ -1,0 +1,62 @@
+import type { QuizRules } from '../../quizRules';
+
+export const groups: QuizRules['groups'] = {
+  place: {
+    continents: 'Europe, Asia, Africa, North America, South America',
+    partsOfAsia: 'East Asia, South Asia, Central Asia, West Asia, Southeast Asia',
+    partsOfAfrica: 'North Africa, West Africa, East Africa, Central Africa, Southern Africa',
+    partsOfEurope: 'Western Europe, Eastern Europe, Northern Europe, Southern Europe',
+    oldLands: 'Anatolia, Mesopotamia, the Balkans, the Caucasus, the Levant, Crimea, Arabia',
+    islands: 'Sicily, Sardinia, Corsica, Crete, Cyprus, Malta',
+    oceans: 'the Atlantic Ocean, the Pacific Ocean, the Indian Ocean, the Arctic Ocean',
+    seas: `the Black Sea, the Baltic Sea, the Red Sea, the North Sea, the Caspian Sea,
+      the Mediterranean Sea`,
+    rivers: 'the Danube, the Rhine, the Volga, the Nile, the Euphrates, the Dnieper',
+    ranges: 'the Alps, the Andes, the Himalayas, the Pyrenees, the Carpathians',
+    easternStates: `Massachusetts, Pennsylvania, New Jersey, Connecticut, Maryland, Maine, Vermont,
+      New Hampshire`,
+    southernStates: `Texas, Florida, Virginia, Alabama, Louisiana, Tennessee, Kentucky, Arkansas,
+      North Carolina, South Carolina, Oklahoma`,
+    middleStates: 'Illinois, Ohio, Michigan, Indiana, Wisconsin, Minnesota, Iowa, Missouri, Kansas',
+    westernStates:
+      'California, Oregon, Nevada, Arizona, Utah, Colorado, New Mexico, Montana, Wyoming',
+    canadianProvinces: 'Ontario, Quebec, Alberta, British Columbia, Manitoba, Nova Scotia',
+    australianStates: 'New South Wales, Queensland, Tasmania, Western Australia, South Australia',
+    englishCounties:
+      'Kent, Essex, Surrey, Yorkshire, Lancashire, Devon, Cornwall, Hampshire, Wiltshire',
+    indianStates: 'Kerala, Tamil Nadu, Karnataka, Maharashtra, Gujarat, Rajasthan, Uttar Pradesh',
+  },
+  name: {
+    planets: 'Venus, Mars, Jupiter, Saturn, Uranus, Neptune',
+    constellations: `Cygnus, Orion, Lyra, Taurus, Sagittarius, Centaurus, Cassiopeia, Pegasus, Draco,
+      Aquila, Virgo, Scorpius`,
+    religions: 'Christianity, Islam, Judaism, Buddhism, Hinduism, Zoroastrianism',
+    churches: 'Catholic, Anglican, Lutheran, Methodist, Baptist, Presbyterian',
+    faiths: 'Buddhist, Hindu, Jain, Sikh, Taoist',
+    oldLanguages: 'Latin, Arabic, Sanskrit, Hebrew, Aramaic, Old Norse',
+    ancientPeoples: `the Romans, the Greeks, the Persians, the Egyptians, the Phoenicians,
+      the Babylonians, the Hittites`,
+    laterPeoples:
+      'the Ottomans, the Mongols, the Byzantines, the Venetians, the Normans, the Mamluks',
+    olympians: 'Zeus, Poseidon, Hermes, Ares, Dionysus, Hades',
+    ages: 'the Neolithic, the Bronze Age, the Iron Age, the Middle Ages, the Renaissance',
+    earthPeriods:
+      'Cambrian, Devonian, Permian, Triassic, Jurassic, Cretaceous, Miocene, Pleistocene',
+    computerMakers: 'IBM, Microsoft, Google, Intel, Xerox, Oracle',
+    gameMakers: 'Nintendo, Sega, Sony, Atari, Capcom, Konami, Ubisoft',
+    networks: 'NBC, CBS, ABC, HBO, PBS',
+  },
+  term: {
+    teamSports: 'basketball, baseball, ice hockey, volleyball, cricket, handball',
+    instruments: 'piano, violin, cello, guitar, trumpet, flute, saxophone',
+    metals: 'copper, iron, tin, zinc, nickel, aluminium, titanium',
+    gases: 'hydrogen, oxygen, nitrogen, helium, methane, chlorine',
+    stones: 'marble, granite, limestone, sandstone, basalt',
+    crops: 'wheat, rice, maize, barley, cotton, sugarcane',
+    organs: 'liver, kidney, lung, stomach, pancreas, spleen',
+    diseases: 'tuberculosis, malaria, cholera, smallpox, pneumonia, typhus, rabies',
+    germs: 'bacteria, viruses, fungi, algae',
+    animals: 'mammals, birds, reptiles, insects, amphibians',
+    particles: 'electrons, protons, neutrons, photons',
+  },
+};

@@ -1,0 +1,19 @@
+import type { QuizRules } from '../../quizRules';
+import { countries } from './countries';
+import { definitions } from './definitions';
+import { grammar, names } from './grammar';
+import { groups } from './groups';
+import { kindExamples } from './kindExamples';
+import { kindNouns } from './kindNouns';
+import { numbers } from './numbers';
+
+export const quiz: QuizRules = {
+  kindNouns,
+  kindExamples,
+  countries,
+  groups,
+  names,
+  numbers,
+  definitions,
+  grammar,
+};

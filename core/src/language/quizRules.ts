@@ -1,0 +1,94 @@
+import type { Kind } from '../model/kind';
+import type { Span } from '../text/words';
+
+type ByKind = Record<Exclude<Kind, 'unknown'>, string>;
+
+/** What questions need of a language. A list is text, with commas between its entries. */
+export interface QuizRules {
+  /** The nouns by which a definition names each kind, of one word or two. */
+  kindNouns: ByKind;
+  /** Well-known subjects, which make up the options where a device holds too few of a kind. */
+  kindExamples: ByKind;
+  /** By region, a line to a country: "its name | its people's adjective | its cities". */
+  countries: Record<string, string>;
+  /** Lists whose entries could each stand in another's place, and never overlap in meaning. */
+  groups: Record<'place' | 'name' | 'term', Record<string, string>>;
+  names: NameRules;
+  numbers: NumberRules;
+  definitions: DefinitionRules;
+  grammar: GrammarRules;
+}
+
+export interface NameRules {
+  /** A pattern for the small words that join the parts of one name. */
+  joiners: string;
+  /** Words that say what a longer name is the name of: "Yale University", "Lake Van". */
+  heads: Record<'place' | 'name', string>;
+  /** Names that everyone would guess, or that are other words for one another. */
+  neverAsked: RegExp;
+  /** What may stand before a person's name, besides the nouns for people. */
+  honorifics: string;
+  /** A ruler's name with its number, at the end of a text. */
+  regnalName: RegExp;
+  /** A name that ends in its bearer's rank: "Mehmed Pasha". */
+  rankedName: RegExp;
+}
+
+/** Each pattern is global and finds the number alone. None finds a bound or an end of a range. */
+export interface NumberRules {
+  /** The year in which something happened. "After 1900" would make earlier options true as well. */
+  year: RegExp;
+  century: RegExp;
+  /** A place in an order, in figures: "the 16th president". */
+  rank: RegExp;
+  amount: RegExp;
+  /** The words for two, three and so on, and for second, third and so on. */
+  counts: NumberWords;
+  ranks: NumberWords;
+  ordinalOf(number: number): string;
+  marks: { group: string; decimal: string };
+  /** Marks a blank that stands for a share or an age. */
+  underHundred: RegExp;
+  /** Marks a sentence whose numbers are bookkeeping, and soon out of date. */
+  statistics: RegExp;
+}
+
+export interface NumberWords {
+  words: readonly string[];
+  pattern: RegExp;
+}
+
+export interface DefinitionRules {
+  /** Parts a defining sentence into its subject and what is said of it. */
+  parts: RegExp;
+  /** The nouns that may say what a description or a definition is of, in lower case, best first. */
+  headNounsOf(text: string): string[];
+  /** The part of a lead's opening that says what its subject is. */
+  definingPartOf(opening: string): string;
+  /** Marks the first sentence on a state that is no more. */
+  bygone: RegExp;
+  /** The dates of a life, as a lead's first brackets give them. */
+  lifeDates: RegExp;
+  /** Words that tell a person's gender. The first group matches for a woman. */
+  gendered: RegExp;
+}
+
+/** A stretch of a sentence with the words that agree with it, and how another would be put there. */
+export interface Slot extends Span {
+  /** Null where the right form is not sure. */
+  fill(option: string): string | null;
+}
+
+export interface GrammarRules {
+  /** Running text, accent-folded. */
+  functionWords: string;
+  /** What may follow a stem in a form of the same word, accent-folded. */
+  endings: RegExp;
+  /** The shapes of an accent-folded word's stem, given what is left when its endings are cut off. */
+  stemsOf(word: string, cuts: readonly string[]): string[];
+  /** A pronoun with which a sentence opens in place of its subject's name. */
+  openingPronoun: RegExp;
+  /** A pattern for the words that join the entries of a list. */
+  conjunctions: string;
+  slotAt(sentence: string, span: Span): Slot;
+}

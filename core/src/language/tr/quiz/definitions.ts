@@ -1,0 +1,61 @@
+import type { DefinitionRules } from '../../quizRules';
+
+/** What a noun may carry at the end of a definition: "göl-ler-i-nden", "şair-i-dir". */
+const ENDINGS = /^(?:l[ae]r)?(?:s?[ıiuü])?(?:n?[dt][ae]n|n?[ıiuü]n)?(?:[dt][ıiuü]r|y?[dt][ıiuü])?$/;
+
+/** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
+const PASSES_ON =
+  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi)$/;
+
+/** The first clause ends at a full stop after a word, or at a copula that more clauses follow. */
+const CLAUSE_END =
+  /\.(?<=[a-zçğıöşüâî]{2}\.)(?<! (?:vb|yy|vs|bkz|[A-Z]\S{1,3})\.)(?: |$)|[dt][ıiuü]r(?=[,;]| ve )|\n/;
+
+const HARD: Record<string, string> = { b: 'p', c: 'ç', d: 't', ğ: 'k' };
+const SHORTEST_NOUN = 2;
+
+/** "Kitabıdır" may be a form of "kitap", and "şehri" of "şehir". */
+function baseFormsOf(word: string): string[] {
+  const forms = [word];
+
+  for (let end = word.length - 1; end >= SHORTEST_NOUN; end -= 1) {
+    if (!ENDINGS.test(word.slice(end))) continue;
+    const stem = word.slice(0, end);
+    forms.push(
+      stem,
+      stem
+        .replace(/[bcdğ]$/, (soft) => HARD[soft] ?? soft)
+        .replace(/(?<=e[hv])r$|(?<=et)n$/, 'i$&'),
+    );
+  }
+  return forms;
+}
+
+function lastNounsOf(phrase: string): string[] {
+  const [last = '', before = ''] = phrase.split(/[ -]/).slice(-2).reverse();
+  const forms = baseFormsOf(last.replace(/['’].*/, ''));
+  return [...forms.map((form) => `${before} ${form}`), ...forms];
+}
+
+function headNounsOf(text: string): string[] {
+  const phrase = text.slice(-80).replaceAll('İ', 'i').replaceAll('I', 'ı').toLowerCase();
+  const passed = phrase.replace(PASSES_ON, '');
+  return passed === phrase ? lastNounsOf(phrase) : [...lastNounsOf(passed), ...lastNounsOf(phrase)];
+}
+
+function definingPartOf(opening: string): string {
+  const plain = opening.replace(/ ?\([^()]*(?:\([^()]*\)[^()]*)*\)/g, '');
+  const end = CLAUSE_END.exec(plain);
+  if (!end) return plain;
+
+  return plain.slice(0, end.index + (end[0].endsWith('r') ? end[0].length : 0));
+}
+
+export const definitions: DefinitionRules = {
+  parts: /^([^,;]+)[,;] (?!.*(?:ya da|veya|kısaca|eskiden|adıyla|adı|ismiyle|bilinen) )(.+)\.$/,
+  headNounsOf,
+  definingPartOf,
+  bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,
+  lifeDates: /^.{0,80}\((?:[^)]*[ ;])?(?:d\.|ö\.|doğum|\d{4}, \p{Lu}[^)]* [-–] )/u,
+  gendered: / (?:(kadın|kızı|aktris|kraliçe|prenses|imparatoriçe|valide)|oğlu|aktör|kralı|padişah)/,
+};

@@ -1,0 +1,55 @@
+/** What a subject can be. The kinds of one family are the next best thing to each other. */
+const FAMILIES = {
+  people: [
+    'ruler',
+    'politician',
+    'soldier',
+    'scientist',
+    'scholar',
+    'cleric',
+    'writer',
+    'artist',
+    'musician',
+    'performer',
+    'athlete',
+    'entrepreneur',
+    'explorer',
+    'person',
+  ],
+  figures: ['deity', 'character'],
+  bodies: ['band', 'company', 'team', 'party', 'school', 'force', 'organisation'],
+  peoples: ['people', 'dynasty'],
+  territories: ['country', 'realm', 'region', 'town'],
+  landforms: ['island', 'mountain', 'landscape'],
+  waters: ['river', 'lake', 'sea'],
+  structures: ['temple', 'palace', 'museum', 'stadium', 'station', 'route', 'ruin', 'building'],
+  conflicts: ['battle', 'war', 'uprising', 'attack'],
+  events: ['disaster', 'affair', 'election', 'contest', 'festival'],
+  documents: ['treaty', 'law'],
+  times: ['period', 'date'],
+  works: ['film', 'series', 'book', 'play', 'album', 'song', 'videoGame', 'artwork'],
+  media: ['periodical', 'channel'],
+  life: ['mammal', 'bird', 'fish', 'reptile', 'insect', 'animal', 'plant', 'microbe', 'taxon'],
+  sky: ['planet', 'star', 'galaxy'],
+  matter: ['element', 'compound', 'drug', 'material', 'particle'],
+  foods: ['food', 'drink'],
+  craft: ['ship', 'aircraft', 'spacecraft', 'vehicle'],
+  things: ['weapon', 'instrument', 'device', 'software'],
+  health: ['disease', 'organ'],
+  honours: ['award', 'office'],
+  pastimes: ['sport', 'game', 'genre'],
+  speech: ['language', 'script'],
+  ideas: ['discipline', 'theory', 'belief', 'method', 'process', 'measure', 'maths', 'concept'],
+  unknown: ['unknown'],
+} as const;
+
+export type Family = keyof typeof FAMILIES;
+export type Kind = (typeof FAMILIES)[Family][number];
+
+const FAMILY_OF = Object.fromEntries(
+  Object.entries(FAMILIES).flatMap(([family, kinds]) => kinds.map((kind) => [kind, family])),
+) as Record<Kind, Family>;
+
+export function familyOf(kind: Kind): Family {
+  return FAMILY_OF[kind];
+}

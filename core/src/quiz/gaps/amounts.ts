@@ -1,0 +1,92 @@
+import { RULES } from '../../language/languages';
+import type { NumberWords } from '../../language/quizRules';
+import { wordsOf } from '../../text/words';
+import type { Draft } from '../question';
+import { blanked, isQuoted, type Gap, type Setting } from './gap';
+import { foundBy, numberDraft, type Found } from './numberOptions';
+
+/** Each option is up to this much more than the last, so that knowing the size is enough. */
+const WIDEST_STEP = { amount: 0.6, bounded: 0.16 };
+
+function amountDraft(setting: Setting, found: Found): Draft | null {
+  const { sentence, card, sources } = setting;
+  const { marks, underHundred } = RULES[card.lang].quiz.numbers;
+  const [whole = '', fraction = ''] = found.text.replaceAll(marks.group, '').split(marks.decimal);
+
+  // Amounts are counted in the answer's last place, and are all as round as it is.
+  const value = Number(whole + fraction);
+  const digits = String(value).replace(/0+$/, '').length;
+  const ownUnit = 10 ** (String(value).length - digits);
+  const unitAt = (amount: number): number =>
+    ownUnit === 1 ? 1 : 10 ** Math.max(0, String(Math.round(amount)).length - digits);
+
+  const isBounded = underHundred.test(blanked(sentence, found));
+  const widest = WIDEST_STEP[isBounded ? 'bounded' : 'amount'];
+  const most = isBounded ? 100 * 10 ** fraction.length : Infinity;
+
+  return numberDraft(setting, found, {
+    value,
+    next(from, direction) {
+      const aim = from * (1 + (widest * (1 + sources.random())) / 2) ** direction;
+      const unit = unitAt(aim);
+      const rounded = Math.round(aim / unit) * unit;
+      const amount = rounded === from ? from + direction * unit : rounded;
+
+      // "1 years" is plainly wrong.
+      return amount > 1 && amount < most ? amount : null;
+    },
+    write: (amount) =>
+      (amount / 10 ** fraction.length)
+        .toFixed(fraction.length)
+        .replace('.', marks.decimal)
+        .replace(/\B(?=(?:\d{3})+\b)/g, marks.group),
+  });
+}
+
+function rankDraft(setting: Setting, found: Found): Draft | null {
+  const value = parseInt(found.text, 10);
+  const longest = Math.ceil(value / 10);
+
+  return numberDraft(setting, found, {
+    value,
+    next(from, direction) {
+      const rank = from + direction * (1 + Math.floor(longest * setting.sources.random()));
+      return rank > 1 ? rank : null;
+    },
+    write: RULES[setting.card.lang].quiz.numbers.ordinalOf,
+  });
+}
+
+function wordDraft({ words }: NumberWords): typeof rankDraft {
+  return (setting, found) =>
+    numberDraft(setting, found, {
+      value: words.indexOf(found.text),
+      next: (from, direction) => (words[from + direction] ? from + direction : null),
+      write: (at) => words[at] ?? '',
+    });
+}
+
+/** How many, how much, and which in an order. */
+export function amountGaps(setting: Setting): Gap[] {
+  const { sentence, card } = setting;
+  const { amount, rank, counts, ranks, statistics } = RULES[card.lang].quiz.numbers;
+  if (statistics.test(sentence)) return [];
+
+  const isShown = (found: Found): boolean => {
+    const visible = `${card.title} ${blanked(sentence, found)}`.toLowerCase();
+    return found.text.length > 3
+      ? visible.includes(found.text)
+      : wordsOf(visible).includes(found.text);
+  };
+  const gapsOf = (pattern: RegExp, draft: typeof rankDraft, worth: number): Gap[] =>
+    foundBy(pattern, sentence)
+      .filter((found) => !isShown(found) && !isQuoted(sentence, found))
+      .map((found) => ({ ...found, kind: 'quantity', worth, ask: () => draft(setting, found) }));
+
+  return [
+    ...gapsOf(amount, amountDraft, 0.7),
+    ...gapsOf(counts.pattern, wordDraft(counts), 0.7),
+    ...gapsOf(rank, rankDraft, 0.5),
+    ...gapsOf(ranks.pattern, wordDraft(ranks), 0.6),
+  ];
+}

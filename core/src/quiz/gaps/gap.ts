@@ -1,0 +1,113 @@
+import { RULES } from '../../language/languages';
+import type { Card } from '../../model/card';
+import { foldAccents } from '../../text/fold';
+import type { Span } from '../../text/words';
+import { foldedTextOf, mentions, rootsOf } from '../clues';
+import {
+  BLANK,
+  mixedIn,
+  WRONG_COUNT,
+  type Draft,
+  type QuestionKind,
+  type QuestionSources,
+} from '../question';
+import type { Peer } from '../subjects/peers';
+
+/** A sentence of an article, with all that wrong options for it can come from. */
+export interface Setting {
+  sentence: string;
+  card: Card;
+  sources: QuestionSources;
+  peers(): readonly Peer[];
+}
+
+/** Words of a sentence that are worth asking for. */
+export interface Gap extends Span {
+  kind: QuestionKind;
+  /** From 0 to 1: how much knowing it says of having read the article. */
+  worth: number;
+  /** Null where there are too few fair options. Options cost far more to find than gaps do. */
+  ask(): Draft | null;
+}
+
+export function blanked(sentence: string, { start, end }: Span): string {
+  return sentence.slice(0, start) + BLANK + sentence.slice(end);
+}
+
+/** The question for a gap. An article or a suffix stays in the prompt only if it fits every option. */
+export function gapDraft(
+  { sentence, card }: Setting,
+  span: Span,
+  options: string[],
+  right: string,
+): Draft {
+  const slot = RULES[card.lang].quiz.grammar.slotAt(sentence, span);
+  const before = sentence.slice(slot.start, span.start);
+  const after = sentence.slice(span.end, slot.end);
+  const filled = options.map((option) => slot.fill(option) ?? option);
+  const agree = filled.every((option) => option.startsWith(before) && option.endsWith(after));
+
+  return {
+    prompt: blanked(sentence, agree ? span : slot),
+    options: agree
+      ? filled.map((option) => option.slice(before.length, option.length - after.length))
+      : filled,
+    rightIndex: options.indexOf(right),
+    sentence,
+    answerSpans: [{ start: span.start, end: span.end }],
+  };
+}
+
+/**
+ * Asks for words, among the first candidates that are surely wrong. Roots in `shared` are those
+ * that all options have, such as that of "University".
+ */
+export function wordsDraft(
+  setting: Setting,
+  span: Span,
+  candidates: readonly string[],
+  shared: readonly string[] = [],
+): Draft | null {
+  const { sentence, card, sources } = setting;
+  const { lang } = card;
+  const right = sentence.slice(span.start, span.end);
+  const slot = RULES[lang].quiz.grammar.slotAt(sentence, span);
+  const ownRoots = (text: string): string[] =>
+    rootsOf(text, lang).filter((root) => root.length > 2 && !shared.includes(root));
+
+  const visible = foldAccents(`${card.title} ${blanked(sentence, span)}`);
+  if (ownRoots(right).some((root) => mentions(visible, root))) return null;
+
+  // Whatever the article names elsewhere may be true here too.
+  let said = `${foldedTextOf(card)} ${foldAccents(sentence)}`;
+  const wrong: string[] = [];
+
+  for (const candidate of candidates) {
+    const roots = ownRoots(candidate);
+    if (roots.length === 0 || roots.some((root) => mentions(said, root))) continue;
+    if (slot.fill(candidate) === null) continue;
+
+    wrong.push(candidate);
+    said += ` ${roots.join(' ')}`;
+    if (wrong.length === WRONG_COUNT) {
+      return gapDraft(setting, span, mixedIn(right, wrong, sources.random), right);
+    }
+  }
+  return null;
+}
+
+/** One entry of a list is no fair question: the list may be open, and what is left is trivia. */
+export function isInList({ sentence, card }: Setting, { start, end }: Span): boolean {
+  const and = RULES[card.lang].quiz.grammar.conjunctions;
+  const entry = '(?:\\S+ ){0,3}?\\S+';
+
+  return (
+    new RegExp(`^(?:, ${entry})*,? (?:${and}) (?:\\p{Ll}+ )?\\p{Lu}`, 'u').test(
+      sentence.slice(end, end + 80),
+    ) || new RegExp(` (?:${and}) (?:the )?$`).test(sentence.slice(0, start))
+  );
+}
+
+export function isQuoted(sentence: string, { start }: Span): boolean {
+  return (sentence.slice(0, start).match(/["“”]/g) ?? []).length % 2 === 1;
+}

@@ -1,0 +1,27 @@
+import { namesIn, type Name } from '../subjects/names';
+import { amountGaps } from './amounts';
+import { isInList, isQuoted, type Gap, type Setting } from './gap';
+import { headedNameGaps } from './headed';
+import { listedNameGaps, termGaps } from './listed';
+import { personGaps } from './people';
+import { yearGaps } from './years';
+
+function nameGaps(setting: Setting, name: Name): Gap[] {
+  const { sentence } = setting;
+  const [gap] = [listedNameGaps, headedNameGaps, personGaps].flatMap((find) => find(setting, name));
+  if (!gap || isQuoted(sentence, name)) return [];
+
+  // In "Uppsala, Sweden", the first place tells the second.
+  const followsPlace = /\p{Lu}\S*, (?:the )?$/u.test(sentence.slice(1, name.start));
+  return followsPlace || isInList(setting, name) ? [] : [gap];
+}
+
+/** Who, where, when, how many and what: all that a sentence could be asked for. */
+export function gapsIn(setting: Setting): Gap[] {
+  return [
+    ...namesIn(setting.sentence, setting.card.lang).flatMap((name) => nameGaps(setting, name)),
+    ...yearGaps(setting),
+    ...amountGaps(setting),
+    ...termGaps(setting),
+  ];
+}

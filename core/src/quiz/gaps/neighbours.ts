@@ -1,0 +1,47 @@
+import type { CardText } from '../../model/card';
+import { memoized } from '../../model/memoized';
+import { namesIn, type Name } from '../subjects/names';
+import { isOtherEra } from '../subjects/peers';
+import { firstYearIn, profileOf } from '../subjects/profile';
+import type { Setting } from './gap';
+
+/** The names anywhere in a card's lead. */
+export const leadNamesOf = memoized(({ lead, lang }: CardText): Name[] => namesIn(lead, lang));
+
+/** The first held cards in the question's language that pass a cheap test, reads first. */
+export function heldCards(
+  { card, sources }: Setting,
+  most: number,
+  passes: (other: CardText) => boolean,
+): CardText[] {
+  const found: CardText[] = [];
+
+  for (const source of [sources.read, sources.shown, sources.relatedTo(card)]) {
+    const limit = found.length + most;
+    for (const other of source) {
+      if (found.length === limit) break;
+      if (other.lang === card.lang && other.title !== card.title && passes(other))
+        found.push(other);
+    }
+  }
+  return found;
+}
+
+/** How far another card's world is from a sentence's, in place, time and subject. */
+export function remotenessFrom({ sentence, card }: Setting): (other: CardText) => number {
+  const own = profileOf(card);
+  const year = firstYearIn(sentence) ?? own.year;
+  const roots = [...own.roots];
+
+  return (other) => {
+    const its = profileOf(other);
+    const shared = roots.filter((root) => its.roots.has(root)).length;
+
+    return (
+      Number(its.country !== own.country) +
+      Number(its.country?.region !== own.country?.region) +
+      (isOtherEra(year, its.year) ? 3 : Number(its.year === undefined)) -
+      Math.min(shared, 3)
+    );
+  };
+}

@@ -1,0 +1,126 @@
+import { RULES } from '../../language/languages';
+import type { CardText } from '../../model/card';
+import { familyOf } from '../../model/kind';
+import type { Language } from '../../model/language';
+import { memoized } from '../../model/memoized';
+import { rootsOf } from '../clues';
+import { lexiconOf } from '../lexicon';
+import { kindOf } from '../subjects/kindOf';
+import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
+import { profileOf } from '../subjects/profile';
+import { wordsDraft, type Gap, type Setting } from './gap';
+import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
+
+interface Person extends Name {
+  /** Names of one style look alike: `regnal`, `plain`, or the rank that they end in. */
+  style: string;
+  gender: Gender | undefined;
+  tradition: string | undefined;
+}
+
+const MOST_WORDS = 4;
+const MOST_CARDS = 20;
+
+/** What each difference between two people adds to the remoteness of their articles. */
+const APART = { tradition: 4, kind: 2 };
+
+/** Beyond this, a wrong name is plainly from another story. */
+const MOST_REMOTE = 5;
+
+function isTitleWord(word: string, lang: Language): boolean {
+  const { honorifics, kindOfNoun, countryOf } = lexiconOf(lang);
+  const kinds = RULES[lang].quiz.definitions.headNounsOf(word).map((noun) => kindOfNoun.get(noun));
+
+  return (
+    honorifics.has(word.replace('.', '')) ||
+    countryOf.get(word)?.people === word ||
+    kinds.some((kind) => kind && familyOf(kind) === 'people')
+  );
+}
+
+/** Whether a word makes a name that of a thing: "George Washington Bridge". */
+function isThingWord(word: string, lang: Language): boolean {
+  const { kindOfNoun, kindOfHead } = lexiconOf(lang);
+  const kinds = RULES[lang].quiz.definitions.headNounsOf(word).map((noun) => kindOfNoun.get(noun));
+  return kindOfHead.has(word) || kinds.some((kind) => kind && familyOf(kind) !== 'people');
+}
+
+/** The person whom a run of capitalised words names, without the titles before the name. */
+function personIn({ text, end }: Name, lang: Language): Person | null {
+  const { regnalName, rankedName, joiners } = RULES[lang].quiz.names;
+  const words = text.split(' ');
+  const [regnal] = regnalName.exec(text) ?? [];
+  const [rank] = rankedName.exec(text) ?? [];
+
+  const at = regnal ? words.length - 2 : words.findIndex((word) => givenName(word) !== undefined);
+  const own = words.slice(at);
+  const before = words[at - 1];
+  if (at < 0 || own.length < 2 || own.length > MOST_WORDS) return null;
+  if (before !== undefined && !isTitleWord(before, lang)) return null;
+
+  const name = own.join(' ');
+  const given = own.map(givenName).find(Boolean);
+  if (new RegExp(` (?:${joiners}|&) `).test(name)) return null;
+  if (own.some((word) => !givenName(word) && isThingWord(word, lang))) return null;
+
+  return {
+    text: name,
+    start: end - name.length,
+    end,
+    style: regnal ? 'regnal' : (rank ?? 'plain'),
+    gender: given?.gender,
+    tradition: given?.tradition,
+  };
+}
+
+const peopleOf = memoized((card: CardText): Person[] => {
+  const title = bareTitle(card.title);
+  const isPerson = familyOf(kindOf(card)) === 'people';
+
+  // The lead opens with its subject's name in full, which no sentence would call anyone by.
+  const named = leadNamesOf(card).filter(({ start, text }) => start > 0 && !text.includes(title));
+  const names = isPerson ? [{ text: title, start: 0, end: title.length }, ...named] : named;
+  return names.flatMap((name) => (name.text.includes(' ') && personIn(name, card.lang)) || []);
+});
+
+function peopleLike(person: Person, setting: Setting): string[] {
+  const { card, sources } = setting;
+  const remoteness = remotenessFrom(setting);
+  const people = profileOf(card).country?.people;
+  const cards = new Set([
+    ...setting
+      .peers()
+      .slice(0, MOST_CARDS)
+      .map((peer) => peer.card),
+    ...heldCards(setting, MOST_CARDS, ({ hook }) => Boolean(people && hook.includes(people))),
+  ]);
+
+  return [...cards]
+    .flatMap((other) =>
+      peopleOf(other)
+        .filter(({ style }) => style === person.style)
+        .filter(({ gender }) => (gender === 'female') === (person.gender === 'female'))
+        .map(({ text, tradition }) => ({
+          text,
+          rank:
+            remoteness(other) +
+            (tradition === person.tradition ? 0 : APART.tradition) +
+            (kindOf(other) === kindOf(card) ? 0 : APART.kind) +
+            sources.random(),
+        })),
+    )
+    .filter(({ rank }) => rank < MOST_REMOTE + 1)
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ text }) => text);
+}
+
+/** Who, among people whom articles of the same time and place name. */
+export function personGaps(setting: Setting, name: Name): Gap[] {
+  const { lang } = setting.card;
+  const person = personIn(name, lang);
+  if (!person) return [];
+
+  const ask: Gap['ask'] = () =>
+    wordsDraft(setting, person, peopleLike(person, setting), rootsOf(person.style, lang));
+  return [{ kind: 'person', start: person.start, end: person.end, worth: 0.9, ask }];
+}

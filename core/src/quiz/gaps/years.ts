@@ -1,0 +1,80 @@
+import { RULES } from '../../language/languages';
+import { familyOf } from '../../model/kind';
+import { WRONG_COUNT, type Draft } from '../question';
+import { kindOf } from '../subjects/kindOf';
+import { blanked, isQuoted, type Gap, type Setting } from './gap';
+import { foundBy, numberDraft, type Found } from './numberOptions';
+
+const YEAR = /\b(?:1\d|20|[1-9])\d\d(?![\d,.]\d)/g;
+const CHILDHOOD_YEARS = 16;
+const THIS_CENTURY = 21;
+
+const yearsIn = (text: string): number[] => (text.match(YEAR) ?? []).map(Number);
+
+/** The options lie further apart the older the event, so that knowing the period is enough. */
+function yearsApart(year: number): number {
+  if (year >= 1990) return 5;
+  if (year >= 1900) return 10;
+  return year >= 1700 ? 22 : 50;
+}
+
+/** Years that no option may pass: today, the sentence's other years, and the ends of a working life. */
+function limitsOf({ sentence, card, sources }: Setting, found: Found): number[] {
+  const isPerson = familyOf(kindOf(card)) === 'people';
+  const [born, died] = isPerson
+    ? yearsIn(/\(.*?\d{3}.*?\)/.exec(card.lead.slice(0, 300))?.[0] ?? '')
+    : [];
+  const life = [born === undefined ? undefined : born + CHILDHOOD_YEARS, died];
+
+  return [
+    Number(sources.today.slice(0, 4)),
+    ...yearsIn(blanked(sentence, found)),
+    ...life.filter((year): year is number => year !== undefined && year !== Number(found.text)),
+  ];
+}
+
+function yearDraft(setting: Setting, found: Found): Draft | null {
+  const value = Number(found.text);
+  const limits = limitsOf(setting, found);
+  const floor = Math.max(0, ...limits.filter((limit) => limit <= value));
+  const ceiling = Math.min(...limits.filter((limit) => limit >= value));
+
+  // Both sides take the same steps, or the wider ones would point at the answer.
+  const room = Math.floor(Math.min(value - floor, ceiling - value) / WRONG_COUNT);
+  const longest = Math.min(yearsApart(value), room);
+  if (longest < 2) return null;
+
+  return numberDraft(setting, found, {
+    value,
+    next: (from, direction) =>
+      from + direction * Math.ceil((longest * (1 + setting.sources.random())) / 2),
+    write: String,
+  });
+}
+
+function centuryDraft(setting: Setting, found: Found): Draft | null {
+  return numberDraft(setting, found, {
+    value: parseInt(found.text, 10),
+    next(from, direction) {
+      const century = from + direction;
+      return century > 0 && century < THIS_CENTURY ? century : null;
+    },
+    write: RULES[setting.card.lang].quiz.numbers.ordinalOf,
+  });
+}
+
+/** When something happened. */
+export function yearGaps(setting: Setting): Gap[] {
+  const { sentence, card } = setting;
+  const { year, century, statistics } = RULES[card.lang].quiz.numbers;
+
+  // A year in the title all but tells the years of its lead.
+  if (/\d{3}/.test(card.title) || statistics.test(sentence)) return [];
+
+  const gapsOf = (pattern: RegExp, draft: typeof yearDraft): Gap[] =>
+    foundBy(pattern, sentence)
+      .filter((found) => !isQuoted(sentence, found))
+      .map((found) => ({ ...found, kind: 'year', worth: 0.65, ask: () => draft(setting, found) }));
+
+  return yearsIn(sentence).length > 0 ? gapsOf(year, yearDraft) : gapsOf(century, centuryDraft);
+}

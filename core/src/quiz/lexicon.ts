@@ -1,0 +1,90 @@
+import { RULES } from '../language/languages';
+import type { QuizRules } from '../language/quizRules';
+import type { Kind } from '../model/kind';
+import type { Language } from '../model/language';
+import { memoized } from '../model/memoized';
+import { wordSet } from '../text/words';
+
+export interface Country {
+  name: string;
+  /** The adjective for its people, or nothing. */
+  people: string;
+  cities: string[];
+  region: string;
+}
+
+export interface Group {
+  kind: keyof QuizRules['groups'];
+  entries: string[];
+}
+
+/** A language's lists, made ready to look things up in. A name is looked up without its article. */
+interface Lexicon {
+  functionWords: ReadonlySet<string>;
+  honorifics: ReadonlySet<string>;
+  kindOfNoun: ReadonlyMap<string, Kind>;
+  /** By its name, its people's adjective and each of its cities. */
+  countryOf: ReadonlyMap<string, Country>;
+  countries: readonly Country[];
+  groupOf: ReadonlyMap<string, Group>;
+  kindOfHead: ReadonlyMap<string, 'place' | 'name'>;
+}
+
+export function entriesOf(list: string): string[] {
+  return list.split(/,\s+/).filter(Boolean);
+}
+
+/** A listed name's article is the small word before its first capital. */
+export function withoutArticle(name: string): string {
+  return name.replace(/^[a-z]+ (?=[A-Z])/, '');
+}
+
+function keyByEntry<Key extends string>(lists: Partial<Record<Key, string>>): Map<string, Key> {
+  const pairs = Object.entries(lists) as [Key, string][];
+  return new Map(pairs.flatMap(([key, list]) => entriesOf(list).map((entry) => [entry, key])));
+}
+
+function indexed<Item>(
+  items: readonly Item[],
+  namesOf: (item: Item) => string[],
+): Map<string, Item> {
+  return new Map(
+    items.flatMap((item) =>
+      namesOf(item)
+        .filter(Boolean)
+        .map((name) => [withoutArticle(name), item]),
+    ),
+  );
+}
+
+function countriesIn([region, lines]: [string, string]): Country[] {
+  return lines
+    .trim()
+    .split('\n')
+    .map((line) => {
+      const [name = '', people = '', cities = ''] = line.split('|').map((part) => part.trim());
+      return { name, people, cities: entriesOf(cities), region };
+    });
+}
+
+const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
+  const countries = Object.entries(rules.countries).flatMap(countriesIn);
+  const groups = (['place', 'name', 'term'] as const).flatMap((kind) =>
+    Object.values(rules.groups[kind]).map((list) => ({ kind, entries: entriesOf(list) })),
+  );
+
+  return {
+    functionWords: wordSet(rules.grammar.functionWords),
+    honorifics: wordSet(rules.names.honorifics),
+    kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
+    countries,
+    countryOf: indexed(countries, ({ name, people, cities }) => [name, people, ...cities]),
+    groupOf: indexed(groups, ({ entries }) => entries),
+    kindOfHead: keyByEntry(rules.names.heads),
+  };
+});
+
+/** Built on first use, so that launch pays nothing for it. */
+export function lexiconOf(lang: Language): Lexicon {
+  return lexiconFrom(RULES[lang].quiz);
+}

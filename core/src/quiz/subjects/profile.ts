@@ -1,0 +1,60 @@
+import { RULES } from '../../language/languages';
+import type { CardText } from '../../model/card';
+import { familyOf } from '../../model/kind';
+import { memoized } from '../../model/memoized';
+import { rootsOf } from '../clues';
+import { lexiconOf, type Country } from '../lexicon';
+import { kindOf } from './kindOf';
+import { bareTitle, givenName, type Gender } from './names';
+
+/** What a reader can tell of a subject from its name alone, and so match to a prompt. */
+export interface Profile {
+  /** The title as an option shows it. */
+  name: string;
+  country: Country | undefined;
+  /** The first year that the lead names. */
+  year: number | undefined;
+  gender: Gender | undefined;
+  /** The roots of the words that define it. */
+  roots: ReadonlySet<string>;
+}
+
+export function firstYearIn(text: string): number | undefined {
+  const [year] = /\b(?:1\d|20|[1-9])\d\d\b(?![.,]\d)(?<![.,]\d+)/.exec(text) ?? [];
+  return year === undefined ? undefined : Number(year);
+}
+
+/** The countries that a text names, by themselves, their people or their cities. */
+export function countriesNamedIn(text: string, lang: CardText['lang']): Country[] {
+  const { countryOf } = lexiconOf(lang);
+  const words = text.split(/[\s,.;:'’()–-]+/);
+
+  return words.flatMap(
+    (word, at) =>
+      countryOf.get(`${word} ${words[at + 1]} ${words[at + 2]}`) ??
+      countryOf.get(`${word} ${words[at + 1]}`) ??
+      countryOf.get(word) ??
+      [],
+  );
+}
+
+function genderOf({ title, lead, lang }: CardText): Gender | undefined {
+  const word = RULES[lang].quiz.definitions.gendered.exec(lead);
+  const byName = givenName(title.split(' ', 1)[0] ?? '')?.gender;
+  return byName ?? (word ? (word[1] ? 'female' : 'male') : undefined);
+}
+
+export const profileOf = memoized((card: CardText): Profile => {
+  const { title, description, hook, lead, lang } = card;
+  const kind = kindOf(card);
+  const name = bareTitle(title);
+  const definition = `${description ?? ''} ${hook}`;
+
+  return {
+    name: kind === 'town' ? name.replace(/, .*/, '') : name,
+    country: countriesNamedIn(definition, lang)[0],
+    year: firstYearIn(lead),
+    gender: familyOf(kind) === 'people' ? genderOf(card) : undefined,
+    roots: new Set(rootsOf(definition, lang)),
+  };
+});
