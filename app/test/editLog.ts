@@ -1,4 +1,5 @@
-import { blankIds, keepsIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
+import { blankIds, keepsIds } from '@learning-feed/core/sync/kinds/day';
+import { RECENT_KEPT } from '@learning-feed/core/sync/kinds/recent';
 import { ROW_KINDS, type DayRow, type Row, type StampedRow } from '@learning-feed/core/sync/rows';
 import type { Phone } from './accountRig';
 

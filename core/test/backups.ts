@@ -1,11 +1,10 @@
-import type { Backup } from '../src/backup/format';
-import { writeBackup } from '../src/backup/write';
+import { writeBackup, type Backup } from '../src/backup/write';
 import { enrol } from '../src/review/review';
 import { afterReaction, startingProfile } from '../src/taste/profile';
 import { makeCard } from './cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
 
-export function makeBackup(overrides: Partial<Backup> = {}): Backup {
+export function makeBackup(overrides = {}): Backup & Record<string, unknown> {
   const interests = ['nature', 'technology', 'history'] as const;
 
   return {
@@ -31,4 +30,4 @@ export function makeBackup(overrides: Partial<Backup> = {}): Backup {
   };
 }
 
-export const backupText = (overrides?: Partial<Backup>) => writeBackup(makeBackup(overrides))!.text;
+export const backupText = (overrides = {}) => writeBackup(makeBackup(overrides))!.text;

@@ -1,11 +1,6 @@
 import { emptyDay } from '../src/progress/day';
-import {
-  sortedSet,
-  type DayRow,
-  type RecentRead,
-  type SavedArticle,
-  type StampedRow,
-} from '../src/sync/rows';
+import type { DayRow, RecentRead, SavedArticle } from '../src/sync/rows';
+import { sortedSet } from '../src/sync/versions';
 import { makeCard } from './cards';
 
 export function makeSaved(pageId: number, stamp = 1000): SavedArticle {
@@ -27,7 +22,7 @@ export function makeRecent(pageId: number, stamp = 1000): RecentRead {
   };
 }
 
-export function makeTombstone<K extends StampedRow['kind']>(kind: K, pageId: number, stamp = 1000) {
+export function makeTombstone<K extends 'saved' | 'recent'>(kind: K, pageId: number, stamp = 1000) {
   return { kind, id: `en:${pageId}`, stamp, deleted: true as const };
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@learning-feed/core/model/calendar';
-import { oldestDayWithIds } from '@learning-feed/core/sync/retention';
+import { oldestDayWithIds } from '@learning-feed/core/sync/kinds/day';
 import { and, lt, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';

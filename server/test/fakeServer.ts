@@ -10,16 +10,15 @@ import {
 } from '@learning-feed/core/account/code';
 import { DAY_MS } from '@learning-feed/core/model/calendar';
 import { LANGUAGES } from '@learning-feed/core/model/language';
-import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
-import { beyondRecentCap, blankIds, keepsIds } from '@learning-feed/core/sync/retention';
-import { rowSchema, type Row } from '@learning-feed/core/sync/rows';
-import { isFutureStamp } from '@learning-feed/core/sync/stamp';
+import { afterPush, screenPush } from '@learning-feed/core/sync/pushRules';
+import { beyondCap } from '@learning-feed/core/sync/retention';
+import { keyOf, ROW_KINDS, type Row } from '@learning-feed/core/sync/rows';
+import { sameRow } from '@learning-feed/core/sync/versions';
 import * as v from 'valibot';
 
 const ACCESS_MS = 15 * 60_000;
 const IDLE_MS = 90 * DAY_MS;
-const EPOCH = 'fafafafafafafafa';
 
 interface User {
   id: string;
@@ -34,8 +33,6 @@ interface SignIn {
   usedAt: number;
   ended: boolean;
 }
-
-const keyOf = ({ kind, id }: Row) => `${kind} ${id}`;
 
 function refuse(error: ErrorCode, details = {}): never {
   throw Response.json({ error, message: error, ...details }, { status: ERROR_STATUS[error] });
@@ -139,13 +136,11 @@ export function createFakeServer({ now }: { now(): number }) {
   }
 
   function store(user: User, sent: unknown) {
-    const { success, output } = v.safeParse(rowSchema, sent);
-    if (!success) return 'invalid';
-    if (output.kind !== 'day' && isFutureStamp(output.stamp, now())) return 'future_stamp';
+    const pushed = screenPush(sent, now());
+    if (typeof pushed === 'string') return pushed;
 
-    const held = user.rows.get(keyOf(output))?.row;
-    const merged = mergeRows(held, output);
-    const row = merged.kind === 'day' && !keepsIds(merged.id, now()) ? blankIds(merged) : merged;
+    const held = user.rows.get(keyOf(pushed.row))?.row;
+    const row = afterPush(held, pushed, now());
     if (!held || !sameRow(held, row)) user.rows.set(keyOf(row), { row, revision: ++user.revision });
   }
 
@@ -154,23 +149,25 @@ export function createFakeServer({ now }: { now(): number }) {
     if (changes.length > SYNC_LIMITS.pushRows) refuse('batch_too_large');
 
     const answers = changes.map((sent, index) => ({ index, reason: store(user, sent) }));
-    const recent = [...user.rows.values()]
-      .map(({ row }) => row)
-      .filter((row) => row.kind === 'recent');
-    for (const row of beyondRecentCap(recent)) user.rows.delete(keyOf(row));
+    const rows = [...user.rows.values()].map(({ row }) => row);
+    for (const kind of ROW_KINDS) {
+      const ofKind = rows.filter((row) => row.kind === kind);
+      for (const row of beyondCap(kind, ofKind)) user.rows.delete(keyOf(row));
+    }
     return { refused: answers.filter(({ reason }) => reason), serverTime: now() };
   }
 
-  function pull(user: User, since: string) {
+  function pull(user: User, since: string, formats: string) {
+    const current = formats.padEnd(16, 'f');
     const [, epoch, after] =
-      /^(\w{16})-(\d+)$/.exec(since || `${EPOCH}-0`) ?? refuse('invalid_request');
-    if (epoch !== EPOCH || Number(after) > user.revision) refuse('stale_cursor');
+      /^(\w{16})-(\d+)$/.exec(since || `${current}-0`) ?? refuse('invalid_request');
+    if (epoch !== current || Number(after) > user.revision) refuse('stale_cursor');
 
     const newer = [...user.rows.values()].filter(({ revision }) => revision > Number(after));
     const page = newer.sort((a, b) => a.revision - b.revision).slice(0, SYNC_LIMITS.pullRows);
     const more = newer.length > page.length;
     const { revision } = more ? page.at(-1)! : user;
-    return { changes: page.map(({ row }) => row), cursor: `${EPOCH}-${revision}`, more };
+    return { changes: page.map(({ row }) => row), cursor: `${current}-${revision}`, more };
   }
 
   async function fetch(url: string, { method = 'GET', headers, body }: RequestInit = {}) {
@@ -185,7 +182,8 @@ export function createFakeServer({ now }: { now(): number }) {
       'POST /auth/logout': () => logout(json()),
       'DELETE /account': () => deleteAccount(user()),
       'POST /sync': () => push(user(), json()),
-      'GET /sync': () => pull(user(), searchParams.get('since') ?? ''),
+      'GET /sync': () =>
+        pull(user(), searchParams.get('since') ?? '', searchParams.get('formats') ?? ''),
     };
 
     try {

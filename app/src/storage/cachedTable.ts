@@ -1,7 +1,13 @@
 import type { Table } from './table';
 
+export interface CachedTable<T> extends Table<T> {
+  /** Frees the rows that were read one by one. A table that has been read whole stays in memory. */
+  unload(): void;
+  forget(): void;
+}
+
 /** Reads each row from storage only once. `readAll` gives the same array until a row changes. */
-export function cachedTable<T>(table: Table<T>): Table<T> & { forget(): void } {
+export function cachedTable<T>(table: Table<T>): CachedTable<T> {
   const loaded = new Map<string, T>();
   let allLoaded = false;
   let all: T[] | undefined;
@@ -33,6 +39,10 @@ export function cachedTable<T>(table: Table<T>): Table<T> & { forget(): void } {
       table.remove(id);
       loaded.delete(id);
       all = undefined;
+    },
+
+    unload() {
+      if (!allLoaded) loaded.clear();
     },
 
     forget() {

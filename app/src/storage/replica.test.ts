@@ -1,4 +1,4 @@
-import { blankIds } from '@learning-feed/core/sync/retention';
+import { blankIds } from '@learning-feed/core/sync/kinds/day';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../../core/test/rows';
 import { memoryDisk } from '../../test/memory';
 import { createReplica } from './replica';
@@ -96,6 +96,25 @@ test('a backup adds what is newer, to be sent, and undoes no later removal', () 
 
   expect(replica.get('saved', 'en:1')?.deleted).toBe(true);
   expect(replica.unsent().pending).toEqual([makeSaved(2, 3000)]);
+});
+
+test("a backup's removal is never sent, and gives way to the account's save", () => {
+  const { replica } = device();
+  replica.mergeBackup([makeTombstone('saved', 1, 2000)]);
+  replica.mergeBackup([makeSaved(1, 1000)]);
+  replica.markAllPending();
+  expect([replica.get('saved', 'en:1')?.deleted, replica.unsent().pending]).toEqual([true, []]);
+
+  replica.mergePulled([makeSaved(1, 1000)]);
+  expect(replica.get('saved', 'en:1')).toEqual(makeSaved(1, 1000));
+});
+
+test('a backup brings back a read that a glance has covered', () => {
+  const { replica } = device();
+  replica.edit({ ...makeRecent(1), progress: 0.11 });
+  replica.mergeBackup([{ ...makeRecent(1), progress: 1, counted: true }]);
+
+  expect(replica.unsent().pending).toMatchObject([{ stamp: 5000, progress: 1, counted: true }]);
 });
 
 test('a row that was edited while it was being sent stays pending', () => {

@@ -1,19 +1,22 @@
-import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
-import { beyondRecentCap, blankIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
+import { mergeRows } from '@learning-feed/core/sync/merge';
+import { beyondCap } from '@learning-feed/core/sync/retention';
 import {
-  dayRowSchema,
-  recentRowSchema,
+  isTombstone,
+  keyOf,
+  KINDS,
   ROW_KINDS,
-  savedRowSchema,
   type Row,
+  type RowKey,
   type RowKind,
   type RowOf,
 } from '@learning-feed/core/sync/rows';
 import { nextStamp } from '@learning-feed/core/sync/stamp';
+import { sameRow } from '@learning-feed/core/sync/versions';
 import { restamped } from '@learning-feed/core/sync/wrongClock';
 import type { Services, Unsubscribe } from '../platform/services';
+import { afterImport, afterPull, type Arrival, type Entry, type Mark } from './replicaEntry';
 import { createReplicaLedger, highestStamp, listOfUnsent } from './replicaLedger';
-import { createReplicaTable, type Entry, type Mark, type ReplicaTable } from './replicaTable';
+import { createReplicaTable, type ReplicaTable } from './replicaTable';
 import type { Storage } from './storage';
 
 type Unstamped<R> = R extends Row ? Omit<R, 'stamp'> : never;
@@ -25,22 +28,26 @@ interface ReplicaChange {
   source: 'edit' | 'backup' | 'server' | 'wipe';
 }
 
-/** The device's copy of the saved articles, recent reads and days. Its writes are false when they fail. */
+/** The device's copy of the rows that sync. Its writes are false when they fail. */
 export interface Replica {
   get<K extends RowKind>(kind: K, id: string): RowOf<K> | undefined;
   /** Tombstones included, in no order. The first call reads every row of the kind: keep it out of launch. */
   list<K extends RowKind>(kind: K): readonly RowOf<K>[];
-  /** Replaces a saved or recent row under a new stamp, or adds to a day. */
+  /** Tombstones included. It reads no row. */
+  ids(kind: RowKind): string[];
+  /** Gives the row a new stamp, if its kind has one, and merges it with what is held. */
   edit(row: Unstamped<Row>): boolean;
   mergeBackup(rows: readonly Row[]): boolean;
   mergePulled(rows: readonly Row[]): boolean;
   subscribe(listener: (change: ReplicaChange) => void): Unsubscribe;
   unsent(): Record<'pending' | 'refused', Row[]>;
   /** Records the server's answer, unless the row has been edited since it was sent. */
-  settle(sent: Row, mark: Exclude<Mark, 'pending'>): boolean;
+  settle(sent: Row, mark: Mark): boolean;
   /** Brings back the rows that a wrong clock stamped in the future. */
   restamp(serverTime: number): boolean;
   markAllPending(): boolean;
+  /** An account takes the rows over. No removal made before its next pull reaches it. */
+  join(): boolean;
 }
 
 interface Needs {
@@ -48,40 +55,26 @@ interface Needs {
   services: Pick<Services, 'clock'>;
 }
 
-function markAfterPull(merged: Row, pulled: Row, before: Mark = 'sent'): Mark {
-  if (sameRow(merged, pulled)) return 'sent';
-  if (before !== 'sent') return before;
-
-  // The server forgets an old day's ids on purpose, so only greater totals are news to it.
-  const idsAlone =
-    merged.kind === 'day' && pulled.kind === 'day' && sameRow(blankIds(merged), blankIds(pulled));
-  return idsAlone ? 'sent' : 'pending';
-}
+const asPending = (row: Row): Entry => ({ row, mark: 'pending' });
 
 export function createReplica({ storage, services }: Needs): Replica {
-  const tables: { [K in RowKind]: ReplicaTable<RowOf<K>> } = {
-    saved: createReplicaTable(storage, 'saved', savedRowSchema),
-    recent: createReplicaTable(storage, 'recent', recentRowSchema),
-    day: createReplicaTable(storage, 'days', dayRowSchema),
-  };
+  const tables = Object.fromEntries(
+    ROW_KINDS.map((kind) => [kind, createReplicaTable(storage, kind)]),
+  ) as Record<RowKind, ReplicaTable>;
   const ledger = createReplicaLedger(storage);
   const listeners = new Set<(change: ReplicaChange) => void>();
 
-  const tableOf = (kind: RowKind): ReplicaTable => tables[kind];
-  const entryOf = ({ kind, id }: Pick<Row, 'kind' | 'id'>): Entry | undefined =>
-    tableOf(kind).read(id);
-  const allEntries = (): Entry[] => ROW_KINDS.flatMap((kind) => tableOf(kind).entries());
-  const asPending = (row: Row): Entry => ({ row, mark: 'pending' });
+  const entryOf = ({ kind, id }: RowKey): Entry | undefined => tables[kind].read(id);
+  const allEntries = (): Entry[] => ROW_KINDS.flatMap((kind) => tables[kind].entries());
+  const write = (entry: Entry): boolean => tables[entry.row.kind].write(entry);
+  const announce = (change: ReplicaChange): void => listeners.forEach((listen) => listen(change));
 
-  function announce(change: ReplicaChange): void {
-    if (change.ids.length > 0) listeners.forEach((listener) => listener(change));
-  }
+  function dropBeyondCap(kind: RowKind): string[] {
+    const { cap } = KINDS[kind].retention;
+    if (cap === undefined || tables[kind].ids().length <= cap) return [];
 
-  function capRecent(): string[] {
-    if (tables.recent.ids().length <= RECENT_KEPT) return [];
-
-    const dropped = beyondRecentCap(tables.recent.rows()).map(({ id }) => id);
-    dropped.forEach(tables.recent.remove);
+    const dropped = beyondCap(kind, tables[kind].rows()).map(({ id }) => id);
+    dropped.forEach(tables[kind].remove);
     return dropped;
   }
 
@@ -95,43 +88,36 @@ export function createReplica({ storage, services }: Needs): Replica {
     });
     if (!noted) return false;
 
-    const changed: Record<RowKind, string[]> = { saved: [], recent: [], day: [] };
-    const whole = entries.every((entry) => {
-      const written = tableOf(entry.row.kind).write(entry);
-      if (written) changed[entry.row.kind].push(entry.row.id);
-      return written;
-    });
+    const failedAt = entries.findIndex((entry) => !write(entry));
+    const written = failedAt < 0 ? rows : rows.slice(0, failedAt);
 
-    if (changed.recent.length > 0) changed.recent.push(...capRecent());
-    for (const kind of ROW_KINDS) announce({ kind, ids: changed[kind], source });
-    return whole;
+    for (const kind of ROW_KINDS) {
+      const ids = written.filter((row) => row.kind === kind).map(({ id }) => id);
+      if (ids.length > 0) announce({ kind, ids: [...ids, ...dropBeyondCap(kind)], source });
+    }
+    return failedAt < 0;
   }
 
-  function edited(row: Unstamped<Row>): Row {
-    if (row.kind === 'day') return mergeRows(tables.day.read(row.id)?.row, row);
-
-    const replaced = tables[row.kind].read(row.id)?.row.stamp ?? 0;
-    const highest = Math.max(ledger.read().highestStamp, replaced);
-    return { ...row, stamp: nextStamp(services.clock.now(), highest) };
+  function edited(edit: Unstamped<Row>): Row {
+    const held = entryOf(edit)?.row;
+    const highest = highestStamp(held ? [held] : [], ledger.read().highestStamp);
+    const stamp = KINDS[edit.kind].stamp && { stamp: nextStamp(services.clock.now(), highest) };
+    return mergeRows(held, { ...edit, ...stamp } as Row);
   }
 
-  function merge(rows: readonly Row[], source: 'backup' | 'server'): boolean {
+  function merge(rows: readonly Row[], arrival: Arrival, source: 'backup' | 'server'): boolean {
     const changes = new Map<string, Entry>();
 
     for (const incoming of rows) {
-      const key = `${incoming.kind}/${incoming.id}`;
-      const held = changes.get(key) ?? entryOf(incoming);
-      const row = mergeRows(held?.row, incoming);
-      const isNews = !held || !sameRow(held.row, row);
-
-      if (source === 'server') {
-        const mark = markAfterPull(row, incoming, held?.mark);
-        if (isNews || mark !== held.mark) changes.set(key, { row, mark });
-      } else if (isNews) {
-        changes.set(key, asPending(row));
-      }
+      const held = changes.get(keyOf(incoming)) ?? entryOf(incoming);
+      const entry = arrival(held, incoming);
+      if (entry !== held) changes.set(keyOf(incoming), entry);
     }
     return changes.size === 0 || store([...changes.values()], source);
+  }
+
+  function forgetRemovals(): void {
+    for (const { row } of allEntries()) if (isTombstone(row)) tables[row.kind].remove(row.id);
   }
 
   function unsent(): Record<'pending' | 'refused', Row[]> {
@@ -147,23 +133,31 @@ export function createReplica({ storage, services }: Needs): Replica {
     return { pending, refused };
   }
 
-  storage.onWipe(() => {
-    for (const kind of ROW_KINDS)
-      listeners.forEach((listener) => listener({ kind, ids: [], source: 'wipe' }));
-  });
+  storage.onWipe(() => ROW_KINDS.forEach((kind) => announce({ kind, ids: [], source: 'wipe' })));
 
   return {
-    get: (kind, id) => tables[kind].read(id)?.row,
-    list: (kind) => tables[kind].rows(),
+    get: (kind, id) => tables[kind].read(id)?.row as RowOf<typeof kind> | undefined,
+    list: (kind) => tables[kind].rows() as RowOf<typeof kind>[],
+    ids: (kind) => tables[kind].ids(),
     edit: (row) => store([asPending(edited(row))], 'edit'),
-    mergeBackup: (rows) => merge(rows, 'backup'),
+    mergeBackup(rows) {
+      const whole = merge(rows, afterImport, 'backup');
+      for (const kind of ROW_KINDS) tables[kind].unload();
+      return whole;
+    },
     unsent,
+    join: () => ledger.update({ joining: true }),
 
     mergePulled(rows) {
-      if (rows.length === 0) return true;
+      const { joining, trustedStamp } = ledger.read();
+      if (joining) forgetRemovals();
+      else if (rows.length === 0) return true;
 
-      const trustedStamp = highestStamp(rows, ledger.read().trustedStamp);
-      return ledger.update({ trustedStamp }) && merge(rows, 'server');
+      const noted = ledger.update({
+        trustedStamp: highestStamp(rows, trustedStamp),
+        joining: false,
+      });
+      return noted && merge(rows, afterPull, 'server');
     },
 
     subscribe(listener) {
@@ -172,8 +166,8 @@ export function createReplica({ storage, services }: Needs): Replica {
     },
 
     settle(sent, mark) {
-      const row = entryOf(sent)?.row;
-      return !row || !sameRow(row, sent) || tableOf(row.kind).write({ row, mark });
+      const held = entryOf(sent);
+      return !held || held.mark === mark || !sameRow(held.row, sent) || write({ ...held, mark });
     },
 
     restamp(serverTime) {
@@ -187,7 +181,7 @@ export function createReplica({ storage, services }: Needs): Replica {
 
     markAllPending() {
       const markPending = ({ row, mark }: Entry): boolean =>
-        mark === 'pending' || tableOf(row.kind).write(asPending(row));
+        mark === 'pending' || mark === 'local' || write(asPending(row));
       return ledger.update({ unsent: null }) && allEntries().every(markPending);
     },
   };

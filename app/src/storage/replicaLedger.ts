@@ -1,4 +1,4 @@
-import { ROW_KINDS, type Row } from '@learning-feed/core/sync/rows';
+import { isStamped, keyOf, ROW_KINDS, type Row, type RowKey } from '@learning-feed/core/sync/rows';
 import { instantSchema } from '@learning-feed/core/sync/stamp';
 import * as v from 'valibot';
 import type { Storage } from './storage';
@@ -12,10 +12,11 @@ const ledgerSchema = v.object({
   trustedStamp: instantSchema,
   /** Every unsent row is among these, so sync need not read the rest. Null when any row may be unsent. */
   unsent: v.nullable(v.array(v.object({ kind: v.picklist(ROW_KINDS), id: v.string() }))),
+  /** From when the rows pass to an account until its first pull. */
+  joining: v.optional(v.boolean()),
 });
 
 type Ledger = v.InferOutput<typeof ledgerSchema>;
-type RowKey = Pick<Row, 'kind' | 'id'>;
 
 const BLANK: Ledger = { highestStamp: 0, trustedStamp: 0, unsent: null };
 
@@ -25,13 +26,13 @@ interface ReplicaLedger {
 }
 
 export function listOfUnsent(rows: readonly RowKey[]): Ledger['unsent'] {
-  const keys = new Map(rows.map(({ kind, id }) => [`${kind}/${id}`, { kind, id }]));
+  const keys = new Map(rows.map(({ kind, id }) => [keyOf({ kind, id }), { kind, id }]));
   return keys.size > MAX_LISTED ? null : [...keys.values()];
 }
 
 export function highestStamp(rows: readonly Row[], atLeast: number): number {
   return rows.reduce(
-    (highest, row) => (row.kind === 'day' ? highest : Math.max(highest, row.stamp)),
+    (highest, row) => (isStamped(row) ? Math.max(highest, row.stamp) : highest),
     atLeast,
   );
 }

@@ -1,42 +1,34 @@
-import type { Row } from '@learning-feed/core/sync/rows';
+import { KINDS, type Row, type RowKind } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
+import { MARKS, type Entry } from './replicaEntry';
 import type { Storage } from './storage';
 
-const MARKS = ['pending', 'sent', 'refused'] as const;
-
-export type Mark = (typeof MARKS)[number];
-
-/** A row and its mark share a key, so no crash can store an edit that is never sent. */
-export interface Entry<R extends Row = Row> {
-  row: R;
-  mark: Mark;
-}
-
-export interface ReplicaTable<R extends Row = Row> {
-  read(id: string): Entry<R> | undefined;
-  write(entry: Entry<R>): boolean;
+export interface ReplicaTable {
+  read(id: string): Entry | undefined;
+  write(entry: Entry): boolean;
   remove(id: string): void;
   ids(): string[];
-  entries(): readonly Entry<R>[];
+  entries(): readonly Entry[];
   /** The same array until a row changes. */
-  rows(): readonly R[];
+  rows(): readonly Row[];
+  unload(): void;
 }
 
 /** The rows of one kind, each with its mark. */
-export function createReplicaTable<R extends Row>(
-  storage: Storage,
-  name: 'saved' | 'recent' | 'days',
-  rowSchema: v.GenericSchema<unknown, R>,
-): ReplicaTable<R> {
-  const schema = v.object({ row: rowSchema, mark: v.picklist(MARKS) });
-  const table = storage.cachedTable<Entry<R>>(name, { owner: 'account', version: 1, schema });
-  let rows: R[] | undefined;
+export function createReplicaTable(storage: Storage, kind: RowKind): ReplicaTable {
+  const table = storage.cachedTable<Entry>(KINDS[kind].table, {
+    owner: 'account',
+    version: 1,
+    schema: v.object({ row: KINDS[kind].schema, mark: v.picklist(MARKS) }),
+  });
+  let rows: Row[] | undefined;
   storage.onWipe(() => (rows = undefined));
 
   return {
     read: table.read,
     entries: table.readAll,
     ids: table.ids,
+    unload: table.unload,
     rows: () => (rows ??= table.readAll().map(({ row }) => row)),
 
     write(entry) {

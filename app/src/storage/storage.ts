@@ -1,6 +1,13 @@
+import {
+  BACKED_UP,
+  BACKED_UP_NAMES,
+  type BackedUpName,
+  type ValueOf,
+} from '@learning-feed/core/backup/sections';
 import type { Format } from '@learning-feed/core/format/format';
 import type { KeyValueStore, Services } from '../platform/services';
-import { cachedTable } from './cachedTable';
+import { backedUpTable, type BackedUpTable } from './backedUpTable';
+import { cachedTable, type CachedTable } from './cachedTable';
 import { createTable, type Table } from './table';
 
 const RECORDS = 'records';
@@ -23,7 +30,9 @@ interface StoredRecord<T> {
 export interface Storage {
   table<T>(name: string, declaration: Declaration<T>): Table<T>;
   /** Reads each row only once. `readAll` gives the same array until a row changes. */
-  cachedTable<T>(name: string, declaration: Declaration<T>): Table<T>;
+  cachedTable<T>(name: string, declaration: Declaration<T>): CachedTable<T>;
+  /** One of the tables in the backup's registry. They all belong to the account. */
+  backedUp<N extends BackedUpName>(name: N): BackedUpTable<ValueOf<N>>;
   record<T>(key: string, declaration: Declaration<T>): StoredRecord<T>;
   /** Removes all that belongs to the account, and writes no tombstones. */
   wipeAccount(): void;
@@ -60,18 +69,27 @@ export function createStorage({ services, ...needs }: Needs): Storage {
     return open(name, declaration);
   }
 
+  function cached<T>(name: string, declaration: Declaration<T>): CachedTable<T> {
+    const cache = cachedTable(table(name, declaration));
+    caches.push(cache.forget);
+    return cache;
+  }
+
+  const backedUp = new Map(
+    BACKED_UP_NAMES.map((name) => {
+      const cache = cached(name, { owner: 'account', version: 1, schema: BACKED_UP[name].schema });
+      return [name, backedUpTable(cache, BACKED_UP[name])];
+    }),
+  );
+
   function empty(name: string): void {
     for (const key of store(name).keys()) store(name).remove(key);
   }
 
   return {
     table,
-
-    cachedTable(name, declaration) {
-      const cached = cachedTable(table(name, declaration));
-      caches.push(cached.forget);
-      return cached;
-    },
+    cachedTable: cached,
+    backedUp: (name) => backedUp.get(name) as BackedUpTable<ValueOf<typeof name>>,
 
     record(key, declaration) {
       if (declaration.owner === 'account') accountRecords.add(key);

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { backupText, makeBackup } from '../../test/backups';
 import { makeCard } from '../../test/cards';
 import { makeSaved } from '../../test/rows';
@@ -11,18 +12,49 @@ const text = backupText();
 const edited = (changes: object) => JSON.stringify({ ...JSON.parse(text), ...changes });
 const indented = JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n');
 
+function contentsOf(file: string) {
+  const { counts, rows, values, ...head } = readBackup(file).backup;
+  const [saved, recent, days] = ['saved', 'recent', 'day'].map((kind) => [...rows(kind)]);
+  return {
+    ...head,
+    saved,
+    recent,
+    days,
+    reviews: [...values('reviews')].map(({ value }) => value),
+  };
+}
+
 test.each([
   ['as written', text],
   ['indented, with CRLF and unescaped letters', indented],
   ['with a byte-order mark and a last empty line', `\uFEFF${text}\r\n\r\n`],
   ['with a field that is not ours', edited({ refreshToken: 'secret' })],
 ])('a file reads the same %s', (_form, file) => {
-  expect(readBackup(file)).toEqual({ backup: makeBackup() });
+  expect(contentsOf(file)).toEqual(makeBackup());
 });
 
 test('accents that were split from their letters are joined again', () => {
   const saved = [{ ...makeSaved(1), card: makeCard(1, { hook: 'ö'.repeat(160) }) }];
-  expect(readBackup(edited({ saved }).normalize('NFD'))).toMatchObject({ backup: { saved } });
+  expect(contentsOf(edited({ saved }).normalize('NFD'))).toMatchObject({ saved });
+});
+
+test('brackets, quotes and backslashes in a text end no row', () => {
+  const saved = ['"}],{[:', 'a\\', '\\"'].map((title) => ({
+    ...makeSaved(1),
+    card: makeCard(1, { title }),
+  }));
+  expect(contentsOf(edited({ saved })).saved).toEqual(saved);
+});
+
+test('with one sign added, changed or dropped, a file reads only as JSON reads it', () => {
+  const signs = [...text.matchAll(/["{}[\],:]/g)].map(({ index }) => index);
+  const edit = fc.tuple(fc.constantFrom(...signs), fc.constantFrom('', ...'"{}[],: '), fc.nat(1));
+
+  const agrees = fc.property(edit, ([at, sign, dropped]) => {
+    const file = text.slice(0, at) + sign + text.slice(at + dropped);
+    if ('backup' in readBackup(file)) expect(JSON.parse(file)).toMatchObject(contentsOf(file));
+  });
+  fc.assert(agrees, { seed: 1, numRuns: 1000 });
 });
 
 test('a file is plain ASCII, whatever its titles hold', () => {
@@ -41,7 +73,12 @@ test.each([
   ['not_backup', '[]'],
   ['not_backup', edited({ format: 'another-app' })],
   ['newer', edited({ version: 2, saved: 'a new shape' })],
+  ['newer', edited({ aLaterKind: [{ id: 'a' }] })],
+  ['newer', edited({ saved: [{ ...makeSaved(1), card: { version: 99 } }] })],
   ['damaged', edited({ version: 0 })],
+  ['damaged', text.replace('"days":', '"saved":[],"days":')],
+  ['damaged', text.replace('}],"days"', '},],"days"')],
+  ['damaged', text + text],
   ['damaged', `${text},`],
   ['damaged', edited({ days: undefined })],
   ['damaged', edited({ date: '2027-02-30' })],

@@ -1,44 +1,105 @@
-import * as v from 'valibot';
-import { backupSchema, HEADER, type Backup } from './format';
+import type * as v from 'valibot';
+import { readFormat, readValue, type Reading } from '../format/format';
+import { KINDS, type RowKind, type RowOf } from '../sync/rows';
+import { HEAD_FIELDS, HEADER, headFormat, REQUIRED_SECTIONS, type BackupHead } from './format';
+import { CutShort, fieldsOf, itemsOf, parseSpan, type Span } from './jsonSpans';
+import { keyedSchema, SECTIONS, type BackedUpName, type Keyed } from './sections';
 
 export type Refusal = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
+/** A file that has been checked whole. Its items are parsed again as they are needed, and never all held at once. */
+export interface CheckedBackup extends BackupHead {
+  /** How many items each section has, without the tombstones. */
+  counts: Partial<Record<string, number>>;
+  rows<K extends RowKind>(kind: K): Iterable<RowOf<K>>;
+  values(name: BackedUpName): Iterable<Keyed>;
+}
+
 /** `field` leads to the first value that is wrong, such as `saved.3.card.title`. */
-type Reading = { backup: Backup } | { refusal: Refusal; field?: string };
+interface Verdict {
+  refusal: Refusal;
+  field?: string;
+}
 
-const oursSchema = v.object({ format: v.literal(HEADER.format) });
-const newerSchema = v.object({ version: v.pipe(v.number(), v.gtValue(HEADER.version)) });
-const fileSchema = v.object({ version: v.literal(HEADER.version), ...backupSchema.entries });
+class Refused extends Error {
+  readonly verdict: Verdict;
 
-function whyNotJson(text: string): Refusal {
-  if (text === '') return 'empty';
-  if (JSON.stringify(HEADER).startsWith(text)) return 'cut';
-  if (!text.includes(HEADER.format)) return 'not_backup';
+  constructor(refusal: Refusal, field?: string) {
+    super(refusal);
+    this.verdict = { refusal, field };
+  }
+}
 
-  const leftOpen = text.split('{').length > text.split('}').length;
-  return leftOpen ? 'cut' : 'damaged';
+function valueOf<T>(reading: Reading<T>, place?: string): T {
+  if (reading.outcome === 'read') return reading.value;
+  if (reading.outcome === 'newer') throw new Refused('newer');
+  throw new Refused('damaged', [place, reading.field].filter(Boolean).join('.') || undefined);
+}
+
+const KNOWN_FIELDS = new Set([...Object.keys(HEADER), ...HEAD_FIELDS, ...SECTIONS.keys()]);
+
+function openBackup(text: string): CheckedBackup {
+  const spans = new Map<string, Span>();
+  let hasLaterSection = false;
+
+  for (const [name, span] of fieldsOf(text)) {
+    if (spans.has(name)) throw new Refused('damaged', name);
+    if (KNOWN_FIELDS.has(name)) spans.set(name, span);
+    else hasLaterSection ||= /^\[\s*\{/.test(text.slice(span.start, span.end));
+  }
+
+  function parsed(place: string, span = spans.get(place)): unknown {
+    try {
+      return span && parseSpan(text, span);
+    } catch {
+      throw new Refused('damaged', place);
+    }
+  }
+
+  function* items<T>(section: string, schema: v.GenericSchema<unknown, T>): Generator<T> {
+    const list = spans.get(section);
+    if (list ? text[list.start] !== '[' : REQUIRED_SECTIONS.includes(section))
+      throw new Refused('damaged', section);
+
+    let index = 0;
+    for (const span of list ? itemsOf(text, list) : []) {
+      const place = `${section}.${index++}`;
+      yield valueOf(readValue(schema, parsed(place, span)), place);
+    }
+  }
+
+  if (parsed('format') !== HEADER.format) throw new Refused('not_backup');
+  if (hasLaterSection) throw new Refused('newer');
+
+  const fields = Object.fromEntries(HEAD_FIELDS.map((name) => [name, parsed(name)]));
+  const head = valueOf(readFormat(headFormat, parsed('version'), fields));
+
+  const counts: CheckedBackup['counts'] = {};
+  for (const [section, schema] of SECTIONS) {
+    for (const item of items(section, schema))
+      if (!('deleted' in item && item.deleted)) counts[section] = (counts[section] ?? 0) + 1;
+  }
+
+  return {
+    ...head,
+    counts,
+    rows: (kind) => items(KINDS[kind].table, KINDS[kind].schema) as Iterable<RowOf<typeof kind>>,
+    values: (name) => items(name, keyedSchema(name)),
+  };
 }
 
 /** All of a file or none of it: one bad row refuses the whole. */
-export function readBackup(file: string): Reading {
-  // A byte-order mark counts as white space here, but not in JSON. Accents that a program has split
-  // from their letters would take a hook past its length.
-  const text = file.trim().normalize();
+export function readBackup(file: string): { backup: CheckedBackup } | Verdict {
+  // A byte-order mark counts as white space here, but not in JSON.
+  const text = file.trim();
+  if (text === '') return { refusal: 'empty' };
+  if (JSON.stringify(HEADER).slice(0, -1).startsWith(text)) return { refusal: 'cut' };
+  if (!text.includes(HEADER.format)) return { refusal: 'not_backup' };
 
-  let json: unknown;
   try {
-    json = JSON.parse(text);
-  } catch {
-    return { refusal: whyNotJson(text) };
+    return { backup: openBackup(text) };
+  } catch (error) {
+    if (error instanceof Refused) return error.verdict;
+    return { refusal: error instanceof CutShort ? 'cut' : 'damaged' };
   }
-
-  if (!v.is(oursSchema, json)) return { refusal: 'not_backup' };
-  if (v.is(newerSchema, json)) return { refusal: 'newer' };
-
-  const parsed = v.safeParse(fileSchema, json, { abortEarly: true });
-  if (!parsed.success)
-    return { refusal: 'damaged', field: v.getDotPath(parsed.issues[0]) ?? undefined };
-
-  const { version, ...backup } = parsed.output;
-  return { backup };
 }

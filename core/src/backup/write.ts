@@ -1,6 +1,9 @@
 import type { Review } from '../review/review';
-import { HEADER, type Backup } from './format';
+import { HEADER, type BackupHead } from './format';
 import { BACKUP_BYTES } from './limits';
+
+/** The head, and each section under its name. */
+export type Backup = BackupHead & { reviews?: readonly Review[] };
 
 /** In ASCII, a character is a byte, and no mail program's character set can spoil one. */
 function asciiJson(value: unknown): string {
@@ -26,14 +29,16 @@ function newestWithin(bytes: number, reviews: readonly Review[]): Review[] {
  * Null when the rest alone is too large.
  */
 export function writeBackup(backup: Backup): { text: string; reviewsLeftOut: number } | null {
-  const fileWith = (reviews: Review[]): string => asciiJson({ ...HEADER, ...backup, reviews });
+  const { reviews = [] } = backup;
+  const fileWith = (kept: readonly Review[]): string =>
+    asciiJson({ ...HEADER, ...backup, reviews: kept });
 
-  const text = fileWith(backup.reviews);
+  const text = fileWith(reviews);
   if (text.length <= BACKUP_BYTES.written) return { text, reviewsLeftOut: 0 };
 
   const room = BACKUP_BYTES.written - fileWith([]).length;
   if (room < 0) return null;
 
-  const kept = newestWithin(room, backup.reviews);
-  return { text: fileWith(kept), reviewsLeftOut: backup.reviews.length - kept.length };
+  const kept = newestWithin(room, reviews);
+  return { text: fileWith(kept), reviewsLeftOut: reviews.length - kept.length };
 }

@@ -44,17 +44,20 @@ function upgraded(format: Format<unknown>, version: unknown, stored: unknown): R
   return { outcome: 'read', value };
 }
 
-/** Brings what was stored under `version` up to date, and validates it. */
-export function readFormat<T>(format: Format<T>, version: unknown, stored: unknown): Reading<T> {
-  const current = upgraded(format, version, stored);
-  if (current.outcome !== 'read') return current;
-
-  const parsed = v.safeParse(format.schema, current.value, { abortEarly: true });
+/** Validates a value of the current version, or one that is `selfVersioned`. */
+export function readValue<T>(schema: v.GenericSchema<unknown, T>, value: unknown): Reading<T> {
+  const parsed = v.safeParse(schema, value, { abortEarly: true });
   if (parsed.success) return { outcome: 'read', value: parsed.output };
 
   const [issue] = parsed.issues;
   if (issue.message === NEWER) return { outcome: 'newer' };
   return { outcome: 'damaged', field: v.getDotPath(issue) ?? undefined };
+}
+
+/** Brings what was stored under `version` up to date, and validates it. */
+export function readFormat<T>(format: Format<T>, version: unknown, stored: unknown): Reading<T> {
+  const current = upgraded(format, version, stored);
+  return current.outcome === 'read' ? readValue(format.schema, current.value) : current;
 }
 
 /** The first version goes unsaid. From the second on, the compiler asks every maker to state it. */
@@ -71,6 +74,7 @@ export function selfVersioned<T extends object, const Version extends number>(
 
   return v.pipe(
     v.unknown(),
+    v.metadata({ version }),
     v.rawTransform(({ dataset: { value }, addIssue, NEVER }) => {
       const stated = (value as { version?: unknown } | null | undefined)?.version ?? 1;
       const current = upgraded(format, stated, value);

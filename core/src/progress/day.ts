@@ -1,7 +1,8 @@
 import type { CalendarDate } from '../model/calendar';
 import type { Card } from '../model/card';
+import { MAX_READS_PER_DAY } from '../sync/kinds/day';
 import { mergeRows } from '../sync/merge';
-import { MAX_READS_PER_DAY, type DayRow } from '../sync/rows';
+import type { DayRow } from '../sync/rows';
 
 export const DAILY_GOAL = 5;
 export const XP = { read: 10, newCategory: 5, goal: 20, correctAnswer: 5 } as const;

@@ -1,46 +1,13 @@
 import fc from 'fast-check';
-import * as v from 'valibot';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../test/rows';
-import { CATEGORIES } from '../model/category';
+import { ROW_VERSIONS } from '../../test/rowVersions';
 import { dayXp, goalMet } from '../progress/day';
-import { mergeRows, sameRow } from './merge';
-import { blankIds } from './retention';
-import { MAX_READS_PER_DAY, rowSchema, type Row } from './rows';
+import { blankIds, MAX_READS_PER_DAY } from './kinds/day';
+import { mergeRows } from './merge';
+import { readRow, type Row } from './rows';
+import { sameRow } from './versions';
 
-// Few values, so that ties are common.
-const few = fc.nat(2);
-
-const saved = fc.oneof(
-  few.map((stamp) => makeTombstone('saved', 1, stamp)),
-  fc.tuple(few, few).map(([stamp, savedAt]) => ({ ...makeSaved(1, stamp), savedAt })),
-);
-
-const recent = fc.oneof(
-  few.map((stamp) => makeTombstone('recent', 1, stamp)),
-  fc.tuple(few, few, fc.boolean()).map(([stamp, halves, counted]) => ({
-    ...makeRecent(1, stamp),
-    progress: halves / 2,
-    counted,
-  })),
-);
-
-/** Versions of one day, some with their ids blanked. */
-const day = fc
-  .record({
-    pageIds: fc.array(fc.integer({ min: 1, max: 8 })),
-    categories: fc.subarray([...CATEGORIES].sort()),
-    quizXp: fc.constantFrom(null, 0, 10, 25),
-    blanked: fc.boolean(),
-  })
-  .map(({ pageIds, blanked, ...rest }) =>
-    makeDay('2027-03-10', pageIds, { ...rest, ...(blanked && { articleIds: [] }) }),
-  );
-
-describe.each<[string, fc.Arbitrary<Row>]>([
-  ['saved', saved],
-  ['recent', recent],
-  ['day', day],
-])('merging %s rows', (_kind, row) => {
+describe.each(Object.entries(ROW_VERSIONS))('merging %s rows', (_kind, row) => {
   const always = (check: (a: Row, b: Row, c: Row) => void) =>
     fc.assert(fc.property(row, row, row, check), { seed: 1, numRuns: 500 });
 
@@ -54,7 +21,9 @@ describe.each<[string, fc.Arbitrary<Row>]>([
   test('is idempotent', () => always((a) => expect(mergeRows(a, a)).toEqual(a)));
 
   test('gives a row that is stored as it is', () =>
-    always((a, b) => expect(v.parse(rowSchema, mergeRows(a, b))).toEqual(mergeRows(a, b))));
+    always((a, b) =>
+      expect(readRow(mergeRows(a, b))).toEqual({ outcome: 'read', value: mergeRows(a, b) }),
+    ));
 });
 
 test('the later edit wins, and a removal wins a tie', () => {
@@ -63,6 +32,23 @@ test('the later edit wins, and a removal wins a tie', () => {
   expect(mergeRows<Row>(makeSaved(1, 19), removal)).toBe(removal);
   expect(mergeRows<Row>(makeSaved(1, 20), removal)).toBe(removal);
   expect(mergeRows<Row>(makeSaved(1, 21), removal)).toEqual(makeSaved(1, 21));
+});
+
+test('a later glance takes back nothing of a read, not even after a removal', () => {
+  const read = { ...makeRecent(1, 10), progress: 1, counted: true };
+  const glance = { ...makeRecent(1, 30), progress: 0.11 };
+  const removed = mergeRows<Row>(read, makeTombstone('recent', 1, 20));
+
+  expect(removed).not.toHaveProperty('card');
+  for (const earlier of [read, removed])
+    expect(mergeRows(earlier, glance)).toEqual({ ...glance, progress: 1, counted: true });
+});
+
+test('an edit outranks its own copy that lost a field on the way', () => {
+  const whole = { ...makeSaved(1), aLaterField: 'kept' };
+
+  expect(mergeRows(makeSaved(1), whole)).toBe(whole);
+  expect(mergeRows({ ...whole, aLaterField: null }, whole)).toBe(whole);
 });
 
 test('the order of keys does not make two rows differ', () => {
@@ -97,5 +83,5 @@ test('two full days merge into a valid one', () => {
       Array.from({ length: MAX_READS_PER_DAY }, (_, index) => first + index),
     );
 
-  expect(v.is(rowSchema, mergeRows(full(1), full(5000)))).toBe(true);
+  expect(readRow(mergeRows(full(1), full(5000))).outcome).toBe('read');
 });

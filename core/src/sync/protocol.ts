@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { rowSchema, type Row } from './rows';
 import { instantSchema } from './stamp';
 
 export const SYNC_LIMITS = {
@@ -28,16 +27,12 @@ export const pushReplySchema = v.object({
 
 /** The answer to `GET /sync?since=`, in revision order. No cursor means from the start; a stale one gets 410. */
 export const pullReplySchema = v.object({
-  /** Null stands for a row that only a later release can read, such as one with a new topic. */
-  changes: v.array(v.fallback(v.nullable(rowSchema), null)),
+  /** Rows are read one by one, since some may be for a later release. */
+  changes: v.array(v.unknown()),
   cursor: v.string(),
   more: v.boolean(),
 });
 
 export type Refusal = v.InferOutput<typeof refusalSchema>;
 export type PushReply = v.InferOutput<typeof pushReplySchema>;
-export type PulledPage = v.InferOutput<typeof pullReplySchema>;
-
-export interface PullReply extends PulledPage {
-  changes: Row[];
-}
+export type PullReply = v.InferOutput<typeof pullReplySchema>;

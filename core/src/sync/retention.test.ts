@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { makeRecent, makeTombstone } from '../../test/rows';
+import { keepsIds } from './kinds/day';
 import { mergeRows } from './merge';
-import { beyondRecentCap, keepsIds, shownRecent } from './retention';
-import type { RecentRow } from './rows';
+import { beyondCap, shownRecent } from './retention';
+import type { Row } from './rows';
 
 const reads = (count: number) =>
   Array.from({ length: count }, (_, index) => makeRecent(index + 1, index + 1));
@@ -10,15 +11,15 @@ const reads = (count: number) =>
 test('the newest 200 recent rows are kept, tombstones among them', () => {
   const rows = [...reads(200), makeTombstone('recent', 900, 900)];
 
-  expect(beyondRecentCap(rows).map(({ id }) => id)).toEqual(['en:1']);
+  expect(beyondCap('recent', rows).map(({ id }) => id)).toEqual(['en:1']);
 });
 
 test('the same rows are kept in whatever batches they arrive', () => {
-  const keep = (batches: RecentRow[][]) => {
-    const held = new Map<string, RecentRow>();
+  const keep = (batches: Row[][]) => {
+    const held = new Map<string, Row>();
     for (const batch of batches) {
       for (const row of batch) held.set(row.id, mergeRows(held.get(row.id), row));
-      for (const { id } of beyondRecentCap([...held.values()])) held.delete(id);
+      for (const { id } of beyondCap('recent', [...held.values()])) held.delete(id);
     }
     return [...held.values()].map(({ id, stamp }) => `${id} ${stamp}`).sort();
   };

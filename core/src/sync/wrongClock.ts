@@ -1,13 +1,13 @@
 import { DAY_MS } from '../model/calendar';
-import type { Row, StampedRow } from './rows';
+import { isStamped, KINDS, type Row, type StampedRow } from './rows';
 import { isFutureStamp, nextStamp } from './stamp';
 
 // Lists sort by the time shown, so a wrong one would pin its row to the top on every device.
 function shownNoLaterThan(row: StampedRow, time: number): StampedRow {
-  if (row.deleted) return row;
-  return row.kind === 'saved'
-    ? { ...row, savedAt: Math.min(row.savedAt, time) }
-    : { ...row, readAt: Math.min(row.readAt, time) };
+  const ahead = Object.entries(row).filter(
+    ([field, value]) => KINDS[row.kind].stamp?.times.includes(field) && Number(value) > time,
+  );
+  return { ...row, ...Object.fromEntries(ahead.map(([field]) => [field, time])) };
 }
 
 /**
@@ -24,7 +24,7 @@ export function restamped(
   const first = nextStamp(serverTime, outOfReach ? 0 : trustedStamp);
 
   return rows
-    .filter((row) => row.kind !== 'day')
+    .filter(isStamped)
     .filter((row) => isFutureStamp(row.stamp, serverTime))
     .sort((a, b) => a.stamp - b.stamp)
     .map((row, index) => shownNoLaterThan({ ...row, stamp: first + index }, serverTime + index));

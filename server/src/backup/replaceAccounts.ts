@@ -3,6 +3,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { readRevocations } from '../auth/revocations';
 import type { Connection, Database, Tables } from '../db/database';
 import { renewEpoch } from '../sync/epoch';
+import { SYNCED_TABLES } from '../sync/records';
 
 type User = Tables['users']['$inferSelect'];
 
@@ -53,7 +54,7 @@ async function copyAccounts(from: Connection, to: Connection): Promise<number> {
     const lasting = signIns.filter(({ tokenHash }) => !isRevoked(tokenHash));
     await insertAll(to, to.tables.refreshToken, lasting);
 
-    for (const name of ['saved', 'recent', 'dailyStat'] as const) {
+    for (const name of SYNCED_TABLES) {
       const table = from.tables[name];
       const rows = await from.db.select().from(table).where(inArray(table.userId, ids));
       await insertAll(to, to.tables[name], rows);

@@ -64,7 +64,12 @@ export const revoked = pgTable('revoked', {
   expiresAt: bigint('expires_at', asNumber),
 });
 
-const synced = { ...owned, revision: bigint('revision', asNumber).notNull() };
+const synced = {
+  ...owned,
+  revision: bigint('revision', asNumber).notNull(),
+  /** The fields of a row that have no column. */
+  rest: json('rest_json').$type<object>(),
+};
 
 const aboutArticle = {
   ...synced,
@@ -115,5 +120,21 @@ export const dailyStat = pgTable(
     index('daily_stat_with_ids')
       .on(table.id)
       .where(sql`cast(article_ids as text) <> '[]'`),
+  ],
+);
+
+/** The rows of every kind that has no table of its own. */
+export const syncedRow = pgTable(
+  'synced_row',
+  {
+    ...synced,
+    kind: text('kind').notNull(),
+    id: text('id').notNull(),
+    stamp: bigint('stamp', asNumber),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.kind, table.id] }),
+    index('synced_row_revision').on(table.userId, table.revision),
+    index('synced_row_rank').on(table.userId, table.kind, table.stamp, table.id),
   ],
 );

@@ -49,7 +49,11 @@ export const revoked = sqliteTable('revoked', {
   expiresAt: integer('expires_at'),
 });
 
-const synced = { ...owned, revision: integer('revision').notNull() };
+const synced = {
+  ...owned,
+  revision: integer('revision').notNull(),
+  rest: text('rest_json', asJson).$type<object>(),
+};
 
 const aboutArticle = {
   ...synced,
@@ -99,5 +103,20 @@ export const dailyStat = sqliteTable(
     index('daily_stat_with_ids')
       .on(table.id)
       .where(sql`cast(article_ids as text) <> '[]'`),
+  ],
+);
+
+export const syncedRow = sqliteTable(
+  'synced_row',
+  {
+    ...synced,
+    kind: text('kind').notNull(),
+    id: text('id').notNull(),
+    stamp: integer('stamp'),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.kind, table.id] }),
+    index('synced_row_revision').on(table.userId, table.revision),
+    index('synced_row_rank').on(table.userId, table.kind, table.stamp, table.id),
   ],
 );

@@ -1,31 +1,16 @@
 import { memoized } from '@learning-feed/core/model/memoized';
 import { SYNC_LIMITS, type PullReply } from '@learning-feed/core/sync/protocol';
-import { eq, sql } from 'drizzle-orm';
-import { ApiError } from '../apiError';
+import { readRow } from '@learning-feed/core/sync/rows';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
-import { rowTables, type Revised } from './rowTables';
+import { boundToFormats, readCursor, writeCursor } from './cursor';
+import { fromRecord, SYNCED_TABLES, type StoredRow } from './records';
 
-interface Cursor {
-  epoch: string;
+interface Revised {
   revision: number;
-}
-
-const writeCursor = ({ epoch, revision }: Cursor): string => `${epoch}-${revision}`;
-
-/** The last revision that the device has. */
-function readCursor(since: string, head: Cursor): number {
-  if (since === '') return 0;
-
-  const [, epoch, revision] = /^([0-9a-f]{16})-(\d{1,15})$/.exec(since) ?? [];
-  if (epoch === undefined) {
-    throw new ApiError('invalid_request', 'since must be empty or the cursor of an earlier reply.');
-  }
-  if (epoch !== head.epoch || Number(revision) > head.revision) {
-    throw new ApiError('stale_cursor', 'The database was restored. Sync again from the start.');
-  }
-  return Number(revision);
+  stored: StoredRow;
 }
 
 const findHead = memoized(({ db, tables: { users, epoch } }: Connection) =>
@@ -36,6 +21,25 @@ const findHead = memoized(({ db, tables: { users, epoch } }: Connection) =>
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('find_head'),
 );
+
+const findChanged = memoized(({ db, tables }: Connection) =>
+  SYNCED_TABLES.map((name) => {
+    const table = tables[name];
+    const inRange = and(
+      eq(table.userId, sql.placeholder('userId')),
+      gt(table.revision, sql.placeholder('after')),
+      lte(table.revision, sql.placeholder('upTo')),
+    );
+    const query = db.select().from(table).where(inRange).orderBy(table.revision);
+    return { name, statement: query.limit(sql.placeholder('limit')).prepare(`changed_${name}`) };
+  }),
+);
+
+/** What this release cannot read goes out as it was stored, for the devices that can. */
+function toSend({ stored }: Revised): unknown {
+  const reading = readRow(stored);
+  return reading.outcome === 'read' ? reading.value : stored;
+}
 
 // A push may commit between two of these reads. Stopping at a revision that was committed before
 // the first of them keeps the cursor from passing a row that an earlier read missed.
@@ -49,17 +53,23 @@ async function changesBetween(
 
   const range = { userId, after, upTo, limit: SYNC_LIMITS.pullRows + 1 };
   const changes: Revised[] = [];
-  for (const table of Object.values(rowTables(connection))) {
-    changes.push(...(await table.changed(range)));
+  for (const { name, statement } of findChanged(connection)) {
+    for (const record of await statement.execute(range))
+      changes.push({ revision: record.revision, stored: fromRecord(name, record) });
   }
   return changes.sort((a, b) => a.revision - b.revision);
 }
 
-export function pull({ database }: Context, userId: string, since: string): Promise<PullReply> {
+export function pull(
+  { database }: Context,
+  userId: string,
+  { since = '', formats }: { since?: string; formats?: string },
+): Promise<PullReply> {
   return database.run(async (connection) => {
-    const [head] = await findHead(connection).execute({ userId });
-    if (!head) throw notSignedIn();
+    const [found] = await findHead(connection).execute({ userId });
+    if (!found) throw notSignedIn();
 
+    const head = boundToFormats(found, formats);
     const changes = await changesBetween(
       connection,
       userId,
@@ -69,7 +79,7 @@ export function pull({ database }: Context, userId: string, since: string): Prom
     const next = changes[SYNC_LIMITS.pullRows];
 
     return {
-      changes: changes.slice(0, SYNC_LIMITS.pullRows).map(({ row }) => row),
+      changes: changes.slice(0, SYNC_LIMITS.pullRows).map(toSend),
       cursor: writeCursor(next ? { ...head, revision: next.revision - 1 } : head),
       more: next !== undefined,
     };

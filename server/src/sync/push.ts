@@ -1,33 +1,28 @@
+import type { Reading } from '@learning-feed/core/format/format';
 import { memoized } from '@learning-feed/core/model/memoized';
-import { mergeRows, sameRow } from '@learning-feed/core/sync/merge';
 import { SYNC_LIMITS, type PushReply, type Refusal } from '@learning-feed/core/sync/protocol';
-import { blankIds, keepsIds, RECENT_KEPT } from '@learning-feed/core/sync/retention';
-import { ROW_KINDS, rowSchema, type Row } from '@learning-feed/core/sync/rows';
-import { isFutureStamp } from '@learning-feed/core/sync/stamp';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-import * as v from 'valibot';
+import { afterPush, screenPush, type Pushed } from '@learning-feed/core/sync/pushRules';
+import {
+  keyOf,
+  KINDS,
+  readRow,
+  ROW_KINDS,
+  type Row,
+  type RowKind,
+} from '@learning-feed/core/sync/rows';
+import { sameRow } from '@learning-feed/core/sync/versions';
+import { eq, sql } from 'drizzle-orm';
 import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
 import { rowTables } from './rowTables';
 
-interface Change {
+interface Change extends Pushed {
   index: number;
-  row: Row;
 }
 
-const keyOf = ({ kind, id }: Row): string => `${kind} ${id}`;
-
-const statements = memoized(({ db, tables: { users, recent } }: Connection) => {
+const statements = memoized(({ db, tables: { users } }: Connection) => {
   const userId = sql.placeholder('userId');
-  // Ranked as `beyondRecentCap` ranks them on a device, without fetching every row at every push.
-  const beyondCap = db
-    .select({ id: recent.id })
-    .from(recent)
-    .where(eq(recent.userId, userId))
-    .orderBy(desc(recent.stamp), desc(recent.id))
-    .limit(SYNC_LIMITS.pushRows)
-    .offset(RECENT_KEPT);
 
   return {
     // An idle write, since SQLite has no FOR UPDATE.
@@ -45,10 +40,6 @@ const statements = memoized(({ db, tables: { users, recent } }: Connection) => {
       })
       .where(eq(users.id, userId))
       .prepare('save_counters'),
-    capRecent: db
-      .delete(recent)
-      .where(and(eq(recent.userId, userId), inArray(recent.id, beyondCap)))
-      .prepare('cap_recent'),
   };
 });
 
@@ -57,15 +48,9 @@ function screen(batch: unknown[], now: number): { changes: Change[]; refused: Re
   const refused: Refusal[] = [];
 
   batch.forEach((sent, index) => {
-    const { success, output: row } = v.safeParse(rowSchema, sent, { abortEarly: true });
-
-    if (!success) {
-      refused.push({ index, reason: 'invalid' });
-    } else if (row.kind !== 'day' && isFutureStamp(row.stamp, now)) {
-      refused.push({ index, reason: 'future_stamp' });
-    } else {
-      changes.push({ index, row });
-    }
+    const verdict = screenPush(sent, now);
+    if (typeof verdict === 'string') refused.push({ index, reason: verdict });
+    else changes.push({ index, ...verdict });
   });
   return { changes, refused };
 }
@@ -74,14 +59,14 @@ async function findHeld(
   connection: Connection,
   userId: string,
   changes: Change[],
-): Promise<Map<string, Row>> {
-  const held = new Map<string, Row>();
+): Promise<Map<string, Reading<Row>>> {
+  const held = new Map<string, Reading<Row>>();
 
   for (const kind of ROW_KINDS) {
     const ids = changes.filter(({ row }) => row.kind === kind).map(({ row }) => row.id);
     if (ids.length === 0) continue;
-    for (const row of await rowTables(connection)[kind].find(userId, ids))
-      held.set(keyOf(row), row);
+    for (const stored of await rowTables(connection)[kind].find(userId, ids))
+      held.set(keyOf({ kind, id: stored.id }), readRow(stored));
   }
   return held;
 }
@@ -96,35 +81,46 @@ async function store(
   changes: Change[],
   now: number,
 ): Promise<Refusal[]> {
-  const { lockAccount, saveCounters, capRecent } = statements(connection);
+  const { lockAccount, saveCounters } = statements(connection);
   const [account] = await lockAccount.execute({ userId });
   if (!account) throw notSignedIn();
 
   const held = await findHeld(connection, userId, changes);
-  const addsRecent = changes.some(({ row }) => row.kind === 'recent' && !held.has(keyOf(row)));
+  const tables = rowTables(connection);
+  const grownCaps = new Map<RowKind, number>();
   const refused: Refusal[] = [];
 
-  for (const { index, row } of changes) {
-    const before = held.get(keyOf(row));
-    const merged = mergeRows(before, row);
-    const after = merged.kind === 'day' && !keepsIds(merged.id, now) ? blankIds(merged) : merged;
+  for (const change of changes) {
+    const { index, row } = change;
+    const found = held.get(keyOf(row));
+    // A later release of the server stored it, and this one would lose what it cannot read.
+    if (found?.outcome === 'newer') {
+      refused.push({ index, reason: 'invalid' });
+      continue;
+    }
+
+    const before = found?.outcome === 'read' ? found.value : undefined;
+    const after = afterPush(before, change, now);
     if (before && sameRow(before, after)) continue;
 
-    // Recent rows have a cap of their own.
-    if (!before && row.kind !== 'recent') {
-      if (account.rowCount >= SYNC_LIMITS.rowsPerAccount) {
+    if (!found) {
+      const { cap } = KINDS[row.kind].retention;
+      if (cap !== undefined) {
+        grownCaps.set(row.kind, cap);
+      } else if (account.rowCount < SYNC_LIMITS.rowsPerAccount) {
+        account.rowCount += 1;
+      } else {
         refused.push({ index, reason: 'account_full' });
         continue;
       }
-      account.rowCount += 1;
     }
 
     account.revision += 1;
-    held.set(keyOf(row), after);
-    await rowTables(connection)[row.kind].put(userId, { revision: account.revision, row: after });
+    held.set(keyOf(row), { outcome: 'read', value: after });
+    await tables[row.kind].put(userId, { revision: account.revision, row: after });
   }
 
-  if (addsRecent) await capRecent.execute({ userId });
+  for (const [kind, cap] of grownCaps) await tables[kind].keepNewest(userId, cap);
   await saveCounters.execute({ userId, ...account });
   return refused;
 }

@@ -11,17 +11,19 @@ import { push } from './push';
 const { pushBytes, pushRows } = SYNC_LIMITS;
 const NOT_A_LIST = 'changes must be a list of rows.';
 
-const pullQuery = object({ since: requiredString.optional() }).strict();
+const pullQuery = object({
+  since: requiredString.optional(),
+  formats: requiredString.optional(),
+}).strict();
 // Rows are checked one by one, by the schema that devices use, so that a bad one blocks no other.
 const pushBody = jsonBody.shape({ changes: array().required(NOT_A_LIST).typeError(NOT_A_LIST) });
 
 export function syncRoutes(server: FastifyInstance, context: Context): void {
   const limited = perAccountHour(SYNC_LIMITS.requestsPerHour);
 
-  server.get('/sync', limited, async (request) => {
-    const { since = '' } = pullQuery.validateSync(request.query);
-    return pull(context, request.userId, since);
-  });
+  server.get('/sync', limited, async (request) =>
+    pull(context, request.userId, pullQuery.validateSync(request.query)),
+  );
 
   server.post('/sync', { ...limited, bodyLimit: pushBytes }, async (request) => {
     const { changes } = pushBody.validateSync(request.body);

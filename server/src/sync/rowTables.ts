@@ -1,77 +1,65 @@
 import { memoized } from '@learning-feed/core/model/memoized';
+import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
+import { ROW_KINDS, type Row, type RowKind } from '@learning-feed/core/sync/rows';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { PgColumn, PgInsertValue } from 'drizzle-orm/pg-core';
+import type { Connection } from '../db/database';
 import {
-  dayRowSchema,
-  recentRowSchema,
-  savedRowSchema,
-  type Row,
-  type RowKind,
-} from '@learning-feed/core/sync/rows';
-import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
-import type { PgInsertValue } from 'drizzle-orm/pg-core';
-import * as v from 'valibot';
-import type { Connection, Tables } from '../db/database';
-
-type SyncedTable = Tables['saved' | 'recent' | 'dailyStat'];
+  fromRecord,
+  tableNameOf,
+  toRecord,
+  type StoredRow,
+  type SyncedRecord,
+  type SyncedTable,
+} from './records';
 
 interface Statement {
-  execute(values: Record<string, unknown>): Promise<object[]>;
-}
-
-export interface Revised {
-  revision: number;
-  row: Row;
+  execute(values: Record<string, unknown>): Promise<SyncedRecord[]>;
 }
 
 /** The rows of one kind. Every method is confined to one account. */
 interface RowTable {
-  find(userId: string, ids: string[]): Promise<Row[]>;
-  /** In revision order. */
-  changed(range: {
-    userId: string;
-    after: number;
-    upTo: number;
-    limit: number;
-  }): Promise<Revised[]>;
-  put(userId: string, change: Revised): Promise<void>;
+  find(userId: string, ids: string[]): Promise<StoredRow[]>;
+  put(userId: string, change: { revision: number; row: Row }): Promise<void>;
+  /** Drops what one push can have brought beyond the cap. */
+  keepNewest(userId: string, cap: number): Promise<void>;
 }
 
-// A table's columns are named after its row's fields, so one mapping serves all three kinds.
-function rowTable(
-  { db }: Connection,
-  kind: RowKind,
-  table: SyncedTable,
-  schema: v.GenericSchema<unknown, Row>,
-): RowTable {
-  const columns = Object.entries(getTableColumns(table));
-  const nonKeys = columns.filter(([, column]) => column !== table.userId && column !== table.id);
+function rowTable({ db, tables }: Connection, kind: RowKind): RowTable {
+  const table: SyncedTable = tables[tableNameOf(kind)];
+  const kindColumn = 'kind' in table ? [table.kind] : [];
+  const keys: PgColumn[] = [table.userId, ...kindColumn, table.id];
+  const own = and(
+    eq(table.userId, sql.placeholder('userId')),
+    ...kindColumn.map((column) => eq(column, kind)),
+  );
 
-  const absent = Object.fromEntries(columns.map(([field]) => [field, null]));
+  const columns = Object.entries(getTableColumns(table));
   const values = Object.fromEntries(columns.map(([field]) => [field, sql.placeholder(field)]));
   const set = Object.fromEntries(
-    nonKeys.map(([field, { name }]) => [field, sql`excluded.${sql.identifier(name)}`]),
+    columns
+      .filter(([, column]) => !keys.includes(column))
+      .map(([field, { name }]) => [field, sql`excluded.${sql.identifier(name)}`]),
   );
 
   const put = db
     .insert(table)
     .values(values as PgInsertValue<SyncedTable>)
-    .onConflictDoUpdate({ target: [table.userId, table.id], set })
+    .onConflictDoUpdate({ target: keys, set })
     .prepare(`put_${kind}`);
 
-  const ofUser = eq(table.userId, sql.placeholder('userId'));
-
-  const changed = db
-    .select()
+  // Ranked as `beyondCap` ranks them on a device, without fetching every row at every push.
+  const beyondCap = db
+    .select({ id: table.id })
     .from(table)
-    .where(
-      and(
-        ofUser,
-        gt(table.revision, sql.placeholder('after')),
-        lte(table.revision, sql.placeholder('upTo')),
-      ),
-    )
-    .orderBy(table.revision)
-    .limit(sql.placeholder('limit'))
-    .prepare(`changed_${kind}`);
+    .where(own)
+    .orderBy(...('stamp' in table ? [desc(table.stamp)] : []), desc(table.id))
+    .limit(SYNC_LIMITS.pushRows)
+    .offset(sql.placeholder('cap'));
+  const keepNewest = db
+    .delete(table)
+    .where(and(own, inArray(table.id, beyondCap)))
+    .prepare(`cap_${kind}`);
 
   // SQLite has no array parameter, so each length of list gets a statement when it is first needed.
   const finders: Statement[] = [];
@@ -81,32 +69,28 @@ function rowTable(
     return db
       .select()
       .from(table)
-      .where(and(ofUser, inArray(table.id, ids)))
+      .where(and(own, inArray(table.id, ids)))
       .prepare(`find_${length}_${kind}`);
   }
-
-  // The schema drops the server's own columns, and those that a tombstone leaves empty.
-  const toRow = (record: object): Row => v.parse(schema, { kind, ...record });
 
   return {
     async find(userId, ids) {
       const finder = (finders[ids.length] ??= prepareFind(ids.length));
-      return (await finder.execute({ userId, ...ids })).map(toRow);
-    },
-
-    async changed(range) {
-      const records = await changed.execute(range);
-      return records.map((record) => ({ revision: record.revision, row: toRow(record) }));
+      const records = await finder.execute({ userId, ...ids });
+      return records.map((record) => fromRecord(tableNameOf(kind), record));
     },
 
     async put(userId, { revision, row }) {
-      await put.execute({ ...absent, ...row, userId, revision });
+      await put.execute({ ...toRecord(table, row), userId, revision });
+    },
+
+    async keepNewest(userId, cap) {
+      await keepNewest.execute({ userId, cap });
     },
   };
 }
 
-export const rowTables = memoized((connection: Connection): Record<RowKind, RowTable> => ({
-  saved: rowTable(connection, 'saved', connection.tables.saved, savedRowSchema),
-  recent: rowTable(connection, 'recent', connection.tables.recent, recentRowSchema),
-  day: rowTable(connection, 'day', connection.tables.dailyStat, dayRowSchema),
-}));
+export const rowTables = memoized((connection: Connection) => {
+  const entries = ROW_KINDS.map((kind) => [kind, rowTable(connection, kind)]);
+  return Object.fromEntries(entries) as Record<RowKind, RowTable>;
+});

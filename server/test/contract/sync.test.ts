@@ -1,6 +1,6 @@
 import { addDays, DAY_MS } from '@learning-feed/core/model/calendar';
 import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
-import { beyondRecentCap } from '@learning-feed/core/sync/retention';
+import { beyondCap } from '@learning-feed/core/sync/retention';
 import { makeCard } from '../../../core/test/cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../../core/test/rows';
 import { NOON, refusal } from '../apiClient';
@@ -128,7 +128,7 @@ eachServer(({ api, newAddress }) => {
       ...makeTombstone('recent', n),
       id: `${n % 2 ? 'en' : 'tr'}:${n}`,
     }));
-    const dropped = beyondRecentCap(rows);
+    const dropped = beyondCap('recent', rows);
 
     await pushAll(rows);
     expect(await stored()).toEqual(rows.filter((row) => !dropped.includes(row)));

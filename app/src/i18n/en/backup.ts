@@ -27,9 +27,19 @@ export const backup = {
     muted: 'Muted articles',
   },
   effect:
-    "These are merged with what is here; for the same article, the later change wins. The backup's settings and taste replace yours.",
+    "These are merged with what is here, and nothing is removed. The backup's settings and taste replace yours.",
   confirm: 'Import backup',
   imported: 'Backup imported',
+  skipped: {
+    why: (saves: number) =>
+      saves === 1
+        ? 'One saved article was left out, because you removed it after this backup was made.'
+        : `${common.number(saves)} saved articles were left out, because you removed them after this backup was made.`,
+    restore: (saves: number): string => (saves === 1 ? 'Restore it' : 'Restore them'),
+    decline: 'Keep removed',
+    restored: (saves: number) =>
+      saves === 1 ? 'Article restored' : `${common.number(saves)} articles restored`,
+  },
 
   wrongField: (field: string) => `The first wrong value is at ${field}`,
   understood: 'OK',

@@ -28,9 +28,16 @@ export const backup: Messages['backup'] = {
     muted: 'Gizlenen maddeler',
   },
   effect:
-    'Bunlar cihazdakilerle birleştirilir; aynı madde için son değişiklik geçerli olur. Ayarların ve akış tercihlerin yedektekilerle değiştirilir.',
+    'Bunlar cihazdakilerle birleştirilir; hiçbir şey silinmez. Ayarların ve akış tercihlerin yedektekilerle değiştirilir.',
   confirm: 'Yedeği içe aktar',
   imported: 'Yedek içe aktarıldı',
+  skipped: {
+    why: (saves) =>
+      `Yedekteki ${common.number(saves)} maddeyi sonradan kaydettiklerinden kaldırdığın için geri eklemedik.`,
+    restore: (saves) => (saves === 1 ? 'Geri ekle' : 'Hepsini geri ekle'),
+    decline: 'Böyle kalsın',
+    restored: (saves) => `${common.number(saves)} madde geri eklendi`,
+  },
 
   wrongField: (field) => `İlk hatalı değer: ${field}`,
   understood: 'Tamam',

@@ -6,15 +6,17 @@ import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
 import { ImportSheet } from './ImportSheet';
+import { SkippedSheet } from './SkippedSheet';
 
-/** Offers the file that was picked, or says what went wrong. */
+/** Offers the file that was picked and the saves that it skipped, or says what went wrong. */
 export function BackupSheets(): ReactElement {
   const t = useMessages().backup;
-  const { problem, field, offered, dismiss } = useStore(useStores().backup);
+  const { problem, field, offered, skipped, dismiss } = useStore(useStores().backup);
 
   return (
     <>
       {offered && <ImportSheet offered={offered} />}
+      {skipped && <SkippedSheet saves={skipped.saves} />}
       {problem && (
         <Sheet title={t.problems[problem].title} onClose={dismiss}>
           <AppText tone="muted">{t.problems[problem].advice}</AppText>

@@ -1,5 +1,5 @@
-import type { Backup } from '@learning-feed/core/backup/format';
-import { shownRecent } from '@learning-feed/core/sync/retention';
+import type { CheckedBackup } from '@learning-feed/core/backup/read';
+import { RECENT_SHOWN } from '@learning-feed/core/sync/retention';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,8 +11,8 @@ import { useStores } from '../../ui/storesContext';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 
-function Count({ name, items }: { name: string; items: readonly unknown[] }): ReactElement {
-  const figure = useMessages().common.number(items.length);
+function Count({ name, count = 0 }: { name: string; count?: number }): ReactElement {
+  const figure = useMessages().common.number(count);
 
   return (
     <View accessible role="group" aria-label={`${name}: ${figure}`} style={styles.count}>
@@ -25,24 +25,26 @@ function Count({ name, items }: { name: string; items: readonly unknown[] }): Re
 }
 
 /** Says what a file holds, and asks before any of it is taken. */
-export function ImportSheet({ offered }: { offered: Backup }): ReactElement {
+export function ImportSheet({ offered }: { offered: CheckedBackup }): ReactElement {
   const { backup: t, common } = useMessages();
   const { busy, importOffered, dismiss } = useStore(useStores().backup);
+  const { counts } = offered;
+  const importing = busy === 'import';
 
   return (
     <Sheet title={t.ask} onClose={dismiss}>
       <Section title={t.madeOn(offered.date)}>
-        <Count name={t.holds.saved} items={offered.saved.filter(({ deleted }) => !deleted)} />
-        <Count name={t.holds.recent} items={shownRecent(offered.recent)} />
-        <Count name={t.holds.days} items={offered.days} />
-        <Count name={t.holds.reviews} items={offered.reviews} />
-        <Count name={t.holds.muted} items={offered.profile.mutedTitles} />
+        <Count name={t.holds.saved} count={counts.saved} />
+        <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
+        <Count name={t.holds.days} count={counts.days} />
+        <Count name={t.holds.reviews} count={counts.reviews} />
+        <Count name={t.holds.muted} count={offered.profile.mutedTitles.length} />
       </Section>
       <AppText variant="small" tone="muted">
         {t.effect}
       </AppText>
-      <Button label={t.confirm} busy={busy === 'import'} onPress={() => void importOffered()} />
-      <Button kind="plain" label={common.cancel} onPress={dismiss} />
+      <Button label={t.confirm} busy={importing} onPress={() => void importOffered()} />
+      <Button kind="plain" label={common.cancel} disabled={importing} onPress={dismiss} />
     </Sheet>
   );
 }

@@ -8,10 +8,11 @@ import {
 } from '@learning-feed/core/account/api';
 import type { Language } from '@learning-feed/core/model/language';
 import { percentEncoded } from '@learning-feed/core/model/url';
+import { formatsTag } from '@learning-feed/core/sync/formatsTag';
 import {
   pullReplySchema,
   pushReplySchema,
-  type PulledPage,
+  type PullReply,
   type PushReply,
 } from '@learning-feed/core/sync/protocol';
 import type { Row } from '@learning-feed/core/sync/rows';
@@ -26,7 +27,7 @@ export interface AccountApi {
   logout(refreshToken: string): Promise<unknown>;
   deleteAccount(token: string): Promise<unknown>;
   push(token: string, changes: Row[]): Promise<PushReply>;
-  pull(token: string, cursor: string | null): Promise<PulledPage>;
+  pull(token: string, cursor: string | null): Promise<PullReply>;
 }
 
 class Refused extends Error {
@@ -86,7 +87,7 @@ export function createAccountApi(server: string, services: Pick<Services, 'fetch
     },
     push: (token, changes) => call('/sync', { token, body: { changes } }, pushReplySchema),
     pull(token, cursor) {
-      const query = cursor === null ? '' : `?since=${percentEncoded(cursor)}`;
+      const query = `?since=${percentEncoded(cursor ?? '')}&formats=${formatsTag()}`;
       return call(`/sync${query}`, { method: 'GET', token }, pullReplySchema);
     },
   };

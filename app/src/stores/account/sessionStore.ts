@@ -2,6 +2,7 @@ import type { SignInReply } from '@learning-feed/core/account/api';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../platform/services';
+import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { AccountApi } from './accountApi';
@@ -30,6 +31,7 @@ export type SessionStore = StoreApi<SessionState>;
 interface Needs {
   services: Services;
   storage: Storage;
+  replica: Replica;
   notices: NoticeStore;
   lifetime: AbortSignal;
   api: AccountApi;
@@ -39,6 +41,7 @@ export function createSessionStore({
   api,
   services,
   storage,
+  replica,
   notices,
   lifetime,
 }: Needs): SessionStore {
@@ -99,6 +102,8 @@ export function createSessionStore({
           return false;
         }
 
+        if (get().ownerId === null && !replica.join()) return false;
+
         const user = { id: tokens.userId, address, cursor: null };
         const ownerId = get().ownerId ?? user.id;
         const authorize = authorizeFor(user);
@@ -113,7 +118,7 @@ export function createSessionStore({
           storage.wipeAccount();
           set({ freshStarts: freshStarts + 1 });
         }
-        keep({ ownerId: user.id, ownerDeleted: false, hadGuest: false });
+        if (replica.join()) keep({ ownerId: user.id, ownerDeleted: false, hadGuest: false });
       },
 
       keepCursor(cursor) {

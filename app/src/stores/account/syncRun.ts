@@ -1,14 +1,15 @@
-import { SYNC_LIMITS, type PulledPage, type PushReply } from '@learning-feed/core/sync/protocol';
-import type { Row } from '@learning-feed/core/sync/rows';
+import { SYNC_LIMITS, type PullReply, type PushReply } from '@learning-feed/core/sync/protocol';
+import { readRow, type Row } from '@learning-feed/core/sync/rows';
 import type { Replica } from '../../storage/replica';
 import { refusalOf } from './accountApi';
-import type { Cursor } from './cursor';
 
 /** The server's copy, as one sign-in sees it. */
-interface Remote {
+export interface Remote {
   push(rows: Row[]): Promise<PushReply>;
-  pull(cursor: string | null): Promise<PulledPage>;
-  cursor: Cursor;
+  pull(cursor: string | null): Promise<PullReply>;
+  cursor(): string | null;
+  /** False when it could not be stored. */
+  keepCursor(cursor: string | null): boolean;
 }
 
 function mustStore(stored: boolean): void {
@@ -16,39 +17,45 @@ function mustStore(stored: boolean): void {
 }
 
 async function pull(replica: Replica, remote: Remote): Promise<void> {
-  let page: PulledPage;
+  let page: PullReply;
   do {
-    page = await remote.pull(remote.cursor.read());
-    const readable = page.changes.filter((row) => row !== null);
-    // The others come again at every launch, until an update of the app can read them.
-    if (readable.length < page.changes.length) remote.cursor.stopStoring();
+    page = await remote.pull(remote.cursor());
+    // The others come again after an update of the app, which makes the cursor stale.
+    const readable = page.changes.map(readRow).filter((reading) => reading.outcome === 'read');
 
     // Rows first: a crash between the two then repeats a page instead of skipping one.
-    mustStore(replica.mergePulled(readable));
-    mustStore(remote.cursor.moveTo(page.cursor));
+    mustStore(replica.mergePulled(readable.map(({ value }) => value)));
+    mustStore(remote.keepCursor(page.cursor));
   } while (page.more);
 }
 
-/** Gives the server's time if it found a stamp too far ahead. Such a row stays pending. */
+/** A row whose stamp is too far ahead stays pending. */
+async function pushBatch(replica: Replica, remote: Remote, batch: Row[]): Promise<PushReply> {
+  const reply = await remote.push(batch);
+
+  batch.forEach((row, index) => {
+    const refusal = reply.refused.find((each) => each.index === index);
+    if (refusal?.reason === 'future_stamp') mustStore(replica.settle(row, 'pending'));
+    else mustStore(replica.settle(row, refusal ? 'refused' : 'sent'));
+  });
+  return reply;
+}
+
+/** Gives the server's time if it found a stamp too far ahead. */
 async function push(replica: Replica, remote: Remote): Promise<{ rightTime?: number }> {
   const { pending } = replica.unsent();
   let rightTime: number | undefined;
 
   while (pending.length > 0) {
     const batch = pending.splice(0, SYNC_LIMITS.pushRows);
-    const { refused, serverTime } = await remote.push(batch);
-
-    batch.forEach((row, index) => {
-      const refusal = refused.find((each) => each.index === index);
-      if (refusal?.reason === 'future_stamp') rightTime = serverTime;
-      else mustStore(replica.settle(row, refusal ? 'refused' : 'sent'));
-    });
+    const { refused, serverTime } = await pushBatch(replica, remote, batch);
+    if (refused.some(({ reason }) => reason === 'future_stamp')) rightTime = serverTime;
   }
   return { rightTime };
 }
 
 async function exchange(replica: Replica, remote: Remote): Promise<void> {
-  if (remote.cursor.read() === null) {
+  if (remote.cursor() === null) {
     mustStore(replica.markAllPending());
     // Only a cursor can reveal a restored database, so nothing is pushed without one.
     await pull(replica, remote);
@@ -70,7 +77,18 @@ export async function runSync(replica: Replica, remote: Remote): Promise<void> {
   } catch (error) {
     if (refusalOf(error)?.error !== 'stale_cursor') throw error;
 
-    mustStore(remote.cursor.reset());
+    mustStore(remote.keepCursor(null));
     await exchange(replica, remote);
+  }
+}
+
+/** Sends the refused rows again for as long as the server takes any, since a full account may have gained room. */
+export async function retryRefused(replica: Replica, remote: Remote): Promise<void> {
+  const waiting = replica.unsent().refused;
+
+  while (waiting.length > 0) {
+    const batch = waiting.splice(0, SYNC_LIMITS.pushRows);
+    const { refused } = await pushBatch(replica, remote, batch);
+    if (refused.length === batch.length) return;
   }
 }

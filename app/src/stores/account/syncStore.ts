@@ -4,10 +4,9 @@ import { isBack, type DeviceStore } from '../../platform/deviceStore';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import { refusalOf, type AccountApi } from './accountApi';
-import { createCursor } from './cursor';
 import { awaitsChoice } from './session';
 import type { SessionStore } from './sessionStore';
-import { runSync } from './syncRun';
+import { retryRefused, runSync, type Remote } from './syncRun';
 import type { Authorize } from './tokens';
 
 /** Gathers a burst of edits into one push, and lets a launch show its first card first. */
@@ -53,7 +52,7 @@ export function createSyncStore({
   let lastRun = Promise.resolve();
   let nextRun: Promise<void> | undefined;
   let failures = 0;
-  let cursor = createCursor(session);
+  let hasRetriedRefused = false;
 
   const permitOf = (state = session.getState()): Authorize | null =>
     lifetime.aborted || awaitsChoice(state) ? null : state.authorize;
@@ -71,13 +70,18 @@ export function createSyncStore({
     const authorize = permitOf();
     if (!authorize) return;
 
+    const remote: Remote = {
+      push: (rows) => authorize((token) => api.push(token, rows)),
+      pull: (cursor) => authorize((token) => api.pull(token, cursor)),
+      cursor: () => session.getState().user?.cursor ?? null,
+      keepCursor: session.getState().keepCursor,
+    };
+
     enter('running');
     try {
-      await runSync(replica, {
-        push: (rows) => authorize((token) => api.push(token, rows)),
-        pull: (cursor) => authorize((token) => api.pull(token, cursor)),
-        cursor,
-      });
+      await runSync(replica, remote);
+      if (!hasRetriedRefused) await retryRefused(replica, remote);
+      hasRetriedRefused = true;
     } catch (error) {
       if (permitOf() !== authorize) return;
 
@@ -120,7 +124,6 @@ export function createSyncStore({
   session.subscribe((now, before) => {
     if (permitOf(now) === permitOf(before)) return;
     failures = 0;
-    cursor = createCursor(session);
     enter('idle');
     void syncNow();
   });

@@ -1,15 +1,15 @@
-import type { Backup } from '@learning-feed/core/backup/format';
 import { BACKUP_BYTES } from '@learning-feed/core/backup/limits';
-import { readBackup, type Refusal } from '@learning-feed/core/backup/read';
-import { writeBackup } from '@learning-feed/core/backup/write';
+import { readBackup, type CheckedBackup, type Refusal } from '@learning-feed/core/backup/read';
+import { writeBackup, type Backup } from '@learning-feed/core/backup/write';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
+import type { Storage } from '../../storage/storage';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { ProfileStore } from '../profile/profileStore';
-import type { ReviewStore } from '../review/reviewStore';
 import type { SettingsStore } from '../settings/settingsStore';
+import { gatherSections, mergeSections, nextTurn, restoreSkippedSaves } from './sections';
 
 type Task = 'export' | 'pick' | 'import';
 type Problem = Refusal | 'too_large' | 'too_much' | `${Task}_failed`;
@@ -20,11 +20,14 @@ interface BackupState {
   /** Where a damaged file is wrong. */
   field?: string;
   /** A file that has been read and checked, and waits for the reader's consent. */
-  offered: Backup | null;
+  offered: CheckedBackup | null;
+  /** The saves that the last import left out as removed, while the reader may still restore them. */
+  skipped: { saves: number; file: CheckedBackup } | null;
   exportFile(): Promise<void>;
   pickFile(): Promise<void>;
   importOffered(): Promise<void>;
-  /** Drops the offer or the problem. */
+  restoreSkipped(): Promise<void>;
+  /** Drops the offer or the problem. An import that has begun goes on. */
   dismiss(): void;
 }
 
@@ -37,21 +40,13 @@ interface Needs {
   settings: SettingsStore;
   profile: ProfileStore;
   replica: Replica;
-  review: ReviewStore;
+  storage: Storage;
 }
 
-/** A large file holds the thread, so the spinner is given its turn first. */
-const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+export function createBackupStore(needs: Needs): BackupStore {
+  const { device, notices, settings, profile } = needs;
+  const { documents } = needs.services;
 
-export function createBackupStore({
-  services: { documents },
-  device,
-  notices,
-  settings,
-  profile,
-  replica,
-  review,
-}: Needs): BackupStore {
   function gather(): Backup {
     const { update, ...chosen } = settings.getState();
 
@@ -59,10 +54,7 @@ export function createBackupStore({
       date: device.getState().today,
       settings: chosen,
       profile: profile.getState().exportProfile(),
-      saved: [...replica.list('saved')],
-      recent: [...replica.list('recent')],
-      days: [...replica.list('day')],
-      reviews: [...review.getState().reviews()],
+      ...gatherSections(needs),
     };
   }
 
@@ -92,21 +84,34 @@ export function createBackupStore({
     return null;
   }
 
-  /** Merging twice does no harm, so an import that ran out of room can simply be repeated. */
-  function mergeOffered(): Problem | null {
-    const { offered } = store.getState();
-    if (!offered) return null;
-    store.setState({ offered: null });
+  async function mergeOffered(): Promise<Problem | null> {
+    const { offered: file } = store.getState();
+    if (!file) return null;
 
-    const whole =
-      replica.mergeBackup([...offered.days, ...offered.saved, ...offered.recent]) &&
-      review.getState().importReviews(offered.reviews);
-    if (!whole) return 'import_failed';
+    const merged = await mergeSections(needs, file).finally(() =>
+      store.setState({ offered: null }),
+    );
+    if (!merged) return 'import_failed';
 
     // Said first, so that the notice of a failed write below would replace it.
-    notices.getState().show({ text: (t) => t.backup.imported });
-    settings.getState().update(offered.settings);
-    profile.getState().importProfile(offered.profile);
+    if (merged.skippedSaves > 0) store.setState({ skipped: { saves: merged.skippedSaves, file } });
+    else notices.getState().show({ text: (t) => t.backup.imported });
+
+    settings.getState().update(file.settings);
+    profile.getState().importProfile(file.profile);
+    return null;
+  }
+
+  async function restore(): Promise<Problem | null> {
+    const { skipped } = store.getState();
+    if (!skipped) return null;
+
+    const whole = await restoreSkippedSaves(needs, skipped.file);
+    store.setState({ skipped: null });
+    if (!whole) return 'import_failed';
+
+    const { saves } = skipped;
+    notices.getState().show({ text: (t) => t.backup.skipped.restored(saves) });
     return null;
   }
 
@@ -118,14 +123,18 @@ export function createBackupStore({
     store.setState({ busy: null, problem });
   }
 
-  const store: BackupStore = createStore<BackupState>((set) => ({
+  const store: BackupStore = createStore<BackupState>((set, get) => ({
     busy: null,
     problem: null,
     offered: null,
+    skipped: null,
     exportFile: () => run('export', () => nextTurn().then(save)),
     pickFile: () => run('pick', offer),
     importOffered: () => run('import', () => nextTurn().then(mergeOffered)),
-    dismiss: () => set({ offered: null, problem: null }),
+    restoreSkipped: () => run('import', restore),
+    dismiss() {
+      if (get().busy !== 'import') set({ offered: null, skipped: null, problem: null });
+    },
   }));
 
   return store;

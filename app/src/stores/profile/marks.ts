@@ -1,7 +1,7 @@
+import { IDS_PER_ROW } from '@learning-feed/core/backup/tables/marks';
 import type { Card } from '@learning-feed/core/model/card';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
-import * as v from 'valibot';
 import type { Storage } from '../../storage/storage';
 
 export const SIGNALS = ['open', 'read', 'save', 'share'] as const;
@@ -22,24 +22,15 @@ export interface Marks {
 
 // A prime number of rows spreads any run of page ids evenly: about 65,000 ids a mark and language.
 const ROWS = 509;
-const IDS_PER_ROW = 128;
 
 /** Sets of article ids, hashed into short rows so that no question or addition loads a whole set. */
 export function createMarks(storage: Storage): Marks {
-  const table = storage.table('seen', { owner: 'account', version: 1, schema: v.string() });
+  const table = storage.backedUp('seen');
+  const rounds = storage.backedUp('feedRounds');
   // Also keeps the marks that a full device refuses, until the app closes.
   const rows = new Map<string, string>();
-  const roundsRecord = storage.record('feedRounds', {
-    owner: 'account',
-    version: 1,
-    schema: v.record(v.string(), v.number()),
-  });
-  let rounds = roundsRecord.read() ?? {};
-
-  storage.onWipe(() => {
-    rows.clear();
-    rounds = {};
-  });
+  storage.onWipe(() => rows.clear());
+  table.onImport(() => rows.clear());
 
   const keyOf = (mark: Mark, { lang, pageId }: Card): string => `${mark}/${lang}/${pageId % ROWS}`;
 
@@ -51,7 +42,8 @@ export function createMarks(storage: Storage): Marks {
 
   /** After the first round an id carries the round's number, so the earlier marks cease to match. */
   function idOf(mark: Mark, { lang, category, pageId }: Card): string {
-    const round = mark === 'seen' || mark === 'read' ? rounds[`${lang}/${category}`] : undefined;
+    const round =
+      mark === 'seen' || mark === 'read' ? rounds.read(`${lang}/${category}`) : undefined;
     return round ? `${pageId}.${round}` : String(pageId);
   }
 
@@ -80,9 +72,8 @@ export function createMarks(storage: Storage): Marks {
     startRound(lang, category) {
       for (const each of category ? [category] : [...CATEGORIES, null]) {
         const key = `${lang}/${each}`;
-        rounds[key] = (rounds[key] ?? 0) + 1;
+        rounds.write(key, (rounds.read(key) ?? 0) + 1);
       }
-      roundsRecord.write(rounds);
     },
   };
 }

@@ -1,27 +1,15 @@
+import type { Attempt } from '@learning-feed/core/backup/tables/quizzes';
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
-import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { randomUuid } from '@learning-feed/core/model/random';
 import { emptyDay, quizEarnsXp, scoreQuiz, XP } from '@learning-feed/core/progress/day';
 import type { Question } from '@learning-feed/core/quiz/question';
 import { buildQuiz, QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
-import { instantSchema } from '@learning-feed/core/sync/stamp';
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../../storage/storage';
 import type { ProgressStore } from '../progress/progressStore';
 import { countedReads } from './countedReads';
 import { questionSources, type SourceNeeds } from './questionSources';
 import { newRound, roundMoves, type RoundState } from './round';
-
-const attemptSchema = v.object({
-  id: v.pipe(v.string(), v.uuid()),
-  at: instantSchema,
-  answered: wholeNumber(0),
-  score: wholeNumber(0),
-  xp: wholeNumber(0),
-});
-
-type Attempt = v.InferOutput<typeof attemptSchema>;
 
 interface QuizState extends RoundState {
   /** The latest attempt since launch. */
@@ -43,11 +31,7 @@ interface Needs extends SourceNeeds {
 export function createQuizStore(needs: Needs): QuizStore {
   const { services, storage, replica, review, progress } = needs;
   const { clock, random } = services;
-  const attempts = storage.table('quizzes', {
-    owner: 'account',
-    version: 1,
-    schema: attemptSchema,
-  });
+  const attempts = storage.backedUp('quizzes');
 
   // Each answer is stored as it is given, so leaving half-way loses nothing.
   function noteAnswer({ card }: Question, right: boolean): void {

@@ -13,6 +13,9 @@ function askedOn(app: App, date: number) {
   return app.reviewRound.getState().round!.questions.map(({ card }) => card.pageId);
 }
 
+const importInto = ({ storage }, reviews) =>
+  storage.backedUp('reviews').mergeBackup(reviews.map((value) => ({ id: value.card.id, value })));
+
 test('reads are asked the next day, for no XP, and a miss returns sooner', () => {
   const first = habitRig(march(10));
   first.read(1, 2);
@@ -92,7 +95,7 @@ describe('importing', () => {
     askedOn(app, 13);
     answer(app.reviewRound, false);
 
-    expect(app.review.getState().importReviews(oldPhonesReviews())).toBe(true);
+    expect(importInto(app, oldPhonesReviews())).toBe(true);
     expect(
       app.review
         .getState()
@@ -109,6 +112,6 @@ describe('importing', () => {
     const app = habitRig();
     app.disk.full = true;
 
-    expect(app.review.getState().importReviews(oldPhonesReviews())).toBe(false);
+    expect(importInto(app, oldPhonesReviews())).toBe(false);
   });
 });

@@ -1,12 +1,5 @@
 import { localDate, type CalendarDate } from '@learning-feed/core/model/calendar';
-import {
-  answered,
-  enrol,
-  isLater,
-  missedInQuiz,
-  reviewSchema,
-  type Review,
-} from '@learning-feed/core/review/review';
+import { answered, enrol, missedInQuiz, type Review } from '@learning-feed/core/review/review';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import type { Services } from '../../platform/services';
@@ -20,8 +13,6 @@ interface ReviewState {
   reviews(): readonly Review[];
   noteAnswer(id: string, right: boolean): void;
   noteQuizMiss(id: string): void;
-  /** Per article, the later review wins. False when they could not all be stored. */
-  importReviews(reviews: readonly Review[]): boolean;
 }
 
 export type ReviewStore = StoreApi<ReviewState>;
@@ -36,11 +27,7 @@ interface Needs {
 /** Keeps a review for every counted read, whether it was made here, synced or imported. */
 export function createReviewStore({ services, storage, device, replica }: Needs): ReviewStore {
   const { clock } = services;
-  const table = storage.cachedTable('reviews', {
-    owner: 'account',
-    version: 1,
-    schema: reviewSchema,
-  });
+  const table = storage.backedUp('reviews');
   const keep = (review: Review): boolean => table.write(review.card.id, review);
   const today = (): CalendarDate => device.getState().today;
 
@@ -65,11 +52,6 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
     keep(enrol(read.card, localDate(readAt, clock.utcOffset())));
   }
 
-  function keepIfLater(review: Review): boolean {
-    const held = table.read(review.card.id);
-    return held && !isLater(review, held) ? true : keep(review);
-  }
-
   const store = createStore<ReviewState>(() => ({
     revision: 0,
     reviews: table.readAll,
@@ -77,12 +59,6 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
     noteAnswer: (id, right) =>
       revise(id, (review) => answered(review, { at: clock.now(), right }, today())),
     noteQuizMiss: (id) => revise(id, (review) => missedInQuiz(review, clock.now(), today())),
-
-    importReviews(reviews) {
-      const whole = reviews.every(keepIfLater);
-      publish();
-      return whole;
-    },
   }));
 
   replica.subscribe(({ kind, ids }) => {
@@ -90,6 +66,7 @@ export function createReviewStore({ services, storage, device, replica }: Needs)
     ids.forEach(enrolIfCounted);
     publish();
   });
+  table.onImport(publish);
   storage.onWipe(publish);
 
   return store;

@@ -1,0 +1,21 @@
+import { KINDS, ROW_KINDS } from './rows';
+
+const withPatterns = (_key: string, value: unknown): unknown =>
+  value instanceof RegExp ? value.source : value;
+
+function hashOf(text: string): string {
+  let hash = 0;
+  for (let at = 0; at < text.length; at++) hash = (Math.imul(hash, 31) + text.charCodeAt(at)) >>> 0;
+  return hash.toString(36);
+}
+
+let tag: string | undefined;
+
+/**
+ * Names the rows that this release can read. A schema is plain data that lists its fields, choices
+ * and limits, so the tag changes with any of them, and nobody has to remember to change it.
+ */
+export function formatsTag(): string {
+  const schemas = ROW_KINDS.map((kind) => KINDS[kind].schema);
+  return (tag ??= hashOf(JSON.stringify(schemas, withPatterns)));
+}

@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { CATEGORIES } from '../src/model/category';
+import type { Row, RowKind } from '../src/sync/rows';
+import { makeCard } from './cards';
+import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
+
+// Few values, so that ties are common.
+const few = fc.nat(2);
+
+const card = fc.constantFrom(null, 'A thing').map((description) => makeCard(1, { description }));
+
+const saved = fc.oneof(
+  few.map((stamp) => makeTombstone('saved', 1, stamp)),
+  fc.record({ stamp: few, savedAt: few, card }).map((fields) => ({ ...makeSaved(1), ...fields })),
+);
+
+const progress = fc.constantFrom(0.5, 1);
+
+const recent = fc.oneof(
+  few.map((stamp) => makeTombstone('recent', 1, stamp)),
+  fc
+    .record({ stamp: few, progress, counted: fc.boolean() })
+    .map((fields) => ({ ...makeTombstone('recent', 1), ...fields })),
+  fc
+    .record({ stamp: few, readAt: few, card, progress, counted: fc.boolean() })
+    .map((fields) => ({ ...makeRecent(1), ...fields })),
+);
+
+/** Some have their ids blanked. */
+const day = fc
+  .record({
+    pageIds: fc.array(fc.integer({ min: 1, max: 8 })),
+    categories: fc.subarray([...CATEGORIES].sort()),
+    quizXp: fc.constantFrom(null, 0, 10, 25),
+    blanked: fc.boolean(),
+  })
+  .map(({ pageIds, blanked, ...rest }) =>
+    makeDay('2027-03-10', pageIds, { ...rest, ...(blanked && { articleIds: [] }) }),
+  );
+
+/** Versions of one row of each kind. The merge laws and the convergence test cover every kind listed here. */
+export const ROW_VERSIONS: Record<RowKind, fc.Arbitrary<Row>> = {
+  day,
+  recent,
+  saved,
+};
