@@ -1,6 +1,6 @@
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
-import { statementsOf } from './statements';
+import { rankedStatements, type Statement } from './statements';
 
 interface Choice {
   fact: string | null;
@@ -8,15 +8,27 @@ interface Choice {
   score: number;
 }
 
-export const choiceOf = memoized((card: CardText): Choice => {
-  const statements = statementsOf(card);
-  const [best] = statements;
-  if (best && best.score > 0 && !best.isFirst)
-    return { fact: best.text, line: best.text, score: best.score };
+/** A weak fact is worse than none. */
+const TELLING_SCORE = 3.4;
 
-  const first = statements.find(({ isFirst }) => isFirst);
-  const line = first && card.hook.endsWith('…') ? first.text : card.hook;
-  return { fact: null, line, score: first?.score ?? 0 };
+/** One sentence reads better than two, so a fact has to beat the first by this much. */
+const FIRST_ADVANTAGE = 1;
+
+export const choiceOf = memoized((card: CardText): Choice => {
+  let best: Statement | undefined;
+  let first = { text: card.hook, score: 0 };
+
+  for (const statement of rankedStatements(card)) {
+    if (statement.isFirst) {
+      first = statement;
+      break;
+    }
+    best ??= statement;
+  }
+
+  return best && best.score >= Math.max(TELLING_SCORE, first.score + FIRST_ADVANTAGE)
+    ? { fact: best.text, line: best.text, score: best.score }
+    : { fact: null, line: first.text, score: first.score };
 });
 
 /** The sentence to show above the hook. Null where the first is the best, or none is good. */
@@ -26,4 +38,4 @@ export const factOf = (card: CardText): string | null => choiceOf(card).fact;
 export const lineOf = (card: CardText): string => choiceOf(card).line;
 
 /** Whether the line says why the subject matters, or surprises. It may be the first sentence. */
-export const isTelling = (card: CardText): boolean => choiceOf(card).score > 0;
+export const isTelling = (card: CardText): boolean => choiceOf(card).score >= TELLING_SCORE;

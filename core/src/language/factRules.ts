@@ -1,4 +1,48 @@
+import type { Phrases } from '../text/phrases';
+
+/** What a card's title and hook tell a reader of its subject. */
+export interface Subject {
+  lead: string;
+  hook: string;
+  isPerson: boolean;
+  /** Whether a word, in any of its forms, is part of the subject's name. */
+  isName(word: string): boolean;
+  /** Whether a word, in any of its forms, is in the title or the hook, or means one that is. */
+  isKnown(word: string): boolean;
+}
+
+/**
+ * How a sentence speaks of the subject: as its `topic`, as the owner of its topic ("Its capital…"),
+ * in a `mention` or not at all. It is `unclear` if it points at something that the card lacks.
+ */
+export type Role = 'topic' | 'owner' | 'mention' | 'absent' | 'unclear';
+
+export interface Sentence {
+  text: string;
+  role: Role;
+}
+
+/** One way for a sentence to be telling, or with a negative weight, to be dull. */
+export interface Cue {
+  weight: number;
+  matches: Phrases;
+}
+
 export interface FactRules {
-  cues: RegExp;
-  leansBack: RegExp;
+  cues: Record<string, Cue>;
+  /** Words that need the sentence before: "however", "this", "the following year". */
+  leansBack: Phrases;
+  /** Crimes, charges and disrepute. */
+  allegation: Phrases;
+  /** Words such as "also", which tie a sentence to the last and add nothing to its claim. */
+  connectives: RegExp;
+  /** Articles, prepositions and conjunctions, which are no part of a name. */
+  smallWords: string;
+  /** Nouns that stand for one another, a group to a line. */
+  synonyms: string;
+  isPerson(lead: string, firstSentence: string): boolean;
+  roleOf(sentence: string, subject: Subject, previous: Sentence): Role;
+  withoutOtherNames(firstSentence: string): string;
+  /** Whole sentences that leave clauses out and claim nothing new, the longest first. */
+  shorterForms(sentence: string, isFirst: boolean): string[];
 }

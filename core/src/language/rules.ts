@@ -32,6 +32,7 @@ export interface ProseRules {
   ownsStop(word: string, text: string): boolean;
   /** Whether a full stop after this word ends the sentence, whatever follows. */
   closesSentence(word: string): boolean;
+  capitalised(text: string): string;
 }
 
 /**

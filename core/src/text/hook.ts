@@ -1,4 +1,5 @@
-import { CARD_LIMITS } from '../model/card';
+import { RULES } from '../language/languages';
+import { CARD_LIMITS, type Card } from '../model/card';
 import type { Language } from '../model/language';
 import { withoutAsides } from './asides';
 import { cutAtWord } from './cut';
@@ -23,31 +24,50 @@ function isOnlyName(sentence: string, paragraph: string, title: string): boolean
   return rest <= 0 || (rest === 1 && /^(?:\S+ )?$/.test(sentence.slice(0, titleAt)));
 }
 
-function firstSentence(paragraph: string, lang: Language, title: string): string {
-  let sentence = '';
+/** A lead's paragraphs without their asides, from the one that opens the article. */
+function paragraphsOf(lines: readonly string[], title: string): string[] {
+  const paragraphs = lines.map((line) => withoutAsides(line, title) || line);
+  const [first = '', second = ''] = paragraphs;
+  return isCaption(first, second, title) ? paragraphs.slice(1) : paragraphs;
+}
 
-  for (const part of sentencesOf(paragraph, lang)) {
-    sentence = `${sentence} ${part}`.trimStart();
-    if (!isOnlyName(sentence, paragraph, title)) break;
-  }
-  return sentence;
+/** The opening paragraph's sentences, where the first runs on past a bare name. */
+function openingSentences(paragraph: string, lang: Language, title: string): string[] {
+  const rest = sentencesOf(paragraph, lang);
+  let first = rest.shift() ?? '';
+
+  while (rest.length > 0 && isOnlyName(first, paragraph, title)) first += ` ${rest.shift()}`;
+  return [first, ...rest];
+}
+
+/** The sentences of a clean lead in their order, without asides. The first is the hook's. */
+export function leadSentences(lead: string, lang: Language, title: string): string[] {
+  const [opening = '', ...others] = paragraphsOf(lead.split('\n'), title);
+
+  return [
+    ...openingSentences(opening, lang, title),
+    ...others.flatMap((paragraph) => sentencesOf(paragraph, lang)),
+  ];
 }
 
 /**
- * The first sentence of an extract, without its asides and cut to fit a card. It is empty only
- * where there is no text. Given the title, it keeps the brackets and stops that are part of it.
+ * The first sentence of a clean lead, without its asides and cut to fit a card. It is empty only
+ * where there is no text. It keeps the brackets and stops that are part of the title.
  */
-export function hookOf(extract: string, lang: Language, title = ''): string {
-  const [first = '', second = ''] = cleanLead(extract, lang)
-    .split('\n', 2)
-    .map((paragraph) => withoutAsides(paragraph, title) || paragraph);
-  const sentence = firstSentence(isCaption(first, second, title) ? second : first, lang, title);
+function hookOfLead(lead: string, lang: Language, title: string): string {
+  const [opening = ''] = paragraphsOf(lead.split('\n', 2), title);
+  const [first = ''] = openingSentences(opening, lang, title);
+  const sentence = first.length > CARD_LIMITS.hook ? RULES[lang].facts.withoutOtherNames(first) : first;
 
   return cutAtWord(sentence.replace(/ ?[:;,]$/, '…'), CARD_LIMITS.hook);
 }
 
-export function leadSentences(lead: string, lang: Language, title: string): string[] {
-  return lead
-    .split('\n')
-    .flatMap((paragraph) => sentencesOf(withoutAsides(paragraph, title), lang));
+/** What a card keeps of a plain-text extract. */
+export function leadAndHook(extract: string, lang: Language, title: string): Pick<Card, 'lead' | 'hook'> {
+  const lead = cleanLead(extract, lang);
+  return { lead, hook: hookOfLead(lead, lang, title) };
+}
+
+export function hookOf(extract: string, lang: Language, title = ''): string {
+  return leadAndHook(extract, lang, title).hook;
 }

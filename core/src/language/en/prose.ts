@@ -50,4 +50,5 @@ export const prose: ProseRules = {
 
   ownsStop: (word, text) => isInitials(word) && !LABEL.test(text),
   closesSentence: () => false,
+  capitalised: (text) => text.charAt(0).toUpperCase() + text.slice(1),
 };

@@ -1,5 +1,5 @@
 import type { LanguageRules } from '../rules';
-import { facts } from './facts';
+import { facts } from './facts/index';
 import { prose } from './prose';
 import { quiz } from './quiz/index';
 import { screening } from './screening';

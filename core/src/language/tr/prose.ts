@@ -41,4 +41,5 @@ export const prose: ProseRules = {
 
   ownsStop: (word, text) => isInitials(word) || UNIT.test(word) || ORDINAL.test(text),
   closesSentence: (word) => PREDICATE.test(word),
+  capitalised: (text) => text.charAt(0).replace('i', 'İ').toUpperCase() + text.slice(1),
 };

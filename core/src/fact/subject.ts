@@ -1,0 +1,43 @@
+import type { Subject } from '../language/factRules';
+import { RULES } from '../language/languages';
+import type { LanguageRules } from '../language/rules';
+import type { CardText } from '../model/card';
+import { memoized } from '../model/memoized';
+import { foldCase } from '../text/fold';
+import { wordSet, wordsOf } from '../text/words';
+
+/** Words that begin with the same five letters are taken for forms of one. */
+const STEM_LENGTH = 5;
+const SHORTEST_STEM = 3;
+
+const listsOf = memoized(({ facts }: LanguageRules) => ({
+  smallWords: wordSet(foldCase(facts.smallWords)),
+  synonyms: foldCase(facts.synonyms).trim().split('\n').map(wordsOf),
+}));
+
+function anyFormOf(words: readonly string[]): (word: string) => boolean {
+  const stems = new Set(words.map((word) => word.slice(0, STEM_LENGTH)));
+
+  return (word) => {
+    const stem = foldCase(word.slice(0, STEM_LENGTH));
+    return stems.has(stem) || stems.has(stem.slice(0, -1)) || stems.has(stem.slice(0, SHORTEST_STEM));
+  };
+}
+
+export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: string): Subject {
+  const { smallWords, synonyms } = listsOf(RULES[lang]);
+  const wordsIn = (text: string): string[] =>
+    wordsOf(foldCase(text)).filter((word) => word.length > 1 && !smallWords.has(word));
+
+  const shown = wordsIn(`${title} ${hook}`);
+  const isShown = anyFormOf(shown);
+
+  return {
+    lead,
+    hook,
+    isPerson: RULES[lang].facts.isPerson(lead, firstSentence),
+    isName: anyFormOf(wordsIn(title.replace(/ \(.*|, .*/, ''))),
+    isKnown: (word) =>
+      isShown(word) || synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
+  };
+}

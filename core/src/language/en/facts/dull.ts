@@ -1,0 +1,37 @@
+import { phrases } from '../../../text/phrases';
+import type { Cue } from '../../factRules';
+
+export const dull: Record<string, Cue> = {
+  lowRank: {
+    weight: -3,
+    matches: phrases(`
+      (#(st|nd|rd|th)|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth|*teenth) (*est|most)
+    `),
+  },
+
+  gazetteer: {
+    weight: -3.5,
+    matches: phrases(`
+      (capital|largest|populous) (city )?is|its (capital|largest city)|is the largest city $
+      census|bordered|borders (the|on)|(county|administrative) (seat|cent(re|er))
+      (in|of) the (county|district|municipality|province|borough|genus|family|series)
+    `),
+  },
+
+  wording: {
+    weight: -3,
+    matches: phrases(`
+      the (term|word|name)|refers? to|is defined|definitions?|(first|only) (category|type|step|stage|part)
+    `),
+  },
+
+  routine: {
+    weight: -2.5,
+    matches: phrases(`
+      was born|was educated|graduated|(eldest|oldest|youngest|only|first) (* )?(child|son|daughter)
+      (eldest|oldest|youngest) of|reviews|nominated|nominations?|peaked|debuted|symptoms?
+    `),
+  },
+
+  list: { weight: -1, matches: phrases(', (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},') },
+};

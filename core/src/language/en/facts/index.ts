@@ -1,0 +1,19 @@
+import type { FactRules } from '../../factRules';
+import { dull } from './dull';
+import { isPerson, roleOf, smallWords, synonyms } from './references';
+import { shorterForms, withoutOtherNames } from './shortening';
+import { telling } from './telling';
+import { allegation, connectives, leansBack } from './unfit';
+
+export const facts: FactRules = {
+  cues: { ...telling, ...dull },
+  leansBack,
+  allegation,
+  connectives,
+  smallWords,
+  synonyms,
+  isPerson,
+  roleOf,
+  withoutOtherNames,
+  shorterForms,
+};

@@ -1,0 +1,113 @@
+import { wordsOf } from '../../../text/words';
+import type { Role, Sentence, Subject } from '../../factRules';
+
+export const smallWords = 'the an of and or in on at to for by with from as is was are were that it its';
+
+export const synonyms = `
+  country nation state republic kingdom
+  city town capital municipality
+  species bird mammal fish plant tree animal insect
+  film movie
+  novel book work poem story
+  painting sculpture symphony opera work
+  band group
+  company corporation manufacturer firm
+  war conflict
+  sport game
+  series show sitcom
+  song single
+  club team
+  storm hurricane cyclone typhoon
+  ship battleship cruiser liner vessel
+  spaceflight spacecraft probe mission
+  tournament competition championship race event
+`;
+
+const BORN = /^[^.]{0,120}\((?:[^()]*[ ;])?born /;
+const CALLING =
+  / (?:is|was) (?:(?!(?:of|by|in|for|from|that|to|with|on|about) )\S+ ){0,7}(?:[a-z]{3,}(?:ist|ician)|historian|writer|author|poet|painter|composer|singer|rapper|act(?:or|ress)|director|filmmaker|player|footballer|athlete|boxer|driver|philosopher|astronomer|astronaut|engineer|inventor|architect|explorer|polymath|scholar|leader|ruler|general|officer|(?:states|business)?(?:wo)?man|founder|[Kk]ing|[Qq]ueen|[Ee]mp(?:eror|ress)|[Ss]ultan|pharaoh|[Pp]resident|deity|god(?:dess)?|character|who)(?:[,.]| (?:and|of|who|from|in|\w+ed|known|best|is|was)\b)/;
+const NEXT_IS_PERSONAL = /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her) /;
+const LIFE_DATES = /^[^(]{0,80}\(.{0,250}?\d{2,4}(?: [A-Z]{2,3})? ?[–-]/;
+
+export function isPerson(lead: string, firstSentence: string): boolean {
+  return (
+    BORN.test(lead) ||
+    CALLING.test(firstSentence) ||
+    (LIFE_DATES.test(lead) && NEXT_IS_PERSONAL.test(lead))
+  );
+}
+
+/** What may stand before a sentence's own subject: "In 1905,", "Born in Ulm,", "A keen sailor,". */
+const FRONTED =
+  /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|\w+(?:ed|ing|ly))\b/;
+const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
+
+const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
+const MALE = /\b(?:he|his|him)\b/i;
+const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
+const EMPTY_IT = /\bit (?:is|was|has been) (?:\w+ly )?(?:\w+ that|estimated there)/i;
+const PLURAL = / (?:are|were|band|duo|species|genus|family) /;
+const RELATIVE =
+  /\b(?:[Hh]is|[Hh]er|\w+'s) (?:\w+ )?(?:father|mother|son|daughter|brother|sister|wife|husband|uncle|successor)\b/;
+
+/** Nouns that, after a bare "the", mean one that an earlier sentence named. */
+const ONE_IN_PARTICULAR =
+  /\b[Tt]he (film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
+
+/** The role of the subject in the words that open a clause, if they speak of it. */
+function roleAtStart(clause: string, subject: Subject): Role | null {
+  if (/^(?:s?he|it|they) /i.test(clause)) return EMPTY_IT.test(clause) ? null : 'topic';
+  if (/^(?:his|her|its|their) /i.test(clause)) return 'owner';
+
+  const [, article, word = '', owns] = /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause) ?? [];
+  const isKind = /^the/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
+  if (!subject.isName(word) && !(isKind && subject.isKnown(word))) return null;
+  return owns ? 'owner' : 'topic';
+}
+
+function mainClause(sentence: string, subject: Subject): { role: Role; at: number } | null {
+  const later = FRONTED.test(sentence) ? [...sentence.matchAll(CLAUSE_START)] : [];
+
+  for (const at of [0, ...later.map((match) => match.index + match[0].length)]) {
+    const role = roleAtStart(sentence.slice(at), subject);
+    if (role) return { role, at };
+  }
+  return null;
+}
+
+function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
+  if (!PERSONAL.test(pronoun)) {
+    const agrees = /^it/i.test(pronoun) ? !/ (?:are|were) an? /.test(subject.hook) : PLURAL.test(subject.hook);
+    return !subject.isPerson && agrees && previous.role === 'topic';
+  }
+
+  const isSameSex = MALE.test(pronoun) === MALE.test(PERSONAL.exec(subject.lead)?.[0] ?? '');
+  const followsOther = previous.role === 'absent' || previous.text.search(RELATIVE) === 0;
+  return subject.isPerson && isSameSex && !followsOther;
+}
+
+function namesUnknown(sentence: string, subject: Subject): boolean {
+  return [...sentence.matchAll(ONE_IN_PARTICULAR)].some(
+    ({ 1: noun = '', index }) =>
+      !subject.isKnown(noun) && !sentence.slice(0, index).toLowerCase().includes(noun),
+  );
+}
+
+export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
+  if (namesUnknown(sentence, subject)) return 'unclear';
+
+  const clause = mainClause(sentence, subject);
+  const opening = PRONOUN.exec(sentence.slice(clause?.at));
+
+  if (clause) {
+    const isClear = opening?.index !== 0 || meansSubject(opening[0], subject, previous) ||
+      wordsOf(sentence.slice(0, clause.at)).some(subject.isName);
+    return isClear ? clause.role : 'unclear';
+  }
+
+  if (opening && PERSONAL.test(opening[0])) {
+    if (meansSubject(opening[0], subject, previous)) return 'mention';
+    if (!/[a-z] [A-Z]\S+ [A-Z]/.test(sentence.slice(0, opening.index))) return 'unclear';
+  }
+  return wordsOf(sentence).some(subject.isName) ? 'mention' : 'absent';
+}

@@ -1,0 +1,72 @@
+const VERB = '(?:is|was|are|were|refers?|occurs?|comprises?|consists?|has|had)';
+
+const NAMING =
+  '(?:(?:also|often|sometimes|better|best|otherwise|more|most|or|[a-z]+ly),? ){0,3}' +
+  '(?:known|called|referred to|spel(?:led|t)|written|styli[sz]ed|styled|abbreviated|shortened|' +
+  'termed|nicknamed|romani[sz]ed|anglici[sz]ed|transliterated|rendered)|' +
+  'officially|formally|formerly|originally|alternatively|colloquially|in full|born|née|also|or';
+
+/** From ", also known as" to the comma before the sentence's verb. */
+const OTHER_NAMES = new RegExp(
+  `^((?:(?! ${VERB} ).)+?)(?:, |—| – )(?:${NAMING}) (?:(?! ${VERB} ).)+?(?:,["”]? |—| – | )(?=${VERB} )`,
+);
+
+export function withoutOtherNames(firstSentence: string): string {
+  const [names, subject = ''] = OTHER_NAMES.exec(firstSentence) ?? [];
+  if (names === undefined || / (?:which|who|that|it|and) $/.test(names)) return firstSentence;
+  return `${subject} ${firstSentence.slice(names.length)}`;
+}
+
+/** Where a clause begins that only adds to what was said. */
+const ADDITION = new RegExp(
+  [
+    '; (?!and |or )',
+    ',? and (?=(?:s?he|it|they|is|was|are|were|has|have|had|remains|became) )',
+    ', and (?=(?:his|her|its|their|the) [^,]{1,50} (?:is|was|are|were|has|have|had|[a-z]+ed) )',
+    ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
+    ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
+    ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
+  ].join('|'),
+  'g',
+);
+
+/** In a definition, these narrow down "a kind of thing", which stays true without them. */
+const DETAIL =
+  /,? (?=(?:that|which|who|whose|where|in which|such as|including|based on|consisting of|characteri[sz]ed by) )|, (?=[a-z]+ed (?:by|in|on|to|as|from|at|with|for) )|: /g;
+
+/** Words that limit or hedge what stands before them. */
+const LIMIT =
+  /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|at the time)\b|, (?:after|until|when|by) /;
+const RANKS = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
+
+const FINITE = / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
+const SUBORDINATE = /^(?:Although|Though|While|When|Whereas|Because|Since|After|Before|As|If|Once) [^,]*/;
+const RELATIVE_CLAUSE = /, (?:which|who|whose|where) [^,]*/g;
+const LATE_VERB = /[,—–] ?(?:is|was|are|were|has|have|had|became) /;
+
+/** An end at which more is owed: a small word, half of a pair, or a list without its "and". */
+const UNFINISHED =
+  /\b(?:an?|the|of|in|on|to|by|at|for|from|with|through|under|as|and|or|is|was|are|were|such|so|those|one|some|all|many|most|[a-z]+ly|states?|holds?|idea|fact|way|extent)$|\b(?:both|between|either|not only)\b(?!.* (?:and|or|but) )|, (?!.*\b(?:and|or)\b)[a-z]\S*(?: \S+){0,2}$/;
+
+function isWhole(start: string, rest: string): boolean {
+  return (
+    FINITE.test(start.replace(SUBORDINATE, '').replace(RELATIVE_CLAUSE, '')) &&
+    !UNFINISHED.test(start) &&
+    (rest.startsWith(';') ? !/[:;]/.test(start) : !LATE_VERB.test(rest))
+  );
+}
+
+export function shorterForms(sentence: string, isFirst: boolean): string[] {
+  const startsBefore = (cuts: RegExp): string[] =>
+    Array.from(sentence.matchAll(cuts), ({ index }) => sentence.slice(0, index)).reverse();
+
+  const details = isFirst ? startsBefore(DETAIL).filter((start) => !RANKS.test(start)) : [];
+
+  return [...startsBefore(ADDITION), ...details]
+    .filter((start) => {
+      const rest = sentence.slice(start.length);
+      const mayBeLimited = !isFirst || RANKS.test(start);
+      return isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '));
+    })
+    .map((start) => `${start.replace(/\.$/, '')}.`);
+}

@@ -1,0 +1,29 @@
+import { phrases } from '../../../text/phrases';
+
+export const connectives =
+  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact), | also(?<!(?:but|and|,) also)(?! (?:known as|called))(?= )/g;
+
+export const leansBack = phrases(`
+  ^ (but|yet|and|or|so|then|still|instead|rather|later|earlier|soon|next|finally|eventually|again)
+  ^ (other|others|another|both|each|either|neither|some of the other|further|similar|here|that|those)
+  ^ (for (example|instance)|(in|by) (contrast|comparison|turn|response|return|particular)|overall)
+  ^ (as a (result|consequence)|in other words|on the other hand|at the (same )?time|together|there) ,
+  ^ (the (first|second|third|last|two|three|rest|result|others?)|one|most|many|some) (is|was|are|were|,)
+  ^ (* ){1,3}(years?|months?|weeks?|days?|decades?|century|centuries) (later|earlier)
+  ^ (examples|exceptions)
+  however|nevertheless|nonetheless|therefore|thus|hence|consequently|accordingly|meanwhile
+  likewise|similarly|conversely|subsequently|thereafter|afterwards?|aforementioned
+  this(?! day)|these|such(?! as)|the latter|the former (,|is|was|being)
+  (since|until|by|from) (then|there)|the (following|next|previous|preceding)
+  (that|the same) (same )?(year|time|period|day|month|season|decade|century|era|point|date)
+  (see|shown|listed|described) (above|below)
+`);
+
+export const allegation = phrases(`
+  alleg*|accus*|convict*|indict*|arrest*|charged with|charges|guilty|sentenced|suspect*|prosecut*
+  imprison*|jailed|prison|lawsuits?|sued|impeach*|investigat(ed|ion) (for|into)|scandals?|misconduct
+  fraud*|corrupt*|brib*|embezzl*|launder*|doping|plagiar*|cheat*|banned (for|from)|sanctioned for
+  abus*|harass*|assault(ed|ing|s)|murder*|crimes?|criminals?|traffick*|terroris*|extremis*|fugitive
+  controvers*|critici[sz]ed|conspiracy theor*|[dm]isinformation|false (claims|statements|or)|racist
+  antisemit*|authoritarian*|dictator*|backsliding|rights violations|rigg(ed|ing)|notori*|infam*
+`);

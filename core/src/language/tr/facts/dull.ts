@@ -1,0 +1,37 @@
+import { phrases } from '../../../text/phrases';
+import type { Cue } from '../../factRules';
+
+const LOW = '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|(on|yirmi) *nc[iuü])';
+
+export const dull: Record<string, Cue> = {
+  lowRank: {
+    weight: -4,
+    matches: phrases(`
+      en (* ){1,3}${LOW}(?! yüzyıl)
+      ${LOW} (en|büyük|sıra*)
+    `),
+  },
+
+  gazetteer: {
+    weight: -4,
+    matches: phrases(`
+      (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi) (ise |olan )?(* )?*'[dt][iuü]r
+      komşu(dur|su*)|nüfus sayım*|en yakın
+    `),
+  },
+
+  wording: {
+    weight: -3,
+    matches: phrases('kelimesi*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır'),
+  },
+
+  routine: {
+    weight: -2.5,
+    matches: phrases(`
+      doğdu|doğmuştur|dünyaya gel*|mezun*|transfer*|sözleşme*|aday gösteril*|eleştirmen*
+      (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde|numara*) … (yüksel*|gir*)
+    `),
+  },
+
+  list: { weight: -1, matches: phrases(', (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},') },
+};

@@ -1,0 +1,22 @@
+import { phrases } from '../../../text/phrases';
+
+export const connectives =
+  /^(?:Ayrıca|Aynı zamanda|Bunun yanında|Bunun yanı sıra|(?:Buna e|E)k olarak),? (?!.* d[ae] )| (?:ayrıca|aynı zamanda),?(?= )(?!.* d[ae] )/g;
+
+export const leansBack = phrases(`
+  ^ (ancak|fakat|ama|lakin|oysa*|ve|veya|yani|çünkü|zira|hatta|yine|üstelik|ayrıca|nitekim|örneğin)
+  ^ (diğer*|öte|öteki|başka|bir (diğer|başka)|benzer|aynı|sonra*|daha (sonra*|önce*)|ardından|önce*)
+  ^ (sonuç*|sonunda|son olarak|dolayısıyla|böyle*|aksine|ikinci(si)?|ilki|biri(si)?|her (iki|üç)*|ikisi*|iki)
+  ^ (* ){1,3}(yıl|ay|gün|hafta|sezon) sonra
+  ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|özellikle|ek olarak|aralarında*)
+  bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
+  ise|böylece|söz konusu|adı geçen|ertesi|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
+  (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana)
+`);
+
+export const allegation = phrases(`
+  iddia*|suç*|tutukla*|gözaltı*|mahk[uû]m*|hüküm giy*|hapis*|hapse*|cezaevi*|yargılan*|dava(sı*|lar*|da)?
+  soruşturma*|şüphe*|sanık*|firari*|aranan|skandal*|yolsuzlu*|rüşvet*|dolandır*|zimmet*|kaçakçı*
+  doping*|şike*|intihal*|men edil*|taciz*|istismar*|cinayet*|katil*|terör*|mafya*|fetö*|darbeci*
+  tartışmalı|eleştiril(di|miş*|mekte*|en|ir)|komplo*|dezenformasyon*|ırkçı*|otoriter*|diktatör*|ihlal*
+`);
