@@ -9,7 +9,7 @@ interface Choice {
 }
 
 /** A weak fact is worse than none. */
-const TELLING_SCORE = 3.4;
+const TELLING_SCORE = 2.7;
 
 /** One sentence reads better than two, so a fact has to beat the first by this much. */
 const FIRST_ADVANTAGE = 1;

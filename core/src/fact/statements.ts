@@ -4,7 +4,7 @@ import { CARD_LIMITS, type CardText } from '../model/card';
 import type { Language } from '../model/language';
 import { isFitLine } from '../text/fit';
 import { isGrimLine } from '../text/grim';
-import { leadSentences } from '../text/hook';
+import { leadSentences, nameIn } from '../text/hook';
 import { spaced } from '../text/phrases';
 import { endsWithStop } from '../text/sentences';
 import { scoreOf } from './score';
@@ -22,13 +22,13 @@ const SHORTEST = 30;
 
 const hasPairedQuotes = (text: string): boolean => (text.match(/["“”„]/g)?.length ?? 0) % 2 === 0;
 
-/** The sentence, or else the longest whole part of it that fits a card. */
-function fitted(sentence: string, isFirst: boolean, rules: FactRules): string | undefined {
-  if (sentence.length <= CARD_LIMITS.fact) return sentence;
+/** The sentence and then its shorter forms, as far as they fit a card. */
+function* formsOf(sentence: string, isFirst: boolean, rules: FactRules): Generator<string, void> {
+  if (sentence.length <= CARD_LIMITS.fact) yield sentence;
 
-  return rules
-    .shorterForms(sentence, isFirst)
-    .find((form) => form.length <= CARD_LIMITS.fact && form.length >= SHORTEST && hasPairedQuotes(form));
+  for (const form of rules.shorterForms(sentence, isFirst)) {
+    if (form.length <= CARD_LIMITS.fact && form.length >= SHORTEST && hasPairedQuotes(form)) yield form;
+  }
 }
 
 /** Not a list's item, a piece of a longer quotation, or a sentence that an abbreviation cut short. */
@@ -52,8 +52,19 @@ function isFair(text: string, subject: Subject, rules: FactRules): boolean {
   return !rules.allegation(spaced(text)) && isFitLine(text) && !(subject.isPerson && isGrimLine(text));
 }
 
-function opening(sentence: string, { hook }: CardText, rules: FactRules): Statement[] {
-  const text = hook.endsWith('…') ? fitted(rules.withoutOtherNames(sentence), true, rules) : hook;
+/** The longest form of a sentence that needs no other. */
+function standingAlone(sentence: string, subject: Subject, previous: Sentence, rules: FactRules): Sentence {
+  for (const text of isProse(sentence) ? formsOf(sentence, false, rules) : []) {
+    if (rules.leansBack(spaced(text))) continue;
+
+    const role = rules.roleOf(text, subject, previous);
+    if (role !== 'unclear') return { text, role };
+  }
+  return { text: '', role: 'unclear' };
+}
+
+function opening(sentence: string, { hook, title }: CardText, rules: FactRules): Statement[] {
+  const [text] = hook.endsWith('…') ? formsOf(rules.withoutOtherNames(sentence, nameIn(title)), true, rules) : [hook];
   if (text === undefined || !endsWithStop(text)) return [];
   return [{ text, score: scoreOf(spaced(text), 'topic', rules.cues), isFirst: true }];
 }
@@ -69,17 +80,16 @@ export function* rankedStatements(card: CardText): Generator<Statement, void> {
 
   for (const sentence of others) {
     const whole = withoutConnectives(sentence, card.lang);
-    const text = fitted(whole, false, rules);
-    const role = rules.roleOf(text ?? whole, subject, previous);
-    previous = { text: whole, role };
+    const { text, role } = standingAlone(whole, subject, previous, rules);
+    previous = { text: whole, role: text === whole ? role : rules.roleOf(whole, subject, previous) };
 
-    if (text === undefined || role === 'unclear' || role === 'absent' || !isProse(text)) continue;
+    if (role === 'unclear' || role === 'absent') continue;
     statements.push({ text, score: scoreOf(spaced(text), role, rules.cues), isFirst: false });
   }
 
   for (const statement of statements.sort((a, b) => b.score - a.score)) {
     const { text, isFirst } = statement;
-    if (isFirst || (!rules.leansBack(spaced(text)) && isFair(text, subject, rules))) yield statement;
+    if (isFirst || isFair(text, subject, rules)) yield statement;
   }
 }
 

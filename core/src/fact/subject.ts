@@ -4,6 +4,7 @@ import type { LanguageRules } from '../language/rules';
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
 import { foldCase } from '../text/fold';
+import { nameIn } from '../text/hook';
 import { wordSet, wordsOf } from '../text/words';
 
 /** Words that begin with the same five letters are taken for forms of one. */
@@ -29,14 +30,20 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
   const wordsIn = (text: string): string[] =>
     wordsOf(foldCase(text)).filter((word) => word.length > 1 && !smallWords.has(word));
 
+  const [, openingName = ''] = RULES[lang].facts.openingName.exec(hook) ?? [];
+  const named = wordsIn(nameIn(title));
+  const isPerson = RULES[lang].facts.isPerson(lead, firstSentence);
+  const isName = anyFormOf([...named, ...wordsIn(openingName)]);
   const shown = wordsIn(`${title} ${hook}`);
   const isShown = anyFormOf(shown);
 
   return {
     lead,
     hook,
-    isPerson: RULES[lang].facts.isPerson(lead, firstSentence),
-    isName: anyFormOf(wordsIn(title.replace(/ \(.*|, .*/, ''))),
+    isPerson,
+    isName,
+    isNamedIn: (text) =>
+      wordsOf(text).filter(isName).length >= (isPerson || named.length < 2 ? 1 : 2),
     isKnown: (word) =>
       isShown(word) || synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
   };

@@ -7,6 +7,8 @@ export interface Subject {
   isPerson: boolean;
   /** Whether a word, in any of its forms, is part of the subject's name. */
   isName(word: string): boolean;
+  /** Whether a text holds enough of the name to mean the subject. */
+  isNamedIn(text: string): boolean;
   /** Whether a word, in any of its forms, is in the title or the hook, or means one that is. */
   isKnown(word: string): boolean;
 }
@@ -40,9 +42,11 @@ export interface FactRules {
   smallWords: string;
   /** Nouns that stand for one another, a group to a line. */
   synonyms: string;
+  /** Captures the name with which a first sentence opens. */
+  openingName: RegExp;
   isPerson(lead: string, firstSentence: string): boolean;
   roleOf(sentence: string, subject: Subject, previous: Sentence): Role;
-  withoutOtherNames(firstSentence: string): string;
+  withoutOtherNames(firstSentence: string, title: string): string;
   /** Whole sentences that leave clauses out and claim nothing new, the longest first. */
   shorterForms(sentence: string, isFirst: boolean): string[];
 }

@@ -24,6 +24,9 @@ function isOnlyName(sentence: string, paragraph: string, title: string): boolean
   return rest <= 0 || (rest === 1 && /^(?:\S+ )?$/.test(sentence.slice(0, titleAt)));
 }
 
+/** A title without the bracket or the place that tells it from its namesakes. */
+export const nameIn = (title: string): string => title.replace(/ \(.*|, .*/, '');
+
 /** A lead's paragraphs without their asides, from the one that opens the article. */
 function paragraphsOf(lines: readonly string[], title: string): string[] {
   const paragraphs = lines.map((line) => withoutAsides(line, title) || line);
@@ -57,7 +60,7 @@ export function leadSentences(lead: string, lang: Language, title: string): stri
 function hookOfLead(lead: string, lang: Language, title: string): string {
   const [opening = ''] = paragraphsOf(lead.split('\n', 2), title);
   const [first = ''] = openingSentences(opening, lang, title);
-  const sentence = first.length > CARD_LIMITS.hook ? RULES[lang].facts.withoutOtherNames(first) : first;
+  const sentence = first.length > CARD_LIMITS.hook ? RULES[lang].facts.withoutOtherNames(first, nameIn(title)) : first;
 
   return cutAtWord(sentence.replace(/ ?[:;,]$/, '…'), CARD_LIMITS.hook);
 }

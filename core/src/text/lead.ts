@@ -4,6 +4,7 @@ import type { Language } from '../model/language';
 import { cutAtWord } from './cut';
 import { plainFormulas } from './formulas';
 import { withoutHatnotes } from './hatnotes';
+import { withoutMarkup } from './markup';
 import { endsWithStop, sentencesOf } from './sentences';
 
 /** Enough of an extract to fill a lead, even where most of it is formulas. */
@@ -42,6 +43,7 @@ function tidyPunctuation(text: string): string {
       .replace(/(\()[ ,;:]+|[ ,;]{1,4}(?=\))/g, '$1')
       .replace(/ (?:\(\)|\[ ?\])/g, '')
       .replace(/ ([,;.])(?<!\. .)(?=\s|$)(?! \.)/g, '$1')
+      .replace(/ \.(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3} \.)(?!Net\b)/gu, '. ')
       .replace(/\.\.(?<=\p{L}\.\.)(?=\s|$)/gu, '.')
       // A Turkish suffix that italics parted from its name: "Sefiller 'in".
       .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
@@ -77,7 +79,7 @@ export function cleanLead(extract: string, lang: Language): string {
     (text, residue) => text.replace(residue, ''),
     plainFormulas(visible),
   );
-  const text = tidyPunctuation(tidyBlanks(prose));
+  const text = tidyPunctuation(tidyBlanks(withoutMarkup(prose)));
 
   return withoutCutSentence(cutAtWord(withoutHatnotes(text, lang) || text, CARD_LIMITS.lead), lang);
 }

@@ -9,7 +9,7 @@ const folded = (text: string): string => foldCase(text).replaceAll('â', 'a').re
 
 export function spaced(sentence: string): Spaced {
   const words = folded(sentence)
-    .replace(/["“”]|\.["”]?$/g, '')
+    .replace(/["“”‘]|'(?<!s')(?= )|\.["”]?$/g, '')
     .replace(/[,;:] | ?—|– /g, ' , ')
     .replace(/-| {2,}/g, ' ');
   return ` ^ ${words} $ ` as Spaced;

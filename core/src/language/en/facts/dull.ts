@@ -3,7 +3,7 @@ import type { Cue } from '../../factRules';
 
 export const dull: Record<string, Cue> = {
   lowRank: {
-    weight: -3,
+    weight: -2.5,
     matches: phrases(`
       (#(st|nd|rd|th)|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth|*teenth) (*est|most)
     `),
@@ -24,6 +24,9 @@ export const dull: Record<string, Cue> = {
       the (term|word|name)|refers? to|is defined|definitions?|(first|only) (category|type|step|stage|part)
     `),
   },
+
+  /** "…in Paris, the largest city of France" ranks something else. */
+  apposition: { weight: -2, matches: phrases('(in|of|off|at|to|from|near|on) (* ){1,3}, the (*est|most)') },
 
   routine: {
     weight: -2.5,

@@ -1,6 +1,6 @@
 import type { FactRules } from '../../factRules';
 import { dull } from './dull';
-import { isPerson, roleOf, smallWords, synonyms } from './references';
+import { isPerson, openingName, roleOf, smallWords, synonyms } from './references';
 import { shorterForms, withoutOtherNames } from './shortening';
 import { telling } from './telling';
 import { allegation, connectives, leansBack } from './unfit';
@@ -12,6 +12,7 @@ export const facts: FactRules = {
   connectives,
   smallWords,
   synonyms,
+  openingName,
   isPerson,
   roleOf,
   withoutOtherNames,

@@ -1,11 +1,10 @@
-import { wordsOf } from '../../../text/words';
 import type { Role, Sentence, Subject } from '../../factRules';
 
 export const smallWords = 'the an of and or in on at to for by with from as is was are were that it its';
 
 export const synonyms = `
   country nation state republic kingdom
-  city town capital municipality
+  city town capital municipality metropolis
   species bird mammal fish plant tree animal insect
   film movie
   novel book work poem story
@@ -22,6 +21,8 @@ export const synonyms = `
   spaceflight spacecraft probe mission
   tournament competition championship race event
 `;
+
+export const openingName = /^(?:In [^,]+, )?((?:[^ ,]+ ){0,6}?[^ ,]+)(?:,| is | was | are | were )/;
 
 const BORN = /^[^.]{0,120}\((?:[^()]*[ ;])?born /;
 const CALLING =
@@ -45,6 +46,7 @@ const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
 const MALE = /\b(?:he|his|him)\b/i;
 const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
+const OPENING_PERSONAL = /\.\s(?:He|She|His|Her) /;
 const EMPTY_IT = /\bit (?:is|was|has been) (?:\w+ly )?(?:\w+ that|estimated there)/i;
 const PLURAL = / (?:are|were|band|duo|species|genus|family) /;
 const RELATIVE =
@@ -62,7 +64,10 @@ function roleAtStart(clause: string, subject: Subject): Role | null {
   const [, article, word = '', owns] = /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause) ?? [];
   const isKind = /^the/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
   if (!subject.isName(word) && !(isKind && subject.isKnown(word))) return null;
-  return owns ? 'owner' : 'topic';
+
+  // One word of a longer name may be something near it: "Spaniards" under "Spanish Empire".
+  const isWhole = isKind || subject.isNamedIn(clause.split(' ', 6).join(' '));
+  return isWhole && !owns ? 'topic' : 'owner';
 }
 
 function mainClause(sentence: string, subject: Subject): { role: Role; at: number } | null {
@@ -77,11 +82,11 @@ function mainClause(sentence: string, subject: Subject): { role: Role; at: numbe
 
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
   if (!PERSONAL.test(pronoun)) {
-    const agrees = /^it/i.test(pronoun) ? !/ (?:are|were) an? /.test(subject.hook) : PLURAL.test(subject.hook);
+    const agrees = /^it/i.test(pronoun) ? !/ (?:are|were) an? /.test(subject.hook) : PLURAL.test(subject.hook) || /^\w+s /.test(previous.text);
     return !subject.isPerson && agrees && previous.role === 'topic';
   }
 
-  const isSameSex = MALE.test(pronoun) === MALE.test(PERSONAL.exec(subject.lead)?.[0] ?? '');
+  const isSameSex = MALE.test(pronoun) === MALE.test(OPENING_PERSONAL.exec(subject.lead)?.[0] ?? pronoun);
   const followsOther = previous.role === 'absent' || previous.text.search(RELATIVE) === 0;
   return subject.isPerson && isSameSex && !followsOther;
 }
@@ -101,7 +106,7 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
 
   if (clause) {
     const isClear = opening?.index !== 0 || meansSubject(opening[0], subject, previous) ||
-      wordsOf(sentence.slice(0, clause.at)).some(subject.isName);
+      subject.isNamedIn(sentence.slice(0, clause.at));
     return isClear ? clause.role : 'unclear';
   }
 
@@ -109,5 +114,5 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     if (meansSubject(opening[0], subject, previous)) return 'mention';
     if (!/[a-z] [A-Z]\S+ [A-Z]/.test(sentence.slice(0, opening.index))) return 'unclear';
   }
-  return wordsOf(sentence).some(subject.isName) ? 'mention' : 'absent';
+  return subject.isNamedIn(sentence) ? 'mention' : 'absent';
 }

@@ -14,13 +14,18 @@ const OTHER_NAMES = new RegExp(
 export function withoutOtherNames(firstSentence: string): string {
   const [names, subject = ''] = OTHER_NAMES.exec(firstSentence) ?? [];
   if (names === undefined || / (?:which|who|that|it|and) $/.test(names)) return firstSentence;
+
+  // "A film, movie, or motion picture" is one list.
+  if (/^(?!In )[^,]+, [a-z ]+$/.test(subject)) return firstSentence;
+
   return `${subject} ${firstSentence.slice(names.length)}`;
 }
 
 /** Where a clause begins that only adds to what was said. */
 const ADDITION = new RegExp(
   [
-    '; (?!and |or )',
+    '; (?!and |or )(?=(?:\\S+ ){1,7}(?:is|was|are|were|has|have|had|[a-z]+ed) )',
+    ': (?=it |they )',
     ',? and (?=(?:s?he|it|they|is|was|are|were|has|have|had|remains|became) )',
     ', and (?=(?:his|her|its|their|the) [^,]{1,50} (?:is|was|are|were|has|have|had|[a-z]+ed) )',
     ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
@@ -32,11 +37,11 @@ const ADDITION = new RegExp(
 
 /** In a definition, these narrow down "a kind of thing", which stays true without them. */
 const DETAIL =
-  /,? (?=(?:that|which|who|whose|where|in which|such as|including|based on|consisting of|characteri[sz]ed by) )|, (?=[a-z]+ed (?:by|in|on|to|as|from|at|with|for) )|: /g;
+  /,? (?=(?:that|which|who|whose|where|in which|such as|including|based on|consisting of|characteri[sz]ed by) )|, (?=[a-z]+ed (?:by|in|on|to|as|from|at|with|for) )|: |, (?=an? \S+ \S+ \S+ |when )| (?=for (?:his|her|their) |in order to |with the (?:aim|goal) )/g;
 
 /** Words that limit or hedge what stands before them. */
 const LIMIT =
-  /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|at the time)\b|, (?:after|until|when|by) /;
+  /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|shared|at the time)\b|, (?:after|until|when|by) /;
 const RANKS = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
 
 const FINITE = / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
@@ -46,19 +51,22 @@ const LATE_VERB = /[,—–] ?(?:is|was|are|were|has|have|had|became) /;
 
 /** An end at which more is owed: a small word, half of a pair, or a list without its "and". */
 const UNFINISHED =
-  /\b(?:an?|the|of|in|on|to|by|at|for|from|with|through|under|as|and|or|is|was|are|were|such|so|those|one|some|all|many|most|[a-z]+ly|states?|holds?|idea|fact|way|extent)$|\b(?:both|between|either|not only)\b(?!.* (?:and|or|but) )|, (?!.*\b(?:and|or)\b)[a-z]\S*(?: \S+){0,2}$/;
+  /\b(?:an?|the|of|in|on|to|by|at|for|from|with|through|under|as|and|or|is|was|are|were|such|so|those|one|some|all|many|most|[a-z]+ly|states?|holds?|idea|fact|way|extent|basis|grounds)$|\b(?:both|between|either|not only)\b(?!.* (?:and|or|but) )|, (?!.*\b(?:and|or)\b)[a-z]\S*(?: \S+){0,2}$/;
+
+const OPEN_LIST = /, [a-z]+,(?!.* (?:and|or) )/;
 
 function isWhole(start: string, rest: string): boolean {
   return (
     FINITE.test(start.replace(SUBORDINATE, '').replace(RELATIVE_CLAUSE, '')) &&
     !UNFINISHED.test(start) &&
+    !(OPEN_LIST.test(start) && rest.includes(', and ')) &&
     (rest.startsWith(';') ? !/[:;]/.test(start) : !LATE_VERB.test(rest))
   );
 }
 
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const startsBefore = (cuts: RegExp): string[] =>
-    Array.from(sentence.matchAll(cuts), ({ index }) => sentence.slice(0, index)).reverse();
+    Array.from(sentence.matchAll(cuts), ({ index }) => sentence.slice(0, index));
 
   const details = isFirst ? startsBefore(DETAIL).filter((start) => !RANKS.test(start)) : [];
 
@@ -68,5 +76,6 @@ export function shorterForms(sentence: string, isFirst: boolean): string[] {
       const mayBeLimited = !isFirst || RANKS.test(start);
       return isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '));
     })
+    .sort((a, b) => b.length - a.length)
     .map((start) => `${start.replace(/\.$/, '')}.`);
 }

@@ -1,14 +1,15 @@
 import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
-const IS = `(is|was|are|were|be|been|being|became|becomes?|becoming|remains?|remained|as|considered|
+const IS = `(is|was|are|were|be|been|being|became|becomes?|becoming|remains?|remained|considered|
+  (*ed|known|seen|ranks|serves|him|her|it|and) as|
   named|ranked|ranks|voted|(making|made|makes) *)( (*ly|now|still|once|often|by far|both|today))?`;
 const THE = `(the|(the )?(* )?*'s)`;
 const RANK = '((second|third|fourth|fifth|single) )?';
 const MOST = `((larg|bigg|small|old|earli|young|long|short|tall|high|low|deep|fast|heavi|light|great|
   fin|rich|wealthi|busi|bright|hott|cold|dri|wett|dens|hard|strong|deadli|costli|rar|clos|near|
   farth|holi|wid|bloodi)est|*ernmost|best|worst|foremost|(most|least) (?!recent|common |of |likely)*)`;
-const KNOWN = `(known|famous|famed|renowned|noted|notable|remembered|celebrated|recogni[sz]ed|
+const KNOWN = `(known|famous|famed|lauded|renowned|noted|notable|remembered|celebrated|recogni[sz]ed|
   acclaimed|prized|revered|admired|valued)`;
 const KEY = `(key|vital|crucial|central|essential|fundamental|pivotal|decisive|major|important|
   significant|leading|prominent|critical|dominant|integral|influential|seminal|premier|preeminent)`;
@@ -18,7 +19,7 @@ export const telling: Record<string, Cue> = {
   record: {
     weight: 6,
     matches: phrases(`
-      ${IS} (one of |among |some of )?${THE} (two |three |four |five |ten )?${RANK}${MOST}
+      ${IS} (one of |among |some of )?${THE} (two |three |four |five |ten |# )?${RANK}${MOST}
       ^ (one of|among) ${THE} ${MOST}
       (has|had|have|contains|hosts|houses|home to|exhibits?) (one of |some of )?${THE} ${RANK}${MOST}
       (holds?|held|set|broke) … records?
@@ -30,7 +31,7 @@ export const telling: Record<string, Cue> = {
   first: {
     weight: 6,
     matches: phrases(`
-      ${IS} (one of |among )?${THE} (first|only|last surviving|last remaining|sole) (?!of |and |child|son |daughter|time |single|episode|book of|letter|month|day )*
+      ${IS} (one of |among )?${THE} (first|only|last surviving|last remaining|sole) (?!of |and |child|son |daughter|time |single|episode|book of|letter|month|day |ep |in a |(studio |solo )?album|season|sibling)*
       the (first|only) (* ){1,5}to (have|be|win|reach|receive|use|fly|orbit|achieve|hold|cross)
       (world's|first ever) first
       one of (only|the few)
@@ -40,7 +41,7 @@ export const telling: Record<string, Cue> = {
   fame: {
     weight: 5,
     matches: phrases(`
-      ${KNOWN} (*ly |worldwide |today |in particular )?for
+      (?<!later )${KNOWN} (*ly |worldwide |today |in particular )?for
       (best|chiefly|mainly) (known|remembered) (today )?(as (the|an?|one)|from)
       (rose|came) to (* )?(fame|prominence)
       (gained|achieved|won) (* )?(fame|renown|recognition)
@@ -56,7 +57,7 @@ export const telling: Record<string, Cue> = {
       (a|the) (pioneer|inventor|discoverer|originator)s? (of|in)
       (his|her|their) (discover(y|ies)|inventions?) of
       (laid|lay|laying|forms?|formed|provided|became) (down )?the (foundations?|groundwork|basis)
-      paved the way|revolutioni[sz]ed|turning point|birthplace of|cradle of
+      paved the way|revolutioni[sz]ed|turning point|the birthplace of|cradle of
     `),
   },
 
@@ -75,7 +76,8 @@ export const telling: Record<string, Cue> = {
       (profound|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions?|legacy|effect)
       (highly|hugely|widely|enormously|an|was|became) influential
       (has|have|greatly|*ly|and|work|works|ideas) (influenced|inspired|shaped|transformed) (?!by )*
-      play* an? (* )?${KEY} (role|part)
+      (reshaped|transformed|redefined|changed) the|(basis|foundation) (of|for) (all|modern|most|much)
+      play* an? (* )?${KEY} … (role|part)
       ${KEY} figures?
       groundbreaking|pioneering|breakthroughs?|foundational|unprecedented|watershed (moment|event)
       (a|the) (* )?(landmark|milestone|cornerstone|symbol|icon|paragon) (of|in)
@@ -88,7 +90,9 @@ export const telling: Record<string, Cue> = {
       (led|leading|contributed|contributing) (directly )?to the|gave rise to|ushered in|ushering in
       mark(ed|ing|s) the (* )?(end|beginning|start|birth)|brought (about|an end)|sparked|triggered
       result(ed|ing) in the|made (it )?possible|responsible for (the|most|#*)
-      (the|a) (co )?founder (and * * )?of|(he|she|who) (co )?(founded|united|unified|conquered|abolished|overthrew)
+      (the|a) (co )?founder (and * * )?of|(he|she|who|and) (co )?(founded|united|unified|conquered|abolished) (?!in |by |on |states|kingdom)*
+      founding (emperor|ruler|father)|leader of the (* )?(revolution|movement)
+      (saw|oversaw|began) (an?|the) (* )?(era|golden age)
       gave (its|his|her) name|named after (him|her)
     `),
   },
@@ -98,8 +102,11 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       ${IS} ${KEY} (to|for|in)
       ${IS} (an?|${THE}|one of ${THE}) ${KEY}
-      (widely|generally|often|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
-      staple|ubiquitous|widely (used|cultivated)
+      (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
+      (often|generally) (regarded|considered|cited|seen|described) (as |to be )?(one of|among)
+      staple|ubiquitous|widely (used|cultivated)|(a|is|are) (* )?universal (feature|that|in)
+      (present|found|used|occurs?) (in|by|on) … (all|every)
+      (a|the) (* )?(cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) … (trade|commerce|learning|culture)
     `),
   },
 
@@ -109,7 +116,9 @@ export const telling: Record<string, Cue> = {
       (#|two|three|four|five|ten|hundred|thousand|million) times (the|that|as|more|*er)
       (can|may|could) (* )?(live|survive|reach|grow|weigh|dive|travel|exceed|last|run|fly) … (#|*ty|hundreds?|thousands?)
       despite (its|their) (* )?(name|size)|unlike (most|all|any|other)|unique (among|in)|contrary to
-      nowhere else|never (lost|been)|by accident|accidentally|undefeated|from space|naked eye
+      nowhere else|never lost|by accident|accidentally|undefeated|from space|naked eye
+      but … more closely related|closest (living )?relatives? (is|are)
+      child prodigy|only after (his|her) death|no (* ){0,2}(has|have) ever
       (once|long) (thought|believed)|remains? (a mystery|unsolved|undeciphered)|hunted (* )?to (near )?extinction
     `),
   },
@@ -117,21 +126,21 @@ export const telling: Record<string, Cue> = {
   share: {
     weight: 5,
     matches: phrases(`
-      (#%|percent|per cent|half|thirds?|quarters?|fifths?|most) of (all|(the )?(world|earth|planet)'s)
+      (#%|percent|per cent|half|thirds?|quarters?|fifths?|most) of (all|(the )?(world|earth|planet)('s)?|global)
     `),
   },
 
   scale: {
-    weight: 3,
+    weight: 4,
     matches: phrases(`
       (million|billion|trillion) (* ){0,2}(copies|records|people|speakers|visitors|tonnes|tons|species|lives|deaths|followers|adherents|users|players|stars|viewers)
-      (millions|billions) of
+      (millions|billions) of (?!years)*
       (over|more than) # (countries|languages)
     `),
   },
 
   age: {
-    weight: 3.5,
+    weight: 3.8,
     matches: phrases(`
       (#|million|billion|thousand) years (ago|old)
       for ${ABOUT}(#00|thousands of|a thousand) years|for millennia
@@ -141,10 +150,36 @@ export const telling: Record<string, Cue> = {
     `),
   },
 
+  origin: {
+    weight: 2.9,
+    matches: phrases(`
+      (was|were) (first )?(invented|discovered|domesticated|isolated|synthesi[sz]ed) (in|by|around)
+      originated (in|with|as|around)|(has|have|traces?) (its|their) (origins?|roots)|developed out of
+    `),
+  },
+
+  use: {
+    weight: 2.9,
+    matches: phrases(`
+      used (in|for) a (wide|broad|vast) (range|variety)|(many|numerous|wide|important) applications
+      nicknamed (the|as)
+    `),
+  },
+
   reach: {
-    weight: 2.5,
+    weight: 2.4,
     matches: phrases(`
       (in|of) the (world|universe|solar system)|world's|on earth|of all time|in (* )?history|ever
+      worldwide|globally
+    `),
+  },
+
+  /** Too faint to make a fact. It tells a definition with a story from a bare one. */
+  stature: {
+    weight: 0.5,
+    matches: phrases(`
+      ${KEY}|great|famous|popular|principal|capital|legendary|global|severe|ancient
+      (that|which) (allows?|enables?|causes?|ended|defines?)
     `),
   },
 

@@ -10,13 +10,14 @@ export const leansBack = phrases(`
   ^ (as a (result|consequence)|in other words|on the other hand|at the (same )?time|together|there) ,
   ^ (the (first|second|third|last|two|three|rest|result|others?)|one|most|many|some) (is|was|are|were|,)
   ^ (* ){1,3}(years?|months?|weeks?|days?|decades?|century|centuries) (later|earlier)
-  ^ (examples|exceptions)
+  ^ (examples|exceptions|regardless|more (broadly|generally|recently|specifically))
   however|nevertheless|nonetheless|therefore|thus|hence|consequently|accordingly|meanwhile
   likewise|similarly|conversely|subsequently|thereafter|afterwards?|aforementioned
   this(?! day)|these|such(?! as)|the latter|the former (,|is|was|being)
   (since|until|by|from) (then|there)|the (following|next|previous|preceding)
   (that|the same) (same )?(year|time|period|day|month|season|decade|century|era|point|date)
-  (see|shown|listed|described) (above|below)
+  (see|shown|listed|described|given|mentioned) (above|below)
+  of the (two|three|four|five) (*s )?(,|$|is|was|and)
 `);
 
 export const allegation = phrases(`

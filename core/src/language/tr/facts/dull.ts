@@ -5,7 +5,7 @@ const LOW = '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onun
 
 export const dull: Record<string, Cue> = {
   lowRank: {
-    weight: -4,
+    weight: -5,
     matches: phrases(`
       en (* ){1,3}${LOW}(?! yüzyıl)
       ${LOW} (en|büyük|sıra*)
@@ -23,6 +23,12 @@ export const dull: Record<string, Cue> = {
   wording: {
     weight: -3,
     matches: phrases('kelimesi*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır'),
+  },
+
+  /** First or alone in a set that means nothing to a reader. */
+  smallSet: {
+    weight: -3,
+    matches: phrases('(cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin) … (ilk|tek|en)'),
   },
 
   routine: {

@@ -1,4 +1,4 @@
-import { wordsOf } from '../../../text/words';
+import { isCapitalised, wordsOf } from '../../../text/words';
 import type { Role, Sentence, Subject } from '../../factRules';
 
 export const smallWords = 've veya ya da de ile bir bu için olan olarak en in ın un ün nin nın nun nün';
@@ -7,6 +7,7 @@ export const synonyms = `
   ülke devlet cumhuriyet
   şehir şehri kent başkent
   roman kitap kitabı eser opera tablo
+  film yapım
   grup grubu topluluk
   şirket firma marka
   savaş muharebe kuşatma çatışma
@@ -14,6 +15,8 @@ export const synonyms = `
   şarkı single tekli parça
   yapı bina cami kilise saray kale köprü
 `;
+
+export const openingName = /^((?:[^ ,;]+ ){0,5}[^ ,;]+)(?<![dt][ae])[,;] /;
 
 const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,40}[–-])/;
 
@@ -27,7 +30,7 @@ const DESCRIBED = new RegExp(` [a-zçğıöşü]+[ae]n ((?:${NAME} ){0,3}${NAME}
 
 /** What a comma also sets off: a time, a place, a manner or the first item of a list. */
 const ADVERBIAL =
-  /(?:[dt][ae]n?|l[ae]|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|Bugün|\d)$/;
+  /(?:(?:d|[kpçşhft'’]t)[ae]n?|[yk]l[ae]|ile|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|Bugün|\d)$/;
 const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
 
 /** Nouns that, as a sentence's first word, mean one that an earlier sentence named. */
@@ -35,7 +38,7 @@ const ONE_IN_PARTICULAR =
   /^(Film|Dizi|Albüm|Şarkı|Kita[pb]|Roman|Eser|Oyun|Gru[pb]|Takım|Kulü[pb]|Şirket|Parti|Örgüt|Savaş|Antlaşma|Anlaşma|Saldırı|Olay|Proje|Sistem|Model|Teori|Şeh(?:ir|r)|Kent|Ada|Bölge|Ülke|Yapı|Bina|Gemi|Ordu|Okul|Karakter|Seri|Bölüm|Turnuva|İkili)(?:n?[ıiuü]n|[dt][ae](?:ki)?|y?[ae])?[ ,]/;
 
 /** "Başkenti Katmandu'dur" says what something else is. */
-const NAMES_ANOTHER = /([^ '’]+)['’"”]+y?[dt][ıiuü]r?\.$/;
+const NAMES_ANOTHER = /['’"”]y?[dt][ıiuü]r?\.$/;
 
 function statedSubject(sentence: string): string | undefined {
   const [, opening] = SET_OFF.exec(sentence) ?? [];
@@ -46,27 +49,50 @@ function statedSubject(sentence: string): string | undefined {
   return ADVERBIAL.test(described[1] ?? '') ? undefined : described[1];
 }
 
-export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
-  const words = wordsOf(sentence);
-  const isNamed = words.some(subject.isName);
+/** A person is none of these, so a sentence that says so speaks of the person's work. */
+const IS_WORK =
+  / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket)(?:l[ae]r[ıi]?n?d[ae]n(?: biri|d[ıi]r)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
 
-  const [, particular] = ONE_IN_PARTICULAR.exec(sentence) ?? [];
+/** What a lead calls a person in place of the name. */
+const CALLING = /^(?:O|Kendisi|sanatçı|yazar|şair|oyuncu|şarkıcı|futbolcu|sporcu|besteci|ressam|yönetmen)$/i;
+
+function isSubject(stated: string, subject: Subject): boolean {
+  const head = wordsOf(stated).at(-1) ?? '';
+  if (subject.isName(head)) return true;
+  if (subject.isPerson) return CALLING.test(stated);
+
+  // A name that the hook holds is another's: "Kafka" on a novel's card.
+  const isOtherName = isCapitalised(head) && subject.hook.includes(` ${head}`);
+  return stated === head && subject.isKnown(head) && !isOtherName;
+}
+
+/** Turkish leaves out a subject that is the same as the last sentence's. */
+function keepsSubject(sentence: string, subject: Subject, previous: Sentence): boolean {
+  if (subject.isPerson) return !IS_WORK.test(sentence) && previous.role !== 'absent';
+  if (previous.role === 'topic') return true;
+
+  // "… en çok izlenen filmidir" ends on the subject's own kind.
+  const [, predicate] = / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü])\.$/.exec(sentence.slice(-45)) ?? [];
+  return previous.role !== 'absent' && predicate !== undefined && subject.isKnown(predicate);
+}
+
+export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
+  const own = NAMES_ANOTHER.test(sentence.slice(-12)) ? 'owner' : 'topic';
+
+  const [opening = '', particular] = ONE_IN_PARTICULAR.exec(sentence) ?? [];
   if (particular !== undefined) {
-    if (!subject.isPerson && subject.isKnown(particular)) return NAMES_ANOTHER.test(sentence) ? 'owner' : 'topic';
-    if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n /.test(sentence)) return 'unclear';
+    if (!subject.isPerson && subject.isKnown(particular)) return own;
+    if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n $/.test(opening)) return 'unclear';
   }
 
   const stated = statedSubject(sentence);
-  if (stated !== undefined && !/^(?:O|Kendisi)$/.test(stated)) {
-    const head = wordsOf(stated).at(-1) ?? '';
-    if (subject.isName(head) || (!stated.includes(' ') && subject.isKnown(head) && !subject.hook.includes(` ${head[0]?.toUpperCase()}${head.slice(1)}`))) return 'topic';
-    return isNamed ? 'mention' : 'absent';
+  if (stated === undefined) {
+    const isNamedFirst = subject.isName(/^[^ '’]*/.exec(sentence)?.[0] ?? '');
+    if (isNamedFirst || keepsSubject(sentence, subject, previous)) return own;
+  } else if (isSubject(stated, subject)) {
+    return own;
   }
 
-  if (subject.isName(words[0] ?? '')) return 'topic';
-
-  // Turkish leaves out a subject that is the same as the last sentence's.
-  const goesOn = previous.role === 'topic' || previous.role === 'owner' || subject.isPerson;
-  if (!goesOn) return isNamed ? 'mention' : 'unclear';
-  return NAMES_ANOTHER.test(sentence) ? 'owner' : 'topic';
+  if (subject.isNamedIn(sentence)) return 'mention';
+  return stated === undefined ? 'unclear' : 'absent';
 }

@@ -1,37 +1,63 @@
+import { foldAccents } from '../../../text/fold';
+import { prose } from '../prose';
+
 const LOWER = '[a-zçğıöşüâîû]';
+const WORD = '[^ ,;]+';
+const OR = '(?:veya|ya da|yahut)';
 
-const BY_NAME = `(?:(?:${LOWER}+|\\S+[cç][ae](?:deki)?) ){0,4}(?:adıyla|adlarıyla|ismiyle|adı ile|ismi ile)|(?:tam|asıl|gerçek|resm[iî]|doğum|eski|diğer|özgün|sahne) (?:adı|ismi)|kısaca|resmen`;
+const BY_NAME =
+  `(?:(?:${LOWER}+|\\S+[cç][ae](?:deki)?) ){0,4}(?:adıyla|adlarıyla|ismiyle|isimleriyle|(?:adı|ismi) ile)|` +
+  '(?:tam|asıl|gerçek|resm[iî]|doğum|eski|diğer|özgün|sahne) (?:adı|ismi)|kısaca|resmen';
 
-/** "X veya resmî adıyla Y, …", "X ya da Y, …" and "X, Y olarak da bilinir, …". */
-const OTHER_NAMES = [
-  new RegExp(`^([^,;]{1,80}?),? (?:(?:veya|ya da|yahut) |(?<=, ))(?:${BY_NAME}):? (?:[^ ,;]+ ){0,8}[^ ,;]+(?=[,;] )`),
-  /^((?:[^ ,;]+ ){0,5}?[^ ,;]+),? (?:veya|ya da|yahut) (?:[^ ,;]+ ){0,4}[^ ,;]+(?<![a-zçğış]{2}[ae]n|[dt][ae])(?=[,;] )/,
-  /^([^,;]{1,80}), (?:[^ ,;]+ ){1,8}(?:olarak|adıyla) da (?:bilin|anıl|adlandırıl)(?:[ıi]r|[ae]n)(?=[,;] )/,
-];
+/** "X veya resmî adıyla Y, …" and "X, Y olarak da bilinir, …". */
+const CALLED = new RegExp(
+  `^([^,;]{1,80}?)(?:(?:,? ${OR}|,) (?:${BY_NAME}):?(?: ${WORD}){1,24}|` +
+    `,(?: ${WORD}){1,8} (?:olarak|adıyla) da (?:bilin|anıl|adlandırıl)(?:[ıi]r|[ae]n))(?=[,;] )`,
+);
+const OR_NAME = new RegExp(`^([^,;]{1,80}?),? ${OR} ((?:${WORD} ){0,7}${WORD})(?=[,;] )`);
 
-export function withoutOtherNames(firstSentence: string): string {
-  return OTHER_NAMES.reduce((sentence, names) => sentence.replace(names, '$1'), firstSentence);
+/** A case ending or a participle shows that the definition began without its comma. */
+const PAST_THE_NAME = new RegExp(`(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`);
+
+export function withoutOtherNames(firstSentence: string, title: string): string {
+  const [called, name = ''] = CALLED.exec(firstSentence) ?? [];
+  if (called !== undefined && !PAST_THE_NAME.test(called.split(' ').slice(-3).join(' '))) {
+    return name + firstSentence.slice(called.length);
+  }
+
+  const [both, one = '', other = ''] = OR_NAME.exec(firstSentence) ?? [];
+  if (both === undefined || PAST_THE_NAME.test(other)) return firstSentence;
+
+  const kept = [one, other].find((each) => foldAccents(each).endsWith(foldAccents(title)));
+  return kept === undefined ? firstSentence : prose.capitalised(kept) + firstSentence.slice(both.length);
 }
+
+/** Nouns that end as a verb does. */
+const NOT_A_VERB =
+  '(?<![Kk]ültür|müdür|[sçkh]a[dt]ır|atür|prosedür|kendi|fendi|hindi| ardı|yurdu|[Hh]attı|standardı|[Pp]aktı|bandı)';
 
 /** A finite verb, after which "ve" or a comma begins another sentence. */
 const CLAUSE_END = new RegExp(
-  `${LOWER}{2}(?:['’]?[dt][ıiuü]r|(?:[lnry]d|[şçkpt]t)[ıiuü]|[ıiuü][ln][ıiuü]r)(?=[,;] | ve )`,
+  `${LOWER}{2}(?:(?:['’]?[dt][ıiuü]r|(?:[lnry]d|[şçkpt]t)[ıiuü])${NOT_A_VERB}(?=[,;:] | ve )|[ıiuü][ln][ıiuü]r(?=; | ve ))`,
   'g',
 );
 
 /** In a definition, a noun may end the sentence: "… bir şehir olup, …". */
-const NOUN_END = new RegExp(`${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]|sahip|ait|bağlı)(?= olup[ ,;])`, 'g');
+const NOUN_END = new RegExp(`${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]n?|sahip|ait|bağlı|neden)(?= olup[ ,;])`, 'g');
 
 /** Words that limit or hedge what stands before them. */
-const LIMIT = / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|göre|iddia\S*|değil\S*|diye|şeklinde)[ ,.]/;
+const LIMIT = / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|iddia\S*|değil\S*|diye|şeklinde)[ ,.]/;
+
+const PARTICIPLE =
+  `(?:${LOWER}+(?:(?:[ıiuü][ln]|[aeıu][yn]|[aeıiuü]ş|[dt][ıiuü]r)[ae]n|[dt][ıiuü]ğ[ıiuü]|m[ıiuü]ş)|` +
+  '(?:al|ol|kal|gel|geç|ver|sür|yap|çık|ed|er|göster|içer|anlat|üret|tut|kur|aç|gör)[ae]n|olup)';
 
 /** A clause that describes the noun at the sentence's end, as a trailing one does in English. */
-const DESCRIBING = new RegExp(
-  ` (?:${LOWER}+(?:[^dtm ][ae]n|[dt][ıiuü]ğ[ıiuü]|m[ıiuü]ş)|eden|anlatan|üreten|tutan|olup)(?:[,;] (?:ve )?| ve )`,
-  'g',
-);
+const DESCRIBING = new RegExp(` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? `, 'g');
 const RANKS = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
-const LEANS = /^(?:\S+ ){0,2}(?:bu\S*|ardından|sonra\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|diğer\S*|onu\S*) /;
+const LEANS = new RegExp(
+  `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
+);
 
 function startsOf(sentence: string, ends: RegExp): string[] {
   return Array.from(sentence.matchAll(ends), (match) => match.index + match[0].length)
@@ -40,19 +66,21 @@ function startsOf(sentence: string, ends: RegExp): string[] {
     .reverse();
 }
 
-/** The subject, and the definition from each of its later clauses on. */
-function withoutOpeningClauses(definition: string): string[] {
-  const [subject] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
-  if (subject === undefined || subject.search(DESCRIBING) >= 0) return [];
+/** The definition without the name, which the card shows anyway, or without its opening clauses. */
+function endsOf(definition: string): string[] {
+  const [name] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
+  if (name === undefined || PAST_THE_NAME.test(name.slice(0, -2))) return [];
 
-  return Array.from(definition.matchAll(DESCRIBING), (match) => definition.slice(match.index + match[0].length))
-    .filter((rest) => !RANKS.test(rest) && !LEANS.test(rest))
-    .map((rest) => subject + rest);
+  const laterClauses = Array.from(definition.matchAll(DESCRIBING), (match) =>
+    definition.slice(match.index + match[0].length),
+  ).filter((rest) => !RANKS.test(rest) && !LEANS.test(rest));
+
+  return [prose.capitalised(definition.slice(name.length)), ...laterClauses.map((rest) => name + rest)];
 }
 
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, CLAUSE_END);
   if (!isFirst) return starts;
 
-  return [...starts, ...startsOf(sentence, NOUN_END), ...withoutOpeningClauses(starts.at(-1) ?? sentence)];
+  return [...starts, ...endsOf(starts.at(-1) ?? sentence), ...startsOf(sentence, NOUN_END)];
 }

@@ -2,14 +2,18 @@ import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
 /** "En az" is "at least", "en son" is "latest", and "En İyi … Ödülü" is an award's name. */
-const MOST = `en (?!az |son |geç |azından |başta|sonunda|erken |basit |genel |geniş anlam|üst |alt |iyi … ödül)*`;
+const MOST = `en (?!az |(fazla|çok) #|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |geniş anlam|üst |alt |iyi … ödül)*`;
 
 /** "İlk olarak" and "ilk kez" only date a thing, and "ilk on" is a place in a chart. */
-const FIRST = `(ilk|tek) (?!olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |çeyre|gün|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|taraf)*`;
+const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |çeyre|gün|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|taraf|hücreli|çenekli|yönlü|katlı|kıs[im]|şahıs|adı|is[im]|*[dt][iuü]ğ|eşi|evlili|öğre|eğitim|çağ|hali|sayı|nesil|sürüm|tanrı))`;
 
 /** The predicate comes last, so a claim on the subject stands a few words before a clause's end. */
-const ENDS = `($|*[dt][iuü]r (ve|,)|olup|olarak (kabul|bilin*|görül*|anıl*|tanın*|tarihe|göster*|değerlen*)|biri*|arasında*)`;
-const KNOWN = '(tanın|bilin|ünlen|anıl|hatırlan)(ır*|makta*|mış*|an|en|dı*|ıyor*)';
+const IS = '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae])[dt][iuü]r(l[ae]r)?|*yd[iuü]|idi|oldu|olmuştur|seçil*)';
+const NOUN = '*(?<![dt][iuü]|[aeiuüo]r)';
+const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma|biri(si)?([dy]*| ol*| kabul| say*| haline| ve| ,)|
+  arasında (yer|göster*|say*|kabul)|arasındadır|konumunda*|unvanı*|haline gel*|oluştur(ur|maktadır)|
+  olarak (kabul|bilin*|görül*|anıl*|tanın*|tarihe|kayıtlara|göster*|değerlen*|yorumlan*|nitelen*))`;
+const KNOWN = '(tanın|bilin|ünlen|anıl|hatırlan)(ır*|m[ae]kt[ae]*|mış*|an|en|dı*|ıyor*)';
 const KEY = '(önemli|büyük|kilit|hayati|belirleyici|merkezi|kritik|etkin|temel|derin|kalıcı)';
 
 export const telling: Record<string, Cue> = {
@@ -28,6 +32,7 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]) ${FIRST} … ${ENDS}
       (dünyanın|tarihin|tarihteki|tarihindeki|türkiye'nin|bilinen) ${FIRST}
+      ^ ${FIRST} … olarak (kabul|bilin*)
       ilk ve tek|(dünyada|tarihte|tarihinde) ilk (kez|defa)
     `),
   },
@@ -35,8 +40,8 @@ export const telling: Record<string, Cue> = {
   fame: {
     weight: 5,
     matches: phrases(`
-      (*l[ae]|ile) (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*)
-      (kurucusu|yaratıcısı|yazarı|mimarı|biri|kişi|lideri) … olarak (${KNOWN}|kabul)
+      (*l[ae](?<!adıyla|adlarıyla|adla|ismiyle|isimleriyle|lakabıyla|likle|lukla))(?<!(adı|ismi) ile) (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*)
+      (kurucu*|yaratıcısı|yazarı|mimarı|lideri|seçkin *) … olarak (${KNOWN}|kabul)
       (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*)|adını … duyur*|tarihe geç*
     `),
   },
@@ -44,7 +49,7 @@ export const telling: Record<string, Cue> = {
   invention: {
     weight: 5.5,
     matches: phrases(`
-      (babası|atası|annesi|kurucusu|başlangıcı) (olarak )?(kabul|sayıl*|görül*|${KNOWN})
+      (babası|atası|annesi|kurucusu|başlangıcı) (olarak )?(kabul|sayıl*|görül*|düşünül*|${KNOWN})
       öncüsü*|öncülerinden*|öncülük e*|mucidi*|kaşifi*|icat (et*|eden)|keşfe(tmiş*|tti|den|tmesi*)
       temel(ini|lerini) (at*|oluştur*)|(çığır|önünü|yolunu) aç*|devrim (yarat*|niteliğ*)
       dönüm noktas*|dönüm noktalar*|beşiği*|zemin* hazırla*
@@ -63,8 +68,9 @@ export const telling: Record<string, Cue> = {
   influence: {
     weight: 4.5,
     matches: phrases(`
-      ${KEY} (bir )?(rol*|etki(si|ye|ler*)?|katkı*|iz|izler) (oyna*|üstlen*|ol*|yap*|bırak*|sağla*|bulun*|sahip*|var*|yarat*)
-      (derinden|ölçüde|oranda) etkile(di|miş*|yen)|(ilham|esin) (kaynağı|ver*)
+      ${KEY} (bir )?(rol*|etki(si|ye|ler*)?|etken|katkı*|iz|izler|payı?) (oyna*|üstlen*|ol*|yap*|bırak*|sağla*|bulun*|sahip*|var*|yarat*)
+      (derinden|ölçüde|oranda) etkileyen|etkile(di|miştir|miş)|*m[ae]sınd[ae] etkili ol*
+      (için|*[ae]) (örnek|model) (ol|oluştur)(du|muş*)|(ilham|esin) (kaynağı|ver*)
       (simgesi|sembolü|simgelerinden|sembollerinden)([dt][iü]r| haline| olarak| ol*| biri*)
       önde gelen … ${ENDS}
     `),
@@ -73,8 +79,9 @@ export const telling: Record<string, Cue> = {
   consequence: {
     weight: 3.5,
     matches: phrases(`
-      (yol aç|neden ol|sebep ol)(t[i]|du|m[iu]ş*)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
-      *[ae]s[i]n[i] sağla(dı|mış*)|(kurucusu|kurucularından)(d[iu]r| ve| olan| biri*| $)
+      (yol aç|neden ol|sebep ol)(tı|du|m[ıu]ş*)|(nedenlerinden|sebeplerinden|sebep olan *) biri*
+      (yerini al|yaygınlaştır|birleştir|fethet)([dt]ı|mış*)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
+      *m[ae]sını sağla(dı|mış*)|(kurucusu|kurucularından)(d[iu]r| ve| olan| biri*| $)
       (başlangıcı|sonu)(nı|nu)? (ol(du|muş*)|işaret)|adını ver(miş*|di|en)
     `),
   },
@@ -82,8 +89,9 @@ export const telling: Record<string, Cue> = {
   importance: {
     weight: 3,
     matches: phrases(`
-      önemli (bir )?… (merkez*|yere|yer tut*|parçası*|kayna*)|(büyük|hayati|stratejik) (bir )?önem*
-      (başlıca|önemli|temel|sayılı) … biri*|vazgeçilmez*|yaygın (olarak|şekilde) kullanıl(ır|makta*)
+      önemli (bir )?… (merkez*|yere|yer tut*|parçasıdır|kaynağı*)|(büyük|hayati|stratejik) (bir )?önem*
+      (başlıca|önemli|temel|sayılı) … biri*|temelidir|temel taş*|her (ortamda|yerinde)
+      vazgeçilmez*|yaygın (olarak|şekilde|biçimde) kullanıl(ır|makta*)
     `),
   },
 
@@ -102,9 +110,9 @@ export const telling: Record<string, Cue> = {
   },
 
   scale: {
-    weight: 3,
+    weight: 3.8,
     matches: phrases(`
-      (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|konuş*)
+      (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|konuş*|hasılat*|izlen*|turist*)
       milyonlarca|milyarlarca|(fazla|aşkın) (dile|ülkede)
     `),
   },
@@ -117,8 +125,44 @@ export const telling: Record<string, Cue> = {
     `),
   },
 
+  origin: {
+    weight: 2.9,
+    matches: phrases(`
+      ilk (kez|defa|olarak) (* ){1,12}(öneril|ortaya atıl|geliştiril)(di|miş*)
+      (keşfedil|icat edil|evcilleştiril)(di|miştir)
+      (yüzyıl|çağ|dönem)* (* )?(kadar|dek) (uzan|dayan)(ır|maktadır)
+    `),
+  },
+
+  use: {
+    weight: 2.9,
+    matches: phrases(`
+      (birçok|pek çok|geniş bir|çok sayıda) (uygulama alan|kullanım alan|alanda kullan)*
+      standardı (olarak|haline)|(lakabı|sıfatı)* (kazan*|kullanıl*|veril*)
+      (şehri|kenti|başkenti|kralı|kraliçesi) olarak (da )?anıl*
+    `),
+  },
+
+  success: {
+    weight: 2.9,
+    matches: phrases(`
+      (büyük|uluslararası|dünya çapında) (bir )?(ticari )?(başarı|yankı|ses|hasılat)* (elde|kazan*|yakala*|uyandır*|getir*|ulaş*)
+      (#|iki|üç|dört|beş|altı|yedi) (kez|defa) … (şampiyon*|kazan*)|ön plana çık*
+    `),
+  },
+
+  /** Too faint to make a fact. It tells a definition with a story from a bare one. */
+  stature: {
+    weight: 0.5,
+    matches: phrases(`
+      önemli|ünlü|efsanevi|öncü|kutsal|başkenti*|ödüllü|etkili|kurucu*|yaratıcısı*|rekor*|büyük bir
+      sonuçlanan|(yol|neden|sebep) (açan|olan)|başlatan|kuran|kazanan|kazanmış|sağlayan|geliştiren
+      (sona|ortadan) (erdiren|kaldır*)|(ikinci|üçüncü) (en )?büyük|hüküm sür*|yayılmış|bağımsızlı*
+    `),
+  },
+
   reach: {
-    weight: 2.5,
+    weight: 2.4,
     matches: phrases(`
       (dünya(nın|da|daki)|dünya'*|tarih(in|inin|teki|indeki)|zamanların|türkiye'(nin|deki)|avrupa'*|gelmiş geçmiş) … (en|ilk|tek)
       dünya (çapında|genelinde)|dünyaca

@@ -8,15 +8,15 @@ export const leansBack = phrases(`
   ^ (diğer*|öte|öteki|başka|bir (diğer|başka)|benzer|aynı|sonra*|daha (sonra*|önce*)|ardından|önce*)
   ^ (sonuç*|sonunda|son olarak|dolayısıyla|böyle*|aksine|ikinci(si)?|ilki|biri(si)?|her (iki|üç)*|ikisi*|iki)
   ^ (* ){1,3}(yıl|ay|gün|hafta|sezon) sonra
-  ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|özellikle|ek olarak|aralarında*)
+  ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|örnek olarak|ek olarak|aralarında*)
   bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
   ise|böylece|söz konusu|adı geçen|ertesi|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
-  (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana)
+  (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan)
 `);
 
 export const allegation = phrases(`
-  iddia*|suç*|tutukla*|gözaltı*|mahk[uû]m*|hüküm giy*|hapis*|hapse*|cezaevi*|yargılan*|dava(sı*|lar*|da)?
-  soruşturma*|şüphe*|sanık*|firari*|aranan|skandal*|yolsuzlu*|rüşvet*|dolandır*|zimmet*|kaçakçı*
-  doping*|şike*|intihal*|men edil*|taciz*|istismar*|cinayet*|katil*|terör*|mafya*|fetö*|darbeci*
+  iddia*|suç*|zanlı*|tutukla*|gözaltı*|mahk[uû]m*|hüküm giy*|hapis*|hapse*|cezaevi*|yargılan*|dava(sı*|lar*|da)?
+  soruşturma*|şüphe(li|len)*|sanık*|firari*|aranan|skandal*|yolsuzlu*|rüşvet*|dolandır*|zimmet*|kaçakçı*
+  doping*|şike(si*|den)?|intihal*|men edil*|taciz*|istismar*|cinayet*|katil(i|in|dir)?|terör*|mafya*|fetö*|darbeci*
   tartışmalı|eleştiril(di|miş*|mekte*|en|ir)|komplo*|dezenformasyon*|ırkçı*|otoriter*|diktatör*|ihlal*
 `);
