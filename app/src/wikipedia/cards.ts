@@ -3,8 +3,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { wholeNumber } from '@learning-feed/core/model/numbers';
 import { categoryOfTopic, type Topic } from '@learning-feed/core/model/topic';
 import { cutAtWord } from '@learning-feed/core/text/cut';
-import { hookOf } from '@learning-feed/core/text/hook';
-import { cleanLead } from '@learning-feed/core/text/lead';
+import { leadAndHook } from '@learning-feed/core/text/hook';
 import * as v from 'valibot';
 import { withoutQuery } from './images';
 import { maybe } from './replies';
@@ -49,9 +48,8 @@ export function cardOf(
     lang,
     pageId: pageid,
     title,
-    hook: hookOf(extract, lang, title),
+    ...leadAndHook(extract, lang, title),
     description: description ? cutAtWord(description, CARD_LIMITS.description) : null,
-    lead: cleanLead(extract, lang),
     imageUrl: thumbnail?.source ?? null,
     imageSize: thumbnail ? { width: thumbnail.width, height: thumbnail.height } : null,
     sourceUrl: sourceUrlOf(lang, title),

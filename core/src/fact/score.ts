@@ -2,7 +2,13 @@ import type { Cue, Role } from '../language/factRules';
 import type { Spaced } from '../text/phrases';
 
 /** A cue counts for less where the sentence is about something other than the subject. */
-const ROLE_SHARES: Record<Role, number> = { topic: 1, owner: 0.85, mention: 0.75, absent: 0, unclear: 0 };
+const ROLE_SHARES: Record<Role, number> = {
+  topic: 1,
+  owner: 0.85,
+  mention: 0.75,
+  absent: 0,
+  unclear: 0,
+};
 
 /** Each further cue counts this share of the one before, so that many weak ones make no fact. */
 const FURTHER_SHARE = 0.5;

@@ -3,7 +3,7 @@ import { RULES } from '../language/languages';
 import { CARD_LIMITS, type CardText } from '../model/card';
 import type { Language } from '../model/language';
 import { isFitLine } from '../text/fit';
-import { isGrimLine } from '../text/grim';
+import { isGrim, isGrimLine } from '../text/grim';
 import { leadSentences, nameIn } from '../text/hook';
 import { spaced } from '../text/phrases';
 import { endsWithStop } from '../text/sentences';
@@ -27,7 +27,8 @@ function* formsOf(sentence: string, isFirst: boolean, rules: FactRules): Generat
   if (sentence.length <= CARD_LIMITS.fact) yield sentence;
 
   for (const form of rules.shorterForms(sentence, isFirst)) {
-    if (form.length <= CARD_LIMITS.fact && form.length >= SHORTEST && hasPairedQuotes(form)) yield form;
+    if (form.length <= CARD_LIMITS.fact && form.length >= SHORTEST && hasPairedQuotes(form))
+      yield form;
   }
 }
 
@@ -48,12 +49,18 @@ function withoutConnectives(sentence: string, lang: Language): string {
 }
 
 /** Who is alive cannot be told from a lead, so no statement accuses anyone. */
-function isFair(text: string, subject: Subject, rules: FactRules): boolean {
-  return !rules.allegation(spaced(text)) && isFitLine(text) && !(subject.isPerson && isGrimLine(text));
+function isFair(text: string, card: CardText, subject: Subject): boolean {
+  if (RULES[card.lang].facts.allegation(spaced(text)) || !isFitLine(text)) return false;
+  return !isGrimLine(text) || (!subject.isPerson && isGrim(card));
 }
 
 /** The longest form of a sentence that needs no other. */
-function standingAlone(sentence: string, subject: Subject, previous: Sentence, rules: FactRules): Sentence {
+function standingAlone(
+  sentence: string,
+  subject: Subject,
+  previous: Sentence,
+  rules: FactRules,
+): Sentence {
   for (const text of isProse(sentence) ? formsOf(sentence, false, rules) : []) {
     if (rules.leansBack(spaced(text))) continue;
 
@@ -64,7 +71,9 @@ function standingAlone(sentence: string, subject: Subject, previous: Sentence, r
 }
 
 function opening(sentence: string, { hook, title }: CardText, rules: FactRules): Statement[] {
-  const [text] = hook.endsWith('…') ? formsOf(rules.withoutOtherNames(sentence, nameIn(title)), true, rules) : [hook];
+  const [text] = hook.endsWith('…')
+    ? formsOf(rules.withoutOtherNames(sentence, nameIn(title)), true, rules)
+    : [hook];
   if (text === undefined || !endsWithStop(text)) return [];
   return [{ text, score: scoreOf(spaced(text), 'topic', rules.cues), isFirst: true }];
 }
@@ -81,7 +90,10 @@ export function* rankedStatements(card: CardText): Generator<Statement, void> {
   for (const sentence of others) {
     const whole = withoutConnectives(sentence, card.lang);
     const { text, role } = standingAlone(whole, subject, previous, rules);
-    previous = { text: whole, role: text === whole ? role : rules.roleOf(whole, subject, previous) };
+    previous = {
+      text: whole,
+      role: text === whole ? role : rules.roleOf(whole, subject, previous),
+    };
 
     if (role === 'unclear' || role === 'absent') continue;
     statements.push({ text, score: scoreOf(spaced(text), role, rules.cues), isFirst: false });
@@ -89,7 +101,7 @@ export function* rankedStatements(card: CardText): Generator<Statement, void> {
 
   for (const statement of statements.sort((a, b) => b.score - a.score)) {
     const { text, isFirst } = statement;
-    if (isFirst || isFair(text, subject, rules)) yield statement;
+    if (isFirst || isFair(text, card, subject)) yield statement;
   }
 }
 

@@ -21,7 +21,9 @@ function anyFormOf(words: readonly string[]): (word: string) => boolean {
 
   return (word) => {
     const stem = foldCase(word.slice(0, STEM_LENGTH));
-    return stems.has(stem) || stems.has(stem.slice(0, -1)) || stems.has(stem.slice(0, SHORTEST_STEM));
+    return (
+      stems.has(stem) || stems.has(stem.slice(0, -1)) || stems.has(stem.slice(0, SHORTEST_STEM))
+    );
   };
 }
 
@@ -45,6 +47,7 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
     isNamedIn: (text) =>
       wordsOf(text).filter(isName).length >= (isPerson || named.length < 2 ? 1 : 2),
     isKnown: (word) =>
-      isShown(word) || synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
+      isShown(word) ||
+      synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
   };
 }

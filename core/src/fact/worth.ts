@@ -8,13 +8,13 @@ const SHARES = { fact: 0.55, fame: 0.2, picture: 0.15, wholeSentence: 0.1 };
 const HALF_SCORE = 5;
 
 /** How much a card deserves a reader's stop, from 0 to 1. `fame` runs from 0 to 1 as well. */
-export function worthOf(card: CardText & Pick<Card, 'imageUrl'>, fame = 0): number {
+export function worthOf(card: CardText & Partial<Pick<Card, 'imageUrl'>>, fame = 0): number {
   const { line, score } = choiceOf(card);
 
   return (
     SHARES.fact * (1 - 0.5 ** (Math.max(0, score) / HALF_SCORE)) +
     SHARES.fame * fame +
-    (card.imageUrl === null ? 0 : SHARES.picture) +
+    (card.imageUrl ? SHARES.picture : 0) +
     (line === '' || line.endsWith('…') ? 0 : SHARES.wholeSentence)
   );
 }

@@ -1,7 +1,10 @@
 import type { CardText } from '../model/card';
-import { searchable, terms } from './terms';
+import { countTerms, searchable, terms } from './terms';
 
 const GRIM = terms('grim');
+
+/** So many different terms show that a lead dwells on it. */
+const DWELLING_TERMS = 2;
 
 /** Whether a line tells of an atrocity or a killing. */
 export function isGrimLine(line: string): boolean {
@@ -9,6 +12,9 @@ export function isGrimLine(line: string): boolean {
 }
 
 /** Whether a card is about an atrocity or a killing. */
-export function isGrim({ title, description, hook }: CardText): boolean {
-  return isGrimLine(`${title} ${description ?? ''} ${hook}`);
+export function isGrim({ title, description, hook, lead }: CardText): boolean {
+  return (
+    isGrimLine(`${title} ${description ?? ''} ${hook}`) ||
+    countTerms(searchable(lead), GRIM) >= DWELLING_TERMS
+  );
 }

@@ -60,13 +60,20 @@ export function leadSentences(lead: string, lang: Language, title: string): stri
 function hookOfLead(lead: string, lang: Language, title: string): string {
   const [opening = ''] = paragraphsOf(lead.split('\n', 2), title);
   const [first = ''] = openingSentences(opening, lang, title);
-  const sentence = first.length > CARD_LIMITS.hook ? RULES[lang].facts.withoutOtherNames(first, nameIn(title)) : first;
+  const sentence =
+    first.length > CARD_LIMITS.hook
+      ? RULES[lang].facts.withoutOtherNames(first, nameIn(title))
+      : first;
 
   return cutAtWord(sentence.replace(/ ?[:;,]$/, '…'), CARD_LIMITS.hook);
 }
 
 /** What a card keeps of a plain-text extract. */
-export function leadAndHook(extract: string, lang: Language, title: string): Pick<Card, 'lead' | 'hook'> {
+export function leadAndHook(
+  extract: string,
+  lang: Language,
+  title: string,
+): Pick<Card, 'lead' | 'hook'> {
   const lead = cleanLead(extract, lang);
   return { lead, hook: hookOfLead(lead, lang, title) };
 }

@@ -23,5 +23,7 @@ function withoutLoneBraces(text: string): string {
 }
 
 export function withoutMarkup(text: string): string {
-  return withoutLoneBraces(SLIPS.reduce((rest, [slip, mended]) => rest.replace(slip, mended), text));
+  return withoutLoneBraces(
+    SLIPS.reduce((rest, [slip, mended]) => rest.replace(slip, mended), text),
+  );
 }

@@ -31,3 +31,9 @@ const INNOCENT = terms('innocent');
 export function searchable(text: string): string {
   return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(INNOCENT, '');
 }
+
+/** How many terms a searchable text holds. Forms of one, such as "torture" and "tortured", are one. */
+export function countTerms(text: string, ...lists: RegExp[]): number {
+  const mentions = lists.flatMap((list) => text.match(list) ?? []);
+  return new Set(mentions.map((mention) => mention.replace(/(\S{3})\S*/g, '$1'))).size;
+}

@@ -22,6 +22,14 @@ export const screening: ScreeningTerms = {
     degloving, (torture|execution) (method|device|technique)s?, suicide methods?,
     (method|form|instrument)s? of (* ){0,2}(tortur*|capital punishment),
     (method|form|instrument)s? of ((ritual|public|summary|extrajudicial) ){0,2}execution,
+    tissue death, death of (body |living )?tissue, human (sacrifice|flesh|scalp), flesh eating,
+    (removal|amputation|severing|cutting off) of (a|the) (* )?(limb|head|eye|skin|testicle)s?,
+    severed (* ){0,3}heads?, dead human body,
+
+    nigg(er|a|az|ah)s?, wetbacks?, pickaninn*, golliwog*, dark(ie|ies|y), ragheads?, towelheads?,
+    faggots?, shemales?, coon songs?, black sambo, ching chong, slurs? (for|against|used|directed),
+    (ethnic|racial|racist|homophobic|antisemitic|religious|derogatory|offensive) (slur|epithet)s?,
+    (derogatory|offensive|disparaging|racist|vulgar) (* ){0,2}(term|word|slang|name|nickname)s?,
   `,
 
   suggestive: `
@@ -31,16 +39,30 @@ export const screening: ScreeningTerms = {
     anus, circumcision, castrat(ed|ion), fuck*, cunt,
     tortur(e|es|ed|ing), behead*, decapitat*, dismember*, mutilat*, impale(d|ment), cannibalism,
     (burned|burnt|boiled|buried|skinned) alive, self harm, self immolation, seppuku, putrefaction,
+    scalping, gangren*, necros[ie]s, necroti[sz]ing, amputations?, eviscerat*, exsanguinat*, autops*,
+    cadavers?, corpses?, mass graves?, lynchings?, stoning, necklacing, gibbeting, immurement,
+    garrott?e, keelhauling, drawn and quartered, death by *ing, headhunting, shrunken heads?,
+    strangulation, acid attacks?, (gunshot|stab|open) wounds?, frostbite, abscess*, myiasis,
+    prolapse, pus, ulcers?, vomiting, fa?eces, defecation, suicide,
+    japs?, chinks?, gooks, wogs?, pakis?, squaws?, kaffirs?, chinaman, trann(y|ies),
   `,
 
   grim: `
-    massacr*, genocid*, atrocit*, assassin*, murder*, kill(s|ed|ing|ings)?, terroris*, bombings?
+    massacr*, genocid*, atrocit*, holocaust, pogroms?, ethnic cleansing, war crim*, against humanity,
+    (concentration|extermination|death|labou?r) camps?, gulag, death march*, purges?, slaughter*,
+    assassin*, murder*, homicid*, kill(s|ed|ing|ings|er|ers)?, lynch(ed|ing|ings), behead*, tortur*,
+    (is|are|was|were|and) (executed|hanged|shot|stabbed|guillotined), executions? of, to death,
+    at the stake, shot dead, (mass|school|spree) shootings?, shootings, gunm[ae]n, opens? fire,
+    terroris*, bombings?, (suicide|car|atomic) bomb*, hijack*, hostages?, kidnap*, attacks,
+    slave trade, famine, nazis?, death toll, rape, raped
   `,
 
   innocent: `
     (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
     (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),
     anti (porn*|torture|rape), same sex( sexual (acts?|activit*))?,
-    (sexual|filial|galactic|market) cannibalism,
+    (sexual|filial|galactic|market) cannibalism, ticket scalping, scalping trading,
+    corpse (bride|flower), suicide squad, kaffir lime, squaw valley, frostbite (game )?engine,
+    killer (whale|app)s?, assassin (bugs?|s creed), to kill a mockingbird, tumou?r necrosis,
   `,
 };

@@ -14,21 +14,33 @@ export const screening: ScreeningTerms = {
     sünnet derisi~, kadın sünneti~, kasık kılı~, cinsel organ~,
 
     seri katil(dir|di)?, deri(si)? yüzme~,
-    (işkence|idam|idam cezası|infaz|intihar) (yöntem|alet|aracı|tekni|metod|biçim|şekl|türü)*
+    (işkence|idam|idam cezası|infaz|intihar) (yöntem|alet|aracı|tekni|metod|biçim|şekl|türü)*,
+    doku ölümü~, doku(nun|ların) ölmesi~, insan kurban*, taşlayarak öldür*, ölene (kadar|dek) taş*,
+
+    (aşağılayıcı|ırkçı|küçültücü|hakaret içeren) (bir )?(terim|tabir|sözcük|kelime|ifade|hakaret|lakap)~,
+    etnik hakaret~
   `,
 
   suggestive: `
     seks~, cinsel (ilişki|aktivite|istismar|saldırı|şiddet|taciz|kölelik)~, tecavüz*, ensest~,
     fuhuş~, fuhş~, fahişe*, genelev~, çıplaklık, fetişizm~, röntgencilik, genital, vajinal, anüs~,
-    hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*
+    hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*,
+    kangren~, gangren~, nekroz~, amp[uü]tasyon~, otopsi~, kadavra~, ceset~, toplu mezar~, linç~, rec(im|m)~,
+    apse~, irin, kusma, dışkı~, intihar~, kendine zarar*,
+    zenci~, ibne*, orospu*
   `,
 
   grim: `
-    katliam*, soykırım*, suikast*, cinayet*, öldür*, terör*
+    katliam*, katled*, katlet*, soykırım*, holokost*, pogrom~, etnik temizli*, savaş suç*, tehcir~,
+    insanlığa karşı, (toplama|imha|ölüm) kamp*, mezalim~, suik[aâ]st*, cinayet*, katil~, öldür*,
+    idam~, infaz~, linç~, işkence~, kurşuna diz*, asılarak, şehit (edil|ol|düş)*, terör*,
+    (bombalı|silahlı|intihar) saldırı*, saldırı(sı|ları), bombala*, atom bombas*, rehine*,
+    köle ticaret*, nazi~, (kişi|kişinin) (öl|hayatını|yaşamını)*
   `,
 
   innocent: `
     meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
-    işkenceye karşı, işkencenin önlenmesi~, eşcinsel cinsel (aktivite|etkinli|eylem)*,
+    işkenceye karşı, işkencenin önlenmesi~, katil balina~,
+    eşcinsel cinsel (aktivite|etkinli|eylem)*,
   `,
 };

@@ -26,7 +26,10 @@ export const dull: Record<string, Cue> = {
   },
 
   /** "…in Paris, the largest city of France" ranks something else. */
-  apposition: { weight: -2, matches: phrases('(in|of|off|at|to|from|near|on) (* ){1,3}, the (*est|most)') },
+  apposition: {
+    weight: -2,
+    matches: phrases('(in|of|off|at|to|from|near|on) (* ){1,3}, the (*est|most)'),
+  },
 
   routine: {
     weight: -2.5,

@@ -1,6 +1,7 @@
 import type { Role, Sentence, Subject } from '../../factRules';
 
-export const smallWords = 'the an of and or in on at to for by with from as is was are were that it its';
+export const smallWords =
+  'the an of and or in on at to for by with from as is was are were that it its';
 
 export const synonyms = `
   country nation state republic kingdom
@@ -82,11 +83,14 @@ function mainClause(sentence: string, subject: Subject): { role: Role; at: numbe
 
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
   if (!PERSONAL.test(pronoun)) {
-    const agrees = /^it/i.test(pronoun) ? !/ (?:are|were) an? /.test(subject.hook) : PLURAL.test(subject.hook) || /^\w+s /.test(previous.text);
+    const agrees = /^it/i.test(pronoun)
+      ? !/ (?:are|were) an? /.test(subject.hook)
+      : PLURAL.test(subject.hook) || /^\w+s /.test(previous.text);
     return !subject.isPerson && agrees && previous.role === 'topic';
   }
 
-  const isSameSex = MALE.test(pronoun) === MALE.test(OPENING_PERSONAL.exec(subject.lead)?.[0] ?? pronoun);
+  const isSameSex =
+    MALE.test(pronoun) === MALE.test(OPENING_PERSONAL.exec(subject.lead)?.[0] ?? pronoun);
   const followsOther = previous.role === 'absent' || previous.text.search(RELATIVE) === 0;
   return subject.isPerson && isSameSex && !followsOther;
 }
@@ -105,7 +109,9 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
   const opening = PRONOUN.exec(sentence.slice(clause?.at));
 
   if (clause) {
-    const isClear = opening?.index !== 0 || meansSubject(opening[0], subject, previous) ||
+    const isClear =
+      opening?.index !== 0 ||
+      meansSubject(opening[0], subject, previous) ||
       subject.isNamedIn(sentence.slice(0, clause.at));
     return isClear ? clause.role : 'unclear';
   }

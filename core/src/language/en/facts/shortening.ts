@@ -44,8 +44,10 @@ const LIMIT =
   /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|shared|at the time)\b|, (?:after|until|when|by) /;
 const RANKS = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
 
-const FINITE = / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
-const SUBORDINATE = /^(?:Although|Though|While|When|Whereas|Because|Since|After|Before|As|If|Once) [^,]*/;
+const FINITE =
+  / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
+const SUBORDINATE =
+  /^(?:Although|Though|While|When|Whereas|Because|Since|After|Before|As|If|Once) [^,]*/;
 const RELATIVE_CLAUSE = /, (?:which|who|whose|where) [^,]*/g;
 const LATE_VERB = /[,—–] ?(?:is|was|are|were|has|have|had|became) /;
 
@@ -74,7 +76,9 @@ export function shorterForms(sentence: string, isFirst: boolean): string[] {
     .filter((start) => {
       const rest = sentence.slice(start.length);
       const mayBeLimited = !isFirst || RANKS.test(start);
-      return isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '));
+      return (
+        isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '))
+      );
     })
     .sort((a, b) => b.length - a.length)
     .map((start) => `${start.replace(/\.$/, '')}.`);

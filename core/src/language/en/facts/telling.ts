@@ -57,7 +57,7 @@ export const telling: Record<string, Cue> = {
       (a|the) (pioneer|inventor|discoverer|originator)s? (of|in)
       (his|her|their) (discover(y|ies)|inventions?) of
       (laid|lay|laying|forms?|formed|provided|became) (down )?the (foundations?|groundwork|basis)
-      paved the way|revolutioni[sz]ed|turning point|the birthplace of|cradle of
+      founder and first|paved the way|revolutioni[sz]ed|turning point|the birthplace of|cradle of
     `),
   },
 

@@ -1,7 +1,8 @@
 import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
-const LOW = '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|(on|yirmi) *nc[iuü])';
+const LOW =
+  '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|(on|yirmi) *nc[iuü])';
 
 export const dull: Record<string, Cue> = {
   lowRank: {
@@ -28,7 +29,9 @@ export const dull: Record<string, Cue> = {
   /** First or alone in a set that means nothing to a reader. */
   smallSet: {
     weight: -3,
-    matches: phrases('(cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin) … (ilk|tek|en)'),
+    matches: phrases(
+      '(cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin) … (ilk|tek|en)',
+    ),
   },
 
   routine: {

@@ -1,7 +1,8 @@
 import { isCapitalised, wordsOf } from '../../../text/words';
 import type { Role, Sentence, Subject } from '../../factRules';
 
-export const smallWords = 've veya ya da de ile bir bu için olan olarak en in ın un ün nin nın nun nün';
+export const smallWords =
+  've veya ya da de ile bir bu için olan olarak en in ın un ün nin nın nun nün';
 
 export const synonyms = `
   ülke devlet cumhuriyet
@@ -40,6 +41,9 @@ const ONE_IN_PARTICULAR =
 /** "Başkenti Katmandu'dur" says what something else is. */
 const NAMES_ANOTHER = /['’"”]y?[dt][ıiuü]r?\.$/;
 
+/** A sentence that tells an event often has a subject of its own, with no comma to show it. */
+const TELLS_EVENT = /(?<!ol|edil|seçil|tanın|[aeıiuü]y|i)(?:[dt][ıiuü]|m[ıiuü]şt[ıiuü]r)\.$/;
+
 function statedSubject(sentence: string): string | undefined {
   const [, opening] = SET_OFF.exec(sentence) ?? [];
   if (opening !== undefined && !ADVERBIAL.test(opening) && !LIST.test(sentence)) return opening;
@@ -54,7 +58,8 @@ const IS_WORK =
   / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket)(?:l[ae]r[ıi]?n?d[ae]n(?: biri|d[ıi]r)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
 
 /** What a lead calls a person in place of the name. */
-const CALLING = /^(?:O|Kendisi|sanatçı|yazar|şair|oyuncu|şarkıcı|futbolcu|sporcu|besteci|ressam|yönetmen)$/i;
+const CALLING =
+  /^(?:O|Kendisi|sanatçı|yazar|şair|oyuncu|şarkıcı|futbolcu|sporcu|besteci|ressam|yönetmen)$/i;
 
 function isSubject(stated: string, subject: Subject): boolean {
   const head = wordsOf(stated).at(-1) ?? '';
@@ -72,7 +77,8 @@ function keepsSubject(sentence: string, subject: Subject, previous: Sentence): b
   if (previous.role === 'topic') return true;
 
   // "… en çok izlenen filmidir" ends on the subject's own kind.
-  const [, predicate] = / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü])\.$/.exec(sentence.slice(-45)) ?? [];
+  const [, predicate] =
+    / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü])\.$/.exec(sentence.slice(-45)) ?? [];
   return previous.role !== 'absent' && predicate !== undefined && subject.isKnown(predicate);
 }
 
@@ -88,7 +94,10 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
   const stated = statedSubject(sentence);
   if (stated === undefined) {
     const isNamedFirst = subject.isName(/^[^ '’]*/.exec(sentence)?.[0] ?? '');
-    if (isNamedFirst || keepsSubject(sentence, subject, previous)) return own;
+    if (isNamedFirst) return own;
+    if (keepsSubject(sentence, subject, previous)) {
+      return subject.isPerson || !TELLS_EVENT.test(sentence.slice(-20)) ? own : 'mention';
+    }
   } else if (isSubject(stated, subject)) {
     return own;
   }

@@ -17,7 +17,9 @@ const CALLED = new RegExp(
 const OR_NAME = new RegExp(`^([^,;]{1,80}?),? ${OR} ((?:${WORD} ){0,7}${WORD})(?=[,;] )`);
 
 /** A case ending or a participle shows that the definition began without its comma. */
-const PAST_THE_NAME = new RegExp(`(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`);
+const PAST_THE_NAME = new RegExp(
+  `(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`,
+);
 
 export function withoutOtherNames(firstSentence: string, title: string): string {
   const [called, name = ''] = CALLED.exec(firstSentence) ?? [];
@@ -29,7 +31,9 @@ export function withoutOtherNames(firstSentence: string, title: string): string 
   if (both === undefined || PAST_THE_NAME.test(other)) return firstSentence;
 
   const kept = [one, other].find((each) => foldAccents(each).endsWith(foldAccents(title)));
-  return kept === undefined ? firstSentence : prose.capitalised(kept) + firstSentence.slice(both.length);
+  return kept === undefined
+    ? firstSentence
+    : prose.capitalised(kept) + firstSentence.slice(both.length);
 }
 
 /** Nouns that end as a verb does. */
@@ -43,17 +47,24 @@ const CLAUSE_END = new RegExp(
 );
 
 /** In a definition, a noun may end the sentence: "… bir şehir olup, …". */
-const NOUN_END = new RegExp(`${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]n?|sahip|ait|bağlı|neden)(?= olup[ ,;])`, 'g');
+const NOUN_END = new RegExp(
+  `${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]n?|sahip|ait|bağlı|neden)(?= olup[ ,;])`,
+  'g',
+);
 
 /** Words that limit or hedge what stands before them. */
-const LIMIT = / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|iddia\S*|değil\S*|diye|şeklinde)[ ,.]/;
+const LIMIT =
+  / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|iddia\S*|değil\S*|diye|şeklinde)[ ,.]/;
 
 const PARTICIPLE =
   `(?:${LOWER}+(?:(?:[ıiuü][ln]|[aeıu][yn]|[aeıiuü]ş|[dt][ıiuü]r)[ae]n|[dt][ıiuü]ğ[ıiuü]|m[ıiuü]ş)|` +
   '(?:al|ol|kal|gel|geç|ver|sür|yap|çık|ed|er|göster|içer|anlat|üret|tut|kur|aç|gör)[ae]n|olup)';
 
 /** A clause that describes the noun at the sentence's end, as a trailing one does in English. */
-const DESCRIBING = new RegExp(` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? `, 'g');
+const DESCRIBING = new RegExp(
+  ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? `,
+  'g',
+);
 const RANKS = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
 const LEANS = new RegExp(
   `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
@@ -75,7 +86,10 @@ function endsOf(definition: string): string[] {
     definition.slice(match.index + match[0].length),
   ).filter((rest) => !RANKS.test(rest) && !LEANS.test(rest));
 
-  return [prose.capitalised(definition.slice(name.length)), ...laterClauses.map((rest) => name + rest)];
+  return [
+    prose.capitalised(definition.slice(name.length)),
+    ...laterClauses.map((rest) => name + rest),
+  ];
 }
 
 export function shorterForms(sentence: string, isFirst: boolean): string[] {

@@ -8,7 +8,8 @@ const MOST = `en (?!az |(fazla|çok) #|sık |uygun |yakın |son |geç |azından 
 const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |çeyre|gün|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|taraf|hücreli|çenekli|yönlü|katlı|kıs[im]|şahıs|adı|is[im]|*[dt][iuü]ğ|eşi|evlili|öğre|eğitim|çağ|hali|sayı|nesil|sürüm|tanrı))`;
 
 /** The predicate comes last, so a claim on the subject stands a few words before a clause's end. */
-const IS = '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae])[dt][iuü]r(l[ae]r)?|*yd[iuü]|idi|oldu|olmuştur|seçil*)';
+const IS =
+  '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae])[dt][iuü]r(l[ae]r)?|*yd[iuü]|idi|oldu|olmuştur|seçil*)';
 const NOUN = '*(?<![dt][iuü]|[aeiuüo]r)';
 const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma|biri(si)?([dy]*| ol*| kabul| say*| haline| ve| ,)|
   arasında (yer|göster*|say*|kabul)|arasındadır|konumunda*|unvanı*|haline gel*|oluştur(ur|maktadır)|
@@ -22,6 +23,7 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       ${MOST} … ${ENDS}
       (dünyanın|tarihin|tarihinin|türkiye'nin|avrupa'nın|tüm zamanların) ${MOST} … olan
+      (dünyanın|tarihinin|tarihindeki|zamanların) ${MOST} … … ${ENDS}
       *n (ikinci|üçüncü) büyük … ${ENDS}
       rekor* … (kır*|sahi*|elinde*)|rekortmen*
     `),
@@ -52,7 +54,7 @@ export const telling: Record<string, Cue> = {
       (babası|atası|annesi|kurucusu|başlangıcı) (olarak )?(kabul|sayıl*|görül*|düşünül*|${KNOWN})
       öncüsü*|öncülerinden*|öncülük e*|mucidi*|kaşifi*|icat (et*|eden)|keşfe(tmiş*|tti|den|tmesi*)
       temel(ini|lerini) (at*|oluştur*)|(çığır|önünü|yolunu) aç*|devrim (yarat*|niteliğ*)
-      dönüm noktas*|dönüm noktalar*|beşiği*|zemin* hazırla*
+      kurucusu ve ilk|dönüm noktas*|dönüm noktalar*|beşiği*|zemin* hazırla*
     `),
   },
 
@@ -80,7 +82,7 @@ export const telling: Record<string, Cue> = {
     weight: 3.5,
     matches: phrases(`
       (yol aç|neden ol|sebep ol)(tı|du|m[ıu]ş*)|(nedenlerinden|sebeplerinden|sebep olan *) biri*
-      (yerini al|yaygınlaştır|birleştir|fethet)([dt]ı|mış*)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
+      (yerini al|yaygınlaştır|birleştir|fethet)([dt]ı|mıştır)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
       *m[ae]sını sağla(dı|mış*)|(kurucusu|kurucularından)(d[iu]r| ve| olan| biri*| $)
       (başlangıcı|sonu)(nı|nu)? (ol(du|muş*)|işaret)|adını ver(miş*|di|en)
     `),
@@ -106,7 +108,9 @@ export const telling: Record<string, Cue> = {
 
   share: {
     weight: 4.5,
-    matches: phrases(`(dünya|dünyadaki|yeryüzündeki|evrendeki) … (%*|yüzde|yarısı*|(üçte|dörtte|beşte) *)`),
+    matches: phrases(
+      `(dünya|dünyadaki|yeryüzündeki|evrendeki) … (%*|yüzde|yarısı*|(üçte|dörtte|beşte) *)`,
+    ),
   },
 
   scale: {
@@ -120,7 +124,7 @@ export const telling: Record<string, Cue> = {
   age: {
     weight: 3.5,
     matches: phrases(`
-      (#00|bin|milyon|milyar) (yıl (önce*|boyunca)|yıldır|yıllık)|binlerce yıl*|yüzyıllardır
+      (#00|bin|milyon|milyar) (yıl (önce|öncesine|boyunca)|yıldır|yıllık)|binlerce yıl*|yüzyıllardır
       (antik|eski|tarih öncesi) (çağ|dönem)* (beri|bu yana)|bilinen en eski
     `),
   },
@@ -151,13 +155,22 @@ export const telling: Record<string, Cue> = {
     `),
   },
 
-  /** Too faint to make a fact. It tells a definition with a story from a bare one. */
+  // The rest are too faint to make a fact. They tell a definition with a story from a bare one.
+
+  deed: {
+    weight: 1.6,
+    matches: phrases(`
+      (*[ae]n|*[iuü]n|*ki) ${FIRST}|(ikinci|üçüncü) (en )?büyük|başkenti(dir| ve)|kurucu*|yaratıcısı*
+      sonuçlanan|(yol|neden|sebep) (açan|olan)|başlatan|kuran|sona erdiren|kabul edilen|ödüllü|ödülü sahibi
+    `),
+  },
+
   stature: {
     weight: 0.5,
     matches: phrases(`
-      önemli|ünlü|efsanevi|öncü|kutsal|başkenti*|ödüllü|etkili|kurucu*|yaratıcısı*|rekor*|büyük bir
-      sonuçlanan|(yol|neden|sebep) (açan|olan)|başlatan|kuran|kazanan|kazanmış|sağlayan|geliştiren
-      (sona|ortadan) (erdiren|kaldır*)|(ikinci|üçüncü) (en )?büyük|hüküm sür*|yayılmış|bağımsızlı*
+      önemli|ünlü|efsanevi|öncü|kutsal|etkili|rekor*|büyük bir
+      (padişahı|imparatoru|kralı|cumhurbaşkanı|başbakanı|tanrısı|tanrıçası)*|kazanan|kazanmış|sağlayan|geliştiren
+      ortadan kaldır*|hüküm sür*|yayılmış|bağımsızlı*
     `),
   },
 
