@@ -43,13 +43,24 @@ test('a filter gives every card its category', async ({ app }) => {
   }
 });
 
-test('a relaunch shows an unseen card without any reply', async ({ app, wiki }) => {
+test('a relaunch and a filter tap keep the card and those above it, without any reply', async ({
+  app,
+  wiki,
+}) => {
   await app.onboard();
   const seen = [await app.cardTitle(), await app.swipe(), await app.swipe()];
+  const titled = (name: string) => app.card.getByRole('heading', { name });
 
   wiki.behave({ fault: 'hanging' });
   await app.launch();
-  expect(seen).not.toContain(await app.cardTitle());
+  await expect(titled(seen[2])).toBeInViewport();
+
+  await app.radio('History').click();
+  await app.radio('All').click();
+  await expect(titled(seen[2])).toBeInViewport();
+
+  await app.page.keyboard.press('ArrowUp');
+  await expect(titled(seen[1])).toBeInViewport();
 });
 
 test('the feed says when Wikipedia fails, and recovers by itself', async ({ app, wiki }) => {

@@ -32,20 +32,17 @@ export const nothingTwice: Check = (now) => {
 
 /** Each card is of the chosen edition, and is met again only by going back to its page. */
 export function freshCards(wiki: StandIn): Check {
-  const met = new Map<string, { deal: number; place: number }>();
-  /** A launch, a filter or a language deals the feed anew. */
-  let deal = 0;
-  /** Undo and the day's closing card each push the later cards one page on. */
+  const met = new Map<string, { filter: string; place: number }>();
+  /** An unmuted card and the day's closing card each push the later cards one page on. */
   let insertions = 0;
-  let filter = 0;
 
   return (now, before) => {
     const t = messagesOf(now);
-    const refiltered = now.filter >= 0 && now.filter !== filter;
-    if (refiltered) filter = now.filter;
-    if (refiltered || now.launch !== before.launch || now.language !== before.language) deal += 1;
-    if (pressed(now, t.common.undo) || now.closedDay !== before.closedDay) insertions += 1;
-    if (!now.onboarded) return met.clear();
+    const unmuted = before.muted.filter((title) => !now.muted.includes(title));
+    for (const title of unmuted) met.delete(`${now.language}:${title}`);
+    insertions += unmuted.length + Number(now.closedDay !== before.closedDay);
+
+    if (!now.onboarded || pressed(now, t.feed.goRoundAgain, t.account.fresh)) return met.clear();
     if (!now.feed?.text.split('\n').includes(t.common.open)) return;
 
     const { title, position } = now.feed;
@@ -55,10 +52,13 @@ export function freshCards(wiki: StandIn): Check {
     );
 
     const key = `${now.language}:${title}`;
-    const place = position - insertions;
-    const earlier = met.get(key) ?? { deal, place };
-    assert(earlier.deal === deal && earlier.place >= place, `The card "${title}" is a repeat`);
-    met.set(key, { deal, place });
+    const here = { filter: now.filter, place: position - insertions };
+    const earlier = met.get(key) ?? here;
+    assert(
+      earlier.filter === here.filter && earlier.place >= here.place,
+      `The card "${title}" is a repeat`,
+    );
+    met.set(key, here);
   };
 }
 

@@ -74,8 +74,8 @@ export async function look() {
     text: document.body.innerText,
     loading: shown('[aria-busy=true], [role=progressbar]:not([aria-valuenow])').length > 0,
     language: document.documentElement.lang as 'en' | 'tr',
-    /** -1 until the feed has been opened. */
-    filter: filters.findIndex(({ ariaChecked }) => ariaChecked === 'true'),
+    /** Empty until the feed has been opened. */
+    filter: filters.find(({ ariaChecked }) => ariaChecked === 'true')?.textContent ?? '',
     feed: feed && {
       text: page?.innerText ?? '',
       offBy: Math.abs(offBy),
@@ -84,6 +84,7 @@ export async function look() {
     },
 
     onboarded: record('settings')?.onboarded === true,
+    muted: (record('mutedTitles') ?? []) as string[],
     closedDay: record('closedDay') as string | undefined,
     /** The newest first. */
     saved: saves

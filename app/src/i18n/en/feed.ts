@@ -15,6 +15,9 @@ export const feed = {
   failed: "Couldn't reach Wikipedia",
   failedHint: 'The feed will keep trying by itself.',
   empty: 'No cards yet. Retry.',
+  seenAll: "You've seen them all",
+  seenAllHint: 'No new cards are left here. Go round again for a second look.',
+  goRoundAgain: 'Go round again',
   showAll: 'Show all categories',
   reasons: {
     read: (title: string) => `Because you read ${title}`,

@@ -11,7 +11,7 @@ export const settings = {
     title: 'Your taste',
     hint: 'What the feed has learned',
     intro:
-      'The feed learns from what you open, save, share, linger on and skip. All of that happens on this device.',
+      'The feed learns from what you open, read, save, share, linger on and skip. All of that happens on this device.',
     mix: 'Your mix',
     mixHint: 'Eight cards in ten follow these odds. The other two are surprises.',
     likes: {

@@ -16,6 +16,9 @@ export const feed: Messages['feed'] = {
   failed: "Vikipedi'ye ulaşılamadı",
   failedHint: 'Birazdan yeniden deneyeceğiz.',
   empty: 'Henüz kart yok. Yeniden dene.',
+  seenAll: 'Hepsini gördün',
+  seenAllHint: 'Burada yeni kart kalmadı. İstersen hepsine bir kez daha göz at.',
+  goRoundAgain: 'Baştan başla',
   showAll: 'Tüm kategorileri göster',
   reasons: {
     read: (title) => `${title} maddesini okuduğun için`,

@@ -14,7 +14,7 @@ export const settings: Messages['settings'] = {
     title: 'Akış tercihlerin',
     hint: 'Akışın senden öğrendikleri',
     intro:
-      'Akış seni açtığın, kaydettiğin, paylaştığın, vakit ayırdığın ve atladığın kartlardan tanır. Bu bilgiler yalnızca cihazında işlenir.',
+      'Akış seni açtığın, okuduğun, kaydettiğin, paylaştığın, vakit ayırdığın ve atladığın kartlardan tanır. Bu bilgiler yalnızca cihazında işlenir.',
     mix: 'Kategori dağılımı',
     mixHint: 'On kartın sekizi bu oranlara göre seçilir. Kalan ikisi sürprizdir.',
     likes: {

@@ -9,7 +9,7 @@ import { useExpectedSize } from './pager/useExpectedSize';
 
 /** Gives a new reader their first card to read while the tabs and the pager mount behind it. */
 export function FirstCard(): ReactElement {
-  const page = useStore(useStores().feed, ({ pages }) => pages[0] ?? END_PAGE);
+  const page = useStore(useStores().feed, ({ pages, position }) => pages[position] ?? END_PAGE);
   const { height } = useExpectedSize();
 
   return (
