@@ -24,9 +24,6 @@ function replyFor(error: FastifyError, request: FastifyRequest): ErrorReply {
     const limit = request.routeOptions.bodyLimit;
     return { error: 'body_too_large', message: `The body may hold at most ${limit} bytes.` };
   }
-  if (code === 'FST_ERR_HANDLER_TIMEOUT') {
-    return { error: 'unavailable', message: 'The request took too long. Try again.' };
-  }
   if (error instanceof ValidationError || statusCode < 500) {
     return { error: 'invalid_request', message };
   }

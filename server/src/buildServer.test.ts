@@ -1,7 +1,8 @@
 import { SYNC_LIMITS } from '@learning-feed/core/sync/protocol';
 import jwt from 'jsonwebtoken';
 import crypto from 'node:crypto';
-import { NOON, refusal, wrongCode } from '../test/apiClient';
+import { makeSaved } from '../../core/test/rows';
+import { apiClient, NOON, refusal, wrongCode } from '../test/apiClient';
 import { serverForTest } from '../test/forTest';
 
 const ADDRESS = 'reader@example.com';
@@ -109,12 +110,39 @@ describe('when the mail fails', () => {
   });
 });
 
-test('a request is given up after ten seconds', async () => {
-  const sendCode = () => new Promise(() => jest.advanceTimersByTime(10_000));
-  const { api } = await serverForTest({ mailer: { sendCode }, log: SILENT });
+test('a request is given up after ten seconds, also once its body has been read', async () => {
+  const lines: string[] = [];
+  let finishLate;
+  async function sendCode() {
+    // By then Node has closed the request's stream, which it does only on a real socket.
+    await new Promise(setImmediate);
+    jest.advanceTimersByTime(10_000);
+    await new Promise((resolve) => (finishLate = resolve));
+  }
+  const log = { level: 'info', stream: { write: (line) => lines.push(line) } } as const;
+  const server = await serverForTest({ mailer: { sendCode }, log });
+  const api = apiClient({ ...server, url: await server.listen(), fetch });
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 
-  expect(await api.requestCode(ADDRESS)).toEqual(refusal(503, 'unavailable'));
+  expect(await api.send('POST', '/auth/otp/request?private', { email: ADDRESS })).toEqual(
+    refusal(503, 'unavailable'),
+  );
+
+  finishLate();
+  expect((await api.send('GET', '/health')).status).toBe(200);
+  expect(lines.join()).not.toContain('private');
+});
+
+test('a pull is compressed for a device that takes gzip', async () => {
+  const { api, listen } = await serverForTest();
+  const reader = await api.signIn(ADDRESS);
+  const rows = Array.from({ length: 20 }, (_, n) => makeSaved(n + 1));
+  await api.push(reader, rows);
+
+  const headers = { authorization: `Bearer ${reader.accessToken}`, 'accept-encoding': 'gzip' };
+  const response = await fetch(`${await listen()}/sync`, { headers });
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect((await response.json()).changes).toEqual(rows);
 });
 
 describe('the limit per IP address', () => {

@@ -12,8 +12,8 @@ import { allowRateLimits } from './rateLimit';
 import { sweepRegularly } from './sweep';
 import { ensureEpoch, readEpoch } from './sync/epoch';
 import { syncRoutes } from './sync/routes';
+import { answerInTime, TIME_LIMIT_MS } from './timeLimit';
 
-const REQUEST_TIMEOUT_MS = 10_000;
 const BODY_BYTES = 4096;
 
 export interface ServerOptions {
@@ -36,9 +36,7 @@ function closePromptly(server: FastifyInstance): void {
 
   server.addHook('preClose', async () => {
     closing = true;
-    void sleep(REQUEST_TIMEOUT_MS, null, { ref: false }).then(() =>
-      server.server.closeAllConnections(),
-    );
+    void sleep(TIME_LIMIT_MS, null, { ref: false }).then(() => server.server.closeAllConnections());
   });
   server.addHook('onSend', async (_request, reply) => {
     if (closing) reply.header('connection', 'close');
@@ -52,16 +50,16 @@ export function buildServer(options: ServerOptions): FastifyInstance {
   const server = Fastify({
     ...loggingOptions(log.level, log.stream),
     bodyLimit: BODY_BYTES,
-    handlerTimeout: REQUEST_TIMEOUT_MS,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: TIME_LIMIT_MS,
     // Left alone, Node waits a minute for headers and looks for late requests twice a minute.
-    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
+    http: { headersTimeout: TIME_LIMIT_MS, connectionsCheckingInterval: 1000 },
     trustProxy: options.trustedProxies,
     frameworkErrors: sendError,
   });
 
   server.addHook('onReady', () => database.run(ensureEpoch));
   server.addHook('onClose', () => database.close());
+  answerInTime(server);
   closePromptly(server);
   sweepRegularly(server, context);
 

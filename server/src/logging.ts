@@ -31,6 +31,9 @@ function withoutData(error: Error & { code?: unknown; responseCode?: unknown }):
 class RequestLog extends LogController {
   override incomingRequest(): void {}
 
+  // Work that outlasts the time limit ends so, and the warning would quote its URL.
+  override replyAlreadySent(): void {}
+
   override requestCompleted(_: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const { method, routeOptions } = request;
     const ms = Math.round(reply.elapsedTime);

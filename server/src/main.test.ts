@@ -66,6 +66,15 @@ test('a code arrives by SMTP, in the language of the reader, and signs in', asyn
   }
 });
 
+test('it goes on serving when its log cannot be written', async () => {
+  const server = await startProductionServer({ DATABASE_URL: await databaseForTest('SQLite') });
+  afterTest(server.stop);
+  server.breakLog();
+
+  for (let n = 0; n < 3; n++) expect((await fetch(`${server.url}/health`)).status).toBe(200);
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
 test('asked to stop, it finishes the request under way and then ends', async () => {
   let exitCode;
   const { api, stop } = await start(await databaseForTest('SQLite'), async () => {

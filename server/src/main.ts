@@ -17,8 +17,11 @@ process.chdir(resolve(import.meta.dirname, '../..'));
 // The files that it creates hold readers' data.
 process.umask(0o077);
 
-const withLive = <T>(use: (database: Database) => Promise<T>): Promise<T> =>
-  withDatabase(readDatabaseUrl(process.env), use);
+function withLive<T>(use: (database: Database) => Promise<T>): Promise<T> {
+  // Left to itself, a signal would skip the exit handler that removes a partial copy.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(1));
+  return withDatabase(readDatabaseUrl(process.env), use);
+}
 
 async function main([command, file]: string[]): Promise<void> {
   if (command === undefined) {

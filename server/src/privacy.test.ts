@@ -1,11 +1,14 @@
 import { DAY_MS } from '@learning-feed/core/model/calendar';
 import { sql } from 'drizzle-orm';
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { makeCard } from '../../core/test/cards';
+import { seededRandom } from '../../core/test/random';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../core/test/rows';
 import { NOON, refusal } from '../test/apiClient';
 import { databaseForTest, serverForTest } from '../test/forTest';
 import { DIALECTS } from '../test/testDatabase';
+import { withDatabase } from './db/openDatabase';
 
 const ADDRESS = 'private.reader@example.com';
 const card = makeCard(987_654_321, { title: 'Tardigrade' });
@@ -130,16 +133,63 @@ describe.each(DIALECTS)('on %s', (dialect) => {
   });
 });
 
-test('a deleted account cannot be read from the SQLite file', async () => {
-  const databaseUrl = await databaseForTest('SQLite');
-  const before = await serverForTest({ databaseUrl });
-  const reader = await before.api.signIn(ADDRESS);
-  await before.api.push(reader, ROWS);
-  await before.close();
-  expect(readFileSync(databaseUrl, 'latin1')).toContain(card.title);
+describe("in a running server's SQLite files, a deleted account", () => {
+  async function setUp() {
+    const databaseUrl = await databaseForTest('SQLite');
+    const before = await serverForTest({ databaseUrl });
+    const reader = await before.api.signIn(ADDRESS);
+    await before.api.push(reader, [ROWS[0]]);
+    await before.close();
 
-  const after = await serverForTest({ databaseUrl });
-  await after.api.deleteAccount(reader);
-  await after.close();
-  expect(readFileSync(databaseUrl, 'latin1')).not.toMatch(/Tardigrade|private\.reader/);
+    const { api } = await serverForTest({ databaseUrl });
+    await api.push(reader, ROWS);
+    const readableIn = () =>
+      [databaseUrl, `${databaseUrl}-wal`].filter((file) =>
+        /Tardigrade|private\.reader/.test(readFileSync(file, 'latin1')),
+      );
+    return { databaseUrl, readableIn, deleteAccount: () => api.deleteAccount(reader) };
+  }
+
+  test('cannot be read', async () => {
+    const { readableIn, deleteAccount } = await setUp();
+    expect(readableIn()).toHaveLength(2);
+
+    await deleteAccount();
+    expect(readableIn()).toEqual([]);
+  });
+
+  test('goes as soon as a backup has finished reading', async () => {
+    const { databaseUrl, readableIn, deleteAccount } = await setUp();
+
+    await withDatabase(databaseUrl, (backup) =>
+      backup.snapshot(async ({ db, tables }) => {
+        await db.select().from(tables.users);
+        expect((await deleteAccount()).status).toBe(204);
+      }),
+    );
+    for (let wait = 0; wait < 200 && readableIn().length > 0; wait++) await sleep(50);
+    expect(readableIn()).toEqual([]);
+  });
+
+  test('leaves no copy in a page that its rows once shared with others', async () => {
+    const databaseUrl = await databaseForTest('SQLite');
+    const { api } = await serverForTest({ databaseUrl });
+    const readers = [await api.signIn(ADDRESS), await api.signIn('other@example.com')];
+    const random = seededRandom(2);
+
+    // Rows that grow and shrink make SQLite move them between pages.
+    for (let stamp = 1; stamp <= 100; stamp++) {
+      const title = stamp % 2 === 0 ? 'Tardigrade' : 'Lichen';
+      const rows = [1, 2, 3].map(() => {
+        const pageId = Math.ceil(random() * 40);
+        const lead = 'a'.repeat(Math.ceil(random() * 1000));
+        return { ...makeSaved(pageId, stamp), card: makeCard(pageId, { title, lead }) };
+      });
+      await api.push(readers[stamp % 2], rows);
+    }
+    await api.deleteAccount(readers[0]);
+
+    const file = readFileSync(databaseUrl);
+    expect([file.includes('Lichen'), file.includes('Tardigrade')]).toEqual([true, false]);
+  });
 });

@@ -10,6 +10,9 @@ export async function serve(): Promise<void> {
     throw new Error('The database at DATABASE_URL cannot be opened', { cause });
   });
 
+  // A line that cannot be written, as on a full disk, is dropped. Unheard, it would end the process.
+  process.stdout.on('error', () => undefined);
+
   const server = buildServer({
     database,
     mailer: smtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -31,6 +31,7 @@ export function sweepRegularly(server: FastifyInstance, { database, now }: Conte
     while (!signal.aborted) {
       await database
         .run((connection) => sweep(connection, now()))
+        .then(() => (signal.aborted ? null : database.eraseDeleted('thorough')))
         .catch((err: unknown) => server.log.error({ err }, 'sweep failed'));
       // Closing cuts the wait short by rejecting it.
       await sleep(HOUR_MS, null, { signal, ref: false }).catch(() => null);

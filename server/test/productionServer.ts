@@ -14,6 +14,8 @@ export const SETTINGS = {
 
 export interface ServerProcess {
   url: string;
+  /** Makes every further write to its standard output fail. */
+  breakLog(): void;
   /** Resolves to the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -34,7 +36,7 @@ export function spawnServer(args: string[], settings: NodeJS.ProcessEnv): Promis
   return new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       const url = /listening at (http:[\d/.:]+)/.exec(line)?.[1];
-      if (url) resolve({ url, stop });
+      if (url) resolve({ url, stop, breakLog: () => child.stdout.destroy() });
     });
     void exited.then((code) => reject(new Error(`The server ended with code ${code}`)));
   });

@@ -54,6 +54,8 @@ export async function startRealServer({ databaseUrl = ':memory:', ...options }: 
 
   return {
     fetch,
+    /** For what only a real socket shows. Resolves to the server's address. */
+    listen: () => server.listen({ host: '127.0.0.1', port: 0 }),
     codeFor: (address: string) => codes.get(address),
     backup,
     restore: (copy: Database) => replaceAccounts(copy, database),

@@ -35,8 +35,8 @@ export async function signIn(context: Context, email: string, code: string): Pro
   return outcome;
 }
 
-export function deleteAccount({ database }: Context, userId: string): Promise<void> {
-  return database.transaction(async (connection) => {
+export async function deleteAccount({ database }: Context, userId: string): Promise<void> {
+  await database.transaction(async (connection) => {
     const { db, tables } = connection;
     const { otp, users } = tables;
     const address = db.select({ email: users.email }).from(users).where(eq(users.id, userId));
@@ -46,4 +46,7 @@ export function deleteAccount({ database }: Context, userId: string): Promise<vo
     await db.delete(users).where(eq(users.id, userId));
     await revoke(connection, userId, null);
   });
+
+  // The deletion stands even if this fails. The sweep then tries again, and logs why.
+  await database.eraseDeleted('quick').catch(() => null);
 }

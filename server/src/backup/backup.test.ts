@@ -1,11 +1,12 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs';
-import { basename, dirname } from 'node:path';
+import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../../core/test/rows';
 import { refusal } from '../../test/apiClient';
 import { databaseForTest, serverForTest } from '../../test/forTest';
 import { DIALECTS } from '../../test/testDatabase';
 import { withDatabase } from '../db/openDatabase';
 import { backUp, restore } from './backup';
+import { withScratchFile } from './scratchFile';
 
 const ROWS = [makeSaved(1), makeRecent(1), makeDay('2027-05-20', [1]), makeTombstone('saved', 2)];
 
@@ -89,4 +90,19 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     }
     expect(await dump()).toEqual(before);
   });
+});
+
+test("a backup removes a killed one's partial copy, and spares a running one's", async () => {
+  const { database } = await serverForTest();
+  const file = await databaseForTest('SQLite');
+  const killed = join(dirname(file), '.learning-feed-killed');
+  mkdirSync(killed);
+  writeFileSync(join(killed, 'copy.sqlite'), 'half');
+
+  await withScratchFile(dirname(file), async (running) => {
+    writeFileSync(running, 'half');
+    await backUp(database, file);
+    expect(statSync(running).size).toBe(4);
+  });
+  expect(readdirSync(dirname(file))).toEqual([basename(file)]);
 });

@@ -1,18 +1,14 @@
 import { existsSync } from 'node:fs';
-import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, rename } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { Database } from '../db/database';
 import { withDatabase } from '../db/openDatabase';
 import { readEpoch } from '../sync/epoch';
 import { replaceAccounts } from './replaceAccounts';
+import { removeAbandoned, withScratchFile } from './scratchFile';
 
 const OWNER_ONLY = 0o600;
-
-async function withScratchFile<T>(parent: string, use: (path: string) => Promise<T>): Promise<T> {
-  const folder = await mkdtemp(join(parent, '.learning-feed-'));
-  return use(join(folder, 'copy.sqlite')).finally(() => rm(folder, { recursive: true }));
-}
 
 /** Writes an SQLite file, whichever database is live. Resolves to the number of accounts. */
 export async function backUp(live: Database, file: string): Promise<number> {
@@ -20,6 +16,7 @@ export async function backUp(live: Database, file: string): Promise<number> {
   if (!(await live.run(readEpoch)))
     throw new Error('No server has used the database at DATABASE_URL');
   await mkdir(dirname(file), { recursive: true });
+  [dirname(file), tmpdir()].forEach(removeAbandoned);
 
   // The file gets its name only once it is whole.
   return withScratchFile(dirname(file), async (draft) => {
@@ -32,6 +29,8 @@ export async function backUp(live: Database, file: string): Promise<number> {
 
 /** Resolves to the number of accounts that came back. */
 export function restore(live: Database, file: string): Promise<number> {
+  removeAbandoned(tmpdir());
+
   // Opening an older backup migrates it, so a copy is opened.
   return withScratchFile(tmpdir(), async (copy) => {
     await copyFile(file, copy);

@@ -21,5 +21,7 @@ export interface Database {
   transaction<T>(work: Work<T>): Promise<T>;
   /** Reads the database as it was at one moment, while other processes go on writing. */
   snapshot<T>(work: Work<T>): Promise<T>;
+  /** Makes deleted rows unreadable in the database's files. `quick` leaves out what would hold up requests. */
+  eraseDeleted(effort: 'quick' | 'thorough'): Promise<void>;
   close(): Promise<void>;
 }

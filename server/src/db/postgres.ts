@@ -65,6 +65,8 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     run,
     transaction: (work) => atomically('begin isolation level read committed', work),
     snapshot: (work) => atomically('begin isolation level repeatable read read only', work),
+    // Its files are out of a client's reach, and autovacuum reuses their space.
+    eraseDeleted: () => Promise.resolve(),
     close: () => pool.end(),
   };
 }

@@ -5,6 +5,7 @@ import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Connection, Database, Work } from './database';
+import { createEraser } from './sqliteEraser';
 import * as tables from './sqliteSchema';
 
 export function openSqlite(path: string, migrationsFolder: string): Database {
@@ -41,6 +42,7 @@ export function openSqlite(path: string, migrationsFolder: string): Database {
     run,
     transaction: (work) => run(() => atomically('begin immediate', work)),
     snapshot: (work) => run(() => atomically('begin deferred', work)),
+    eraseDeleted: createEraser(sqlite, (work) => turn.runExclusive(work)),
     close: () => run(async () => void sqlite.close()),
   };
 }
