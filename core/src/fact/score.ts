@@ -5,6 +5,7 @@ import type { Spaced } from '../text/phrases';
 const ROLE_SHARES: Record<Role, number> = {
   topic: 1,
   owner: 0.85,
+  implied: 0.78,
   mention: 0.75,
   absent: 0,
   unclear: 0,

@@ -6,7 +6,7 @@ import { isFitLine } from '../text/fit';
 import { isGrim, isGrimLine } from '../text/grim';
 import { leadSentences, nameIn } from '../text/hook';
 import { spaced } from '../text/phrases';
-import { endsWithStop } from '../text/sentences';
+import { endsInAbbreviation, endsWithStop } from '../text/sentences';
 import { scoreOf } from './score';
 import { subjectOf } from './subject';
 
@@ -32,13 +32,13 @@ function* formsOf(sentence: string, isFirst: boolean, rules: FactRules): Generat
   }
 }
 
-/** Not a list's item, a piece of a longer quotation, or a sentence that an abbreviation cut short. */
+/** Not a list's item, a question or a piece of a longer quotation. */
 function isProse(text: string): boolean {
   return (
     text.length >= SHORTEST &&
     /^["“]?[\p{Lu}\d]/u.test(text) &&
     /\.["”]?$/.test(text.slice(-2)) &&
-    !/[ .][a-z]\.$|\.\.$/.test(text.slice(-3)) &&
+    !text.endsWith('..') &&
     hasPairedQuotes(text)
   );
 }
@@ -82,6 +82,7 @@ function opening(sentence: string, { hook, title }: CardText, rules: FactRules):
 export function* rankedStatements(card: CardText): Generator<Statement, void> {
   const rules = RULES[card.lang].facts;
   const [first = '', ...others] = leadSentences(card.lead, card.lang, card.title);
+  if (endsInAbbreviation(others.at(-1) ?? '')) others.pop();
   const subject = subjectOf(card, first);
 
   const statements = opening(first, card, rules);

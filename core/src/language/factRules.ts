@@ -15,9 +15,10 @@ export interface Subject {
 
 /**
  * How a sentence speaks of the subject: as its `topic`, as the owner of its topic ("Its capital…"),
- * in a `mention` or not at all. It is `unclear` if it points at something that the card lacks.
+ * as a topic that is only `implied`, in a `mention` or not at all. It is `unclear` if it points at
+ * something that the card lacks.
  */
-export type Role = 'topic' | 'owner' | 'mention' | 'absent' | 'unclear';
+export type Role = 'topic' | 'owner' | 'implied' | 'mention' | 'absent' | 'unclear';
 
 export interface Sentence {
   text: string;

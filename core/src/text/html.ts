@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { layoutText, tidy, tokenText } from '../formula/plainForm';
+import { inPlainScript, type Script } from '../formula/scripts';
 import { wordSet } from './words';
 
 /** Several times what is asked for. It bounds the work on a reply that ignored the limit. */
@@ -21,10 +22,10 @@ interface Element {
 }
 
 /** Raised or lowered text: "10⁹" and "CO₂", but "19th", and nothing for a footnote's mark. */
-function scriptText(name: string, text: string): string {
+function scriptText(name: Script, text: string): string {
   if (/^\s*(?:\[|:|$)/.test(text)) return '';
   if (name === 'sup' && /^(?:st|nd|rd|th|e|er|re|TM|[®™])$/.test(text)) return text;
-  return layoutText(`m${name}`, ['', text.replace('–', '−')], {}).trimEnd();
+  return inPlainScript(text, name);
 }
 
 function textOf({ name, attributes, inFormula, parts }: Element): string {

@@ -110,3 +110,9 @@ export function sentencesOf(paragraph: string, lang: Language): string[] {
 export function endsWithStop(text: string): boolean {
   return /[.!?]["”’'»)]*$/.test(text.slice(-4));
 }
+
+/** Whether a text may have been cut at a stop that ends no sentence: "It reached No." */
+export function endsInAbbreviation(text: string): boolean {
+  const word = text.slice(text.lastIndexOf(' ') + 1, -1);
+  return BEFORE_NAME.has(word) || /^(?:No|St|ca|approx|\p{L}|i\.e|e\.g)$/u.test(word);
+}

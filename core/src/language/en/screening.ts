@@ -22,7 +22,7 @@ export const screening: ScreeningTerms = {
     degloving, (torture|execution) (method|device|technique)s?, suicide methods?,
     (method|form|instrument)s? of (* ){0,2}(tortur*|capital punishment),
     (method|form|instrument)s? of ((ritual|public|summary|extrajudicial) ){0,2}execution,
-    tissue death, death of (body |living )?tissue, human (sacrifice|flesh|scalp), flesh eating,
+    (type|form|kind) of tissue death, human (sacrifice|flesh|scalp), flesh eating,
     (removal|amputation|severing|cutting off) of (a|the) (* )?(limb|head|eye|skin|testicle)s?,
     severed (* ){0,3}heads?, dead human body,
 
@@ -53,7 +53,7 @@ export const screening: ScreeningTerms = {
     assassin*, murder*, homicid*, kill(s|ed|ing|ings|er|ers)?, lynch(ed|ing|ings), behead*, tortur*,
     (is|are|was|were|and) (executed|hanged|shot|stabbed|guillotined), executions? of, to death,
     at the stake, shot dead, (mass|school|spree) shootings?, shootings, gunm[ae]n, opens? fire,
-    terroris*, bombings?, (suicide|car|atomic) bomb*, hijack*, hostages?, kidnap*, attacks,
+    terroris*, bombings?, (suicide|car|atomic) bomb*, hijack*, hostages?, kidnap*, attacks on, (\d+|coordinated) (* ){0,2}attacks?,
     slave trade, famine, nazis?, death toll, rape, raped
   `,
 

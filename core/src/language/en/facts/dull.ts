@@ -6,6 +6,7 @@ export const dull: Record<string, Cue> = {
     weight: -2.5,
     matches: phrases(`
       (#(st|nd|rd|th)|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth|*teenth) (*est|most)
+      ranked #th
     `),
   },
 

@@ -31,7 +31,7 @@ export const telling: Record<string, Cue> = {
   first: {
     weight: 6,
     matches: phrases(`
-      ${IS} (one of |among )?${THE} (first|only|last surviving|last remaining|sole) (?!of |and |child|son |daughter|time |single|episode|book of|letter|month|day |ep |in a |(studio |solo )?album|season|sibling)*
+      ${IS} (one of |among )?${THE} (first|only|last surviving|last remaining|sole) (?!of |and |child|son |daughter|time |single|episode|book of|letter|month|day |ep |in a |(studio |solo )?album|season|sibling|instal|part )*
       the (first|only) (* ){1,5}to (have|be|win|reach|receive|use|fly|orbit|achieve|hold|cross)
       (world's|first ever) first
       one of (only|the few)
@@ -75,7 +75,7 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       (profound|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions?|legacy|effect)
       (highly|hugely|widely|enormously|an|was|became) influential
-      (has|have|greatly|*ly|and|work|works|ideas) (influenced|inspired|shaped|transformed) (?!by )*
+      (has|have|greatly|*ly|and|work|works|ideas) (influenced|inspired|shaped|transformed) (?!by |him |her )*
       (reshaped|transformed|redefined|changed) the|(basis|foundation) (of|for) (all|modern|most|much)
       play* an? (* )?${KEY} … (role|part)
       ${KEY} figures?
@@ -87,7 +87,7 @@ export const telling: Record<string, Cue> = {
   consequence: {
     weight: 3.5,
     matches: phrases(`
-      (led|leading|contributed|contributing) (directly )?to the|gave rise to|ushered in|ushering in
+      (led|, leading|contributed|contributing) (directly )?to the|gave rise to|ushered in|ushering in
       mark(ed|ing|s) the (* )?(end|beginning|start|birth)|brought (about|an end)|sparked|triggered
       result(ed|ing) in the|made (it )?possible|responsible for (the|most|#*)
       (the|a) (co )?founder (and * * )?of|(he|she|who|and) (co )?(founded|united|unified|conquered|abolished) (?!in |by |on |states|kingdom)*
@@ -115,8 +115,8 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       (#|two|three|four|five|ten|hundred|thousand|million) times (the|that|as|more|*er)
       (can|may|could) (* )?(live|survive|reach|grow|weigh|dive|travel|exceed|last|run|fly) … (#|*ty|hundreds?|thousands?)
-      despite (its|their) (* )?(name|size)|unlike (most|all|any|other)|unique (among|in)|contrary to
-      nowhere else|never lost|by accident|accidentally|undefeated|from space|naked eye
+      despite (its|their) (* )?(name|size) ,|unlike (most|all|any|other)|unique (among|in)|contrary to
+      nowhere else|never lost|by accident|accidentally|undefeated|from space
       but … more closely related|closest (living )?relatives? (is|are)
       child prodigy|only after (his|her) death|no (* ){0,2}(has|have) ever
       (once|long) (thought|believed)|remains? (a mystery|unsolved|undeciphered)|hunted (* )?to (near )?extinction
@@ -142,7 +142,7 @@ export const telling: Record<string, Cue> = {
   age: {
     weight: 3.8,
     matches: phrases(`
-      (#|million|billion|thousand) years (ago|old)
+      (#00|million|billion|thousand) years (ago|old)
       for ${ABOUT}(#00|thousands of|a thousand) years|for millennia
       since (antiquity|prehistory|(ancient|prehistoric) times|the (neolithic|stone age|bronze age))
       (dat(es?|ing) back|as (early|far back) as) (* ){1,6}bce?

@@ -28,7 +28,7 @@ export const dull: Record<string, Cue> = {
 
   /** First or alone in a set that means nothing to a reader. */
   smallSet: {
-    weight: -3,
+    weight: -4,
     matches: phrases(
       '(cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin) … (ilk|tek|en)',
     ),
@@ -37,7 +37,7 @@ export const dull: Record<string, Cue> = {
   routine: {
     weight: -2.5,
     matches: phrases(`
-      doğdu|doğmuştur|dünyaya gel*|mezun*|transfer*|sözleşme*|aday gösteril*|eleştirmen*
+      doğdu|doğmuştur|dünyaya gel*|mezun*|transfer*|sözleşme*|aday (gösteril|ol)*|eleştirmen*
       (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde|numara*) … (yüksel*|gir*)
     `),
   },

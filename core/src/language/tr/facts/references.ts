@@ -21,7 +21,12 @@ export const openingName = /^((?:[^ ,;]+ ){0,5}[^ ,;]+)(?<![dt][ae])[,;] /;
 
 const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,40}[–-])/;
 
-export const isPerson = (lead: string): boolean => LIFE_DATES.test(lead);
+const ENDS_ON_CALLING =
+  / (?:yazar|şair|ressam|yönetmen|müzisyen|filozof|hükümdar|padişah|imparator|kral|kraliçe|sultan|komutan|general|başkan|lider|mimar|asker|insan|adam|\S+(?:olog|tarist)|(?:oyun|şarkı|futbol|spor|beste|sanat|siyaset|politika|fizik|matematik|tarih|gazete|kuru)[cç][ıiuü])(?:s?[ıiuü])?(?:y?[dt][ıiuü]r?)?\.$/;
+
+export function isPerson(lead: string, firstSentence: string): boolean {
+  return LIFE_DATES.test(lead) || ENDS_ON_CALLING.test(firstSentence.slice(-30));
+}
 
 const NAME = "[A-ZÇĞİÖŞÜ][^ ,;'’]*";
 
@@ -37,6 +42,9 @@ const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
 /** Nouns that, as a sentence's first word, mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
   /^(Film|Dizi|Albüm|Şarkı|Kita[pb]|Roman|Eser|Oyun|Gru[pb]|Takım|Kulü[pb]|Şirket|Parti|Örgüt|Savaş|Antlaşma|Anlaşma|Saldırı|Olay|Proje|Sistem|Model|Teori|Şeh(?:ir|r)|Kent|Ada|Bölge|Ülke|Yapı|Bina|Gemi|Ordu|Okul|Karakter|Seri|Bölüm|Turnuva|İkili)(?:n?[ıiuü]n|[dt][ae](?:ki)?|y?[ae])?[ ,]/;
+
+const OF_ONE_IN_PARTICULAR =
+  /(?<![ae]n|adlı|isimli|bir|[dt][ıiuü]ğ[ıiuü]) (parti|takım|kulüb|grub|şirket|örgüt|film|dizi|albüm)ı?n?[ıiuü]n /;
 
 /** "Başkenti Katmandu'dur" says what something else is. */
 const NAMES_ANOTHER = /['’"”]y?[dt][ıiuü]r?\.$/;
@@ -74,7 +82,7 @@ function isSubject(stated: string, subject: Subject): boolean {
 /** Turkish leaves out a subject that is the same as the last sentence's. */
 function keepsSubject(sentence: string, subject: Subject, previous: Sentence): boolean {
   if (subject.isPerson) return !IS_WORK.test(sentence) && previous.role !== 'absent';
-  if (previous.role === 'topic') return true;
+  if (previous.role === 'topic' || previous.role === 'implied') return true;
 
   // "… en çok izlenen filmidir" ends on the subject's own kind.
   const [, predicate] =
@@ -91,12 +99,15 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n $/.test(opening)) return 'unclear';
   }
 
+  const [, owner] = OF_ONE_IN_PARTICULAR.exec(sentence) ?? [];
+  if (owner !== undefined && !subject.isKnown(owner)) return 'unclear';
+
   const stated = statedSubject(sentence);
   if (stated === undefined) {
     const isNamedFirst = subject.isName(/^[^ '’]*/.exec(sentence)?.[0] ?? '');
     if (isNamedFirst) return own;
     if (keepsSubject(sentence, subject, previous)) {
-      return subject.isPerson || !TELLS_EVENT.test(sentence.slice(-20)) ? own : 'mention';
+      return subject.isPerson || !TELLS_EVENT.test(sentence.slice(-20)) ? own : 'implied';
     }
   } else if (isSubject(stated, subject)) {
     return own;

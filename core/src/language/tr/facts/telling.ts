@@ -2,10 +2,11 @@ import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
 /** "En az" is "at least", "en son" is "latest", and "En İyi … Ödülü" is an award's name. */
-const MOST = `en (?!az |(fazla|çok) #|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |geniş anlam|üst |alt |iyi … ödül)*`;
+const MOST = `en (?!az |(fazla|çok) #|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |geniş anlam|üst |alt |iyi … (ödül|dalında)|
+  iyi arkadaş|(büyük|küçük) (oğlu|kızı|çocu|kardeş))*`;
 
 /** "İlk olarak" and "ilk kez" only date a thing, and "ilk on" is a place in a chart. */
-const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |çeyre|gün|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|taraf|hücreli|çenekli|yönlü|katlı|kıs[im]|şahıs|adı|is[im]|*[dt][iuü]ğ|eşi|evlili|öğre|eğitim|çağ|hali|sayı|nesil|sürüm|tanrı))`;
+const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |çeyre|gün|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|taraf|hücreli|çenekli|yönlü|katlı|kıs[im]|şahıs|adı|is[im]|*[dt][iuü]ğ|eşi|evlili|öğre|eğitim|çağ|hali|sayı|nesi?l|konuk|sürüm|tanrı))`;
 
 /** The predicate comes last, so a claim on the subject stands a few words before a clause's end. */
 const IS =
@@ -82,9 +83,9 @@ export const telling: Record<string, Cue> = {
     weight: 3.5,
     matches: phrases(`
       (yol aç|neden ol|sebep ol)(tı|du|m[ıu]ş*)|(nedenlerinden|sebeplerinden|sebep olan *) biri*
-      (yerini al|yaygınlaştır|birleştir|fethet)([dt]ı|mıştır)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
+      (yaygınlaştır|birleştir|fethet)([dt]ı|mıştır)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
       *m[ae]sını sağla(dı|mış*)|(kurucusu|kurucularından)(d[iu]r| ve| olan| biri*| $)
-      (başlangıcı|sonu)(nı|nu)? (ol(du|muş*)|işaret)|adını ver(miş*|di|en)
+      (başlangıcı|sonu)(nı|nu)? (ol(du|muş*)|işaret)|adını veren
     `),
   },
 
@@ -151,7 +152,7 @@ export const telling: Record<string, Cue> = {
     weight: 2.9,
     matches: phrases(`
       (büyük|uluslararası|dünya çapında) (bir )?(ticari )?(başarı|yankı|ses|hasılat)* (elde|kazan*|yakala*|uyandır*|getir*|ulaş*)
-      (#|iki|üç|dört|beş|altı|yedi) (kez|defa) … (şampiyon*|kazan*)|ön plana çık*
+      (#|iki|üç|dört|beş|altı|yedi) (kez|defa) … (şampiyon*|kazan*)|ön plana çık(ar|an|mış*|makta*)
     `),
   },
 

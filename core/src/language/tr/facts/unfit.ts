@@ -8,9 +8,10 @@ export const leansBack = phrases(`
   ^ (diğer*|öte|öteki|başka|bir (diğer|başka)|benzer|aynı|sonra*|daha (sonra*|önce*)|ardından|önce*)
   ^ (sonuç*|sonunda|son olarak|dolayısıyla|böyle*|aksine|ikinci(si)?|ilki|biri(si)?|her (iki|üç)*|ikisi*|iki)
   ^ (* ){1,3}(yıl|ay|gün|hafta|sezon) sonra
+  ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
-  bölgenin(?! (en|ilk|tek) )|örnek olarak|ise|böylece|söz konusu|adı geçen|ertesi|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
+  bölgenin(?! (en|ilk|tek) )|örnek olarak|yine de|ise|böylece|söz konusu|adı geçen|ertesi|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
   (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan)
 `);
 
