@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { CardText } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
-import { hookOf } from '@learning-feed/core/text/hook';
-import { cleanLead } from '@learning-feed/core/text/lead';
+import { leadAndHook } from '@learning-feed/core/text/hook';
 import * as v from 'valibot';
 
 const lineSchema = v.pipe(
@@ -41,8 +40,7 @@ export async function reportOnPages(
     const page = v.safeParse(lineSchema, line);
     if (page.success) {
       const { title, description, extract } = page.output;
-      const [lead, hook] = [cleanLead(extract, lang), hookOf(extract, lang, title)];
-      cards.push({ lang, title, description, lead, hook });
+      cards.push({ lang, title, description, ...leadAndHook(extract, lang, title) });
     } else {
       faults.push(`${file}, line ${at + 1}: ${page.issues[0].message}`);
     }

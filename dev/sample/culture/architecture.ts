@@ -168,7 +168,7 @@ export const architecture: Subject[] = [
       title: 'Sagrada Família',
       redirects: ['Sagrada Familia'],
       description: 'Basilica in Barcelona designed by Antoni Gaudí',
-      lead: "The **Sagrada Família** is Antoni Gaudí's vast church in Barcelona, a forest of stone that has kept builders at work for more than 140 years. Construction began in 1882, and less than a quarter was done when Gaudí died in 1926. The work is paid for by donations and visitors' tickets.",
+      lead: "The **Sagrada Família** is a church in Barcelona, designed by Antoni Gaudí. It is famous for having kept builders at work for more than 140 years. Construction began in 1882, and less than a quarter was done when Gaudí died in 1926. The work is paid for by donations and visitors' tickets.",
       sections: [
         {
           heading: 'A forest indoors',
@@ -194,7 +194,7 @@ export const architecture: Subject[] = [
       title: 'La Sagrada Família',
       redirects: ['Sagrada Familia', 'Kutsal Aile Bazilikası'],
       description: "Antoni Gaudí'nin Barselona'daki bazilikası",
-      lead: "**La Sagrada Família**, Antoni Gaudí'nin Barselona'da tasarladığı, yapımı 140 yılı aşan ve içi taştan bir ormanı andıran dev kilisedir. İnşaat 1882'de başlamış, Gaudí 1926'da öldüğünde yapının dörtte biri bile tamamlanmamıştı. Giderler bağışlarla ve ziyaretçi biletleriyle karşılanır.",
+      lead: "**La Sagrada Família**, Antoni Gaudí'nin Barselona'da tasarladığı kilisedir. Yapımının 140 yıldan uzun sürmesiyle ünlüdür. Temeli 1882'de atılmıştır. Giderleri bağışlarla ve ziyaretçi biletleriyle karşılanır.",
       sections: [
         {
           heading: 'Taştan orman',

@@ -7,7 +7,7 @@ export const foodAndDrink: Subject[] = [
     en: {
       title: 'Turkish coffee',
       description: 'Unfiltered coffee brewed in a small pot',
-      lead: '**Turkish coffee** is a strong, foamy drink simmered in a long-handled pot and served with its grounds, which are afterwards read to tell fortunes. It became popular in Istanbul in the sixteenth century and spread from Ottoman lands into Europe. UNESCO recognised its traditions in 2013.',
+      lead: "**Turkish coffee** is finely ground coffee simmered in a long-handled pot and served unfiltered. It is known for the grounds left in the cup, which are read to tell fortunes. It became popular in Istanbul in the sixteenth century. UNESCO recognised its traditions in 2013.",
       sections: [
         {
           heading: 'Brewing',
@@ -32,7 +32,7 @@ export const foodAndDrink: Subject[] = [
     tr: {
       title: 'Türk kahvesi',
       description: 'Cezvede pişirilen telveli kahve',
-      lead: "**Türk kahvesi**, cezvede ağır ağır pişirilen, köpüğüyle sunulan ve fincanda kalan telvesiyle fal bakılan geleneksel içecektir. İstanbul'da 16. yüzyılda yaygınlaşmış, Osmanlı topraklarından Avrupa'ya geçmiştir. Çevresinde oluşan kültür 2013'te UNESCO'nun somut olmayan kültürel miras listesine alınmıştır.",
+      lead: "**Türk kahvesi**, ince çekilmiş kahvenin cezvede pişirilmesiyle hazırlanan içecektir. Fincanın dibinde kalan telvesinden fal bakılmasıyla bilinir. On altıncı yüzyılda İstanbul'da yaygınlaşmıştır. UNESCO, geleneği 2013'te listesine almıştır.",
       sections: [
         {
           heading: 'Pişirilmesi',

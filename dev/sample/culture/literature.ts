@@ -8,7 +8,7 @@ export const literature: Subject[] = [
       title: 'Don Quixote',
       redirects: ['Don Quijote'],
       description: 'Novel by Miguel de Cervantes',
-      lead: '**Don Quixote** is the Spanish tale, often called the first modern novel, of a man who reads so many romances that he turns knight and attacks windmills. Miguel de Cervantes published it in two parts, in 1605 and 1615. It is among the most translated books in the world.',
+      lead: "**Don Quixote** is a Spanish novel by Miguel de Cervantes. It was published in two parts, in 1605 and 1615. The tale of a man who reads so many romances that he attacks windmills, it is often called the first modern novel.",
       facts: [
         ['Author', 'Miguel de Cervantes'],
         ['Language', 'Spanish'],
@@ -40,7 +40,7 @@ export const literature: Subject[] = [
       title: 'Don Kişot',
       redirects: ['Don Quijote'],
       description: "Miguel de Cervantes'in romanı",
-      lead: "**Don Kişot**, okuduğu kitaplara kapılıp kendini şövalye sanan ve yel değirmenlerine saldıran bir adamı anlatan, ilk modern roman sayılan yapıttır. Miguel de Cervantes kitabı 1605 ve 1615'te iki cilt olarak yayımlamıştır. Dünyanın en çok çevrilen kitapları arasındadır.",
+      lead: "**Don Kişot**, İspanyol yazar Miguel de Cervantes'in romanıdır. 1605 ve 1615 yıllarında iki cilt hâlinde yayımlanmıştır. Yel değirmenlerine saldıran bir kitap tutkununu anlatan eser, tarihin ilk modern romanı olarak kabul edilir.",
       facts: [
         ['Yazar', 'Miguel de Cervantes'],
         ['Özgün dili', 'İspanyolca'],

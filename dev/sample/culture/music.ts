@@ -175,7 +175,7 @@ export const music: Subject[] = [
     en: {
       title: 'Jazz',
       description: 'Music built on improvisation and swing',
-      lead: '**Jazz** is a music born among African Americans in New Orleans, in which players improvise so freely that no two performances are alike. It grew out of blues, ragtime and brass bands around 1900. The first records appeared in 1917, and within a decade it had given its name to an age.',
+      lead: "**Jazz** is a genre of music that arose among African Americans in New Orleans. It grew out of blues, ragtime and brass bands around 1900. It is known for improvisation so free that no two performances are alike. The first records appeared in 1917.",
       sections: [
         {
           heading: 'Making it up',
@@ -201,7 +201,7 @@ export const music: Subject[] = [
       title: 'Caz',
       redirects: ['Jazz'],
       description: 'Doğaçlamaya dayalı müzik türü',
-      lead: "**Caz**, New Orleans'ta Afrikalı Amerikalılar arasında doğan ve doğaçlamaya dayandığı için hiçbir icrası ötekine benzemeyen müzik türüdür. 1900 dolaylarında blues, ragtime ve bando müziğinin kaynaşmasıyla ortaya çıkmıştır. İlk plakları 1917'de yayımlanmış, on yıl geçmeden bir çağa adını vermiştir.",
+      lead: "**Caz**, New Orleans'ta Afrikalı Amerikalılar arasında doğan müzik türüdür. 1900 dolaylarında blues ve ragtime'dan gelişmiştir. Hiçbir icrayı ötekine benzetmeyen doğaçlamalarıyla tanınır. İlk plakları 1917'de çıkmıştır.",
       sections: [
         {
           heading: 'Doğaçlama',

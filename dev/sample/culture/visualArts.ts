@@ -10,7 +10,7 @@ export const visualArts: Subject[] = [
     en: {
       title: 'The Starry Night',
       description: '1889 painting by Vincent van Gogh',
-      lead: "**The Starry Night** is Vincent van Gogh's painting of a swirling sky above a sleeping village, one of the most recognised images in all of art. He made it in June 1889 while a patient at an asylum in the south of France. He himself did not think it a success.",
+      lead: "**The Starry Night** is an oil painting by the Dutch artist Vincent van Gogh. It is one of the most recognised images in all of art, although its painter thought it a failure. He made it in June 1889 while a patient at an asylum in the south of France.",
       facts: [
         ['Artist', 'Vincent van Gogh'],
         ['Year', '1889'],
@@ -42,7 +42,7 @@ export const visualArts: Subject[] = [
     tr: {
       title: 'Yıldızlı Gece',
       description: "Vincent van Gogh'un 1889 tarihli tablosu",
-      lead: "**Yıldızlı Gece**, Vincent van Gogh'un uyuyan bir köyün üzerinde girdaplanan gökyüzünü resmettiği, sanat tarihinin en tanınmış tablolarından biridir. Ressam bu yapıtı Haziran 1889'da, Güney Fransa'daki bir akıl hastanesinde kalırken yapmış, ancak pek başarılı bulmamıştır.",
+      lead: "**Yıldızlı Gece**, Hollandalı ressam Vincent van Gogh'un yağlı boya tablosudur. Ressamının başarısız bulduğu tablo, bugün dünyanın en tanınmış resimlerinden biridir. Haziran 1889'da Güney Fransa'daki bir akıl hastanesinde yapılmıştır.",
       facts: [
         ['Sanatçı', 'Vincent van Gogh'],
         ['Yıl', '1889'],

@@ -76,7 +76,7 @@ export const ancientWarfare: Subject[] = [
       title: 'Hannibal',
       redirects: ['Hannibal Barca'],
       description: 'Carthaginian general (247 – about 183 BC)',
-      lead: '**Hannibal** (247 – about 183 BC) was a general from Carthage who led an army with elephants over the Alps and brought Rome close to defeat. He made the crossing in 218 BC and stayed in Italy for fifteen years. His tactics are still taught in military academies.',
+      lead: "**Hannibal** (247 – about 183 BC) was a Carthaginian general and statesman. He is famous for leading an army with elephants over the Alps and bringing Rome close to defeat. He made the crossing in 218 BC and stayed in Italy for fifteen years.",
       sections: [
         {
           heading: 'Over the mountains',
@@ -102,7 +102,7 @@ export const ancientWarfare: Subject[] = [
       title: 'Hannibal',
       redirects: ['Anibal'],
       description: 'Kartacalı komutan (MÖ 247 - MÖ 183 dolayları)',
-      lead: "**Hannibal** (MÖ 247 - MÖ 183 dolayları), ordusunu fillerle birlikte Alpler'den geçirerek Roma'yı yenilginin eşiğine getiren Kartacalı komutandır. Dağları MÖ 218'de aşmış ve on beş yıl İtalya'da kalmıştır. Taktikleri bugün de harp okullarında okutulur.",
+      lead: "**Hannibal** (MÖ 247 - MÖ 183 dolayları), Kartacalı komutan ve devlet adamıdır. Ordusunu fillerle Alpler'den geçirip Roma'yı yenilginin eşiğine getirmesiyle ünlüdür. MÖ 218'de girdiği İtalya'da on beş yıl kalmıştır.",
       sections: [
         {
           heading: 'Dağların ötesine',

@@ -132,7 +132,7 @@ export const antiquity: Subject[] = [
     en: {
       title: 'Rosetta Stone',
       description: 'Inscription that unlocked Egyptian hieroglyphs',
-      lead: 'The **Rosetta Stone** is a slab carved with one decree in three scripts, which gave scholars the key to reading Egyptian hieroglyphs. It was inscribed in 196 BC and found by French soldiers in 1799. By then nobody had been able to read hieroglyphs for about 1,400 years.',
+      lead: "The **Rosetta Stone** is a slab of dark rock carved with one decree in three scripts. It was inscribed in 196 BC and found by French soldiers in 1799. It is famous for giving scholars the key to Egyptian hieroglyphs, which nobody had been able to read for about 1,400 years.",
       facts: [
         ['Material', 'Granodiorite'],
         ['Weight', 'About 760 kg'],
@@ -164,7 +164,7 @@ export const antiquity: Subject[] = [
       title: 'Rosetta Taşı',
       redirects: ['Reşid Taşı'],
       description: 'Hiyerogliflerin çözülmesini sağlayan yazıt',
-      lead: "**Rosetta Taşı**, aynı kararnameyi üç ayrı yazıyla taşıdığı için Mısır hiyerogliflerinin çözülmesini sağlayan yazıttır. MÖ 196'da yazılmış, 1799'da Fransız askerlerince bulunmuştur. O sırada hiyeroglifleri yaklaşık 1.400 yıldır kimse okuyamıyordu.",
+      lead: "**Rosetta Taşı**, üzerine aynı kararname üç ayrı yazıyla kazınmış bir taş levhadır. MÖ 196'da yazılmış ve 1799'da Fransız askerlerince bulunmuştur. Yaklaşık 1.400 yıldır kimsenin okuyamadığı Mısır hiyerogliflerinin çözülmesini sağlamasıyla ünlüdür.",
       facts: [
         ['Malzemesi', 'Granodiyorit'],
         ['Ağırlığı', 'Yaklaşık 760 kg'],

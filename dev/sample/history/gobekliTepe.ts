@@ -8,7 +8,7 @@ export const gobekliTepe: Subject[] = [
       title: 'Göbekli Tepe',
       redirects: ['Göbeklitepe'],
       description: 'Neolithic site in south-eastern Turkey',
-      lead: '**Göbekli Tepe** is a hilltop site in Turkey where hunter-gatherers raised rings of carved stone pillars some 6,000 years before Stonehenge. Its oldest buildings date from about 9500 BC. Their makers had no metal, pottery, writing or wheels.',
+      lead: "**Göbekli Tepe** is an archaeological site in south-eastern Turkey. It was in use from about 9500 BC. It has some of the oldest monuments in the world, raised by hunter-gatherers 6,000 years before Stonehenge. Their makers had no metal, pottery, writing or wheels.",
       facts: [
         ['Location', 'Near Şanlıurfa, Turkey'],
         ['Period', 'Pre-Pottery Neolithic'],
@@ -88,7 +88,7 @@ export const gobekliTepe: Subject[] = [
       title: 'Göbeklitepe',
       redirects: ['Göbekli Tepe'],
       description: "Şanlıurfa'daki Neolitik Çağ ören yeri",
-      lead: "**Göbeklitepe**, avcı-toplayıcıların Stonehenge'den yaklaşık 6 bin yıl önce kabartmalı dev taşlar diktiği, Şanlıurfa yakınlarındaki ören yeridir. En eski yapıları MÖ 9500 dolaylarına tarihlenir. Bu yapıları kuranlar metali, çömleği, yazıyı ve tekerleği henüz tanımıyordu.",
+      lead: "**Göbeklitepe**, Şanlıurfa yakınlarında bulunan bir arkeolojik alandır. MÖ 9500 dolaylarına tarihlenir. Avcı-toplayıcıların Stonehenge'den 6.000 yıl önce diktiği taşlarıyla dünyanın en eski anıtlarından biridir.",
       facts: [
         ['Konumu', 'Şanlıurfa, Türkiye'],
         ['Dönemi', 'Çanak Çömleksiz Neolitik'],

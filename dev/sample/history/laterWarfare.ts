@@ -8,7 +8,7 @@ export const laterWarfare: Subject[] = [
       title: 'Fall of Constantinople',
       redirects: ['Conquest of Istanbul'],
       description: 'Ottoman capture of the Byzantine capital in 1453',
-      lead: 'The **fall of Constantinople** was the Ottoman capture of the Byzantine capital in 1453, which ended the last remnant of the Roman Empire. The city was taken on 29 May, after a siege of 53 days. The victorious sultan, Mehmed II, was 21 years old.',
+      lead: "The **fall of Constantinople** was the Ottoman capture of the Byzantine capital on 29 May 1453. It followed a siege of 53 days. It marked the end of the Roman Empire, which had lasted for nearly 1,500 years. The victorious sultan, Mehmed II, was 21 years old.",
       facts: [
         ['Dates', '6 April to 29 May 1453'],
         ['Ottoman leader', 'Mehmed II'],
@@ -40,7 +40,7 @@ export const laterWarfare: Subject[] = [
       title: "İstanbul'un Fethi",
       redirects: ["Konstantinopolis'in düşüşü"],
       description: "Bizans başkentinin 1453'te Osmanlılarca alınması",
-      lead: "**İstanbul'un Fethi**, Bizans başkentinin 1453'te Osmanlıların eline geçmesiyle Roma İmparatorluğu'nun son kalıntısını ortadan kaldıran olaydır. Kent, 53 günlük kuşatmanın ardından 29 Mayıs'ta alınmıştır. Bu zaferle Fatih unvanını kazanan II. Mehmed o sırada 21 yaşındaydı.",
+      lead: "**İstanbul'un Fethi**, Bizans başkentinin 29 Mayıs 1453'te Osmanlılar tarafından alınmasıdır. 53 gün süren bir kuşatmayla gerçekleşmiştir. Yaklaşık 1.500 yıllık Roma İmparatorluğu'na son vermiştir. II. Mehmed, o sırada 21 yaşındaydı.",
       facts: [
         ['Tarih', '6 Nisan - 29 Mayıs 1453'],
         ['Osmanlı hükümdarı', 'II. Mehmed'],

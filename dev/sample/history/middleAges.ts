@@ -7,7 +7,7 @@ export const middleAges: Subject[] = [
     en: {
       title: 'Orkhon inscriptions',
       description: 'Eighth-century Turkic monuments in Mongolia',
-      lead: 'The **Orkhon inscriptions** are memorial stones on the Mongolian steppe that preserve some of the oldest long texts in any Turkic language. They were raised in 732 and 735 for the prince Kül Tigin and his brother, the ruler Bilge Khagan. In them, a king speaks directly to his people.',
+      lead: "The **Orkhon inscriptions** are memorial stones in central Mongolia. They were raised in 732 and 735 for the prince Kül Tigin and his brother, the ruler Bilge Khagan. They are among the oldest texts in any Turkic language, and in them a king speaks directly to his people.",
       sections: [
         {
           heading: "A ruler's warning",
@@ -33,7 +33,7 @@ export const middleAges: Subject[] = [
       title: 'Orhun Yazıtları',
       redirects: ['Göktürk Yazıtları', 'Orhun Abideleri'],
       description: "Moğolistan'daki 8. yüzyıl Türk anıtları",
-      lead: "**Orhun Yazıtları**, Türk dilinin en eski uzun metinlerinden bazılarını günümüze taşıyan, Moğolistan bozkırındaki anıt taşlardır. Kül Tigin adına 732'de, ağabeyi Bilge Kağan adına 735'te dikilmiştir. Vezir Tonyukuk'un yazıtı da çoğu kez bu ikisiyle birlikte anılır.",
+      lead: "**Orhun Yazıtları**, Moğolistan'da bulunan yazılı anıt taşlardır. Kül Tigin ile Bilge Kağan adına 732 ve 735 yıllarında dikilmiştir. Bir kağanın doğrudan halkına seslendiği yazıtlar, Türk dilinin en eski metinleri arasındadır.",
       sections: [
         {
           heading: 'Kağanın öğüdü',

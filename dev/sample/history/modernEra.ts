@@ -7,7 +7,7 @@ export const modernEra: Subject[] = [
     en: {
       title: 'Piri Reis map',
       description: 'Ottoman world map of 1513',
-      lead: "The **Piri Reis map** is an Ottoman sailor's chart from 1513 that shows the coasts of the Americas and draws on a lost map by Columbus. Only about a third of it survives. It was rediscovered in Istanbul's Topkapı Palace in 1929.",
+      lead: "The **Piri Reis map** is a chart drawn on parchment by an Ottoman sailor in 1513. It is one of the oldest maps to show the Americas, and draws on a lost map by Columbus. Only about a third of it survives. It was rediscovered in Istanbul's Topkapı Palace in 1929.",
       facts: [
         ['Drawn', '1513, at Gallipoli'],
         ['Material', 'Parchment'],
@@ -39,7 +39,7 @@ export const modernEra: Subject[] = [
       title: 'Pîrî Reis Haritası',
       redirects: ['Piri Reis haritası'],
       description: '1513 tarihli Osmanlı dünya haritası',
-      lead: "**Pîrî Reis Haritası**, bir Osmanlı denizcisinin Kolomb'un kayıp çiziminden de yararlanarak 1513'te hazırladığı, Amerika kıyılarını gösteren eserdir. Yalnızca üçte bir kadarı günümüze ulaşmıştır. Topkapı Sarayı'nda 1929'da yeniden bulunmuştur.",
+      lead: "**Pîrî Reis Haritası**, bir Osmanlı denizcisinin 1513'te parşömen üzerine çizdiği haritadır. Kolomb'un kayıp bir haritasından yararlanan harita, Amerika'yı gösteren en eski haritalardan biridir. 1929'da Topkapı Sarayı'nda bulunmuştur.",
       facts: [
         ['Çizildiği yer ve yıl', 'Gelibolu, 1513'],
         ['Malzemesi', 'Parşömen'],

@@ -10,7 +10,7 @@ export const anatolia: Subject[] = [
     en: {
       title: 'Lake Van',
       description: 'Soda lake in eastern Turkey',
-      lead: '**Lake Van** is the largest lake in Turkey, so rich in soda that clothes can be washed in it without soap. It lies about 1,640 metres above the sea and is some 450 metres deep. Rivers flow in but none flows out, so evaporation concentrates its salts.',
+      lead: "**Lake Van** is a soda lake in eastern Anatolia. It lies about 1,640 metres above the sea and is some 450 metres deep. It is the largest lake in Turkey, and so rich in soda that clothes can be washed in it without soap. Rivers flow in but none flows out.",
       facts: [
         ['Provinces', 'Van and Bitlis'],
         ['Type', 'Soda lake'],
@@ -42,7 +42,7 @@ export const anatolia: Subject[] = [
       title: 'Van Gölü',
       redirects: ['Van Denizi'],
       description: "Doğu Anadolu'da sodalı göl",
-      lead: "**Van Gölü**, sodalı suyunda sabunsuz çamaşır yıkanabilen, yöre halkının deniz dediği, Türkiye'nin en büyük gölüdür. Denizden yaklaşık 1.640 metre yüksektedir ve derinliği 450 metreyi bulur. Dışarıya akışı olmadığından, akarsuların taşıdığı tuzlar buharlaşmayla gölde birikir.",
+      lead: "**Van Gölü**, Doğu Anadolu'da bulunan sodalı bir göldür. Deniz seviyesinden yaklaşık 1.640 metre yüksektedir. Suyunda sabunsuz çamaşır yıkanabilen göl, Türkiye'nin en büyük gölüdür. Derinliği 450 metreyi bulur.",
       facts: [
         ['İller', 'Van ve Bitlis'],
         ['Türü', 'Sodalı göl'],

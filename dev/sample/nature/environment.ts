@@ -7,7 +7,7 @@ export const environment: Subject[] = [
     en: {
       title: 'Coral reef',
       description: 'Underwater ecosystem built by corals',
-      lead: "A **coral reef** is an underwater structure built by tiny animals, a habitat that covers under 1% of the seabed yet shelters a quarter of marine species. The largest system, Australia's Great Barrier Reef, stretches for about 2,300 kilometres. Reefs also protect coasts by breaking the force of waves.",
+      lead: "A **coral reef** is an underwater structure built by colonies of tiny animals. Coral reefs cover under 1% of the seabed, yet shelter a quarter of all marine species. The largest system, Australia's Great Barrier Reef, stretches for about 2,300 kilometres.",
       sections: [
         {
           heading: 'A partnership',
@@ -32,7 +32,7 @@ export const environment: Subject[] = [
     tr: {
       title: 'Mercan resifi',
       description: 'Mercanların oluşturduğu su altı ekosistemi',
-      lead: "**Mercan resifi**, minik hayvanların ördüğü, deniz tabanının yüzde birinden azını kaplasa da deniz türlerinin dörtte birini barındıran yaşam alanıdır. En büyük örneği olan Avustralya'daki Büyük Set Resifi yaklaşık 2.300 kilometre boyunca uzanır. Resifler, dalgaların gücünü kırarak kıyıları da korur.",
+      lead: "**Mercan resifi**, minik hayvan kolonilerinin ördüğü su altı yapısıdır. Mercan resifleri, deniz tabanının yüzde birinden azını kaplasa da dünyadaki deniz türlerinin dörtte birini barındırır. Büyük Set Resifi, yaklaşık 2.300 kilometre boyunca uzanır.",
       sections: [
         {
           heading: 'Ortak yaşam',
@@ -64,7 +64,7 @@ export const environment: Subject[] = [
     en: {
       title: 'Glacier',
       description: 'Lasting mass of ice that flows under its own weight',
-      lead: "A **glacier** is a mass of ice so heavy that it flows like a very slow river, carving valleys and fjords as it goes. Together with the polar ice sheets, such ice covers about 10% of the land. It holds more than two thirds of the world's fresh water.",
+      lead: "A **glacier** is a body of dense ice that moves under its own weight. It carves valleys and fjords as it goes. Glaciers and ice sheets hold more than two thirds of the world's fresh water. They cover about 10% of the land.",
       sections: [
         {
           heading: 'From snow to ice',
@@ -89,7 +89,7 @@ export const environment: Subject[] = [
     tr: {
       title: 'Buzul',
       description: 'Kendi ağırlığıyla hareket eden kalıcı buz kütlesi',
-      lead: "**Buzul**, kendi ağırlığıyla çok yavaş bir ırmak gibi akan, geçtiği yerde vadiler ve fiyortlar oyan dev bir buz kütlesidir. Kutuplardaki örtülerle birlikte buzullar karaların yaklaşık yüzde 10'unu kaplar. Dünyadaki tatlı suyun üçte ikisinden fazlası bunlarda saklıdır.",
+      lead: "**Buzul**, kendi ağırlığıyla yavaşça akan yoğun buz kütlesidir. İlerlerken vadiler ve fiyortlar oyar. Buzullar, kutup örtüleriyle birlikte dünyadaki tatlı suyun üçte ikisinden fazlasını tutar.",
       sections: [
         {
           heading: 'Kardan buza',

@@ -79,7 +79,7 @@ export const extremePlaces: Subject[] = [
       title: 'Sahara',
       redirects: ['Sahara Desert'],
       description: 'Desert covering much of North Africa',
-      lead: "The **Sahara** is the world's largest hot desert, yet only 6,000 years ago much of it was grassland with lakes, giraffes and hippos. It covers about 9 million square kilometres, from the Atlantic to the Red Sea. Most of it is rock and gravel rather than sand.",
+      lead: "The **Sahara** is a desert in North Africa. It covers about 9 million square kilometres, from the Atlantic to the Red Sea. It is the world's largest hot desert, yet only 6,000 years ago much of it was grassland with lakes, giraffes and hippos.",
       facts: [
         ['Continent', 'Africa'],
         ['Area', 'About 9.2 million km²'],

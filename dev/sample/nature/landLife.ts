@@ -120,7 +120,7 @@ export const landLife: Subject[] = [
       title: 'Tardigrade',
       redirects: ['Water bear'],
       description: 'Microscopic animal that survives extremes',
-      lead: 'A **tardigrade** is a tiny eight-legged animal that can survive being dried out, deep-frozen and even exposed to the vacuum of space. Most are about half a millimetre long. More than 1,000 species have been named since the first was described in 1773.',
+      lead: "A **tardigrade** is a tiny animal with eight legs. Most are about half a millimetre long. Tardigrades are the first animals known to have survived the vacuum and radiation of open space. More than 1,000 species have been named since 1773.",
       sections: [
         {
           heading: 'Where they live',
@@ -146,7 +146,7 @@ export const landLife: Subject[] = [
       title: 'Tardigrad',
       redirects: ['Su ayısı'],
       description: 'Aşırı koşullara dayanan mikroskobik hayvan',
-      lead: "**Tardigrad**, kurumaya, donmaya, hatta uzay boşluğuna bile dayanabilen sekiz bacaklı, minicik bir hayvandır. Çoğunun boyu yarım milimetre kadardır. İlk kez betimlendiği 1773'ten bu yana binden fazla türü adlandırılmıştır.",
+      lead: "**Tardigrad**, sekiz bacaklı minik bir hayvandır. Boyu çoğunlukla yarım milimetre kadardır. Uzay boşluğundan ve ışınımından sağ çıktığı bilinen ilk hayvandır. 1773'ten bu yana binden fazla türü adlandırılmıştır.",
       sections: [
         {
           heading: 'Yaşam alanı',

@@ -8,7 +8,7 @@ export const chemistry: Subject[] = [
       title: 'Periodic table',
       redirects: ['Periodic table of the elements'],
       description: 'Arrangement of the chemical elements',
-      lead: "The **periodic table** is the chart that arranges all 118 known chemical elements so that those with similar behaviour fall in the same column. Dmitri Mendeleev published the first widely accepted version in 1869. Its shape reflects the way electrons fill the space around an atom's nucleus.",
+      lead: "The **periodic table** is an arrangement of the 118 known chemical elements in rows and columns. It is famous for having predicted elements, such as gallium, years before anyone found them. Dmitri Mendeleev published the first widely accepted version in 1869.",
       sections: [
         {
           heading: 'The gaps',
@@ -34,7 +34,7 @@ export const chemistry: Subject[] = [
       title: 'Periyodik tablo',
       redirects: ['Periyodik cetvel'],
       description: 'Kimyasal elementlerin sınıflandırıldığı çizelge',
-      lead: "**Periyodik tablo**, bilinen 118 kimyasal elementi, benzer özellik gösterenler aynı sütuna gelecek biçimde sıralayan çizelgedir. Geniş kabul gören ilk biçimini 1869'da Dmitri Mendeleyev yayımlamıştır. Tablonun düzeni, elektronların atom çekirdeği çevresindeki dizilişini yansıtır.",
+      lead: "**Periyodik tablo**, bilinen 118 kimyasal elementin satır ve sütunlar hâlinde dizildiği çizelgedir. Galyum gibi elementleri, keşiflerinden yıllar önce haber vermesiyle ünlüdür. Dmitri Mendeleyev, geniş kabul gören ilk tabloyu 1869'da yayımlamıştır.",
       sections: [
         {
           heading: 'Boş bırakılan kutular',
@@ -64,7 +64,7 @@ export const chemistry: Subject[] = [
       title: 'Marie Curie',
       redirects: ['Maria Skłodowska'],
       description: 'Polish-French physicist and chemist (1867–1934)',
-      lead: '**Marie Curie** (7 November 1867 – 4 July 1934) was a pioneer of radioactivity who became the first person to win Nobel Prizes in two different sciences. With her husband Pierre she discovered polonium and radium in 1898. She was also the first woman to become a professor at the University of Paris.',
+      lead: "**Marie Curie** (7 November 1867 – 4 July 1934) was a Polish and French physicist and chemist. With her husband Pierre she discovered polonium and radium in 1898. She is the only person to have won Nobel Prizes in two different sciences. She taught at the University of Paris.",
       facts: [
         ['Born', '7 November 1867, Warsaw'],
         ['Died', '4 July 1934, Passy, France'],
@@ -96,7 +96,7 @@ export const chemistry: Subject[] = [
       title: 'Marie Curie',
       redirects: ['Madam Curie'],
       description: 'Polonyalı-Fransız fizikçi ve kimyager (1867-1934)',
-      lead: "**Marie Curie** (7 Kasım 1867 - 4 Temmuz 1934), radyoaktivite araştırmalarının öncüsü ve iki ayrı bilim dalında Nobel Ödülü kazanan ilk kişidir. Eşi Pierre ile birlikte 1898'de polonyumu ve radyumu keşfetmiştir. Paris Üniversitesinin ilk kadın profesörüdür.",
+      lead: "**Marie Curie** (7 Kasım 1867 - 4 Temmuz 1934), Polonya asıllı Fransız fizikçi ve kimyagerdir. Eşi Pierre ile birlikte 1898'de polonyumu ve radyumu buldu. İki ayrı bilim dalında Nobel Ödülü kazanan tek kişidir. Paris Üniversitesi'nde ders verdi.",
       facts: [
         ['Doğumu', '7 Kasım 1867, Varşova'],
         ['Ölümü', '4 Temmuz 1934, Passy, Fransa'],
@@ -185,7 +185,7 @@ export const chemistry: Subject[] = [
     en: {
       title: 'Helium',
       description: 'Chemical element with atomic number 2',
-      lead: '**Helium** is a gas lighter than air that was detected in the Sun before it was found on Earth, and is the second most common element in the universe. It has no colour or smell and does not burn. It boils at about −269 °C, lower than any other element.',
+      lead: "**Helium** is a chemical element with the symbol He and the atomic number 2. It has no colour or smell and does not burn. It is the only element that was detected in the Sun before it was found on Earth. It boils at about −269 °C.",
       facts: [
         ['Symbol', 'He'],
         ['Atomic number', '2'],
@@ -216,7 +216,7 @@ export const chemistry: Subject[] = [
     tr: {
       title: 'Helyum',
       description: 'Atom numarası 2 olan kimyasal element',
-      lead: "**Helyum**, Dünya'da bulunmadan önce Güneş'te saptanan, havadan hafif ve evrende hidrojenden sonra en bol olan elementtir. Renksiz, kokusuz ve yanmayan bir gazdır. Yaklaşık −269 °C olan kaynama noktası, elementler arasında en düşük olanıdır.",
+      lead: "**Helyum**, simgesi He ve atom numarası 2 olan kimyasal elementtir. Renksiz, kokusuz ve yanmayan bir gazdır. Dünya'da bulunmadan önce Güneş'te saptanan tek elementtir. Yaklaşık −269 °C'de kaynar.",
       facts: [
         ['Simgesi', 'He'],
         ['Atom numarası', '2'],

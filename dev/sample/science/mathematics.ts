@@ -8,7 +8,7 @@ export const mathematics: Subject[] = [
       title: 'Fibonacci sequence',
       redirects: ['Fibonacci numbers'],
       description: 'Numbers made by adding the previous two',
-      lead: 'The **Fibonacci sequence** is a run of numbers in which each is the sum of the two before it, a pattern found in sunflowers and pine cones. It begins 0, 1, 1, 2, 3, 5, 8, 13. It is named after the Italian mathematician who brought it to European readers in 1202.',
+      lead: "The **Fibonacci sequence** is a run of numbers in which each is the sum of the two before it. It begins 0, 1, 1, 2, 3, 5, 8, 13. It is famous for turning up in nature, in the spirals of sunflowers and pine cones. It is named after the Italian mathematician who brought it to European readers in 1202.",
       sections: [
         {
           heading: 'Rabbits and poets',
@@ -34,7 +34,7 @@ export const mathematics: Subject[] = [
       title: 'Fibonacci dizisi',
       redirects: ['Fibonacci sayıları'],
       description: 'Her terimi önceki ikisinin toplamı olan dizi',
-      lead: "**Fibonacci dizisi**, her terimi kendinden önceki iki terimin toplamı olan, ayçiçeklerinde ve kozalaklarda da rastlanan sayı örüntüsüdür. İlk terimleri 0, 1, 1, 2, 3, 5, 8 ve 13'tür. Adını, onu 1202'de Avrupalı okurlara tanıtan İtalyan matematikçiden alır.",
+      lead: "**Fibonacci dizisi**, her terimi kendinden önceki iki terimin toplamı olan sayı dizisidir. Ayçiçeklerinin ve çam kozalaklarının sarmallarında ortaya çıkmasıyla ünlüdür. Adını, diziyi 1202'de Avrupalı okurlara tanıtan İtalyan matematikçiden alır.",
       sections: [
         {
           heading: 'Tavşanlar ve şairler',
@@ -63,7 +63,7 @@ export const mathematics: Subject[] = [
     en: {
       title: 'Seven Bridges of Königsberg',
       description: 'Puzzle that founded graph theory',
-      lead: 'The **Seven Bridges of Königsberg** is a puzzle about an impossible stroll through a Prussian city, whose solution gave birth to graph theory. The challenge was to cross every bridge exactly once. Leonhard Euler showed why it cannot be done in a paper dated 1736.',
+      lead: "The **Seven Bridges of Königsberg** is a mathematical puzzle about a walk that crosses each bridge of a city exactly once. Its solution, a proof that the walk is impossible, laid the foundations of graph theory. Leonhard Euler gave the proof in a paper dated 1736.",
       sections: [
         {
           heading: 'The walk',
@@ -88,7 +88,7 @@ export const mathematics: Subject[] = [
     tr: {
       title: "Königsberg'in yedi köprüsü",
       description: 'Çizge kuramını doğuran problem',
-      lead: "**Königsberg'in yedi köprüsü**, bir Prusya kentindeki olanaksız gezintiyi konu alan ve çözümüyle çizge kuramını başlatan matematik problemidir. Amaç, her köprüden tam bir kez geçmektir. Leonhard Euler, 1736 tarihli makalesinde bunun neden yapılamayacağını göstermiştir.",
+      lead: "**Königsberg'in yedi köprüsü**, bir kentin her köprüsünden yalnızca bir kez geçen bir yürüyüşü konu alan matematik problemidir. Problemin çözümsüz olduğunun kanıtlanması, çizge kuramının temelini atmıştır. Leonhard Euler, kanıtı 1736 tarihli bir makalede vermiştir.",
       sections: [
         {
           heading: 'Gezinti',
@@ -117,7 +117,7 @@ export const mathematics: Subject[] = [
     en: {
       title: 'Cahit Arf',
       description: 'Turkish mathematician (1910–1997)',
-      lead: "**Cahit Arf** (1910–1997) was a Turkish mathematician whose work in algebra became a tool of knot theory and whose portrait appears on the 10-lira banknote. An invariant, a class of rings and a theorem carry his name. He also helped to build Turkey's institutions of scientific research.",
+      lead: "**Cahit Arf** (1910–1997) was a Turkish mathematician. He studied in Paris and Göttingen. He is known for the Arf invariant, whose formula is printed beside his portrait on the 10-lira banknote. He also helped to build Turkey's institutions of scientific research.",
       sections: [
         {
           heading: 'Education',
@@ -142,7 +142,7 @@ export const mathematics: Subject[] = [
     tr: {
       title: 'Cahit Arf',
       description: 'Türk matematikçi (1910-1997)',
-      lead: "**Cahit Arf** (1910, Selanik - 1997, İstanbul), cebirdeki buluşları düğüm kuramında da kullanılan ve portresi 10 liralık banknotta yer alan Türk matematikçidir. Bir değişmez, bir halka türü ve bir teorem onun adını taşır. Türkiye'de bilimsel araştırma kurumlarının gelişmesine de öncülük etmiştir.",
+      lead: "**Cahit Arf** (1910, Selanik - 1997, İstanbul), Türk matematikçidir. Paris'te ve Göttingen'de öğrenim gördü. Formülü 10 liralık banknotta portresinin yanında yer alan Arf değişmeziyle tanınır. TÜBİTAK'ın kuruluş yıllarında görev aldı.",
       sections: [
         {
           heading: 'Öğrenimi',

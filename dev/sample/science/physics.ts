@@ -8,7 +8,7 @@ export const physics: Subject[] = [
       title: 'Speed of light',
       redirects: ['Lightspeed'],
       description: 'Universal physical constant',
-      lead: "The **speed of light** is the universe's ultimate limit on how fast matter or information can travel, almost 300,000 kilometres per second. In a vacuum it is exactly 299,792,458 metres per second, enough to circle the Earth seven and a half times between two ticks of a clock.",
+      lead: "The **speed of light** in a vacuum is a physical constant, equal to 299,792,458 metres per second. It is the highest speed at which anything can travel, enough to circle the Earth seven and a half times in a second. Physicists write it with the letter *c*.",
       facts: [
         ['Symbol', '*c*'],
         ['Exact value', '299,792,458 m/s'],
@@ -39,7 +39,7 @@ export const physics: Subject[] = [
     tr: {
       title: 'Işık hızı',
       description: 'Evrensel fizik sabiti',
-      lead: "**Işık hızı**, evrende maddenin de bilginin de aşamadığı, saniyede yaklaşık 300 bin kilometrelik üst sınırdır. Boşluktaki değeri saniyede tam 299.792.458 metredir. Bu hızla Dünya'nın çevresi bir saniyede yedi buçuk kez dolaşılabilir.",
+      lead: "**Işık hızı**, boşluktaki değeri saniyede 299.792.458 metre olan bir fiziksel sabittir. Evrende maddenin de bilginin de aşamadığı en yüksek hızdır. Fizikte *c* harfiyle gösterilir.",
       facts: [
         ['Simgesi', '*c*'],
         ['Tam değeri', '299.792.458 m/s'],
@@ -129,7 +129,7 @@ export const physics: Subject[] = [
     en: {
       title: 'Magnet',
       description: 'Object that attracts iron',
-      lead: 'A **magnet** is an object whose invisible field pulls on iron, an effect that drives electric motors, loudspeakers and compass needles. It has a north and a south pole, and cutting it in half only makes two smaller ones. In 1600 William Gilbert argued that the Earth itself is one.',
+      lead: "A **magnet** is an object or material that produces a magnetic field. It has a north and a south pole, and cutting it in half only makes two smaller ones. Magnets are essential to electric motors, loudspeakers and compass needles. In 1600 William Gilbert argued that the Earth itself is one.",
       sections: [
         {
           heading: 'Stones that pull',
@@ -154,7 +154,7 @@ export const physics: Subject[] = [
     tr: {
       title: 'Mıknatıs',
       description: 'Demiri çeken cisim',
-      lead: "**Mıknatıs**, görünmez alanıyla demiri kendine çeken; elektrik motorlarının, hoparlörlerin ve pusulaların çalışmasını sağlayan cisimdir. Kuzey ve güney olmak üzere iki kutbu vardır; ikiye bölündüğünde her parça yine iki kutuplu olur. William Gilbert, 1600'de Dünya'nın da dev bir mıknatıs olduğunu öne sürmüştür.",
+      lead: "**Mıknatıs**, manyetik alan oluşturan nesne ya da malzemedir. Kuzey ve güney olmak üzere iki kutbu vardır. Elektrik motorlarının, hoparlörlerin ve pusulaların vazgeçilmez parçasıdır. William Gilbert, 1600 yılında Dünya'nın da dev bir mıknatıs olduğunu savunmuştur.",
       sections: [
         {
           heading: 'Demiri çeken taşlar',

@@ -7,7 +7,7 @@ export const space: Subject[] = [
     en: {
       title: 'Black hole',
       description: 'Region of space from which nothing escapes',
-      lead: 'A **black hole** is a region of space where gravity is so strong that nothing, not even light, can get out. Many form when massive stars collapse, and giant ones sit at the centres of most large galaxies. The first picture of one was published in 2019.',
+      lead: "A **black hole** is a region of space where gravity is so strong that nothing, not even light, can get out. Many form when massive stars collapse. A black hole at the centre of a galaxy can be more than a million times as massive as the Sun. The first picture of one was published in 2019.",
       sections: [
         {
           heading: 'The point of no return',
@@ -33,7 +33,7 @@ export const space: Subject[] = [
       title: 'Kara delik',
       redirects: ['Karadelik'],
       description: 'Hiçbir şeyin kaçamadığı uzay bölgesi',
-      lead: "**Kara delik**, kütle çekimi ışığın bile dışarı çıkmasına izin vermeyecek kadar güçlü olan uzay bölgesidir. Birçoğu büyük kütleli yıldızların çökmesiyle oluşur; büyük gökadaların çoğunun merkezinde ise dev örnekleri bulunur. İlk kara delik görüntüsü 2019'da yayımlanmıştır.",
+      lead: "**Kara delik**, kütle çekimi ışığın bile dışarı çıkmasına izin vermeyecek kadar güçlü olan uzay bölgesidir. Birçoğu büyük kütleli yıldızların çökmesiyle oluşur. Kara delikler, gökadaların merkezinde Güneş'ten milyonlarca kat daha ağır olabilir. İlk kara delik görüntüsü 2019'da yayımlanmıştır.",
       sections: [
         {
           heading: 'Dönüşü olmayan sınır',
@@ -62,7 +62,7 @@ export const space: Subject[] = [
     en: {
       title: 'Voyager 1',
       description: 'NASA space probe launched in 1977',
-      lead: '**Voyager 1** is a NASA probe that has travelled farther from Earth than any other human-made object and was the first to reach interstellar space. It was launched on 5 September 1977 to study the outer planets. It is leaving the Sun behind at about 17 kilometres per second.',
+      lead: "**Voyager 1** is a space probe that NASA launched on 5 September 1977 to study the outer planets. It is the most distant object ever made by people, and was the first to reach interstellar space. It is leaving the Sun behind at about 17 kilometres per second.",
       facts: [
         ['Launch', '5 September 1977, Cape Canaveral'],
         ['Flybys', 'Jupiter (1979), [[Saturn]] (1980)'],
@@ -93,7 +93,7 @@ export const space: Subject[] = [
     tr: {
       title: 'Voyager 1',
       description: "NASA'nın 1977'de fırlattığı uzay sondası",
-      lead: "**Voyager 1**, Dünya'dan en çok uzaklaşan insan yapımı nesne ve yıldızlararası uzaya ulaşan ilk uzay aracıdır. NASA tarafından dış gezegenleri incelemek üzere 5 Eylül 1977'de fırlatılmıştır. Güneş'ten saniyede yaklaşık 17 kilometre hızla uzaklaşmaktadır.",
+      lead: "**Voyager 1**, NASA'nın dış gezegenleri incelemek üzere 5 Eylül 1977'de fırlattığı uzay sondasıdır. Yıldızlararası uzaya ulaşan ilk insan yapımı nesnedir. Güneş'ten saniyede yaklaşık 17 kilometre hızla uzaklaşmaktadır.",
       facts: [
         ['Fırlatılışı', '5 Eylül 1977, Cape Canaveral'],
         ['Yakın geçişleri', 'Jüpiter (1979), [[Satürn]] (1980)'],

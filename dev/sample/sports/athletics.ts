@@ -185,7 +185,7 @@ export const athletics: Subject[] = [
       title: 'Dick Fosbury',
       redirects: ['Richard Fosbury'],
       description: 'American high jumper (1947–2023)',
-      lead: '**Dick Fosbury** (1947–2023) was an American athlete who changed the high jump for good by going over the bar head first and backwards. He won the 1968 Olympic title with a leap of 2.24 metres. Virtually every leading jumper now uses his technique, the Fosbury flop.',
+      lead: "**Dick Fosbury** (1947–2023) was an American athlete. He revolutionised the high jump by going over the bar head first and backwards. He won the 1968 Olympic title with a leap of 2.24 metres. Virtually every leading jumper now uses his technique, the Fosbury flop.",
       sections: [
         {
           heading: 'A schoolboy experiment',
@@ -211,7 +211,7 @@ export const athletics: Subject[] = [
       title: 'Dick Fosbury',
       redirects: ['Richard Fosbury'],
       description: 'Amerikalı yüksek atlamacı (1947-2023)',
-      lead: "**Dick Fosbury** (1947-2023), çıtayı başı önde ve sırtüstü geçerek yüksek atlamayı kökten değiştiren Amerikalı atlettir. 1968 Olimpiyatları'nda 2,24 metrelik derecesiyle altın madalya kazanmıştır. Bugün üst düzey atlayıcıların hemen hepsi onun adıyla anılan tekniği kullanır.",
+      lead: "**Dick Fosbury** (1947-2023), Amerikalı atlettir. Çıtayı baş önde ve sırtüstü geçerek yüksek atlamada çığır açmıştır. 1968 Olimpiyatları'nda 2,24 metrelik derecesiyle birinci olmuştur.",
       sections: [
         {
           heading: 'Lise yılları',

@@ -81,7 +81,7 @@ export const champions: Subject[] = [
       title: 'Nadia Comăneci',
       redirects: ['Nadia Comaneci'],
       description: 'Romanian gymnast (born 1961)',
-      lead: '**Nadia Comăneci** (born 1961) is a Romanian gymnast who, aged fourteen, earned a perfect ten at the Olympics, a mark the scoreboard was not built to show. She received seven such scores at Montreal in 1976. Over two Games she won nine medals, five of them gold.',
+      lead: "**Nadia Comăneci** (born 1961) is a Romanian former gymnast. At fourteen, she became the first gymnast to earn a perfect ten at the Olympics, a mark the scoreboard was not built to show. She received seven such scores at Montreal in 1976. Over two Games she won nine medals, five of them gold.",
       sections: [
         {
           heading: 'One point zero zero',
@@ -107,7 +107,7 @@ export const champions: Subject[] = [
       title: 'Nadia Comăneci',
       redirects: ['Nadia Comaneci'],
       description: 'Rumen jimnastikçi (d. 1961)',
-      lead: "**Nadia Comăneci** (d. 1961), on dört yaşındayken olimpiyatlarda skor tabelasının bile gösteremediği on tam puanı alan Rumen jimnastikçidir. 1976'da Montreal'de bu puana yedi kez ulaşmıştır. Katıldığı iki olimpiyatta beşi altın olmak üzere dokuz madalya kazanmıştır.",
+      lead: "**Nadia Comăneci** (d. 1961), Rumen eski jimnastikçidir. Henüz on dört yaşındayken olimpiyatlarda on tam puan alan ilk jimnastikçi olmuştur. 1976'da Montreal'de bu puanı yedi kez almıştır. İki olimpiyatta toplam dokuz madalyası vardır.",
       sections: [
         {
           heading: 'Tabeladaki 1.00',

@@ -8,7 +8,7 @@ export const racketSports: Subject[] = [
       title: 'Table tennis',
       redirects: ['Ping-pong'],
       description: 'Racket sport played on a table',
-      lead: '**Table tennis** is a lightning-fast sport that began as an after-dinner game in Victorian England and later helped to bring China and America together. Its hollow ball is 40 millimetres across and weighs only 2.7 grams. It has been an Olympic sport since 1988.',
+      lead: "**Table tennis** is a racket sport played on a table divided by a net. It began as an after-dinner game in Victorian England, and later played a key part in bringing China and America together. Its hollow ball is 40 millimetres across and weighs only 2.7 grams. It has been an Olympic sport since 1988.",
       sections: [
         {
           heading: 'From the dining room',
@@ -34,7 +34,7 @@ export const racketSports: Subject[] = [
       title: 'Masa tenisi',
       redirects: ['Pinpon'],
       description: 'Masa üzerinde oynanan raket sporu',
-      lead: "**Masa tenisi**, İngiltere'de bir salon eğlencesi olarak doğan, sonradan Çin ile ABD'nin yakınlaşmasına aracılık eden çok hızlı bir raket sporudur. İçi boş topunun çapı 40 milimetre, ağırlığı yalnızca 2,7 gramdır. 1988'den beri olimpiyat programında yer alır.",
+      lead: "**Masa tenisi**, fileyle ikiye bölünmüş bir masada oynanan raket sporudur. Bir salon eğlencesi olarak doğan spor, Çin ile Amerika'nın yakınlaşmasında önemli rol oynamıştır. 1988'den beri olimpiyatlarda yer almaktadır.",
       sections: [
         {
           heading: 'Yemek odasından salonlara',

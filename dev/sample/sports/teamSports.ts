@@ -7,7 +7,7 @@ export const teamSports: Subject[] = [
     en: {
       title: 'Basketball',
       description: 'Team sport played with a ball and two hoops',
-      lead: '**Basketball** is a worldwide five-a-side game with goals high overhead, invented by a teacher to keep restless students busy indoors in winter. James Naismith wrote its 13 original rules in Massachusetts in 1891. The first goals were two peach baskets nailed to a balcony.',
+      lead: "**Basketball** is a team sport played by two sides of five on a court. It was invented in 1891 to keep restless students busy in winter, with two peach baskets for goals. James Naismith wrote its 13 original rules in Massachusetts.",
       facts: [
         ['Inventor', 'James Naismith'],
         ['First played', '1891, Springfield, Massachusetts'],
@@ -38,7 +38,7 @@ export const teamSports: Subject[] = [
     tr: {
       title: 'Basketbol',
       description: 'Top ve iki potayla oynanan takım sporu',
-      lead: "**Basketbol**, bir öğretmenin öğrencilerini kışın salonda oyalamak için bulduğu, bugün bütün dünyada beşer kişilik takımlarla oynanan spordur. James Naismith, oyunun ilk 13 kuralını 1891'de Massachusetts'te yazmıştır. İlk potalar, balkona çakılmış iki şeftali sepetiydi.",
+      lead: "**Basketbol**, beşer kişilik iki takımla oynanan bir takım sporudur. Basketbol, 1891'de öğrencileri kışın salonda oyalamak için iki şeftali sepetiyle icat edilmiştir. James Naismith, ilk 13 kuralı Massachusetts'te yazmıştır.",
       facts: [
         ['Mucidi', 'James Naismith'],
         ['İlk maç', '1891, Springfield, Massachusetts'],

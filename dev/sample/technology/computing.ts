@@ -7,7 +7,7 @@ export const computing: Subject[] = [
     en: {
       title: 'Antikythera mechanism',
       description: 'Ancient Greek astronomical calculator',
-      lead: 'The **Antikythera mechanism** is a Greek device of bronze gears, found in a shipwreck, that predicted eclipses and is often called the oldest known computer. It was built more than 2,000 years ago and was about the size of a shoebox. Nothing as intricate is known until the astronomical clocks of the fourteenth century.',
+      lead: "The **Antikythera mechanism** is an ancient Greek device of bronze gears, recovered from a shipwreck in 1901. It was about the size of a shoebox. Able to predict eclipses more than 2,000 years ago, it is the oldest known computer. Nothing as intricate is known until the astronomical clocks of the fourteenth century.",
       sections: [
         {
           heading: 'Out of the sea',
@@ -33,7 +33,7 @@ export const computing: Subject[] = [
       title: 'Antikitera düzeneği',
       redirects: ['Antikythera mekanizması'],
       description: "Antik Yunan'dan kalma gök hesaplayıcısı",
-      lead: '**Antikitera düzeneği**, bir batıktan çıkarılan, tunç dişlileriyle tutulmaları önceden hesaplayan ve bilinen en eski bilgisayar sayılan aygıttır. İki bin yılı aşkın bir süre önce Yunan ustalarca yapılmıştır ve bir ayakkabı kutusu büyüklüğündedir. On dördüncü yüzyılın astronomik saatlerine kadar bu denli karmaşık başka bir makine bilinmemektedir.',
+      lead: "**Antikitera düzeneği**, 1901'de bir batıktan çıkarılan tunç dişlili Antik Yunan aygıtıdır. Yaklaşık bir ayakkabı kutusu büyüklüğündedir. Tutulmaları iki bin yıl önce hesaplayabilen aygıt, bilinen en eski bilgisayar olarak kabul edilir.",
       sections: [
         {
           heading: 'Denizden çıkan çark',
@@ -63,7 +63,7 @@ export const computing: Subject[] = [
       title: 'Ada Lovelace',
       redirects: ['Ada Byron'],
       description: 'English mathematician (1815–1852)',
-      lead: "**Ada Lovelace** (10 December 1815 – 27 November 1852) was an English mathematician who published a computer program a century before there was a machine to run it. It appeared in 1843, in her notes on Charles Babbage's Analytical Engine. She saw that such a machine might work on much more than numbers.",
+      lead: "**Ada Lovelace** (10 December 1815 – 27 November 1852) was an English mathematician and writer. She is remembered for publishing a computer program a century before there was a machine to run it. It appeared in 1843, in her notes on Charles Babbage's Analytical Engine.",
       sections: [
         {
           heading: "A poet's daughter",
@@ -89,7 +89,7 @@ export const computing: Subject[] = [
       title: 'Ada Lovelace',
       redirects: ['Ada Byron'],
       description: 'İngiliz matematikçi (1815-1852)',
-      lead: "**Ada Lovelace** (10 Aralık 1815 - 27 Kasım 1852), ilk bilgisayarların yapılmasından yüz yıl önce bir bilgisayar programı yayımlayan İngiliz matematikçidir. Program, Charles Babbage'ın Analitik Makine'si üzerine yazdığı 1843 tarihli notlarda yer alır. Lovelace, böyle bir makinenin sayılardan çok daha fazlasını işleyebileceğini öngörmüştür.",
+      lead: "**Ada Lovelace** (10 Aralık 1815 - 27 Kasım 1852), İngiliz matematikçi ve yazardır. İlk bilgisayarlardan yüz yıl önce bir bilgisayar programı yayımlamasıyla tanınır. Program, 1843'te Charles Babbage'ın Analitik Makine'si üzerine yazdığı notlarda yer almıştır.",
       sections: [
         {
           heading: 'Şairin kızı',
@@ -119,7 +119,7 @@ export const computing: Subject[] = [
       title: 'World Wide Web',
       redirects: ['WWW', 'The Web'],
       description: 'System of linked pages on the Internet',
-      lead: "The **World Wide Web** is the system of linked pages, read in a browser, that turned the Internet from a tool for specialists into a part of daily life. Tim Berners-Lee proposed it in 1989 at CERN, the physics laboratory near Geneva. His manager's note on the proposal called it vague but exciting.",
+      lead: "The **World Wide Web** is a system of linked pages that are read in a browser. It transformed the Internet from a tool for specialists into a part of daily life for billions of people. Tim Berners-Lee proposed it in 1989 at CERN, the physics laboratory near Geneva.",
       facts: [
         ['Inventor', 'Tim Berners-Lee'],
         ['Proposed', 'March 1989'],
@@ -151,7 +151,7 @@ export const computing: Subject[] = [
       title: 'World Wide Web',
       redirects: ['WWW', 'Dünya Çapında Ağ'],
       description: 'İnternet üzerindeki bağlantılı sayfalar sistemi',
-      lead: "**World Wide Web**, tarayıcıyla okunan birbirine bağlı sayfalardan oluşan ve interneti gündelik yaşamın parçası hâline getiren bilgi sistemidir. Tim Berners-Lee tarafından 1989'da, Cenevre yakınlarındaki fizik laboratuvarı CERN'de önerilmiştir. Yöneticisi önerinin üzerine “belirsiz ama heyecan verici” notunu düşmüştür.",
+      lead: "**World Wide Web**, tarayıcıyla okunan birbirine bağlı sayfalardan oluşan bilgi sistemidir. Uzmanların aracı olan internetin milyarlarca insanın gündelik hayatına girmesini sağlamıştır. Tim Berners-Lee, sistemi 1989'da CERN'de önermiştir.",
       facts: [
         ['Mucidi', 'Tim Berners-Lee'],
         ['Önerildiği tarih', 'Mart 1989'],

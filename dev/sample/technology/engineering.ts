@@ -131,7 +131,7 @@ export const engineering: Subject[] = [
     en: {
       title: 'Panama Canal',
       description: 'Waterway between the Atlantic and the Pacific',
-      lead: 'The **Panama Canal** is a waterway that lifts ships over Central America, sparing them the long voyage around the tip of South America. It runs about 82 kilometres between the Atlantic and the Pacific. When it opened in 1914, it more than halved the sea route from New York to San Francisco.',
+      lead: "The **Panama Canal** is an artificial waterway in Central America. It runs about 82 kilometres between the Atlantic and the Pacific. One of the largest engineering works ever undertaken, it more than halved the sea route from New York to San Francisco. It opened in 1914.",
       sections: [
         {
           heading: 'Mud and mosquitoes',
@@ -156,7 +156,7 @@ export const engineering: Subject[] = [
     tr: {
       title: 'Panama Kanalı',
       description: "Atlas Okyanusu ile Büyük Okyanus'u bağlayan su yolu",
-      lead: "**Panama Kanalı**, gemileri Orta Amerika'nın üzerinden aşırarak Güney Amerika'nın ucunu dolaşmaktan kurtaran yapay su yoludur. Atlas Okyanusu ile Büyük Okyanus arasında yaklaşık 82 kilometre uzanır. Açıldığı 1914'te New York ile San Francisco arasındaki deniz yolunu yarıdan fazla kısaltmıştır.",
+      lead: "**Panama Kanalı**, Orta Amerika'da bulunan yapay su yoludur. Yaklaşık 82 kilometre uzunluğundadır. New York ile San Francisco arasındaki deniz yolunu yarıdan fazla kısaltan kanal, tarihin en büyük mühendislik işlerinden biridir. 1914'te açılmıştır.",
       sections: [
         {
           heading: 'Çamur ve sivrisinekler',

@@ -8,7 +8,7 @@ export const inventions: Subject[] = [
       title: 'Printing press',
       redirects: ['Gutenberg press'],
       description: 'Machine for transferring ink to paper',
-      lead: 'The **printing press** is the machine that made books cheap and plentiful by pushing paper against inked type, so that ideas could spread as never before. Johannes Gutenberg developed his version around 1440. By 1500, workshops in more than 200 European towns had produced millions of copies.',
+      lead: "A **printing press** is a machine that transfers ink from type to paper. It revolutionised learning by making books cheap and plentiful, so that ideas could spread as never before. Johannes Gutenberg developed his version around 1440. By 1500, workshops in more than 200 European towns had produced millions of copies.",
       sections: [
         {
           heading: 'Before Gutenberg',
@@ -34,7 +34,7 @@ export const inventions: Subject[] = [
       title: 'Matbaa',
       redirects: ['Baskı makinesi'],
       description: 'Yazıyı baskı yoluyla çoğaltan düzenek',
-      lead: "**Matbaa**, yazıyı mürekkepli kalıplarla kâğıda aktararak kitabı ucuzlatan ve düşüncelerin görülmemiş bir hızla yayılmasını sağlayan buluştur. Johannes Gutenberg kendi baskı düzeneğini 1440 dolaylarında geliştirmiştir. Yüzyılın sonuna gelindiğinde Avrupa'nın 200'ü aşkın kentinde milyonlarca kitap basılmış bulunuyordu.",
+      lead: "**Matbaa**, yazı ve resimleri kâğıda basarak çoğaltmaya yarayan düzenektir. Kitabı ucuzlatıp bollaştırarak düşüncelerin yayılmasında çığır açmıştır. Johannes Gutenberg, kendi baskı makinesini 1440 dolaylarında geliştirmiştir.",
       sections: [
         {
           heading: "Gutenberg'den önce",
@@ -64,7 +64,7 @@ export const inventions: Subject[] = [
       title: 'Compass',
       redirects: ['Magnetic compass'],
       description: 'Instrument for finding direction',
-      lead: 'A **compass** is an instrument whose magnetised needle points north, letting travellers hold a course when neither land nor stars can be seen. Chinese sailors were steering by it around 1100. Within a century and a half it had also been described in Europe and the Islamic world.',
+      lead: "A **compass** is an instrument with a magnetised needle that shows direction. It played a key role in the great sea voyages, letting sailors hold a course when neither land nor stars could be seen. Chinese sailors were steering by it around 1100.",
       sections: [
         {
           heading: 'A needle that points south',
@@ -89,7 +89,7 @@ export const inventions: Subject[] = [
     tr: {
       title: 'Pusula',
       description: 'Yön bulma aracı',
-      lead: '**Pusula**, mıknatıslı iğnesiyle kuzeyi göstererek kara da yıldızlar da görünmezken yön bulmayı sağlayan araçtır. Çinli denizciler 1100 dolaylarında ondan yararlanıyordu. İzleyen bir buçuk yüzyıl içinde Avrupa ve İslam dünyası kaynaklarında da anlatılmıştır.',
+      lead: "**Pusula**, mıknatıslı iğnesiyle yön gösteren araçtır. Kara da yıldızlar da görünmezken rotayı korumayı sağlayarak coğrafi keşiflerde kilit rol oynamıştır. Çinli denizciler, 1100 dolaylarında pusulayla yol buluyordu.",
       sections: [
         {
           heading: 'Güneyi gösteren iğne',
@@ -122,7 +122,7 @@ export const inventions: Subject[] = [
       title: 'Lithium-ion battery',
       redirects: ['Li-ion battery'],
       description: 'Type of rechargeable battery',
-      lead: 'The **lithium-ion battery** is a light, rechargeable store of energy that made slim phones, laptops and long-range electric cars practical. Sony put the first one on sale in 1991. Three of its pioneers shared the Nobel Prize in Chemistry in 2019.',
+      lead: "The **lithium-ion battery** is a type of rechargeable battery. It paved the way for slim phones, laptops and long-range electric cars. Sony put the first one on sale in 1991. Three of its pioneers shared the Nobel Prize in Chemistry in 2019.",
       facts: [
         ['First sold', '1991'],
         ['Typical cell voltage', '3.2 to 3.85 volts'],

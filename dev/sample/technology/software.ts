@@ -8,7 +8,7 @@ export const software: Subject[] = [
       title: 'Linux',
       redirects: ['GNU/Linux'],
       description: 'Family of open-source operating systems',
-      lead: "**Linux** is a free operating system that began as a Finnish student's hobby and now runs the world's fastest supercomputers. Linus Torvalds released its core, the kernel, in 1991. The same kernel lies at the heart of billions of Android phones.",
+      lead: "**Linux** is a family of free operating systems. It began as a Finnish student's hobby, and now runs billions of phones and the world's fastest supercomputers. Linus Torvalds released its core, the kernel, in 1991.",
       facts: [
         ['Creator', 'Linus Torvalds'],
         ['First release', '17 September 1991'],
@@ -40,7 +40,7 @@ export const software: Subject[] = [
       title: 'Linux',
       redirects: ['GNU/Linux'],
       description: 'Açık kaynaklı işletim sistemi ailesi',
-      lead: "**Linux**, Finlandiyalı bir öğrencinin hobisi olarak doğan ve bugün dünyanın en hızlı süper bilgisayarlarını çalıştıran özgür işletim sistemidir. Çekirdeğini 1991'de Linus Torvalds yayımlamıştır. Milyarlarca Android telefonun temelinde de aynı çekirdek bulunur.",
+      lead: "**Linux**, özgür bir işletim sistemi ailesidir. Finlandiyalı bir öğrencinin hobisi olarak doğan Linux, bugün milyarlarca telefonu ve dünyanın en hızlı süper bilgisayarlarını çalıştırır. Linus Torvalds, çekirdeği 1991'de yayımlamıştır.",
       facts: [
         ['Geliştiricisi', 'Linus Torvalds'],
         ['İlk sürüm', '17 Eylül 1991'],

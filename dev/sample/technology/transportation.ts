@@ -63,7 +63,7 @@ export const transportation: Subject[] = [
     en: {
       title: 'Concorde',
       description: 'British-French supersonic airliner',
-      lead: '**Concorde** was a British-French airliner that flew at twice the speed of sound and crossed the Atlantic in about three and a half hours. It first flew in 1969 and carried passengers from 1976 to 2003. Only twenty were built.',
+      lead: "**Concorde** was a British-French airliner. It first flew in 1969 and carried passengers from 1976 to 2003. It was famous for flying at twice the speed of sound, which took it across the Atlantic in about three and a half hours. Only twenty were built.",
       sections: [
         {
           heading: 'Faster than the sunset',
@@ -88,7 +88,7 @@ export const transportation: Subject[] = [
     tr: {
       title: 'Concorde',
       description: 'İngiliz-Fransız yapımı sesten hızlı yolcu uçağı',
-      lead: "**Concorde**, ses hızının iki katıyla uçarak Atlas Okyanusu'nu yaklaşık üç buçuk saatte aşan İngiliz-Fransız yapımı yolcu uçağıdır. İlk uçuşunu 1969'da yapmış, 1976'dan 2003'e kadar yolcu taşımıştır. Yalnızca yirmi adet üretilmiştir.",
+      lead: "**Concorde**, İngiliz-Fransız ortak yapımı bir yolcu uçağıdır. 1976'dan 2003'e kadar hizmet vermiştir. Ses hızının iki katıyla uçup Atlas Okyanusu'nu yaklaşık üç buçuk saatte aşmasıyla ünlüdür. Toplam yirmi adet üretilmiştir.",
       sections: [
         {
           heading: 'Gün batımından hızlı',

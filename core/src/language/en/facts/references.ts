@@ -27,7 +27,7 @@ export const openingName = /^(?:In [^,]+, )?((?:[^ ,]+ ){0,6}?[^ ,]+)(?:,| is | 
 
 const BORN = /^[^.]{0,120}\((?:[^()]*[ ;])?born /;
 const CALLING =
-  / (?:is|was) (?:(?!(?:of|by|in|for|from|that|to|with|on|about) )\S+ ){0,7}(?:[a-z]{3,}(?:ist|ician)|historian|writer|author|poet|painter|composer|singer|rapper|act(?:or|ress)|director|filmmaker|player|footballer|athlete|boxer|driver|philosopher|astronomer|astronaut|engineer|inventor|architect|explorer|polymath|scholar|leader|ruler|general|officer|(?:states|business)?(?:wo)?man|founder|[Kk]ing|[Qq]ueen|[Ee]mp(?:eror|ress)|[Ss]ultan|pharaoh|[Pp]resident|deity|god(?:dess)?|character|who)(?:[,.]| (?:and|of|who|from|in|\w+ed|known|best|is|was)\b)/;
+  / (?:is|was) (?:(?!(?:of|by|in|for|from|that|to|with|on|about) )\S+ ){0,7}(?:[a-z]{3,}(?:ist|ician)|historian|writer|author|poet|painter|composer|singer|rapper|act(?:or|ress)|director|filmmaker|player|footballer|athlete|boxer|driver|philosopher|astronomer|astronaut|engineer|inventor|architect|explorer|polymath|scholar|leader|ruler|general|officer|(?:states|business)?(?:wo)?man|founder|[Kk]ing|[Qq]ueen|[Ee]mp(?:eror|ress)|[Ss]ultan|pharaoh|[Pp]resident|deity|god(?:dess)?|character|who)(?:[,.]| (?:and|of|who|from|in|to|\w+ed|known|best|is|was)\b)/;
 const NEXT_IS_PERSONAL = /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her) /;
 const LIFE_DATES = /^[^(]{0,80}\(.{0,250}?\d{2,4}(?: [A-Z]{2,3})? ?[–-]/;
 
@@ -42,6 +42,7 @@ export function isPerson(lead: string, firstSentence: string): boolean {
 /** What may stand before a sentence's own subject: "In 1905,", "Born in Ulm,", "A keen sailor,". */
 const FRONTED =
   /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|\w+(?:ed|ing|ly))\b/;
+const APPOSITION = /^The (?:(?! (?:is|was|are|were|has|had|[a-z]+ed) )[^,])+, (?:s?he|it) /;
 const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
@@ -49,6 +50,9 @@ const MALE = /\b(?:he|his|him)\b/i;
 const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
 const OPENING_PERSONAL = /\.\s(?:He|She|His|Her) /;
 const EMPTY_IT = /\bit (?:is|was|has been) (?:\w+ly )?(?:\w+ that|estimated there)/i;
+/** "UNESCO listed it…", "Many critics consider it…". */
+const IT_AS_OBJECT =
+  /^(?:In \d{4}, )?(?:[A-Z][^ ,]* (?:de |van |von )?){1,3}(?:[a-z]+s )?(?:ha(?:s|ve) )?(?:[a-z]+ed|considers?|regards?|calls?) it /;
 const PLURAL = / (?:are|were|band|duo|species|genus|family) /;
 const RELATIVE =
   /\b(?:[Hh]is|[Hh]er|\w+'s) (?:\w+ )?(?:father|mother|son|daughter|brother|sister|wife|husband|uncle|successor)\b/;
@@ -72,7 +76,7 @@ function roleAtStart(clause: string, subject: Subject): Role | null {
 }
 
 function mainClause(sentence: string, subject: Subject): { role: Role; at: number } | null {
-  const later = FRONTED.test(sentence) ? [...sentence.matchAll(CLAUSE_START)] : [];
+  const later = FRONTED.test(sentence) || APPOSITION.test(sentence) ? [...sentence.matchAll(CLAUSE_START)] : [];
 
   for (const at of [0, ...later.map((match) => match.index + match[0].length)]) {
     const role = roleAtStart(sentence.slice(at), subject);
@@ -81,12 +85,17 @@ function mainClause(sentence: string, subject: Subject): { role: Role; at: numbe
   return null;
 }
 
+/** Whether "it" after this sentence is still the subject. */
+function goesOn({ text, role }: Sentence): boolean {
+  return role === 'topic' || role === 'implied' || (role === 'owner' && text.startsWith('Its name '));
+}
+
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
   if (!PERSONAL.test(pronoun)) {
     const agrees = /^it/i.test(pronoun)
       ? !/ (?:are|were) an? /.test(subject.hook)
       : PLURAL.test(subject.hook) || /^\w+s /.test(previous.text);
-    return !subject.isPerson && agrees && previous.role === 'topic';
+    return !subject.isPerson && agrees && goesOn(previous);
   }
 
   const isSameSex =
@@ -114,6 +123,10 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
       meansSubject(opening[0], subject, previous) ||
       subject.isNamedIn(sentence.slice(0, clause.at));
     return isClear ? clause.role : 'unclear';
+  }
+
+  if (IT_AS_OBJECT.test(sentence) && !subject.isNamedIn(sentence)) {
+    return meansSubject('it', subject, previous) ? 'implied' : 'unclear';
   }
 
   if (opening && PERSONAL.test(opening[0])) {

@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
-const IS = `(is|was|are|were|be|been|being|became|becomes?|becoming|remains?|remained|considered|
+const IS = `(is|was|are|were|be|been|being|became|becomes?|becoming|remains?|remained|considered|called|
   (*ed|known|seen|ranks|serves|him|her|it|and) as|
   named|ranked|ranks|voted|(making|made|makes) *)( (*ly|now|still|once|often|by far|both|today))?`;
 const THE = `(the|(the )?(* )?*'s)`;
@@ -20,11 +20,11 @@ export const telling: Record<string, Cue> = {
     weight: 6,
     matches: phrases(`
       ${IS} (one of |among |some of )?${THE} (two |three |four |five |ten |# )?${RANK}${MOST}
-      ^ (one of|among) ${THE} ${MOST}
+      (^ |, and |^ (* ){1,5}(is|was) [^,]* (,|and) )(one of|among) ${THE} ${MOST}
       (has|had|have|contains|hosts|houses|home to|exhibits?) (one of |some of )?${THE} ${RANK}${MOST}
       (holds?|held|set|broke) … records?
       more … than any other
-      (more *|*er) than (any|all) other
+      (more *|*er) … than (any|all) other
     `),
   },
 

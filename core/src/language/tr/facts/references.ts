@@ -32,7 +32,7 @@ const NAME = "[A-ZÇĞİÖŞÜ][^ ,;'’]*";
 
 /** A subject is set off by a comma, or follows the participle that describes it: "… doğan Rabi". */
 const SET_OFF = /^((?:[^ ,;]+ ){0,3}[^ ,;]+)[,;] /;
-const DESCRIBED = new RegExp(` [a-zçğıöşü]+[ae]n ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `);
+const DESCRIBED = new RegExp(` [a-zçğıöşü]+(?:[ae]n|[dt][ıiuü]ğ[ıiuü]) ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `);
 
 /** What a comma also sets off: a time, a place, a manner or the first item of a list. */
 const ADVERBIAL =
