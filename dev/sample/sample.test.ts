@@ -1,3 +1,4 @@
+import { factOf } from '@learning-feed/core/fact/fact';
 import { byCategory } from '@learning-feed/core/model/category';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { categoryOfTopic, TOPICS } from '@learning-feed/core/model/topic';
@@ -71,6 +72,15 @@ describe.each(LANGUAGES)('in %s', (lang) => {
       const candidates = readCandidates(lang, await wiki.text(`/${lang}${titlesPath([title])}`));
       expect(candidates.filter(isFit).map(({ card }) => card.title)).toEqual([title]);
     }
+  });
+
+  test('over a third of the cards have a fact', async () => {
+    const facts = [];
+    for (const { title } of articles) {
+      const [{ card }] = readCandidates(lang, await wiki.text(`/${lang}${titlesPath([title])}`));
+      facts.push(factOf(card));
+    }
+    expect(facts.filter(Boolean).length).toBeGreaterThan(articles.length / 3);
   });
 
   test('every article ends by saying what wrote it, and shows no marks', () => {

@@ -1,6 +1,6 @@
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
-import { rankedStatements, type Statement } from './statements';
+import { readLead } from './statements';
 
 interface Choice {
   fact: string | null;
@@ -15,23 +15,15 @@ const TELLING_SCORE = 2.7;
 const FIRST_ADVANTAGE = 1;
 
 export const choiceOf = memoized((card: CardText): Choice => {
-  let best: Statement | undefined;
-  let first = { text: card.hook, score: 0 };
+  const { first, others, isFair } = readLead(card);
+  const opening = { fact: null, line: first?.text ?? card.hook, score: first?.score ?? 0 };
 
-  for (const statement of rankedStatements(card)) {
-    if (statement.isFirst) {
-      first = statement;
-      break;
-    }
-    best ??= statement;
-  }
-
-  return best && best.score >= Math.max(TELLING_SCORE, first.score + FIRST_ADVANTAGE)
-    ? { fact: best.text, line: best.text, score: best.score }
-    : { fact: null, line: first.text, score: first.score };
+  const toBeat = Math.max(TELLING_SCORE, opening.score + FIRST_ADVANTAGE);
+  const best = others.find((statement) => statement.score >= toBeat && isFair(statement));
+  return best ? { fact: best.text, line: best.text, score: best.score } : opening;
 });
 
-/** The sentence to show above the hook. Null where the first is the best, or none is good. */
+/** The sentence to show beside the hook. Null where the first is the best, or none is good. */
 export const factOf = (card: CardText): string | null => choiceOf(card).fact;
 
 /** The card's main sentence: its fact, or else its first sentence, whole if that fits. */

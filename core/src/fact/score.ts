@@ -20,6 +20,8 @@ const COST_PER_CHARACTER = 0.001;
 
 /** How well a sentence says why its subject matters, or how much it surprises. */
 export function scoreOf(sentence: Spaced, role: Role, cues: Record<string, Cue>): number {
+  if (ROLE_SHARES[role] === 0) return 0;
+
   const weightsOf = (sign: number): number[] =>
     Object.values(cues)
       .filter(({ weight, matches }) => Math.sign(weight) === sign && matches(sentence))

@@ -1,109 +1,89 @@
-import type { FactRules, Sentence, Subject } from '../language/factRules';
+import type { Role, Sentence, Subject } from '../language/factRules';
 import { RULES } from '../language/languages';
-import { CARD_LIMITS, type CardText } from '../model/card';
+import type { CardText } from '../model/card';
 import type { Language } from '../model/language';
 import { isFitLine } from '../text/fit';
 import { isGrim, isGrimLine } from '../text/grim';
-import { leadSentences, nameIn } from '../text/hook';
+import { leadSentences } from '../text/hook';
 import { spaced } from '../text/phrases';
-import { endsInAbbreviation, endsWithStop } from '../text/sentences';
+import { endsInAbbreviation } from '../text/sentences';
+import { longestForm, wholeOpening, withoutConnectives } from './forms';
 import { scoreOf } from './score';
 import { subjectOf } from './subject';
 
 /** A whole sentence of a lead that makes sense after only the title and the hook. */
-export interface Statement {
-  text: string;
+export interface Statement extends Sentence {
   /** How well it says why the subject matters, or how much it surprises. */
   score: number;
   isFirst: boolean;
 }
 
-const SHORTEST = 30;
-
-const hasPairedQuotes = (text: string): boolean => (text.match(/["“”„]/g)?.length ?? 0) % 2 === 0;
-
-/** The sentence and then its shorter forms, as far as they fit a card. */
-function* formsOf(sentence: string, isFirst: boolean, rules: FactRules): Generator<string, void> {
-  if (sentence.length <= CARD_LIMITS.fact) yield sentence;
-
-  for (const form of rules.shorterForms(sentence, isFirst)) {
-    if (form.length <= CARD_LIMITS.fact && form.length >= SHORTEST && hasPairedQuotes(form))
-      yield form;
-  }
+interface Reading {
+  first: Statement | null;
+  /** The most telling first. They are not yet screened, since a card needs only one. */
+  others: Statement[];
+  isFair: (statement: Statement) => boolean;
 }
 
-/** Not a list's item, a question or a piece of a longer quotation. */
-function isProse(text: string): boolean {
-  return (
-    text.length >= SHORTEST &&
-    /^["“]?[\p{Lu}\d]/u.test(text) &&
-    /\.["”]?$/.test(text.slice(-2)) &&
-    !text.endsWith('..') &&
-    hasPairedQuotes(text)
-  );
-}
-
-function withoutConnectives(sentence: string, lang: Language): string {
-  const text = sentence.replace(RULES[lang].facts.connectives, '');
-  return text === sentence ? text : RULES[lang].prose.capitalised(text);
-}
-
-/** Who is alive cannot be told from a lead, so no statement accuses anyone. */
-function isFair(text: string, card: CardText, subject: Subject): boolean {
-  if (RULES[card.lang].facts.allegation(spaced(text)) || !isFitLine(text)) return false;
-  return !isGrimLine(text) || (!subject.isPerson && isGrim(card));
-}
-
-/** The longest form of a sentence that needs no other. */
 function standingAlone(
-  sentence: string,
+  sentences: readonly string[],
+  opening: string,
   subject: Subject,
-  previous: Sentence,
-  rules: FactRules,
-): Sentence {
-  for (const text of isProse(sentence) ? formsOf(sentence, false, rules) : []) {
-    if (rules.leansBack(spaced(text))) continue;
+  lang: Language,
+): Sentence[] {
+  const { facts } = RULES[lang];
+  const found: Sentence[] = [];
+  let previous: Sentence = { text: opening, role: 'topic' };
 
-    const role = rules.roleOf(text, subject, previous);
-    if (role !== 'unclear') return { text, role };
+  for (const sentence of sentences) {
+    const whole = withoutConnectives(sentence, lang);
+    const role = facts.roleOf(whole, subject, previous);
+    const roleIn = (form: string): Role =>
+      form === whole ? role : facts.roleOf(form, subject, previous);
+
+    const text = longestForm(
+      whole,
+      lang,
+      (form) => roleIn(form) !== 'unclear' && !facts.leansBack(spaced(form)),
+    );
+    if (text !== undefined) found.push({ text, role: roleIn(text) });
+    previous = { text: whole, role };
   }
-  return { text: '', role: 'unclear' };
+  return found;
 }
 
-function opening(sentence: string, { hook, title }: CardText, rules: FactRules): Statement[] {
-  const [text] = hook.endsWith('…')
-    ? formsOf(rules.withoutOtherNames(sentence, nameIn(title)), true, rules)
-    : [hook];
-  if (text === undefined || !endsWithStop(text)) return [];
-  return [{ text, score: scoreOf(spaced(text), 'topic', rules.cues), isFirst: true }];
+export function readLead(card: CardText): Reading {
+  const { facts } = RULES[card.lang];
+  const [opening = '', ...later] = leadSentences(card.lead, card.lang, card.title);
+  if (endsInAbbreviation(later.at(-1) ?? '')) later.pop();
+
+  const subject = subjectOf(card, opening);
+  const first = wholeOpening(opening, card);
+  const scored = ({ text, role }: Sentence, isFirst: boolean): Statement => ({
+    text,
+    role,
+    isFirst,
+    score: scoreOf(spaced(text), role, facts.cues),
+  });
+
+  return {
+    first: first === null ? null : scored({ text: first, role: 'topic' }, true),
+    others: standingAlone(later, opening, subject, card.lang)
+      .map((sentence) => scored(sentence, false))
+      .sort(
+        (a, b) => b.score - a.score || Number(a.role === 'absent') - Number(b.role === 'absent'),
+      ),
+
+    // Who is alive cannot be told from a lead, so no statement accuses anyone.
+    isFair: ({ text }) =>
+      !facts.allegation(spaced(text)) &&
+      isFitLine(text) &&
+      (!isGrimLine(text) || (!subject.isPerson && isGrim(card))),
+  };
 }
 
-/** The lead's statements, the most telling first. Each is screened only once it is asked for. */
-export function* rankedStatements(card: CardText): Generator<Statement, void> {
-  const rules = RULES[card.lang].facts;
-  const [first = '', ...others] = leadSentences(card.lead, card.lang, card.title);
-  if (endsInAbbreviation(others.at(-1) ?? '')) others.pop();
-  const subject = subjectOf(card, first);
-
-  const statements = opening(first, card, rules);
-  let previous: Sentence = { text: first, role: 'topic' };
-
-  for (const sentence of others) {
-    const whole = withoutConnectives(sentence, card.lang);
-    const { text, role } = standingAlone(whole, subject, previous, rules);
-    previous = {
-      text: whole,
-      role: text === whole ? role : rules.roleOf(whole, subject, previous),
-    };
-
-    if (role === 'unclear' || role === 'absent') continue;
-    statements.push({ text, score: scoreOf(spaced(text), role, rules.cues), isFirst: false });
-  }
-
-  for (const statement of statements.sort((a, b) => b.score - a.score)) {
-    const { text, isFirst } = statement;
-    if (isFirst || isFair(text, card, subject)) yield statement;
-  }
+/** The lead's statements, the most telling first. */
+export function statementsOf(card: CardText): Statement[] {
+  const { first, others, isFair } = readLead(card);
+  return [...(first ? [first] : []), ...others.filter(isFair)].sort((a, b) => b.score - a.score);
 }
-
-export const statementsOf = (card: CardText): Statement[] => [...rankedStatements(card)];

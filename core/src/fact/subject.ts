@@ -48,6 +48,7 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
       wordsOf(text).filter(isName).length >= (isPerson || named.length < 2 ? 1 : 2),
     isKnown: (word) =>
       isShown(word) ||
+      shown.some((each) => word.length >= SHORTEST_STEM && each.startsWith(foldCase(word))) ||
       synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
   };
 }

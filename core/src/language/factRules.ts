@@ -39,6 +39,10 @@ export interface FactRules {
   allegation: Phrases;
   /** Words such as "also", which tie a sentence to the last and add nothing to its claim. */
   connectives: RegExp;
+  /** Words such as "first" and "largest", whose claim holds only within its limits. */
+  rank: RegExp;
+  /** A bracket that sets such a limit, or hedges. */
+  limitingAside: RegExp;
   /** Articles, prepositions and conjunctions, which are no part of a name. */
   smallWords: string;
   /** Nouns that stand for one another, a group to a line. */

@@ -85,8 +85,14 @@ function closeGap(left: string, right: string): string {
 }
 
 /** A paragraph without its bracketed pronunciations, other names, dates and remarks. */
-export function withoutAsides(paragraph: string, title: string): string {
-  const asides = bracketSpans(paragraph).filter((span) => isAside(paragraph, span, title));
+export function withoutAsides(
+  paragraph: string,
+  title: string,
+  isNeeded?: (aside: Span) => boolean,
+): string {
+  const asides = bracketSpans(paragraph).filter(
+    (span) => isAside(paragraph, span, title) && !isNeeded?.(span),
+  );
 
   return asides
     .map(({ end }, at) => paragraph.slice(end, asides[at + 1]?.start))

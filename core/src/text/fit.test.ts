@@ -52,6 +52,10 @@ describe('in English', () => {
     ['The rack', 'The rack is an instrument of torture.'],
     ['The eagle', 'The eagle was a method of ritual execution.'],
     ['The boot', 'The boot was a form of punishment and torture.'],
+    ['Scalping', 'It is an old practice.'],
+    ['Gas gangrene', 'It is an infection.'],
+    ['The Wetback Song', 'It is a song.'],
+    ['Blorp', 'Blorp is an ethnic slur.'],
     ['Nooner', 'A nooner is a brief episode of sexual activity.'],
     ['The case', 'The case was a crime. The victim was raped, tortured and dismembered.'],
   ])('turns down %s: %j', (title, lead) => {
@@ -74,6 +78,9 @@ describe('in English', () => {
     ['Prefetching', 'Prefetching is a form of speculative execution.'],
     ['Sexual reproduction', 'Sexual reproduction joins sperm and egg, one from each sex.'],
     ['Sex Pistols', 'The Sex Pistols were a punk band.'],
+    ['Corpse flower', 'The corpse flower is a plant.'],
+    ['Niger', 'Niger is a country.'],
+    ['Heart attack', 'A heart attack is a blockage that causes tissue death.'],
     ['Oilseed rape', 'Oilseed rape is a crop.'],
     ['The revolt', 'The revolt ended in a massacre. Its leader was tortured and beheaded.'],
   ])('accepts %s', (title, lead) => {
@@ -96,6 +103,8 @@ describe('in Turkish', () => {
     ['Takas', 'Takas, çiftlerin katıldığı bir cinsel etkinliktir.'],
     ['Boğa', 'Boğa, bir işkence ve infaz aracıdır.'],
     ['Çark', 'Çark, eski bir idam cezası türüdür.'],
+    ['Kangren', 'Bir hastalıktır.'],
+    ['Blorp', 'Blorp, aşağılayıcı bir tabirdir.'],
     ['SU İŞKENCESİ', 'Eski bir uygulamadır.'],
   ])('turns down %s: %j', (title, lead) => {
     expect(fits({ lang: 'tr', title, lead })).toBe(false);

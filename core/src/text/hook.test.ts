@@ -52,6 +52,18 @@ it.each([
   expect(hookOf(extract, 'en', 'Moss')).toBe(hook);
 });
 
+it.each([
+  ['en', 'Orva, also known as the Pink Lake or Old Orva, is a', 'Orva is a'],
+  ['en', 'Orva, officially the Republic of Orva, is a', 'Orva is a'],
+  ['tr', 'Orva veya resmî adıyla Orva Halk Cumhuriyeti,', 'Orva,'],
+  ['tr', 'Büyük Pembe Tuz Gölü Havzası ya da Orva,', 'Orva,'],
+])('drops other names before it cuts: %s %j', (lang, long, short) => {
+  const rest = `${' very'.repeat(26)} cold.`;
+
+  expect(hookOf(long + rest, lang, 'Orva')).toBe(short + rest);
+  expect(hookOf(`${long} lake.`, lang, 'Orva')).toBe(`${long} lake.`);
+});
+
 it('cuts a long sentence at a word', () => {
   expect(hookOf(`Moss is ${'very '.repeat(60)}green.`, 'en')).toBe(`Moss is${' very'.repeat(30)}…`);
 });

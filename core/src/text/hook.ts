@@ -5,8 +5,10 @@ import { withoutAsides } from './asides';
 import { cutAtWord } from './cut';
 import { cleanLead } from './lead';
 import { endsWithStop, sentencesOf } from './sentences';
+import type { Span } from './words';
 
 const HEADING_WORDS = 5;
+const CLAIM_REACH = 80;
 
 /** A heading or a picture's caption above the lead, as against a sentence that lacks its stop. */
 function isCaption(line: string, next: string, title: string): boolean {
@@ -27,9 +29,18 @@ function isOnlyName(sentence: string, paragraph: string, title: string): boolean
 /** A title without the bracket or the place that tells it from its namesakes. */
 export const nameIn = (title: string): string => title.replace(/ \(.*|, .*/, '');
 
+/** "The largest (after Tokyo)" would be false without its aside. */
+function limitsClaim(line: string, { start, end }: Span, lang: Language): boolean {
+  const { limitingAside, rank } = RULES[lang].facts;
+  const around = line.slice(Math.max(0, start - CLAIM_REACH), end + CLAIM_REACH);
+  return limitingAside.test(line.slice(start, end)) && rank.test(around);
+}
+
 /** A lead's paragraphs without their asides, from the one that opens the article. */
-function paragraphsOf(lines: readonly string[], title: string): string[] {
-  const paragraphs = lines.map((line) => withoutAsides(line, title) || line);
+function paragraphsOf(lines: readonly string[], lang: Language, title: string): string[] {
+  const paragraphs = lines.map(
+    (line) => withoutAsides(line, title, (aside) => limitsClaim(line, aside, lang)) || line,
+  );
   const [first = '', second = ''] = paragraphs;
   return isCaption(first, second, title) ? paragraphs.slice(1) : paragraphs;
 }
@@ -45,7 +56,7 @@ function openingSentences(paragraph: string, lang: Language, title: string): str
 
 /** The sentences of a clean lead in their order, without asides. The first is the hook's. */
 export function leadSentences(lead: string, lang: Language, title: string): string[] {
-  const [opening = '', ...others] = paragraphsOf(lead.split('\n'), title);
+  const [opening = '', ...others] = paragraphsOf(lead.split('\n'), lang, title);
 
   return [
     ...openingSentences(opening, lang, title),
@@ -58,7 +69,7 @@ export function leadSentences(lead: string, lang: Language, title: string): stri
  * where there is no text. It keeps the brackets and stops that are part of the title.
  */
 function hookOfLead(lead: string, lang: Language, title: string): string {
-  const [opening = ''] = paragraphsOf(lead.split('\n', 2), title);
+  const [opening = ''] = paragraphsOf(lead.split('\n', 2), lang, title);
   const [first = ''] = openingSentences(opening, lang, title);
   const sentence =
     first.length > CARD_LIMITS.hook

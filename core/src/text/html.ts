@@ -12,6 +12,7 @@ const MATH_TOKENS = wordSet('mi mn mo ms mtext');
 
 /** The API cuts anywhere, closes the open tags and adds an ellipsis. Half a formula is a wrong one. */
 const CUT_FORMULA = /<math\b(?:(?!<\/math>)[^])*(?:<\/math>)?(?:\s*<\/\w+>)*\s*$/;
+const CUT_TAG = /<[^<>]*$/;
 const ELLIPSIS = /(?:\.{3}|…)$/;
 
 interface Element {
@@ -65,7 +66,7 @@ export function plainExtract(html: string): string {
       element = ancestors.pop() ?? root;
       element.parts.push(text);
     },
-  }).end(whole);
+  }).end(whole.replace(CUT_TAG, ''));
 
   const text = textOf(root)
     .replace(/ *\n\s*/g, '\n')

@@ -59,6 +59,12 @@ it.each([
     'Liken ile karıştırılmamalıdır.Yosun bitkidir.\nYeşildir.',
     'Yosun bitkidir.\nYeşildir.',
   ],
+  ['a stray brace', 'Moss } is green, like {1, 2}.', 'Moss is green, like {1, 2}.'],
+  [
+    'wiki markup',
+    "== Moss ==\n.\n'''Moss''' is a [[Plant|plant]]{{cite web}} called ''soft''.",
+    'Moss is a plant called "soft".',
+  ],
   ['coordinates', '41°01′K 28°58′D\n\nHaliç bir koydur.', 'Haliç bir koydur.'],
 ])('clears up %s', (_, extract, lead) => {
   expect(clean(extract)).toBe(lead);

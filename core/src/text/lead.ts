@@ -45,6 +45,8 @@ function tidyPunctuation(text: string): string {
       .replace(/ ([,;.])(?<!\. .)(?=\s|$)(?! \.)/g, '$1')
       .replace(/ \.(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3} \.)(?!Net\b)/gu, '. ')
       .replace(/\.\.(?<=\p{L}\.\.)(?=\s|$)/gu, '.')
+      // A mixed number holds a plus sign that is meant for screen readers.
+      .replace(/\+(?<=\d\+)(?=\d+⁄)/g, ' ')
       // A Turkish suffix that italics parted from its name: "Sefiller 'in".
       .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
       // The API drops the break between two paragraphs: "…yazardır.İlk kitabı".

@@ -7,7 +7,7 @@ export const foodAndDrink: Subject[] = [
     en: {
       title: 'Turkish coffee',
       description: 'Unfiltered coffee brewed in a small pot',
-      lead: "**Turkish coffee** is finely ground coffee simmered in a long-handled pot and served unfiltered. It is known for the grounds left in the cup, which are read to tell fortunes. It became popular in Istanbul in the sixteenth century. UNESCO recognised its traditions in 2013.",
+      lead: '**Turkish coffee** is finely ground coffee simmered in a long-handled pot and served unfiltered. It is known for the grounds left in the cup, which are read to tell fortunes. It became popular in Istanbul in the sixteenth century. UNESCO recognised its traditions in 2013.',
       sections: [
         {
           heading: 'Brewing',

@@ -8,7 +8,7 @@ export const literature: Subject[] = [
       title: 'Don Quixote',
       redirects: ['Don Quijote'],
       description: 'Novel by Miguel de Cervantes',
-      lead: "**Don Quixote** is a Spanish novel by Miguel de Cervantes. It was published in two parts, in 1605 and 1615. The tale of a man who reads so many romances that he attacks windmills, it is often called the first modern novel.",
+      lead: '**Don Quixote** is a Spanish novel by Miguel de Cervantes. It was published in two parts, in 1605 and 1615. The tale of a man who reads so many romances that he attacks windmills, it is often called the first modern novel.',
       facts: [
         ['Author', 'Miguel de Cervantes'],
         ['Language', 'Spanish'],

@@ -175,7 +175,7 @@ export const music: Subject[] = [
     en: {
       title: 'Jazz',
       description: 'Music built on improvisation and swing',
-      lead: "**Jazz** is a genre of music that arose among African Americans in New Orleans. It grew out of blues, ragtime and brass bands around 1900. It is known for improvisation so free that no two performances are alike. The first records appeared in 1917.",
+      lead: '**Jazz** is a genre of music that arose among African Americans in New Orleans. It grew out of blues, ragtime and brass bands around 1900. It is known for improvisation so free that no two performances are alike. The first records appeared in 1917.',
       sections: [
         {
           heading: 'Making it up',

@@ -10,7 +10,7 @@ export const visualArts: Subject[] = [
     en: {
       title: 'The Starry Night',
       description: '1889 painting by Vincent van Gogh',
-      lead: "**The Starry Night** is an oil painting by the Dutch artist Vincent van Gogh. It is one of the most recognised images in all of art, although its painter thought it a failure. He made it in June 1889 while a patient at an asylum in the south of France.",
+      lead: '**The Starry Night** is an oil painting by the Dutch artist Vincent van Gogh. It is one of the most recognised images in all of art, although its painter thought it a failure. He made it in June 1889 while a patient at an asylum in the south of France.',
       facts: [
         ['Artist', 'Vincent van Gogh'],
         ['Year', '1889'],

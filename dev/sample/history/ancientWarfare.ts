@@ -76,7 +76,7 @@ export const ancientWarfare: Subject[] = [
       title: 'Hannibal',
       redirects: ['Hannibal Barca'],
       description: 'Carthaginian general (247 – about 183 BC)',
-      lead: "**Hannibal** (247 – about 183 BC) was a Carthaginian general and statesman. He is famous for leading an army with elephants over the Alps and bringing Rome close to defeat. He made the crossing in 218 BC and stayed in Italy for fifteen years.",
+      lead: '**Hannibal** (247 – about 183 BC) was a Carthaginian general and statesman. He is famous for leading an army with elephants over the Alps and bringing Rome close to defeat. He made the crossing in 218 BC and stayed in Italy for fifteen years.',
       sections: [
         {
           heading: 'Over the mountains',

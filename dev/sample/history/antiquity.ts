@@ -132,7 +132,7 @@ export const antiquity: Subject[] = [
     en: {
       title: 'Rosetta Stone',
       description: 'Inscription that unlocked Egyptian hieroglyphs',
-      lead: "The **Rosetta Stone** is a slab of dark rock carved with one decree in three scripts. It was inscribed in 196 BC and found by French soldiers in 1799. It is famous for giving scholars the key to Egyptian hieroglyphs, which nobody had been able to read for about 1,400 years.",
+      lead: 'The **Rosetta Stone** is a slab of dark rock carved with one decree in three scripts. It was inscribed in 196 BC and found by French soldiers in 1799. It is famous for giving scholars the key to Egyptian hieroglyphs, which nobody had been able to read for about 1,400 years.',
       facts: [
         ['Material', 'Granodiorite'],
         ['Weight', 'About 760 kg'],

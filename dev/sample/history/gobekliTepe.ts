@@ -8,7 +8,7 @@ export const gobekliTepe: Subject[] = [
       title: 'Göbekli Tepe',
       redirects: ['Göbeklitepe'],
       description: 'Neolithic site in south-eastern Turkey',
-      lead: "**Göbekli Tepe** is an archaeological site in south-eastern Turkey. It was in use from about 9500 BC. It has some of the oldest monuments in the world, raised by hunter-gatherers 6,000 years before Stonehenge. Their makers had no metal, pottery, writing or wheels.",
+      lead: '**Göbekli Tepe** is an archaeological site in south-eastern Turkey. It was in use from about 9500 BC. It has some of the oldest monuments in the world, raised by hunter-gatherers 6,000 years before Stonehenge. Their makers had no metal, pottery, writing or wheels.',
       facts: [
         ['Location', 'Near Şanlıurfa, Turkey'],
         ['Period', 'Pre-Pottery Neolithic'],

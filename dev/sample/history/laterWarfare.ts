@@ -8,7 +8,7 @@ export const laterWarfare: Subject[] = [
       title: 'Fall of Constantinople',
       redirects: ['Conquest of Istanbul'],
       description: 'Ottoman capture of the Byzantine capital in 1453',
-      lead: "The **fall of Constantinople** was the Ottoman capture of the Byzantine capital on 29 May 1453. It followed a siege of 53 days. It marked the end of the Roman Empire, which had lasted for nearly 1,500 years. The victorious sultan, Mehmed II, was 21 years old.",
+      lead: 'The **fall of Constantinople** was the Ottoman capture of the Byzantine capital on 29 May 1453. It followed a siege of 53 days. It marked the end of the Roman Empire, which had lasted for nearly 1,500 years. The victorious sultan, Mehmed II, was 21 years old.',
       facts: [
         ['Dates', '6 April to 29 May 1453'],
         ['Ottoman leader', 'Mehmed II'],

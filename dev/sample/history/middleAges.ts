@@ -7,7 +7,7 @@ export const middleAges: Subject[] = [
     en: {
       title: 'Orkhon inscriptions',
       description: 'Eighth-century Turkic monuments in Mongolia',
-      lead: "The **Orkhon inscriptions** are memorial stones in central Mongolia. They were raised in 732 and 735 for the prince Kül Tigin and his brother, the ruler Bilge Khagan. They are among the oldest texts in any Turkic language, and in them a king speaks directly to his people.",
+      lead: 'The **Orkhon inscriptions** are memorial stones in central Mongolia. They were raised in 732 and 735 for the prince Kül Tigin and his brother, the ruler Bilge Khagan. They are among the oldest texts in any Turkic language, and in them a king speaks directly to his people.',
       sections: [
         {
           heading: "A ruler's warning",

@@ -10,7 +10,7 @@ export const anatolia: Subject[] = [
     en: {
       title: 'Lake Van',
       description: 'Soda lake in eastern Turkey',
-      lead: "**Lake Van** is a soda lake in eastern Anatolia. It lies about 1,640 metres above the sea and is some 450 metres deep. It is the largest lake in Turkey, and so rich in soda that clothes can be washed in it without soap. Rivers flow in but none flows out.",
+      lead: '**Lake Van** is a soda lake in eastern Anatolia. It lies about 1,640 metres above the sea and is some 450 metres deep. It is the largest lake in Turkey, and so rich in soda that clothes can be washed in it without soap. Rivers flow in but none flows out.',
       facts: [
         ['Provinces', 'Van and Bitlis'],
         ['Type', 'Soda lake'],

@@ -32,7 +32,7 @@ export const environment: Subject[] = [
     tr: {
       title: 'Mercan resifi',
       description: 'Mercanların oluşturduğu su altı ekosistemi',
-      lead: "**Mercan resifi**, minik hayvan kolonilerinin ördüğü su altı yapısıdır. Mercan resifleri, deniz tabanının yüzde birinden azını kaplasa da dünyadaki deniz türlerinin dörtte birini barındırır. Büyük Set Resifi, yaklaşık 2.300 kilometre boyunca uzanır.",
+      lead: '**Mercan resifi**, minik hayvan kolonilerinin ördüğü su altı yapısıdır. Mercan resifleri, deniz tabanının yüzde birinden azını kaplasa da dünyadaki deniz türlerinin dörtte birini barındırır. Büyük Set Resifi, yaklaşık 2.300 kilometre boyunca uzanır.',
       sections: [
         {
           heading: 'Ortak yaşam',
@@ -89,7 +89,7 @@ export const environment: Subject[] = [
     tr: {
       title: 'Buzul',
       description: 'Kendi ağırlığıyla hareket eden kalıcı buz kütlesi',
-      lead: "**Buzul**, kendi ağırlığıyla yavaşça akan yoğun buz kütlesidir. İlerlerken vadiler ve fiyortlar oyar. Buzullar, kutup örtüleriyle birlikte dünyadaki tatlı suyun üçte ikisinden fazlasını tutar.",
+      lead: '**Buzul**, kendi ağırlığıyla yavaşça akan yoğun buz kütlesidir. İlerlerken vadiler ve fiyortlar oyar. Buzullar, kutup örtüleriyle birlikte dünyadaki tatlı suyun üçte ikisinden fazlasını tutar.',
       sections: [
         {
           heading: 'Kardan buza',

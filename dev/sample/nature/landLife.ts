@@ -120,7 +120,7 @@ export const landLife: Subject[] = [
       title: 'Tardigrade',
       redirects: ['Water bear'],
       description: 'Microscopic animal that survives extremes',
-      lead: "A **tardigrade** is a tiny animal with eight legs. Most are about half a millimetre long. Tardigrades are the first animals known to have survived the vacuum and radiation of open space. More than 1,000 species have been named since 1773.",
+      lead: 'A **tardigrade** is a tiny animal with eight legs. Most are about half a millimetre long. Tardigrades are the first animals known to have survived the vacuum and radiation of open space. More than 1,000 species have been named since 1773.',
       sections: [
         {
           heading: 'Where they live',

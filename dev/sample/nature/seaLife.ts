@@ -8,7 +8,7 @@ export const seaLife: Subject[] = [
       title: 'Blue whale',
       redirects: ['Balaenoptera musculus'],
       description: 'Largest living animal',
-      lead: "The **blue whale** (*Balaenoptera musculus*) is a marine mammal of the rorqual family. It is the largest animal on Earth, reaching about 30 metres on a diet of creatures smaller than a finger. A big adult can weigh more than 150 tonnes. Hunting almost wiped the species out before it was protected worldwide in 1966.",
+      lead: 'The **blue whale** (*Balaenoptera musculus*) is a marine mammal of the rorqual family. It is the largest animal on Earth, reaching about 30 metres on a diet of creatures smaller than a finger. A big adult can weigh more than 150 tonnes. Hunting almost wiped the species out before it was protected worldwide in 1966.',
       facts: [
         ['Class', 'Mammalia'],
         ['Length', 'Up to about 30 m'],
@@ -76,7 +76,7 @@ export const seaLife: Subject[] = [
       title: 'Loggerhead sea turtle',
       redirects: ['Caretta caretta'],
       description: 'Migratory marine reptile',
-      lead: "The **loggerhead sea turtle** (*Caretta caretta*) is a species of marine reptile. It is known for crossing whole oceans and returning, decades later, to nest on the coast where it hatched. Adults have a reddish-brown shell about 90 centimetres long.",
+      lead: 'The **loggerhead sea turtle** (*Caretta caretta*) is a species of marine reptile. It is known for crossing whole oceans and returning, decades later, to nest on the coast where it hatched. Adults have a reddish-brown shell about 90 centimetres long.',
       sections: [
         {
           heading: 'Nesting',
@@ -102,7 +102,7 @@ export const seaLife: Subject[] = [
       title: 'Caretta caretta',
       redirects: ['Sini kaplumbağası', 'İribaş deniz kaplumbağası'],
       description: 'Göçmen bir deniz kaplumbağası türü',
-      lead: "**Caretta caretta**, iri başlı bir deniz kaplumbağası türüdür. Okyanusları aşıp onlarca yıl sonra yumurtadan çıktığı kıyıya dönmesiyle bilinir. Kızıl kahverengi kabuğu yaklaşık 90 santimetre uzunluğundadır.",
+      lead: '**Caretta caretta**, iri başlı bir deniz kaplumbağası türüdür. Okyanusları aşıp onlarca yıl sonra yumurtadan çıktığı kıyıya dönmesiyle bilinir. Kızıl kahverengi kabuğu yaklaşık 90 santimetre uzunluğundadır.',
       sections: [
         {
           heading: 'Yuvalama',

@@ -8,7 +8,7 @@ export const chemistry: Subject[] = [
       title: 'Periodic table',
       redirects: ['Periodic table of the elements'],
       description: 'Arrangement of the chemical elements',
-      lead: "The **periodic table** is an arrangement of the 118 known chemical elements in rows and columns. It is famous for having predicted elements, such as gallium, years before anyone found them. Dmitri Mendeleev published the first widely accepted version in 1869.",
+      lead: 'The **periodic table** is an arrangement of the 118 known chemical elements in rows and columns. It is famous for having predicted elements, such as gallium, years before anyone found them. Dmitri Mendeleev published the first widely accepted version in 1869.',
       sections: [
         {
           heading: 'The gaps',
@@ -64,7 +64,7 @@ export const chemistry: Subject[] = [
       title: 'Marie Curie',
       redirects: ['Maria Skłodowska'],
       description: 'Polish-French physicist and chemist (1867–1934)',
-      lead: "**Marie Curie** (7 November 1867 – 4 July 1934) was a Polish and French physicist and chemist. With her husband Pierre she discovered polonium and radium in 1898. She is the only person to have won Nobel Prizes in two different sciences. She taught at the University of Paris.",
+      lead: '**Marie Curie** (7 November 1867 – 4 July 1934) was a Polish and French physicist and chemist. With her husband Pierre she discovered polonium and radium in 1898. She is the only person to have won Nobel Prizes in two different sciences. She taught at the University of Paris.',
       facts: [
         ['Born', '7 November 1867, Warsaw'],
         ['Died', '4 July 1934, Passy, France'],
@@ -185,7 +185,7 @@ export const chemistry: Subject[] = [
     en: {
       title: 'Helium',
       description: 'Chemical element with atomic number 2',
-      lead: "**Helium** is a chemical element with the symbol He and the atomic number 2. It has no colour or smell and does not burn. It is the only element that was detected in the Sun before it was found on Earth. It boils at about −269 °C.",
+      lead: '**Helium** is a chemical element with the symbol He and the atomic number 2. It has no colour or smell and does not burn. It is the only element that was detected in the Sun before it was found on Earth. It boils at about −269 °C.',
       facts: [
         ['Symbol', 'He'],
         ['Atomic number', '2'],

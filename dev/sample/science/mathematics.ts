@@ -8,7 +8,7 @@ export const mathematics: Subject[] = [
       title: 'Fibonacci sequence',
       redirects: ['Fibonacci numbers'],
       description: 'Numbers made by adding the previous two',
-      lead: "The **Fibonacci sequence** is a run of numbers in which each is the sum of the two before it. It begins 0, 1, 1, 2, 3, 5, 8, 13. It is famous for turning up in nature, in the spirals of sunflowers and pine cones. It is named after the Italian mathematician who brought it to European readers in 1202.",
+      lead: 'The **Fibonacci sequence** is a run of numbers in which each is the sum of the two before it. It begins 0, 1, 1, 2, 3, 5, 8, 13. It is famous for turning up in nature, in the spirals of sunflowers and pine cones. It is named after the Italian mathematician who brought it to European readers in 1202.',
       sections: [
         {
           heading: 'Rabbits and poets',
@@ -63,7 +63,7 @@ export const mathematics: Subject[] = [
     en: {
       title: 'Seven Bridges of Königsberg',
       description: 'Puzzle that founded graph theory',
-      lead: "The **Seven Bridges of Königsberg** is a mathematical puzzle about a walk that crosses each bridge of a city exactly once. Its solution, a proof that the walk is impossible, laid the foundations of graph theory. Leonhard Euler gave the proof in a paper dated 1736.",
+      lead: 'The **Seven Bridges of Königsberg** is a mathematical puzzle about a walk that crosses each bridge of a city exactly once. Its solution, a proof that the walk is impossible, laid the foundations of graph theory. Leonhard Euler gave the proof in a paper dated 1736.',
       sections: [
         {
           heading: 'The walk',

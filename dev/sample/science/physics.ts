@@ -8,7 +8,7 @@ export const physics: Subject[] = [
       title: 'Speed of light',
       redirects: ['Lightspeed'],
       description: 'Universal physical constant',
-      lead: "The **speed of light** in a vacuum is a physical constant, equal to 299,792,458 metres per second. It is the highest speed at which anything can travel, enough to circle the Earth seven and a half times in a second. Physicists write it with the letter *c*.",
+      lead: 'The **speed of light** in a vacuum is a physical constant, equal to 299,792,458 metres per second. It is the highest speed at which anything can travel, enough to circle the Earth seven and a half times in a second. Physicists write it with the letter *c*.',
       facts: [
         ['Symbol', '*c*'],
         ['Exact value', '299,792,458 m/s'],
@@ -39,7 +39,7 @@ export const physics: Subject[] = [
     tr: {
       title: 'Işık hızı',
       description: 'Evrensel fizik sabiti',
-      lead: "**Işık hızı**, boşluktaki değeri saniyede 299.792.458 metre olan bir fiziksel sabittir. Evrende maddenin de bilginin de aşamadığı en yüksek hızdır. Fizikte *c* harfiyle gösterilir.",
+      lead: '**Işık hızı**, boşluktaki değeri saniyede 299.792.458 metre olan bir fiziksel sabittir. Evrende maddenin de bilginin de aşamadığı en yüksek hızdır. Fizikte *c* harfiyle gösterilir.',
       facts: [
         ['Simgesi', '*c*'],
         ['Tam değeri', '299.792.458 m/s'],
@@ -129,7 +129,7 @@ export const physics: Subject[] = [
     en: {
       title: 'Magnet',
       description: 'Object that attracts iron',
-      lead: "A **magnet** is an object or material that produces a magnetic field. It has a north and a south pole, and cutting it in half only makes two smaller ones. Magnets are essential to electric motors, loudspeakers and compass needles. In 1600 William Gilbert argued that the Earth itself is one.",
+      lead: 'A **magnet** is an object or material that produces a magnetic field. It has a north and a south pole, and cutting it in half only makes two smaller ones. Magnets are essential to electric motors, loudspeakers and compass needles. In 1600 William Gilbert argued that the Earth itself is one.',
       sections: [
         {
           heading: 'Stones that pull',

@@ -7,7 +7,7 @@ export const space: Subject[] = [
     en: {
       title: 'Black hole',
       description: 'Region of space from which nothing escapes',
-      lead: "A **black hole** is a region of space where gravity is so strong that nothing, not even light, can get out. Many form when massive stars collapse. A black hole at the centre of a galaxy can be more than a million times as massive as the Sun. The first picture of one was published in 2019.",
+      lead: 'A **black hole** is a region of space where gravity is so strong that nothing, not even light, can get out. Many form when massive stars collapse. A black hole at the centre of a galaxy can be more than a million times as massive as the Sun. The first picture of one was published in 2019.',
       sections: [
         {
           heading: 'The point of no return',
@@ -62,7 +62,7 @@ export const space: Subject[] = [
     en: {
       title: 'Voyager 1',
       description: 'NASA space probe launched in 1977',
-      lead: "**Voyager 1** is a space probe that NASA launched on 5 September 1977 to study the outer planets. It is the most distant object ever made by people, and was the first to reach interstellar space. It is leaving the Sun behind at about 17 kilometres per second.",
+      lead: '**Voyager 1** is a space probe that NASA launched on 5 September 1977 to study the outer planets. It is the most distant object ever made by people, and was the first to reach interstellar space. It is leaving the Sun behind at about 17 kilometres per second.',
       facts: [
         ['Launch', '5 September 1977, Cape Canaveral'],
         ['Flybys', 'Jupiter (1979), [[Saturn]] (1980)'],

@@ -185,7 +185,7 @@ export const athletics: Subject[] = [
       title: 'Dick Fosbury',
       redirects: ['Richard Fosbury'],
       description: 'American high jumper (1947–2023)',
-      lead: "**Dick Fosbury** (1947–2023) was an American athlete. He revolutionised the high jump by going over the bar head first and backwards. He won the 1968 Olympic title with a leap of 2.24 metres. Virtually every leading jumper now uses his technique, the Fosbury flop.",
+      lead: '**Dick Fosbury** (1947–2023) was an American athlete. He revolutionised the high jump by going over the bar head first and backwards. He won the 1968 Olympic title with a leap of 2.24 metres. Virtually every leading jumper now uses his technique, the Fosbury flop.',
       sections: [
         {
           heading: 'A schoolboy experiment',

@@ -81,7 +81,7 @@ export const champions: Subject[] = [
       title: 'Nadia Comăneci',
       redirects: ['Nadia Comaneci'],
       description: 'Romanian gymnast (born 1961)',
-      lead: "**Nadia Comăneci** (born 1961) is a Romanian former gymnast. At fourteen, she became the first gymnast to earn a perfect ten at the Olympics, a mark the scoreboard was not built to show. She received seven such scores at Montreal in 1976. Over two Games she won nine medals, five of them gold.",
+      lead: '**Nadia Comăneci** (born 1961) is a Romanian former gymnast. At fourteen, she became the first gymnast to earn a perfect ten at the Olympics, a mark the scoreboard was not built to show. She received seven such scores at Montreal in 1976. Over two Games she won nine medals, five of them gold.',
       sections: [
         {
           heading: 'One point zero zero',

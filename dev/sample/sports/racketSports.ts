@@ -8,7 +8,7 @@ export const racketSports: Subject[] = [
       title: 'Table tennis',
       redirects: ['Ping-pong'],
       description: 'Racket sport played on a table',
-      lead: "**Table tennis** is a racket sport played on a table divided by a net. It began as an after-dinner game in Victorian England, and later played a key part in bringing China and America together. Its hollow ball is 40 millimetres across and weighs only 2.7 grams. It has been an Olympic sport since 1988.",
+      lead: '**Table tennis** is a racket sport played on a table divided by a net. It began as an after-dinner game in Victorian England, and later played a key part in bringing China and America together. Its hollow ball is 40 millimetres across and weighs only 2.7 grams. It has been an Olympic sport since 1988.',
       sections: [
         {
           heading: 'From the dining room',

@@ -7,7 +7,7 @@ export const teamSports: Subject[] = [
     en: {
       title: 'Basketball',
       description: 'Team sport played with a ball and two hoops',
-      lead: "**Basketball** is a team sport played by two sides of five on a court. It was invented in 1891 to keep restless students busy in winter, with two peach baskets for goals. James Naismith wrote its 13 original rules in Massachusetts.",
+      lead: '**Basketball** is a team sport played by two sides of five on a court. It was invented in 1891 to keep restless students busy in winter, with two peach baskets for goals. James Naismith wrote its 13 original rules in Massachusetts.',
       facts: [
         ['Inventor', 'James Naismith'],
         ['First played', '1891, Springfield, Massachusetts'],

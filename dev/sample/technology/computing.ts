@@ -7,7 +7,7 @@ export const computing: Subject[] = [
     en: {
       title: 'Antikythera mechanism',
       description: 'Ancient Greek astronomical calculator',
-      lead: "The **Antikythera mechanism** is an ancient Greek device of bronze gears, recovered from a shipwreck in 1901. It was about the size of a shoebox. Able to predict eclipses more than 2,000 years ago, it is the oldest known computer. Nothing as intricate is known until the astronomical clocks of the fourteenth century.",
+      lead: 'The **Antikythera mechanism** is an ancient Greek device of bronze gears, recovered from a shipwreck in 1901. It was about the size of a shoebox. Able to predict eclipses more than 2,000 years ago, it is the oldest known computer. Nothing as intricate is known until the astronomical clocks of the fourteenth century.',
       sections: [
         {
           heading: 'Out of the sea',
@@ -119,7 +119,7 @@ export const computing: Subject[] = [
       title: 'World Wide Web',
       redirects: ['WWW', 'The Web'],
       description: 'System of linked pages on the Internet',
-      lead: "The **World Wide Web** is a system of linked pages that are read in a browser. It transformed the Internet from a tool for specialists into a part of daily life for billions of people. Tim Berners-Lee proposed it in 1989 at CERN, the physics laboratory near Geneva.",
+      lead: 'The **World Wide Web** is a system of linked pages that are read in a browser. It transformed the Internet from a tool for specialists into a part of daily life for billions of people. Tim Berners-Lee proposed it in 1989 at CERN, the physics laboratory near Geneva.',
       facts: [
         ['Inventor', 'Tim Berners-Lee'],
         ['Proposed', 'March 1989'],

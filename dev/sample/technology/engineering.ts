@@ -131,7 +131,7 @@ export const engineering: Subject[] = [
     en: {
       title: 'Panama Canal',
       description: 'Waterway between the Atlantic and the Pacific',
-      lead: "The **Panama Canal** is an artificial waterway in Central America. It runs about 82 kilometres between the Atlantic and the Pacific. One of the largest engineering works ever undertaken, it more than halved the sea route from New York to San Francisco. It opened in 1914.",
+      lead: 'The **Panama Canal** is an artificial waterway in Central America. It runs about 82 kilometres between the Atlantic and the Pacific. One of the largest engineering works ever undertaken, it more than halved the sea route from New York to San Francisco. It opened in 1914.',
       sections: [
         {
           heading: 'Mud and mosquitoes',

@@ -8,7 +8,7 @@ export const inventions: Subject[] = [
       title: 'Printing press',
       redirects: ['Gutenberg press'],
       description: 'Machine for transferring ink to paper',
-      lead: "A **printing press** is a machine that transfers ink from type to paper. It revolutionised learning by making books cheap and plentiful, so that ideas could spread as never before. Johannes Gutenberg developed his version around 1440. By 1500, workshops in more than 200 European towns had produced millions of copies.",
+      lead: 'A **printing press** is a machine that transfers ink from type to paper. It revolutionised learning by making books cheap and plentiful, so that ideas could spread as never before. Johannes Gutenberg developed his version around 1440. By 1500, workshops in more than 200 European towns had produced millions of copies.',
       sections: [
         {
           heading: 'Before Gutenberg',
@@ -34,7 +34,7 @@ export const inventions: Subject[] = [
       title: 'Matbaa',
       redirects: ['Baskı makinesi'],
       description: 'Yazıyı baskı yoluyla çoğaltan düzenek',
-      lead: "**Matbaa**, yazı ve resimleri kâğıda basarak çoğaltmaya yarayan düzenektir. Kitabı ucuzlatıp bollaştırarak düşüncelerin yayılmasında çığır açmıştır. Johannes Gutenberg, kendi baskı makinesini 1440 dolaylarında geliştirmiştir.",
+      lead: '**Matbaa**, yazı ve resimleri kâğıda basarak çoğaltmaya yarayan düzenektir. Kitabı ucuzlatıp bollaştırarak düşüncelerin yayılmasında çığır açmıştır. Johannes Gutenberg, kendi baskı makinesini 1440 dolaylarında geliştirmiştir.',
       sections: [
         {
           heading: "Gutenberg'den önce",
@@ -64,7 +64,7 @@ export const inventions: Subject[] = [
       title: 'Compass',
       redirects: ['Magnetic compass'],
       description: 'Instrument for finding direction',
-      lead: "A **compass** is an instrument with a magnetised needle that shows direction. It played a key role in the great sea voyages, letting sailors hold a course when neither land nor stars could be seen. Chinese sailors were steering by it around 1100.",
+      lead: 'A **compass** is an instrument with a magnetised needle that shows direction. It played a key role in the great sea voyages, letting sailors hold a course when neither land nor stars could be seen. Chinese sailors were steering by it around 1100.',
       sections: [
         {
           heading: 'A needle that points south',
@@ -89,7 +89,7 @@ export const inventions: Subject[] = [
     tr: {
       title: 'Pusula',
       description: 'Yön bulma aracı',
-      lead: "**Pusula**, mıknatıslı iğnesiyle yön gösteren araçtır. Kara da yıldızlar da görünmezken rotayı korumayı sağlayarak coğrafi keşiflerde kilit rol oynamıştır. Çinli denizciler, 1100 dolaylarında pusulayla yol buluyordu.",
+      lead: '**Pusula**, mıknatıslı iğnesiyle yön gösteren araçtır. Kara da yıldızlar da görünmezken rotayı korumayı sağlayarak coğrafi keşiflerde kilit rol oynamıştır. Çinli denizciler, 1100 dolaylarında pusulayla yol buluyordu.',
       sections: [
         {
           heading: 'Güneyi gösteren iğne',
@@ -122,7 +122,7 @@ export const inventions: Subject[] = [
       title: 'Lithium-ion battery',
       redirects: ['Li-ion battery'],
       description: 'Type of rechargeable battery',
-      lead: "The **lithium-ion battery** is a type of rechargeable battery. It paved the way for slim phones, laptops and long-range electric cars. Sony put the first one on sale in 1991. Three of its pioneers shared the Nobel Prize in Chemistry in 2019.",
+      lead: 'The **lithium-ion battery** is a type of rechargeable battery. It paved the way for slim phones, laptops and long-range electric cars. Sony put the first one on sale in 1991. Three of its pioneers shared the Nobel Prize in Chemistry in 2019.',
       facts: [
         ['First sold', '1991'],
         ['Typical cell voltage', '3.2 to 3.85 volts'],

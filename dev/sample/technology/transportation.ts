@@ -63,7 +63,7 @@ export const transportation: Subject[] = [
     en: {
       title: 'Concorde',
       description: 'British-French supersonic airliner',
-      lead: "**Concorde** was a British-French airliner. It first flew in 1969 and carried passengers from 1976 to 2003. It was famous for flying at twice the speed of sound, which took it across the Atlantic in about three and a half hours. Only twenty were built.",
+      lead: '**Concorde** was a British-French airliner. It first flew in 1969 and carried passengers from 1976 to 2003. It was famous for flying at twice the speed of sound, which took it across the Atlantic in about three and a half hours. Only twenty were built.',
       sections: [
         {
           heading: 'Faster than the sunset',

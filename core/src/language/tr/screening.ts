@@ -32,7 +32,7 @@ export const screening: ScreeningTerms = {
 
   grim: `
     katliam*, katled*, katlet*, soykırım*, holokost*, pogrom~, etnik temizli*, savaş suç*, tehcir~,
-    insanlığa karşı, (toplama|imha|ölüm) kamp*, mezalim~, suik[aâ]st*, cinayet*, katil~, öldür*,
+    insanlığa karşı, (toplama|imha|ölüm) kamp*, mezalim~, suik[aâ]st*, cinayet*, katil(dir|ler|leri)?, öldür*,
     idam~, infaz~, linç~, işkence~, kurşuna diz*, asılarak, şehit (edil|ol|düş)*, terör*,
     (bombalı|silahlı|intihar) saldırı*, saldırı(sı|ları), bombala*, atom bombas*, rehine*,
     köle ticaret*, nazi~, (kişi|kişinin) (öl|hayatını|yaşamını)*

@@ -42,7 +42,7 @@ export function isPerson(lead: string, firstSentence: string): boolean {
 /** What may stand before a sentence's own subject: "In 1905,", "Born in Ulm,", "A keen sailor,". */
 const FRONTED =
   /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|\w+(?:ed|ing|ly))\b/;
-const APPOSITION = /^The (?:(?! (?:is|was|are|were|has|had|[a-z]+ed) )[^,])+, (?:s?he|it) /;
+const APPOSITION = /^(?:(?! (?:is|was|are|were|has|had|[a-z]+ed) |, ).)+, (?:s?he|it) /;
 const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
@@ -76,7 +76,8 @@ function roleAtStart(clause: string, subject: Subject): Role | null {
 }
 
 function mainClause(sentence: string, subject: Subject): { role: Role; at: number } | null {
-  const later = FRONTED.test(sentence) || APPOSITION.test(sentence) ? [...sentence.matchAll(CLAUSE_START)] : [];
+  const later =
+    FRONTED.test(sentence) || APPOSITION.test(sentence) ? [...sentence.matchAll(CLAUSE_START)] : [];
 
   for (const at of [0, ...later.map((match) => match.index + match[0].length)]) {
     const role = roleAtStart(sentence.slice(at), subject);
@@ -87,7 +88,9 @@ function mainClause(sentence: string, subject: Subject): { role: Role; at: numbe
 
 /** Whether "it" after this sentence is still the subject. */
 function goesOn({ text, role }: Sentence): boolean {
-  return role === 'topic' || role === 'implied' || (role === 'owner' && text.startsWith('Its name '));
+  return (
+    role === 'topic' || role === 'implied' || (role === 'owner' && text.startsWith('Its name '))
+  );
 }
 
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {

@@ -42,7 +42,11 @@ const DETAIL =
 /** Words that limit or hedge what stands before them. */
 const LIMIT =
   /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|shared|at the time)\b|, (?:after|until|when|by) /;
-const RANKS = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
+
+export const limitingAside =
+  /^\((?:(?:after|behind|before|until|by|with) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
+
+export const rank = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
 
 const FINITE =
   / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
@@ -70,12 +74,12 @@ export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const startsBefore = (cuts: RegExp): string[] =>
     Array.from(sentence.matchAll(cuts), ({ index }) => sentence.slice(0, index));
 
-  const details = isFirst ? startsBefore(DETAIL).filter((start) => !RANKS.test(start)) : [];
+  const details = isFirst ? startsBefore(DETAIL).filter((start) => !rank.test(start)) : [];
 
   return [...startsBefore(ADDITION), ...details]
     .filter((start) => {
       const rest = sentence.slice(start.length);
-      const mayBeLimited = !isFirst || RANKS.test(start);
+      const mayBeLimited = !isFirst || rank.test(start);
       return (
         isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '))
       );

@@ -20,7 +20,7 @@ export const telling: Record<string, Cue> = {
     weight: 6,
     matches: phrases(`
       ${IS} (one of |among |some of )?${THE} (two |three |four |five |ten |# )?${RANK}${MOST}
-      (^ |, and |^ (* ){1,5}(is|was) [^,]* (,|and) )(one of|among) ${THE} ${MOST}
+      (^ |(is|was) (an?|the) (* ){1,8}and )(one of|among) ${THE} ${MOST}
       (has|had|have|contains|hosts|houses|home to|exhibits?) (one of |some of )?${THE} ${RANK}${MOST}
       (holds?|held|set|broke) … records?
       more … than any other

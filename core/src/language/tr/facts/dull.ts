@@ -34,6 +34,9 @@ export const dull: Record<string, Cue> = {
     ),
   },
 
+  /** "… biri olan X" ranks something else, unless a comma marks X as the subject. */
+  apposition: { weight: -2.5, matches: phrases('(biri|en * *) olan(?! (* ){1,3},)') },
+
   routine: {
     weight: -2.5,
     matches: phrases(`

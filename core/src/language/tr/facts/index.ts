@@ -1,7 +1,7 @@
 import type { FactRules } from '../../factRules';
 import { dull } from './dull';
 import { isPerson, openingName, roleOf, smallWords, synonyms } from './references';
-import { shorterForms, withoutOtherNames } from './shortening';
+import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
 import { telling } from './telling';
 import { allegation, connectives, leansBack } from './unfit';
 
@@ -10,6 +10,8 @@ export const facts: FactRules = {
   leansBack,
   allegation,
   connectives,
+  rank,
+  limitingAside,
   smallWords,
   synonyms,
   openingName,

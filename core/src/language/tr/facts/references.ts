@@ -32,7 +32,9 @@ const NAME = "[A-ZÇĞİÖŞÜ][^ ,;'’]*";
 
 /** A subject is set off by a comma, or follows the participle that describes it: "… doğan Rabi". */
 const SET_OFF = /^((?:[^ ,;]+ ){0,3}[^ ,;]+)[,;] /;
-const DESCRIBED = new RegExp(` [a-zçğıöşü]+(?:[ae]n|[dt][ıiuü]ğ[ıiuü]) ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `);
+const DESCRIBED = new RegExp(
+  ` [a-zçğıöşü]+(?:[ae]n|[dt][ıiuü]ğ[ıiuü]) ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `,
+);
 
 /** What a comma also sets off: a time, a place, a manner or the first item of a list. */
 const ADVERBIAL =
@@ -76,7 +78,9 @@ function isSubject(stated: string, subject: Subject): boolean {
 
   // A name that the hook holds is another's: "Kafka" on a novel's card.
   const isOtherName = isCapitalised(head) && subject.hook.includes(` ${head}`);
-  return stated === head && subject.isKnown(head) && !isOtherName;
+  return (
+    (stated === head || DESCRIBED.test(` ${stated}, `)) && subject.isKnown(head) && !isOtherName
+  );
 }
 
 /** Turkish leaves out a subject that is the same as the last sentence's. */

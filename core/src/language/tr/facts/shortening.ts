@@ -65,7 +65,11 @@ const DESCRIBING = new RegExp(
   ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? `,
   'g',
 );
-const RANKS = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
+
+export const limitingAside =
+  /^\((?:[^()]{1,50} )?(?:sonra|ardından|hariç|dışında|sayılmazsa|göre|itibar[ıi]yl[ae]|bakımından|açısından|birlikte|beraber|muhtemelen|belki|tartışmalı|o dönem\S*)\)$/;
+
+export const rank = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
 const LEANS = new RegExp(
   `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
 );
@@ -84,7 +88,7 @@ function endsOf(definition: string): string[] {
 
   const laterClauses = Array.from(definition.matchAll(DESCRIBING), (match) =>
     definition.slice(match.index + match[0].length),
-  ).filter((rest) => !RANKS.test(rest) && !LEANS.test(rest));
+  ).filter((rest) => !rank.test(rest) && !LEANS.test(rest));
 
   return [
     prose.capitalised(definition.slice(name.length)),

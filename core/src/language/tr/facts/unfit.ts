@@ -6,8 +6,9 @@ export const connectives =
 export const leansBack = phrases(`
   ^ (ancak|fakat|ama|lakin|oysa*|ve|veya|yani|çünkü|zira|hatta|yine|üstelik|ayrıca|nitekim|örneğin)
   ^ (diğer*|öte|öteki|başka|bir (diğer|başka)|benzer|aynı|sonra*|daha (sonra*|önce*)|ardından|önce*)
-  ^ (sonuç*|sonunda|son olarak|dolayısıyla|böyle*|aksine|ikinci(si)?|ilki|biri(si)?|her (iki|üç)*|ikisi*|iki)
-  ^ (* ){1,3}(yıl|ay|gün|hafta|sezon) sonra
+  ^ (sonuç*|sonunda|son olarak|dolayısıyla|böyle*|aksine|ikinci(si)?|ilki|biri(si)?|her (iki|üç)*|ikisi*)
+  ^ iki (?!ayrı|kez|defa|bin|yüz|dünya|farklı)*
+  ^ (yaklaşık )?(* ){1,2}(yıl|ay|gün|hafta|sezon|süre) sonra
   ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)

@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import { cardFromLead, messyExtract } from '../../test/extracts';
+import { CARD_LIMITS } from '../model/card';
+import { LANGUAGES } from '../model/language';
+import { foldCase } from '../text/fold';
+import { wordsOf } from '../text/words';
+import { factOf, isTelling, lineOf } from './fact';
+
+const LAKE = ['Lake Orva', 'Lake Orva is a lake in Norland.'];
+const POET = ['Ann Lee', 'Ann Lee (born 1950) is a Welsh poet.'];
+const GOL = ['Orva Gölü', "Orva Gölü, Norland'da bulunan bir göldür."];
+const SAIR = ['Ayla Er', 'Ayla Er (d. 1950), Türk şairdir.'];
+
+const card = ([title, opening], rest = '') =>
+  cardFromLead(1, title, `${opening} ${rest}`, { lang: /[öüşı]/.test(opening) ? 'tr' : 'en' });
+
+it.each([
+  [LAKE, 'It is 9 km long.', 'It is the deepest lake in the world.'],
+  [LAKE, 'Its name is old.', 'Fed by springs, it is known for its pink water.'],
+  [LAKE, 'Boats are few.', 'The lake holds a fifth of the world’s fresh water.'],
+  [LAKE, '', 'UNESCO listed it as a World Heritage Site in 1990.'],
+  [LAKE, '', 'It is the largest lake in Europe (after Ladoga).'],
+  [POET, 'She is known for her hats.', 'She was the first woman to win the Nobel Prize twice.'],
+  [POET, 'She studied law.', 'Her sonnets laid the foundations of modern Welsh verse.'],
+  [GOL, 'Uzunluğu 9 kilometredir.', 'Dünyanın en derin tatlı su gölüdür.'],
+  [GOL, '', 'Kaynaklarla beslenen göl, pembe suyuyla ünlüdür.'],
+  [GOL, '', "Avrupa'nın (Ladoga'dan sonra) en büyük gölüdür."],
+  [SAIR, 'Hukuk okudu.', 'Nobel Ödülü kazanan ilk kadın şairdir.'],
+])('%j, then %j: chooses %j', (subject, filler, fact) => {
+  expect(factOf(card(subject, `${filler} ${fact}`))).toBe(fact);
+});
+
+it.each([
+  ['is dull', LAKE, 'It has an area of 12 square kilometres.'],
+  ['ranks low', LAKE, 'It is the 56th-largest lake in the world.'],
+  ['objects to another', LAKE, 'However, it is the deepest lake in the world.'],
+  ['follows from another', LAKE, 'This led to the first dam in the world.'],
+  ['means another thing', LAKE, 'Mount Ben stands nearby. It is the highest peak in the world.'],
+  ['means another person', LAKE, 'Tom Roe mapped it. He was the first man to reach the pole.'],
+  ['means a relative', POET, 'Her mother was a pilot. She was the first woman to fly solo.'],
+  ['means an unnamed work', POET, 'She wrote Ash. The novel is the best-selling book of all time.'],
+  ['was cut at an abbreviation', POET, 'She is best known for a song that reached No.'],
+  ['accuses', POET, 'She was the first poet to be convicted of fraud.'],
+  ['tells of a killing by a person', POET, 'She is best known for killing a critic.'],
+  ['is explicit', POET, 'She is best known for her pornographic verse.'],
+  ['is a limit, not a record', GOL, 'Gölde en fazla 25 tekne bulunabilir.'],
+  ['only dates a thing', GOL, 'Haritalarda ilk olarak 1850 yılında gösterilmiştir.'],
+  ['only gives a name', SAIR, 'Okurları arasında daha çok Ayla adıyla tanınır.'],
+  ['follows from another', GOL, 'Buna göre dünyanın en derin gölüdür.'],
+  ['has another subject', GOL, 'Ben Dağı, dünyanın en yüksek dağıdır.'],
+  ['means a work', SAIR, "Kül'ü yazdı. Dünya edebiyatının en büyük eserlerinden biridir."],
+  ['accuses', SAIR, 'Yolsuzluktan tutuklanan ilk kadın şairdir.'],
+])('has no fact where the sentence %s: %j %j', (_, subject, rest) => {
+  expect(factOf(card(subject, rest))).toBeNull();
+});
+
+it.each([
+  [POET, 'She is also known for her long sea poems.', 'She is known for her long sea poems.'],
+  [GOL, 'Ayrıca ilin en büyük ve en derin gölüdür.', 'İlin en büyük ve en derin gölüdür.'],
+])('drops the word that ties a fact to the last sentence', (subject, sentence, fact) => {
+  expect(factOf(card(subject, sentence))).toBe(fact);
+});
+
+describe('a sentence too long for a card', () => {
+  const very = 'very '.repeat(45);
+  const cok = 'çok '.repeat(55);
+
+  it.each([
+    [LAKE, 'It is the deepest lake in the world', `, which makes it ${very}cold.`],
+    [GOL, 'Dünyanın en derin tatlı su gölüdür', ` ve suyu ${cok}soğuktur.`],
+  ])('loses its trailing clause', (subject, claim, clause) => {
+    expect(factOf(card(subject, claim + clause))).toBe(`${claim}.`);
+  });
+
+  it.each([
+    [LAKE, `It is the deepest lake in the world, with ${very}cold water, according to a legend.`],
+    [LAKE, `It is the deepest lake in the world that has ${very}cold water.`],
+    [GOL, `Dünyanın en derin tatlı su gölüdür, ancak ölçümler ${cok}eskidir.`],
+  ])('never loses its limit', (subject, sentence) => {
+    expect(factOf(card(subject, sentence))).toBeNull();
+  });
+
+  it.each([
+    [
+      `Orva is a lake in the north of Norland, which is ${very}cold.`,
+      'Orva is a lake in the north of Norland.',
+    ],
+    [
+      `Orva, ${cok}soğuk sularla beslenen, kuzey Norland'da yer alan bir göldür.`,
+      "Orva, kuzey Norland'da yer alan bir göldür.",
+    ],
+  ])('shows a whole part of a first sentence', (opening, line) => {
+    expect(lineOf(card(['Orva', opening]))).toBe(line);
+  });
+});
+
+it('shows only the first sentence where that is the best', () => {
+  const opening = 'Orva is the deepest lake in the world.';
+  const best = card(['Orva', opening], 'It is known for its pink water.');
+
+  expect([factOf(best), lineOf(best), isTelling(best)]).toEqual([null, opening, true]);
+  expect(isTelling(card(LAKE))).toBe(false);
+});
+
+it('shows the first sentence whole where the hook is cut', () => {
+  const opening = `Orva is a ${'very '.repeat(40)}cold lake.`;
+  const cut = card(['Orva', opening]);
+
+  expect(cut.hook).toMatch(/…$/);
+  expect(lineOf(cut)).toBe(opening);
+});
+
+it("keeps to the lead's words in their order, whatever it is given", () => {
+  const endings = [
+    'It is also the deepest lake in the world.',
+    'Ayrıca dünyanın en derin tatlı su gölüdür.',
+  ];
+
+  fc.assert(
+    fc.property(
+      messyExtract,
+      fc.constantFrom(...LANGUAGES),
+      fc.constantFrom(...endings),
+      (extract, lang, ending) => {
+        const made = cardFromLead(1, 'Orva', `${extract}. ${ending}`, { lang });
+        const line = lineOf(made);
+        const lead = wordsOf(foldCase(made.lead)).join('');
+
+        let at = 0;
+        for (const word of wordsOf(foldCase(line))) {
+          expect(lead.indexOf(word, at)).toBeGreaterThanOrEqual(0);
+          at = lead.indexOf(word, at) + word.length;
+        }
+        expect(line.length).toBeLessThanOrEqual(CARD_LIMITS.fact);
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
