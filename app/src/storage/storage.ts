@@ -11,6 +11,7 @@ import { cachedTable, type CachedTable } from './cachedTable';
 import { createTable, type Table } from './table';
 
 const RECORDS = 'records';
+const RECORD = `${RECORDS}/`;
 /** Holds whatever failed validation and had to make way. */
 const UNREADABLE = 'unreadable';
 
@@ -28,6 +29,8 @@ interface StoredRecord<T> {
 
 /** A store declares its tables and records as it is built, which opens nothing. Wiping follows from that. */
 export interface Storage {
+  /** Each table under its name, and each record as `records/key`. */
+  declared: ReadonlyMap<string, Declaration<unknown>>;
   table<T>(name: string, declaration: Declaration<T>): Table<T>;
   /** Reads each row only once. `readAll` gives the same array until a row changes. */
   cachedTable<T>(name: string, declaration: Declaration<T>): CachedTable<T>;
@@ -51,8 +54,7 @@ export function createStorage({ services, ...needs }: Needs): Storage {
   const opened: Record<string, KeyValueStore> = {};
   const store = (name: string): KeyValueStore => (opened[name] ??= services.openStore(name));
 
-  const tables = { device: new Set([RECORDS]), account: new Set([UNREADABLE]) };
-  const accountRecords = new Set<string>();
+  const declared = new Map<string, Declaration<unknown>>();
   const caches: (() => void)[] = [];
   const listeners: (() => void)[] = [];
 
@@ -65,7 +67,8 @@ export function createStorage({ services, ...needs }: Needs): Storage {
   }
 
   function table<T>(name: string, declaration: Declaration<T>): Table<T> {
-    tables[declaration.owner].add(name);
+    if (declared.has(name)) throw new Error(`Two tables are named ${name}`);
+    declared.set(name, declaration);
     return open(name, declaration);
   }
 
@@ -82,17 +85,19 @@ export function createStorage({ services, ...needs }: Needs): Storage {
     }),
   );
 
-  function empty(name: string): void {
-    for (const key of store(name).keys()) store(name).remove(key);
+  function erase(place: string): void {
+    if (place.startsWith(RECORD)) store(RECORDS).remove(place.slice(RECORD.length));
+    else for (const key of store(place).keys()) store(place).remove(key);
   }
 
   return {
+    declared,
     table,
     cachedTable: cached,
     backedUp: (name) => backedUp.get(name) as BackedUpTable<ValueOf<typeof name>>,
 
     record(key, declaration) {
-      if (declaration.owner === 'account') accountRecords.add(key);
+      declared.set(RECORD + key, declaration);
 
       const records = open(RECORDS, declaration);
       return {
@@ -103,12 +108,12 @@ export function createStorage({ services, ...needs }: Needs): Storage {
     },
 
     wipeAccount() {
-      tables.account.forEach(empty);
-      for (const key of accountRecords) store(RECORDS).remove(key);
+      erase(UNREADABLE);
+      for (const [place, { owner }] of declared) if (owner === 'account') erase(place);
       for (const reset of [...caches, ...listeners]) reset();
     },
 
     onWipe: (listener) => void listeners.push(listener),
-    clear: () => [...tables.device, ...tables.account].forEach(empty),
+    clear: () => [RECORDS, UNREADABLE, ...declared.keys()].forEach(erase),
   };
 }
