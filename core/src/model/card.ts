@@ -29,6 +29,11 @@ export function articleId(lang: Language, pageId: number): string {
   return `${lang}:${pageId}`;
 }
 
+export function partsOfId(id: string): { lang: Language; pageId: number } {
+  const [lang, pageId] = id.split(':');
+  return { lang: lang as Language, pageId: Number(pageId) };
+}
+
 /** A title as one segment of an address. */
 export function titleInPath(title: string): string {
   return percentEncoded(title.replaceAll(' ', '_'));

@@ -3,6 +3,7 @@ import { CATEGORIES } from '@learning-feed/core/model/category';
 import { countRead, emptyDay, scoreQuiz } from '@learning-feed/core/progress/day';
 import fc from 'fast-check';
 import { makeCard } from '../../../../core/test/cards';
+import { ROW_VERSIONS } from '../../../../core/test/rowVersions';
 import { startRealServer } from '../../../../server/test/realServer';
 import {
   createPhone,
@@ -30,6 +31,7 @@ const ODDS = {
   remove: 30,
   count: 30,
   quiz: 6,
+  editAnyKind: 30,
   binge: 1,
   sync: 60,
   carry: 80,
@@ -43,12 +45,18 @@ const ACTIONS = Object.entries(ODDS).flatMap(([action, odds]) =>
   Array<keyof typeof ODDS>(odds).fill(action as keyof typeof ODDS),
 );
 
+// The log follows saves, reads and days. Of the other kinds, the devices must only agree.
+const OTHER_ROWS = Object.entries(ROW_VERSIONS)
+  .filter(([kind]) => !['saved', 'recent', 'day'].includes(kind))
+  .map(([, versions]) => versions);
+
 const step = fc.noBias(
   fc.record({
     action: fc.constantFrom(...ACTIONS),
     device: fc.nat(2),
     kind: fc.constantFrom('saved', 'recent'),
     n: fc.nat(59),
+    row: fc.oneof(fc.constant(null), ...OTHER_ROWS),
     fate: fc.constantFrom(...FATES),
   }),
 );
@@ -78,7 +86,7 @@ async function play(clocks: number[], steps: Step[]) {
     if (day && phone.replica.edit(day)) log.noteDay(day);
   }
 
-  async function take({ action, device, kind, n, fate }: Step) {
+  async function take({ action, device, kind, n, row, fate }: Step) {
     const phone = phones[device]!;
     const pageId = 1 + (n % 3);
     const put = kind === 'saved' ? phone.save : phone.read;
@@ -103,6 +111,7 @@ async function play(clocks: number[], steps: Step[]) {
             countRead(day, { id: `en:${1 + (n % 9)}`, category: CATEGORIES[n % 9] ?? null })?.day,
         ),
       quiz: () => editDay(phone, (day) => scoreQuiz(day, n % 6)),
+      editAnyKind: () => row && expect(phone.replica.edit(row)).toBe(true),
       // More than a batch, a page and the recent cap.
       binge() {
         for (let id = 100 + n; id < 310 + n; id++)

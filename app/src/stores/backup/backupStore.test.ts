@@ -85,6 +85,68 @@ test('an import adds to what is here and removes nothing, and a second one chang
   expect(await phone.exported()).toBe(once);
 });
 
+test('a new phone has the quiz record, and knows which cards were seen', async () => {
+  const [old, phone] = [newPhone(), newPhone()];
+  const attempt = {
+    id: '0b9a6f0e-3c1d-4e5f-8a7b-9c0d1e2f3a4b',
+    at: 1,
+    answered: 5,
+    score: 4,
+    xp: 20,
+  };
+  // These two share a row of marks.
+  const [there, here] = [makeCard(1), makeCard(510)];
+  old.storage.backedUp('quizzes').write(attempt.id, attempt);
+  old.marks.add('seen', there);
+  phone.marks.add('seen', here);
+
+  await phone.take(await old.exported());
+  expect(phone.quiz.getState().scores()).toEqual([4]);
+  expect([there, here].map((card) => phone.marks.has('seen', card))).toEqual([true, true]);
+});
+
+describe('saves that were removed after the file was made', () => {
+  async function afterImport() {
+    const phone = newPhone();
+    for (const id of ['en:2', 'en:3', 'en:8'])
+      phone.replica.edit({ kind: 'saved', id, deleted: true });
+    await phone.take(backupText());
+    return phone;
+  }
+
+  test('are counted, and stay out unless the reader wants them', async () => {
+    const { backup, savedIds } = await afterImport();
+    expect(backup.getState().skipped?.saves).toBe(1);
+
+    backup.getState().dismiss();
+    expect([backup.getState().skipped, savedIds()]).toEqual([null, ['en:1']]);
+  });
+
+  test('can be restored to their old places, for every device', async () => {
+    const { backup, replica, savedIds } = await afterImport();
+    const removal = replica.get('saved', 'en:2')!;
+    await backup.getState().restoreSkipped();
+
+    const restored = replica.unsent().pending.find(({ id }) => id === 'en:2');
+    expect([backup.getState().skipped, savedIds()]).toEqual([null, ['en:1', 'en:2']]);
+    expect(restored.savedAt).toBe(makeSaved(2).savedAt);
+    expect(restored.stamp).toBeGreaterThan(removal.stamp);
+  });
+});
+
+test('a large file is never parsed whole', async () => {
+  const phone = newPhone();
+  const text = backupText({ saved: Array.from({ length: 600 }, (_, n) => makeSaved(n + 1)) });
+  const parse = jest.spyOn(JSON, 'parse');
+
+  await phone.take(text);
+  const longest = Math.max(...parse.mock.calls.map(([part]) => part.length));
+  parse.mockRestore();
+
+  expect(longest).toBeLessThan(text.length / 50);
+  expect(phone.savedIds()).toHaveLength(600);
+});
+
 const unreadable = () => Promise.reject(new Error('No such file'));
 
 test.each([

@@ -15,6 +15,7 @@ import { filterSchema, type Filter } from './filter';
 import { cardPage, type FeedPage } from './pages';
 import { createPlaces } from './places';
 import { createQueue } from './queue';
+import { watchReadElsewhere } from './readElsewhere';
 import { createShown } from './shown';
 import { createPools } from './supply/pools';
 import { createSupply, type SupplyStatus } from './supply/supply';
@@ -252,6 +253,10 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   });
   replica.subscribe(({ kind, source }) => {
     if (kind === 'day' && source !== 'wipe' && visible) publish();
+  });
+  watchReadElsewhere(needs, pools, (ids) => {
+    queue.redraw(({ card }) => ids.has(card.id));
+    refresh();
   });
   // No card's reason may tell one account of another's reading.
   storage.onWipe(() => {

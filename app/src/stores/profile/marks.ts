@@ -11,11 +11,13 @@ export type Signal = (typeof SIGNALS)[number];
 /** A card is `seen` once it has been on screen in the feed. */
 type Mark = 'seen' | Signal;
 
+export type Marked = Pick<Card, 'lang' | 'pageId' | 'category'>;
+
 export interface Marks {
-  has(mark: Mark, card: Card): boolean;
+  has(mark: Mark, card: Marked): boolean;
   /** False when the card had the mark already. */
-  add(mark: Mark, card: Card): boolean;
-  remove(mark: Mark, card: Card): void;
+  add(mark: Mark, card: Marked): boolean;
+  remove(mark: Mark, card: Marked): void;
   /** No card of this category, or of any, counts as seen or read until it is marked again. */
   startRound(lang: Language, category: Category | null): void;
 }
@@ -32,7 +34,8 @@ export function createMarks(storage: Storage): Marks {
   storage.onWipe(() => rows.clear());
   table.onImport(() => rows.clear());
 
-  const keyOf = (mark: Mark, { lang, pageId }: Card): string => `${mark}/${lang}/${pageId % ROWS}`;
+  const keyOf = (mark: Mark, { lang, pageId }: Marked): string =>
+    `${mark}/${lang}/${pageId % ROWS}`;
 
   function row(key: string): string {
     const ids = rows.get(key) ?? table.read(key) ?? '';
@@ -41,13 +44,13 @@ export function createMarks(storage: Storage): Marks {
   }
 
   /** After the first round an id carries the round's number, so the earlier marks cease to match. */
-  function idOf(mark: Mark, { lang, category, pageId }: Card): string {
+  function idOf(mark: Mark, { lang, category, pageId }: Marked): string {
     const round =
       mark === 'seen' || mark === 'read' ? rounds.read(`${lang}/${category}`) : undefined;
     return round ? `${pageId}.${round}` : String(pageId);
   }
 
-  const has = (mark: Mark, card: Card): boolean =>
+  const has = (mark: Mark, card: Marked): boolean =>
     ` ${row(keyOf(mark, card))} `.includes(` ${idOf(mark, card)} `);
 
   function change(key: string, edit: (ids: string[]) => string[]): void {
