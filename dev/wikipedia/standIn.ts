@@ -10,6 +10,7 @@ import { enforceUserAgent } from './edge/userAgent';
 import { createEdition } from './edition';
 import { originalPageRoute } from './html/originalPageRoute';
 import { writtenPage, type PageFacts } from './html/writtenPage';
+import { createMainPage } from './mainPage';
 import { pictureRoutes } from './pictures/pictureRoutes';
 import { restRoutes } from './rest/restRoutes';
 
@@ -65,8 +66,9 @@ export async function startStandIn(options: StandInOptions): Promise<StandIn> {
 
   pictureRoutes(app, content);
   for (const edition of Object.values(editions)) {
-    actionRoute(app, { edition, content, now });
-    restRoutes(app, edition);
+    const mainPage = createMainPage(edition, content);
+    actionRoute(app, { edition, content, mainPage, now });
+    restRoutes(app, edition, mainPage);
     originalPageRoute(app, edition);
   }
   app.setNotFoundHandler((_request, reply) =>

@@ -1,6 +1,5 @@
 import { parseArticle } from '@learning-feed/core/article/parse';
 import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
-import { localDate } from '@learning-feed/core/model/calendar';
 import type { Card } from '@learning-feed/core/model/card';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
@@ -10,23 +9,13 @@ import { isFit } from '@learning-feed/core/text/fit';
 import type { WikipediaAddress } from '../../app/src/platform/services';
 import type { ContentSource } from '../../app/src/wikipedia/contentSource';
 import { isWikipediaImage } from '../../app/src/wikipedia/images';
+import { feedAssumptions } from './feedAssumptions';
+import { count, type Assumption, type Finding } from './finding';
 
-/** With fewer fit cards than this, the feed loosens its search. */
+/** With fewer fit cards than this, a search is not worth its request. */
 const ENOUGH = 5;
 
 type IllustratedCard = Card & { imageUrl: string };
-
-export interface Finding {
-  holds: boolean;
-  seen: string;
-}
-
-type Assumption = [claim: string, check: () => Promise<Finding>];
-
-const count = (found: readonly unknown[], least: number, what: string): Finding => ({
-  holds: found.length >= least,
-  seen: `${found.length} ${what}`,
-});
 
 /** What the app takes for granted about one edition. The checks run in order, one request at a time. */
 export function assumptions(
@@ -44,7 +33,7 @@ export function assumptions(
 
   async function topicYield(category: Category): Promise<Finding> {
     const [topic] = FEED_TOPICS[category];
-    const fit = (await wikipedia.byTopic(lang, { topic, looseness: 0, draw: 0 })).filter(isFit);
+    const fit = (await wikipedia.byTopic(lang, { topic, kind: 'ranked', part: 0 })).filter(isFit);
     for (const { card } of fit) {
       if (card.imageUrl) illustrated.push({ ...card, imageUrl: card.imageUrl });
     }
@@ -84,16 +73,11 @@ export function assumptions(
     return { holds: found !== null, seen: String(found) };
   }
 
-  async function daily(): Promise<Finding> {
-    const { featured, events } = await wikipedia.daily(lang, localDate(Date.now(), 0));
-    return {
-      holds: featured !== null && events.length > 0,
-      seen: `${featured?.card.title}, ${events.length} events`,
-    };
-  }
-
   return [
-    ...CATEGORIES.map((name): Assumption => [`Topic search fills ${name}`, () => topicYield(name)]),
+    ...CATEGORIES.map((name): Assumption => [
+      `Ranked search fills ${name}`,
+      () => topicYield(name),
+    ]),
     [
       'Seed titles exist',
       async () =>
@@ -128,6 +112,6 @@ export function assumptions(
       'Full-text search finds',
       async () => count((await wikipedia.searchText(lang, subject().title)).hits, 1, 'hits'),
     ],
-    ["Today's featured article and events come", daily],
+    ...feedAssumptions(wikipedia, lang, subject),
   ];
 }

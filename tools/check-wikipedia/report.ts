@@ -4,7 +4,8 @@ import type { WikipediaAddress } from '../../app/src/platform/services';
 import { systemClock } from '../../app/src/platform/systemClock';
 import { createWikipedia } from '../../app/src/wikipedia/client';
 import { nodeFetch } from '../../dev/nodeFetch';
-import { assumptions, type Finding } from './assumptions';
+import { assumptions } from './assumptions';
+import type { Finding } from './finding';
 
 /** Tries each assumption through the app's own client, and gives how many do not hold. */
 export async function report(

@@ -1,26 +1,40 @@
-import { articleId, type Candidate } from '@learning-feed/core/model/card';
+import { articleId } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
 import { creditOf, type PictureCredit } from '@learning-feed/core/picture/credit';
+import { plainExtract } from '@learning-feed/core/text/html';
 import * as v from 'valibot';
+import { inTurns } from '../platform/inTurns';
+import type { Clock } from '../platform/services';
 import { cardOf, pageSchema } from './cards';
-import { ContentError, type SearchResults } from './contentSource';
+import { ContentError, type NamedCandidate, type SearchResults } from './contentSource';
 import { maybe, readJson, wellFormed } from './replies';
 
 const TOPIC_TAG = /^classification\.(?:prediction|ores)\.articletopic\/(.+)\|(\d+)$/;
 
-interface Query<Page> {
-  pages: Page[];
+const hitSchema = v.object({ pageid: v.number() });
+const renamingSchema = v.object({ from: v.string(), to: v.string() });
+
+type Renaming = v.InferOutput<typeof renamingSchema>;
+
+interface Query<Entry> {
+  pages: Entry[];
   searchinfo?: { suggestion: string };
+  search?: { pageid: number }[];
+  normalized?: Renaming[];
+  redirects?: Renaming[];
 }
 
 /** A search without hits has no `query` at all, only the mark that the batch is complete. */
-function querySchema<Page>(
-  page: v.GenericSchema<unknown, Page>,
-): v.GenericSchema<unknown, Query<Page>> {
+export function querySchema<Entry>(
+  page: v.GenericSchema<unknown, Entry>,
+): v.GenericSchema<unknown, Query<Entry>> {
   const query = v.object({
     pages: wellFormed(page),
     searchinfo: maybe(v.object({ suggestion: v.string() })),
+    search: wellFormed(hitSchema),
+    normalized: wellFormed(renamingSchema),
+    redirects: wellFormed(renamingSchema),
   });
 
   return v.pipe(
@@ -39,6 +53,7 @@ const articlesSchema = querySchema(
     index: maybe(v.number()),
     length: maybe(v.number()),
     pageprops: maybe(v.object({ disambiguation: v.string() })),
+    flagged: maybe(v.object({ pending_since: v.string() })),
   }),
 );
 
@@ -83,13 +98,32 @@ function readRanked(text: string): v.InferOutput<typeof articlesSchema> {
 export function readCandidates(
   lang: Language,
   text: string,
+  clock: Clock,
   topic: Topic | null = null,
-): Candidate[] {
-  return readRanked(text).pages.map((page) => ({
-    card: cardOf(lang, page, topic),
-    bytes: page.length ?? null,
-    disambiguation: page.pageprops !== undefined,
-  }));
+): Promise<NamedCandidate[]> {
+  const { pages, normalized = [], redirects = [] } = readRanked(text);
+  const leadingTo = (titles: string[], renamings: Renaming[]): string[] =>
+    renamings.filter(({ to }) => titles.includes(to)).map(({ from }) => from);
+
+  return inTurns(pages, clock, (page) => {
+    const redirected = leadingTo([page.title], redirects);
+
+    return {
+      card: cardOf(lang, { ...page, extract: plainExtract(page.extract ?? '') }, topic),
+      bytes: page.length ?? null,
+      disambiguation: page.pageprops !== undefined,
+      unreviewed: page.flagged !== undefined,
+      aliases: [...redirected, ...leadingTo([page.title, ...redirected], normalized)],
+    };
+  });
+}
+
+const twoSearchesSchema = querySchema(hitSchema);
+
+/** The ids of the pages that a request's two searches found. */
+export function readTwoSearches(text: string): number[][] {
+  const { pages, search = [] } = readJson(twoSearchesSchema, text);
+  return [pages, search].map((hits) => hits.map(({ pageid }) => pageid));
 }
 
 export function readSearch(lang: Language, text: string): SearchResults {

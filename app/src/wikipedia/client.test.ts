@@ -6,6 +6,7 @@ import { landscapeFile } from '../../../dev/wikipedia/endless/landscapes';
 import { startStandIn } from '../../../dev/wikipedia/standIn';
 import { fakeServices, reaching } from '../../test/fakeServices';
 import { launchForTest } from '../../test/launch';
+import { systemClock } from '../platform/systemClock';
 import { readCandidates } from './actionReplies';
 
 const urgent = { urgent: true };
@@ -17,7 +18,7 @@ afterEach(() => wiki.behave());
 afterAll(() => wiki.close());
 
 test.each(['en', 'tr'])('one request gives twenty whole cards of a topic in %s', async (lang) => {
-  const cards = (await client().byTopic(lang, { topic: 'space', looseness: 0, draw: 3 })).map(
+  const cards = (await client().byTopic(lang, { topic: 'space', kind: 'ranked', part: 3 })).map(
     ({ card }) => card,
   );
 
@@ -47,7 +48,9 @@ test('half an emoji, in a title, a search or a reply, still makes an address', a
 
   expect(await wikipedia.articleHtml('en', title)).toContain('A face.');
   expect(await wikipedia.searchTitles('en', title)).toMatchObject([{ id: `en:${id}` }]);
-  expect(readCandidates('en', reply)[0].card.sourceUrl).toMatch(/\/Smile_%EF%BF%BD$/);
+  expect((await readCandidates('en', reply, systemClock))[0].card.sourceUrl).toMatch(
+    /\/Smile_%EF%BF%BD$/,
+  );
 });
 
 test('a redirect gives the card of its target', async () => {
@@ -92,7 +95,7 @@ test.each([
   await expect(client().searchText('en', 'mars')).rejects.toMatchObject({ fault: expected });
 });
 
-test('pages come in rank order, and a malformed one costs only itself', () => {
+test('pages come in rank order, and a malformed one costs only itself', async () => {
   const pages = [
     {
       pageid: 2,
@@ -106,13 +109,15 @@ test('pages come in rank order, and a malformed one costs only itself', () => {
     { pageid: 1, ns: 0, title: 'First', index: 1, pageprops: {} },
   ];
 
-  expect(readCandidates('en', JSON.stringify({ query: { pages } }))).toMatchObject([
+  expect(
+    await readCandidates('en', JSON.stringify({ query: { pages } }), systemClock),
+  ).toMatchObject([
     { card: { title: 'First' }, disambiguation: false },
     { card: { title: 'Second', imageUrl: null }, disambiguation: true },
   ]);
 });
 
-test('whatever text a page holds, its card can be stored and synced', () => {
+test('whatever text a page holds, its card can be stored and synced', async () => {
   const text = (maxLength) => fc.string({ unit: 'grapheme', maxLength, size: 'max' });
   const page = fc.record({
     pageid: fc.nat(),
@@ -122,9 +127,10 @@ test('whatever text a page holds, its card can be stored and synced', () => {
     extract: text(2000),
   });
 
-  fc.assert(
-    fc.property(page, (sent) => {
-      for (const { card } of readCandidates('tr', JSON.stringify({ query: { pages: [sent] } })))
+  await fc.assert(
+    fc.asyncProperty(page, async (sent) => {
+      const reply = JSON.stringify({ query: { pages: [sent] } });
+      for (const { card } of await readCandidates('tr', reply, systemClock))
         expect(v.is(cardSchema, card)).toBe(true);
     }),
     { seed: 7, numRuns: 40 },

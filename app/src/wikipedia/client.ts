@@ -1,22 +1,39 @@
+import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { withoutSyntax } from '@learning-feed/core/search/query';
-import { readCandidates, readCredit, readSearch, readTopics } from './actionReplies';
-import { ContentError, type Ask, type ContentSource } from './contentSource';
+import {
+  readCandidates,
+  readCredit,
+  readSearch,
+  readTopics,
+  readTwoSearches,
+} from './actionReplies';
+import { ContentError, isFault, type Ask, type ContentSource } from './contentSource';
 import { createGate, RateLimit, type ClientNeeds } from './gate';
 import { fetchText } from './http';
 import { fileOf } from './images';
+import { pickReaders } from './pickReplies';
+import { readFiles, readListedPictures } from './pictureReplies';
 import { readArticle } from './replies';
 import * as requests from './requests';
-import { readDaily, readSummary } from './restReplies';
+import { readSummary } from './restReplies';
+
+/** Two to a request. A page of several categories takes the first, so the narrow ones lead. */
+const CATEGORY_PAIRS = [
+  ['sports', 'history'],
+  ['art_culture', 'nature'],
+  ['science', 'technology'],
+] as const;
 
 export function createWikipedia(stores: ClientNeeds): ContentSource {
+  const { clock } = stores.services;
   const gate = createGate(stores);
 
   // The reply is read inside the gate, so that an error sent under HTTP 200 backs off too.
   function get<T>(
     lang: Language,
     path: string,
-    read: (text: string) => T,
+    read: (text: string) => T | Promise<T>,
     ask: Ask = {},
   ): Promise<T> {
     const url = stores.services.wikipedia.site.replace('{lang}', lang) + path;
@@ -30,20 +47,72 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       get(
         lang,
         requests.topicPath(lang, search),
-        (text) => readCandidates(lang, text, search.topic),
+        (text) => readCandidates(lang, text, clock, search.topic),
         ask,
       ),
 
     byTitles: (lang, titles, ask) =>
-      get(lang, requests.titlesPath(titles), (text) => readCandidates(lang, text), ask),
+      get(lang, requests.titlesPath(titles), (text) => readCandidates(lang, text, clock), ask),
 
     similar: (lang, title, limit, ask) =>
-      get(lang, requests.similarPath(title, limit), (text) => readCandidates(lang, text), ask),
+      get(
+        lang,
+        requests.similarPath(title, limit),
+        (text) => readCandidates(lang, text, clock),
+        ask,
+      ),
 
     random: (lang, ask) => get(lang, requests.RANDOM_PATH, (text) => readSummary(lang, text), ask),
 
     daily: (lang, date, ask) =>
-      get(lang, requests.dailyPath(date), (text) => readDaily(lang, text), ask),
+      get(
+        lang,
+        requests.dailyPath(date),
+        (text) => pickReaders(lang, clock).daily(text, date),
+        ask,
+      ),
+
+    onThisDay: (lang, date, ask) =>
+      get(
+        lang,
+        requests.eventsPath(date),
+        (text) => pickReaders(lang, clock).events(text, date),
+        ask,
+      ),
+
+    async didYouKnow(lang, { titles, year }, ask) {
+      const { archive } = pickReaders(lang, clock);
+
+      for (const title of titles) {
+        try {
+          return await get(lang, requests.archivePath(title), (text) => archive(text, year), ask);
+        } catch (error) {
+          if (!isFault(error, 'missing')) throw error;
+        }
+      }
+      return [];
+    },
+
+    async categories(lang, pageIds, ask) {
+      const replies = await Promise.all(
+        CATEGORY_PAIRS.map((pair) =>
+          get(lang, requests.categoriesPath(lang, pageIds, pair), readTwoSearches, ask),
+        ),
+      );
+      const found = replies.flat();
+
+      return new Map(
+        pageIds.flatMap((id): [number, Category][] => {
+          const category = CATEGORY_PAIRS.flat().find((_, at) => found[at]?.includes(id));
+          return category ? [[id, category]] : [];
+        }),
+      );
+    },
+
+    files: (lang, names, ask) => get(lang, requests.filesPath(names), readFiles, ask),
+
+    listedPictures: (ask) =>
+      get('en', requests.LISTED_PICTURES_PATH, (text) => readListedPictures(text, clock), ask),
 
     summary: (lang, title, ask) =>
       get(lang, requests.pagePath('summary', title), (text) => readSummary(lang, text).card, ask),

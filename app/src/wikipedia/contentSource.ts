@@ -1,5 +1,8 @@
+import type { EditorsPick } from '@learning-feed/core/feed/pooled';
+import type { Archive } from '@learning-feed/core/language/sourceRules';
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
+import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
 import type { PictureCredit } from '@learning-feed/core/picture/credit';
@@ -35,21 +38,37 @@ export interface Ask {
   signal?: AbortSignal;
 }
 
-/** All installs share this many cacheable random draws of each search. */
-export const DRAWS = 32;
-/** Looseness runs from 0, the best articles only, to this: the bare topic. */
-export const LOOSEST = 2;
+/** The most cards that one reply can hold. */
+export const FULL_REPLY = 20;
+
+/** How many addresses, shared by all installs, each kind of search has for a topic. */
+export const SEARCH_PARTS = { ranked: 25, best: 32, any: 32 };
 
 export interface TopicSearch {
   topic: Topic;
-  looseness: number;
-  /** From 0 to `DRAWS - 1`. */
-  draw: number;
+  /** The most read articles in order, or a random draw of the `best` ones or of `any`. */
+  kind: keyof typeof SEARCH_PARTS;
+  /** Which twenty of the ranking, or which draw, from 0. */
+  part: number;
 }
 
+/** Wikipedia leaves out a part that it failed to make. */
 export interface DailyPicks {
-  featured: Candidate | null;
-  events: { year: number; text: string; candidate: Candidate }[];
+  featured: EditorsPick[];
+  /** The best first. */
+  onThisDay: EditorsPick[];
+  didYouKnow: EditorsPick[];
+}
+
+/** With the titles that were asked for and led to it, besides its own. */
+export type NamedCandidate = Candidate & { aliases?: string[] };
+
+export interface PictureFile {
+  /** With spaces for underscores. */
+  name: string;
+  categories: string;
+  /** On the edition's own list of pictures to keep out of articles. */
+  isListed: boolean;
 }
 
 export interface SearchHit {
@@ -67,14 +86,24 @@ export interface SearchResults {
 
 /** Wikipedia, as the app sees it. Every method rejects with a `ContentError` and with nothing else. */
 export interface ContentSource {
-  /** Up to twenty random articles, carrying the topic and its category. */
+  /** Up to twenty articles, carrying the topic and its category. */
   byTopic(lang: Language, search: TopicSearch, ask?: Ask): Promise<Candidate[]>;
   /** Up to twenty named articles; needs no search. Missing ones are left out. */
-  byTitles(lang: Language, titles: readonly string[], ask?: Ask): Promise<Candidate[]>;
+  byTitles(lang: Language, titles: readonly string[], ask?: Ask): Promise<NamedCandidate[]>;
   /** Up to `limit` (at most twenty) articles like the named one, the most alike first. */
   similar(lang: Language, title: string, limit: number, ask?: Ask): Promise<Candidate[]>;
   random(lang: Language, ask?: Ask): Promise<Candidate>;
   daily(lang: Language, date: CalendarDate, ask?: Ask): Promise<DailyPicks>;
+  /** The events of a date in any year, the best first. */
+  onThisDay(lang: Language, date: CalendarDate, ask?: Ask): Promise<EditorsPick[]>;
+  /** The lines of an archive that are fit for a card. */
+  didYouKnow(lang: Language, archive: Archive, ask?: Ask): Promise<EditorsPick[]>;
+  /** The categories of up to fifty pages. A page of none, or of a subject kept out of the feed, is left out. */
+  categories(lang: Language, pageIds: readonly number[], ask?: Ask): Promise<Map<number, Category>>;
+  /** What is known of up to fifty files. */
+  files(lang: Language, names: readonly string[], ask?: Ask): Promise<PictureFile[]>;
+  /** The files that English Wikipedia keeps out of articles, and the articles that may show them. */
+  listedPictures(ask?: Ask): Promise<string[]>;
   /** The card of any page, after redirects, fit or not. */
   summary(lang: Language, title: string, ask?: Ask): Promise<Card>;
   /** The article as mobile-html, or else as Parsoid HTML. */

@@ -82,7 +82,7 @@ export function createGate({ services, device, lifetime }: ClientNeeds): Gate {
   }
 
   function noteFailure(error: unknown, failuresAtStart: number): void {
-    if (!isFault(error, 'busy', 'unreachable', 'unreadable')) return;
+    if (!isFault(error, 'busy', 'unreachable', 'unreadable', 'refused')) return;
 
     // Requests that were in flight together fail together, and count once.
     failures = Math.max(failures, failuresAtStart + 1);

@@ -10,13 +10,16 @@ function retryAfterMs(header: string, now: number): number {
   return Math.min(ms || 0, LONGEST_RETRY_AFTER_MS);
 }
 
-function faultOf({ status, headers }: Transferred, now: number): ContentError {
+function faultOf({ status, headers }: Transferred, url: string, now: number): ContentError {
   const retryAfter = headers.get('Retry-After') ?? '';
 
   if (status === 429 || (status >= 500 && retryAfter !== ''))
     return new RateLimit(retryAfterMs(retryAfter, now));
   if (status >= 500) return new ContentError('busy', `HTTP ${status}`);
-  return new ContentError(status === 404 ? 'missing' : 'refused', `HTTP ${status}`);
+
+  // The Action API tells of a missing page under HTTP 200, so its 404 is a fault of the site.
+  const isMissing = status === 404 && !url.includes('/w/api.php');
+  return new ContentError(isMissing ? 'missing' : 'refused', `HTTP ${status}`);
 }
 
 /** One attempt at one address. */
@@ -30,7 +33,7 @@ export async function fetchText(
   try {
     const { headers } = services.wikipedia;
     const reply = await transfer(services.fetch, url, { headers }, cancellers);
-    if (!reply.ok) throw faultOf(reply, services.clock.now());
+    if (!reply.ok) throw faultOf(reply, url, services.clock.now());
     return reply.text;
   } catch (error) {
     if (error instanceof ContentError) throw error;

@@ -30,10 +30,9 @@ export function readJson<T>(schema: v.GenericSchema<unknown, T>, text: string): 
 
   // The Action API sends its errors under HTTP 200.
   if (v.is(errorSchema, reply)) {
-    throw new ContentError(
-      BUSY_CODES.test(reply.error.code) ? 'busy' : 'refused',
-      reply.error.code,
-    );
+    const { code } = reply.error;
+    if (code === 'missingtitle') throw new ContentError('missing', code);
+    throw new ContentError(BUSY_CODES.test(code) ? 'busy' : 'refused', code);
   }
 
   const result = v.safeParse(schema, reply);

@@ -1,11 +1,12 @@
+import { RULES } from '@learning-feed/core/language/languages';
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import { titleInPath } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
-import { categoryOfTopic } from '@learning-feed/core/model/topic';
+import { categoryOfTopic, keywordsOf } from '@learning-feed/core/model/topic';
 import { percentEncoded } from '@learning-feed/core/model/url';
 import { PICTURE_WIDTHS } from '@learning-feed/core/picture/thumbnail';
-import type { TopicSearch } from './contentSource';
+import { FULL_REPLY, type TopicSearch } from './contentSource';
 
 // Every install shares one request quota, and replies from Wikimedia's cache do not count against
 // it. So each address here is the same on every device, and asks to be cached.
@@ -14,10 +15,10 @@ const HOUR = 3600;
 const DAY = 86_400;
 
 const CARD_FIELDS = {
-  prop: 'extracts|pageimages|description|pageprops|info',
+  prop: 'extracts|pageimages|description|pageprops|info|flagged',
   exintro: 1,
-  explaintext: 1,
-  exchars: 600,
+  // As HTML, since the plain text turns 22/7 into 227.
+  exchars: 1200,
   exlimit: 20,
   piprop: 'thumbnail',
   pithumbsize: PICTURE_WIDTHS.card,
@@ -32,20 +33,18 @@ const ROW_FIELDS = {
   pilicense: 'free',
 };
 
-/** By looseness. The Turkish edition has too few reviewed articles to draw from. */
-const QUALITY_FILTERS: Record<Language, readonly string[]> = {
-  en: ['incategory:Featured_articles|Good_articles', 'textbytes:>4000'],
-  tr: ['textbytes:>12000', 'textbytes:>4000'],
-};
+/** Anything shorter is a stub. */
+const ANY_ARTICLE = 'textbytes:>4000';
+const MOST_TITLES = 50;
 
-/** These would otherwise be mostly the lives of researchers. */
+/** Drawn at random, these would be mostly the lives of researchers. */
 const WITHOUT_BIOGRAPHIES: readonly Category[] = ['science', 'technology', 'nature'];
 
-function query(parameters: Record<string, string | number>): string {
+function query(parameters: Record<string, string | number>, action = 'query'): string {
   const pairs = Object.entries(parameters).map(
     ([name, value]) => `&${name}=${percentEncoded(String(value))}`,
   );
-  return `/w/api.php?action=query&format=json&formatversion=2&origin=*&uselang=content${pairs.join('')}`;
+  return `/w/api.php?action=${action}&format=json&formatversion=2&origin=*&uselang=content${pairs.join('')}`;
 }
 
 const search = (text: string, limit: number): Record<string, string | number> => ({
@@ -55,25 +54,83 @@ const search = (text: string, limit: number): Record<string, string | number> =>
   gsrlimit: limit,
 });
 
-function topicTerms(lang: Language, { topic, looseness }: TopicSearch): string {
-  const terms = [`articletopic:${topic}`];
-  const quality = QUALITY_FILTERS[lang][looseness];
+/** Every search of the feed, however wide, leaves out medicine and sex. */
+function topicTerms(lang: Language, keywords: readonly string[], ...narrowing: string[]): string {
+  const { unsafe, unsafeInBiology } = RULES[lang].sources.filters;
 
-  if (quality !== undefined) {
-    terms.push(quality, '-articletopic:medicine-and-health');
-    if (WITHOUT_BIOGRAPHIES.includes(categoryOfTopic(topic))) terms.push('-articletopic:biography');
-  }
-  return terms.join(' ');
+  return [
+    `articletopic:${keywords.join('|')}`,
+    ...narrowing,
+    '-articletopic:medicine-and-health',
+    unsafe,
+    keywords.includes('biology') ? unsafeInBiology : '',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-export function topicPath(lang: Language, wanted: TopicSearch): string {
+export function topicPath(lang: Language, { topic, kind, part }: TopicSearch): string {
+  const narrowing = kind === 'any' ? [ANY_ARTICLE] : [RULES[lang].sources.filters[kind]];
+  if (kind === 'best' && WITHOUT_BIOGRAPHIES.includes(categoryOfTopic(topic))) {
+    narrowing.push('-articletopic:biography');
+  }
+
   return query({
     ...CARD_FIELDS,
-    ...search(topicTerms(lang, wanted), 20),
-    gsrsort: 'random',
-    smaxage: HOUR,
-    requestid: wanted.draw,
+    ...search(topicTerms(lang, [topic], ...narrowing), FULL_REPLY),
+    ...(kind === 'ranked'
+      ? { gsrqiprofile: 'popular_inclinks_pv', gsroffset: part * FULL_REPLY, smaxage: DAY }
+      : { gsrsort: 'random', requestid: part, smaxage: HOUR }),
   });
+}
+
+/**
+ * Which of the pages belong to each of two categories. The index's own record of a page's topics
+ * is never cached, but a search is, and a request has room for two.
+ */
+export function categoriesPath(
+  lang: Language,
+  pageIds: readonly number[],
+  [first, second]: readonly [Category, Category],
+): string {
+  const among = `pageid:${[...pageIds].sort((a, b) => a - b).join('|')}`;
+
+  return query({
+    ...search(topicTerms(lang, keywordsOf(first), among), MOST_TITLES),
+    list: 'search',
+    srsearch: topicTerms(lang, keywordsOf(second), among),
+    srlimit: MOST_TITLES,
+    srprop: '',
+    smaxage: DAY,
+  });
+}
+
+export function filesPath(names: readonly string[]): string {
+  return query({
+    titles: [...names]
+      .sort()
+      .map((name) => `File:${name}`)
+      .join('|'),
+    prop: 'imageinfo',
+    iiprop: 'extmetadata|badfile',
+    iiextmetadatafilter: 'Categories',
+    smaxage: DAY,
+  });
+}
+
+export const LISTED_PICTURES_PATH = query({
+  titles: 'MediaWiki:Bad image list',
+  prop: 'revisions',
+  rvprop: 'content',
+  rvslots: 'main',
+  smaxage: DAY,
+});
+
+export function archivePath(title: string): string {
+  return query(
+    { page: title, prop: 'text', redirects: 1, disableeditsection: 1, smaxage: DAY, maxage: DAY },
+    'parse',
+  );
 }
 
 export function titlesPath(titles: readonly string[]): string {
@@ -132,4 +189,8 @@ export const RANDOM_PATH = '/api/rest_v1/page/random/summary';
 
 export function dailyPath(date: CalendarDate): string {
   return `/api/rest_v1/feed/featured/${date.replaceAll('-', '/')}`;
+}
+
+export function eventsPath(date: CalendarDate): string {
+  return `/api/rest_v1/feed/onthisday/events/${date.slice(5).replace('-', '/')}`;
 }

@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '../model/category';
 import type { Profile } from '../taste/profile';
 import { chooseCard, runningTopics, type Surroundings } from './choose';
-import type { Pooled, Available } from './pooled';
+import type { Available, Pooled, PoolName } from './pooled';
 import { drawCategory, type Slot } from './slots';
 
 /** A card in its slot. */
@@ -36,27 +36,42 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
   const drawn: Drawn[] = [];
   const surroundings = { taste: profile.taste, recent, following, random };
 
-  const has = (shelf: keyof Available): boolean => available[shelf].length > 0;
-  const shelfOf = (slot: Slot): keyof Available =>
-    slot.surprise && has('daily') ? 'daily' : slot.category;
-  const standIn = ({ surprise }: Slot): keyof Available =>
-    drawCategory(CATEGORIES.filter(has), surprise, profile.weights, random) ??
-    (has('daily') ? 'daily' : 'other');
+  const has = (pool: PoolName): boolean => available[pool].length > 0;
+  const hasFact = (pool: PoolName): boolean => available[pool].some(({ telling }) => telling);
+
+  /** A surprise needs a fact, so one whose category has none goes to another. */
+  function poolOf({ category, surprise, didYouKnow }: Slot): PoolName {
+    if (!surprise) return category;
+    if (didYouKnow && has('didYouKnow')) return 'didYouKnow';
+    if (has('daily')) return 'daily';
+    if (has('other')) return 'other';
+    if (!has(category) || hasFact(category)) return category;
+    return drawCategory(CATEGORIES.filter(hasFact), true, profile.weights, random) ?? category;
+  }
+
+  function standIn({ surprise }: Slot): PoolName {
+    const choices = CATEGORIES.filter(surprise && CATEGORIES.some(hasFact) ? hasFact : has);
+    return (
+      drawCategory(choices, surprise, profile.weights, random) ??
+      (['daily', 'didYouKnow'] as const).find(has) ??
+      'other'
+    );
+  }
 
   for (;;) {
     const pressed = drawn.length < atLeast;
-    const ready = open.filter((slot) => has(shelfOf(slot)));
+    const ready = open.filter((slot) => has(poolOf(slot)));
     const slot = nextSlot(ready, recent) ?? (pressed && !filter ? open[0] : undefined);
     if (!slot) break;
 
-    const shelf = ready.length > 0 ? shelfOf(slot) : standIn(slot);
-    const chosen = chooseCard(available[shelf], slot.surprise, surroundings);
+    const pool = ready.length > 0 ? poolOf(slot) : standIn(slot);
+    const chosen = chooseCard(available[pool], slot.surprise, surroundings);
     if (!chosen) break;
 
     const isThird = runningTopics(surroundings).some((topic) => topic === chosen.card.topic);
     if (isThird && !pressed) break;
 
-    available[shelf] = available[shelf].filter((pooled) => pooled !== chosen);
+    available[pool] = available[pool].filter((pooled) => pooled !== chosen);
     open.splice(open.indexOf(slot), 1);
     recent.push(chosen);
     drawn.push({ ...chosen, slot });

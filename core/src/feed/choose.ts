@@ -3,13 +3,14 @@ import type { Topic } from '../model/topic';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { traitsOf } from '../taste/traits';
 import type { Pooled } from './pooled';
+import { BATCH_SIZE } from './slots';
 
 /** How many of the cards before a slot bear on it. */
 export const RECENT_CARDS = 8;
 
 // Bonuses and costs, in the units of appeal, where a skip and a long look lie 1.2 apart.
-const PICTURE = 0.2;
-const SUBSTANCE = 0.1;
+/** For a card's worth. It all but decides a newcomer's cards, and a surprise. */
+const WORTH = { usual: 0.8, foremost: 4 };
 /** For a card listed under an article that the reader opened. Such cards make up its thread. */
 const THREAD = 0.9;
 /** For a trait that little is known of, so that the feed keeps exploring. */
@@ -19,7 +20,8 @@ const CHANCE = 0.15;
 const ECHO = { topic: 0.06, word: 0.2, thread: 1 };
 const THIRD_IN_A_ROW = 100;
 
-const SUBSTANTIAL_BYTES = 40_000;
+/** Whether the reader has yet to see a whole batch. */
+export const isNewcomer = ({ looks }: Taste): boolean => looks < BATCH_SIZE;
 
 export interface Surroundings {
   taste: Taste;
@@ -57,11 +59,12 @@ function echoesOf(recent: readonly Pooled[]): Map<string, number> {
   return echoes;
 }
 
-function qualityOf({ card, bytes }: Pooled): number {
-  return (card.imageUrl ? PICTURE : 0) + SUBSTANCE * Math.min(1, (bytes ?? 0) / SUBSTANTIAL_BYTES);
+/** How much a card has for it, whatever its place in the feed. */
+export function meritOf({ card, worth }: Pooled, taste: Taste): number {
+  return appealOf(taste, card) + WORTH.usual * worth;
 }
 
-/** The best card for a slot. A surprise wants one that the reader has shown no feeling about. */
+/** The best card for a slot. A surprise wants a fact, on which the reader has shown no feeling. */
 export function chooseCard(
   cards: readonly Pooled[],
   surprise: boolean,
@@ -70,6 +73,7 @@ export function chooseCard(
   const { taste, recent, random } = surroundings;
   const echoes = echoesOf(recent);
   const running = new Set<Topic | null>(runningTopics(surroundings));
+  const perWorth = surprise || isNewcomer(taste) ? WORTH.foremost : WORTH.usual;
 
   function scoreOf(pooled: Pooled): number {
     const thread = threadOf(pooled);
@@ -79,16 +83,19 @@ export function chooseCard(
     let doubt = 0;
 
     for (const trait of traitsOf(pooled.card)) {
-      const opinion = opinionOf(taste, trait);
-      doubt = Math.max(doubt, opinion.doubt);
+      doubt = Math.max(doubt, opinionOf(taste, trait).doubt);
       echo += echoes.get(trait.key) ?? 0;
     }
     if (running.has(pooled.card.topic)) echo += THIRD_IN_A_ROW;
 
     const promise = surprise ? -Math.abs(appeal) - pull : appeal + pull;
-    return promise + CURIOSITY * Math.sqrt(doubt) + qualityOf(pooled) - echo + CHANCE * random();
+    return (
+      promise + CURIOSITY * Math.sqrt(doubt) + perWorth * pooled.worth - echo + CHANCE * random()
+    );
   }
 
-  const scores = cards.map(scoreOf);
-  return cards[scores.indexOf(Math.max(...scores))];
+  const withFact = surprise ? cards.filter(({ telling }) => telling) : [];
+  const choices = withFact.length > 0 ? withFact : cards;
+  const scores = choices.map(scoreOf);
+  return choices[scores.indexOf(Math.max(...scores))];
 }

@@ -2,12 +2,12 @@ import { CATEGORIES, type Category } from '../model/category';
 import type { Language } from '../model/language';
 import { sum } from '../model/numbers';
 import type { Random } from '../model/random';
-import { FEED_TOPICS, type Topic } from '../model/topic';
+import { categoryOfTopic, FEED_TOPICS, type Topic } from '../model/topic';
 import { isSure } from '../taste/leanings';
 import type { Profile } from '../taste/profile';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { topicTrait } from '../taste/traits';
-import type { Available } from './pooled';
+import { hasCards, type Available } from './pooled';
 import { BATCH_SIZE } from './slots';
 
 /** A pool is short when it holds fewer than this besides its part of a batch. */
@@ -20,7 +20,7 @@ const CAUTION = 0.35;
 /** Only some of a topic's cards have a liked word. */
 const WORD_ODDS = 0.6;
 /** Against a topic, for each of its cards that is pooled already. */
-const GLUT = 0.02;
+const ALREADY_POOLED = 0.02;
 const CHANCE = 0.3;
 
 /** What the reader's feed draws on at this moment. */
@@ -39,13 +39,13 @@ function shareOf(category: Category, { profile: { weights }, filter }: Demand): 
 }
 
 /** The categories that the feed draws from, the likeliest first. */
-export function categoriesInUse(demand: Demand): Category[] {
+function categoriesInUse(demand: Demand): Category[] {
   return CATEGORIES.filter((category) => shareOf(category, demand) > 0).sort(
     (a, b) => shareOf(b, demand) - shareOf(a, demand),
   );
 }
 
-export function isShort(category: Category, demand: Demand): boolean {
+function isShort(category: Category, demand: Demand): boolean {
   return demand.available[category].length < RESERVE + BATCH_SIZE * shareOf(category, demand);
 }
 
@@ -54,26 +54,25 @@ function countOf(topic: Topic, category: Category, available: Available): number
 }
 
 /** A category's topics, the one most worth fetching first. */
-export function rankTopics(
-  category: Category,
-  { profile, available }: Demand,
-  random: Random,
-): Topic[] {
-  const worthOf = (topic: Topic): number => {
+function rankTopics(category: Category, { profile, available }: Demand, random: Random): Topic[] {
+  const promiseOf = (topic: Topic): number => {
     const { liking, doubt } = opinionOf(profile.taste, topicTrait(topic));
     return (
-      liking + Math.sqrt(doubt) + CHANCE * random() - GLUT * countOf(topic, category, available)
+      liking +
+      Math.sqrt(doubt) +
+      CHANCE * random() -
+      ALREADY_POOLED * countOf(topic, category, available)
     );
   };
 
   return FEED_TOPICS[category]
-    .map((topic) => ({ topic, worth: worthOf(topic) }))
-    .sort((a, b) => b.worth - a.worth)
+    .map((topic) => ({ topic, promise: promiseOf(topic) }))
+    .sort((a, b) => b.promise - a.promise)
     .map(({ topic }) => topic);
 }
 
 /** What a filtered feed needs when its pool is too much of one topic to avoid three in a row. */
-export function reliefTopics(demand: Demand, random: Random): Topic[] {
+function topicsForVariety(demand: Demand, random: Random): Topic[] {
   const { filter, available } = demand;
   if (!filter) return [];
 
@@ -84,7 +83,7 @@ export function reliefTopics(demand: Demand, random: Random): Topic[] {
 }
 
 /** Topics of the reader's main categories that have never had their chance. */
-export function untriedTopics(demand: Demand, random: Random): Topic[] {
+function untriedTopics(demand: Demand, random: Random): Topic[] {
   const { profile, available } = demand;
 
   return CATEGORIES.filter((category) => shareOf(category, demand) >= MAJOR_SHARE)
@@ -111,7 +110,7 @@ function hopesOf(taste: Taste): Map<Topic, number> {
 }
 
 /** Topics whose fresh cards should beat what is pooled, the greatest gain first. */
-export function promisingTopics(demand: Demand): Topic[] {
+function promisingTopics(demand: Demand): Topic[] {
   const { taste } = demand.profile;
   const hopes = hopesOf(taste);
 
@@ -125,8 +124,8 @@ export function promisingTopics(demand: Demand): Topic[] {
 
     return FEED_TOPICS[category].map((topic) => {
       const known = taste.opinions[topic];
-      const isRelief = known && isMonotonous && !topics.has(topic);
-      const guess = (known?.liking ?? 0) + (isRelief ? EAGERNESS : -CAUTION);
+      const addsVariety = known && isMonotonous && !topics.has(topic);
+      const guess = (known?.liking ?? 0) + (addsVariety ? EAGERNESS : -CAUTION);
       return { topic, gain: share * ((hopes.get(topic) ?? guess) - afterNextBatch) };
     });
   });
@@ -135,4 +134,43 @@ export function promisingTopics(demand: Demand): Topic[] {
     .filter(({ gain }) => gain > 0)
     .sort((a, b) => b.gain - a.gain)
     .map(({ topic }) => topic);
+}
+
+/** Cards of one category, from the first of the topics that has any. */
+export interface CategoryWant {
+  /** Its pool is `short`, or could be `better`, or the feed has no card at all and takes `any`. */
+  kind: 'short' | 'better' | 'any';
+  category: Category;
+  topics: readonly Topic[];
+}
+
+/** What the feed would like a source to fetch. */
+export type Want = CategoryWant | { kind: 'picks'; lacksLines: boolean };
+
+/** What keeps the feed going. */
+export function shortages(demand: Demand, random: Random): CategoryWant[] {
+  const kind = demand.filter || hasCards(demand.available, null) ? 'short' : 'any';
+
+  return categoriesInUse(demand).flatMap((category): CategoryWant[] => {
+    if (isShort(category, demand)) {
+      return [{ kind, category, topics: rankTopics(category, demand, random) }];
+    }
+    const topics = topicsForVariety(demand, random);
+    return topics.length > 0 ? [{ kind: 'better', category, topics }] : [];
+  });
+}
+
+/** What would make it suit the reader better, the most promising first. */
+export function improvements(demand: Demand, random: Random): CategoryWant[] {
+  return [...untriedTopics(demand, random), ...promisingTopics(demand)].map((topic) => ({
+    kind: 'better',
+    category: categoryOfTopic(topic),
+    topics: [topic],
+  }));
+}
+
+/** What the surprise slots take. It waits until the reader has other cards to look at. */
+export function surprises({ filter, available }: Demand): Want[] {
+  if (filter || !hasCards(available, null)) return [];
+  return [{ kind: 'picks', lacksLines: available.didYouKnow.length === 0 }];
 }

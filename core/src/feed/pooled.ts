@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { calendarDateSchema, type CalendarDate } from '../model/calendar';
 import { cardSchema } from '../model/card';
 import { byCategory, type Category } from '../model/category';
+import { between } from '../model/numbers';
 
 export const originSchema = v.variant('kind', [
   /** Listed under an article of this title that the reader opened. */
@@ -27,18 +28,32 @@ export const originSchema = v.variant('kind', [
 
 export const pooledSchema = v.object({
   card: cardSchema,
-  bytes: v.nullable(v.number()),
+  // These three are too slow to work out at every draw. Rows of the first release lack them.
+  worth: v.optional(between(0, 1), 0),
+  /** Its line says why the subject matters. */
+  telling: v.optional(v.boolean(), false),
+  /** It is about an atrocity or a killing. */
+  grim: v.optional(v.boolean(), false),
   /** Null for a card that the feed fetched in the ordinary way. */
   origin: v.nullable(originSchema),
 });
 
 export type Origin = v.InferOutput<typeof originSchema>;
 
+/** An article that Wikipedia's editors chose for its main page. */
+export interface EditorsPick {
+  title: string;
+  origin: Origin;
+}
+
 /** A fit card that waits to be shown. */
 export type Pooled = v.InferOutput<typeof pooledSchema>;
 
-/** The cards that can be drawn. `other` holds those without a category. */
-export type Available = Record<Category | 'other' | 'daily', Pooled[]>;
+/** A pool for each category, two for the surprise slots, and `other` for cards without a category. */
+export type PoolName = Category | 'daily' | 'didYouKnow' | 'other';
+
+/** The cards that can be drawn. */
+export type Available = Record<PoolName, Pooled[]>;
 
 /** The one day on which a card may be shown, if it is a daily pick. */
 export function pickDate({ origin }: Pooled): string | null {
@@ -53,14 +68,18 @@ export function mayShow(pooled: Pooled, muted: ReadonlySet<string>, today: Calen
   return (pickDate(pooled) ?? today) === today;
 }
 
-/** A filtered feed has no surprise slots, so there a daily pick is a card like any other. */
+function surprisePoolOf(pooled: Pooled): PoolName | null {
+  if (pooled.origin?.kind === 'didYouKnow') return 'didYouKnow';
+  return pickDate(pooled) ? 'daily' : null;
+}
+
+/** A filtered feed has no surprise slots, so there every card goes by its category. */
 export function availableOf(cards: readonly Pooled[], filter: Category | null): Available {
-  const available: Available = { ...byCategory(() => []), other: [], daily: [] };
+  const available: Available = { ...byCategory(() => []), daily: [], didYouKnow: [], other: [] };
 
   for (const pooled of cards) {
-    available[!filter && pickDate(pooled) ? 'daily' : (pooled.card.category ?? 'other')].push(
-      pooled,
-    );
+    const surprisePool = filter ? null : surprisePoolOf(pooled);
+    available[surprisePool ?? pooled.card.category ?? 'other'].push(pooled);
   }
   return available;
 }

@@ -7,7 +7,12 @@ import type { Weights } from '../taste/weights';
 export const BATCH_SIZE = 10;
 const SURPRISES = 2;
 
-export const slotSchema = v.object({ category: v.picklist(CATEGORIES), surprise: v.boolean() });
+export const slotSchema = v.object({
+  category: v.picklist(CATEGORIES),
+  surprise: v.boolean(),
+  /** This surprise is a "Did you know" card, if there is one. */
+  didYouKnow: v.optional(v.literal(true)),
+});
 
 /** A place in a batch, before a card is chosen for it. */
 export type Slot = v.InferOutput<typeof slotSchema>;
@@ -35,8 +40,9 @@ export function planBatch(weights: Weights, filter: Category | null, random: Ran
     surprises[start + 1 + Math.floor(random() * (part - 1))] = true;
   }
 
-  return surprises.flatMap((surprise) => {
+  return surprises.flatMap((surprise, place) => {
     const category = drawCategory(CATEGORIES, surprise, weights, random);
-    return category ? { category, surprise } : [];
+    if (!category) return [];
+    return { category, surprise, ...(surprise && place < part && { didYouKnow: true as const }) };
   });
 }

@@ -1,5 +1,6 @@
 import type { QuizRules } from './quizRules';
 import type { FactRules } from './factRules';
+import type { SourceRules } from './sourceRules';
 
 /** All that the rules know of one language. Each language fills in every part. */
 export interface LanguageRules {
@@ -8,6 +9,7 @@ export interface LanguageRules {
   quiz: QuizRules;
   screening: ScreeningTerms;
   signposts: SignpostRules;
+  sources: SourceRules;
   taste: TasteRules;
 }
 
@@ -48,6 +50,10 @@ export interface ScreeningTerms {
   suggestive: string;
   /** Atrocities and killings. They are fit for the feed, but not to greet a reader with. */
   grim: string;
+  /** Wars, disasters and trials. The event of the day is one without them, if there is any. */
+  strife: string;
+  /** What a picture's name or categories must not say, besides the explicit and the suggestive. */
+  pictured: string;
   /** Phrases in which such a term means something else. */
   innocent: string;
 }

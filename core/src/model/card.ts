@@ -83,4 +83,6 @@ export interface Candidate {
   /** The length of the article's source, where the route tells it. */
   bytes: number | null;
   disambiguation: boolean;
+  /** Its text holds edits that still wait for a reviewer, and may be vandalism. */
+  unreviewed?: boolean;
 }

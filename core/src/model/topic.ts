@@ -39,6 +39,13 @@ const LABEL_TOPICS: Partial<Record<Category, readonly string[]>> = {
   ],
 };
 
+/** The keywords that put an article in a category. `stem` fits three, so it settles nothing. */
+export function keywordsOf(category: Category): string[] {
+  return [...FEED_TOPICS[category], ...(LABEL_TOPICS[category] ?? [])].filter(
+    (keyword) => keyword !== 'stem',
+  );
+}
+
 /** One guess of Wikipedia's topic model, such as `{ topic: 'STEM.Biology', score: 0.95 }`. */
 export interface TopicScore {
   topic: string;

@@ -27,8 +27,8 @@ export function opensLikeStub({ lead, lang }: Pick<Card, 'lead' | 'lang'>): bool
 }
 
 /** Whether an article may be put before a reader who did not ask for it. */
-export function isFit({ card, bytes, disambiguation }: Judged): boolean {
-  if (disambiguation || (bytes !== null && bytes < STUB_BYTES)) return false;
+export function isFit({ card, bytes, disambiguation, unreviewed }: Judged): boolean {
+  if (disambiguation || unreviewed || (bytes !== null && bytes < STUB_BYTES)) return false;
 
   const text = withoutHatnotes(card.lead, card.lang);
   if (!hasProse(text, card.title)) return false;

@@ -23,7 +23,7 @@ interface Element {
 }
 
 /** Raised or lowered text: "10⁹" and "CO₂", but "19th", and nothing for a footnote's mark. */
-function scriptText(name: Script, text: string): string {
+export function scriptText(name: Script, text: string): string {
   if (/^\s*(?:\[|:|$)/.test(text)) return '';
   if (name === 'sup' && /^(?:st|nd|rd|th|e|er|re|TM|[®™])$/.test(text)) return text;
   return inPlainScript(text, name);

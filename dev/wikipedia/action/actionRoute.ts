@@ -2,7 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import { seededRandom } from '../../../core/test/random';
 import type { Content, Page } from '../content';
 import type { Edition } from '../edition';
+import type { MainPage } from '../mainPage';
 import { ApiError, type ApiCall, type Json } from './apiCall';
+import { addSearchList } from './generators';
 import { pageSet } from './pageSet';
 import { addProps } from './props';
 
@@ -22,6 +24,7 @@ function answer(call: ApiCall): Json {
 
   const entries = pageSet(call);
   addProps(call, entries);
+  addSearchList(call);
   if (entries.length > 0) call.query.pages = entries.map(({ json }) => json);
 
   return {
@@ -32,9 +35,22 @@ function answer(call: ApiCall): Json {
   };
 }
 
+function parsedArchive(title: string, mainPage: MainPage): Json {
+  const text = mainPage.archive(title);
+  if (text === null) throw new ApiError('missingtitle', "The page you specified doesn't exist.");
+  return { parse: { title, text } };
+}
+
+interface Served {
+  edition: Edition;
+  content: Content;
+  mainPage: MainPage;
+  now(): number;
+}
+
 export function actionRoute(
   app: FastifyInstance,
-  { edition, content, now }: { edition: Edition; content: Content; now: () => number },
+  { edition, content, mainPage, now }: Served,
 ): void {
   const random = seededRandom(`draws ${edition.lang}`);
   const draws = new Map<string, { pages: Page[]; until: number }>();
@@ -52,6 +68,9 @@ export function actionRoute(
     }
 
     try {
+      if (params.get('action') === 'parse')
+        return parsedArchive(params.get('page') ?? '', mainPage);
+
       return answer({
         params,
         edition,

@@ -26,6 +26,12 @@ function shortener(call: ApiCall): (lead: string) => string {
   return (lead) => lead;
 }
 
+/** Markup counts towards the length. A cut paragraph is closed, and the ellipsis follows it. */
+function shortenedHtml(html: string, shorten: (lead: string) => string): string {
+  const kept = shorten(html);
+  return kept === html ? html : `${kept.replace(/(<\/p>)?(<\/?p?|&\w*)?(\.{3})?$/, '')}</p>...`;
+}
+
 export function addExtracts(call: ApiCall, entries: Entry[]): void {
   const articles = entries.flatMap(({ json, page }) => (page ? { json, page } : []));
   const shorten = shortener(call);
@@ -42,8 +48,9 @@ export function addExtracts(call: ApiCall, entries: Entry[]): void {
   }
 
   for (const { json, page } of articles.slice(start, start + count)) {
-    const text = shorten(page.lead);
-    json.extract = call.params.has('explaintext') ? text : paragraphsHtml(text);
+    json.extract = call.params.has('explaintext')
+      ? shorten(page.lead)
+      : shortenedHtml(paragraphsHtml(page.lead), shorten);
   }
   if (start + count < articles.length) {
     call.continuation = { excontinue: start + count, continue: '||' };

@@ -38,6 +38,18 @@ function search(call: ApiCall): Page[] {
     );
   }
 
+  if (params.get('gsrqiprofile') === 'popular_inclinks_pv') {
+    const wanted = integer(call, 'gsroffset', 0) + count;
+    const lacking = wanted - edition.pages().filter(matches).length;
+    if (lacking > 0) edition.drawable(query.topics, Math.max(lacking, count));
+
+    const ranking = edition
+      .pages()
+      .filter(matches)
+      .sort((a, b) => b.fame - a.fame);
+    return onePage(call, 'gsroffset', ranking, count);
+  }
+
   const found = edition.pages().filter(matches);
   const hits = query.like
     ? byLikeness(found, query.like, edition.lang)
@@ -64,6 +76,18 @@ function prefixsearch(call: ApiCall): Page[] {
     throw new ApiError('request_too_long', info);
   }
   return onePage(call, 'gpsoffset', completions(typed, call.edition), count);
+}
+
+/** `list=search`, which may stand beside a generator. */
+export function addSearchList(call: ApiCall): void {
+  if (!values(call, 'list').includes('search')) return;
+
+  const { filters } = parseQuery(required(call, 'srsearch'), call.edition);
+  call.query.search = call.edition
+    .pages()
+    .filter((page) => filters.every((filter) => filter(page)))
+    .slice(0, limit(call, 'srlimit', { module: 'search', fallback: 10, most: 500 }))
+    .map(({ id, title }) => ({ ns: 0, title, pageid: id }));
 }
 
 export const GENERATORS = new Map(Object.entries({ search, prefixsearch }));

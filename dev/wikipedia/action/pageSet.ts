@@ -8,12 +8,14 @@ import { GENERATORS } from './generators';
 
 const FILE_NAMESPACE = { en: 'File:', tr: 'Dosya:' };
 const FILE_PREFIX = { en: /^(File|Image):/i, tr: /^(File|Image|Dosya|Resim):/i };
+const PICTURE_LIST = 'MediaWiki:Bad image list';
 
 /** One item of `query.pages`, with the page or file that it stands for, if that exists. */
 export interface Entry {
   json: Json;
   page?: Page;
   file?: MediaFile;
+  wikitext?: string;
 }
 
 function entryOf(page: Page, index?: number): Entry {
@@ -27,6 +29,22 @@ function fileEntry(title: string, file: MediaFile | undefined): Entry {
     ? { missing: true, known: true, imagerepository: 'shared' }
     : { pageid: numberFor(file.name), imagerepository: 'local' };
   return { file, json: { ns: 6, title, ...home } };
+}
+
+function pictureListEntry({ edition }: ApiCall): Entry {
+  const lines = edition
+    .pages()
+    .flatMap(({ title, picture }) =>
+      picture?.listed ? `* [[:File:${picture.name}]] except on [[${title}]]` : [],
+    );
+  return {
+    json: { pageid: numberFor(PICTURE_LIST), ns: 8, title: PICTURE_LIST },
+    wikitext: [
+      'These files are shown only where [[Help:Pictures|allowed]].',
+      '* [[:File:Shock.jpg]]',
+      ...lines,
+    ].join('\n'),
+  };
 }
 
 function withNamespace(typed: string, lang: Language): string {
@@ -47,6 +65,8 @@ function byTitles(call: ApiCall): Entry[] {
       return { json: { title: typed, invalidreason, invalid: true } };
     }
     if (title !== typed) normalized.push({ fromencoded: false, from: typed, to: title });
+
+    if (title === PICTURE_LIST) return pictureListEntry(call);
 
     const fileName = title.replace(FILE_PREFIX[edition.lang], '');
     if (fileName !== title) return fileEntry(title, content.file(titleKey(fileName)));

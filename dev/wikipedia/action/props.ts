@@ -70,6 +70,18 @@ const cirrusdoc = ofEachPage(({ id, topics }, { edition }) => {
   return { cirrusdoc: [{ index, type: '_doc', id: String(id), source: { weighted_tags } }] };
 });
 
+const flagged = ofEachPage(({ id, unreviewed }, { edition }) =>
+  edition.lang === 'tr' || unreviewed
+    ? { flagged: { stable_revid: id, level: 0, ...(unreviewed && { pending_since: EDITED_AT }) } }
+    : null,
+);
+
+const revisions: Prop = (_call, entries) => {
+  for (const { json, wikitext } of entries) {
+    if (wikitext !== undefined) json.revisions = [{ slots: { main: { content: wikitext } } }];
+  }
+};
+
 const PROPS = new Map<string, Prop>(
   Object.entries({
     extracts: addExtracts,
@@ -79,6 +91,8 @@ const PROPS = new Map<string, Prop>(
     pageprops,
     info,
     cirrusdoc,
+    flagged,
+    revisions,
   }),
 );
 

@@ -3,14 +3,22 @@ import { CATEGORIES } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { FEED_TOPICS, TOPICS } from '@learning-feed/core/model/topic';
 import type { Content, Page } from '../content';
+import { htmlOf } from '../html/marked';
 import { itemAt } from '../seeded';
 import { generatedPage } from './generatedPage';
 import { landscapeFile } from './landscapes';
 
 const FIRST_PAGES_A_TOPIC = 10;
+/** As many as a month of the English archive has. */
+const LINES_A_PAGE = 260;
+
+const LINE = {
+  en: (title: string) => `... that the **[[${title}]]** was once forgotten for a hundred years?`,
+  tr: (title: string) => `"**[[${title}]]**, bir dönem yüz yıl boyunca unutulmuştur."`,
+};
 
 /**
- * Generated articles without end: every random draw brings new ones, about 15% of them unfit.
+ * Generated articles without end: every draw, ranked or random, brings new ones, about 15% of them unfit.
  * The same seed and the same requests give the same pages. The feed's seed titles exist too.
  */
 export function endlessContent(seed = 1): Content {
@@ -40,5 +48,14 @@ export function endlessContent(seed = 1): Content {
     return [...seeds, ...freshPages(lang, [], FIRST_PAGES_A_TOPIC * TOPICS.length)];
   }
 
-  return { pages, freshPages, file: landscapeFile };
+  return {
+    pages,
+    freshPages,
+    file: landscapeFile,
+    lines: (lang, draw) =>
+      draw(LINES_A_PAGE / 2).map(({ title }) => ({
+        heading: '2020',
+        html: htmlOf(LINE[lang](title)),
+      })),
+  };
 }

@@ -8,12 +8,15 @@ import { itemAt, numberFor } from '../seeded';
 import { normalTitle } from '../titles';
 import { guessTopics } from './guessTopics';
 import { recordedArticles, type RecordedArticle } from './recordedArticles';
+import { recordedFame } from './recordedFame';
 import { recordedImages } from './recordedImages';
 import { recordedLeads, type RecordedLead } from './recordedLeads';
+import { recordedPicks } from './recordedPicks';
 
 /** Rough ratios, by which a page's length is made up from what was recorded of it. */
 const SOURCE_PER_LEAD = 50;
 const SOURCE_PER_HTML = 1 / 8;
+const FAMOUS_BYTES = 30_000;
 const ONE_UNPICTURED_IN = 6;
 
 /** How the first line of a disambiguation page ends. A lead has no flag to say that it is one. */
@@ -82,7 +85,7 @@ async function recordingsIn(
   return [...new Set(known.values())];
 }
 
-function pageOf(lang: Language, recording: Recording, gallery: Gallery): Page {
+function pageOf(lang: Language, recording: Recording, gallery: Gallery, fame: number): Page {
   const { title, articles } = recording;
   const [article] = articles;
   const lead = article?.lead || (recording.lead?.extract ?? '');
@@ -90,9 +93,12 @@ function pageOf(lang: Language, recording: Recording, gallery: Gallery): Page {
   const facts = {
     title,
     description,
+    fame,
     id: article?.id ?? recording.lead?.pageid,
     bytes: Math.round(
-      article ? article.html.length * SOURCE_PER_HTML : lead.length * SOURCE_PER_LEAD,
+      article
+        ? article.html.length * SOURCE_PER_HTML
+        : Math.max(lead.length * SOURCE_PER_LEAD, fame > 0 ? FAMOUS_BYTES : 0),
     ),
     disambiguation: article?.disambiguation ?? NAMES_MEANINGS[lang].test(lead),
     topics: guessTopics(lang, { title, description, lead }),
@@ -101,20 +107,26 @@ function pageOf(lang: Language, recording: Recording, gallery: Gallery): Page {
 
   // A plain-text extract spells out its formulas as TeX, which no article's HTML does.
   const body = lead.includes('{\\') ? cleanLead(lead, lang) : lead;
-  const page = { ...writtenPage(lang, { ...facts, lead: body }), lead };
+  const page = writtenPage(lang, { ...facts, lead: body });
   if (!article) return page;
   return { ...page, html: (asked) => articles.find(({ form }) => form === asked)?.html ?? null };
 }
 
-/** Serves `leads/`, `articles/` and `images/`, any of which may be missing, and makes up the rest. */
+/** Serves what a folder has recorded, and makes up the rest. */
 export async function folderContent(folder: string): Promise<FolderContent> {
   const skipped: string[] = [];
   const gallery = createGallery(await recordedImages(folder, skipped));
+  const fameOf = await recordedFame(folder);
   const pagesIn = async (lang: Language): Promise<Page[]> =>
     (await recordingsIn(folder, lang, skipped)).map((recording) =>
-      pageOf(lang, recording, gallery),
+      pageOf(lang, recording, gallery, fameOf(recording.title, recording.lead)),
     );
 
   const pages = { en: await pagesIn('en'), tr: await pagesIn('tr') };
-  return { pages: (lang) => pages[lang], file: gallery.file, skipped };
+  return {
+    pages: (lang) => pages[lang],
+    file: gallery.file,
+    skipped,
+    ...(await recordedPicks(folder, pages)),
+  };
 }

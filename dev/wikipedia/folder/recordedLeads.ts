@@ -10,6 +10,8 @@ const leadSchema = v.object({
   extract: v.string(),
   pageid: v.fallback(v.optional(wholeNumber(1)), undefined),
   description: v.fallback(v.optional(v.string()), undefined),
+  band: v.fallback(v.optional(wholeNumber(1, 5)), undefined),
+  sample: v.fallback(v.optional(v.string()), undefined),
   thumbnail: v.fallback(v.optional(v.object({ source: v.string() })), undefined),
 });
 

@@ -88,6 +88,9 @@ export function writtenPage(
     bytes: facts.bytes ?? USUAL_BYTES,
     disambiguation: facts.disambiguation ?? false,
     topics: facts.topics ?? [],
+    projects: facts.projects ?? [],
+    fame: facts.fame ?? 0,
+    unreviewed: facts.unreviewed ?? false,
     picture: facts.picture ?? null,
     html: (form) => documentHtml(lang, page, article(), form),
   };

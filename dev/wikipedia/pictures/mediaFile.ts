@@ -25,6 +25,9 @@ export interface MediaFile {
   /** Free files live on Commons, and the others on the English Wikipedia. */
   free: boolean;
   artwork: Artwork;
+  categories?: readonly string[];
+  /** On the list of pictures to keep out of articles. */
+  listed?: boolean;
 }
 
 interface Rendition {

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { seededRandom } from '../../../core/test/random';
 import type { HtmlForm } from '../content';
 import type { Edition } from '../edition';
-import { createDailyFeed } from './dailyFeed';
+import type { MainPage } from '../mainPage';
 import { summaryOf } from './summary';
 
 export const MISSING_PAGE = { status: 404, type: 'Internal error' };
@@ -21,11 +21,10 @@ interface ByDate {
 
 const missing = (reply: FastifyReply): FastifyReply => reply.code(404).send(MISSING_PAGE);
 
-export function restRoutes(app: FastifyInstance, edition: Edition): void {
+export function restRoutes(app: FastifyInstance, edition: Edition, mainPage: MainPage): void {
   const { lang } = edition;
   const rest = `/${lang}/api/rest_v1`;
   const random = seededRandom(`random ${lang}`);
-  const featured = createDailyFeed(edition);
 
   function htmlRoute(path: string, form: HtmlForm): void {
     app.get<ByTitle>(path, ({ params }, reply) => {
@@ -53,6 +52,10 @@ export function restRoutes(app: FastifyInstance, edition: Edition): void {
   );
 
   app.get<ByDate>(`${rest}/feed/featured/:year(^\\d{4}$)/${DAY}`, ({ params }) =>
-    featured(params.year, `${params.month}/${params.day}`),
+    mainPage.featured(params.year, `${params.month}/${params.day}`),
   );
+
+  app.get<ByDate>(`${rest}/feed/onthisday/events/${DAY}`, ({ params }) => ({
+    events: mainPage.events(`${params.month}/${params.day}`),
+  }));
 }

@@ -1,9 +1,10 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { SUBJECTS } from '../../sample';
+import { DID_YOU_KNOW } from '../../sample/didYouKnow';
 import type { Part, Picture, Subject } from '../../sample/subject';
-import type { Content, Page } from '../content';
+import type { Content, Line, Page } from '../content';
 import type { ArticlePart } from '../html/article';
-import { plainTextOf } from '../html/marked';
+import { htmlOf, plainTextOf } from '../html/marked';
 import { writtenPage } from '../html/writtenPage';
 import { fileNameFor, type MediaFile } from '../pictures/mediaFile';
 import { md5 } from '../seeded';
@@ -46,7 +47,10 @@ export function sampleContent(): Content {
     );
   }
 
+  const lines = (lang: Language): Line[] =>
+    DID_YOU_KNOW.map((line) => ({ heading: '', html: htmlOf(line[lang]) }));
+
   const pagesIn = (lang: Language): Page[] => SUBJECTS.map((subject) => pageOf(subject, lang));
   const pages = { en: pagesIn('en'), tr: pagesIn('tr') };
-  return { pages: (lang) => pages[lang], file: (name) => files.get(name) };
+  return { pages: (lang) => pages[lang], file: (name) => files.get(name), lines };
 }

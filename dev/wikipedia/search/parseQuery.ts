@@ -15,7 +15,7 @@ const REVIEWED_CATEGORIES = {
 const REVIEWED_BYTES = 12_000;
 
 const KEYWORDS =
-  'articletopic|textbytes|incategory|pageid|morelikethis|intitle|insource|prefix|hastemplate|linksto';
+  'articletopic|textbytes|incategory|inproject|pageid|morelikethis|intitle|insource|prefix|hastemplate|linksto';
 const CLAUSE = new RegExp(
   String.raw`(?<not>[-!]|NOT\s+)?(?:(?<keyword>${KEYWORDS}):\s*)?(?:"(?<phrase>(?:\\.|[^"\\])*)"|(?<word>\S+))`,
   'g',
@@ -78,6 +78,8 @@ function keywordFilter(keyword: string, value: string, edition: Edition, query: 
       );
       return (page) => reviewed && page.bytes >= REVIEWED_BYTES;
     }
+    case 'inproject':
+      return (page) => page.projects.some((project) => choices.includes(project));
     case 'pageid':
       return (page) => choices.includes(String(page.id));
     case 'morelikethis':

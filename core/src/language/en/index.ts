@@ -4,6 +4,7 @@ import { prose } from './prose';
 import { quiz } from './quiz/index';
 import { screening } from './screening';
 import { signposts } from './signposts';
+import { sources } from './sources';
 import { taste } from './taste';
 
 export const en: LanguageRules = {
@@ -12,5 +13,6 @@ export const en: LanguageRules = {
   quiz,
   screening,
   signposts,
+  sources,
   taste,
 };

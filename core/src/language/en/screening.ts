@@ -57,6 +57,22 @@ export const screening: ScreeningTerms = {
     slave trade, famine, nazis?, death toll, rape, raped
   `,
 
+  strife: `
+    wars?, battles?, sieges?, inva(ded|sion), attack*, raid*, bomb*, troops, forces, army, conque*,
+    captured, defeat*, surrender*, coup, riot*, revolt*, rebellion, uprising, overthr*, fled, shot,
+    shoot*, died, dies, dead*, deaths?, execut(ed|ion), hanged, lynch*, injur*, crash*, sank, explo(ded|sion),
+    earthquake, tsunami, eruption, hurricane, tornado*, flood*, fire, disaster, accident, destroy*,
+    spill*, hijack*, kidnap*, arrest*, convicted, sentenced, nazis?
+  `,
+
+  pictured: `
+    nudes?, naked, topless, nipples?, (human|female) breasts?, buttocks, sex, sexual*, lingerie,
+    corpses?, cadavers?, dead (people|bodies|body|men|women|children|soldiers|animals), carcass*,
+    autops*, dissect*, mass graves?, lynchings?, executions?, (death by|people) hanging, hangings, severed, wounds?,
+    wounded, injur(y|ies), amputat*, gangrene, necrosis, lesions?, surger(y|ies), gross pathology,
+    diseases and disorders, victims, massacres?, human (blood|feces|fetus*), scalping, roadkill
+  `,
+
   innocent: `
     (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
     (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),

@@ -38,6 +38,17 @@ export const screening: ScreeningTerms = {
     köle ticaret*, nazi~, (kişi|kişinin) (öl|hayatını|yaşamını)*
   `,
 
+  strife: `
+    savaş*, muharebe*, kuşat*, işgal*, saldır*, hücum*, baskın*, bomba*, ordu*, darbe*, isyan*, ayaklan*,
+    çatış*, sıkıyönetim*, öld*, ölü*, idam*, yaşamını yitir*, hayatını kaybet*, toprağa veril*, yaralan*,
+    düştü, battı, patla*, deprem*, yangın*, sel, kaza~, facia*, kaçırıl*, tutukla*, gözaltı*, hapis*,
+    hapse, mahkum*, mahkûm*, dava~, tahliye*, protesto*
+  `,
+
+  pictured: `
+    çıplak*, ceset*, cesed*, otopsi~, idam~, katliam~
+  `,
+
   innocent: `
     meta fetişizm~, (sınır|hakka|hakkına|markaya|sahasına) tecavüz~,
     işkenceye karşı, işkencenin önlenmesi~, katil balina~,

@@ -41,6 +41,7 @@ export function EndPage(): ReactElement {
     offline: { icon: WifiOff, title: t.feed.offline },
     error: { icon: CloudAlert, title: t.feed.failed, hint: t.feed.failedHint },
     empty: { icon: Layers, title: t.feed.empty },
+    exhausted: { icon: Layers, title: t.feed.empty },
   }[status];
 
   return (

@@ -1,127 +1,156 @@
-import {
-  categoriesInUse,
-  isShort,
-  promisingTopics,
-  rankTopics,
-  reliefTopics,
-  untriedTopics,
-  type Demand,
-} from '@learning-feed/core/feed/demand';
-import { hasCards } from '@learning-feed/core/feed/pooled';
-import type { Candidate } from '@learning-feed/core/model/card';
-import type { Category } from '@learning-feed/core/model/category';
+import type { Demand, Want } from '@learning-feed/core/feed/demand';
 import type { Language } from '@learning-feed/core/model/language';
-import { categoryOfTopic, type Topic } from '@learning-feed/core/model/topic';
-import type { ContentError } from '../../../wikipedia/contentSource';
-import type { FeedNeeds } from '../feedNeeds';
-import type { Allowance } from './allowance';
-import type { Intake } from './intake';
-import type { Recovery } from './recovery';
-import { createSources, type Source, type Sources } from './sources';
+import { ContentError } from '../../../wikipedia/contentSource';
+import { editorsPicks } from './sources/editorsPicks';
+import { likeSeeds, randomPage, seedTitles } from './sources/fallbacks';
+import type { CardSource, Fetch, SourceNeeds } from './sources/source';
+import { randomSearch, rankedSearch } from './sources/topicSearch';
 
-/** One of the gate's three places stays free for an article that the reader opens. */
-const AT_ONCE = 2;
+/** A want goes to the first of these that has something for it. */
+const SOURCES = [editorsPicks, rankedSearch, randomSearch, seedTitles, likeSeeds, randomPage];
 
-/** Chooses the requests to make, and makes them. */
+/** For this long after a source has failed, those behind it get their turn. */
+const SKIP_MS = 20_000;
+
+/** Takes each want to a source. How fast requests go out, and how long to back off, is up to the gate. */
 export interface Fetcher {
-  /** Fetches for those of the categories whose pools are short. */
-  refill(categories: readonly Category[], demand: Demand): void;
-  /** Refills what is short and, as far as the allowance goes, fetches what would suit better. */
-  meet(demand: Demand): void;
+  /** Says whether a source took it. */
+  fetch(want: Want, demand: Demand): boolean;
+  /** Makes a fetch that the feed can do without, unless one of this name is under way. */
+  run(name: string, lang: Language, fetch: Fetch): void;
   isFetching(lang: Language): boolean;
-  /** Gives the sources that ran dry another chance. */
+  trouble(lang: Language): 'offline' | 'error' | null;
+  /** The reader asked, so until one fails, requests go out whatever the device says. */
+  retry(): void;
+  /** Drops what is under way, and gives the sources that ran dry another chance. */
   renew(): void;
 }
 
-interface Needs extends FeedNeeds {
-  intake: Intake;
-  allowance: Allowance;
-  recovery: Recovery;
-  onChange(): void;
-}
+export function createFetcher(needs: Omit<SourceNeeds, 'lang'> & { onChange(): void }): Fetcher {
+  const { wikipedia, device, lifetime, onChange } = needs;
+  const { clock } = needs.services;
+  const sources = new Map<Language, CardSource[]>();
+  const underWay = new Map<string, AbortController>();
+  const failedAt = new Map<CardSource, number>();
+  let isFailing = false;
+  let isRetrying = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function createFetcher(needs: Needs): Fetcher {
-  const { wikipedia, lifetime, intake, allowance, recovery } = needs;
-  const { random } = needs.services;
-  const flights = new Map<Source, { lang: Language; category: Category }>();
-  let editions: Partial<Record<Language, Sources>> = {};
+  const isFetching = (lang: Language): boolean =>
+    [...underWay.keys()].some((key) => key.startsWith(`${lang}/`));
+  const isOffline = (): boolean => device.getState().online === false && !isRetrying;
+  const sinceFailure = (source: CardSource): number =>
+    Math.abs(clock.now() - (failedAt.get(source) ?? Number.MAX_SAFE_INTEGER));
 
-  const sourcesOf = (lang: Language): Sources =>
-    (editions[lang] ??= createSources(wikipedia, lang, random));
-
-  const fetching = (lang: Language): Category[] =>
-    [...flights.values()].filter((flight) => flight.lang === lang).map(({ category }) => category);
-
-  async function send(source: Source, category: Category, demand: Demand): Promise<void> {
-    const hadFailed = recovery.isResting(source.route);
-
-    function receive(candidates: Candidate[]): void {
-      source.note(candidates.length, intake.admit(candidates, null));
-      recovery.succeeded(source.route);
-    }
-
-    function fail({ fault }: ContentError): void {
-      if (fault === 'missing') return receive([]);
-      if (fault === 'refused') source.loosen?.();
-      // One route's first refusal says nothing of the next, so that is tried at once.
-      recovery.failed(source.route, fault === 'refused' && !hadFailed);
-    }
-
-    // During a pause, only the reader's own Retry gets as far as this.
-    const urgent = demand.urgent || wikipedia.pausedFor() > 0;
-
-    flights.set(source, { lang: demand.lang, category });
-    await source.fetch({ urgent, signal: lifetime }).then(receive, fail);
-    flights.delete(source);
-    if (!lifetime.aborted) needs.onChange();
+  function stopWaiting(): void {
+    clearTimeout(timer);
+    timer = undefined;
   }
 
-  function refill(categories: readonly Category[], demand: Demand): void {
-    const isStarving = !demand.filter && !hasCards(demand.available, null);
-    // While requests are failing, one at a time is enough to learn when they work again.
-    const limit = recovery.trouble() ? 1 : AT_ONCE;
+  function wait(ms: number): void {
+    timer ??= setTimeout(() => {
+      stopWaiting();
+      onChange();
+    }, ms);
+  }
 
-    for (const category of categories) {
-      const busy = fetching(demand.lang);
-      if (busy.length >= limit || busy.includes(category) || !isShort(category, demand)) continue;
+  /** While all fail, they take turns: the gate's pause may outlast the time for which one is skipped. */
+  function sourcesOf(lang: Language): CardSource[] {
+    const ordered = sources.get(lang) ?? SOURCES.map((create) => create({ ...needs, lang }));
+    sources.set(lang, ordered);
+    return isFailing ? [...ordered].sort((a, b) => sinceFailure(b) - sinceFailure(a)) : ordered;
+  }
 
-      const topics = rankTopics(category, demand, random);
-      const source = recovery.prefer(sourcesOf(demand.lang).ladder(category, topics, isStarving));
-      if (!source || flights.has(source)) continue;
+  async function send(
+    key: string,
+    fetch: Fetch,
+    urgent: boolean,
+    source?: CardSource,
+  ): Promise<void> {
+    const canceller = new AbortController();
+    const { signal } = canceller;
+    underWay.set(key, canceller);
 
-      allowance.spend();
-      void send(source, category, demand);
+    const hasFailed = await fetch({ urgent, signal }).then(
+      () => false,
+      (error: unknown) => {
+        if (error instanceof ContentError) return true;
+        throw error;
+      },
+    );
+    if (signal.aborted || lifetime.aborted) return;
+
+    underWay.delete(key);
+    if (source) isFailing = hasFailed;
+    if (source && hasFailed) {
+      failedAt.set(source, clock.now());
+      isRetrying = false;
     }
+    stopWaiting();
+    onChange();
   }
 
-  /** Searches the first of the topics that has anything left, and says whether there was one. */
-  function search(topics: readonly Topic[], demand: Demand): boolean {
-    const sources = sourcesOf(demand.lang);
-    const topic = topics.find((wanted) => !sources.topic(wanted).isSpent());
-    if (topic) void send(sources.topic(topic), categoryOfTopic(topic), demand);
-    return topic !== undefined;
+  function cancel(): void {
+    for (const canceller of underWay.values()) canceller.abort();
+    underWay.clear();
   }
+
+  function forgetFailures(): void {
+    stopWaiting();
+    failedAt.clear();
+    isFailing = isRetrying = false;
+  }
+
+  device.subscribe(({ online, inFront }, before) => {
+    if (online !== before.online) forgetFailures();
+    if (!inFront) stopWaiting();
+  });
+  lifetime.addEventListener('abort', stopWaiting);
 
   return {
-    refill,
+    fetch(want, { lang, urgent }) {
+      const key = `${lang}/${want.kind === 'picks' ? want.kind : want.category}`;
+      if (lifetime.aborted || !device.getState().inFront || isOffline()) return false;
+      // While requests fail, one at a time is enough to learn when they work again.
+      if (underWay.has(key) || (isFailing && isFetching(lang))) return false;
 
-    meet(demand) {
-      refill(categoriesInUse(demand), demand);
-      if (fetching(demand.lang).length > 0 || recovery.isResting('topic')) return;
+      const offers = sourcesOf(lang).filter((source) => source(want));
+      const source = offers.find((offering) => sinceFailure(offering) >= SKIP_MS);
+      const fetch = source?.(want);
+      const pause = wikipedia.pausedFor();
 
-      if (search(reliefTopics(demand, random), demand)) {
-        allowance.spend();
-      } else if (allowance.mayTryTopic() && search(untriedTopics(demand, random), demand)) {
-        allowance.topicTried();
-      } else if (allowance.mayImprove() && search(promisingTopics(demand), demand)) {
-        allowance.spend();
+      if (!fetch || (pause > 0 && !isRetrying)) {
+        if (offers.length > 0) wait(pause || SKIP_MS - Math.max(...offers.map(sinceFailure)));
+        return false;
       }
+
+      // The reader waits for one reply only. Failing picks say nothing of how the feed is doing.
+      const isAwaited = (urgent || pause > 0) && !isFetching(lang);
+      if (want.kind === 'picks') void send(key, fetch, false);
+      else void send(key, fetch, isAwaited, source);
+      return true;
     },
 
-    isFetching: (lang) => fetching(lang).length > 0,
+    run(name, lang, fetch) {
+      if (!underWay.has(`${lang}/${name}`)) void send(`${lang}/${name}`, fetch, false);
+    },
+
+    isFetching,
+
+    trouble(lang) {
+      if (isOffline()) return 'offline';
+      return (isFetching(lang) ? isFailing : timer !== undefined) ? 'error' : null;
+    },
+
+    retry() {
+      cancel();
+      forgetFailures();
+      isRetrying = true;
+    },
 
     renew() {
-      editions = {};
+      cancel();
+      sources.clear();
     },
   };
 }

@@ -1,7 +1,7 @@
+import { isNewcomer, meritOf } from '@learning-feed/core/feed/choose';
 import { pickDate, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
 import { LANGUAGES, type Language } from '@learning-feed/core/model/language';
-import { appealOf } from '@learning-feed/core/taste/taste';
 import type { Storage } from '../../../storage/storage';
 import type { ProfileStore } from '../../profile/profileStore';
 
@@ -11,9 +11,11 @@ const POOL_SIZE = 40;
 export interface Pools {
   /** One stored card, without loading the others. */
   find(id: string): Pooled | undefined;
+  has(card: Card): boolean;
+  /** The cards to draw from. Grim ones wait until the reader is no newcomer. */
   all(lang: Language): Pooled[];
-  /** Returns how many were new. A card that is here already only takes the newer origin. */
-  add(cards: readonly Pooled[]): number;
+  /** A card that is here already only takes the newer origin. */
+  add(pooled: Pooled): void;
   remove(card: Card): void;
   /** Removes the cards that came from under an opened article, in every language. */
   removeRelated(): void;
@@ -57,16 +59,21 @@ export function createPools({ storage, profile }: Needs): Pools {
     const pool = all(lang).filter(({ card }) => card.category === category && card.topic === topic);
 
     pool
-      .map(({ card }) => ({ card, appeal: appealOf(taste, card) }))
-      .sort((a, b) => a.appeal - b.appeal)
+      .map((pooled) => ({ card: pooled.card, merit: meritOf(pooled, taste) }))
+      .sort((a, b) => a.merit - b.merit)
       .slice(0, -POOL_SIZE)
       .forEach(({ card }) => remove(card));
   }
 
   return {
     find: table.read,
-    all,
+    has: ({ lang, id }) => edition(lang).has(id),
     remove,
+
+    all(lang) {
+      const isGentle = isNewcomer(profile.getState().taste);
+      return isGentle ? all(lang).filter(({ grim }) => !grim) : all(lang);
+    },
 
     removeRelated() {
       for (const { card, origin } of LANGUAGES.flatMap(all)) {
@@ -74,25 +81,21 @@ export function createPools({ storage, profile }: Needs): Pools {
       }
     },
 
-    add(cards) {
-      const grown = new Map<string | null, Card>();
-      let added = 0;
-
-      for (const pooled of cards) {
-        const { card, origin } = pooled;
-        const held = edition(card.lang).get(card.id);
-
-        if (!held) {
-          put(pooled);
-          grown.set(card.topic ?? card.category, card);
-          added += 1;
-        } else if (origin && !pickDate(held)) {
-          put({ ...held, origin });
-        }
+    add(pooled) {
+      const { card, origin } = pooled;
+      const date = pickDate(pooled);
+      // The picks of other days will never be shown.
+      for (const other of date ? all(card.lang) : []) {
+        if ((pickDate(other) ?? date) !== date) remove(other.card);
       }
 
-      grown.forEach(trim);
-      return added;
+      const held = edition(card.lang).get(card.id);
+      if (!held) {
+        put(pooled);
+        trim(card);
+      } else if (origin && !pickDate(held)) {
+        put({ ...held, origin });
+      }
     },
   };
 }

@@ -1,69 +1,115 @@
-import type { Demand } from '@learning-feed/core/feed/demand';
+import {
+  improvements,
+  shortages,
+  surprises,
+  type Demand,
+  type Want,
+} from '@learning-feed/core/feed/demand';
 import { hasCards } from '@learning-feed/core/feed/pooled';
+import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
-import type { Marks } from '../../profile/marks';
 import type { FeedNeeds } from '../feedNeeds';
-import { createAllowance } from './allowance';
-import { createDaily } from './daily';
 import { createFetcher, type Fetcher } from './fetcher';
-import { createIntake, type Intake } from './intake';
+import { createIntake, hasCategory } from './intake';
 import type { Pools } from './pools';
-import { createRecovery } from './recovery';
+import { createCursors } from './sources/cursors';
 
-export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty';
+/** A feed is `exhausted` when the reader has seen all that its sources have, and `empty` if they had nothing. */
+export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty' | 'exhausted';
+
+/** A search for better cards waits until so many have been shown since the last search of any kind. */
+const CARDS_BETWEEN_SEARCHES = 12;
+/** How famous the articles like one that was read are taken to be, for want of a rank. */
+const RELATED_FAME = 0.5;
 
 /** Keeps the pools filled. */
-interface Supply extends Pick<Fetcher, 'isFetching' | 'renew'> {
+export interface Supply extends Pick<Fetcher, 'isFetching' | 'retry' | 'renew'> {
   /** Fetches a first pool for each of these categories, and nothing else. */
   warm(categories: readonly Category[], demand: Demand): void;
   meet(demand: Demand): void;
   status(demand: Demand): SupplyStatus;
-  /** The reader asked to try again. */
-  retry(): void;
   /** Begins again from the first cards of every source, for a reader who goes round again. */
   startOver(): void;
   cardShown(): void;
-  takeRelated: Intake['admitRelated'];
+  /** Takes what was listed under an article that the reader read. */
+  takeRelated(from: Card, candidates: readonly Candidate[]): void;
 }
 
 interface Needs extends FeedNeeds {
   pools: Pools;
-  marks: Marks;
-  /** A reply came in, or a pause ended. */
+  /** Cards came in, a request failed, or a pause ended. */
   onChange(): void;
   onDailyPicks(): void;
 }
 
 export function createSupply(needs: Needs): Supply {
+  const { storage, pools, marks, device } = needs;
+  const { random } = needs.services;
   const intake = createIntake(needs);
-  const allowance = createAllowance(needs.storage);
-  const recovery = createRecovery(needs, needs.onChange);
-  const fetcher = createFetcher({ ...needs, intake, allowance, recovery });
-  const fetchDaily = createDaily({ ...needs, intake });
+  const cursors = createCursors(storage);
+  const fetcher = createFetcher({ ...needs, intake, cursors });
+  let sinceSearch = 0;
+
+  function search(want: Want, demand: Demand): boolean {
+    const isSent = fetcher.fetch(want, demand);
+    if (isSent) sinceSearch = 0;
+    return isSent;
+  }
+
+  function startOver(): void {
+    cursors.clear();
+    fetcher.renew();
+  }
+
+  storage.onWipe(startOver);
 
   return {
     warm(categories, demand) {
-      if (recovery.mayAsk()) fetcher.refill(categories, demand);
+      for (const want of shortages(demand, random)) {
+        if (categories.includes(want.category)) search(want, demand);
+      }
     },
 
     meet(demand) {
-      if (!recovery.mayAsk()) return;
-      fetcher.meet(demand);
-      if (!fetcher.isFetching(demand.lang)) void fetchDaily(demand.lang);
+      for (const want of shortages(demand, random)) search(want, demand);
+      if (fetcher.isFetching(demand.lang)) return;
+
+      for (const want of surprises(demand)) fetcher.fetch(want, demand);
+      if (sinceSearch >= CARDS_BETWEEN_SEARCHES) {
+        improvements(demand, random).some((want) => search(want, demand));
+      }
     },
 
     status({ lang, filter, available }) {
       if (hasCards(available, filter)) return 'ready';
 
-      const isDue = fetcher.isFetching(lang) || !needs.device.getState().inFront;
-      return recovery.trouble() ?? (isDue ? 'loading' : 'empty');
+      const trouble = fetcher.trouble(lang);
+      if (trouble) return trouble;
+      if (fetcher.isFetching(lang) || !device.getState().inFront) return 'loading';
+      return intake.hasHadCards(lang, filter) ? 'exhausted' : 'empty';
     },
 
+    takeRelated(from, candidates) {
+      marks.add('read', from);
+      pools.remove(from);
+
+      const origin = { kind: 'related', title: from.title } as const;
+      const found = candidates.map((item) => ({ ...item, origin, fame: RELATED_FAME }));
+
+      fetcher.run(from.id, from.lang, async (ask) => {
+        const filed = await intake.categorise(found, ask);
+        // A subject outside the six categories, such as economics, has only such cards near it.
+        await intake.admit(from.category ? filed.filter(hasCategory) : filed, ask);
+      });
+    },
+
+    cardShown() {
+      sinceSearch += 1;
+    },
+
+    startOver,
     isFetching: fetcher.isFetching,
+    retry: fetcher.retry,
     renew: fetcher.renew,
-    retry: recovery.insist,
-    startOver: fetcher.renew,
-    cardShown: () => allowance.cardShown(false),
-    takeRelated: intake.admitRelated,
   };
 }

@@ -1,0 +1,75 @@
+import { RULES } from '@learning-feed/core/language/languages';
+import { localDate } from '@learning-feed/core/model/calendar';
+import type { Card } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
+import { isFit } from '@learning-feed/core/text/fit';
+import type { ContentSource, TopicSearch } from '../../app/src/wikipedia/contentSource';
+import { fileOf } from '../../app/src/wikipedia/images';
+import { count, type Assumption, type Finding } from './finding';
+
+/** What the feed's sources and guards take for granted. `subject` gives a card with a picture. */
+export function feedAssumptions(
+  wikipedia: ContentSource,
+  lang: Language,
+  subject: () => Card & { imageUrl: string },
+): Assumption[] {
+  const today = localDate(Date.now(), 0);
+  const archives = RULES[lang].sources.archives();
+
+  const fitIds = async (search: TopicSearch): Promise<number[]> =>
+    (await wikipedia.byTopic(lang, search)).filter(isFit).map(({ card }) => card.pageId);
+
+  async function goesDeeper(): Promise<Finding> {
+    const first = await fitIds({ topic: 'space', kind: 'ranked', part: 0 });
+    const second = await fitIds({ topic: 'space', kind: 'ranked', part: 1 });
+    return count(
+      second.filter((id) => !first.includes(id)),
+      5,
+      'new fit cards',
+    );
+  }
+
+  /** These two topics' categories are found by the two searches of one request. */
+  async function categories(): Promise<Finding> {
+    const sports = await fitIds({ topic: 'sports', kind: 'ranked', part: 0 });
+    const history = await fitIds({ topic: 'history', kind: 'ranked', part: 0 });
+    const found = new Set((await wikipedia.categories(lang, [...sports, ...history])).values());
+    return { holds: found.has('sports') && found.has('history'), seen: [...found].join(', ') };
+  }
+
+  async function pictureCategories(): Promise<Finding> {
+    const [file] = await wikipedia.files(lang, [fileOf(subject().imageUrl)?.name ?? '']);
+    return { holds: Boolean(file?.categories), seen: file ? file.categories : 'no such file' };
+  }
+
+  async function daily(): Promise<Finding> {
+    const parts = Object.entries({ ...(await wikipedia.daily(lang, today)) });
+    return {
+      holds: parts.every(([, picks]) => picks.length > 0),
+      seen: parts.map(([part, picks]) => `${picks.length} ${part}`).join(', '),
+    };
+  }
+
+  return [
+    ['Ranked search goes deeper', goesDeeper],
+    [
+      'A random draw fills a pool',
+      async () => count(await fitIds({ topic: 'space', kind: 'best', part: 0 }), 5, 'fit cards'),
+    ],
+    ['Search by page id tells categories', categories],
+    ['A picture has categories', pictureCategories],
+    [
+      'The list of bad pictures comes',
+      async () => count(await wikipedia.listedPictures(), 1, 'names'),
+    ],
+    ["Today's article, events and lines come", daily],
+    [
+      'Events come by their own route',
+      async () => count(await wikipedia.onThisDay(lang, today), 1, 'events'),
+    ],
+    ...[...archives.slice(0, 1), ...archives.slice(-1)].map((archive): Assumption => [
+      `${archive.titles[0]} has lines`,
+      async () => count(await wikipedia.didYouKnow(lang, archive), 40, 'fit lines'),
+    ]),
+  ];
+}
