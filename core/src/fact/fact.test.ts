@@ -21,6 +21,12 @@ it.each([
   [LAKE, '', 'UNESCO listed it as a World Heritage Site in 1990.'],
   [LAKE, '', 'It is the largest lake in Europe (after Ladoga).'],
   [POET, 'She is known for her hats.', 'She was the first woman to win the Nobel Prize twice.'],
+  [LAKE, 'Few fish live in Lake Orva.', 'It is the deepest lake in the world.'],
+  [
+    ['Tom Roe', 'Tom Roe (1570–1606) was a soldier.'],
+    '',
+    'He is best known for the plot for which he was arrested.',
+  ],
   [POET, 'She studied law.', 'Her sonnets laid the foundations of modern Welsh verse.'],
   [GOL, 'Uzunluğu 9 kilometredir.', 'Dünyanın en derin tatlı su gölüdür.'],
   [GOL, '', 'Kaynaklarla beslenen göl, pembe suyuyla ünlüdür.'],

@@ -25,6 +25,14 @@ interface Reading {
   isFair: (statement: Statement) => boolean;
 }
 
+/** Whether a lead opens with a span of years, and names none since 1930. */
+function isLongPast(lead: string): boolean {
+  return (
+    /^[^(]{0,80}\([^)]{0,200}\d{3}[^)]{0,40}[–-][^)]{0,40}\d{3}/.test(lead) &&
+    !/19[3-9]\d|2\d{3}/.test(lead)
+  );
+}
+
 function standingAlone(
   sentences: readonly string[],
   opening: string,
@@ -74,9 +82,9 @@ export function readLead(card: CardText): Reading {
         (a, b) => b.score - a.score || Number(a.role === 'absent') - Number(b.role === 'absent'),
       ),
 
-    // Who is alive cannot be told from a lead, so no statement accuses anyone.
+    // A lead seldom tells who is alive, so only one on the distant past may accuse anyone.
     isFair: ({ text }) =>
-      !facts.allegation(spaced(text)) &&
+      (isLongPast(card.lead) || !facts.allegation(spaced(text))) &&
       isFitLine(text) &&
       (!isGrimLine(text) || (!subject.isPerson && isGrim(card))),
   };

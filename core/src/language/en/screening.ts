@@ -53,7 +53,7 @@ export const screening: ScreeningTerms = {
     assassin*, murder*, homicid*, kill(s|ed|ing|ings|er|ers)?, lynch(ed|ing|ings), behead*, tortur*,
     (is|are|was|were|and) (executed|hanged|shot|stabbed|guillotined), executions? of, to death,
     at the stake, shot dead, (mass|school|spree) shootings?, shootings, gunm[ae]n, opens? fire,
-    terroris*, bombings?, (suicide|car|atomic) bomb*, hijack*, hostages?, kidnap*, attacks on, (\d+|coordinated) (* ){0,2}attacks?,
+    terroris*, bombings?, (suicide|car|atomic) bomb*, hijack*, hostages?, kidnap*, attacks on, ([0-9]+|coordinated) (* ){0,2}attacks?,
     slave trade, famine, nazis?, death toll, rape, raped
   `,
 

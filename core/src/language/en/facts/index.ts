@@ -1,7 +1,8 @@
 import type { FactRules } from '../../factRules';
 import { dull } from './dull';
-import { isPerson, openingName, roleOf, smallWords, synonyms } from './references';
+import { roleOf } from './references';
 import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
+import { isPerson, openingName, smallWords, synonyms } from './subject';
 import { telling } from './telling';
 import { allegation, connectives, leansBack } from './unfit';
 

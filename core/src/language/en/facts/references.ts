@@ -1,48 +1,9 @@
 import type { Role, Sentence, Subject } from '../../factRules';
 
-export const smallWords =
-  'the an of and or in on at to for by with from as is was are were that it its';
-
-export const synonyms = `
-  country nation state republic kingdom
-  city town capital municipality metropolis
-  species bird mammal fish plant tree animal insect
-  film movie
-  novel book work poem story
-  painting sculpture symphony opera work
-  band group
-  company corporation manufacturer firm
-  war conflict
-  sport game
-  series show sitcom
-  song single
-  club team
-  storm hurricane cyclone typhoon
-  ship battleship cruiser liner vessel
-  spaceflight spacecraft probe mission
-  tournament competition championship race event
-`;
-
-export const openingName = /^(?:In [^,]+, )?((?:[^ ,]+ ){0,6}?[^ ,]+)(?:,| is | was | are | were )/;
-
-const BORN = /^[^.]{0,120}\((?:[^()]*[ ;])?born /;
-const CALLING =
-  / (?:is|was) (?:(?!(?:of|by|in|for|from|that|to|with|on|about) )\S+ ){0,7}(?:[a-z]{3,}(?:ist|ician)|historian|writer|author|poet|painter|composer|singer|rapper|act(?:or|ress)|director|filmmaker|player|footballer|athlete|boxer|driver|philosopher|astronomer|astronaut|engineer|inventor|architect|explorer|polymath|scholar|leader|ruler|general|officer|(?:states|business)?(?:wo)?man|founder|[Kk]ing|[Qq]ueen|[Ee]mp(?:eror|ress)|[Ss]ultan|pharaoh|[Pp]resident|deity|god(?:dess)?|character|who)(?:[,.]| (?:and|of|who|from|in|to|\w+ed|known|best|is|was)\b)/;
-const NEXT_IS_PERSONAL = /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her) /;
-const LIFE_DATES = /^[^(]{0,80}\(.{0,250}?\d{2,4}(?: [A-Z]{2,3})? ?[–-]/;
-
-export function isPerson(lead: string, firstSentence: string): boolean {
-  return (
-    BORN.test(lead) ||
-    CALLING.test(firstSentence) ||
-    (LIFE_DATES.test(lead) && NEXT_IS_PERSONAL.test(lead))
-  );
-}
-
 /** What may stand before a sentence's own subject: "In 1905,", "Born in Ulm,", "A keen sailor,". */
 const FRONTED =
   /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|\w+(?:ed|ing|ly))\b/;
-const APPOSITION = /^(?:(?! (?:is|was|are|were|has|had|[a-z]+ed) |, ).)+, (?:s?he|it) /;
+const APPOSITION = /^(?:(?! (?:is|was|are|were|has|had) |, ).)+, (?:s?he|it) /;
 const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
@@ -61,6 +22,9 @@ const RELATIVE =
 const ONE_IN_PARTICULAR =
   /\b[Tt]he (film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
+/** "The face in the painting…". */
+const PART_OF_KIND = /^The (?:[a-z]+ ){1,2}(?:of|in) the ([a-z]+) (?:is|was|are|were|has|have) /;
+
 /** The role of the subject in the words that open a clause, if they speak of it. */
 function roleAtStart(clause: string, subject: Subject): Role | null {
   if (/^(?:s?he|it|they) /i.test(clause)) return EMPTY_IT.test(clause) ? null : 'topic';
@@ -68,7 +32,10 @@ function roleAtStart(clause: string, subject: Subject): Role | null {
 
   const [, article, word = '', owns] = /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause) ?? [];
   const isKind = /^the/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
-  if (!subject.isName(word) && !(isKind && subject.isKnown(word))) return null;
+  if (!subject.isName(word) && !(isKind && subject.isKnown(word))) {
+    const [, owner] = PART_OF_KIND.exec(clause) ?? [];
+    return owner !== undefined && !subject.isPerson && subject.isKnown(owner) ? 'owner' : null;
+  }
 
   // One word of a longer name may be something near it: "Spaniards" under "Spanish Empire".
   const isWhole = isKind || subject.isNamedIn(clause.split(' ', 6).join(' '));
@@ -91,6 +58,14 @@ function goesOn({ text, role }: Sentence): boolean {
   return (
     role === 'topic' || role === 'implied' || (role === 'owner' && text.startsWith('Its name '))
   );
+}
+
+/** "It is the largest lake…" on a lake's card, after a sentence that at least named the lake. */
+function restatesKind(clause: string, subject: Subject, previous: Sentence): boolean {
+  const [, kind] =
+    /^it (?:is|was) (?:one of )?the (?:\S+ ){1,3}?([a-z]+) (?:in|of|on) /i.exec(clause) ?? [];
+  const isNear = previous.role === 'mention' || previous.role === 'owner';
+  return isNear && !subject.isPerson && kind !== undefined && subject.isKnown(kind);
 }
 
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
@@ -124,6 +99,7 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     const isClear =
       opening?.index !== 0 ||
       meansSubject(opening[0], subject, previous) ||
+      restatesKind(sentence.slice(clause.at), subject, previous) ||
       subject.isNamedIn(sentence.slice(0, clause.at));
     return isClear ? clause.role : 'unclear';
   }

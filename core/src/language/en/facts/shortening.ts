@@ -44,7 +44,7 @@ const LIMIT =
   /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|shared|at the time)\b|, (?:after|until|when|by) /;
 
 export const limitingAside =
-  /^\((?:(?:after|behind|before|until|by|with) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
+  /^\((?:(?:after|behind|before|until|by) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
 
 export const rank = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
 

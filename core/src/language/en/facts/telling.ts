@@ -28,6 +28,14 @@ export const telling: Record<string, Cue> = {
     `),
   },
 
+  furtherRecord: {
+    weight: 4,
+    matches: phrases(`
+      (and|as well as) (one of |among )?the ${RANK}${MOST} … (in|of|on)
+      (formerly|once|long) one of the ${MOST}|the most of any
+    `),
+  },
+
   first: {
     weight: 6,
     matches: phrases(`
@@ -35,6 +43,14 @@ export const telling: Record<string, Cue> = {
       the (first|only) (* ){1,5}to (have|be|win|reach|receive|use|fly|orbit|achieve|hold|cross)
       (world's|first ever) first
       one of (only|the few)
+    `),
+  },
+
+  madeFirst: {
+    weight: 4.5,
+    matches: phrases(`
+      (built|wrote|produced|made|developed|published|created|introduced|established|performed|designed|led|completed|achieved) (one of )?the (world's )?first
+      for the first time in … history
     `),
   },
 
@@ -54,7 +70,7 @@ export const telling: Record<string, Cue> = {
       credited (with|as|for)
       (as|called|considered|dubbed) (the|a|one of the) (founding )?(father|mother|founder)s? of
       (he|she|who|and) (co )?(invented|discovered|pioneered|revolutioni[sz]ed|coined|proved|formulated|populari[sz]ed) (?!in |by |on )*
-      (a|the) (pioneer|inventor|discoverer|originator)s? (of|in)
+      (an?|the|one of the) (early )?(pioneer|inventor|discoverer|originator)s? (of|in)
       (his|her|their) (discover(y|ies)|inventions?) of
       (laid|lay|laying|forms?|formed|provided|became) (down )?the (foundations?|groundwork|basis)
       founder and first|paved the way|revolutioni[sz]ed|turning point|the birthplace of|cradle of
@@ -66,7 +82,7 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       nobel|pulitzer|world heritage|wonders of the|fields medal|turing award|ballon d'or
       masterpieces?|magnum opus|national (hero|symbol|epic|poet|dish|animal)|cultural icon
-      (won|winning|winner of) … (academy awards?|gold medals|world (cups?|championships|titles)|grand slam)
+      (won|winning|winner of) … (academy awards?|grammy awards|gold medals|olympic gold|world (cups?|championships|titles)|grand slam)
     `),
   },
 
@@ -78,9 +94,9 @@ export const telling: Record<string, Cue> = {
       (has|have|greatly|*ly|and|work|works|ideas) (influenced|inspired|shaped|transformed) (?!by |him |her )*
       (reshaped|transformed|redefined|changed) the|(basis|foundation) (of|for) (all|modern|most|much)
       play* an? (* )?${KEY} … (role|part)
-      ${KEY} figures?
+      ${KEY} figures?|instrumental in|(been|was|is) (translated|adapted) (into|for) … (#|many|numerous|over|more)
       groundbreaking|pioneering|breakthroughs?|foundational|unprecedented|watershed (moment|event)
-      (a|the) (* )?(landmark|milestone|cornerstone|symbol|icon|paragon) (of|in)
+      (a|the) (* )?(landmark|milestone|cornerstone|symbol|icon|paragon|epitome|classic|pinnacle|forerunner) (of|in)
     `),
   },
 
@@ -88,7 +104,9 @@ export const telling: Record<string, Cue> = {
     weight: 3.5,
     matches: phrases(`
       (led|, leading|contributed|contributing) (directly )?to the|gave rise to|ushered in|ushering in
-      mark(ed|ing|s) the (* )?(end|beginning|start|birth)|brought (about|an end)|sparked|triggered
+      mark(ed|ing|s) the (* )?(end|beginning|start|birth)|brought (about|an end)|sparked|triggered (?!by )*
+      (is|was) (* )?(considered|seen as|regarded as) (to be )?the (beginning|start|end|birth) of|to have (launched|started)
+      (leading|major|main|common) causes? of|^ (he|she|it) (ended|overthrew|dominated)
       result(ed|ing) in the|made (it )?possible|responsible for (the|most|#*)
       (the|a) (co )?founder (and * * )?of|(he|she|who|and) (co )?(founded|united|unified|conquered|abolished) (?!in |by |on |states|kingdom)*
       founding (emperor|ruler|father)|leader of the (* )?(revolution|movement)
@@ -104,6 +122,8 @@ export const telling: Record<string, Cue> = {
       ${IS} (an?|${THE}|one of ${THE}) ${KEY}
       (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
       (often|generally) (regarded|considered|cited|seen|described) (as |to be )?(one of|among)
+      (necessary|required|needed) for … life|keystone species|megadiverse|(great|super) ?power
+      at its (peak|height|zenith|greatest extent)|(sacred|holy) (to|in|site|city)
       staple|ubiquitous|widely (used|cultivated)|(a|is|are) (* )?universal (feature|that|in)
       (present|found|used|occurs?) (in|by|on) … (all|every)
       (a|the) (* )?(cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) … (trade|commerce|learning|culture)
@@ -162,7 +182,8 @@ export const telling: Record<string, Cue> = {
     weight: 2.9,
     matches: phrases(`
       used (in|for) a (wide|broad|vast) (range|variety)|(many|numerous|wide|important) applications
-      nicknamed (the|as)
+      nicknamed (the|as)|(has|have) (long )?been (used|cultivated|practi[sc]ed|eaten) … (since|for centuries)
+      (popular|used|played|eaten|grown|practi[sc]ed|celebrated) (worldwide|(around|throughout|across|all over) the world)
     `),
   },
 

@@ -21,10 +21,10 @@ export const leansBack = phrases(`
 `);
 
 export const allegation = phrases(`
-  alleg*|accus*|convict*|indict*|arrest*|charged with|charges|guilty|sentenced|suspect*|prosecut*
+  alleg*|accus*|convict*|indict*|arrest*|charged with|charges of|on … charges|guilty|sentenced|suspect*|prosecut*
   imprison*|jailed|prison|lawsuits?|sued|impeach*|investigat(ed|ion) (for|into)|scandals?|misconduct
   fraud*|corrupt*|brib*|embezzl*|launder*|doping|plagiar*|cheat*|banned (for|from)|sanctioned for
-  abus*|harass*|assault(ed|ing|s)|murder*|crimes?|criminals?|traffick*|terroris*|extremis*|fugitive
+  abus*|harass*|assault(ed|ing|s)|murder*|crimes?(?! (film|fiction|novel|drama|thriller))|criminals?|traffick*|terroris*|extremis*|fugitive
   controvers*|critici[sz]ed|conspiracy theor*|[dm]isinformation|false (claims|statements|or)|racist
   antisemit*|authoritarian*|dictator*|backsliding|rights violations|rigg(ed|ing)|notori*|infam*
 `);

@@ -1,33 +1,6 @@
 import { isCapitalised, wordsOf } from '../../../text/words';
 import type { Role, Sentence, Subject } from '../../factRules';
 
-export const smallWords =
-  've veya ya da de ile bir bu için olan olarak en in ın un ün nin nın nun nün';
-
-export const synonyms = `
-  ülke devlet cumhuriyet
-  şehir şehri kent başkent
-  roman kitap kitabı eser opera tablo
-  film yapım
-  grup grubu topluluk
-  şirket firma marka
-  savaş muharebe kuşatma çatışma
-  kulüp kulübü takım
-  şarkı single tekli parça
-  yapı bina cami kilise saray kale köprü
-`;
-
-export const openingName = /^((?:[^ ,;]+ ){0,5}[^ ,;]+)(?<![dt][ae])[,;] /;
-
-const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,40}[–-])/;
-
-const ENDS_ON_CALLING =
-  / (?:yazar|şair|ressam|yönetmen|müzisyen|filozof|hükümdar|padişah|imparator|kral|kraliçe|sultan|komutan|general|başkan|lider|mimar|asker|insan|adam|\S+(?:olog|tarist)|(?:oyun|şarkı|futbol|spor|beste|sanat|siyaset|politika|fizik|matematik|tarih|gazete|kuru)[cç][ıiuü])(?:s?[ıiuü])?(?:y?[dt][ıiuü]r?)?\.$/;
-
-export function isPerson(lead: string, firstSentence: string): boolean {
-  return LIFE_DATES.test(lead) || ENDS_ON_CALLING.test(firstSentence.slice(-30));
-}
-
 const NAME = "[A-ZÇĞİÖŞÜ][^ ,;'’]*";
 
 /** A subject is set off by a comma, or follows the participle that describes it: "… doğan Rabi". */
@@ -65,7 +38,7 @@ function statedSubject(sentence: string): string | undefined {
 
 /** A person is none of these, so a sentence that says so speaks of the person's work. */
 const IS_WORK =
-  / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket)(?:l[ae]r[ıi]?n?d[ae]n(?: biri|d[ıi]r)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
+  / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket|kanun|yapı|cami|teori|kuram|tablo|opera|dergi|okul|parti)(?:l[ae]r[ıi]?(?:n?d[ae]n(?: biri|d[ıi]r)| arasındadır)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
 
 /** What a lead calls a person in place of the name. */
 const CALLING =

@@ -36,6 +36,7 @@ export const telling: Record<string, Cue> = {
       (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]) ${FIRST} … ${ENDS}
       (dünyanın|tarihin|tarihteki|tarihindeki|türkiye'nin|bilinen) ${FIRST}
       ^ ${FIRST} … olarak (kabul|bilin*)
+      (bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
       ilk ve tek|(dünyada|tarihte|tarihinde) ilk (kez|defa)
     `),
   },
@@ -45,7 +46,8 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       (*l[ae](?<!adıyla|adlarıyla|adla|ismiyle|isimleriyle|lakabıyla|likle|lukla))(?<!(adı|ismi) ile) (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*)
       (kurucu*|yaratıcısı|yazarı|mimarı|lideri|seçkin *) … olarak (${KNOWN}|kabul)
-      (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*)|adını … duyur*|tarihe geç*
+      (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*)|adını … duyur*|(ünlü|meşhur) … (yazarı|bestecisi|yaratıcısı|mimarı|şairi)dır
+      yaratıcısıdır|(dünyaca|dünya çapında) (ünlü|tanın*)|*l[ae] dikkat çek(er|mekte*|miş*)|tarihe geç*
     `),
   },
 
@@ -74,7 +76,7 @@ export const telling: Record<string, Cue> = {
       ${KEY} (bir )?(rol*|etki(si|ye|ler*)?|etken|katkı*|iz|izler|payı?) (oyna*|üstlen*|ol*|yap*|bırak*|sağla*|bulun*|sahip*|var*|yarat*)
       (derinden|ölçüde|oranda) etkileyen|etkile(di|miştir|miş)|*m[ae]sınd[ae] etkili ol*
       (için|*[ae]) (örnek|model) (ol|oluştur)(du|muş*)|(ilham|esin) (kaynağı|ver*)
-      (simgesi|sembolü|simgelerinden|sembollerinden)([dt][iü]r| haline| olarak| ol*| biri*)
+      (simgesi|sembolü|klasiği|klasiklerinden|simgelerinden|sembollerinden)([dt][iü]r| haline| olarak| ol*| biri*)
       önde gelen … ${ENDS}
     `),
   },
@@ -94,6 +96,7 @@ export const telling: Record<string, Cue> = {
     matches: phrases(`
       önemli (bir )?… (merkez*|yere|yer tut*|parçasıdır|kaynağı*)|(büyük|hayati|stratejik) (bir )?önem*
       (başlıca|önemli|temel|sayılı) … biri*|temelidir|temel taş*|her (ortamda|yerinde)
+      (açısından|bakımından|için|boyunca) (çok |oldukça )?(önemli|gerekli)(dir|ydi)|kutsal (kabul|sayıl*)
       vazgeçilmez*|yaygın (olarak|şekilde|biçimde) kullanıl(ır|makta*)
     `),
   },

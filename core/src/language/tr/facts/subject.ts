@@ -1,0 +1,26 @@
+export const smallWords =
+  've veya ya da de ile bir bu için olan olarak en in ın un ün nin nın nun nün';
+
+export const synonyms = `
+  ülke devlet cumhuriyet
+  şehir şehri kent başkent
+  roman kitap kitabı eser opera tablo
+  film yapım
+  grup grubu topluluk
+  şirket firma marka
+  savaş muharebe kuşatma çatışma
+  kulüp kulübü takım
+  şarkı single tekli parça
+  yapı bina cami kilise saray kale köprü
+`;
+
+export const openingName = /^((?:[^ ,;]+ ){0,5}[^ ,;]+)(?<![dt][ae])[,;] /;
+
+const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,40}[–-])/;
+
+const ENDS_ON_CALLING =
+  / (?:yazar|şair|ressam|yönetmen|müzisyen|filozof|hükümdar|padişah|imparator|kral|kraliçe|sultan|komutan|general|başkan|lider|mimar|asker|insan|adam|\S+(?:olog|tarist)|(?:oyun|şarkı|futbol|spor|beste|sanat|siyaset|politika|fizik|matematik|tarih|gazete|kuru)[cç][ıiuü])(?:s?[ıiuü])?(?:y?[dt][ıiuü]r?)?\.$/;
+
+export function isPerson(lead: string, firstSentence: string): boolean {
+  return LIFE_DATES.test(lead) || ENDS_ON_CALLING.test(firstSentence.slice(-30));
+}
