@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@learning-feed/core/model/language';
 import assert from 'node:assert';
 import { en, type Messages } from '../../app/src/i18n/en';
 import { tr } from '../../app/src/i18n/tr';
@@ -33,14 +34,15 @@ export const nothingTwice: Check = (now) => {
 /** Each card is of the chosen edition, and is met again only by going back to its page. */
 export function freshCards(wiki: StandIn): Check {
   const met = new Map<string, { filter: string; place: number }>();
-  /** An unmuted card and the day's closing card each push the later cards one page on. */
+  /** An unmuted card, the day's closing card and a launch's fresh card push the later ones on. */
   let insertions = 0;
 
   return (now, before) => {
     const t = messagesOf(now);
     const unmuted = before.muted.filter((title) => !now.muted.includes(title));
-    for (const title of unmuted) met.delete(`${now.language}:${title}`);
-    insertions += unmuted.length + Number(now.closedDay !== before.closedDay);
+    for (const title of unmuted) LANGUAGES.forEach((lang) => met.delete(`${lang}:${title}`));
+    insertions += unmuted.length;
+    if (now.closedDay !== before.closedDay || now.launch !== before.launch) insertions += 1;
 
     if (!now.onboarded || pressed(now, t.feed.goRoundAgain, t.account.fresh)) return met.clear();
     if (!now.feed?.text.split('\n').includes(t.common.open)) return;
