@@ -1,9 +1,12 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
-import type { Card } from '@learning-feed/core/model/card';
+import { areAlike } from '@learning-feed/core/taste/traits';
+import type { ActiveFeed } from './activeFeed';
 import type { FeedNeeds } from './feedNeeds';
 import { passesFilter, type Filter } from './filter';
 import { createMutedCards } from './mutedCards';
-import type { Place } from './places';
+import { cardPage } from './pages';
+import type { Places } from './places';
+import type { Shown } from './shown';
 
 /** Each offers Undo in a notice. */
 export interface Dismissals {
@@ -13,16 +16,28 @@ export interface Dismissals {
   unmute(title: string): void;
 }
 
-interface Feed {
-  place(): Place;
-  /** Takes a muted card out, with the waiting cards that are like it or came because of it. */
-  drop(card: Card): void;
-  bringBack(item: FeedItem, filter: Filter, at?: number): void;
+interface Needs extends FeedNeeds {
+  feed: ActiveFeed;
+  places: Places;
+  shown: Shown;
 }
 
-export function createDismissals(needs: FeedNeeds, feed: Feed): Dismissals {
-  const { profile, notices } = needs;
+export function createDismissals(needs: Needs): Dismissals {
+  const { profile, notices, feed, places } = needs;
   const mutedCards = createMutedCards(needs);
+
+  /** The filter follows the card. The language does not, so there the card waits. */
+  function bringBack(item: FeedItem, filter: Filter, at?: number): void {
+    const place = places.open(item.card.lang, filter);
+    place.list.show(cardPage(item), at ?? place.list.position());
+    place.list.see();
+    place.keep();
+    if (place.lang !== feed.place().lang) return;
+
+    feed.discardLook();
+    if (place === feed.place()) feed.advance();
+    else feed.moveTo(filter);
+  }
 
   return {
     dismiss(cardId) {
@@ -31,16 +46,19 @@ export function createDismissals(needs: FeedNeeds, feed: Feed): Dismissals {
       const page = list.pages()[at];
       if (page?.kind !== 'card') return;
 
+      if (page === list.current()) feed.discardLook();
       const unlearn = profile.getState().dismiss(page.card);
       mutedCards.keep(page);
-      feed.drop(page.card);
+      list.remove((other) => other === page);
+      feed.queue().redraw(({ card }) => areAlike(card, page.card));
+      feed.advance();
 
       notices.getState().show({
         text: (t) => t.feed.dismissed,
         subject: page.card.title,
         undo() {
           unlearn();
-          feed.bringBack(page, filter, at);
+          bringBack(page, filter, at);
         },
       });
     },
@@ -52,7 +70,7 @@ export function createDismissals(needs: FeedNeeds, feed: Feed): Dismissals {
       void found.then((item) => {
         if (!item || profile.getState().mutedTitles.includes(title)) return;
         const { filter } = feed.place();
-        feed.bringBack(item, passesFilter(item.card, filter) ? filter : null);
+        bringBack(item, passesFilter(item.card, filter) ? filter : null);
       });
 
       notices.getState().show({

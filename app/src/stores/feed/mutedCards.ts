@@ -1,26 +1,32 @@
 import { feedItemSchema, type FeedItem } from '@learning-feed/core/feed/reason';
+import { isFit } from '@learning-feed/core/text/fit';
 import type { FeedNeeds } from './feedNeeds';
+import type { Shown } from './shown';
 
 interface MutedCards {
   keep(item: FeedItem): void;
-  /** A title that a backup muted has no card here, so Wikipedia is asked for it. */
   find(title: string): Promise<FeedItem | undefined>;
 }
 
 /** The card behind each muted title, so that unmuting can bring it back. */
-export function createMutedCards(needs: FeedNeeds): MutedCards {
-  const { storage, profile, settings, wikipedia, lifetime } = needs;
+export function createMutedCards(needs: FeedNeeds & { shown: Shown }): MutedCards {
+  const { storage, profile, settings, wikipedia, lifetime, shown } = needs;
   const table = storage.table('mutedCards', {
     owner: 'account',
     version: 1,
     schema: feedItemSchema,
   });
 
-  const fetchCard = (title: string): Promise<FeedItem | undefined> =>
-    wikipedia.summary(settings.getState().language, title, { signal: lifetime }).then(
-      (card) => ({ card, reason: { kind: 'mix' } }),
-      () => undefined,
-    );
+  /** A title may be muted without its card, as when it comes from a backup. */
+  async function findElsewhere(title: string): Promise<FeedItem | undefined> {
+    const { language } = settings.getState();
+    const card =
+      shown.cards().find((other) => other.title === title) ??
+      (await wikipedia.summary(language, title, { signal: lifetime }).catch(() => undefined));
+
+    if (!card || !isFit({ card, bytes: null, disambiguation: false })) return undefined;
+    return { card, reason: { kind: 'mix' } };
+  }
 
   profile.subscribe(({ mutedTitles }, before) => {
     if (mutedTitles === before.mutedTitles) return;
@@ -31,6 +37,6 @@ export function createMutedCards(needs: FeedNeeds): MutedCards {
 
   return {
     keep: ({ card, reason }) => void table.write(card.title, { card, reason }),
-    find: async (title) => table.read(title) ?? fetchCard(title),
+    find: async (title) => table.read(title) ?? findElsewhere(title),
   };
 }

@@ -28,7 +28,7 @@ export interface Place {
   wasLeftLongAgo(): boolean;
 }
 
-interface Places {
+export interface Places {
   open(lang: Language, filter: Filter): Place;
   forget(place: Place): void;
 }

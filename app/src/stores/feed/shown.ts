@@ -4,7 +4,7 @@ import type { Storage } from '../../storage/storage';
 
 const KEPT = 100;
 
-interface Shown {
+export interface Shown {
   add(card: Card): void;
   /** The newest last. */
   cards(): Card[];

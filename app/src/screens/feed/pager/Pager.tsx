@@ -1,3 +1,4 @@
+import { clamp } from '@learning-feed/core/model/numbers';
 import type { Size } from '@learning-feed/core/picture/framing';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
@@ -46,15 +47,14 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
     services: { PagerInput },
   } = useStores();
   const pages = useStore(feed, (state) => state.pages);
-  const position = useStore(feed, (state) => state.position);
   const focused = useIsFocused();
   const reducedMotion = useReducedMotion();
 
   const { height } = size;
   const list = useRef<LegendListRef>(null);
-  const [firstPosition] = useState(position);
+  const [firstPosition] = useState(feed.getState().position);
   /** Where the list is scrolled to, or is on its way to, so that a swipe is not scrolled again. */
-  const heading = useRef<number | null>(position);
+  const heading = useRef<number | null>(firstPosition);
 
   const scrollTo = useCallback(
     (page: number, animated: boolean) =>
@@ -64,10 +64,19 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
 
   useLayoutEffect(() => feed.getState().setVisible(focused), [feed, focused]);
 
+  // The position is followed without a render, so a swipe draws the list again only for new pages.
   useEffect(() => {
-    if (focused && heading.current !== position) scrollTo(position, false);
-    heading.current = focused ? position : null;
-  }, [focused, position, scrollTo]);
+    function follow(): void {
+      const { position, pages: latest } = feed.getState();
+      if (latest !== pages) return;
+
+      if (focused && heading.current !== position) scrollTo(position, false);
+      heading.current = focused ? position : null;
+    }
+
+    follow();
+    return feed.subscribe(follow);
+  }, [feed, focused, pages, scrollTo]);
 
   const scrolling = useMemo(() => {
     if (PagerInput) return {};
@@ -82,9 +91,11 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
   }, [PagerInput, feed, pages.length, height]);
 
   function turn(step: number): void {
-    feed.getState().turnBy(step);
-    heading.current = feed.getState().position;
-    scrollTo(heading.current, !reducedMotion);
+    const { position, turnTo } = feed.getState();
+    const next = clamp(position + step, 0, pages.length - 1);
+    heading.current = next;
+    scrollTo(next, !reducedMotion);
+    turnTo(next);
   }
 
   const pageHeight = useCallback(() => height, [height]);
@@ -118,7 +129,7 @@ export const Pager = memo(function Pager(size: Size): ReactElement {
     <PagerInput
       active={focused}
       onTurn={turn}
-      onDrag={(distance) => scrollTo(position + distance / height, false)}
+      onDrag={(distance) => scrollTo(feed.getState().position + distance / height, false)}
     >
       {pagesList}
     </PagerInput>

@@ -1,0 +1,170 @@
+import type { Demand } from '@learning-feed/core/feed/demand';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createDwell } from './dwell';
+import { createExtraPages, type PageSource } from './extraPages';
+import type { FeedNeeds } from './feedNeeds';
+import { filterSchema, type Filter } from './filter';
+import type { FeedPage } from './pages';
+import type { Place, Places } from './places';
+import { createQueue, type Queue } from './queue';
+import type { Shown } from './shown';
+import type { Pools } from './supply/pools';
+import type { Supply, SupplyStatus } from './supply/supply';
+import { createUpcoming } from './upcoming';
+
+export interface FeedView {
+  /** Differs for each language and filter. */
+  placeKey: string;
+  filter: Filter;
+  pages: readonly FeedPage[];
+  position: number;
+  /** What the end page says. */
+  status: SupplyStatus;
+}
+
+/** The place that the reader is in, kept supplied with cards. */
+export interface ActiveFeed {
+  place(): Place;
+  queue(): Queue;
+  view(): FeedView;
+  /** Everything that happens ends here: fetch what is lacking, draw what is due, publish. */
+  advance(): void;
+  /** Just after a launch, only publishes. */
+  advanceUnlessDelayed(): void;
+  turnTo(position: number): void;
+  setVisible(visible: boolean): void;
+  /** Leaves the place with its seen cards, for that of this filter in the reader's language. */
+  moveTo(filter: Filter): void;
+  /** The time on the current card says nothing of a liking for it. */
+  discardLook(): void;
+}
+
+interface Needs extends FeedNeeds {
+  places: Places;
+  pools: Pools;
+  supply: Supply;
+  shown: Shown;
+  pageSources: readonly PageSource[];
+  onChange(view: FeedView): void;
+}
+
+/** After a relaunch, loading the pools waits this long or for a swipe, so the first card need not. */
+const POOLS_DELAY_MS = 1500;
+
+export function createActiveFeed(needs: Needs): ActiveFeed {
+  const { storage, settings, device, replica, marks, places, pools, supply, shown } = needs;
+  const lastFilter = storage.record('feedFilter', {
+    owner: 'account',
+    version: 1,
+    schema: filterSchema,
+  });
+  const upcoming = createUpcoming(storage, pools);
+  const extras = createExtraPages(needs.pageSources);
+  const dwell = createDwell(needs.services.clock, needs.profile.getState().noteLook);
+
+  let place = places.open(settings.getState().language, lastFilter.read() ?? null);
+  let queue = createQueue(needs, pools, place);
+  queue.append(upcoming.restore(place));
+  if (place.wasLeftLongAgo()) queue.showFreshCard();
+  queue.tidy();
+
+  const hasCard = place.list.current().kind === 'card';
+  let poolsDelay = hasCard ? setTimeout(advance, POOLS_DELAY_MS) : undefined;
+  let view = viewOf(place, hasCard ? 'ready' : 'loading');
+  let visible = false;
+
+  /** The current page is before the reader's eyes, unless something hides it. */
+  function watch(): void {
+    if (!visible || !device.getState().inFront) return dwell.cover();
+
+    const page = place.list.current();
+    const card = page.kind === 'card' ? page.card : null;
+    dwell.turnTo(card);
+    if (!place.list.see() || !card) return;
+
+    pools.remove(card);
+    marks.add('seen', card);
+    shown.add(card);
+    supply.cardShown();
+  }
+
+  /** Stores the place, and tells the screen in one update. */
+  function publish(status = view.status): void {
+    watch();
+    extras.update(place.list);
+    place.keep();
+
+    const before = view;
+    view = viewOf(place, status);
+    if (view.pages !== before.pages) upcoming.keep(queue.unseen());
+    if (!shallow(view, before)) needs.onChange(view);
+  }
+
+  function advance(): void {
+    clearTimeout(poolsDelay);
+    poolsDelay = undefined;
+    if (!settings.getState().onboarded) return;
+
+    queue.tidy();
+    let demand: Demand;
+    do {
+      demand = queue.demand();
+      supply.meet(demand);
+    } while (queue.extend(supply.isFetching(place.lang)));
+
+    publish(supply.status(demand));
+  }
+
+  const advanceUnlessDelayed = (): void => (poolsDelay === undefined ? advance() : publish());
+
+  device.subscribe(({ today, inFront }, before) => {
+    if (today !== before.today) {
+      supply.renew();
+      extras.clear(place.list);
+      queue.redraw();
+    }
+    if (visible && inFront && !before.inFront && place.wasLeftLongAgo()) queue.showFreshCard();
+    if (inFront || before.inFront) advanceUnlessDelayed();
+  });
+  replica.subscribe(({ kind, source }) => {
+    if (kind === 'day' && source !== 'wipe' && visible) publish();
+  });
+  needs.lifetime.addEventListener('abort', () => clearTimeout(poolsDelay));
+
+  return {
+    place: () => place,
+    queue: () => queue,
+    view: () => view,
+    advance,
+    advanceUnlessDelayed,
+    discardLook: dwell.discard,
+
+    turnTo(position) {
+      place.list.turnTo(position);
+      // The card just left has its say in the next batch.
+      watch();
+      advance();
+    },
+
+    setVisible(isVisible) {
+      visible = isVisible;
+      if (visible) advanceUnlessDelayed();
+      else watch();
+    },
+
+    moveTo(filter) {
+      dwell.cover();
+      queue.withdraw();
+      extras.clear(place.list);
+      lastFilter.write(filter);
+
+      place = places.open(settings.getState().language, filter);
+      queue = createQueue(needs, pools, place);
+      advance();
+    },
+  };
+}
+
+function viewOf({ key, filter, list }: Place, status: SupplyStatus): FeedView {
+  return { placeKey: key, filter, pages: list.pages(), position: list.position(), status };
+}
