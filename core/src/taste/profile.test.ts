@@ -11,7 +11,7 @@ import { appealOf } from './taste';
 
 const INTERESTS = ['science', 'history', 'sports'];
 const START = startingProfile(INTERESTS);
-const REACTIONS = ['dismiss', 'skip', 'glance', 'dwell', 'open', 'read', 'save', 'share'];
+const REACTIONS = ['dismiss', 'skip', 'glance', 'dwell', 'open', 'countedRead', 'save', 'share'];
 
 let pages = 0;
 const of = (topic, description) => makeCard(++pages, { topic, description });

@@ -26,11 +26,11 @@ describe.each([
       (held, card) => learn(held, card, reaction),
       taste,
     );
-  const student = after(22, name, 'read');
+  const student = after(22, name, 'countedRead');
 
   test('four reads that share only a name make it a liking', () => {
-    expect(liked(after(3, name, 'read'))).toEqual([]);
-    expect(liked(after(4, name, 'read'))).toEqual([name]);
+    expect(liked(after(3, name, 'countedRead'))).toEqual([]);
+    expect(liked(after(4, name, 'countedRead'))).toEqual([name]);
   });
 
   test('it draws the cards that hold the name, and not a longer one', () => {
@@ -41,7 +41,7 @@ describe.each([
   test('it outlasts a day of swiping, but not weeks of it, nor other reading', () => {
     expect(liked(after(150, name, 'glance', student))).toEqual([name]);
     expect(liked(after(1000, name, 'glance', student))).toEqual([]);
-    expect(liked(after(30, lookalike, 'read', student))).toEqual([lookalike]);
+    expect(liked(after(30, lookalike, 'countedRead', student))).toEqual([lookalike]);
   });
 
   test('it ends when forgotten, or after two dismissals', () => {

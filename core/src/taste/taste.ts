@@ -24,8 +24,8 @@ const REACTIONS = { ...LOOKS, open: 1.4, save: 2, share: 2, dismiss: -4 };
 
 export type Look = keyof typeof LOOKS;
 type Rated = keyof typeof REACTIONS;
-/** A `read` is an opened article that went on to count. Its opening has taught the likings already. */
-export type Reaction = Rated | 'read';
+/** A counted read is only tallied, since its opening has taught the likings already. */
+export type Reaction = Rated | 'countedRead';
 
 /** Variances: of a liking that was never tested, of the best known one, and of one reaction. */
 const FIRST_DOUBT = { topic: 0.25, word: 0.12 };
@@ -145,7 +145,8 @@ function revisedOpinions(taste: Taste, card: Card, reaction: Rated): Taste['opin
 }
 
 export function learn(before: Taste, card: Card, reaction: Reaction): Taste {
-  if (reaction === 'read') return { ...before, tallies: talliesAfterRead(before.tallies, card) };
+  if (reaction === 'countedRead')
+    return { ...before, tallies: talliesAfterRead(before.tallies, card) };
 
   const taste = reaction in LOOKS ? withLook(before, REACTIONS[reaction]) : before;
   const opinions = revisedOpinions(taste, card, reaction);

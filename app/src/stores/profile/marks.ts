@@ -4,12 +4,12 @@ import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Storage } from '../../storage/storage';
 
-export const SIGNALS = ['open', 'read', 'save', 'share'] as const;
+export const SIGNALS = ['open', 'countedRead', 'save', 'share'] as const;
 
 export type Signal = (typeof SIGNALS)[number];
 
-/** A card is `seen` once it has been on screen in the feed. */
-type Mark = 'seen' | Signal;
+/** `seen` in the feed, or `read` on any device: either keeps a card out of the feed. */
+type Mark = 'seen' | 'read' | Signal;
 
 export type Marked = Pick<Card, 'lang' | 'pageId' | 'category'>;
 

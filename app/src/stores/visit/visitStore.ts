@@ -64,7 +64,7 @@ export function createVisitStore(
       if (watching) timer = setTimeout(() => update(), wait);
     } else if (classified || !watching) {
       store.setState({ counted: true, reward: progress.getState().countRead(card()) });
-      profile.getState().signal(card(), 'read');
+      profile.getState().signal(card(), 'countedRead');
     }
   }
 

@@ -1,3 +1,4 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Layers from 'lucide-react-native/icons/layers';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -34,21 +35,25 @@ export function EndPage(): ReactElement {
   const { feed } = useStores();
   const status = useStore(feed, (state) => state.status);
   const filter = useStore(feed, (state) => state.filter);
-  const { retry, setFilter } = feed.getState();
+  const { retry, goRoundAgain, setFilter } = feed.getState();
   if (status === 'loading' || status === 'ready') return <CardSkeleton />;
 
   const cause = {
     offline: { icon: WifiOff, title: t.feed.offline },
     error: { icon: CloudAlert, title: t.feed.failed, hint: t.feed.failedHint },
     empty: { icon: Layers, title: t.feed.empty },
-    exhausted: { icon: Layers, title: t.feed.empty },
+    exhausted: { icon: CheckCheck, title: t.feed.seenAll, hint: t.feed.seenAllHint },
   }[status];
+  const action =
+    status === 'exhausted'
+      ? { label: t.feed.goRoundAgain, onPress: goRoundAgain }
+      : { label: t.common.retry, onPress: retry };
 
   return (
     <Pinned>
       <View style={styles.page}>
         <EmptyState {...cause}>
-          <Button label={t.common.retry} onPress={retry} style={styles.retry} />
+          <Button {...action} style={styles.action} />
           {filter && <Button kind="plain" label={t.feed.showAll} onPress={() => setFilter(null)} />}
         </EmptyState>
       </View>
@@ -60,5 +65,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, paddingHorizontal: space.xl },
   skeleton: { flex: 1, gap: space.md, padding: space.xl, paddingTop: 0 },
   picture: { flex: 1, marginBottom: space.md },
-  retry: { minWidth: 160, marginTop: space.sm },
+  action: { minWidth: 160, marginTop: space.sm },
 });
