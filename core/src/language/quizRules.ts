@@ -1,16 +1,18 @@
 import type { Kind } from '../model/kind';
 import type { Span } from '../text/words';
-
-type ByKind = Record<Exclude<Kind, 'unknown'>, string>;
+import type { Region } from './regions';
 
 /** What questions need of a language. A list is text, with commas between its entries. */
 export interface QuizRules {
   /** The nouns by which a definition names each kind, of one word or two. */
-  kindNouns: ByKind;
+  kindNouns: Partial<Record<Kind, string>>;
   /** Well-known subjects, which make up the options where a device holds too few of a kind. */
-  kindExamples: ByKind;
-  /** By region, a line to a country: "its name | its people's adjective | its cities". */
-  countries: Record<string, string>;
+  kindExamples: Record<Exclude<Kind, 'unknown'>, string>;
+  /**
+   * A line to a country: "its name | its people's adjective | its cities | other words for it".
+   * Countries and cities run from the best known down.
+   */
+  countries: Record<Region, string>;
   /** Lists whose entries could each stand in another's place, and never overlap in meaning. */
   groups: Record<'place' | 'name' | 'term', Record<string, string>>;
   names: NameRules;
@@ -19,7 +21,18 @@ export interface QuizRules {
   grammar: GrammarRules;
 }
 
+/** Words around a name that tell what it is the name of: "the island of …". */
+export interface Frame {
+  kind: 'place' | 'name' | 'person';
+  /** Text that every such sentence has, by which leads are searched quickly. */
+  word: string;
+  /** Patterns for what stands right before the name, and right after it. */
+  before?: string;
+  after?: string;
+}
+
 export interface NameRules {
+  frames: readonly Frame[];
   /** A pattern for the small words that join the parts of one name. */
   joiners: string;
   /** Words that say what a longer name is the name of: "Yale University", "Lake Van". */
@@ -61,6 +74,10 @@ export interface NumberWords {
 export interface DefinitionRules {
   /** Parts a defining sentence into its subject and what is said of it. */
   parts: RegExp;
+  /** Captures the subject of a first sentence that has no word of the title. */
+  openingSubject: RegExp;
+  /** What stands between two names of one subject. */
+  nextName: RegExp;
   /** The nouns that may say what a description or a definition is of, in lower case, best first. */
   headNounsOf(text: string): string[];
   /** The part of a lead's opening that says what its subject is. */
@@ -90,5 +107,8 @@ export interface GrammarRules {
   openingPronoun: RegExp;
   /** A pattern for the words that join the entries of a list. */
   conjunctions: string;
+  /** Global patterns for nouns. Those that one pattern finds fit the same places in a sentence. */
+  nounForms: readonly RegExp[];
+  lowerCase(text: string): string;
   slotAt(sentence: string, span: Span): Slot;
 }

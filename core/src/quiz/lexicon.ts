@@ -1,5 +1,6 @@
 import { RULES } from '../language/languages';
 import type { QuizRules } from '../language/quizRules';
+import { CONTINENT_OF, type Region } from '../language/regions';
 import type { Kind } from '../model/kind';
 import type { Language } from '../model/language';
 import { memoized } from '../model/memoized';
@@ -10,7 +11,11 @@ export interface Country {
   /** The adjective for its people, or nothing. */
   people: string;
   cities: string[];
+  otherNames: string[];
   region: string;
+  continent: string;
+  /** Its place in its region's list. */
+  place: number;
 }
 
 export interface Group {
@@ -23,7 +28,7 @@ interface Lexicon {
   functionWords: ReadonlySet<string>;
   honorifics: ReadonlySet<string>;
   kindOfNoun: ReadonlyMap<string, Kind>;
-  /** By its name, its people's adjective and each of its cities. */
+  /** By every word for it or its people, and by each of its cities. */
   countryOf: ReadonlyMap<string, Country>;
   countries: readonly Country[];
   groupOf: ReadonlyMap<string, Group>;
@@ -58,12 +63,14 @@ function indexed<Item>(
 }
 
 function countriesIn([region, lines]: [string, string]): Country[] {
+  const continent = CONTINENT_OF[region as Region];
+
   return lines
     .trim()
     .split('\n')
-    .map((line) => {
-      const [name = '', people = '', cities = ''] = line.split('|').map((part) => part.trim());
-      return { name, people, cities: entriesOf(cities), region };
+    .map((line, place) => {
+      const [name = '', people = '', cities = '', others = ''] = line.split('|').map((part) => part.trim());
+      return { name, people, cities: entriesOf(cities), otherNames: entriesOf(others), region, continent, place };
     });
 }
 
@@ -78,7 +85,7 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
     countries,
-    countryOf: indexed(countries, ({ name, people, cities }) => [name, people, ...cities]),
+    countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [name, people, ...cities, ...otherNames]),
     groupOf: indexed(groups, ({ entries }) => entries),
     kindOfHead: keyByEntry(rules.names.heads),
   };

@@ -3,12 +3,10 @@ import { shuffled } from '../model/random';
 import { extraFactOf } from './askable';
 import { keyOf, type Question, type QuestionSources } from './question';
 import { peersOf, type Peer } from './subjects/peers';
-import { hookQuestion } from './title/titleQuestion';
+import { draftOf } from './title/offer';
+import { hookOffer } from './title/titleOffers';
 
 export const QUIZ_LENGTH = 5;
-
-/** The key of a card's quiz question, however much of the lead it takes. */
-export const HOOK_KEY = keyOf('title', '');
 
 const hasText = ({ hook, description }: Card): boolean => hook !== '' || description !== null;
 
@@ -28,14 +26,11 @@ export function quizQuestion(
   sources: QuestionSources,
   round: readonly Question[] = [],
 ): Question {
-  const draft = hookQuestion(card, peersInRound(card, sources, round), sources.random);
-  return {
-    ...draft,
-    key: HOOK_KEY,
-    kind: 'title',
-    card,
-    extraFact: extraFactOf(card, draft.sentence),
-  };
+  const offer = hookOffer(card, peersInRound(card, sources, round));
+  const draft = draftOf(offer, card, sources.random);
+  const key = keyOf('title', offer.asked);
+
+  return { ...draft, key, kind: 'title', card, extraFact: extraFactOf(card, draft.sentence) };
 }
 
 /** A question on each of five random reads, those of `first` before any other, or on all there are. */

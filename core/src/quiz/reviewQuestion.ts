@@ -1,7 +1,8 @@
 import type { Card } from '../model/card';
+import { leadAndHook } from '../text/hook';
 import { askableOf, extraFactOf } from './askable';
 import type { Draft, Question, QuestionSources } from './question';
-import { peersInRound } from './quiz';
+import { peersInRound, quizQuestion } from './quiz';
 import type { Peer } from './subjects/peers';
 import { inOrder, waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
 
@@ -68,10 +69,15 @@ export function reviewQuestion(
   sources: QuestionSources,
   before: Before = {},
 ): Question | null {
-  return bestQuestion(card, sources, before, (article) => [
-    ...waysOfSentences(askableOf(card).others, article),
+  const question = bestQuestion(card, sources, before, (article) => [
+    ...waysOfSentences(askableOf(card), article),
     ...waysOfDefinition(article),
   ]);
+  if (question && question.key !== before.asked?.at(-1)) return question;
+
+  // The quiz's question asks less of its options, and every card has one.
+  const spare = quizQuestion(card, sources, before.round);
+  return before.dropped?.includes(spare.key) ? question : spare;
 }
 
 /** A question on whole sentences from anywhere in a card's article. Null where none would be fair. */
@@ -83,13 +89,11 @@ export function passageQuestion(
 ): Question | null {
   // The passage is judged as if it followed the definition, which is all that a reader is sure of.
   const { definition } = askableOf(card);
-  const { others } = askableOf({ ...card, lead: `${definition ?? `${card.title}.`}\n${passage}` });
+  const askable = askableOf({ ...card, lead: `${definition ?? card.hook}\n${passage}` });
+  const opensLead = leadAndHook(passage, card.lang, card.title).hook === card.hook;
 
   return bestQuestion(card, sources, before, (article) => [
-    ...waysOfSentences(
-      others.filter((sentence) => sentence !== definition),
-      article,
-    ),
-    ...(definition !== null && others.includes(definition) ? waysOfDefinition(article) : []),
+    ...waysOfSentences(askable, article),
+    ...(opensLead ? waysOfDefinition(article) : []),
   ]);
 }

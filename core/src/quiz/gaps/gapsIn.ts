@@ -1,14 +1,17 @@
 import { namesIn, type Name } from '../subjects/names';
 import { amountGaps } from './amounts';
+import { framedNameGaps } from './framed';
 import { isInList, isQuoted, type Gap, type Setting } from './gap';
 import { headedNameGaps } from './headed';
+import { keyWordGaps } from './keyWords';
 import { listedNameGaps, termGaps } from './listed';
 import { personGaps } from './people';
+import { placeGaps } from './places';
 import { yearGaps } from './years';
 
 function nameGaps(setting: Setting, name: Name): Gap[] {
   const { sentence } = setting;
-  const [gap] = [listedNameGaps, headedNameGaps, personGaps].flatMap((find) => find(setting, name));
+  const [gap] = [placeGaps, listedNameGaps, headedNameGaps, personGaps, framedNameGaps].flatMap((find) => find(setting, name));
   if (!gap || isQuoted(sentence, name)) return [];
 
   // In "Uppsala, Sweden", the first place tells the second.
@@ -23,5 +26,6 @@ export function gapsIn(setting: Setting): Gap[] {
     ...yearGaps(setting),
     ...amountGaps(setting),
     ...termGaps(setting),
+    ...keyWordGaps(setting),
   ];
 }

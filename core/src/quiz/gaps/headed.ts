@@ -2,10 +2,10 @@ import { RULES } from '../../language/languages';
 import type { Language } from '../../model/language';
 import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
-import type { Name } from '../subjects/names';
+import { bareTitle, type Name } from '../subjects/names';
 import { countriesNamedIn } from '../subjects/profile';
 import { blanked, wordsDraft, type Gap, type Setting } from './gap';
-import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
+import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './neighbours';
 
 const MOST_WORDS = 4;
 const MOST_CARDS = 20;
@@ -19,7 +19,7 @@ function patternOf(name: string, lang: Language): { head: string; pattern: strin
   const small = words.filter((word) => word === word.toLowerCase());
 
   if (words.length < 2 || words.length > MOST_WORDS) return null;
-  if (RULES[lang].quiz.names.neverAsked.test(name)) return null;
+  if (RULES[lang].quiz.names.neverAsked.test(name) || /\d/.test(name)) return null;
 
   if (kindOfHead.has(last) && small.length === 0) return { head: last, pattern: `* ${last}` };
   if (!kindOfHead.has(first)) return null;
@@ -27,22 +27,15 @@ function patternOf(name: string, lang: Language): { head: string; pattern: strin
 }
 
 function namesLike(setting: Setting, head: string, pattern: string): string[] {
-  const { card, sources } = setting;
-  const remoteness = remotenessFrom(setting);
+  const { card } = setting;
+  const cards = heldCards(setting, MOST_CARDS, ({ lead }) => lead.includes(head));
 
-  // A capital that opens a sentence may be no part of the name after it.
-  const held = heldCards(setting, MOST_CARDS, ({ lead }) => lead.includes(head))
-    .flatMap((other) =>
-      leadNamesOf(other)
-        .filter(({ text }) => text.includes(head))
-        .filter(
-          ({ start }) =>
-            !/(?:[.\n]|\d\S*) ?$/.test(other.lead.slice(Math.max(0, start - 6), start)),
-        )
-        .map(({ text }) => ({ text, rank: remoteness(other) + 2 * sources.random() })),
-    )
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ text }) => text);
+  const held = nearestFirst(setting, cards, (other) => [
+    bareTitle(other.title),
+    ...leadNamesOf(other)
+      .filter((name) => name.text.includes(head) && !opensSentence(other.lead, name))
+      .map(({ text }) => text),
+  ]);
 
   const examples = Object.values(RULES[card.lang].quiz.kindExamples)
     .filter((list) => list.includes(head))
@@ -57,7 +50,7 @@ export function headedNameGaps(setting: Setting, name: Name): Gap[] {
   const { lang } = card;
   const built = patternOf(name.text, lang);
   const kind = built && lexiconOf(lang).kindOfHead.get(built.head);
-  if (!built || !kind) return [];
+  if (!built || !kind || (name.start === 0 && name.text.split(' ').length > 2)) return [];
 
   // "In France, the ____" leaves only the French Revolution.
   const visible = countriesNamedIn(`${card.title} ${blanked(sentence, name)}`, lang);

@@ -45,3 +45,24 @@ export function remotenessFrom({ sentence, card }: Setting): (other: CardText) =
     );
   };
 }
+
+/** What `find` takes from each card, those of the least remote cards first. */
+export function nearestFirst(
+  setting: Setting,
+  cards: readonly CardText[],
+  find: (other: CardText) => string[],
+): string[] {
+  const remoteness = remotenessFrom(setting);
+
+  return cards
+    .flatMap((other) =>
+      find(other).map((text) => ({ text, rank: remoteness(other) + 2 * setting.sources.random() })),
+    )
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ text }) => text);
+}
+
+/** A capital that opens a sentence, or follows a number, may be no part of the name after it. */
+export function opensSentence(text: string, { start }: Name): boolean {
+  return start === 0 || /(?:[.\n]|\d\S*) ?$/.test(text.slice(Math.max(0, start - 6), start));
+}

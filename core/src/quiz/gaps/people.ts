@@ -1,11 +1,10 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
-import { kindOf } from '../subjects/kindOf';
+import { isPersonKind, kindNamedIn, kindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
 import { profileOf } from '../subjects/profile';
 import { wordsDraft, type Gap, type Setting } from './gap';
@@ -28,21 +27,19 @@ const APART = { tradition: 4, kind: 2 };
 const MOST_REMOTE = 5;
 
 function isTitleWord(word: string, lang: Language): boolean {
-  const { honorifics, kindOfNoun, countryOf } = lexiconOf(lang);
-  const kinds = RULES[lang].quiz.definitions.headNounsOf(word).map((noun) => kindOfNoun.get(noun));
+  const { honorifics, countryOf } = lexiconOf(lang);
 
   return (
     honorifics.has(word.replace('.', '')) ||
     countryOf.get(word)?.people === word ||
-    kinds.some((kind) => kind && familyOf(kind) === 'people')
+    isPersonKind(kindNamedIn(word, lang))
   );
 }
 
 /** Whether a word makes a name that of a thing: "George Washington Bridge". */
 function isThingWord(word: string, lang: Language): boolean {
-  const { kindOfNoun, kindOfHead } = lexiconOf(lang);
-  const kinds = RULES[lang].quiz.definitions.headNounsOf(word).map((noun) => kindOfNoun.get(noun));
-  return kindOfHead.has(word) || kinds.some((kind) => kind && familyOf(kind) !== 'people');
+  const kind = kindNamedIn(word, lang);
+  return lexiconOf(lang).kindOfHead.has(word) || (kind !== undefined && !isPersonKind(kind));
 }
 
 /** The person whom a run of capitalised words names, without the titles before the name. */
@@ -60,7 +57,7 @@ function personIn({ text, end }: Name, lang: Language): Person | null {
 
   const name = own.join(' ');
   const given = own.map(givenName).find(Boolean);
-  if (new RegExp(` (?:${joiners}|&) `).test(name)) return null;
+  if (new RegExp(` (?:${joiners}|&) | [JS]r$`).test(name)) return null;
   if (own.some((word) => !givenName(word) && isThingWord(word, lang))) return null;
 
   return {
@@ -75,7 +72,7 @@ function personIn({ text, end }: Name, lang: Language): Person | null {
 
 const peopleOf = memoized((card: CardText): Person[] => {
   const title = bareTitle(card.title);
-  const isPerson = familyOf(kindOf(card)) === 'people';
+  const isPerson = isPersonKind(kindOf(card));
 
   // The lead opens with its subject's name in full, which no sentence would call anyone by.
   const named = leadNamesOf(card).filter(({ start, text }) => start > 0 && !text.includes(title));

@@ -1,6 +1,7 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf, type Kind } from '../../model/kind';
+import { familyOf, type Family, type Kind } from '../../model/kind';
+import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { lexiconOf } from '../lexicon';
 import { bareTitle, givenName } from './names';
@@ -8,43 +9,83 @@ import { bareTitle, givenName } from './names';
 /** Enough of a lead to hold its first sentence, with the other names and dates in it. */
 const OPENING_LENGTH = 600;
 
-/** Whether the title is a common noun, which the lead or the title itself writes in lower case. */
-function isCommonNoun({ title, lead, lang }: CardText): boolean {
-  const name = bareTitle(title);
-  const last = name.slice(name.lastIndexOf(' ') + 1);
-  const lower = last.toLocaleLowerCase(lang);
+/** "Volcano" is no mountain beside Etna, and "Pope" no person. This is what such titles are. */
+const IN_GENERAL: Partial<Record<Family, Kind>> = {
+  people: 'office',
+  territories: 'landform',
+  landforms: 'landform',
+  waters: 'landform',
+  structures: 'structure',
+  craft: 'transport',
+  sky: 'heavenlyBody',
+  works: 'genre',
+  media: 'genre',
+  figures: 'concept',
+  bodies: 'concept',
+  conflicts: 'concept',
+  events: 'concept',
+  documents: 'concept',
+};
 
-  if (/\d/.test(last)) return false;
-  return last === name ? lead.includes(` ${lower}`) : last === lower;
+/** "Punic Wars" says more than "a period of Roman history" does. */
+const VAGUER_THAN_A_NAME: ReadonlySet<Family> = new Set(['ideas', 'times', 'territories', 'conflicts']);
+const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'documents', 'bodies']);
+
+export function kindNamedIn(text: string, lang: Language): Kind | undefined {
+  const { kindOfNoun } = lexiconOf(lang);
+  const nouns = RULES[lang].quiz.definitions.headNounsOf(text);
+  return kindOfNoun.get(nouns.find((noun) => kindOfNoun.has(noun)) ?? '');
 }
 
-function looksLikePerson({ title, lead, lang }: CardText): boolean {
+export function isPersonKind(kind: Kind | undefined): boolean {
+  return kind !== undefined && familyOf(kind) === 'people';
+}
+
+/** Whether the lead writes the title in lower case. */
+function isCommonNoun({ title, lead, lang }: CardText): boolean {
+  const name = RULES[lang].quiz.grammar.lowerCase(bareTitle(title));
+  return !/\d/.test(name) && lead.includes(` ${name.length > 4 ? name.slice(0, -1) : name}`);
+}
+
+function isGivenAndFamilyName(title: string): boolean {
   const [first = '', ...rest] = bareTitle(title).split(' ');
-  const hasName = rest.length === 1 && givenName(first) !== undefined;
-  return hasName || RULES[lang].quiz.definitions.lifeDates.test(lead);
+  return rest.length > 0 && rest.length < 3 && givenName(first) !== undefined;
+}
+
+/** Of the things that a person was, the first named matters most. */
+function callingIn(definition: string, lang: Language): Kind | undefined {
+  const parts = definition.split(new RegExp(`, | (?:${RULES[lang].quiz.grammar.conjunctions}) `));
+  return parts.map((part) => kindNamedIn(part, lang)).find(isPersonKind);
+}
+
+function particularKindOf({ title, description, hook, lead, lang }: CardText): Kind | undefined {
+  const { definingPartOf, lifeDates, bygone } = RULES[lang].quiz.definitions;
+  const described = description === null ? undefined : kindNamedIn(description, lang);
+  if (isPersonKind(described)) return described;
+
+  const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
+  const kind = described ?? kindNamedIn(definition, lang);
+  if (isPersonKind(kind) || lifeDates.test(lead) || (!kind && isGivenAndFamilyName(title))) {
+    return callingIn(definition, lang) ?? (isPersonKind(kind) ? kind : 'person');
+  }
+  if (kind && !VAGUER_THAN_A_NAME.has(familyOf(kind))) return kind;
+
+  const name = bareTitle(title);
+  const named = kindNamedIn(name, lang);
+  if (!kind) return kindNamedIn(title.slice(name.length + ' ('.length, -1), lang) ?? named;
+  if (named && (named === 'realm' || TOLD_BY_NAME.has(familyOf(named)))) return named;
+
+  if (kind === 'country' || kind === 'realm') return bygone.test(hook) ? 'realm' : 'country';
+  return kind;
 }
 
 /** What a card is about, by the noun that its description, its definition or its title turns on. */
 export const kindOf = memoized((card: CardText): Kind => {
-  const { title, description, lead, lang } = card;
-  const { headNounsOf, definingPartOf, bygone } = RULES[lang].quiz.definitions;
-  const { kindOfNoun } = lexiconOf(lang);
-  const opening = lead.slice(0, OPENING_LENGTH);
+  const kind = particularKindOf(card);
 
-  function kindIn(text: string): Kind | undefined {
-    return kindOfNoun.get(headNounsOf(text).find((noun) => kindOfNoun.has(noun)) ?? '');
+  if (kind === undefined) {
+    return isCommonNoun(card) || / \p{Ll}+$/u.test(bareTitle(card.title)) ? 'concept' : 'unknown';
   }
-
-  const kind =
-    (description === null ? undefined : kindIn(description)) ??
-    kindIn(definingPartOf(opening)) ??
-    (looksLikePerson(card) ? 'person' : kindIn(bareTitle(title)));
-
-  if (kind === undefined) return isCommonNoun(card) ? 'concept' : 'unknown';
-  if (kind === 'country' || kind === 'realm') return bygone.test(card.hook) ? 'realm' : 'country';
-
-  // "A samurai was a soldier" is about no one person.
-  return familyOf(kind) === 'people' && isCommonNoun(card) && !looksLikePerson(card)
-    ? 'office'
-    : kind;
+  const general = IN_GENERAL[familyOf(kind)];
+  return general && isCommonNoun(card) ? general : kind;
 });

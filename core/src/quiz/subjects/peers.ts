@@ -6,6 +6,7 @@ import { foldCase } from '../../text/fold';
 import { entriesOf, lexiconOf } from '../lexicon';
 import type { QuestionSources } from '../question';
 import { kindOf } from './kindOf';
+import { likenessTo } from './likeness';
 import { profileOf, type Profile } from './profile';
 
 /** Another subject that could stand beside a card as a wrong option. */
@@ -19,11 +20,13 @@ export interface Peer {
 const APART = {
   country: 1,
   length: 1,
+  subject: 1,
   wording: 2,
   region: 2,
   era: 2,
   gender: 3,
   closeKind: 3,
+  field: 8,
   /** A reader has never met an example, so any held card of the kind comes before one. */
   example: 14,
   kind: 15,
@@ -136,15 +139,20 @@ function shortlist(card: CardText, source: readonly CardText[]): CardText[] {
 export function peersOf(card: Card, sources: QuestionSources): Peer[] {
   const { read, shown, relatedTo, random } = sources;
   const distanceTo = distanceFrom(card);
-  const roots = [...profileOf(card).roots];
+  const lists = [read, shown, relatedTo(card)].map((source) => shortlist(card, source));
+  const likenessOf = likenessTo(card, lists.flat());
 
-  const held = [read, shown, relatedTo(card)].flatMap((source) =>
-    shortlist(card, source)
-      .map((other) => {
-        const shared = roots.filter((root) => profileOf(other).roots.has(root)).length;
-        return { card: other, distance: distanceTo(other), likeness: shared + 2 * random() };
-      })
-      .sort((a, b) => b.likeness - a.likeness),
+  // An idea has no country or age to give it away, but it has a field.
+  const weight = ['ideas', 'unknown'].includes(familyOf(kindOf(card))) ? APART.field : APART.subject;
+
+  const held = lists.flatMap((list) =>
+    list
+      .map((other) => ({
+        card: other,
+        distance: distanceTo(other) + Math.round(weight * (1 - likenessOf(other))),
+        rank: likenessOf(other) + random() / 2,
+      }))
+      .sort((a, b) => b.rank - a.rank),
   );
 
   return [...held, ...examplesFor(card, sources)].sort((a, b) => a.distance - b.distance);

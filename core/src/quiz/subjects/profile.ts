@@ -1,16 +1,20 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf } from '../../model/kind';
 import { memoized } from '../../model/memoized';
+import { foldAccents } from '../../text/fold';
+import { nameIn } from '../../text/hook';
 import { rootsOf } from '../clues';
 import { lexiconOf, type Country } from '../lexicon';
-import { kindOf } from './kindOf';
+import { isPersonKind, kindOf } from './kindOf';
 import { bareTitle, givenName, type Gender } from './names';
 
 /** What a reader can tell of a subject from its name alone, and so match to a prompt. */
 export interface Profile {
   /** The title as an option shows it. */
   name: string;
+  foldedName: string;
+  /** The name and the hook, accent-folded. */
+  foldedOpening: string;
   country: Country | undefined;
   /** The first year that the lead names. */
   year: number | undefined;
@@ -47,14 +51,16 @@ function genderOf({ title, lead, lang }: CardText): Gender | undefined {
 export const profileOf = memoized((card: CardText): Profile => {
   const { title, description, hook, lead, lang } = card;
   const kind = kindOf(card);
-  const name = bareTitle(title);
+  const name = kind === 'town' ? nameIn(title) : bareTitle(title);
   const definition = `${description ?? ''} ${hook}`;
 
   return {
-    name: kind === 'town' ? name.replace(/, .*/, '') : name,
+    name,
+    foldedName: foldAccents(name),
+    foldedOpening: foldAccents(`${name} ${hook}`),
     country: countriesNamedIn(definition, lang)[0],
     year: firstYearIn(lead),
-    gender: familyOf(kind) === 'people' ? genderOf(card) : undefined,
+    gender: isPersonKind(kind) ? genderOf(card) : undefined,
     roots: new Set(rootsOf(definition, lang)),
   };
 });

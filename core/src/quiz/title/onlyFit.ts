@@ -1,22 +1,29 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 import { familyOf } from '../../model/kind';
+import type { Language } from '../../model/language';
 import { foldAccents } from '../../text/fold';
 import { cluesOf, foldedTextOf, mentions, rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
-import { kindOf } from '../subjects/kindOf';
+import { kindNamedIn, kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { countriesNamedIn, profileOf } from '../subjects/profile';
 import type { Prompt } from './titlePrompt';
 
-/** A name or a number pins a sentence to its subject as well as this many plain words do. */
-const PARTICULAR = 3;
+/**
+ * How many of a prompt's words another article must leave unsaid, for the prompt not to be true of
+ * it. A definition is written to tell its subject from others, and a passing detail is not.
+ */
+const WORDS_UNSAID = { scrap: 1, definition: 4, fact: 5, detail: 8 };
+const SHARE_UNSAID = 0.35;
 
-/** How much of a prompt another article must leave unsaid, for the prompt not to be true of it. */
-const ENOUGH = { definition: 4, otherSentence: 7, share: 0.35 };
+/** A name or a number pins a sentence to its subject as well as this many more plain words do. */
+const PARTICULAR = 2;
+
+export type Telling = keyof typeof WORDS_UNSAID;
 
 /** The names and numbers of a prompt. Countries and months are too common to count. */
-function particularsOf(prompt: string, lang: CardText['lang']): string[] {
+function particularsOf(prompt: string, lang: Language): string[] {
   const { countryOf, groupOf } = lexiconOf(lang);
   const month = new RegExp(`^${RULES[lang].prose.month}$`);
 
@@ -28,44 +35,47 @@ function particularsOf(prompt: string, lang: CardText['lang']): string[] {
   return [...names, ...(prompt.match(/\d[\d.,]*\d/g) ?? [])].map(foldAccents);
 }
 
+/** One whose name or definition holds the other's name may be a part of it, or a sort of it. */
+function overlap(card: CardText, other: CardText): boolean {
+  const [own, its] = [profileOf(card), profileOf(other)];
+  return mentions(own.foldedOpening, its.foldedName) || mentions(its.foldedOpening, own.foldedName);
+}
+
 /** A test for the subjects that a prompt on `card` is surely not true of. */
 export function ruledOutBy(
-  { prompt, sentence }: Prompt,
+  { prompt, sentence, answerSpans }: Prompt,
   card: CardText,
-  isDefinition: boolean,
+  telling: Telling,
 ): (other: CardText) => boolean {
   const { lang } = card;
   const own = profileOf(card);
   const said = foldAccents(sentence);
   const roots = [...new Set(rootsOf(prompt, lang))];
   const particulars = particularsOf(prompt, lang);
-  const nameWords = cluesOf(own.name, lang);
   const namesCountry = own.country && countriesNamedIn(prompt, lang).includes(own.country);
+  const nameWords = own.name
+    .split(' ')
+    .filter((word) => kindNamedIn(word, lang) !== kindOf(card))
+    .flatMap((word) => cluesOf(word, lang));
 
   return (other) => {
     const its = profileOf(other);
+    if (mentions(said, its.foldedName) || overlap(card, other)) return false;
+
     const text = foldedTextOf(other);
-    const name = foldAccents(its.name);
-
-    // One that the sentence names, or that is defined by the answer, may be a part or a sort of it.
-    if (mentions(said, name) || mentions(foldAccents(other.hook), foldAccents(own.name)))
-      return false;
-    if (mentions(name, foldAccents(own.name)) || mentions(foldAccents(own.name), name))
-      return false;
-
     const unsaid = roots.filter((root) => !mentions(text, root)).length;
     const unnamed = particulars.filter((particular) => !mentions(text, particular)).length;
-    if (unsaid < ENOUGH.share * roots.length && unnamed < 2) return false;
+    if (unsaid < SHARE_UNSAID * roots.length && unnamed < 2) return false;
 
     // Of "Corruption in Peru" and "Corruption in Chad", whatever is said in general holds for both.
-    const isSibling = cluesOf(its.name, lang).some((word) => nameWords.includes(word));
-    if (isSibling && unnamed === 0) return false;
+    const isSibling = nameWords.some((word) => mentions(its.foldedName, word));
+    const isAboutAnything = telling === 'detail' && answerSpans.length === 0;
+    if (unnamed === 0 && (isSibling || isAboutAnything)) return false;
 
-    const weight = unsaid + (PARTICULAR - 1) * unnamed;
-    if (!isDefinition) return weight >= ENOUGH.otherSentence;
+    if (unsaid + PARTICULAR * unnamed >= WORDS_UNSAID[telling]) return true;
+    if (telling !== 'definition' || unsaid === 0 || other.lead === '') return false;
 
-    const isOtherFamily = other.lead !== '' && familyOf(kindOf(other)) !== familyOf(kindOf(card));
     const isForeign = namesCountry && its.country && its.country.region !== own.country?.region;
-    return weight >= ENOUGH.definition || (unsaid > 0 && (isOtherFamily || Boolean(isForeign)));
+    return Boolean(isForeign) || familyOf(kindOf(other)) !== familyOf(kindOf(card));
   };
 }

@@ -1,12 +1,10 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf } from '../../model/kind';
-import { foldAccents } from '../../text/fold';
 import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { askableOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
-import { kindOf } from '../subjects/kindOf';
+import { isPersonKind, kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { profileOf } from '../subjects/profile';
 import { titleSpans } from './mask';
@@ -16,20 +14,29 @@ export type Prompt = Pick<Draft, 'prompt' | 'sentence' | 'answerSpans'>;
 export const MOST_BLANKS = 2;
 
 /** Beyond this, what stands before the verb is more than a name. */
-const LONGEST_NAME = 6;
+const LONGEST_NAME = 8;
 const LONGEST_ENDING = 3;
+
+/** Whether these words stand for the subject itself, and not for something named after it. */
+function namesSubject(sentence: string, span: Span, card: CardText): boolean {
+  const said = cluesOf(sentence.slice(span.start, span.end), card.lang);
+  const name = cluesOf(profileOf(card).name, card.lang);
+  if (isPersonKind(kindOf(card))) return said.every((word) => name.includes(word));
+
+  const ending = said.join(' ').length - name.join(' ').length;
+  return said.join(' ').startsWith(name.join(' ').slice(0, -1)) && ending <= LONGEST_ENDING;
+}
 
 /** A sentence that never names its subject follows a blank, as it follows the title on a card. */
 export function promptOf(sentence: string, spans: readonly Span[], card: CardText): Prompt {
   const { slotAt } = RULES[card.lang].quiz.grammar;
 
-  // The blank takes in an article or a suffix, which would fit only some of the options.
-  const prompt = spans
-    .map((span) => slotAt(sentence, span))
-    .reduceRight(
-      (text, { start, end }) => text.slice(0, start) + BLANK + text.slice(end),
-      sentence,
-    );
+  // The blank takes in a suffix and the subject's article, which would fit only some options.
+  const prompt = spans.reduceRight((text, span, at) => {
+    const slot = slotAt(sentence, span);
+    const { start } = at === 0 || namesSubject(sentence, span, card) ? slot : span;
+    return text.slice(0, start) + BLANK + text.slice(slot.end);
+  }, sentence);
 
   return {
     prompt: spans.length === 0 ? `${BLANK}: ${sentence}` : prompt,
@@ -40,51 +47,42 @@ export function promptOf(sentence: string, spans: readonly Span[], card: CardTex
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
 function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): Span | undefined {
-  const [, subject] = RULES[card.lang].quiz.definitions.parts.exec(sentence) ?? [];
+  const { parts, openingSubject } = RULES[card.lang].quiz.definitions;
   const [first] = spans;
+  const [, subject = ''] = (first ? parts : openingSubject).exec(sentence) ?? [];
+  const words = wordsOf(subject);
 
-  if (subject !== undefined && subject.split(' ').length <= LONGEST_NAME) {
-    const isWhole = spans.every(
-      ({ start, end }) => end <= subject.length || start > subject.length,
-    );
-    const isName = wordsOf(subject).every(isCapitalised);
-    if (isWhole && (isName || first === undefined)) return { start: 0, end: subject.length };
+  const isWhole = spans.every(({ start, end }) => end <= subject.length || start > subject.length);
+  const isName = first ? first.start < subject.length && words.every(isCapitalised) : true;
+  if (words.length > 0 && words.length <= LONGEST_NAME && isWhole && isName) {
+    return { start: 0, end: subject.length };
   }
-
-  const [opening] = namesIn(sentence, card.lang);
-  if (!opening || !first || opening.start > 0 || first.start >= opening.end) return undefined;
-  return familyOf(kindOf(card)) === 'people' ? { start: 0, end: first.end } : undefined;
+  return undefined;
 }
 
-/** What to blank in a lead's first sentence. */
+/** What to blank in a lead's first sentence. Two of the subject's names in a row are one blank. */
 export function definitionSpans(sentence: string, card: CardText): Span[] {
-  const spans = titleSpans(sentence, profileOf(card).name, card.lang);
-  const subject = subjectSpan(sentence, spans, card);
-  return subject ? [subject, ...spans.filter(({ start }) => start >= subject.end)] : spans;
-}
+  const found = titleSpans(sentence, profileOf(card).name, card.lang);
+  const subject = subjectSpan(sentence, found, card);
+  const [first, ...rest] = subject ? [subject, ...found.filter(({ start }) => start >= subject.end)] : found;
+  if (!first) return [];
 
-/** Whether these words stand for the subject itself, and not for something named after it. */
-function namesSubject(sentence: string, span: Span, card: CardText): boolean {
-  const { lang } = card;
-  const isInLongerName = namesIn(sentence, lang).some(
-    ({ start, end }) =>
-      start < span.end && end > span.start && (start < span.start || end > span.end),
-  );
-  if (isInLongerName) return false;
+  const { nextName } = RULES[card.lang].quiz.definitions;
+  let { end } = first;
+  for (const span of rest) if (nextName.test(sentence.slice(end, span.start))) end = span.end;
 
-  const said = cluesOf(sentence.slice(span.start, span.end), lang);
-  const name = cluesOf(profileOf(card).name, lang);
-  if (familyOf(kindOf(card)) === 'people') return said.every((word) => name.includes(word));
-
-  const ending = said.join(' ').length - name.join(' ').length;
-  return said.join(' ').startsWith(name.join(' ').slice(0, -1)) && ending <= LONGEST_ENDING;
+  return [{ start: first.start, end }, ...rest.filter(({ start }) => start >= end)];
 }
 
 /** What to blank in a later sentence. Null where the title could not fill every blank. */
 export function mentionSpans(sentence: string, card: CardText): Span[] | null {
   const spans = titleSpans(sentence, profileOf(card).name, card.lang);
-  if (!spans.every((span) => namesSubject(sentence, span, card))) return null;
-  return spans;
+  const isInLongerName = (span: Span): boolean =>
+    namesIn(sentence, card.lang).some(
+      ({ start, end }) => start < span.end && end > span.start && (start < span.start || end > span.end),
+    );
+
+  return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span)) ? spans : null;
 }
 
 /** The "He" or "It" that a sentence opens with. */
@@ -94,19 +92,26 @@ export function pronounSpans(sentence: string, { lang }: CardText): Span[] {
 }
 
 /** A word that every option has tells nothing, so it stays: "____ was a battle" among battles. */
-export function withoutSharedWords(
-  prompt: Prompt,
-  options: readonly string[],
-  card: CardText,
-): Prompt {
+export function withSharedWords(prompt: Prompt, options: readonly string[], card: CardText): Prompt {
   const { sentence, answerSpans } = prompt;
   const isShared = ({ start, end }: Span): boolean =>
-    cluesOf(sentence.slice(start, end), card.lang).every((word) =>
-      options.every((option) => titleSpans(word, foldAccents(option), card.lang).length > 0),
+    wordsOf(sentence.slice(start, end)).every((word) =>
+      options.every((option) => titleSpans(word, option, card.lang).length > 0),
     );
 
   const spans = answerSpans.filter((span, at) => at === 0 || !isShared(span));
-  return promptOf(sentence, spans, card);
+  return spans.length < answerSpans.length ? promptOf(sentence, spans, card) : prompt;
+}
+
+/** Two blanks, for the name and the longest of its parts. Null where the name alone needs more. */
+export function withFewerBlanks({ sentence, answerSpans }: Prompt, card: CardText): Prompt | null {
+  const names = answerSpans.filter((span, at) => at === 0 || namesSubject(sentence, span, card));
+  const parts = answerSpans.filter((span) => !names.includes(span));
+  if (names.length > MOST_BLANKS || !profileOf(card).name.includes(' ')) return null;
+
+  parts.sort((a, b) => b.end - b.start - (a.end - a.start));
+  const kept = [...names, ...parts].slice(0, MOST_BLANKS);
+  return promptOf(sentence, kept.sort((a, b) => a.start - b.start), card);
 }
 
 /** The whole first sentence with its title blanked, or null where that could make no question. */

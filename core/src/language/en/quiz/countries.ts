@@ -2,8 +2,8 @@ import type { QuizRules } from '../../quizRules';
 
 export const countries: QuizRules['countries'] = {
   englishSpeaking: `
-    the United States | American | New York City, Los Angeles, Chicago, Boston, Philadelphia, San Francisco, Detroit, Seattle, Houston, Atlanta, New Orleans, Baltimore
-    the United Kingdom | British |
+    the United States | American | New York City, Los Angeles, Chicago, Boston, Philadelphia, San Francisco, Detroit, Seattle, Houston, Atlanta, New Orleans, Baltimore | US, USA, New York
+    the United Kingdom | British | | UK, Britain
     Canada | Canadian | Toronto, Montreal, Vancouver, Ottawa, Calgary
     Australia | Australian | Sydney, Melbourne, Brisbane, Perth, Canberra
     New Zealand | | Auckland, Christchurch, Dunedin
@@ -15,16 +15,16 @@ export const countries: QuizRules['countries'] = {
     Ireland | Irish | Dublin, Cork, Galway, Limerick`,
   westernEurope: `
     France | French | Paris, Lyon, Marseille, Bordeaux, Toulouse, Strasbourg
-    Germany | German | Berlin, Munich, Hamburg, Frankfurt, Cologne, Leipzig, Dresden, Stuttgart
+    Germany | German | Berlin, Munich, Hamburg, Frankfurt, Cologne, Leipzig, Dresden, Stuttgart | Prussia, Prussian, Nazi
     Austria | Austrian | Vienna, Salzburg, Graz, Innsbruck
     Switzerland | Swiss | Geneva, Zurich, Basel, Bern, Lausanne
     Belgium | Belgian | Brussels, Antwerp, Ghent, Bruges
     the Netherlands | Dutch | Amsterdam, Rotterdam, Utrecht, Leiden`,
   southernEurope: `
-    Italy | Italian | Rome, Milan, Florence, Venice, Naples, Turin, Genoa, Bologna, Pisa
+    Italy | Italian | Rome, Milan, Florence, Venice, Naples, Turin, Genoa, Bologna, Pisa | Roman
     Spain | Spanish | Madrid, Barcelona, Seville, Valencia, Granada
     Portugal | Portuguese | Lisbon, Porto, Coimbra, Braga
-    Greece | Greek | Athens, Thessaloniki, Corinth, Sparta
+    Greece | Greek | Athens, Thessaloniki, Corinth, Sparta | Byzantine
     Croatia | Croatian | Zagreb, Dubrovnik`,
   northernEurope: `
     Sweden | Swedish | Stockholm, Gothenburg, Uppsala, Malmö
@@ -33,7 +33,7 @@ export const countries: QuizRules['countries'] = {
     Finland | Finnish | Helsinki, Turku, Tampere, Oulu
     Iceland | Icelandic | Reykjavík`,
   easternEurope: `
-    Russia | Russian | Moscow, Saint Petersburg, Kazan, Novosibirsk
+    Russia | Russian | Moscow, Saint Petersburg, Kazan, Novosibirsk | Soviet, USSR
     Poland | Polish | Warsaw, Kraków, Gdańsk, Poznań
     Ukraine | Ukrainian | Kyiv, Kharkiv, Lviv, Odesa
     Hungary | Hungarian | Budapest
@@ -50,8 +50,8 @@ export const countries: QuizRules['countries'] = {
     Bosnia | Bosnian | Sarajevo
     Slovenia | Slovenian | Ljubljana`,
   westAsia: `
-    Turkey | Turkish | Istanbul, Ankara, İzmir, Bursa, Edirne, Konya, Antalya, Trabzon
-    Iran | Iranian | Tehran, Isfahan, Tabriz, Shiraz
+    Turkey | Turkish | Istanbul, Ankara, İzmir, Bursa, Edirne, Konya, Antalya, Trabzon | Ottoman, Seljuk, Türkiye
+    Iran | Iranian | Tehran, Isfahan, Tabriz, Shiraz | Persia, Persian
     Iraq | Iraqi | Baghdad, Mosul, Basra, Kirkuk
     Syria | Syrian | Damascus, Aleppo, Homs, Latakia
     Lebanon | Lebanese | Beirut
@@ -59,7 +59,7 @@ export const countries: QuizRules['countries'] = {
     Armenia | Armenian | Yerevan
     Azerbaijan | Azerbaijani | Baku`,
   arabia: `
-    Saudi Arabia | Saudi | Mecca, Medina, Riyadh, Jeddah
+    Saudi Arabia | Saudi | Mecca, Medina, Riyadh, Jeddah | Arab
     Yemen | Yemeni | Aden
     Oman | Omani | Muscat
     Qatar | Qatari | Doha
@@ -80,8 +80,8 @@ export const countries: QuizRules['countries'] = {
   eastAsia: `
     China | Chinese | Beijing, Shanghai, Nanjing, Guangzhou, Wuhan
     Japan | Japanese | Tokyo, Kyoto, Osaka, Nagoya, Yokohama
-    South Korea | South Korean | Seoul, Busan, Incheon, Daegu
-    Mongolia | Mongolian | Ulaanbaatar
+    South Korea | South Korean | Seoul, Busan, Incheon, Daegu | Korea, Korean
+    Mongolia | Mongolian | Ulaanbaatar | Mongol
     Vietnam | Vietnamese | Hanoi`,
   southeastAsia: `
     Indonesia | Indonesian | Jakarta

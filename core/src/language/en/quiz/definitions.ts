@@ -6,7 +6,7 @@ const PHRASE_END =
 
 /** Nouns that pass the question on: "a species of bird" is a bird. */
 const PASSES_ON =
-  /^(?:.*? )??(?:one|any|species|subspecies|genus|family|order|group|class|type|kind|form|variety|series|set|member|pair|piece) of /;
+  /^(?:.*? )??(?:one|any|species|subspecies|genus|family|order|group|class|type|kind|form|variety|series|set|member|pair|piece|collection|edition|part) of /;
 
 /** The last noun of each part of a phrase such as "film director and writer", with its modifier. */
 function lastNounsOf(phrase: string): string[][] {
@@ -37,6 +37,8 @@ function headNounsOf(text: string): string[] {
 
 export const definitions: DefinitionRules = {
   parts: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) (?=an? |the |one of )(.+)\.$/,
+  openingSubject: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) /,
+  nextName: /^,? (?:or|also|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
   headNounsOf,
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',
   bygone: /^(?!.* is (?:an?|the) )/,

@@ -1,5 +1,5 @@
 import type { Span } from '../../../text/words';
-import type { GrammarRules, NameRules, Slot } from '../../quizRules';
+import type { GrammarRules, Slot } from '../../quizRules';
 
 const VOWEL_SOUND = /^(?!Eu|U[gkrn][aiur]|one)(?:[aeiouAEIOUİÉ8]|1[18](?:\d\d)?(?!\d))/;
 
@@ -24,6 +24,13 @@ function slotAt(sentence: string, { start, end }: Span): Slot {
   return { start: start - article.length, end, fill };
 }
 
+/** After a word that only a noun follows, and before one that shows it to be the last of its phrase. */
+const nounEndingIn = (ending: string): RegExp =>
+  new RegExp(
+    `\\b[a-z]{4,}(?:${ending})(?=\\.| (?:of|in|to|for|by|that|is|are|was|were) )(?<=\\b(?:the|of|in|for|by|on|with|from|through|[a-z]{3,}(?:al|ic|ous|ive)) [a-z]+)`,
+    'g',
+  );
+
 export const grammar: GrammarRules = {
   functionWords: `
     a an the of in on at to for from by with and or as is are was were be been it its he she his her
@@ -39,20 +46,8 @@ export const grammar: GrammarRules = {
   ],
   openingPronoun: /^(?:He|She|It|They)(?= )/,
   conjunctions: 'and|or',
+  nounForms: ['ism', 'ology|graphy', '[st]ion|ment|[ae]nce|ity', '(?:[st]ion|ment|itie)s', '(?:[eo]r|ist)s'].map(nounEndingIn),
+  lowerCase: (text) => text.toLowerCase(),
   slotAt,
 };
 
-export const names: NameRules = {
-  joiners: 'of(?: the)?|for|upon',
-  heads: {
-    place: `River, Lake, Island, Islands, Mountains, Mount, Valley, Desert, Peninsula, Gulf, Bay,
-      Strait, County, Province, Prefecture, District, Palace, Castle, Cathedral, Abbey, Museum,
-      Stadium, Airport, Observatory, University, College`,
-    name: `Empire, Kingdom, Battle, Siege, War, Revolution, Treaty, Party, Prize, Award, Medal, Cup,
-      League, Festival, Records, Pictures`,
-  },
-  neverAsked: /World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
-  honorifics: 'Sir, Dame, Lord, Lady, Dr, Captain, Lieutenant, Major',
-  regnalName: /\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
-  rankedName: / (?:Pasha|Bey|Khan)$/,
-};

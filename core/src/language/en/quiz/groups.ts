@@ -47,6 +47,13 @@ export const groups: QuizRules['groups'] = {
     networks: 'NBC, CBS, ABC, HBO, PBS',
   },
   term: {
+    sides: 'northern, southern, eastern, western',
+    corners: 'northeastern, northwestern, southeastern, southwestern',
+    relatives: 'brother, uncle, nephew, cousin, grandson',
+    sciences: 'physics, chemistry, biology, astronomy, geology, economics',
+    music: 'jazz, blues, reggae, punk, disco',
+    filmGenres: 'comedy, horror, thriller, documentary, romance',
+    positions: 'goalkeeper, midfielder, striker, defender',
     teamSports: 'basketball, baseball, ice hockey, volleyball, cricket, handball',
     instruments: 'piano, violin, cello, guitar, trumpet, flute, saxophone',
     metals: 'copper, iron, tin, zinc, nickel, aluminium, titanium',

@@ -16,7 +16,7 @@ const UNITS =
   'km|km2|m|cm|mm|kg|ft|feet|square|light|million|billion|percent|per cent|people|men|women|children';
 const COUNTED = `(?:${UNITS}|(?!(?:and|or|to|of|in|on|by|as|is|was|has|its|his) )(?:[a-z]+ )?[a-z]{3,}s)\\b(?! (?:or|to) )`;
 
-const HAPPENED = `(?:\\b[Ii]n(?: early| late)?|(?:is|was) an?|${prose.month}(?: \\d\\d?,)?)`;
+const HAPPENED = `(?:\\b[Ii]n(?: early| late)?|(?:is|was) an?|[Ff]rom \\d{3,4} (?:to|until)|${prose.month}(?: \\d\\d?,)?)`;
 
 export const numbers: NumberRules = {
   year: new RegExp(

@@ -2,8 +2,8 @@ import type { QuizRules } from '../../quizRules';
 
 export const countries: QuizRules['countries'] = {
   englishSpeaking: `
-    Amerika Birleşik Devletleri | Amerikalı | New York, Los Angeles, Chicago, Boston, Philadelphia, San Francisco, Detroit, Houston, Atlanta, Dallas
-    Birleşik Krallık | Britanyalı |
+    Amerika Birleşik Devletleri | Amerikalı | New York, Los Angeles, Chicago, Boston, Philadelphia, San Francisco, Detroit, Houston, Atlanta, Dallas | ABD, Amerikan
+    Birleşik Krallık | Britanyalı | | Britanya
     Kanada | Kanadalı | Toronto, Montreal, Vancouver, Ottawa
     Avustralya | Avustralyalı | Sidney, Melbourne, Brisbane, Kanberra
     Yeni Zelanda | Yeni Zelandalı | Auckland
@@ -15,16 +15,16 @@ export const countries: QuizRules['countries'] = {
     İrlanda | İrlandalı | Dublin`,
   westernEurope: `
     Fransa | Fransız | Paris, Lyon, Marsilya, Bordeaux, Toulouse, Strazburg
-    Almanya | Alman | Berlin, Münih, Hamburg, Frankfurt, Köln, Leipzig, Dresden, Stuttgart
+    Almanya | Alman | Berlin, Münih, Hamburg, Frankfurt, Köln, Leipzig, Dresden, Stuttgart | Prusya, Nazi
     Avusturya | Avusturyalı | Viyana, Salzburg, Graz, Innsbruck
     İsviçre | İsviçreli | Cenevre, Zürih, Basel, Bern, Lozan
     Belçika | Belçikalı | Brüksel, Anvers, Gent, Brugge
     Hollanda | Hollandalı | Amsterdam, Rotterdam, Utrecht, Lahey`,
   southernEurope: `
-    İtalya | İtalyan | Roma, Milano, Floransa, Venedik, Napoli, Torino, Cenova, Bologna
+    İtalya | İtalyan | Roma, Milano, Floransa, Venedik, Napoli, Torino, Cenova, Bologna | Romalı
     İspanya | İspanyol | Madrid, Barselona, Sevilla, Valensiya, Granada
     Portekiz | Portekizli | Lizbon, Porto, Coimbra, Braga
-    Yunanistan | Yunan | Atina, Selanik, Korint, Yanya
+    Yunanistan | Yunan | Atina, Selanik, Korint, Yanya | Bizans
     Hırvatistan | Hırvat | Zagreb, Dubrovnik`,
   northernEurope: `
     İsveç | İsveçli | Stockholm, Göteborg, Uppsala, Malmö
@@ -33,8 +33,8 @@ export const countries: QuizRules['countries'] = {
     Finlandiya | Fin | Helsinki, Turku, Tampere, Oulu
     İzlanda | İzlandalı | Reykjavík`,
   easternEurope: `
-    Rusya | Rus | Moskova, Sankt-Peterburg, Novosibirsk, Soçi
-    Polonya | Polonyalı | Varşova, Kraków, Gdańsk, Poznań
+    Rusya | Rus | Moskova, Sankt-Peterburg, Novosibirsk, Soçi | Sovyet, Sovyetler, SSCB
+    Polonya | Polonyalı | Varşova, Kraków, Gdańsk, Poznań | Leh
     Ukrayna | Ukraynalı | Kiev, Harkiv, Lviv, Odessa
     Macaristan | Macar | Budapeşte
     Çekya | Çek | Prag, Brno
@@ -50,17 +50,17 @@ export const countries: QuizRules['countries'] = {
     Bosna-Hersek | Boşnak | Saraybosna
     Kuzey Makedonya | Makedon | Üsküp`,
   westAsia: `
-    Türkiye | Türk | İstanbul, Ankara, İzmir, Bursa, Edirne, Konya, Antalya, Adana, Eskişehir, Kayseri
-    İran | İranlı | Tahran, İsfahan, Tebriz, Şiraz
+    Türkiye | Türk | İstanbul, Ankara, İzmir, Bursa, Edirne, Konya, Antalya, Adana, Eskişehir, Kayseri | Osmanlı, Selçuklu, TBMM
+    İran | İranlı | Tahran, İsfahan, Tebriz, Şiraz | Pers, Fars, Safevi
     Irak | Iraklı | Bağdat, Musul, Basra, Kerkük
     Suriye | Suriyeli | Şam, Halep, Hama, Lazkiye
     Lübnan | Lübnanlı | Beyrut
     İsrail | İsrailli | Tel Aviv, Hayfa
     Ermenistan | Ermeni | Erivan
     Gürcistan | Gürcü | Tiflis, Batum
-    Azerbaycan | Azerbaycanlı | Bakü, Gence, Şuşa, Şamahı`,
+    Azerbaycan | Azerbaycanlı | Bakü, Gence, Şuşa, Şamahı | Azeri`,
   arabia: `
-    Suudi Arabistan | Suudi | Mekke, Medine, Riyad, Cidde
+    Suudi Arabistan | Suudi | Mekke, Medine, Riyad, Cidde | Arap
     Yemen | Yemenli | Aden
     Umman | Ummanlı | Maskat
     Katar | Katarlı | Doha
@@ -81,7 +81,7 @@ export const countries: QuizRules['countries'] = {
   eastAsia: `
     Çin | Çinli | Pekin, Şanghay, Nankin, Vuhan
     Japonya | Japon | Tokyo, Kyoto, Osaka, Nagoya, Yokohama
-    Güney Kore | Güney Koreli | Seul, Busan, Incheon, Daegu
+    Güney Kore | Güney Koreli | Seul, Busan, Incheon, Daegu | Kore, Koreli
     Moğolistan | Moğol | Ulan Batur
     Vietnam | Vietnamlı | Hanoi`,
   southeastAsia: `

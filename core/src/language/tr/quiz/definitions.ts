@@ -1,15 +1,16 @@
 import type { DefinitionRules } from '../../quizRules';
+import { lowerCase } from './grammar';
 
 /** What a noun may carry at the end of a definition: "göl-ler-i-nden", "şair-i-dir". */
-const ENDINGS = /^(?:l[ae]r)?(?:s?[ıiuü])?(?:n?[dt][ae]n|n?[ıiuü]n)?(?:[dt][ıiuü]r|y?[dt][ıiuü])?$/;
+const ENDINGS = /^(?:l[ae]r)?(?:s?[ıiuü])?(?:n?[dt][ae]n|n?[ıiuü]n|(?<=...)[ny]?[ae])?(?:[dt][ıiuü]r|y?[dt][ıiuü])?$/;
 
 /** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
 const PASSES_ON =
-  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi)$/;
+  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|verilen (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
 
 /** The first clause ends at a full stop after a word, or at a copula that more clauses follow. */
 const CLAUSE_END =
-  /\.(?<=[a-zçğıöşüâî]{2}\.)(?<! (?:vb|yy|vs|bkz|[A-Z]\S{1,3})\.)(?: |$)|[dt][ıiuü]r(?=[,;]| ve )|\n/;
+  /\.(?<=[a-zçğıöşüâî]{2}\.)(?<! (?:vb|yy|vs|bkz|[A-Z]\S{1,3})\.)(?:\s|$)|[dt][ıiuü]r(?=[,;]| ve )|\n/;
 
 const HARD: Record<string, string> = { b: 'p', c: 'ç', d: 't', ğ: 'k' };
 const SHORTEST_NOUN = 2;
@@ -38,7 +39,7 @@ function lastNounsOf(phrase: string): string[] {
 }
 
 function headNounsOf(text: string): string[] {
-  const phrase = text.slice(-80).replaceAll('İ', 'i').replaceAll('I', 'ı').toLowerCase();
+  const phrase = lowerCase(text.slice(-80));
   const passed = phrase.replace(PASSES_ON, '');
   return passed === phrase ? lastNounsOf(phrase) : [...lastNounsOf(passed), ...lastNounsOf(phrase)];
 }
@@ -53,6 +54,8 @@ function definingPartOf(opening: string): string {
 
 export const definitions: DefinitionRules = {
   parts: /^([^,;]+)[,;] (?!.*(?:ya da|veya|kısaca|eskiden|adıyla|adı|ismiyle|bilinen) )(.+)\.$/,
+  openingSubject: /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
+  nextName: /^,? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
   headNounsOf,
   definingPartOf,
   bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,

@@ -1,4 +1,4 @@
-import type { GrammarRules, NameRules } from '../../quizRules';
+import type { GrammarRules } from '../../quizRules';
 import { TURKISH_ENDINGS } from '../endings';
 import { slotAt } from './suffixes';
 
@@ -9,6 +9,13 @@ function variantsOf(stem: string): string[] {
   return [stem, softened, hardened, stem.replace(/(?<=..)[iu](?=[lmnrz]$)/, '')];
 }
 
+export const lowerCase = (text: string): string =>
+  text.replaceAll('İ', 'i').replaceAll('I', 'ı').toLowerCase();
+
+/** Not beside "ve" or a comma, where it would be one of a list. */
+const nounEndingIn = (ending: string): RegExp =>
+  new RegExp(`(?<= )(?<!(?:,| ve| veya) )[a-zçğıöşü]{4,}(?:${ending})(?= (?!ve |veya ))`, 'g');
+
 export const grammar: GrammarRules = {
   functionWords: `
     ve veya ya da de ile bir bu o icin olan olarak gibi the of and
@@ -18,19 +25,8 @@ export const grammar: GrammarRules = {
   stemsOf: (word, cuts) => [word, ...cuts].flatMap(variantsOf),
   openingPronoun: /^(?:O(?=,)|Kendisi(?=[ ,]))/,
   conjunctions: 've|veya|ya da|ile',
+  nounForms: ['izm', 'loji', 'syon', 'l[ae]r[ıi]n', 'l[ae]rd[ae]', 'l[ae]r[ıi]nd[ae]n'].map(nounEndingIn),
+  lowerCase,
   slotAt,
 };
 
-export const names: NameRules = {
-  joiners: 'of(?: the)?',
-  heads: {
-    place: `Nehri, Gölü, Adası, Adaları, Dağı, Dağları, Vadisi, Yarımadası, Körfezi, Boğazı, Bölgesi,
-      Eyaleti, Sarayı, Kalesi, Katedrali, Müzesi, Stadyumu, Üniversitesi, Lisesi, Fakültesi`,
-    name: `İmparatorluğu, Krallığı, Hanlığı, Beyliği, Hanedanı, Muharebesi, Kuşatması, Savaşı, Devrimi,
-      İsyanı, Antlaşması, Partisi, Ödülü, Madalyası, Kupası, Ligi, Festivali, Records, Pictures`,
-  },
-  neverAsked: /Dünya Savaşı|Doğu Roma|İstiklal Savaşı|^En İyi/,
-  honorifics: 'Sir, Lord, Dr, Prof, Gazi, Hacı, Kaptan',
-  regnalName: /(?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})\. \p{Lu}\p{Ll}+$/u,
-  rankedName: / (?:Paşa|Bey|Han|Efendi|Çelebi|Hatun|Sultan|Gazi)$/,
-};

@@ -42,6 +42,13 @@ export const groups: QuizRules['groups'] = {
     europeanClubs: 'Real Madrid, Manchester United, Bayern Münih, Juventus, Arsenal, Chelsea, Ajax',
   },
   term: {
+    sides: 'kuzeyinde, güneyinde, doğusunda, batısında',
+    corners: 'kuzeydoğusunda, kuzeybatısında, güneydoğusunda, güneybatısında',
+    relatives: 'kardeşi, amcası, yeğeni, kuzeni, torunu',
+    sciences: 'fizik, kimya, biyoloji, astronomi, jeoloji, iktisat',
+    music: 'caz, blues, reggae, punk, disko',
+    filmGenres: 'komedi, gerilim, belgesel, bilimkurgu, aksiyon',
+    positions: 'kaleci, forvet, stoper, sol bek',
     teamSports: 'basketbol, voleybol, hentbol, beyzbol, kriket',
     instruments: 'piyano, keman, gitar, trompet, flüt, saksafon',
     metals: 'bakır, demir, kalay, çinko, nikel, alüminyum',

@@ -1,0 +1,37 @@
+import type { Frame, NameRules } from '../../quizRules';
+
+const frames: Frame[] = [
+  { kind: 'place', word: 'city of', before: 'city of ' },
+  { kind: 'place', word: 'town of', before: 'town of ' },
+  { kind: 'place', word: 'village of', before: 'village of ' },
+  { kind: 'place', word: 'island of', before: 'island of ' },
+  { kind: 'place', word: 'province of', before: 'the province of ' },
+  { kind: 'place', word: ' region', before: 'the ', after: ' region' },
+  { kind: 'name', word: 'family ', before: ' family ', after: '(?<=idae)' },
+  { kind: 'name', word: 'family', before: ' family,? ', after: '(?<=aceae)' },
+  { kind: 'name', word: 'genus ', before: ' genus ' },
+  { kind: 'name', word: 'constellation', before: 'constellation (?:of )?' },
+  { kind: 'name', word: ' dynasty', before: 'the ', after: ' dynasty' },
+  { kind: 'name', word: 'band ', before: ' band ' },
+  { kind: 'name', word: 'novel', before: ' novel,? ', after: '[,.]' },
+  { kind: 'name', word: 'album', before: ' album,? ', after: '[,.]' },
+  { kind: 'name', word: 'film', before: ' film,? ', after: '[,.]' },
+  { kind: 'person', word: 'directed by', before: 'directed by ' },
+  { kind: 'person', word: 'written by', before: 'written by ' },
+];
+
+export const names: NameRules = {
+  frames,
+  joiners: 'of(?: the)?|for|upon',
+  heads: {
+    place: `River, Lake, Island, Islands, Mountains, Mount, Valley, Desert, Peninsula, Gulf, Bay,
+      Strait, County, Province, Prefecture, District, Palace, Castle, Cathedral, Abbey, Museum,
+      Stadium, Airport, Observatory, University, College`,
+    name: `Empire, Kingdom, Battle, Siege, War, Revolution, Treaty, Party, Prize, Award, Medal, Cup,
+      League, Festival, Records, Pictures`,
+  },
+  neverAsked: /World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
+  honorifics: 'Sir, Dame, Lord, Lady, Dr, Captain, Lieutenant, Major',
+  regnalName: /\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
+  rankedName: / (?:Pasha|Bey|Khan)$/,
+};

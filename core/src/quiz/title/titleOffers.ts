@@ -1,0 +1,95 @@
+import { factOf } from '../../fact/fact';
+import { RULES } from '../../language/languages';
+import type { CardText } from '../../model/card';
+import { foldAccents } from '../../text/fold';
+import { askableOf } from '../askable';
+import { BLANK } from '../question';
+import type { Peer } from '../subjects/peers';
+import { profileOf } from '../subjects/profile';
+import { distanceOf, offerOf, type Offer } from './offer';
+import { definitionSpans, mentionSpans, promptOf, pronounSpans } from './titlePrompt';
+
+const LONGEST_PAIR = 280;
+
+/** What it costs to depart from the plain hook. The fact is best left for the first review. */
+const COST = { shorterHook: 1, secondSentence: 2, fact: 2, noHook: 12 };
+
+/** An offer, with the sentence that it chiefly asks. */
+interface Choice extends Offer {
+  asked: string;
+}
+
+export function definitionOffer(sentence: string, card: CardText, peers: readonly Peer[]): Offer | null {
+  const prompt = promptOf(sentence, definitionSpans(sentence, card), card);
+  return offerOf(prompt, 'definition', card, peers);
+}
+
+/** Asks which article a later sentence is from. Null where it could be from another as well. */
+export function sentenceOffer(sentence: string, card: CardText, peers: readonly Peer[]): Offer | null {
+  const spans = mentionSpans(sentence, card);
+  if (!spans) return null;
+
+  const prompt = promptOf(sentence, spans.length > 0 ? spans : pronounSpans(sentence, card), card);
+  return offerOf(prompt, sentence === factOf(card) ? 'fact' : 'detail', card, peers);
+}
+
+function pairOffer(definition: string, other: string, card: CardText, peers: readonly Peer[]): Offer | null {
+  const pair = `${definition} ${other}`;
+  const shift = pair.length - other.length;
+  const later = pair.length <= LONGEST_PAIR ? mentionSpans(other, card) : null;
+  if (!later) return null;
+
+  const spans = [
+    ...definitionSpans(definition, card),
+    ...later.map(({ start, end }) => ({ start: start + shift, end: end + shift })),
+  ];
+  return offerOf(promptOf(pair, spans, card), 'definition', card, peers);
+}
+
+/** The hook alone, the hook with each other sentence, and each of those alone. */
+function* attemptsOn(card: CardText, peers: readonly Peer[]): Generator<[string, Offer | null, number]> {
+  const { definition, ofSubject } = askableOf(card);
+
+  if (definition !== null) {
+    yield [definition, definitionOffer(definition, card, peers), 0];
+
+    for (const form of RULES[card.lang].facts.shorterForms(definition, true)) {
+      yield [definition, definitionOffer(form, card, peers), COST.shorterHook];
+    }
+    for (const other of ofSubject) {
+      yield [other, pairOffer(definition, other, card, peers), COST.secondSentence];
+    }
+  }
+  for (const other of ofSubject) yield [other, sentenceOffer(other, card, peers), COST.noHook];
+}
+
+/** For a page that says next to nothing: what it does say, or failing that its first letter. */
+function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
+  for (const text of [askableOf(card).definition, card.description]) {
+    const offer = text && offerOf(promptOf(text, definitionSpans(text, card), card), 'scrap', card, peers);
+    if (offer) return offer;
+  }
+
+  const { name } = profileOf(card);
+  const [initial = ''] = name;
+  const names = new Set(peers.map((peer) => profileOf(peer.card).name));
+  return {
+    prompt: { prompt: initial + BLANK, sentence: name, answerSpans: [{ start: 0, end: name.length }] },
+    wrong: [...names].filter((other) => !foldAccents(other).startsWith(foldAccents(initial))),
+    cost: 0,
+  };
+}
+
+/** The hook with its title blanked, and more of the lead where that lets in closer options. */
+export function hookOffer(card: CardText, peers: readonly Peer[]): Choice {
+  let best: Choice | undefined;
+
+  for (const [asked, offer, departure] of attemptsOn(card, peers)) {
+    const cost = (offer?.cost ?? Infinity) + departure + (asked === factOf(card) ? COST.fact : 0);
+    if (offer && cost < (best?.cost ?? Infinity)) best = { ...offer, cost, asked };
+
+    const isUnbeatable = best && best.cost <= distanceOf(peers) + Math.max(departure, COST.secondSentence);
+    if (isUnbeatable) break;
+  }
+  return best ?? { ...lastOffer(card, peers), asked: askableOf(card).definition ?? '' };
+}
