@@ -72,9 +72,11 @@ export interface NumberWords {
 }
 
 export interface DefinitionRules {
-  /** Parts a defining sentence into its subject and what is said of it. */
-  parts: RegExp;
-  /** Captures the subject of a first sentence that has no word of the title. */
+  /** Captures what a definition says of its subject, in the text that follows the subject's name. */
+  predicate: RegExp;
+  /** Parts of a predicate that are still true without the rest, the longest first. */
+  shortened(predicate: string): string[];
+  /** Captures the words with which a first sentence names its subject. */
   openingSubject: RegExp;
   /** What stands between two names of one subject. */
   nextName: RegExp;
@@ -84,8 +86,6 @@ export interface DefinitionRules {
   definingPartOf(opening: string): string;
   /** Marks the first sentence on a state that is no more. */
   bygone: RegExp;
-  /** The dates of a life, as a lead's first brackets give them. */
-  lifeDates: RegExp;
   /** Words that tell a person's gender. The first group matches for a woman. */
   gendered: RegExp;
 }

@@ -1,12 +1,10 @@
 /** The regions into which each language sorts its countries, by the wider world that each is part of. */
 export const CONTINENT_OF = {
   englishSpeaking: 'englishSpeaking',
-  britishIsles: 'europe',
   westernEurope: 'europe',
   southernEurope: 'europe',
   northernEurope: 'europe',
   easternEurope: 'europe',
-  balkans: 'europe',
   westAsia: 'middleEast',
   arabia: 'middleEast',
   northAfrica: 'middleEast',

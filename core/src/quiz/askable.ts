@@ -41,6 +41,7 @@ export const askableOf = memoized((card: CardText): Askable => {
 /** The most telling sentence of a lead besides those just shown. */
 export function extraFactOf(card: CardText, shown: string): string | null {
   const { definition, ofSubject } = askableOf(card);
-  const isNew = (text: string): boolean => !shown.includes(text) && !text.startsWith(shown.slice(0, -1));
+  const isNew = (text: string): boolean =>
+    !shown.includes(text) && !text.startsWith(shown.slice(0, -1));
   return [...ofSubject, definition].find((text) => text !== null && isNew(text)) ?? null;
 }

@@ -69,8 +69,18 @@ function countriesIn([region, lines]: [string, string]): Country[] {
     .trim()
     .split('\n')
     .map((line, place) => {
-      const [name = '', people = '', cities = '', others = ''] = line.split('|').map((part) => part.trim());
-      return { name, people, cities: entriesOf(cities), otherNames: entriesOf(others), region, continent, place };
+      const [name = '', people = '', cities = '', others = ''] = line
+        .split('|')
+        .map((part) => part.trim());
+      return {
+        name,
+        people,
+        cities: entriesOf(cities),
+        otherNames: entriesOf(others),
+        region,
+        continent,
+        place,
+      };
     });
 }
 
@@ -85,7 +95,12 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
     countries,
-    countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [name, people, ...cities, ...otherNames]),
+    countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [
+      name,
+      people,
+      ...cities,
+      ...otherNames,
+    ]),
     groupOf: indexed(groups, ({ entries }) => entries),
     kindOfHead: keyByEntry(rules.names.heads),
   };

@@ -24,14 +24,16 @@ export type Article = Omit<Setting, 'sentence'>;
 const TITLE_WORTH = { sentence: 0.35, definition: 0.15 };
 
 /** What a way loses for each more telling sentence, and for each likeness to what was asked before. */
-const LOSS = { laterSentence: 0.03, sameKind: 0.3, sameSentence: 0.3, sameWay: 1 };
+const LOSS = { laterSentence: 0.03, sameKind: 0.3, sameSentence: 0.3, sameWay: 0.3 };
 
 /** A student of the Ottomans would answer "the Ottoman Empire" without thinking. */
 const COMMONPLACE = { reads: 3, share: 0.2, worth: 0.1 };
 
 function isCommonplace({ sentence, sources }: Setting, { start, end }: Gap): boolean {
   const answer = sentence.slice(start, end);
-  const reads = isCapitalised(answer) ? sources.read.filter(({ lead }) => lead.includes(answer)) : [];
+  const reads = isCapitalised(answer)
+    ? sources.read.filter(({ lead }) => lead.includes(answer))
+    : [];
   return reads.length > Math.max(COMMONPLACE.reads, COMMONPLACE.share * sources.read.length);
 }
 
@@ -63,7 +65,8 @@ export function waysOfSentences({ others, ofSubject }: Askable, article: Article
     const setting = { ...article, sentence };
     const gaps = gapsIn(setting);
 
-    if (ofSubject.includes(sentence)) gaps.push(titleGap(setting, sentenceOffer, TITLE_WORTH.sentence));
+    if (ofSubject.includes(sentence))
+      gaps.push(titleGap(setting, sentenceOffer, TITLE_WORTH.sentence));
     return waysOf(gaps, setting, at * LOSS.laterSentence);
   });
 }
@@ -92,7 +95,9 @@ export function inOrder(ways: readonly Way[], asked: readonly string[]): Way[] {
     const ofSentence = before.filter((earlier) => earlier.sentence === sentence);
 
     // A fact that was shown whole, to ask for its title, still has its best gap to be asked.
-    const isFresh = ofSentence.every((earlier) => earlier.kind === 'title' && worth > TITLE_WORTH.sentence);
+    const isFresh = ofSentence.every(
+      (earlier) => earlier.kind === 'title' && worth > TITLE_WORTH.sentence,
+    );
     if (isFact && isFresh) return 1 + worth;
 
     // Of two ways that have both been asked, the one asked longer ago comes first.

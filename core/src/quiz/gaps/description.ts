@@ -1,67 +1,96 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
+import { memoized } from '../../model/memoized';
+import { askableOf } from '../askable';
 import { foldedTextOf, mentions, rootsOf } from '../clues';
-import { lexiconOf } from '../lexicon';
-import { mixedIn, WRONG_COUNT, type Draft } from '../question';
+import { BLANK, mixedIn, WRONG_COUNT, type Draft } from '../question';
 import type { Name } from '../subjects/names';
 import { isOfKind } from '../subjects/peers';
+import { overlap, profileOf } from '../subjects/profile';
 import { titleSpans } from '../title/mask';
-import { gapDraft, type Gap, type Setting } from './gap';
+import { definitionSpans } from '../title/titlePrompt';
+import type { Gap, Setting } from './gap';
 
-const LONGEST_OPTION = 100;
-const LENGTH_RATIO = 2;
+const OPTION_LENGTH = { least: 12, most: 110, ratio: 2.2 };
+const MOST_PEERS = 16;
 
-/** What a first sentence says that its subject is, if that does not repeat the subject's name. */
-function predicateIn(sentence: string, { title, lang }: CardText): Name | null {
-  const { parts, headNounsOf } = RULES[lang].quiz.definitions;
-  const [, subject = '', text = ''] = parts.exec(sentence) ?? [];
-  if (text === '' || text.length > LONGEST_OPTION) return null;
-
-  const isDefinition =
-    headNounsOf(text).some((noun) => lexiconOf(lang).kindOfNoun.has(noun)) &&
-    titleSpans(subject, title, lang).length > 0 &&
-    titleSpans(text, title, lang).length === 0;
-
-  const end = sentence.length - 1;
-  return isDefinition ? { text, start: end - text.length, end } : null;
+interface Description extends Name {
+  /** The definition up to where it begins to describe. */
+  opening: string;
 }
 
-function descriptionDraft(setting: Setting, right: Name): Draft | null {
-  const { card, sources } = setting;
+/** What a first sentence says that its subject is, short enough for an option. */
+const descriptionOf = memoized((card: CardText): Description | null => {
+  const { predicate, shortened } = RULES[card.lang].quiz.definitions;
+  const sentence = askableOf(card).definition ?? '';
+  const [subject] = definitionSpans(sentence, card);
+  const [, whole] = (subject && predicate.exec(sentence.slice(subject.end))) ?? [];
+  if (whole === undefined) return null;
+
+  const text =
+    [whole, ...shortened(whole)].find(({ length }) => length <= OPTION_LENGTH.most) ?? '';
+  if (text.length < OPTION_LENGTH.least) return null;
+
+  const start = sentence.lastIndexOf(text);
+  return {
+    text,
+    start,
+    end: start + text.length,
+    opening: sentence.slice(0, sentence.lastIndexOf(whole)),
+  };
+});
+
+/** The roots of the words of a title that a text repeats. */
+function titleRootsIn(text: string, title: string, { lang }: CardText): string[] {
+  return titleSpans(text, title, lang).flatMap(({ start, end }) =>
+    rootsOf(text.slice(start, end), lang),
+  );
+}
+
+function descriptionDraft(
+  { sentence, card, sources, peers }: Setting,
+  right: Description,
+): Draft | null {
+  const echoes = titleRootsIn(right.text, card.title.replace(/[()]/g, ''), card);
   const wrong: string[] = [];
   let said = foldedTextOf(card);
 
-  for (const { card: other } of setting.peers().filter(isOfKind)) {
-    const text = predicateIn(other.hook, other)?.text ?? '';
+  for (const { card: other } of peers().filter(isOfKind).slice(0, MOST_PEERS)) {
+    const text =
+      other.lead === '' || overlap(card, other) ? '' : (descriptionOf(other)?.text ?? '');
     const lengths = [text.length, right.text.length];
-    if (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths)) continue;
+    if (Math.max(...lengths) > OPTION_LENGTH.ratio * Math.min(...lengths)) continue;
+
+    // A word of the title may be in the right option only if it is in every one.
+    const roots = rootsOf(text, card.lang);
+    if (!echoes.every((root) => roots.includes(root))) continue;
+    if (profileOf(card).gender === 'male' && profileOf(other).gender === 'female') continue;
 
     // One that adds little to what the article says may be true of it too.
-    const roots = rootsOf(text, card.lang);
     const unsaid = roots.filter((root) => !mentions(said, root));
-    if (unsaid.length < Math.max(1, roots.length / 3)) continue;
+    if (unsaid.length < Math.max(2, roots.length / 4)) continue;
 
     said += ` ${unsaid.join(' ')}`;
-    if (wrong.push(text) === WRONG_COUNT) {
-      return gapDraft(setting, right, mixedIn(right.text, wrong, sources.random), right.text);
-    }
+    if (wrong.push(text) === WRONG_COUNT) break;
   }
-  return null;
+  if (wrong.length < WRONG_COUNT) return null;
+
+  const options = mixedIn(right.text, wrong, sources.random);
+  return {
+    prompt: `${right.opening}${BLANK}.`,
+    options,
+    rightIndex: options.indexOf(right.text),
+    sentence,
+    answerSpans: [{ start: right.start, end: right.end }],
+  };
 }
 
 /** What the subject is, among the definitions of its peers. */
 export function descriptionGaps(setting: Setting): Gap[] {
-  const predicate = predicateIn(setting.sentence, setting.card);
-  if (!predicate) return [];
+  const right = descriptionOf(setting.card);
+  if (!right) return [];
 
-  const { start, end } = predicate;
   return [
-    {
-      kind: 'description',
-      start,
-      end,
-      worth: 0.35,
-      ask: () => descriptionDraft(setting, predicate),
-    },
+    { ...right, kind: 'description', worth: 0.55, ask: () => descriptionDraft(setting, right) },
   ];
 }

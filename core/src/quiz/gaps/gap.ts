@@ -104,7 +104,7 @@ export function isInList({ sentence, card }: Setting, { start, end }: Span): boo
   return (
     new RegExp(`^(?:, ${entry})*,? (?:${and}) (?:\\p{Ll}+ )?\\p{Lu}`, 'u').test(
       sentence.slice(end, end + 80),
-    ) || new RegExp(` (?:${and}) (?:the )?$`).test(sentence.slice(0, start))
+    ) || new RegExp(` (?:${and}) (?:[a-z]{1,3} )?$`).test(sentence.slice(0, start))
   );
 }
 

@@ -3,7 +3,7 @@ import type { Language } from '../../model/language';
 import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
 import { bareTitle, type Name } from '../subjects/names';
-import { countriesNamedIn } from '../subjects/profile';
+import { countriesNamedIn, profileOf } from '../subjects/profile';
 import { blanked, wordsDraft, type Gap, type Setting } from './gap';
 import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './neighbours';
 
@@ -54,11 +54,13 @@ export function headedNameGaps(setting: Setting, name: Name): Gap[] {
 
   // "In France, the ____" leaves only the French Revolution.
   const visible = countriesNamedIn(`${card.title} ${blanked(sentence, name)}`, lang);
-  if (countriesNamedIn(name.text, lang).some((country) => visible.includes(country))) return [];
+  const [country] = countriesNamedIn(name.text, lang);
+  if (country && visible.includes(country)) return [];
 
+  const isOwn = country !== undefined && country === profileOf(card).country;
   const { head, pattern } = built;
   const ask: Gap['ask'] = () =>
     wordsDraft(setting, name, namesLike(setting, head, pattern), rootsOf(head, lang));
 
-  return [{ kind, start: name.start, end: name.end, worth: 0.75, ask }];
+  return [{ kind, start: name.start, end: name.end, worth: isOwn ? 0.3 : 0.75, ask }];
 }

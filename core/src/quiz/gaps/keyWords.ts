@@ -6,7 +6,7 @@ import { foundBy } from './numberOptions';
 const MOST_CARDS = 30;
 
 /** A word that the lead comes back to is one of its terms. Any other is asked only for a change. */
-const WORTH = { recurring: 0.3, single: 0.08 };
+const WORTH = { recurring: 0.4, single: 0.08 };
 
 /** A noun, among nouns of the same form from the articles most like this one. */
 export function keyWordGaps(setting: Setting): Gap[] {
@@ -20,8 +20,15 @@ export function keyWordGaps(setting: Setting): Gap[] {
         const recurs = foldedTextOf(card).split(root).length > 2;
 
         function ask(): ReturnType<Gap['ask']> {
-          const leads = setting.peers().filter((peer) => peer.card.lead !== '').slice(0, MOST_CARDS);
-          return wordsDraft(setting, word, leads.flatMap((peer) => peer.card.lead.match(form) ?? []));
+          const leads = setting
+            .peers()
+            .filter((peer) => peer.card.lead !== '')
+            .slice(0, MOST_CARDS);
+          return wordsDraft(
+            setting,
+            word,
+            leads.flatMap((peer) => peer.card.lead.match(form) ?? []),
+          );
         }
         return { ...word, kind: 'term', worth: WORTH[recurs ? 'recurring' : 'single'], ask };
       }),

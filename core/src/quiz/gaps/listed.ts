@@ -12,7 +12,9 @@ function gapAmong(setting: Setting, { start, end }: Span, { kind, entries }: Gro
   const { card, sources } = setting;
 
   function ask(): ReturnType<Gap['ask']> {
-    const roots = entries.flatMap((entry) => (entry.includes(' ') ? rootsOf(entry, card.lang) : []));
+    const roots = entries.flatMap((entry) =>
+      entry.includes(' ') ? rootsOf(entry, card.lang) : [],
+    );
     const shared = roots.filter((root) => roots.filter((other) => other === root).length > 2);
     return wordsDraft(setting, { start, end }, shuffled(entries, sources.random), shared);
   }

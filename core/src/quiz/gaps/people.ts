@@ -6,6 +6,7 @@ import { rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
 import { isPersonKind, kindNamedIn, kindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
+import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
 import { wordsDraft, type Gap, type Setting } from './gap';
 import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
@@ -87,6 +88,7 @@ function peopleLike(person: Person, setting: Setting): string[] {
   const cards = new Set([
     ...setting
       .peers()
+      .filter(isOfKind)
       .slice(0, MOST_CARDS)
       .map((peer) => peer.card),
     ...heldCards(setting, MOST_CARDS, ({ hook }) => Boolean(people && hook.includes(people))),
@@ -106,7 +108,7 @@ function peopleLike(person: Person, setting: Setting): string[] {
             sources.random(),
         })),
     )
-    .filter(({ rank }) => rank < MOST_REMOTE + 1)
+    .filter(({ rank }) => rank < MOST_REMOTE)
     .sort((a, b) => a.rank - b.rank)
     .map(({ text }) => text);
 }

@@ -2,18 +2,29 @@ import type { Random } from '../../model/random';
 import { lexiconOf, withoutArticle, type Country } from '../lexicon';
 import type { QuestionKind } from '../question';
 import type { Name } from '../subjects/names';
-import { countriesNamedIn, profileOf } from '../subjects/profile';
+import { countriesNamedIn } from '../subjects/profile';
 import { blanked, wordsDraft, type Gap, type Setting } from './gap';
 
 /** A subject's name often tells its country, and anyone would then guess the chief city. */
-const WORTH = { city: 0.8, country: 0.7, ownChiefCity: 0.3, ownCountry: 0.25, people: 0.2, ownPeople: 0.02 };
+const WORTH = {
+  city: 0.8,
+  country: 0.7,
+  ownChiefCity: 0.3,
+  ownCountry: 0.25,
+  people: 0.2,
+  ownPeople: 0.02,
+};
 
 /** In places on a list: how much further off another region is, and how far chance moves a name. */
 const OTHER_REGION = 1.5;
 const CHANCE = 2;
 
 /** Lists run from the best known down. Options that are as well known as the answer come first. */
-function byFame<Item>(items: readonly Item[], apart: (item: Item, at: number) => number, random: Random): Item[] {
+function byFame<Item>(
+  items: readonly Item[],
+  apart: (item: Item, at: number) => number,
+  random: Random,
+): Item[] {
   return items
     .map((item, at) => ({ item, rank: apart(item, at) + CHANCE * random() }))
     .sort((a, b) => a.rank - b.rank)
@@ -25,7 +36,11 @@ function neighboursOf(country: Country, { card, sources }: Setting): Country[] {
   const apart = ({ place, region }: Country): number =>
     Math.abs(place - country.place) + (region === country.region ? 0 : OTHER_REGION);
 
-  return byFame(countries.filter(({ continent }) => continent === country.continent), apart, sources.random);
+  return byFame(
+    countries.filter(({ continent }) => continent === country.continent),
+    apart,
+    sources.random,
+  );
 }
 
 /** A country, its people or one of its cities, among those of its neighbours. */
@@ -36,7 +51,7 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
 
   const visible = `${card.title} ${blanked(sentence, name)}`;
   const isImplied = countriesNamedIn(visible, card.lang).includes(country);
-  const isOwn = profileOf(card).country === country;
+  const isOwn = countriesNamedIn(card.hook, card.lang).includes(country);
   const city = country.cities.indexOf(name.text);
 
   const gapAmong = (kind: QuestionKind, worth: number, candidates: () => string[]): Gap[] => [
@@ -46,15 +61,30 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
     neighboursOf(country, setting).map((neighbour) => nameOf(neighbour) ?? '');
 
   if (city === 0 && !isImplied && !isOwn) {
-    return gapAmong('place', WORTH.city, abroad(({ cities }) => cities[0]));
+    return gapAmong(
+      'place',
+      WORTH.city,
+      abroad(({ cities }) => cities[0]),
+    );
   }
   if (city >= 0) {
-    const atHome = (): string[] => byFame(country.cities, (_, at) => Math.abs(at - city), sources.random);
+    const atHome = (): string[] =>
+      byFame(country.cities, (_, at) => Math.abs(at - city), sources.random);
     return gapAmong('place', city === 0 ? WORTH.ownChiefCity : WORTH.city, atHome);
   }
-  if (isImplied) return [];
+
+  // Where an English-speaking country is the answer, it is nearly always the first.
+  if (isImplied || (country.region === 'englishSpeaking' && country.place === 0)) return [];
 
   return name.text === withoutArticle(country.name)
-    ? gapAmong('place', WORTH[isOwn ? 'ownCountry' : 'country'], abroad((neighbour) => neighbour.name))
-    : gapAmong('name', WORTH[isOwn ? 'ownPeople' : 'people'], abroad(({ people }) => people));
+    ? gapAmong(
+        'place',
+        WORTH[isOwn ? 'ownCountry' : 'country'],
+        abroad((neighbour) => neighbour.name),
+      )
+    : gapAmong(
+        'name',
+        WORTH[isOwn ? 'ownPeople' : 'people'],
+        abroad(({ people }) => people),
+      );
 }

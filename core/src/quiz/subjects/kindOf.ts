@@ -28,7 +28,12 @@ const IN_GENERAL: Partial<Record<Family, Kind>> = {
 };
 
 /** "Punic Wars" says more than "a period of Roman history" does. */
-const VAGUER_THAN_A_NAME: ReadonlySet<Family> = new Set(['ideas', 'times', 'territories', 'conflicts']);
+const VAGUER_THAN_A_NAME: ReadonlySet<Family> = new Set([
+  'ideas',
+  'times',
+  'territories',
+  'conflicts',
+]);
 const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'documents', 'bodies']);
 
 export function kindNamedIn(text: string, lang: Language): Kind | undefined {
@@ -59,20 +64,24 @@ function callingIn(definition: string, lang: Language): Kind | undefined {
 }
 
 function particularKindOf({ title, description, hook, lead, lang }: CardText): Kind | undefined {
-  const { definingPartOf, lifeDates, bygone } = RULES[lang].quiz.definitions;
+  const { definingPartOf, bygone } = RULES[lang].quiz.definitions;
   const described = description === null ? undefined : kindNamedIn(description, lang);
   if (isPersonKind(described)) return described;
 
   const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
   const kind = described ?? kindNamedIn(definition, lang);
-  if (isPersonKind(kind) || lifeDates.test(lead) || (!kind && isGivenAndFamilyName(title))) {
-    return callingIn(definition, lang) ?? (isPersonKind(kind) ? kind : 'person');
-  }
+  if (isPersonKind(kind)) return callingIn(definition, lang) ?? kind;
   if (kind && !VAGUER_THAN_A_NAME.has(familyOf(kind))) return kind;
+
+  const mayBePerson = !kind || familyOf(kind) === 'ideas';
+  if (mayBePerson && (isGivenAndFamilyName(title) || RULES[lang].facts.isPerson(lead, hook))) {
+    return callingIn(definition, lang) ?? kindNamedIn(title, lang) ?? 'person';
+  }
 
   const name = bareTitle(title);
   const named = kindNamedIn(name, lang);
-  if (!kind) return kindNamedIn(title.slice(name.length + ' ('.length, -1), lang) ?? named;
+  const qualifier = title.slice(name.length + ' ('.length, -1);
+  if (!kind) return kindNamedIn(qualifier, lang) ?? (isPersonKind(named) ? 'office' : named);
   if (named && (named === 'realm' || TOLD_BY_NAME.has(familyOf(named)))) return named;
 
   if (kind === 'country' || kind === 'realm') return bygone.test(hook) ? 'realm' : 'country';
@@ -84,7 +93,9 @@ export const kindOf = memoized((card: CardText): Kind => {
   const kind = particularKindOf(card);
 
   if (kind === undefined) {
-    return isCommonNoun(card) || / \p{Ll}+$/u.test(bareTitle(card.title)) ? 'concept' : 'unknown';
+    // A particular thing is defined by a date, a place or a maker.
+    const isGeneral = !/ [\p{Lu}\d]/u.test(card.hook) || / \p{Ll}+$/u.test(bareTitle(card.title));
+    return isGeneral || isCommonNoun(card) ? 'concept' : 'unknown';
   }
   const general = IN_GENERAL[familyOf(kind)];
   return general && isCommonNoun(card) ? general : kind;

@@ -8,7 +8,10 @@ const SHORTEST_ROOT = 4;
  * How much of a card's subject matter each of the others has, from 0 to 1 for the one with most.
  * A word counts for less the more of them have it.
  */
-export function likenessTo(card: CardText, others: readonly CardText[]): (other: CardText) => number {
+export function likenessTo(
+  card: CardText,
+  others: readonly CardText[],
+): (other: CardText) => number {
   const opening = `${card.description ?? ''} ${card.lead.slice(0, OPENING_LENGTH)}`;
   const scored = others.map((other) => ({ other, text: foldedTextOf(other), score: 0 }));
 

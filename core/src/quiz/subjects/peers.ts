@@ -143,7 +143,9 @@ export function peersOf(card: Card, sources: QuestionSources): Peer[] {
   const likenessOf = likenessTo(card, lists.flat());
 
   // An idea has no country or age to give it away, but it has a field.
-  const weight = ['ideas', 'unknown'].includes(familyOf(kindOf(card))) ? APART.field : APART.subject;
+  const weight = ['ideas', 'unknown'].includes(familyOf(kindOf(card)))
+    ? APART.field
+    : APART.subject;
 
   const held = lists.flatMap((list) =>
     list

@@ -3,7 +3,7 @@ import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
 import { foldAccents } from '../../text/fold';
 import { nameIn } from '../../text/hook';
-import { rootsOf } from '../clues';
+import { mentions, rootsOf } from '../clues';
 import { lexiconOf, type Country } from '../lexicon';
 import { isPersonKind, kindOf } from './kindOf';
 import { bareTitle, givenName, type Gender } from './names';
@@ -64,3 +64,9 @@ export const profileOf = memoized((card: CardText): Profile => {
     roots: new Set(rootsOf(definition, lang)),
   };
 });
+
+/** One whose name or definition holds the other's name may be a part of it, or a sort of it. */
+export function overlap(card: CardText, other: CardText): boolean {
+  const [own, its] = [profileOf(card), profileOf(other)];
+  return mentions(own.foldedOpening, its.foldedName) || mentions(its.foldedOpening, own.foldedName);
+}

@@ -20,7 +20,12 @@ export const distanceOf = (peers: readonly Peer[]): number =>
   peers.slice(0, WRONG_COUNT).reduce((sum, peer) => sum + peer.distance, 0);
 
 /** A prompt with the closest three peers that it is not true of. */
-export function offerOf(prompt: Prompt, telling: Telling, card: CardText, peers: readonly Peer[]): Offer | null {
+export function offerOf(
+  prompt: Prompt,
+  telling: Telling,
+  card: CardText,
+  peers: readonly Peer[],
+): Offer | null {
   const isRuledOut = ruledOutBy(prompt, card, telling);
   const names = new Set([profileOf(card).foldedName]);
   const taken: Peer[] = [];

@@ -7,18 +7,21 @@ import { cluesOf, foldedTextOf, mentions, rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
 import { kindNamedIn, kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
-import { countriesNamedIn, profileOf } from '../subjects/profile';
+import { countriesNamedIn, overlap, profileOf } from '../subjects/profile';
 import type { Prompt } from './titlePrompt';
 
 /**
  * How many of a prompt's words another article must leave unsaid, for the prompt not to be true of
  * it. A definition is written to tell its subject from others, and a passing detail is not.
  */
-const WORDS_UNSAID = { scrap: 1, definition: 4, fact: 5, detail: 8 };
+const WORDS_UNSAID = { scrap: 3, definition: 4, fact: 5, detail: 8 };
 const SHARE_UNSAID = 0.35;
 
 /** A name or a number pins a sentence to its subject as well as this many more plain words do. */
 const PARTICULAR = 2;
+
+/** Of an example nothing is known but its kind, which a prompt takes about this many words to say. */
+const WITHOUT_LEAD = 2;
 
 export type Telling = keyof typeof WORDS_UNSAID;
 
@@ -33,12 +36,6 @@ function particularsOf(prompt: string, lang: Language): string[] {
     .filter((text) => !countryOf.has(text) && !groupOf.has(text) && !month.test(text));
 
   return [...names, ...(prompt.match(/\d[\d.,]*\d/g) ?? [])].map(foldAccents);
-}
-
-/** One whose name or definition holds the other's name may be a part of it, or a sort of it. */
-function overlap(card: CardText, other: CardText): boolean {
-  const [own, its] = [profileOf(card), profileOf(other)];
-  return mentions(own.foldedOpening, its.foldedName) || mentions(its.foldedOpening, own.foldedName);
 }
 
 /** A test for the subjects that a prompt on `card` is surely not true of. */
@@ -72,8 +69,9 @@ export function ruledOutBy(
     const isAboutAnything = telling === 'detail' && answerSpans.length === 0;
     if (unnamed === 0 && (isSibling || isAboutAnything)) return false;
 
-    if (unsaid + PARTICULAR * unnamed >= WORDS_UNSAID[telling]) return true;
-    if (telling !== 'definition' || unsaid === 0 || other.lead === '') return false;
+    const needed = WORDS_UNSAID[telling] + (other.lead === '' ? WITHOUT_LEAD : 0);
+    if (unsaid + PARTICULAR * unnamed >= needed) return true;
+    if (telling === 'fact' || telling === 'detail' || unsaid < 2 || other.lead === '') return false;
 
     const isForeign = namesCountry && its.country && its.country.region !== own.country?.region;
     return Boolean(isForeign) || familyOf(kindOf(other)) !== familyOf(kindOf(card));

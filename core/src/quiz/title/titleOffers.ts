@@ -19,13 +19,21 @@ interface Choice extends Offer {
   asked: string;
 }
 
-export function definitionOffer(sentence: string, card: CardText, peers: readonly Peer[]): Offer | null {
+export function definitionOffer(
+  sentence: string,
+  card: CardText,
+  peers: readonly Peer[],
+): Offer | null {
   const prompt = promptOf(sentence, definitionSpans(sentence, card), card);
   return offerOf(prompt, 'definition', card, peers);
 }
 
 /** Asks which article a later sentence is from. Null where it could be from another as well. */
-export function sentenceOffer(sentence: string, card: CardText, peers: readonly Peer[]): Offer | null {
+export function sentenceOffer(
+  sentence: string,
+  card: CardText,
+  peers: readonly Peer[],
+): Offer | null {
   const spans = mentionSpans(sentence, card);
   if (!spans) return null;
 
@@ -33,7 +41,12 @@ export function sentenceOffer(sentence: string, card: CardText, peers: readonly 
   return offerOf(prompt, sentence === factOf(card) ? 'fact' : 'detail', card, peers);
 }
 
-function pairOffer(definition: string, other: string, card: CardText, peers: readonly Peer[]): Offer | null {
+function pairOffer(
+  definition: string,
+  other: string,
+  card: CardText,
+  peers: readonly Peer[],
+): Offer | null {
   const pair = `${definition} ${other}`;
   const shift = pair.length - other.length;
   const later = pair.length <= LONGEST_PAIR ? mentionSpans(other, card) : null;
@@ -47,7 +60,10 @@ function pairOffer(definition: string, other: string, card: CardText, peers: rea
 }
 
 /** The hook alone, the hook with each other sentence, and each of those alone. */
-function* attemptsOn(card: CardText, peers: readonly Peer[]): Generator<[string, Offer | null, number]> {
+function* attemptsOn(
+  card: CardText,
+  peers: readonly Peer[],
+): Generator<[string, Offer | null, number]> {
   const { definition, ofSubject } = askableOf(card);
 
   if (definition !== null) {
@@ -65,8 +81,11 @@ function* attemptsOn(card: CardText, peers: readonly Peer[]): Generator<[string,
 
 /** For a page that says next to nothing: what it does say, or failing that its first letter. */
 function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
-  for (const text of [askableOf(card).definition, card.description]) {
-    const offer = text && offerOf(promptOf(text, definitionSpans(text, card), card), 'scrap', card, peers);
+  const { definition, others } = askableOf(card);
+
+  for (const text of [definition, ...others, card.description]) {
+    const offer =
+      text && offerOf(promptOf(text, definitionSpans(text, card), card), 'scrap', card, peers);
     if (offer) return offer;
   }
 
@@ -74,7 +93,11 @@ function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
   const [initial = ''] = name;
   const names = new Set(peers.map((peer) => profileOf(peer.card).name));
   return {
-    prompt: { prompt: initial + BLANK, sentence: name, answerSpans: [{ start: 0, end: name.length }] },
+    prompt: {
+      prompt: initial + BLANK,
+      sentence: name,
+      answerSpans: [{ start: 0, end: name.length }],
+    },
     wrong: [...names].filter((other) => !foldAccents(other).startsWith(foldAccents(initial))),
     cost: 0,
   };
@@ -88,7 +111,8 @@ export function hookOffer(card: CardText, peers: readonly Peer[]): Choice {
     const cost = (offer?.cost ?? Infinity) + departure + (asked === factOf(card) ? COST.fact : 0);
     if (offer && cost < (best?.cost ?? Infinity)) best = { ...offer, cost, asked };
 
-    const isUnbeatable = best && best.cost <= distanceOf(peers) + Math.max(departure, COST.secondSentence);
+    const isUnbeatable =
+      best && best.cost <= distanceOf(peers) + Math.max(departure, COST.secondSentence);
     if (isUnbeatable) break;
   }
   return best ?? { ...lastOffer(card, peers), asked: askableOf(card).definition ?? '' };

@@ -47,9 +47,8 @@ export function promptOf(sentence: string, spans: readonly Span[], card: CardTex
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
 function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): Span | undefined {
-  const { parts, openingSubject } = RULES[card.lang].quiz.definitions;
+  const [, subject = ''] = RULES[card.lang].quiz.definitions.openingSubject.exec(sentence) ?? [];
   const [first] = spans;
-  const [, subject = ''] = (first ? parts : openingSubject).exec(sentence) ?? [];
   const words = wordsOf(subject);
 
   const isWhole = spans.every(({ start, end }) => end <= subject.length || start > subject.length);
@@ -64,7 +63,9 @@ function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): 
 export function definitionSpans(sentence: string, card: CardText): Span[] {
   const found = titleSpans(sentence, profileOf(card).name, card.lang);
   const subject = subjectSpan(sentence, found, card);
-  const [first, ...rest] = subject ? [subject, ...found.filter(({ start }) => start >= subject.end)] : found;
+  const [first, ...rest] = subject
+    ? [subject, ...found.filter(({ start }) => start >= subject.end)]
+    : found;
   if (!first) return [];
 
   const { nextName } = RULES[card.lang].quiz.definitions;
@@ -79,10 +80,13 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
   const spans = titleSpans(sentence, profileOf(card).name, card.lang);
   const isInLongerName = (span: Span): boolean =>
     namesIn(sentence, card.lang).some(
-      ({ start, end }) => start < span.end && end > span.start && (start < span.start || end > span.end),
+      ({ start, end }) =>
+        start < span.end && end > span.start && (start < span.start || end > span.end),
     );
 
-  return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span)) ? spans : null;
+  return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))
+    ? spans
+    : null;
 }
 
 /** The "He" or "It" that a sentence opens with. */
@@ -91,12 +95,17 @@ export function pronounSpans(sentence: string, { lang }: CardText): Span[] {
   return pronoun ? [{ start: 0, end: pronoun.length }] : [];
 }
 
-/** A word that every option has tells nothing, so it stays: "____ was a battle" among battles. */
-export function withSharedWords(prompt: Prompt, options: readonly string[], card: CardText): Prompt {
+/** A word that most options have tells little, so it stays: "____ was a battle" among battles. */
+export function withSharedWords(
+  prompt: Prompt,
+  options: readonly string[],
+  card: CardText,
+): Prompt {
   const { sentence, answerSpans } = prompt;
   const isShared = ({ start, end }: Span): boolean =>
-    wordsOf(sentence.slice(start, end)).every((word) =>
-      options.every((option) => titleSpans(word, option, card.lang).length > 0),
+    wordsOf(sentence.slice(start, end)).every(
+      (word) =>
+        options.filter((option) => titleSpans(word, option, card.lang).length === 0).length < 2,
     );
 
   const spans = answerSpans.filter((span, at) => at === 0 || !isShared(span));
@@ -111,7 +120,11 @@ export function withFewerBlanks({ sentence, answerSpans }: Prompt, card: CardTex
 
   parts.sort((a, b) => b.end - b.start - (a.end - a.start));
   const kept = [...names, ...parts].slice(0, MOST_BLANKS);
-  return promptOf(sentence, kept.sort((a, b) => a.start - b.start), card);
+  return promptOf(
+    sentence,
+    kept.sort((a, b) => a.start - b.start),
+    card,
+  );
 }
 
 /** The whole first sentence with its title blanked, or null where that could make no question. */

@@ -6,13 +6,7 @@ export const countries: QuizRules['countries'] = {
     the United Kingdom | British | | UK, Britain
     Canada | Canadian | Toronto, Montreal, Vancouver, Ottawa, Calgary
     Australia | Australian | Sydney, Melbourne, Brisbane, Perth, Canberra
-    New Zealand | | Auckland, Christchurch, Dunedin
-    South Africa | South African | Cape Town, Johannesburg, Durban, Pretoria`,
-  britishIsles: `
-    England | English | London, Manchester, Liverpool, Birmingham, Bristol, Leeds, Sheffield
-    Scotland | Scottish | Edinburgh, Glasgow, Aberdeen, Dundee
-    Wales | Welsh | Cardiff, Swansea
-    Ireland | Irish | Dublin, Cork, Galway, Limerick`,
+    New Zealand | | Auckland, Christchurch, Dunedin`,
   westernEurope: `
     France | French | Paris, Lyon, Marseille, Bordeaux, Toulouse, Strasbourg
     Germany | German | Berlin, Munich, Hamburg, Frankfurt, Cologne, Leipzig, Dresden, Stuttgart | Prussia, Prussian, Nazi
@@ -27,11 +21,15 @@ export const countries: QuizRules['countries'] = {
     Greece | Greek | Athens, Thessaloniki, Corinth, Sparta | Byzantine
     Croatia | Croatian | Zagreb, Dubrovnik`,
   northernEurope: `
+    England | English | London, Manchester, Liverpool, Birmingham, Bristol, Leeds, Sheffield
     Sweden | Swedish | Stockholm, Gothenburg, Uppsala, Malmö
     Norway | Norwegian | Oslo, Bergen, Trondheim, Stavanger
     Denmark | Danish | Copenhagen, Aarhus, Odense, Aalborg
     Finland | Finnish | Helsinki, Turku, Tampere, Oulu
-    Iceland | Icelandic | Reykjavík`,
+    Iceland | Icelandic | Reykjavík
+    Ireland | Irish | Dublin, Cork, Galway, Limerick
+    Scotland | Scottish | Edinburgh, Glasgow, Aberdeen, Dundee
+    Wales | Welsh | Cardiff, Swansea`,
   easternEurope: `
     Russia | Russian | Moscow, Saint Petersburg, Kazan, Novosibirsk | Soviet, USSR
     Poland | Polish | Warsaw, Kraków, Gdańsk, Poznań
@@ -41,8 +39,7 @@ export const countries: QuizRules['countries'] = {
     Belarus | Belarusian | Minsk
     Lithuania | Lithuanian | Vilnius
     Latvia | Latvian | Riga
-    Estonia | Estonian | Tallinn`,
-  balkans: `
+    Estonia | Estonian | Tallinn
     Serbia | Serbian | Belgrade
     Bulgaria | Bulgarian | Plovdiv
     Romania | Romanian | Bucharest
@@ -104,6 +101,7 @@ export const countries: QuizRules['countries'] = {
     Mali | Malian | Bamako, Timbuktu
     Cameroon | Cameroonian | Yaoundé`,
   eastAfrica: `
+    South Africa | South African | Cape Town, Johannesburg, Durban, Pretoria
     Kenya | Kenyan | Nairobi, Mombasa
     Ethiopia | Ethiopian | Addis Ababa
     Tanzania | Tanzanian | Dodoma

@@ -35,13 +35,29 @@ function headNounsOf(text: string): string[] {
     : nouns;
 }
 
+const ADDITION =
+  /(?<!\b(?:and|or|best|most|mainly|is|are))(?:,? (?:that|which|who|whose|where|in which|with|used|known|located|based|consisting|characterized) |, (?:[a-z]+(?:ing|ed|ly)|often|such as|and (?:is|was|the|an?|one)) |; )/g;
+
+/** "A machine that…" is still a machine, but "the first man who…" is not the first man. */
+function shortened(predicate: string): string[] {
+  if (/^(?:one of|the (?:first|last|only|most|\w+est))\b/.test(predicate)) return [];
+
+  return Array.from(predicate.matchAll(ADDITION), ({ index }) => predicate.slice(0, index))
+    .filter(
+      (part) =>
+        part.split(' ').length > 3 &&
+        !/(?: (?:of|in|by|to|for|from|on|through)|ly|ed|,)$/.test(part),
+    )
+    .reverse();
+}
+
 export const definitions: DefinitionRules = {
-  parts: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) (?=an? |the |one of )(.+)\.$/,
+  predicate: /^(?:[ ,][^.;]{0,60}?)?? (?:is|was|are|were) ((?:an?|the|one of|any) .+)\.$/,
+  shortened,
   openingSubject: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) /,
   nextName: /^,? (?:or|also|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
   headNounsOf,
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',
   bygone: /^(?!.* is (?:an?|the) )/,
-  lifeDates: /^[^.]{0,80}\((?:[^)]*[ ;])?(?:born |née )/,
   gendered: /\b(?:([Ss]he|[Hh]er|actress|queen|empress)|[Hh]e|[Hh]is)\b/,
 };

@@ -31,6 +31,17 @@ const nounEndingIn = (ending: string): RegExp =>
     'g',
   );
 
+const NOUN_ENDINGS = [
+  'ism',
+  'ology|graphy',
+  '[st]ion|ment|[ae]nce|ity',
+  '(?:[st]ion|ment|itie)s',
+  '(?:[eo]r|ist)s',
+  '[^isu ]s(?<!ions|ments|ities|[eo]rs|ists)',
+];
+const PLAIN_NOUN =
+  /\b[a-z]{5,}(?= of |\.)(?<= the [a-z]+)(?<!s|st|ion|ment|nce|ity|ism|gy|ing|ed|al|th|nd|rd)/g;
+
 export const grammar: GrammarRules = {
   functionWords: `
     a an the of in on at to for from by with and or as is are was were be been it its he she his her
@@ -46,8 +57,7 @@ export const grammar: GrammarRules = {
   ],
   openingPronoun: /^(?:He|She|It|They)(?= )/,
   conjunctions: 'and|or',
-  nounForms: ['ism', 'ology|graphy', '[st]ion|ment|[ae]nce|ity', '(?:[st]ion|ment|itie)s', '(?:[eo]r|ist)s'].map(nounEndingIn),
+  nounForms: [...NOUN_ENDINGS.map(nounEndingIn), PLAIN_NOUN],
   lowerCase: (text) => text.toLowerCase(),
   slotAt,
 };
-

@@ -145,7 +145,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
   office: `title, rank, office, position, profession, occupation, head`,
   sport: `sport, martial art`,
   game: `game, puzzle, toy`,
-  genre: `genre, style, art, art form, art movement, dance, music, architecture, theatre, literature, fiction`,
+  genre: `genre, style, art, art form, art movement, dance, music, architecture, literature, fiction`,
   language: `language, dialect, language family`,
   script: `alphabet, script, writing system, letter`,
 

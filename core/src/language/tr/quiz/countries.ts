@@ -6,13 +6,7 @@ export const countries: QuizRules['countries'] = {
     Birleşik Krallık | Britanyalı | | Britanya
     Kanada | Kanadalı | Toronto, Montreal, Vancouver, Ottawa
     Avustralya | Avustralyalı | Sidney, Melbourne, Brisbane, Kanberra
-    Yeni Zelanda | Yeni Zelandalı | Auckland
-    Güney Afrika Cumhuriyeti | Güney Afrikalı | Cape Town, Johannesburg, Durban, Pretoria`,
-  britishIsles: `
-    İngiltere | İngiliz | Londra, Manchester, Liverpool, Birmingham, Bristol, Leeds
-    İskoçya | İskoç | Edinburgh, Glasgow
-    Galler | Galli | Cardiff
-    İrlanda | İrlandalı | Dublin`,
+    Yeni Zelanda | Yeni Zelandalı | Auckland`,
   westernEurope: `
     Fransa | Fransız | Paris, Lyon, Marsilya, Bordeaux, Toulouse, Strazburg
     Almanya | Alman | Berlin, Münih, Hamburg, Frankfurt, Köln, Leipzig, Dresden, Stuttgart | Prusya, Nazi
@@ -27,11 +21,15 @@ export const countries: QuizRules['countries'] = {
     Yunanistan | Yunan | Atina, Selanik, Korint, Yanya | Bizans
     Hırvatistan | Hırvat | Zagreb, Dubrovnik`,
   northernEurope: `
+    İngiltere | İngiliz | Londra, Manchester, Liverpool, Birmingham, Bristol, Leeds
     İsveç | İsveçli | Stockholm, Göteborg, Uppsala, Malmö
     Norveç | Norveçli | Oslo, Bergen, Trondheim, Stavanger
     Danimarka | Danimarkalı | Kopenhag, Aarhus, Odense, Aalborg
     Finlandiya | Fin | Helsinki, Turku, Tampere, Oulu
-    İzlanda | İzlandalı | Reykjavík`,
+    İzlanda | İzlandalı | Reykjavík
+    İrlanda | İrlandalı | Dublin
+    İskoçya | İskoç | Edinburgh, Glasgow
+    Galler | Galli | Cardiff`,
   easternEurope: `
     Rusya | Rus | Moskova, Sankt-Peterburg, Novosibirsk, Soçi | Sovyet, Sovyetler, SSCB
     Polonya | Polonyalı | Varşova, Kraków, Gdańsk, Poznań | Leh
@@ -41,8 +39,7 @@ export const countries: QuizRules['countries'] = {
     Belarus | Belaruslu | Minsk
     Litvanya | Litvan | Vilnius
     Letonya | Leton | Riga
-    Estonya | Estonyalı | Tallinn`,
-  balkans: `
+    Estonya | Estonyalı | Tallinn
     Sırbistan | Sırp | Belgrad
     Bulgaristan | Bulgar | Sofya, Filibe, Varna, Rusçuk
     Romanya | Rumen | Bükreş
@@ -105,6 +102,7 @@ export const countries: QuizRules['countries'] = {
     Gine | Gineli | Konakri
     Kamerun | Kamerunlu |`,
   eastAfrica: `
+    Güney Afrika Cumhuriyeti | Güney Afrikalı | Cape Town, Johannesburg, Durban, Pretoria
     Kenya | Kenyalı | Nairobi, Mombasa
     Etiyopya | Etiyopyalı | Addis Ababa
     Tanzanya | Tanzanyalı | Dodoma

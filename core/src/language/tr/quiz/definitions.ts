@@ -2,7 +2,8 @@ import type { DefinitionRules } from '../../quizRules';
 import { lowerCase } from './grammar';
 
 /** What a noun may carry at the end of a definition: "göl-ler-i-nden", "şair-i-dir". */
-const ENDINGS = /^(?:l[ae]r)?(?:s?[ıiuü])?(?:n?[dt][ae]n|n?[ıiuü]n|(?<=...)[ny]?[ae])?(?:[dt][ıiuü]r|y?[dt][ıiuü])?$/;
+const ENDINGS =
+  /^(?:l[ae]r)?(?:s?[ıiuü])?(?:n?[dt][ae]n|nd[ae]|n?[ıiuü]n|(?<=...)[ny]?[ae])?(?:[dt][ıiuü]r|y?[dt][ıiuü])?$/;
 
 /** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
 const PASSES_ON =
@@ -52,13 +53,28 @@ function definingPartOf(opening: string): string {
   return plain.slice(0, end.index + (end[0].endsWith('r') ? end[0].length : 0));
 }
 
+/** A sentence that ends in a verb tells what happened, and not what its subject is. */
+const VERB =
+  'm[ıiuü]şt[ıiuü]r?|m[ae]kt[ae]d[ıi]r|[ln][ıiuü]r|[ln]d[ıiuü]|eder|oluşur|içerir|kapsar|sahiptir|vardır';
+
+/** The noun comes last, so what is left out is the clauses at the front. */
+function shortened(predicate: string): string[] {
+  const clauseEnds = /[a-zçğıöşü](?:[ae]n|[ıiuü]ş|ğ[ıiuü]|l[ıiuü]),(?: ve)? |[ae]n ve /g;
+  return Array.from(predicate.matchAll(clauseEnds), ({ 0: end, index }) =>
+    predicate.slice(index + end.length),
+  );
+}
+
 export const definitions: DefinitionRules = {
-  parts: /^([^,;]+)[,;] (?!.*(?:ya da|veya|kısaca|eskiden|adıyla|adı|ismiyle|bilinen) )(.+)\.$/,
-  openingSubject: /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
+  predicate: new RegExp(
+    `^["”]?[,;]? (?!.*(?:kısaca|eskiden|adıyla|ismiyle) )(?!ya da |veya |olarak )(.+)(?<!${VERB})\\.$`,
+  ),
+  shortened,
+  openingSubject:
+    /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
   nextName: /^,? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
   headNounsOf,
   definingPartOf,
   bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,
-  lifeDates: /^.{0,80}\((?:[^)]*[ ;])?(?:d\.|ö\.|doğum|\d{4}, \p{Lu}[^)]* [-–] )/u,
   gendered: / (?:(kadın|kızı|aktris|kraliçe|prenses|imparatoriçe|valide)|oğlu|aktör|kralı|padişah)/,
 };

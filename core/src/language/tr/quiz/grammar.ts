@@ -16,6 +16,20 @@ export const lowerCase = (text: string): string =>
 const nounEndingIn = (ending: string): RegExp =>
   new RegExp(`(?<= )(?<!(?:,| ve| veya) )[a-zçğıöşü]{4,}(?:${ending})(?= (?!ve |veya ))`, 'g');
 
+const NOUN_ENDINGS = [
+  'izm',
+  'loji',
+  'syon',
+  'l[ae]r[ıi]n',
+  'l[ae]r[ae]',
+  'l[ae]rd[ae]',
+  'l[ae]rd[ae]n',
+  'l[ae]rl[ae]',
+  'l[ae]r[ıi]n[ıi]',
+  'l[ae]r[ıi]n[ıi]n',
+  'l[ae]r[ıi]nd[ae]n',
+];
+
 export const grammar: GrammarRules = {
   functionWords: `
     ve veya ya da de ile bir bu o icin olan olarak gibi the of and
@@ -25,8 +39,7 @@ export const grammar: GrammarRules = {
   stemsOf: (word, cuts) => [word, ...cuts].flatMap(variantsOf),
   openingPronoun: /^(?:O(?=,)|Kendisi(?=[ ,]))/,
   conjunctions: 've|veya|ya da|ile',
-  nounForms: ['izm', 'loji', 'syon', 'l[ae]r[ıi]n', 'l[ae]rd[ae]', 'l[ae]r[ıi]nd[ae]n'].map(nounEndingIn),
+  nounForms: NOUN_ENDINGS.map(nounEndingIn),
   lowerCase,
   slotAt,
 };
-

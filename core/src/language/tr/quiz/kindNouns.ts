@@ -81,7 +81,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
   date: `yıl, gün, onyıl, yüzyıl`,
 
   film: `film, belgesel`,
-  series: `televizyon dizisi, dizi, televizyon programı, sitcom, anime, şov, durum komedisi, televizyon serisi`,
+  series: `televizyon dizisi, dizi, televizyon programı, yarışma programı, sitcom, anime, şov, durum komedisi, televizyon serisi`,
   book: `kitap, roman, şiir, destan, öykü, hikâye, eser, metin, masal, manga serisi, mesnevi`,
   play: `opera, bale, müzikal, tiyatro oyunu, trajedi, senfoni, konçerto, kantat`,
   album: `albüm, ep`,
