@@ -2,13 +2,14 @@ import * as v from 'valibot';
 import { instantSchema } from './stamp';
 
 export const SYNC_LIMITS = {
-  /** Small enough to go up a poor connection within the request timeout. */
   pushRows: 50,
   /** Holds a full batch of the longest valid rows, even with every character escaped. */
   pushBytes: 2_500_000,
   pullRows: 100,
   rowsPerAccount: 50_000,
-  /** For an account's pushes, and again for its pulls. Sending a full account takes about 1,000. */
+  /** A saved article takes under 2 kB, so real use meets the limit on rows first. */
+  bytesPerAccount: 100_000_000,
+  /** For an account's pushes, and again for its pulls. Sending a full account takes under 4,000. */
   requestsPerHour: 5000,
 } as const;
 

@@ -70,6 +70,21 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     }
   });
 
+  test('an account of many pages comes back whole', async () => {
+    const { api, database, reader, file } = await setUp();
+    for (const first of [100, 200])
+      await api.push(
+        reader,
+        Array.from({ length: 40 }, (_, n) => makeSaved(first + n)),
+      );
+    const { rows } = await api.pullAll(reader);
+
+    await backUp(database, file);
+    await restore(database, file);
+    expect(rows).toHaveLength(84);
+    expect((await api.pullAll(reader)).rows).toEqual(rows);
+  });
+
   test('a backup is one private file, and overwrites nothing', async () => {
     const { database, file } = await setUp();
     await backUp(database, file);

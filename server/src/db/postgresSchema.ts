@@ -27,6 +27,7 @@ export const users = pgTable('users', {
   /** The last revision given to one of the account's rows. */
   revision: bigint('revision', asNumber).notNull().default(0),
   rowCount: integer('row_count').notNull().default(0),
+  byteCount: bigint('byte_count', asNumber).notNull().default(0),
 });
 
 /** The newest code of each address. */

@@ -16,6 +16,7 @@ export const users = sqliteTable('users', {
   createdAt: integer('created_at').notNull(),
   revision: integer('revision').notNull().default(0),
   rowCount: integer('row_count').notNull().default(0),
+  byteCount: integer('byte_count').notNull().default(0),
 });
 
 export const otp = sqliteTable('otp', {

@@ -16,6 +16,7 @@ import { notSignedIn } from '../auth/signIns';
 import type { Context } from '../context';
 import type { Connection } from '../db/database';
 import { rowTables } from './rowTables';
+import { bytesOf, hasRoom } from './usage';
 
 interface Change extends Pushed {
   index: number;
@@ -30,13 +31,14 @@ const statements = memoized(({ db, tables: { users } }: Connection) => {
       .update(users)
       .set({ revision: users.revision })
       .where(eq(users.id, userId))
-      .returning({ revision: users.revision, rowCount: users.rowCount })
+      .returning({ revision: users.revision, rowCount: users.rowCount, byteCount: users.byteCount })
       .prepare('lock_account'),
     saveCounters: db
       .update(users)
       .set({
         revision: sql`${sql.placeholder('revision')}`,
         rowCount: sql`${sql.placeholder('rowCount')}`,
+        byteCount: sql`${sql.placeholder('byteCount')}`,
       })
       .where(eq(users.id, userId))
       .prepare('save_counters'),
@@ -103,16 +105,18 @@ async function store(
     const after = afterPush(before, change, now);
     if (before && sameRow(before, after)) continue;
 
-    if (!found) {
-      const { cap } = KINDS[row.kind].retention;
-      if (cap !== undefined) {
-        grownCaps.set(row.kind, cap);
-      } else if (account.rowCount < SYNC_LIMITS.rowsPerAccount) {
-        account.rowCount += 1;
-      } else {
+    const { cap } = KINDS[row.kind].retention;
+    if (cap === undefined) {
+      const rowCount = found ? 0 : 1;
+      const byteCount = bytesOf(connection.tables, after) - bytesOf(connection.tables, before);
+      if (!hasRoom(account, { rowCount, byteCount })) {
         refused.push({ index, reason: 'account_full' });
         continue;
       }
+      account.rowCount += rowCount;
+      account.byteCount += byteCount;
+    } else if (!found) {
+      grownCaps.set(row.kind, cap);
     }
 
     account.revision += 1;

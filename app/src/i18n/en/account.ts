@@ -61,6 +61,8 @@ export const account = {
   },
   setAside: (count: number) =>
     `Synced, except for ${changes(count)} that the server refused. Nothing is lost on this device.`,
+  full: (count: number) =>
+    `Your account is full, so this device is keeping ${changes(count)} for it. Remove some saved articles to make room.`,
   syncNow: 'Sync now',
 
   signOut: 'Sign out',

@@ -59,6 +59,8 @@ export const account: Messages['account'] = {
   },
   setAside: (count) =>
     `Sunucunun kabul etmediği ${common.number(count)} değişiklik dışında her şey eşitlendi. Bu cihazda hiçbir şey kaybolmadı.`,
+  full: (count) =>
+    `Hesabın dolu; ${common.number(count)} değişiklik bu cihazda bekliyor. Yer açmak için kaydettiklerinden bazılarını kaldır.`,
   syncNow: 'Şimdi eşitle',
 
   signOut: 'Çıkış yap',

@@ -131,7 +131,10 @@ describe('when another account signs in', () => {
     expect(await savedInAccount(ADDRESS)).toEqual([1]);
   });
 
-  test.each([['fresh', [1]]] as const)(
+  test.each([
+    ['fresh', [1]],
+    ['merge', [1, 2, 3]],
+  ] as const)(
     'and backs out, it is not signed in, and the first is asked too: %s leaves %j',
     async (choice, saved) => {
       phone.form().leave();

@@ -227,6 +227,33 @@ test('a row that the server refuses blocks nothing, and is sent once there is ro
   expect(phone.sync().setAside).toBe(0);
 });
 
+describe('with long rows', () => {
+  const saveLong = (pageId: number) =>
+    phone.save(pageId, makeCard(pageId, { lead: 'a'.repeat(1200) }));
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a full account is named as such, and a removal lets what waited through', async () => {
+    jest.replaceProperty(SYNC_LIMITS, 'bytesPerAccount', 2500);
+    [1, 2].forEach(saveLong);
+    await syncInTurn(phone, phone);
+    expect(phone.sync()).toMatchObject({ accountFull: true, setAside: 1 });
+
+    phone.remove('saved', 1);
+    await syncInTurn(phone, tablet);
+    expect(phone.sync()).toMatchObject({ accountFull: false, setAside: 0 });
+    expect(tablet.listed('saved')).toEqual([2]);
+  });
+
+  test("every push goes up a 32 kbit/s line within the server's ten seconds", async () => {
+    phone.network = async (_route, send, { body = '' }) =>
+      Buffer.byteLength(body) > 40_000 ? new Response(null, { status: 408 }) : send();
+    for (let pageId = 1; pageId <= 60; pageId++) saveLong(pageId);
+    await syncInTurn(phone, tablet);
+
+    expect(tablet.listed('saved')).toHaveLength(60);
+  });
+});
+
 test('a refusal for a reason that only a later server knows sets that row aside', async () => {
   const refused = [{ index: 0, reason: 'a_later_reason' }];
   phone.network = async (route, send) =>

@@ -3,6 +3,9 @@ import { readRow, type Row } from '@learning-feed/core/sync/rows';
 import type { Replica } from '../../storage/replica';
 import { refusalOf } from './accountApi';
 
+/** The server waits ten seconds for a push. This many characters take eight at 32 kbit/s. */
+const BATCH_LENGTH = 32_000;
+
 /** The server's copy, as one sign-in sees it. */
 export interface Remote {
   push(rows: Row[]): Promise<PushReply>;
@@ -29,6 +32,15 @@ async function pull(replica: Replica, remote: Remote): Promise<void> {
   } while (page.more);
 }
 
+/** Takes the next push off the front of a list. */
+function takeBatch(rows: Row[]): Row[] {
+  let length = 0;
+  const fitting = rows
+    .slice(0, SYNC_LIMITS.pushRows)
+    .filter((row) => (length += JSON.stringify(row).length) <= BATCH_LENGTH);
+  return rows.splice(0, Math.max(1, fitting.length));
+}
+
 /** A row whose stamp is too far ahead stays pending. */
 async function pushBatch(replica: Replica, remote: Remote, batch: Row[]): Promise<PushReply> {
   const reply = await remote.push(batch);
@@ -47,7 +59,7 @@ async function push(replica: Replica, remote: Remote): Promise<{ rightTime?: num
   let rightTime: number | undefined;
 
   while (pending.length > 0) {
-    const batch = pending.splice(0, SYNC_LIMITS.pushRows);
+    const batch = takeBatch(pending);
     const { refused, serverTime } = await pushBatch(replica, remote, batch);
     if (refused.some(({ reason }) => reason === 'future_stamp')) rightTime = serverTime;
   }
@@ -87,7 +99,7 @@ export async function retryRefused(replica: Replica, remote: Remote): Promise<vo
   const waiting = replica.unsent().refused;
 
   while (waiting.length > 0) {
-    const batch = waiting.splice(0, SYNC_LIMITS.pushRows);
+    const batch = takeBatch(waiting);
     const { refused } = await pushBatch(replica, remote, batch);
     if (refused.length === batch.length) return;
   }

@@ -17,6 +17,8 @@ interface SyncState {
   phase: 'idle' | 'due' | 'running' | 'failed';
   /** How many rows the server refused. They stay on the device and block nothing. */
   setAside: number;
+  /** Some of them were refused for want of room. */
+  accountFull: boolean;
   /** Resolves when a run that began after the call is over, whatever its outcome. */
   syncNow(): Promise<void>;
   /** How many changes the account that owns the device's reading has not received. */
@@ -45,6 +47,7 @@ export function createSyncStore({
   const store = createStore<SyncState>(() => ({
     phase: 'idle',
     setAside: 0,
+    accountFull: false,
     syncNow,
     countUnsent,
   }));
@@ -70,8 +73,13 @@ export function createSyncStore({
     const authorize = permitOf();
     if (!authorize) return;
 
+    let accountFull = false;
     const remote: Remote = {
-      push: (rows) => authorize((token) => api.push(token, rows)),
+      async push(rows) {
+        const reply = await authorize((token) => api.push(token, rows));
+        accountFull ||= reply.refused.some(({ reason }) => reason === 'account_full');
+        return reply;
+      },
       pull: (cursor) => authorize((token) => api.pull(token, cursor)),
       cursor: () => session.getState().user?.cursor ?? null,
       keepCursor: session.getState().keepCursor,
@@ -80,7 +88,7 @@ export function createSyncStore({
     enter('running');
     try {
       await runSync(replica, remote);
-      if (!hasRetriedRefused) await retryRefused(replica, remote);
+      if (!hasRetriedRefused || store.getState().accountFull) await retryRefused(replica, remote);
       hasRetriedRefused = true;
     } catch (error) {
       if (permitOf() !== authorize) return;
@@ -93,7 +101,7 @@ export function createSyncStore({
 
     const { pending, refused } = replica.unsent();
     failures = 0;
-    store.setState({ setAside: refused.length });
+    store.setState({ setAside: refused.length, accountFull });
     if (pending.length > 0) enter('due', SOON_MS);
     else enter('idle');
   }

@@ -17,7 +17,7 @@ import { useMessages } from '../../../ui/useMessages';
 export function SyncStatus(): ReactElement {
   const t = useMessages().account;
   const theme = useTheme();
-  const { phase, setAside, syncNow } = useStore(useAccount().sync);
+  const { phase, setAside, accountFull, syncNow } = useStore(useAccount().sync);
   const offline = useStore(useStores().device, (state) => state.online === false);
 
   function describe(): { Icon: LucideIcon; colour: string; text: string } {
@@ -25,6 +25,7 @@ export function SyncStatus(): ReactElement {
       return { Icon: CloudOff, colour: theme.muted, text: t.status.offline };
     if (phase === 'failed') return { Icon: CloudAlert, colour: theme.goal, text: t.status.failed };
     if (phase !== 'idle') return { Icon: Cloud, colour: theme.muted, text: t.status.syncing };
+    if (accountFull) return { Icon: CloudAlert, colour: theme.goal, text: t.full(setAside) };
     if (setAside > 0) return { Icon: CloudAlert, colour: theme.goal, text: t.setAside(setAside) };
     return { Icon: CloudCheck, colour: theme.right, text: t.status.synced };
   }
