@@ -13,8 +13,8 @@ export interface QuizRules {
    * Countries and cities run from the best known down.
    */
   countries: Record<Region, string>;
-  /** Lists whose entries could each stand in another's place, and never overlap in meaning. */
-  groups: Record<'place' | 'name' | 'term', Record<string, string>>;
+  /** Lists whose entries could each stand in another's place, and never overlap. Neighbours are most alike. */
+  groups: Record<'person' | 'place' | 'name' | 'term', Record<string, string>>;
   names: NameRules;
   numbers: NumberRules;
   definitions: DefinitionRules;
@@ -37,6 +37,8 @@ export interface NameRules {
   joiners: string;
   /** Words that say what a longer name is the name of: "Yale University", "Lake Van". */
   heads: Record<'place' | 'name', string>;
+  /** Names with those heads, for a device whose leads hold too few. */
+  spares: string;
   /** Names that everyone would guess, or that are other words for one another. */
   neverAsked: RegExp;
   /** What may stand before a person's name, besides the nouns for people. */
@@ -82,6 +84,8 @@ export interface DefinitionRules {
   nextName: RegExp;
   /** The nouns that may say what a description or a definition is of, in lower case, best first. */
   headNounsOf(text: string): string[];
+  /** The few words of a definition that stand nearest to its noun, the nearest first. */
+  wordsNearHead(text: string): string[];
   /** The part of a lead's opening that says what its subject is. */
   definingPartOf(opening: string): string;
   /** Marks the first sentence on a state that is no more. */
@@ -109,6 +113,10 @@ export interface GrammarRules {
   conjunctions: string;
   /** Global patterns for nouns. Those that one pattern finds fit the same places in a sentence. */
   nounForms: readonly RegExp[];
+  /** How words begin that would fit almost any sentence, as running text. */
+  vagueWords: string;
+  /** Marks a blank that stands for one example among many. */
+  example: RegExp;
   lowerCase(text: string): string;
   slotAt(sentence: string, span: Span): Slot;
 }

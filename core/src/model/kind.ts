@@ -35,12 +35,13 @@ const FAMILIES = {
   foods: ['food', 'drink'],
   craft: ['ship', 'aircraft', 'spacecraft', 'vehicle'],
   forms: ['landform', 'heavenlyBody'],
-  things: ['structure', 'transport', 'weapon', 'instrument', 'device', 'software'],
+  things: ['structure', 'transport', 'weapon', 'instrument', 'device', 'garment', 'software'],
   health: ['disease', 'organ'],
   honours: ['award', 'office'],
   pastimes: ['sport', 'game', 'genre'],
   speech: ['language', 'script'],
   ideas: ['discipline', 'theory', 'belief', 'method', 'process', 'measure', 'maths', 'concept'],
+  surveys: ['survey'],
   unknown: ['unknown'],
 } as const;
 

@@ -6,7 +6,7 @@ import { leadSentences, nameIn } from '../text/hook';
 import { endsWithStop } from '../text/sentences';
 
 /** The quiz asks the hook, so a first sentence may run longer than a card would show whole. */
-const LONGEST_DEFINITION = 420;
+const LONGEST = { whole: 280, withNoShorterForm: 420 };
 
 export interface Askable {
   /** The lead's first sentence, whole, but for other names that would give the title away. */
@@ -19,7 +19,7 @@ export interface Askable {
 
 function wholeFirstSentence({ lead, lang, title }: CardText): string | null {
   const [first = ''] = leadSentences(lead, lang, title);
-  if (first.length > LONGEST_DEFINITION) return null;
+  if (first.length > LONGEST.withNoShorterForm) return null;
 
   // An editor may have left out the stop.
   if (/[\p{L}\d]$/u.test(first.slice(-1)) && first.includes(' ')) return `${first}.`;
@@ -28,7 +28,9 @@ function wholeFirstSentence({ lead, lang, title }: CardText): string | null {
 
 export const askableOf = memoized((card: CardText): Askable => {
   const statements = statementsOf(card);
-  const first = statements.find(({ isFirst }) => isFirst)?.text ?? wholeFirstSentence(card);
+  const whole = wholeFirstSentence(card);
+  const shortened = statements.find(({ isFirst }) => isFirst)?.text;
+  const first = whole && whole.length <= LONGEST.whole ? whole : (shortened ?? whole);
   const others = statements.filter(({ isFirst }) => !isFirst);
 
   return {

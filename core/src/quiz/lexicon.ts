@@ -4,7 +4,7 @@ import { CONTINENT_OF, type Region } from '../language/regions';
 import type { Kind } from '../model/kind';
 import type { Language } from '../model/language';
 import { memoized } from '../model/memoized';
-import { wordSet } from '../text/words';
+import { wordSet, wordsOf } from '../text/words';
 
 export interface Country {
   name: string;
@@ -27,6 +27,7 @@ export interface Group {
 interface Lexicon {
   functionWords: ReadonlySet<string>;
   honorifics: ReadonlySet<string>;
+  vagueWords: RegExp;
   kindOfNoun: ReadonlyMap<string, Kind>;
   /** By every word for it or its people, and by each of its cities. */
   countryOf: ReadonlyMap<string, Country>;
@@ -86,12 +87,13 @@ function countriesIn([region, lines]: [string, string]): Country[] {
 
 const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
   const countries = Object.entries(rules.countries).flatMap(countriesIn);
-  const groups = (['place', 'name', 'term'] as const).flatMap((kind) =>
+  const groups = (['person', 'place', 'name', 'term'] as const).flatMap((kind) =>
     Object.values(rules.groups[kind]).map((list) => ({ kind, entries: entriesOf(list) })),
   );
 
   return {
     functionWords: wordSet(rules.grammar.functionWords),
+    vagueWords: new RegExp(`^(?:${wordsOf(rules.grammar.vagueWords).join('|')})`),
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
     countries,

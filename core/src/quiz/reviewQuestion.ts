@@ -1,10 +1,12 @@
 import type { Card } from '../model/card';
 import { leadAndHook } from '../text/hook';
 import { askableOf, extraFactOf } from './askable';
+import { LAST_RESORT } from './gaps/gap';
+import { inOrder } from './order';
 import type { Draft, Question, QuestionSources } from './question';
 import { peersInRound, quizQuestion } from './quiz';
 import type { Peer } from './subjects/peers';
-import { inOrder, waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
+import { waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
 
 /** So many of an article's latest keys are enough to keep its questions varied. */
 export const KEYS_KEPT = 6;
@@ -92,8 +94,9 @@ export function passageQuestion(
   const askable = askableOf({ ...card, lead: `${definition ?? card.hook}\n${passage}` });
   const opensLead = leadAndHook(passage, card.lang, card.title).hook === card.hook;
 
-  return bestQuestion(card, sources, before, (article) => [
-    ...waysOfSentences(askable, article),
-    ...(opensLead ? waysOfDefinition(article) : []),
-  ]);
+  return bestQuestion(card, sources, before, (article) =>
+    [...waysOfSentences(askable, article), ...(opensLead ? waysOfDefinition(article) : [])].filter(
+      ({ worth }) => worth > 2 * LAST_RESORT,
+    ),
+  );
 }

@@ -4,15 +4,18 @@ import { memoized } from '../../model/memoized';
 import { askableOf } from '../askable';
 import { foldedTextOf, mentions, rootsOf } from '../clues';
 import { BLANK, mixedIn, WRONG_COUNT, type Draft } from '../question';
+import { kindOf } from '../subjects/kindOf';
 import type { Name } from '../subjects/names';
-import { isOfKind } from '../subjects/peers';
 import { overlap, profileOf } from '../subjects/profile';
 import { titleSpans } from '../title/mask';
 import { definitionSpans } from '../title/titlePrompt';
 import type { Gap, Setting } from './gap';
 
-const OPTION_LENGTH = { least: 12, most: 110, ratio: 2.2 };
+const OPTION_LENGTH = { least: 12, most: 130, ratio: 2.2 };
 const MOST_PEERS = 16;
+
+/** A definition shows far more than a title does, so only close peers lend theirs. */
+const MOST_DISTANCE = 9;
 
 interface Description extends Name {
   /** The definition up to where it begins to describe. */
@@ -52,10 +55,12 @@ function descriptionDraft(
   right: Description,
 ): Draft | null {
   const echoes = titleRootsIn(right.text, card.title.replace(/[()]/g, ''), card);
+  const alike = peers().filter((peer) => peer.distance <= MOST_DISTANCE);
+  const rightRoots = rootsOf(right.text, card.lang);
   const wrong: string[] = [];
   let said = foldedTextOf(card);
 
-  for (const { card: other } of peers().filter(isOfKind).slice(0, MOST_PEERS)) {
+  for (const { card: other } of alike.slice(0, MOST_PEERS)) {
     const text =
       other.lead === '' || overlap(card, other) ? '' : (descriptionOf(other)?.text ?? '');
     const lengths = [text.length, right.text.length];
@@ -69,6 +74,7 @@ function descriptionDraft(
     // One that adds little to what the article says may be true of it too.
     const unsaid = roots.filter((root) => !mentions(said, root));
     if (unsaid.length < Math.max(2, roots.length / 4)) continue;
+    if (rightRoots.every((root) => roots.includes(root))) continue;
 
     said += ` ${unsaid.join(' ')}`;
     if (wrong.push(text) === WRONG_COUNT) break;
@@ -88,7 +94,7 @@ function descriptionDraft(
 /** What the subject is, among the definitions of its peers. */
 export function descriptionGaps(setting: Setting): Gap[] {
   const right = descriptionOf(setting.card);
-  if (!right) return [];
+  if (!right || kindOf(setting.card) === 'unknown') return [];
 
   return [
     { ...right, kind: 'description', worth: 0.55, ask: () => descriptionDraft(setting, right) },

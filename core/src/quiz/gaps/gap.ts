@@ -1,5 +1,6 @@
 import { RULES } from '../../language/languages';
 import type { Card } from '../../model/card';
+import type { Random } from '../../model/random';
 import { foldAccents } from '../../text/fold';
 import type { Span } from '../../text/words';
 import { foldedTextOf, mentions, rootsOf } from '../clues';
@@ -21,10 +22,13 @@ export interface Setting {
   peers(): readonly Peer[];
 }
 
+/** The worth of a gap that is asked only to keep the same question from coming twice running. */
+export const LAST_RESORT = -2;
+
 /** Words of a sentence that are worth asking for. */
 export interface Gap extends Span {
   kind: QuestionKind;
-  /** From 0 to 1: how much knowing it says of having read the article. */
+  /** Up to 1: how much knowing it says of having read the article. */
   worth: number;
   /** Null where there are too few fair options. Options cost far more to find than gaps do. */
   ask(): Draft | null;
@@ -73,7 +77,9 @@ export function wordsDraft(
   const right = sentence.slice(span.start, span.end);
   const slot = RULES[lang].quiz.grammar.slotAt(sentence, span);
   const ownRoots = (text: string): string[] =>
-    rootsOf(text, lang).filter((root) => root.length > 2 && !shared.includes(root));
+    rootsOf(text, lang).filter(
+      (root) => root.length > 2 && !/^[ivx]+$/.test(root) && !shared.includes(root),
+    );
 
   const visible = foldAccents(`${card.title} ${blanked(sentence, span)}`);
   if (ownRoots(right).some((root) => mentions(visible, root))) return null;
@@ -96,18 +102,18 @@ export function wordsDraft(
   return null;
 }
 
-/** One entry of a list is no fair question: the list may be open, and what is left is trivia. */
-export function isInList({ sentence, card }: Setting, { start, end }: Span): boolean {
-  const and = RULES[card.lang].quiz.grammar.conjunctions;
-  const entry = '(?:\\S+ ){0,3}?\\S+';
-
-  return (
-    new RegExp(`^(?:, ${entry})*,? (?:${and}) (?:\\p{Ll}+ )?\\p{Lu}`, 'u').test(
-      sentence.slice(end, end + 80),
-    ) || new RegExp(` (?:${and}) (?:[a-z]{1,3} )?$`).test(sentence.slice(0, start))
-  );
-}
-
 export function isQuoted(sentence: string, { start }: Span): boolean {
   return (sentence.slice(0, start).match(/["“”]/g) ?? []).length % 2 === 1;
+}
+
+/** In order of how far apart each is from the answer, which chance may change by up to two. */
+export function closestFirst<Item>(
+  items: readonly Item[],
+  apart: (item: Item, at: number) => number,
+  random: Random,
+): Item[] {
+  return items
+    .map((item, at) => ({ item, rank: apart(item, at) + 2 * random() }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
 }

@@ -37,7 +37,8 @@ function namesLike(setting: Setting, head: string, pattern: string): string[] {
       .map(({ text }) => text),
   ]);
 
-  const examples = Object.values(RULES[card.lang].quiz.kindExamples)
+  const { kindExamples, names } = RULES[card.lang].quiz;
+  const examples = [...Object.values(kindExamples), names.spares]
     .filter((list) => list.includes(head))
     .flatMap(entriesOf);
 

@@ -1,36 +1,65 @@
 import { RULES } from '../../language/languages';
-import { foldedTextOf, rootsOf } from '../clues';
-import { isQuoted, wordsDraft, type Gap, type Setting } from './gap';
-import { foundBy } from './numberOptions';
+import { lexiconOf } from '../lexicon';
+import { isQuoted, LAST_RESORT, wordsDraft, type Gap, type Setting } from './gap';
+import { foundBy, type Found } from './numberOptions';
 
-const MOST_CARDS = 30;
+const MOST_CARDS = 40;
 
-/** A word that the lead comes back to is one of its terms. Any other is asked only for a change. */
-const WORTH = { recurring: 0.4, single: 0.08 };
+/** A noun that the lead comes back to is one of its terms. Other words are a last resort. */
+const WORTH = { recurringNoun: 0.25, noun: LAST_RESORT, word: 2 * LAST_RESORT };
+const RECURRING = 3;
 
-/** A noun, among nouns of the same form from the articles most like this one. */
-export function keyWordGaps(setting: Setting): Gap[] {
-  const { sentence, card } = setting;
+const PLAIN_WORD = /(?<= )\p{Ll}{6,}(?=[ ,.])/gu;
+const ENDING_LENGTH = 3;
+const MOST_WORDS = 4;
 
-  return RULES[card.lang].quiz.grammar.nounForms.flatMap((form) =>
-    foundBy(form, sentence)
-      .filter((word) => !isQuoted(sentence, word))
-      .map((word) => {
-        const [root = ''] = rootsOf(word.text, card.lang);
-        const recurs = foldedTextOf(card).split(root).length > 2;
+/** A word, among words of the same form from the articles most like this one. */
+function wordGap(setting: Setting, word: Found, form: RegExp, worth: number): Gap {
+  const { vagueWords } = lexiconOf(setting.card.lang);
 
-        function ask(): ReturnType<Gap['ask']> {
-          const leads = setting
-            .peers()
-            .filter((peer) => peer.card.lead !== '')
-            .slice(0, MOST_CARDS);
-          return wordsDraft(
-            setting,
-            word,
-            leads.flatMap((peer) => peer.card.lead.match(form) ?? []),
-          );
-        }
-        return { ...word, kind: 'term', worth: WORTH[recurs ? 'recurring' : 'single'], ask };
-      }),
+  function ask(): ReturnType<Gap['ask']> {
+    const leads = setting.peers().flatMap(({ card }) => card.lead || []);
+    const alike = leads.slice(0, MOST_CARDS).flatMap((lead) => lead.match(form) ?? []);
+    return wordsDraft(
+      setting,
+      word,
+      alike.filter((other) => !vagueWords.test(other)),
+    );
+  }
+  return { ...word, kind: 'term', worth, ask };
+}
+
+function tellingWords({ sentence, card }: Setting, form: RegExp): Found[] {
+  const { vagueWords } = lexiconOf(card.lang);
+  return foundBy(form, sentence).filter(
+    (word) => !vagueWords.test(word.text) && !isQuoted(sentence, word),
   );
+}
+
+export function nounGaps(setting: Setting): Gap[] {
+  const { lang, lead } = setting.card;
+
+  return RULES[lang].quiz.grammar.nounForms.flatMap((form) =>
+    tellingWords(setting, form).map((noun) => {
+      const stem = noun.text.slice(0, Math.max(5, noun.text.length - 5));
+      const recurs = lead.split(stem).length > RECURRING;
+      return wordGap(setting, noun, form, WORTH[recurs ? 'recurringNoun' : 'noun']);
+    }),
+  );
+}
+
+/** The longest words, so that a lead of one plain sentence still has a second question. */
+export function longWordGaps(setting: Setting): Gap[] {
+  return tellingWords(setting, PLAIN_WORD)
+    .sort((a, b) => b.text.length - a.text.length)
+    .slice(0, MOST_WORDS)
+    .map((word) => {
+      const ending = word.text.slice(-ENDING_LENGTH);
+      return wordGap(
+        setting,
+        word,
+        new RegExp(`(?<= )\\p{Ll}{3,}${ending}(?=[ ,.])`, 'gu'),
+        WORTH.word,
+      );
+    });
 }

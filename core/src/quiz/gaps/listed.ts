@@ -1,22 +1,26 @@
 import { RULES } from '../../language/languages';
-import { shuffled } from '../../model/random';
 import { placedWordsOf, type Span } from '../../text/words';
 import { rootsOf } from '../clues';
-import { lexiconOf, type Group } from '../lexicon';
+import { lexiconOf, withoutArticle, type Group } from '../lexicon';
 import type { Name } from '../subjects/names';
-import { blanked, wordsDraft, type Gap, type Setting } from './gap';
+import { blanked, closestFirst, wordsDraft, type Gap, type Setting } from './gap';
 
-const WORTH = { place: 0.7, name: 0.7, term: 0.5 };
+const WORTH = { person: 0.9, place: 0.7, name: 0.7, term: 0.5 };
 
 function gapAmong(setting: Setting, { start, end }: Span, { kind, entries }: Group): Gap {
-  const { card, sources } = setting;
+  const { sentence, card, sources } = setting;
 
   function ask(): ReturnType<Gap['ask']> {
     const roots = entries.flatMap((entry) =>
       entry.includes(' ') ? rootsOf(entry, card.lang) : [],
     );
-    const shared = roots.filter((root) => roots.filter((other) => other === root).length > 2);
-    return wordsDraft(setting, { start, end }, shuffled(entries, sources.random), shared);
+    const shared = roots.filter(
+      (root) => roots.filter((other) => other === root).length >= entries.length / 2,
+    );
+    const own = entries.map(withoutArticle).indexOf(sentence.slice(start, end));
+    const candidates = closestFirst(entries, (_, at) => Math.abs(at - own) / 2, sources.random);
+
+    return wordsDraft(setting, { start, end }, candidates, shared);
   }
   return { kind, start, end, worth: WORTH[kind], ask };
 }

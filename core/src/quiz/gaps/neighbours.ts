@@ -3,7 +3,7 @@ import { memoized } from '../../model/memoized';
 import { namesIn, type Name } from '../subjects/names';
 import { isOtherEra } from '../subjects/peers';
 import { firstYearIn, profileOf } from '../subjects/profile';
-import type { Setting } from './gap';
+import { closestFirst, type Setting } from './gap';
 
 /** The names anywhere in a card's lead. */
 export const leadNamesOf = memoized(({ lead, lang }: CardText): Name[] => namesIn(lead, lang));
@@ -54,12 +54,10 @@ export function nearestFirst(
 ): string[] {
   const remoteness = remotenessFrom(setting);
 
-  return cards
-    .flatMap((other) =>
-      find(other).map((text) => ({ text, rank: remoteness(other) + 2 * setting.sources.random() })),
-    )
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ text }) => text);
+  const found = cards.flatMap((other) => find(other).map((text) => ({ text, other })));
+  return closestFirst(found, ({ other }) => remoteness(other), setting.sources.random).map(
+    ({ text }) => text,
+  );
 }
 
 /** A capital that opens a sentence, or follows a number, may be no part of the name after it. */

@@ -9,6 +9,7 @@ import { bareTitle, givenName, type Gender, type Name } from '../subjects/names'
 import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
 import { wordsDraft, type Gap, type Setting } from './gap';
+import { listedNameGaps } from './listed';
 import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
 
 interface Person extends Name {
@@ -58,7 +59,7 @@ function personIn({ text, end }: Name, lang: Language): Person | null {
 
   const name = own.join(' ');
   const given = own.map(givenName).find(Boolean);
-  if (new RegExp(` (?:${joiners}|&) | [JS]r$`).test(name)) return null;
+  if (new RegExp(` (?:${joiners}|&) | (?:[JS]r|[A-HJ-UWYZ])$`).test(name)) return null;
   if (own.some((word) => !givenName(word) && isThingWord(word, lang))) return null;
 
   return {
@@ -118,8 +119,11 @@ export function personGaps(setting: Setting, name: Name): Gap[] {
   const { lang } = setting.card;
   const person = personIn(name, lang);
   if (!person) return [];
+  if (lexiconOf(lang).groupOf.has(person.text)) return listedNameGaps(setting, person);
 
+  // Whoever is quoted on a subject matters less than whoever had a part in it.
+  const worth = /["“][^"”]{30}/.test(setting.sentence) ? 0.3 : 0.9;
   const ask: Gap['ask'] = () =>
     wordsDraft(setting, person, peopleLike(person, setting), rootsOf(person.style, lang));
-  return [{ kind: 'person', start: person.start, end: person.end, worth: 0.9, ask }];
+  return [{ kind: 'person', start: person.start, end: person.end, worth, ask }];
 }

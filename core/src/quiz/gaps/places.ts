@@ -1,9 +1,8 @@
-import type { Random } from '../../model/random';
 import { lexiconOf, withoutArticle, type Country } from '../lexicon';
 import type { QuestionKind } from '../question';
 import type { Name } from '../subjects/names';
 import { countriesNamedIn } from '../subjects/profile';
-import { blanked, wordsDraft, type Gap, type Setting } from './gap';
+import { blanked, closestFirst, wordsDraft, type Gap, type Setting } from './gap';
 
 /** A subject's name often tells its country, and anyone would then guess the chief city. */
 const WORTH = {
@@ -15,28 +14,15 @@ const WORTH = {
   ownPeople: 0.02,
 };
 
-/** In places on a list: how much further off another region is, and how far chance moves a name. */
+/** Options should be as well known as the answer. Another region counts as this many places. */
 const OTHER_REGION = 1.5;
-const CHANCE = 2;
-
-/** Lists run from the best known down. Options that are as well known as the answer come first. */
-function byFame<Item>(
-  items: readonly Item[],
-  apart: (item: Item, at: number) => number,
-  random: Random,
-): Item[] {
-  return items
-    .map((item, at) => ({ item, rank: apart(item, at) + CHANCE * random() }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
-}
 
 function neighboursOf(country: Country, { card, sources }: Setting): Country[] {
   const { countries } = lexiconOf(card.lang);
   const apart = ({ place, region }: Country): number =>
     Math.abs(place - country.place) + (region === country.region ? 0 : OTHER_REGION);
 
-  return byFame(
+  return closestFirst(
     countries.filter(({ continent }) => continent === country.continent),
     apart,
     sources.random,
@@ -69,7 +55,7 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
   }
   if (city >= 0) {
     const atHome = (): string[] =>
-      byFame(country.cities, (_, at) => Math.abs(at - city), sources.random);
+      closestFirst(country.cities, (_, at) => Math.abs(at - city), sources.random);
     return gapAmong('place', city === 0 ? WORTH.ownChiefCity : WORTH.city, atHome);
   }
 

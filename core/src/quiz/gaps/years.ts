@@ -7,6 +7,7 @@ import { foundBy, numberDraft, type Found } from './numberOptions';
 
 const YEAR = /\b(?:1\d|20|[1-9])\d\d(?![\d,.]\d)/g;
 const CHILDHOOD_YEARS = 16;
+const FEWEST_YEARS_APART = 3;
 const THIS_CENTURY = 21;
 
 const yearsIn = (text: string): number[] => (text.match(YEAR) ?? []).map(Number);
@@ -42,7 +43,7 @@ function yearDraft(setting: Setting, found: Found): Draft | null {
   // Both sides take the same steps, or the wider ones would point at the answer.
   const room = Math.floor(Math.min(value - floor, ceiling - value) / WRONG_COUNT);
   const longest = Math.min(yearsApart(value), room);
-  if (longest < 2) return null;
+  if (longest < FEWEST_YEARS_APART) return null;
 
   return numberDraft(setting, found, {
     value,

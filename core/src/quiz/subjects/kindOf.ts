@@ -20,6 +20,7 @@ const IN_GENERAL: Partial<Record<Family, Kind>> = {
   sky: 'heavenlyBody',
   works: 'genre',
   media: 'genre',
+  speech: 'concept',
   figures: 'concept',
   bodies: 'concept',
   conflicts: 'concept',
@@ -34,7 +35,13 @@ const VAGUER_THAN_A_NAME: ReadonlySet<Family> = new Set([
   'territories',
   'conflicts',
 ]);
-const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'documents', 'bodies']);
+const TOLD_BY_NAME: ReadonlySet<Family> = new Set([
+  'conflicts',
+  'events',
+  'documents',
+  'bodies',
+  'surveys',
+]);
 
 export function kindNamedIn(text: string, lang: Language): Kind | undefined {
   const { kindOfNoun } = lexiconOf(lang);
@@ -46,10 +53,18 @@ export function isPersonKind(kind: Kind | undefined): boolean {
   return kind !== undefined && familyOf(kind) === 'people';
 }
 
+/** Subjects of such a kind have little in common. */
+export function isVague(kind: Kind): boolean {
+  return kind === 'concept' || kind === 'unknown';
+}
+
 /** Whether the lead writes the title in lower case. */
 function isCommonNoun({ title, lead, lang }: CardText): boolean {
   const name = RULES[lang].quiz.grammar.lowerCase(bareTitle(title));
-  return !/\d/.test(name) && lead.includes(` ${name.length > 4 ? name.slice(0, -1) : name}`);
+  return (
+    !/\d|.\p{Lu}/u.test(bareTitle(title)) &&
+    lead.includes(` ${name.length > 4 ? name.slice(0, -1) : name}`)
+  );
 }
 
 function isGivenAndFamilyName(title: string): boolean {
@@ -69,7 +84,8 @@ function particularKindOf({ title, description, hook, lead, lang }: CardText): K
   if (isPersonKind(described)) return described;
 
   const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
-  const kind = described ?? kindNamedIn(definition, lang);
+  const defined = described ?? kindNamedIn(definition, lang);
+  const kind = defined === 'survey' ? undefined : defined;
   if (isPersonKind(kind)) return callingIn(definition, lang) ?? kind;
   if (kind && !VAGUER_THAN_A_NAME.has(familyOf(kind))) return kind;
 
@@ -88,6 +104,14 @@ function particularKindOf({ title, description, hook, lead, lang }: CardText): K
   return kind;
 }
 
+/** For a definition whose own noun is not listed: the first listed noun near it, or in the title. */
+function guessedKindOf({ title, description, hook, lang }: CardText): Kind {
+  const { definingPartOf, wordsNearHead } = RULES[lang].quiz.definitions;
+  const words = [description ?? definingPartOf(hook), title].flatMap(wordsNearHead);
+  const kinds = words.map((word) => kindNamedIn(word, lang));
+  return kinds.find((kind) => kind && familyOf(kind) !== 'ideas' && kind !== 'date') ?? 'unknown';
+}
+
 /** What a card is about, by the noun that its description, its definition or its title turns on. */
 export const kindOf = memoized((card: CardText): Kind => {
   const kind = particularKindOf(card);
@@ -95,7 +119,7 @@ export const kindOf = memoized((card: CardText): Kind => {
   if (kind === undefined) {
     // A particular thing is defined by a date, a place or a maker.
     const isGeneral = !/ [\p{Lu}\d]/u.test(card.hook) || / \p{Ll}+$/u.test(bareTitle(card.title));
-    return isGeneral || isCommonNoun(card) ? 'concept' : 'unknown';
+    return isGeneral || isCommonNoun(card) ? 'concept' : guessedKindOf(card);
   }
   const general = IN_GENERAL[familyOf(kind)];
   return general && isCommonNoun(card) ? general : kind;

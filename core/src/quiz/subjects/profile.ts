@@ -42,10 +42,13 @@ export function countriesNamedIn(text: string, lang: CardText['lang']): Country[
   );
 }
 
-function genderOf({ title, lead, lang }: CardText): Gender | undefined {
+function genderOf({ title, lead, lang }: CardText): Gender {
   const word = RULES[lang].quiz.definitions.gendered.exec(lead);
-  const byName = givenName(title.split(' ', 1)[0] ?? '')?.gender;
-  return byName ?? (word ? (word[1] ? 'female' : 'male') : undefined);
+  const [first = ''] = title.split(' ', 1);
+
+  // Failing all else, a reader too would go by how the name ends.
+  const isFemale = word ? word[1] !== undefined : first.endsWith('a');
+  return givenName(first)?.gender ?? (isFemale ? 'female' : 'male');
 }
 
 export const profileOf = memoized((card: CardText): Profile => {

@@ -4,7 +4,13 @@ import { mixedIn, WRONG_COUNT, type Draft } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
 import { ruledOutBy, type Telling } from './onlyFit';
-import { MOST_BLANKS, withFewerBlanks, withSharedWords, type Prompt } from './titlePrompt';
+import {
+  isSubjectBlank,
+  MOST_BLANKS,
+  withFewerBlanks,
+  withSharedWords,
+  type Prompt,
+} from './titlePrompt';
 
 /** A prompt for a title, with wrong options for it. */
 export interface Offer {
@@ -14,7 +20,7 @@ export interface Offer {
   cost: number;
 }
 
-const COST = { secondBlank: 1, titleWordShown: 16 };
+const COST = { secondBlank: 1, noSubjectBlank: 14, titleWordShown: 16 };
 
 export const distanceOf = (peers: readonly Peer[]): number =>
   peers.slice(0, WRONG_COUNT).reduce((sum, peer) => sum + peer.distance, 0);
@@ -42,7 +48,12 @@ export function offerOf(
   const wrong = taken.map((peer) => profileOf(peer.card).name);
   const shown = withSharedWords(prompt, wrong, card);
   const blanks = shown.answerSpans.length;
-  const cost = distanceOf(taken) + (blanks > 1 ? COST.secondBlank : 0);
+  const isFillable =
+    blanks === 0 || shown.answerSpans.some((span) => isSubjectBlank(shown.sentence, span, card));
+  const cost =
+    distanceOf(taken) +
+    (blanks > 1 ? COST.secondBlank : 0) +
+    (isFillable ? 0 : COST.noSubjectBlank);
   if (blanks <= MOST_BLANKS) return { prompt: shown, wrong, cost };
 
   const fewer = withFewerBlanks(shown, card);

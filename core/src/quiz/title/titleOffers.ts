@@ -70,7 +70,8 @@ function* attemptsOn(
     yield [definition, definitionOffer(definition, card, peers), 0];
 
     for (const form of RULES[card.lang].facts.shorterForms(definition, true)) {
-      yield [definition, definitionOffer(form, card, peers), COST.shorterHook];
+      if (definition.startsWith(form.split(' ', 1)[0] ?? ''))
+        yield [definition, definitionOffer(form, card, peers), COST.shorterHook];
     }
     for (const other of ofSubject) {
       yield [other, pairOffer(definition, other, card, peers), COST.secondSentence];

@@ -4,7 +4,7 @@ import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { askableOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
-import { isPersonKind, kindOf } from '../subjects/kindOf';
+import { isPersonKind, kindNamedIn, kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { profileOf } from '../subjects/profile';
 import { titleSpans } from './mask';
@@ -21,10 +21,27 @@ const LONGEST_ENDING = 3;
 function namesSubject(sentence: string, span: Span, card: CardText): boolean {
   const said = cluesOf(sentence.slice(span.start, span.end), card.lang);
   const name = cluesOf(profileOf(card).name, card.lang);
-  if (isPersonKind(kindOf(card))) return said.every((word) => name.includes(word));
+
+  // "Roger II of Sicily" is Roger, and never Sicily.
+  if (isPersonKind(kindOf(card))) {
+    const [own = ''] = card.title.split(
+      new RegExp(`,| (?:${RULES[card.lang].quiz.names.joiners}) `),
+    );
+    return (
+      said.every((word) => name.includes(word)) && cluesOf(own, card.lang).includes(said[0] ?? '')
+    );
+  }
 
   const ending = said.join(' ').length - name.join(' ').length;
   return said.join(' ').startsWith(name.join(' ').slice(0, -1)) && ending <= LONGEST_ENDING;
+}
+
+/** Whether the title can fill a blank, where the others only hide its words. */
+export function isSubjectBlank(sentence: string, span: Span, card: CardText): boolean {
+  const opens = /^(?:\S{1,3} )?["“]?$/.test(sentence.slice(0, span.start));
+  const runsOn =
+    /^ \p{Lu}/u.test(sentence.slice(span.end)) && span.end - span.start < card.title.length / 2;
+  return (opens && !runsOn) || namesSubject(sentence, span, card);
 }
 
 /** A sentence that never names its subject follows a blank, as it follows the title on a card. */
@@ -47,12 +64,19 @@ export function promptOf(sentence: string, spans: readonly Span[], card: CardTex
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
 function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): Span | undefined {
-  const [, subject = ''] = RULES[card.lang].quiz.definitions.openingSubject.exec(sentence) ?? [];
+  const { definitions, grammar } = RULES[card.lang].quiz;
+  const [, subject = ''] = definitions.openingSubject.exec(sentence) ?? [];
   const [first] = spans;
   const words = wordsOf(subject);
 
   const isWhole = spans.every(({ start, end }) => end <= subject.length || start > subject.length);
-  const isName = first ? first.start < subject.length && words.every(isCapitalised) : true;
+  const isAlias =
+    first !== undefined &&
+    new RegExp(`^(?:,| (?:${grammar.conjunctions})) `).test(subject.slice(first.end));
+  const isName =
+    !first ||
+    (first.start < subject.length &&
+      (isAlias || isPersonKind(kindOf(card)) || words.every(isCapitalised)));
   if (words.length > 0 && words.length <= LONGEST_NAME && isWhole && isName) {
     return { start: 0, end: subject.length };
   }
@@ -108,17 +132,26 @@ export function withSharedWords(
         options.filter((option) => titleSpans(word, option, card.lang).length === 0).length < 2,
     );
 
-  const spans = answerSpans.filter((span, at) => at === 0 || !isShared(span));
+  const spans = answerSpans.filter(
+    (span) => isSubjectBlank(sentence, span, card) || !isShared(span),
+  );
   return spans.length < answerSpans.length ? promptOf(sentence, spans, card) : prompt;
 }
 
-/** Two blanks, for the name and the longest of its parts. Null where the name alone needs more. */
+export function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {
+  const word = sentence.slice(start, end);
+  return !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
+}
+
+/** Two blanks, for the name and the most telling of its parts. Null where the name alone needs more. */
 export function withFewerBlanks({ sentence, answerSpans }: Prompt, card: CardText): Prompt | null {
   const names = answerSpans.filter((span, at) => at === 0 || namesSubject(sentence, span, card));
   const parts = answerSpans.filter((span) => !names.includes(span));
   if (names.length > MOST_BLANKS || !profileOf(card).name.includes(' ')) return null;
 
-  parts.sort((a, b) => b.end - b.start - (a.end - a.start));
+  const tells = (span: Span): number =>
+    isKindWord(sentence, span, card) ? 0 : span.end - span.start;
+  parts.sort((a, b) => tells(b) - tells(a));
   const kept = [...names, ...parts].slice(0, MOST_BLANKS);
   return promptOf(
     sentence,

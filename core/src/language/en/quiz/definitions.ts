@@ -46,7 +46,7 @@ function shortened(predicate: string): string[] {
     .filter(
       (part) =>
         part.split(' ').length > 3 &&
-        !/(?: (?:of|in|by|to|for|from|on|through)|ly|ed|,)$/.test(part),
+        !/(?: (?:of|in|by|to|for|from|on|through)|ly|ed|ing|,)$| (?:who|which|that),/.test(part),
     )
     .reverse();
 }
@@ -57,6 +57,7 @@ export const definitions: DefinitionRules = {
   openingSubject: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) /,
   nextName: /^,? (?:or|also|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
   headNounsOf,
+  wordsNearHead: (text) => (text.split(PHRASE_END, 1)[0] ?? '').split(' ').reverse(),
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',
   bygone: /^(?!.* is (?:an?|the) )/,
   gendered: /\b(?:([Ss]he|[Hh]er|actress|queen|empress)|[Hh]e|[Hh]is)\b/,

@@ -58,6 +58,15 @@ export const grammar: GrammarRules = {
   openingPronoun: /^(?:He|She|It|They)(?= )/,
   conjunctions: 'and|or',
   nounForms: [...NOUN_ENDINGS.map(nounEndingIn), PLAIN_NOUN],
+  vagueWords: `
+    activit addition amount application area aspect basis beginning categor cent combination
+    component concept condition consequence context countr course creation definition development
+    element example existence factor feature field form function group individual inside item kind
+    level majority member method middle name number object operation other outside part people
+    period place portion position presence process purpose range region relation result series
+    state stud subject system technique term thing time type variet version vicinity world year
+  `,
+  example: /\b(?:such as|includ\w+|like|among them|notably|especially|for example),? [^.;]{0,80}_/,
   lowerCase: (text) => text.toLowerCase(),
   slotAt,
 };

@@ -97,6 +97,7 @@ export const kindExamples: QuizRules['kindExamples'] = {
   weapon: 'Crossbow, Musket, Torpedo, Halberd, Howitzer',
   instrument: 'Oboe, Cello, Sitar, Harpsichord, Marimba',
   device: 'Barometer, Dynamo, Gyroscope, Lathe, Capacitor',
+  garment: 'Kimono, Poncho, Toga, Kaftan, Kilt',
   software: 'Unix, Fortran, Firefox, MySQL, Emacs',
   disease: 'Cholera, Measles, Asthma, Scurvy, Tetanus',
   organ: 'Pancreas, Spleen, Retina, Thyroid, Cerebellum',
@@ -114,5 +115,6 @@ export const kindExamples: QuizRules['kindExamples'] = {
   process: 'Osmosis, Erosion, Convection, Diffraction, Fermentation',
   measure: 'Density, Viscosity, Momentum, Frequency, Voltage',
   maths: 'Logarithm, Parabola, Factorial, Polynomial, Determinant',
+  survey: 'History of Peru, Economy of Kenya, Culture of Nepal, History of Estonia',
   concept: 'Symmetry, Analogy, Sovereignty, Altruism, Feedback',
 };

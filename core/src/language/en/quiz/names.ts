@@ -1,7 +1,7 @@
 import type { Frame, NameRules } from '../../quizRules';
 
 const frames: Frame[] = [
-  { kind: 'place', word: 'city of', before: 'city of ' },
+  { kind: 'place', word: 'city of', before: 'the (?:port |ancient )?city of ' },
   { kind: 'place', word: 'town of', before: 'town of ' },
   { kind: 'place', word: 'village of', before: 'village of ' },
   { kind: 'place', word: 'island of', before: 'island of ' },
@@ -30,7 +30,17 @@ export const names: NameRules = {
     name: `Empire, Kingdom, Battle, Siege, War, Revolution, Treaty, Party, Prize, Award, Medal, Cup,
       League, Festival, Records, Pictures`,
   },
-  neverAsked: /World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
+  spares: `Hudson River, Yellow River, Indus River, Jordan River, Easter Island, Baffin Island,
+    Vancouver Island, Ellis Island, Canary Islands, Faroe Islands, Cook Islands, Aleutian Islands,
+    Ural Mountains, Atlas Mountains, Taurus Mountains, Zagros Mountains, Rhine Valley, Loire Valley,
+    Indus Valley, Jordan Valley, Gobi Desert, Mojave Desert, Namib Desert, Thar Desert,
+    Iberian Peninsula, Sinai Peninsula, Kola Peninsula, Malay Peninsula, University of Vienna,
+    University of Chicago, University of Edinburgh, University of Bologna, Siege of Vienna,
+    Siege of Rhodes, Siege of Acre, Siege of Belgrade, Decca Records, Island Records,
+    Capitol Records, Atlantic Records, Paramount Pictures, Universal Pictures, Columbia Pictures,
+    RKO Pictures`,
+  neverAsked:
+    /Nobel|World Cup|World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
   honorifics: 'Sir, Dame, Lord, Lady, Dr, Captain, Lieutenant, Major',
   regnalName: /\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
   rankedName: / (?:Pasha|Bey|Khan)$/,

@@ -74,6 +74,7 @@ export const definitions: DefinitionRules = {
     /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
   nextName: /^,? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
   headNounsOf,
+  wordsNearHead: (text) => text.split(' ').slice(-3).reverse(),
   definingPartOf,
   bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,
   gendered: / (?:(kadın|kızı|aktris|kraliçe|prenses|imparatoriçe|valide)|oğlu|aktör|kralı|padişah)/,

@@ -38,8 +38,14 @@ export const grammar: GrammarRules = {
   endings: new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
   stemsOf: (word, cuts) => [word, ...cuts].flatMap(variantsOf),
   openingPronoun: /^(?:O(?=,)|Kendisi(?=[ ,]))/,
-  conjunctions: 've|veya|ya da|ile',
+  conjunctions: 've|veya|ya da',
   nounForms: NOUN_ENDINGS.map(nounEndingIn),
+  vagueWords: `
+    alan amaç aralar bazı biçim bölge bölüm bun çalışma çeşit diğer dönem durum faaliyet form grup
+    gün insan isim katkı kavram kısım kişi konu koşul neden ölçü örnek özellik sonuç süreç şekil
+    tarih tür unsur ülke yapı yer yıl yön zaman
+  `,
+  example: /_[^.;]{0,80} (?:gibi|başta|dahil|vb)\b|(?:başta|özellikle|örneğin) [^.;]{0,40}_/i,
   lowerCase,
   slotAt,
 };

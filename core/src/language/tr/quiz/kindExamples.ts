@@ -98,6 +98,7 @@ export const kindExamples: QuizRules['kindExamples'] = {
   weapon: 'Arbalet, Misket tüfeği, Torpido, Yatağan, Obüs',
   instrument: 'Obua, Viyolonsel, Kanun, Klavsen, Ney',
   device: 'Barometre, Dinamo, Jiroskop, Torna, Kondansatör',
+  garment: 'Kimono, Panço, Toga, Kaftan, Şalvar',
   software: 'Unix, Fortran, Firefox, MySQL, Emacs',
   disease: 'Kolera, Kızamık, Astım, İskorbüt, Tetanos',
   organ: 'Pankreas, Dalak, Retina, Tiroit, Beyincik',
@@ -115,5 +116,6 @@ export const kindExamples: QuizRules['kindExamples'] = {
   process: 'Ozmoz, Erozyon, Konveksiyon, Kırınım, Fermantasyon',
   measure: 'Yoğunluk, Viskozite, Momentum, Frekans, Gerilim',
   maths: 'Logaritma, Parabol, Faktöriyel, Polinom, Determinant',
+  survey: 'Peru tarihi, Kenya ekonomisi, Nepal kültürü, Estonya tarihi',
   concept: 'Simetri, Analoji, Egemenlik, Özgecilik, Geri besleme',
 };

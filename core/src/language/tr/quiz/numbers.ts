@@ -20,7 +20,7 @@ const NO_BOUND_AFTER =
 const COUNTED = `(?= (?:${UNITS.join('|')}))${NO_BOUND_AFTER}`;
 
 export const numbers: NumberRules = {
-  year: /\b(?=\d)(?<=^| )(?<!\d (?:ve|veya|ya da|ile|-) )(?:1\d|20|[1-9])\d\d(?=['’][dt][ae](?:ki)?[ ,]|(?<=\d['’][dt][ae]n \d+)['’]y?[ae] kadar| (?:yılında|yılındaki|senesinde|tarihinde|yapımı|tarihli|çıkışlı)[ ,])/g,
+  year: /\b(?=\d)(?<=^| )(?<!\d (?:ve|veya|ya da|ile|-) |(?:Billboard|Hot|Top|Xbox|Fortune) )(?:1\d|20|[1-9])\d\d(?=['’][dt][ae](?:ki)?[ ,]|(?<=\d['’][dt][ae]n \d+)['’]y?[ae] kadar| (?:yılında|yılındaki|senesinde|tarihinde|yapımı|tarihli|çıkışlı)[ ,])/g,
   century:
     /\b(?=\d)(?<=^| )(?<!\d\.? (?:ve |ile |ila |veya |- )?)\d\d?\.(?= yüzyıl(?:da |ın (?:başında|başlarında|ortasında|ortalarında|sonunda|sonlarında) ))/g,
   rank: /\b(?=\d)(?<=n |n en \S+ )\d\d?\.(?= (?![Yy]üzyıl|yy|ve |ile |gün|Ordu|Kolordu|Tümen|Dünya)\p{L})/gu,
