@@ -4,14 +4,15 @@ import { expect, test } from './support/fixtures';
 test.use({ reducedMotion: 'reduce' });
 
 const END = "You're offline. Reconnect to load more.";
+const END_BUTTON = /^(Retry|Go round again)$/;
 
 /** Swipes until no card follows, and gives the titles on the way. */
 async function swipeToEnd(app: AppDriver) {
   const titles: string[] = [];
   for (;;) {
-    const page = app.card.getByRole('heading').or(app.button('Retry'));
+    const page = app.card.getByRole('heading').or(app.button(END_BUTTON));
     const title = await page.innerText();
-    if (title === 'Retry') return titles;
+    if (END_BUTTON.test(title)) return titles;
 
     titles.push(title);
     await app.page.keyboard.press('ArrowDown');
@@ -101,7 +102,11 @@ test.describe('on a Wikipedia of ninety articles', () => {
     const rest = await swipeToEnd(app);
     expect(rest.length).toBeGreaterThan(9);
     expect(rest).not.toContain(title);
-    await expect(app.card).toContainText('No cards yet. Retry.');
+    await expect(app.card).toContainText("You've seen them all");
+
+    await app.button('Go round again').click();
+    await expect(app.button('Open')).toBeInViewport();
+    expect(rest).toContain(await app.cardTitle());
   });
 
   test('Undo brings back the card and its weight', async ({ app }) => {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { byCategory, type Category } from '../model/category';
+import { byCategory, CATEGORIES, type Category } from '../model/category';
 import { between, clamp } from '../model/numbers';
 import { rounded, takenBack, type Shift } from './amounts';
 
@@ -9,6 +9,8 @@ const CHOSEN = 0.6;
 const NOT_CHOSEN = 0.15;
 /** At this rate an unchosen category holds its start by pleasing as much as the others do. */
 const GIVE_WAY = 0.6;
+/** More than one card can move a weight. */
+const FAR = 0.24;
 
 export const weightsSchema = v.object(byCategory(() => between(LEAST, MOST)));
 
@@ -50,4 +52,9 @@ export function followInterests(
     if (before.includes(category) === after.includes(category)) return weight;
     return after.includes(category) ? Math.max(weight, CHOSEN) : Math.min(weight, NOT_CHOSEN);
   });
+}
+
+/** Whether a batch planned by the earlier weights has ceased to be the reader's mix. */
+export function haveMovedFar(before: Weights, after: Weights): boolean {
+  return CATEGORIES.some((category) => Math.abs(after[category] - before[category]) > FAR);
 }

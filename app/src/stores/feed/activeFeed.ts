@@ -1,4 +1,5 @@
 import type { Demand } from '@learning-feed/core/feed/demand';
+import { haveMovedFar } from '@learning-feed/core/taste/weights';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createDwell } from './dwell';
 import { createExtraPages, type PageSource } from './extraPages';
@@ -52,7 +53,8 @@ interface Needs extends FeedNeeds {
 const POOLS_DELAY_MS = 1500;
 
 export function createActiveFeed(needs: Needs): ActiveFeed {
-  const { storage, settings, device, replica, marks, places, pools, supply, shown } = needs;
+  const { storage, settings, device, replica, profile, marks, places, pools, supply, shown } =
+    needs;
   const lastFilter = storage.record('feedFilter', {
     owner: 'account',
     version: 1,
@@ -60,7 +62,7 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
   });
   const upcoming = createUpcoming(storage, pools);
   const extras = createExtraPages(needs.pageSources);
-  const dwell = createDwell(needs.services.clock, needs.profile.getState().noteLook);
+  const dwell = createDwell(needs.services.clock, profile.getState().noteLook);
 
   let place = places.open(settings.getState().language, lastFilter.read() ?? null);
   let queue = createQueue(needs, pools, place);
@@ -72,6 +74,7 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
   let poolsDelay = hasCard ? setTimeout(advance, POOLS_DELAY_MS) : undefined;
   let view = viewOf(place, hasCard ? 'ready' : 'loading');
   let visible = false;
+  let weightsWhenCovered = profile.getState().weights;
 
   /** The current page is before the reader's eyes, unless something hides it. */
   function watch(): void {
@@ -147,7 +150,11 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
     },
 
     setVisible(isVisible) {
+      const { weights } = profile.getState();
+      if (!visible && haveMovedFar(weightsWhenCovered, weights)) queue.withdraw();
+      weightsWhenCovered = weights;
       visible = isVisible;
+
       if (visible) advanceUnlessDelayed();
       else watch();
     },

@@ -116,6 +116,22 @@ test('changed interests bring a new batch at once', async () => {
   expect(planned.filter(({ card }) => interests.includes(card.category)).length).toBeGreaterThan(4);
 });
 
+test.each([
+  [1, true],
+  [6, false],
+])('after %i articles opened from Search, the waiting batch stays: %s', async (count, stays) => {
+  const { state, profile, look } = openFeed();
+  const card = await look();
+  const { pages } = state();
+
+  state().setVisible(false);
+  for (let id = 9000; id < 9000 + count; id++)
+    profile.getState().signal(makeCandidate(id, { category: 'nature' }).card, 'open');
+
+  expect(await look()).toBe(card);
+  expect(state().pages === pages).toBe(stays);
+});
+
 test('related articles join the feed without a request, except those already read', async () => {
   const { state, swipe, device } = await spaceFan(60);
   const unfiled = { category: null, topic: null };

@@ -1,3 +1,5 @@
+import { categoryOfTopic, TOPICS } from '@learning-feed/core/model/topic';
+import { createCannedContent, makeCandidate } from '../../../test/cannedContent';
 import { openFeed, pass } from '../../../test/feedReader';
 
 const HOUR = 3_600_000;
@@ -114,3 +116,37 @@ test('starting fresh leaves no place behind', async () => {
   expect(first.state().position).toBe(0);
   expect(first.disk.openStore('placeCards').keys()).toEqual([]);
 });
+
+test.each([null, 'sports'])(
+  'a small Wikipedia under filter %s can be gone round again and again, less what is muted',
+  async (filter) => {
+    const none = async () => [];
+    const wikipedia = createCannedContent({
+      byTopic: async (lang, { topic }) =>
+        [1, 2, 3, 4].map((id) =>
+          makeCandidate(10 * TOPICS.indexOf(topic) + id, {
+            topic,
+            category: categoryOfTopic(topic),
+          }),
+        ),
+      byTitles: none,
+      similar: none,
+      random: async () => makeCandidate(1),
+    });
+    let reader = openFeed({ wikipedia });
+    reader.state().setFilter(filter);
+    reader.state().dismiss((await reader.look()).key);
+    const round = async () => (await reader.swipe(Infinity)).map(({ key }) => key).sort();
+
+    const first = await round();
+    expect(first).toHaveLength(filter ? 3 : 4 * TOPICS.length - 1);
+
+    for (const relaunches of [false, true]) {
+      if (relaunches) await (reader = relaunch(reader)).swipe(Infinity);
+      expect(reader.state().status).toBe('exhausted');
+
+      reader.state().goRoundAgain();
+      expect(await round()).toEqual(first);
+    }
+  },
+);
