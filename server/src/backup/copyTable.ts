@@ -5,8 +5,8 @@ import type { Connection, Tables } from '../db/database';
 
 type TableRow = Record<string, unknown>;
 
-/** Of the longest rows, about a megabyte. */
-const ROWS_AT_ONCE = 25;
+/** Of the longest rows, half a megabyte. */
+const ROWS_AT_ONCE = 12;
 
 interface Copy {
   name: keyof Tables;
