@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import type { Card } from '../src/model/card';
-import { hookOf } from '../src/text/hook';
-import { cleanLead } from '../src/text/lead';
+import { leadAndHook } from '../src/text/hook';
 import { makeCard } from './cards';
 
 const MARKS = [...'()[]{}"“”\'.,;:!?…-/ \n\t\u0000\u200e\ud83d', ' ', ' ', '...', '\n  \n'];
@@ -31,11 +30,9 @@ export function cardFromLead(
   extract: string,
   overrides: Partial<Card> = {},
 ): Card {
-  const hook = hookOf(extract, overrides.lang ?? 'en', title);
   return makeCard(pageId, {
     title,
-    hook,
-    lead: cleanLead(extract, overrides.lang ?? 'en'),
+    ...leadAndHook(extract, overrides.lang ?? 'en', title),
     ...overrides,
   });
 }

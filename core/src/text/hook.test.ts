@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { messyExtract } from '../../test/extracts';
 import { CARD_LIMITS } from '../model/card';
 import { LANGUAGES } from '../model/language';
-import { hookOf } from './hook';
+import { leadAndHook } from './hook';
 import { cleanLead } from './lead';
+
+const hookOf = (extract, lang, title = '') => leadAndHook(extract, lang, title).hook;
 
 it.each([
   ['A. B. Example (c. 1900) was a U.S. chemist. She taught.', 'A. B. Example was a U.S. chemist.'],

@@ -68,7 +68,7 @@ export function leadSentences(lead: string, lang: Language, title: string): stri
  * The first sentence of a clean lead, without its asides and cut to fit a card. It is empty only
  * where there is no text. It keeps the brackets and stops that are part of the title.
  */
-function hookOfLead(lead: string, lang: Language, title: string): string {
+function hookOf(lead: string, lang: Language, title: string): string {
   const [opening = ''] = paragraphsOf(lead.split('\n', 2), lang, title);
   const [first = ''] = openingSentences(opening, lang, title);
   const sentence =
@@ -86,9 +86,5 @@ export function leadAndHook(
   title: string,
 ): Pick<Card, 'lead' | 'hook'> {
   const lead = cleanLead(extract, lang);
-  return { lead, hook: hookOfLead(lead, lang, title) };
-}
-
-export function hookOf(extract: string, lang: Language, title = ''): string {
-  return leadAndHook(extract, lang, title).hook;
+  return { lead, hook: hookOf(lead, lang, title) };
 }

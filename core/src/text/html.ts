@@ -10,8 +10,6 @@ const BLOCKS = wordSet('p div li dt dd br h1 h2 h3 h4 h5 h6 blockquote');
 const UNREAD = wordSet('style script table figure figcaption rt rp annotation merror');
 const MATH_TOKENS = wordSet('mi mn mo ms mtext');
 
-/** The API cuts anywhere, closes the open tags and adds an ellipsis. Half a formula is a wrong one. */
-const CUT_FORMULA = /<math\b(?:(?!<\/math>)[^])*(?:<\/math>)?(?:\s*<\/\w+>)*\s*$/;
 const CUT_TAG = /<[^<>]*$/;
 const ELLIPSIS = /(?:\.{3}|…)$/;
 
@@ -40,12 +38,19 @@ function textOf({ name, attributes, inFormula, parts }: Element): string {
   return BLOCKS.has(name) ? `\n${text}\n` : text;
 }
 
+/** The API cuts anywhere and closes the open tags, and half a formula is a wrong one. */
+function withoutLastFormula(html: string): string {
+  const start = html.lastIndexOf('<math');
+  if (start < 0) return html;
+
+  const [, after = ''] = html.slice(start).split('</math>');
+  return after.replace(/<\/\w+>/g, '').trim() === '' ? html.slice(0, start) : html;
+}
+
 /** An HTML extract as text, with one paragraph to a line. Unlike the API's own, it keeps 22/7 and bⁿ. */
 export function plainExtract(html: string): string {
   const isCut = html.length > HTML_LIMIT || ELLIPSIS.test(html.slice(-3));
-  const whole = isCut
-    ? html.slice(0, HTML_LIMIT).replace(ELLIPSIS, '').replace(CUT_FORMULA, '')
-    : html;
+  const whole = html.slice(0, HTML_LIMIT).replace(ELLIPSIS, '').replace(CUT_TAG, '');
 
   const root: Element = { name: '', attributes: {}, inFormula: false, parts: [] };
   const ancestors: Element[] = [];
@@ -66,10 +71,9 @@ export function plainExtract(html: string): string {
       element = ancestors.pop() ?? root;
       element.parts.push(text);
     },
-  }).end(whole.replace(CUT_TAG, ''));
+  }).end(isCut ? withoutLastFormula(whole) : whole);
 
-  const text = textOf(root)
-    .replace(/ *\n\s*/g, '\n')
-    .trim();
+  const lines = textOf(root).split('\n').map((line) => line.trim());
+  const text = lines.filter(Boolean).join('\n');
   return isCut ? `${text}…` : text;
 }

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { isFit } from '@learning-feed/core/text/fit';
-import { hookOf } from '@learning-feed/core/text/hook';
+import { leadAndHook } from '@learning-feed/core/text/hook';
 import { CARD, visit } from '../test/visitor';
 import { endlessContent } from './endlessContent';
 
@@ -20,7 +20,7 @@ describe.each(LANGUAGES)('endless content in %s', (lang) => {
   test('the feed rejects the flawed pages, about 15%, and no others', () => {
     const pages = draw(600);
     const rejected = pages.filter(({ title, description, lead, bytes, disambiguation }) => {
-      const card = { lang, title, description, lead, hook: hookOf(lead, lang, title) ?? '' };
+      const card = { lang, title, description, ...leadAndHook(lead, lang, title) };
       return !isFit({ card, bytes, disambiguation });
     });
 

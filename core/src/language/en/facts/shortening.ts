@@ -37,7 +37,7 @@ const ADDITION = new RegExp(
 
 /** In a definition, these narrow down "a kind of thing", which stays true without them. */
 const DETAIL =
-  /,? (?=(?:that|which|who|whose|where|in which|such as|including|based on|consisting of|characteri[sz]ed by) )|, (?=[a-z]+ed (?:by|in|on|to|as|from|at|with|for) )|: |, (?=an? \S+ \S+ \S+ |when )| (?=for (?:his|her|their) |in order to |with the (?:aim|goal) )/g;
+  /,? (?=(?:that|which|who|whose|where|in which|such as|including|based on|consisting of|characteri[sz]ed by) )|, (?=[a-z]+ed (?:by|in|on|to|as|from|at|with|for) )|: |, (?=an? \S+ \S+ \S+ |when )| (?=for (?:his|her|their) |in order to |by [a-z]+ing (?<!ed by [a-z]+ing )|with the (?:aim|goal) )/g;
 
 /** Words that limit or hedge what stands before them. */
 const LIMIT =
@@ -46,13 +46,14 @@ const LIMIT =
 export const limitingAside =
   /^\((?:(?:after|behind|before|until|by) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
 
-export const rank = /\b(?:first|only|last|most|least|[a-z]{3,}est|no|not|never)\b/;
+export const rank = /\b(?:first|only|last|most|least|[a-z]{3,}est(?<!(?:for|inter|thw|qu|prot|cont|harv|pri)est)|no|not|never)\b/;
 
 const FINITE =
-  / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
+  / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs|includes?|encompass(?:es)?|consists?|comprises?|describes|studies|involves|lies) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;
 const SUBORDINATE =
   /^(?:Although|Though|While|When|Whereas|Because|Since|After|Before|As|If|Once) [^,]*/;
 const RELATIVE_CLAUSE = /, (?:which|who|whose|where) [^,]*/g;
+const EARLY_VERB = /^(?:(?! (?:that|which|who) )[^,])+ (?:is|was|are|were) (?:an?|the|one) /;
 const LATE_VERB = /[,—–] ?(?:is|was|are|were|has|have|had|became) /;
 
 /** An end at which more is owed: a small word, half of a pair, or a list without its "and". */
@@ -66,7 +67,7 @@ function isWhole(start: string, rest: string): boolean {
     FINITE.test(start.replace(SUBORDINATE, '').replace(RELATIVE_CLAUSE, '')) &&
     !UNFINISHED.test(start) &&
     !(OPEN_LIST.test(start) && rest.includes(', and ')) &&
-    (rest.startsWith(';') ? !/[:;]/.test(start) : !LATE_VERB.test(rest))
+    (rest.startsWith(';') ? !/[:;]/.test(start) : EARLY_VERB.test(start) || !LATE_VERB.test(rest))
   );
 }
 

@@ -173,7 +173,7 @@ export const telling: Record<string, Cue> = {
   origin: {
     weight: 2.9,
     matches: phrases(`
-      (was|were) (first )?(invented|discovered|domesticated|isolated|synthesi[sz]ed) (in|by|around)
+      (was|were) (first )?(invented|domesticated|isolated|synthesi[sz]ed) (in|by|around)
       originated (in|with|as|around)|(has|have|traces?) (its|their) (origins?|roots)|developed out of
     `),
   },

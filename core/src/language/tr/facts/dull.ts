@@ -40,6 +40,7 @@ export const dull: Record<string, Cue> = {
   routine: {
     weight: -2.5,
     matches: phrases(`
+      (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*|değildir $
       doğdu|doğmuştur|dünyaya gel*|mezun*|transfer*|sözleşme*|aday (gösteril|ol)*|eleştirmen*
       (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde|numara*) … (yüksel*|gir*)
     `),

@@ -28,7 +28,7 @@ export function withoutOtherNames(firstSentence: string, title: string): string 
   }
 
   const [both, one = '', other = ''] = OR_NAME.exec(firstSentence) ?? [];
-  if (both === undefined || PAST_THE_NAME.test(other)) return firstSentence;
+  if (both === undefined || PAST_THE_NAME.test(other) || other.includes(' olarak ')) return firstSentence;
 
   const kept = [one, other].find((each) => foldAccents(each).endsWith(foldAccents(title)));
   return kept === undefined
@@ -62,7 +62,7 @@ const PARTICIPLE =
 
 /** A clause that describes the noun at the sentence's end, as a trailing one does in English. */
 const DESCRIBING = new RegExp(
-  ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? `,
+  ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? (?!\\S+l[ae]r[ıi] )`,
   'g',
 );
 
@@ -74,6 +74,9 @@ const LEANS = new RegExp(
   `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
 );
 
+const LAST_PHRASE = new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`);
+const SUPPOSED = / (?:iddia edil|öne sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n /;
+
 function startsOf(sentence: string, ends: RegExp): string[] {
   return Array.from(sentence.matchAll(ends), (match) => match.index + match[0].length)
     .filter((end) => !LIMIT.test(sentence.slice(end)))
@@ -81,10 +84,16 @@ function startsOf(sentence: string, ends: RegExp): string[] {
     .reverse();
 }
 
+/** The name with its comma. */
+function nameOpening(definition: string): string | undefined {
+  const [name] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
+  return name === undefined || PAST_THE_NAME.test(name.slice(0, -2)) ? undefined : name;
+}
+
 /** The definition without the name, which the card shows anyway, or without its opening clauses. */
 function endsOf(definition: string): string[] {
-  const [name] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
-  if (name === undefined || PAST_THE_NAME.test(name.slice(0, -2))) return [];
+  const name = nameOpening(definition);
+  if (name === undefined) return [];
 
   const laterClauses = Array.from(definition.matchAll(DESCRIBING), (match) =>
     definition.slice(match.index + match[0].length),
@@ -96,9 +105,19 @@ function endsOf(definition: string): string[] {
   ];
 }
 
+/** The name and what follows the last clause: "Orva, küçük bir tatlı su gölüdür." */
+function bareDefinition(definition: string): string[] {
+  const name = nameOpening(definition);
+  const [, kind] = LAST_PHRASE.exec(definition) ?? [];
+  if (name === undefined || kind === undefined) return [];
+
+  const isPartial = rank.test(kind) || /(?:n[ıiuü]n|l[ae]r[ıi]n|['’]\S+|olarak|verilen) | den(?:ir|ilir|mektedir)/.test(kind);
+  return isPartial || SUPPOSED.test(definition) ? [] : [name + kind];
+}
+
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, CLAUSE_END);
   if (!isFirst) return starts;
 
-  return [...starts, ...endsOf(starts.at(-1) ?? sentence), ...startsOf(sentence, NOUN_END)];
+  return [...starts, ...endsOf(starts.at(-1) ?? sentence), ...startsOf(sentence, NOUN_END), ...bareDefinition(starts.at(-1) ?? sentence)];
 }

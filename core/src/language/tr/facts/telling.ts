@@ -44,7 +44,7 @@ export const telling: Record<string, Cue> = {
   fame: {
     weight: 5,
     matches: phrases(`
-      (*l[ae](?<!adıyla|adlarıyla|adla|ismiyle|isimleriyle|lakabıyla|likle|lukla))(?<!(adı|ismi) ile) (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*)
+      (*l[ae](?<!adıyla|adlarıyla|adla|adlarla|isimle|isimlerle|ismiyle|isimleriyle|lakabıyla|likle|lukla))(?<!(adı|ismi) ile) (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*)
       (kurucu*|yaratıcısı|yazarı|mimarı|lideri|seçkin *) … olarak (${KNOWN}|kabul)
       (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*)|adını … duyur*|(ünlü|meşhur) … (yazarı|bestecisi|yaratıcısı|mimarı|şairi)dır
       yaratıcısıdır|(dünyaca|dünya çapında) (ünlü|tanın*)|*l[ae] dikkat çek(er|mekte*|miş*)|tarihe geç*
@@ -137,7 +137,7 @@ export const telling: Record<string, Cue> = {
     weight: 2.9,
     matches: phrases(`
       ilk (kez|defa|olarak) (* ){1,12}(öneril|ortaya atıl|geliştiril)(di|miş*)
-      (keşfedil|icat edil|evcilleştiril)(di|miştir)
+      (icat edil|evcilleştiril)(di|miştir)
       (yüzyıl|çağ|dönem)* (* )?(kadar|dek) (uzan|dayan)(ır|maktadır)
     `),
   },

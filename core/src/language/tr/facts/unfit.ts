@@ -12,7 +12,7 @@ export const leansBack = phrases(`
   ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
-  bölgenin(?! (en|ilk|tek) )|örnek olarak|yine de|ise|böylece|söz konusu|adı geçen|ertesi|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
+  bölgenin(?! (en|ilk|tek) )|örnek olarak|yine de|ise|böylece|söz konusu|adı geçen|ertesi|(sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
   (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan)
 `);
 
