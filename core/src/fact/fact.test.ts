@@ -43,6 +43,8 @@ it.each([
   ['follows from another', LAKE, 'This led to the first dam in the world.'],
   ['means another thing', LAKE, 'Mount Ben stands nearby. It is the highest peak in the world.'],
   ['means another person', LAKE, 'Tom Roe mapped it. He was the first man to reach the pole.'],
+  ['means an unnamed thing', POET, 'She wrote Ash. She made it the best-selling book of all time.'],
+  ['means an unnamed person', LAKE, 'Tom Roe mapped it. It was his greatest discovery ever.'],
   ['means a relative', POET, 'Her mother was a pilot. She was the first woman to fly solo.'],
   ['means an unnamed work', POET, 'She wrote Ash. The novel is the best-selling book of all time.'],
   ['was cut at an abbreviation', POET, 'She is best known for a song that reached No.'],

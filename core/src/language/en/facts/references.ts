@@ -11,9 +11,11 @@ const MALE = /\b(?:he|his|him)\b/i;
 const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
 const OPENING_PERSONAL = /\.\s(?:He|She|His|Her) /;
 const EMPTY_IT = /\bit (?:is|was|has been) (?:\w+ly )?(?:\w+ that|estimated there)/i;
+
 /** "UNESCO listed it…", "Many critics consider it…". */
 const IT_AS_OBJECT =
   /^(?:In \d{4}, )?(?:[A-Z][^ ,]* (?:de |van |von )?){1,3}(?:[a-z]+s )?(?:ha(?:s|ve) )?(?:[a-z]+ed|considers?|regards?|calls?) it /;
+
 const PLURAL = / (?:are|were|band|duo|species|genus|family) /;
 const RELATIVE =
   /\b(?:[Hh]is|[Hh]er|\w+'s) (?:\w+ )?(?:father|mother|son|daughter|brother|sister|wife|husband|uncle|successor)\b/;
@@ -89,8 +91,16 @@ function namesUnknown(sentence: string, subject: Subject): boolean {
   );
 }
 
+/** "He wrote it…" on a person's card, or "It was his last…" where no one has been named. */
+function hasLoosePronoun(sentence: string, subject: Subject): boolean {
+  if (subject.isPerson) return /^(?:[^ ,]+ ){1,3}(?:its?|they|them) /.test(sentence);
+
+  const at = sentence.search(PERSONAL);
+  return at >= 0 && !/ [A-Z]/.test(sentence.slice(0, at)) && !/ by |'s /.test(subject.hook);
+}
+
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
-  if (namesUnknown(sentence, subject)) return 'unclear';
+  if (namesUnknown(sentence, subject) || hasLoosePronoun(sentence, subject)) return 'unclear';
 
   const clause = mainClause(sentence, subject);
   const opening = PRONOUN.exec(sentence.slice(clause?.at));

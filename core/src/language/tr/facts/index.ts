@@ -1,13 +1,14 @@
 import type { FactRules } from '../../factRules';
-import { dull } from './dull';
+import { dullCues } from './dullCues';
+import { mildCues } from './mildCues';
 import { roleOf } from './references';
 import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
+import { strongCues } from './strongCues';
 import { isPerson, openingName, smallWords, synonyms } from './subject';
-import { telling } from './telling';
 import { allegation, connectives, leansBack } from './unfit';
 
 export const facts: FactRules = {
-  cues: { ...telling, ...dull },
+  cues: { ...strongCues, ...mildCues, ...dullCues },
   leansBack,
   allegation,
   connectives,

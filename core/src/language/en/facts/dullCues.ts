@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 import type { Cue } from '../../factRules';
 
-export const dull: Record<string, Cue> = {
+export const dullCues: Record<string, Cue> = {
   lowRank: {
     weight: -2.5,
     matches: phrases(`

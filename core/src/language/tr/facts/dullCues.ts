@@ -4,7 +4,7 @@ import type { Cue } from '../../factRules';
 const LOW =
   '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|(on|yirmi) *nc[iuü])';
 
-export const dull: Record<string, Cue> = {
+export const dullCues: Record<string, Cue> = {
   lowRank: {
     weight: -5,
     matches: phrases(`
