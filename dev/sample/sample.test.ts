@@ -3,6 +3,7 @@ import { byCategory } from '@learning-feed/core/model/category';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { categoryOfTopic, TOPICS } from '@learning-feed/core/model/topic';
 import { isFit } from '@learning-feed/core/text/fit';
+import { systemClock } from '../../app/src/platform/systemClock';
 import { readCandidates } from '../../app/src/wikipedia/actionReplies';
 import { titlesPath } from '../../app/src/wikipedia/requests';
 import { sampleContent } from '../wikipedia/sample/sampleContent';
@@ -67,20 +68,16 @@ describe.each(LANGUAGES)('in %s', (lang) => {
     expect(long.length).toBeGreaterThanOrEqual(3);
   });
 
-  test('every article is fit for the feed', async () => {
+  test('every article is fit for the feed, and over a third have a fact', async () => {
+    const cards = [];
     for (const { title } of articles) {
-      const candidates = readCandidates(lang, await wiki.text(`/${lang}${titlesPath([title])}`));
-      expect(candidates.filter(isFit).map(({ card }) => card.title)).toEqual([title]);
+      const reply = await wiki.text(`/${lang}${titlesPath([title])}`);
+      const candidates = await readCandidates(lang, reply, systemClock);
+      cards.push(...candidates.filter(isFit).map(({ card }) => card));
     }
-  });
 
-  test('over a third of the cards have a fact', async () => {
-    const facts = [];
-    for (const { title } of articles) {
-      const [{ card }] = readCandidates(lang, await wiki.text(`/${lang}${titlesPath([title])}`));
-      facts.push(factOf(card));
-    }
-    expect(facts.filter(Boolean).length).toBeGreaterThan(articles.length / 3);
+    expect(cards.map(({ title }) => title)).toEqual(articles.map(({ title }) => title));
+    expect(cards.filter(factOf).length).toBeGreaterThan(articles.length / 3);
   });
 
   test('every article ends by saying what wrote it, and shows no marks', () => {

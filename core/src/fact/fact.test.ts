@@ -97,7 +97,10 @@ describe('a sentence too long for a card', () => {
       `Orva, ${cok}soğuk sularla beslenen, kuzey Norland'da yer alan bir göldür.`,
       "Orva, kuzey Norland'da yer alan bir göldür.",
     ],
-    [`Orva, ${cok}soğuk kaynak sularıyla beslenen küçük bir tatlı su gölüdür.`, 'Orva, küçük bir tatlı su gölüdür.'],
+    [
+      `Orva, ${cok}soğuk kaynak sularıyla beslenen küçük bir tatlı su gölüdür.`,
+      'Orva, küçük bir tatlı su gölüdür.',
+    ],
   ])('shows a whole part of a first sentence', (opening, line) => {
     expect(lineOf(card(['Orva', opening]))).toBe(line);
   });

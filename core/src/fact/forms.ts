@@ -4,7 +4,7 @@ import type { Language } from '../model/language';
 import { nameIn } from '../text/hook';
 import { endsWithStop } from '../text/sentences';
 
-const SHORTEST = 30;
+const SHORTEST = 20;
 
 const hasPairedQuotes = (text: string): boolean => (text.match(/["“”„]/g)?.length ?? 0) % 2 === 0;
 const hasOpenBracket = (text: string): boolean => text.lastIndexOf('(') > text.lastIndexOf(')');

@@ -73,7 +73,9 @@ export function plainExtract(html: string): string {
     },
   }).end(isCut ? withoutLastFormula(whole) : whole);
 
-  const lines = textOf(root).split('\n').map((line) => line.trim());
+  const lines = textOf(root)
+    .split('\n')
+    .map((line) => line.trim());
   const text = lines.filter(Boolean).join('\n');
   return isCut ? `${text}…` : text;
 }

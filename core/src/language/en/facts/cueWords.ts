@@ -10,5 +10,5 @@ export const KNOWN = `(known|famous|famed|lauded|renowned|noted|notable|remember
   acclaimed|prized|revered|admired|valued)`;
 export const KEY = `(key|vital|crucial|central|essential|fundamental|pivotal|decisive|major|important|
   significant|leading|prominent|critical|dominant|integral|influential|seminal|premier|preeminent)`;
-export const ABOUT = '((over|about|around|nearly|almost|some|at least|more than|up to|approximately) )?';
-
+export const ABOUT =
+  '((over|about|around|nearly|almost|some|at least|more than|up to|approximately) )?';

@@ -46,7 +46,8 @@ const LIMIT =
 export const limitingAside =
   /^\((?:(?:after|behind|before|until|by) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
 
-export const rank = /\b(?:first|only|last|most|least|[a-z]{3,}est(?<!(?:for|inter|thw|qu|prot|cont|harv|pri)est)|no|not|never)\b/;
+export const rank =
+  /\b(?:first|only|last|most|least|[a-z]{3,}est(?<!(?:for|inter|thw|qu|prot|cont|harv|pri)est)|no|not|never)\b/;
 
 const FINITE =
   / (?:is|was|are|were|has|have|had|became|won|led|made|wrote|remains|refers|occurs|includes?|encompass(?:es)?|consists?|comprises?|describes|studies|involves|lies) |\b(?:[Ss]?[Hh]e|[Ii]t|[A-Z][a-z]+) [a-z]+ed /;

@@ -13,5 +13,5 @@ export const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma|biri(si)?([dy]*| ol*| k
   arasında (yer|göster*|say*|kabul)|arasındadır|konumunda*|unvanı*|haline gel*|oluştur(ur|maktadır)|
   olarak (kabul|bilin*|görül*|anıl*|tanın*|tarihe|kayıtlara|göster*|değerlen*|yorumlan*|nitelen*))`;
 export const KNOWN = '(tanın|bilin|ünlen|anıl|hatırlan)(ır*|m[ae]kt[ae]*|mış*|an|en|dı*|ıyor*)';
-export const KEY = '(önemli|büyük|kilit|hayati|belirleyici|merkezi|kritik|etkin|temel|derin|kalıcı)';
-
+export const KEY =
+  '(önemli|büyük|kilit|hayati|belirleyici|merkezi|kritik|etkin|temel|derin|kalıcı)';

@@ -28,7 +28,8 @@ export function withoutOtherNames(firstSentence: string, title: string): string 
   }
 
   const [both, one = '', other = ''] = OR_NAME.exec(firstSentence) ?? [];
-  if (both === undefined || PAST_THE_NAME.test(other) || other.includes(' olarak ')) return firstSentence;
+  if (both === undefined || PAST_THE_NAME.test(other) || other.includes(' olarak '))
+    return firstSentence;
 
   const kept = [one, other].find((each) => foldAccents(each).endsWith(foldAccents(title)));
   return kept === undefined
@@ -75,7 +76,8 @@ const LEANS = new RegExp(
 );
 
 const LAST_PHRASE = new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`);
-const SUPPOSED = / (?:iddia edil|öne sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n /;
+const SUPPOSED =
+  / (?:iddia edil|öne sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n /;
 
 function startsOf(sentence: string, ends: RegExp): string[] {
   return Array.from(sentence.matchAll(ends), (match) => match.index + match[0].length)
@@ -111,7 +113,9 @@ function bareDefinition(definition: string): string[] {
   const [, kind] = LAST_PHRASE.exec(definition) ?? [];
   if (name === undefined || kind === undefined) return [];
 
-  const isPartial = rank.test(kind) || /(?:n[ıiuü]n|l[ae]r[ıi]n|['’]\S+|olarak|verilen) | den(?:ir|ilir|mektedir)/.test(kind);
+  const isPartial =
+    rank.test(kind) ||
+    /(?:n[ıiuü]n|l[ae]r[ıi]n|['’]\S+|olarak|verilen) | den(?:ir|ilir|mektedir)/.test(kind);
   return isPartial || SUPPOSED.test(definition) ? [] : [name + kind];
 }
 
@@ -119,5 +123,10 @@ export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, CLAUSE_END);
   if (!isFirst) return starts;
 
-  return [...starts, ...endsOf(starts.at(-1) ?? sentence), ...startsOf(sentence, NOUN_END), ...bareDefinition(starts.at(-1) ?? sentence)];
+  return [
+    ...starts,
+    ...endsOf(starts.at(-1) ?? sentence),
+    ...startsOf(sentence, NOUN_END),
+    ...bareDefinition(starts.at(-1) ?? sentence),
+  ];
 }
