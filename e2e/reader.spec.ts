@@ -63,6 +63,9 @@ test('the same line is at the top after Back, a change of size and reopening', a
   await expect(passage).toHaveCSS('font-size', '22px');
   await expect.poll(passed).toBeCloseTo(line, 1);
 
+  await page.goBack();
+  await expect(app.button('Larger text')).toBeHidden();
+  await expect(passage).toBeVisible();
   await app.button('Back').click();
   await app.launch();
   await openBySearch(app, 'Tide mill');
@@ -76,6 +79,7 @@ test("jumps and a restored position do not count as reading; the reader's own ke
   await app.button('Find in article').click();
   await page.getByRole('searchbox').fill('passage 11.3');
   await expect.poll(() => progressOf(app)).toBeGreaterThan(0.8);
+  await app.button('Close').click();
   await app.button('Contents').click();
   await app.button('Chapter 11').click();
   await expect(article(app)).toBeFocused();
@@ -115,7 +119,7 @@ test('find knows Turkish casing, steps round, and opens what is folded', async (
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
-test('a table keeps its spans, and all its rows scroll sideways together', async ({
+test('a table keeps its spans, and its rows scroll sideways together beside their names', async ({
   app,
   page,
 }) => {
@@ -137,6 +141,7 @@ test('a table keeps its spans, and all its rows scroll sideways together', async
   await page.mouse.wheel(600, 0);
   await expect(cell('Year 6')).toBeInViewport();
   await expect(cell('1406')).toBeInViewport();
+  await expect(page.getByText('Mill 14', { exact: true }).last()).toBeInViewport({ ratio: 1 });
 });
 
 test('a link is previewed, saved and opened by keyboard, and is one article under both its names', async ({

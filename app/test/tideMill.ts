@@ -26,7 +26,7 @@ const TABLE = `
 const chapter = (number: number) => `
   <h2 id="Chapter_${number}">Chapter ${number}</h2>
   ${times(3, (part) => `<p>Passage ${number}.${part} begins here. ${FILLING}</p>`)}
-  <p>IŞIK falls on <a href="./Mill_dam">dam ${number}</a>.</p>`;
+  <p>IŞIK falls on <a href="./Mill_dam">dam ${number}</a>, and on the <a href="#Mills">mills of chapter ${number}</a>.</p>`;
 
 const SOURCES = `
   <h2>References</h2>

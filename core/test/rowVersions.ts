@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { CATEGORIES } from '../src/model/category';
+import { covering, UNREAD } from '../src/reading/coverage';
 import type { Row, RowKind } from '../src/sync/rows';
 import { makeCard } from './cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
@@ -38,9 +39,19 @@ const day = fc
     makeDay('2027-03-10', pageIds, { ...rest, ...(blanked && { articleIds: [] }) }),
   );
 
+const place = fc
+  .record({
+    stamp: few,
+    line: fc.option(few.map((block) => ({ block, share: 0, landmarks: null }))),
+    read: few.map((third) => covering(UNREAD, third / 3, (third + 1) / 3)),
+    minutes: fc.option(few.map((left) => ({ whole: 2, left }))),
+  })
+  .map((fields) => ({ kind: 'place' as const, id: 'en:1', ...fields }));
+
 /** Versions of one row of each kind. The merge laws and the convergence test cover every kind listed here. */
 export const ROW_VERSIONS: Record<RowKind, fc.Arbitrary<Row>> = {
   day,
+  place,
   recent,
   saved,
 };

@@ -7,6 +7,8 @@ export interface Page {
   id: number;
   title: string;
   redirects: readonly string[];
+  /** For those of them that lead to a section, its name. */
+  redirectSections?: Readonly<Record<string, string>>;
   description: string | null;
   /** Plain text, a paragraph to a line. */
   lead: string;

@@ -54,6 +54,8 @@ export function addTideMill(wiki: StandIn) {
     title: 'Tide mill',
     lead: TIDE_MILL_LEAD,
     html: tideMillHtml(12),
+    redirects: ['Sea gate'],
+    redirectSections: { 'Sea gate': 'Chapter 5' },
     picture: landscapeFile('Mill.jpg'),
   });
   wiki.addPage('en', {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkBundle, checkBytecode } from './bundles';
 import { checkAutolinking, checkCodegen, checkPermissions } from './libraries';
-import { checkGradleProject, checkXcodeProject } from './projects';
+import { checkAndroidBack, checkGradleProject, checkXcodeProject } from './projects';
 
 /** A check lists its problems, or throws one. */
 async function report(claim: string, check: () => string[] | Promise<string[]>): Promise<boolean> {
@@ -23,6 +23,7 @@ const output = await mkdtemp(join(tmpdir(), 'check-phone-'));
 const running = [
   report('Every path in the Gradle project exists', checkGradleProject),
   report('Every path in the Xcode project exists', checkXcodeProject),
+  report("Android's Back reaches the app, predictive or not", checkAndroidBack),
   report('No library adds an Android permission', checkPermissions),
   report('Every native library autolinks', checkAutolinking),
   report('Every native library passes codegen', () => checkCodegen(join(output, 'codegen'))),

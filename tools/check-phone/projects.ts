@@ -51,6 +51,27 @@ export function checkGradleProject(): string[] {
   return [...missing([...gradlePaths(), ...androidClasses()]), ...missingAndroidResources()];
 }
 
+/**
+ * Android 16 does not call `onBackPressed`, so React Native has to register a callback. It does
+ * so only from that version on, and an app that opted in earlier would close on every Back.
+ */
+export function checkAndroidBack(): string[] {
+  const activity = join(
+    packageFolder('react-native'),
+    'ReactAndroid/src/main/java/com/facebook/react/ReactActivity.java',
+  );
+  const registers = named(activity, /(getOnBackPressedDispatcher\(\)\.addCallback)/g).length > 0;
+  const optIns = named(
+    join(ANDROID_MAIN, 'AndroidManifest.xml'),
+    /(enableOnBackInvokedCallback)="true"/g,
+  );
+
+  return [
+    ...(registers ? [] : ['ReactActivity registers no callback for Back']),
+    ...optIns.map((setting) => `The manifest sets ${setting}`),
+  ];
+}
+
 export function checkXcodeProject(): string[] {
   const project = join(IOS, 'LearningFeed.xcodeproj/project.pbxproj');
   const launchScreen = join(IOS_SOURCES, 'LaunchScreen.storyboard');

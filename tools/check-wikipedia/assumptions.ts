@@ -15,6 +15,9 @@ import { count, type Assumption, type Finding } from './finding';
 /** With fewer fit cards than this, a search is not worth its request. */
 const ENOUGH = 5;
 
+/** An English shortcut to a part of a policy, which outlasts any article's redirects. */
+export const SECTION_REDIRECT = 'WP:UNDUE';
+
 type IllustratedCard = Card & { imageUrl: string };
 
 /** What the app takes for granted about one edition. The checks run in order, one request at a time. */
@@ -68,6 +71,14 @@ export function assumptions(
       : count(parsed.article.blocks, 10, 'blocks');
   }
 
+  async function redirect(): Promise<Finding> {
+    const anchor = await wikipedia.redirectAnchor(lang, SECTION_REDIRECT);
+    return {
+      holds: anchor !== null,
+      seen: `${SECTION_REDIRECT} leads to ${anchor ?? 'no section'}`,
+    };
+  }
+
   async function category(): Promise<Finding> {
     const found = classify(await wikipedia.topics(lang, subject().pageId)).category;
     return { holds: found !== null, seen: String(found) };
@@ -99,6 +110,7 @@ export function assumptions(
     ],
     ['A picture has a licence', credit],
     ['mobile-html gives a readable article', article],
+    ...(lang === 'en' ? [['A redirect names its section', redirect] satisfies Assumption] : []),
     ['An article has a category', category],
     [
       'Related articles come',

@@ -1,11 +1,18 @@
 import { reaching } from '../../app/test/fakeServices';
 import { endlessContent } from '../../dev/wikipedia/endless/endlessContent';
 import { startStandIn } from '../../dev/wikipedia/standIn';
+import { SECTION_REDIRECT } from './assumptions';
 import { report } from './report';
 
 test('it names the assumptions that a site breaks, and no others', async () => {
   const wiki = await startStandIn({ content: endlessContent() });
   wiki.behave({ fault: 'missing', match: /tr\/api\/rest_v1\/(feed|page\/mobile-html)/ });
+  wiki.addPage('en', {
+    title: 'Policy',
+    lead: 'A policy is a rule.',
+    redirects: [SECTION_REDIRECT],
+    redirectSections: { [SECTION_REDIRECT]: 'Due weight' },
+  });
   const lines = [];
 
   const broken = await report(reaching(wiki).wikipedia, (line) => lines.push(line));

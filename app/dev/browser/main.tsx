@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { launchApp } from '../../src/stores/launch';
 import type { DevSettings } from '../devSettings';
+import { goBackByEscape } from './escapeKey';
 import { keepKeyboardFocus } from './keyboardFocus';
 import { Preview } from './Preview';
 import { browserServices } from './services';
@@ -23,6 +24,7 @@ addEventListener('keydown', (event) => {
   event.preventDefault();
   event.target.click();
 });
+addEventListener('keydown', goBackByEscape, { capture: true });
 addEventListener('wheel', scrollRowByWheel, { capture: true, passive: true });
 addEventListener('click', coverTappedSpot, { capture: true });
 keepKeyboardFocus();

@@ -24,6 +24,7 @@ import { createReviewRoundStore, type ReviewRoundStore } from './quiz/reviewRoun
 import { createReviewStore, type ReviewStore } from './review/reviewStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { createShareStore, type ShareStore } from './share/shareStore';
+import { createPlaces, type Places } from './visit/places';
 
 export interface Stores {
   services: Services;
@@ -48,6 +49,7 @@ export interface Stores {
   swipeHint: SwipeHintStore;
   library: LibraryStore;
   articles: ArticleStore;
+  places: Places;
   review: ReviewStore;
   progress: ProgressStore;
   keptRelated: KeptRelated;
@@ -91,6 +93,7 @@ export function createStores(
     feed: createFeedStore(learning),
     library: createLibraryStore(learning),
     articles: createArticleStore(learning),
+    places: createPlaces(learning),
     progress: createProgressStore(learning),
   };
 

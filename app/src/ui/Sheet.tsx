@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -16,16 +16,23 @@ interface Props {
   onClose(): void;
   /** Turns all of those off. */
   locked?: boolean;
+  /** How far down its content the sheet opens, in points. */
+  startAt?: number;
   children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, locked, children }: Props): ReactElement {
+export function Sheet({ title, onClose, locked, startAt, children }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const close = (): void => (locked ? undefined : onClose());
   const onTapOutside = useSingleTap(close);
+  const content = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  useEffect(() => {
+    if (startAt) content.current?.scrollTo({ y: startAt, animated: false });
+  }, [startAt]);
 
   return (
     <Modal
@@ -57,6 +64,7 @@ export function Sheet({ title, onClose, locked, children }: Props): ReactElement
             <IconButton icon={X} label={t.common.close} disabled={locked} onPress={close} />
           </View>
           <ScrollView
+            ref={content}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
           >
             {children}

@@ -14,6 +14,7 @@ import { fetchText } from './http';
 import { fileOf } from './images';
 import { pickReaders } from './pickReplies';
 import { readFiles, readListedPictures } from './pictureReplies';
+import { readRedirectAnchor } from './redirects';
 import { readArticle } from './replies';
 import * as requests from './requests';
 import { readSummary } from './restReplies';
@@ -116,6 +117,9 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
 
     summary: (lang, title, ask) =>
       get(lang, requests.pagePath('summary', title), (text) => readSummary(lang, text).card, ask),
+
+    redirectAnchor: (lang, title, ask) =>
+      get(lang, requests.redirectPath(title), readRedirectAnchor, ask),
 
     articleHtml: (lang, title, ask) =>
       get(lang, requests.pagePath('mobile-html', title), readArticle, ask).catch(

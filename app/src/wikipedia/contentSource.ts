@@ -106,6 +106,8 @@ export interface ContentSource {
   listedPictures(ask?: Ask): Promise<string[]>;
   /** The card of any page, after redirects, fit or not. */
   summary(lang: Language, title: string, ask?: Ask): Promise<Card>;
+  /** The anchor of the section that a title redirects to, if it does. */
+  redirectAnchor(lang: Language, title: string, ask?: Ask): Promise<string | null>;
   /** The article as mobile-html, or else as Parsoid HTML. */
   articleHtml(lang: Language, title: string, ask?: Ask): Promise<string>;
   /** What the topic model says of an article whose HTML does not carry it. */

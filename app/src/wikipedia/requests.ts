@@ -170,6 +170,11 @@ export function topicsPath(pageId: number): string {
   return query({ pageids: pageId, prop: 'cirrusdoc', cdincludes: 'weighted_tags', maxage: DAY });
 }
 
+/** A summary follows a redirect, but does not say to which section. */
+export function redirectPath(title: string): string {
+  return query({ titles: title, redirects: 1, smaxage: DAY, maxage: DAY });
+}
+
 export function creditPath(fileName: string): string {
   return query({
     titles: `File:${fileName}`,

@@ -1,7 +1,8 @@
+import { memoized } from '../model/memoized';
 import { flatten } from './flatten';
 import type { Block, RichText } from './model';
 import { plainForm } from './plainForm';
-import { textsOf } from './text';
+import { textsOf, withoutMarks } from './text';
 
 interface ContentsEntry {
   /** The index of the heading's block. */
@@ -10,17 +11,14 @@ interface ContentsEntry {
   title: string;
 }
 
-export function contentsOf(blocks: readonly Block[]): ContentsEntry[] {
-  return blocks.flatMap((block, index) => {
+export const contentsOf = memoized((blocks: readonly Block[]): ContentsEntry[] =>
+  blocks.flatMap((block, index) => {
     if (block.kind !== 'heading' || block.place.box !== null) return [];
 
-    const words = block.runs.filter(
-      (run) => run.kind !== 'text' || run.style.link?.kind !== 'reference',
-    );
-    const title = plainForm(words).trim();
+    const title = plainForm(withoutMarks(block.runs)).trim();
     return title ? [{ block: index, level: block.level, title }] : [];
-  });
-}
+  }),
+);
 
 /** The index of the block that an anchor names, or null if no block so far has it. */
 export function blockOfAnchor(blocks: readonly Block[], anchor: string): number | null {

@@ -13,12 +13,15 @@ export type ParseState =
   { status: 'parsing' | 'done'; article: Article } | { status: 'refused'; reason: Refusal };
 
 interface ArticleParser {
-  /** Parses on for a few milliseconds of the given clock. Call it again while it is `parsing`. */
+  /** Parses on for `STEP_MS` of the given clock. Call it again while it is `parsing`. */
   step(now: () => number): ParseState;
 }
 
-/** Leaves most of a 16 ms frame for drawing, and for a garbage collection that falls in the step. */
-const STEP_MS = 3;
+/**
+ * A phone's timers fire once a frame, so a step has to use most of those 16 ms. The rest is for
+ * taps, and for a garbage collection that falls in the step. Scrolling has a thread of its own.
+ */
+export const STEP_MS = 10;
 /** The clock is read after every chunk of this many characters. */
 const CHUNK_LENGTH = 1_024;
 const LONGEST_ENTITY = '&CounterClockwiseContourIntegral;'.length;

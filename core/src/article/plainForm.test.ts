@@ -25,6 +25,8 @@ test.each([
   ['0.8<span style="text-decoration: overline">3</span>', '0.83\u0305'],
   ['<span style="border-top:1px solid black">AB</span>', 'A\u0305B\u0305'],
   ['√<span style="border-top:1px solid">x + 1</span> + 2', '√(x + 1) + 2'],
+  ['<math><mover><mn>27</mn><mo>¯</mo></mover></math>', '2\u03057\u0305'],
+  ['<math><menclose notation="updiagonalstrike"><mn>6</mn></menclose></math>', '6\u0336'],
   ['<s>no</s> <del>1</del>', 'n\u0336o\u0336 1\u0336'],
   ['<table><tr style="text-decoration:line-through"><td>9</td></tr></table>', '9\u0336'],
 ])('barred and struck out: %s', (html, text) => {

@@ -1,3 +1,4 @@
+import { memoized } from '../model/memoized';
 import { sum } from '../model/numbers';
 import type { Block } from './model';
 
@@ -22,10 +23,20 @@ function measureBody(blocks: readonly Block[], measure: (block: Block) => number
   return measures;
 }
 
-/** A table is consulted rather than read through, so it adds no time. */
-export function readingMinutes(blocks: readonly Block[]): number {
+/** The characters from each block to the end. A table is consulted rather than read, so it adds none. */
+const lengthsLeft = memoized((blocks: readonly Block[]): number[] => {
   const lengths = measureBody(blocks, (block) => (block.kind === 'table' ? 0 : block.length));
-  return Math.max(1, Math.round(sum(lengths) / CHARACTERS_A_MINUTE));
+  let left = sum(lengths);
+
+  return lengths.map((length) => {
+    left -= length;
+    return left + length;
+  });
+});
+
+/** How long the body takes to read, from the block `from` on. */
+export function readingMinutes(blocks: readonly Block[], from = 0): number {
+  return Math.max(1, Math.round((lengthsLeft(blocks)[from] ?? 0) / CHARACTERS_A_MINUTE));
 }
 
 /**

@@ -5,6 +5,11 @@ export function plainText(runs: RichText): string {
   return runs.reduce((text, run) => text + run.text, '');
 }
 
+/** Without the marks of footnotes, such as "[3]". */
+export function withoutMarks(runs: RichText): RichText {
+  return runs.filter((run) => run.kind !== 'text' || run.style.link?.kind !== 'reference');
+}
+
 /** Every text that a block shows, in reading order. */
 export function textsOf(block: Block): RichText[] {
   switch (block.kind) {

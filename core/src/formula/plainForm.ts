@@ -1,6 +1,6 @@
 /** Writes MathML on one line, as one would type it: "x = (−b ± √(b² − 4ac))/(2a)". */
 
-import { isSingleTerm, pairs, SIGNS, smallForm, type Script } from './scripts';
+import { barred, isSingleTerm, pairs, SIGNS, smallForm, struck, type Script } from './scripts';
 
 type Attributes = Readonly<Record<string, string | undefined>>;
 
@@ -11,6 +11,7 @@ const ACCENTS = pairs(
 );
 
 const SPACED_OPERATORS = new Set('=≠<>≤≥≈≡≅∼∝+−±∓×÷⋅∈∉⊂⊆⊃⊇∪∩∧∨→←↔↦⇒⇐⇔⟶⟹⟺');
+const MACRON = '\u0304';
 const BRACES = new Set('⏞⏟');
 const FUNCTION_APPLICATION = '\u2061';
 const INVISIBLE = /[\u200b\u2061-\u2064]/g;
@@ -39,6 +40,11 @@ function scripted(base: string, below: string, above: string): string {
   const lower = script(below, 'sub');
   const upper = script(above, 'sup');
   return base.trimEnd() + (upper ? lower.trimEnd() + upper : lower);
+}
+
+function enclosed(text: string, notation = ''): string {
+  if (notation.includes('strike')) return struck(tidy(text));
+  return notation === 'top' ? barred(tidy(text)) : text;
 }
 
 /** The text of an element that holds characters: a name, a number, an operator or words. */
@@ -75,8 +81,11 @@ export function layoutText(name: string, parts: readonly string[], attributes: A
       return scripted(first, '', second);
     case 'mover': {
       const accent = ACCENTS.get(second.trim());
+      if (accent === MACRON && tidy(first).length > 1) return barred(tidy(first));
       return accent ? grouped(first) + accent : scripted(first, '', second);
     }
+    case 'menclose':
+      return enclosed(parts.join(''), attributes.notation);
     case 'mtable':
       return parts.map(tidy).filter(Boolean).join('; ');
     case 'mtr':

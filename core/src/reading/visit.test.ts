@@ -1,17 +1,25 @@
-import { afterSight, afterTime, msUntilRead, NEW_VISIT, type Sight } from './visit';
+import { shareRead } from './coverage';
+import { afterSight, afterTime, msUntilRead, nearnessOf, NEW_VISIT, type Sight } from './visit';
 
-const scroll = (progress: number): Sight => ({ progress, fitsOneScreen: false, cause: 'scroll' });
+const scroll = (progress: number): Sight => ({
+  progress,
+  above: Math.max(progress - 0.1, 0),
+  fitsOneScreen: false,
+  cause: 'scroll',
+});
 const jump = (progress: number): Sight => ({ ...scroll(progress), cause: 'jump' });
 const layout = (progress: number): Sight => ({ ...scroll(progress), cause: 'layout' });
-const allOfIt: Sight = { progress: 1, fitsOneScreen: true, cause: 'layout' };
+const allOfIt: Sight = { progress: 1, above: 0, fitsOneScreen: true, cause: 'layout' };
 
-/** The wait that is left after these sights and these stretches of milliseconds. */
-function waitAfter(...events: (Sight | number)[]) {
+/** The visit after these sights and these stretches of milliseconds. */
+function visitAfter(...events: (Sight | number)[]) {
   let visit = NEW_VISIT;
   for (const event of events)
     visit = typeof event === 'number' ? afterTime(visit, event) : afterSight(visit, event);
-  return msUntilRead(visit);
+  return visit;
 }
+
+const waitAfter = (...events: (Sight | number)[]) => msUntilRead(visitAfter(...events));
 
 test('scrolling counts from 80%, and stays counted on the way back', () => {
   expect(waitAfter(layout(0.1), scroll(0.79))).toBe(60_000);
@@ -51,4 +59,20 @@ test('a body that fits on one screen counts ten seconds after it shows, and not 
 
 test('a body that no longer fits goes back to the minute', () => {
   expect(waitAfter(allOfIt, 5000, layout(0.7))).toBe(55_000);
+});
+
+test.each([
+  ['opening', [layout(0.1)], 0],
+  ['scrolling', [layout(0.1), scroll(0.3), scroll(0.63), scroll(0.2)], 0.63],
+  ['a jump to the end', [layout(0.1), jump(1), scroll(1), 3000], 0],
+  ['staying where a jump led', [layout(0.1), jump(1), 10_000], 0.1],
+  ['scrolling on both sides of a jump', [layout(0.1), scroll(0.2), jump(0.7), scroll(0.9)], 0.5],
+])('the share read after %s', (_deed, events, share) => {
+  expect(shareRead(visitAfter(...events).read)).toBe(share);
+});
+
+test('nearness follows the time or the scrolling, whichever is further, but no jump past the mark', () => {
+  expect(nearnessOf(visitAfter(scroll(0.4), 15_000))).toBe(0.5);
+  expect(nearnessOf(visitAfter(scroll(0.4), 45_000))).toBe(0.75);
+  expect(nearnessOf(visitAfter(jump(0.9), 15_000))).toBe(0.25);
 });

@@ -77,7 +77,7 @@ function byTitles(call: ApiCall): Entry[] {
     if (!params.has('redirects')) {
       return { json: { pageid: numberFor(title), ns: 0, title, redirect: true } };
     }
-    redirects.push({ from: title, to: page.title });
+    redirects.push({ from: title, to: page.title, tofragment: page.redirectSections?.[title] });
     return entryOf(page);
   });
 

@@ -84,6 +84,7 @@ export function writtenPage(
     lead: facts.lead,
     id: facts.id ?? FIRST_MADE_UP_ID + numberFor(`${lang} ${facts.title}`),
     redirects: facts.redirects ?? [],
+    redirectSections: facts.redirectSections,
     description: facts.description ?? null,
     bytes: facts.bytes ?? USUAL_BYTES,
     disambiguation: facts.disambiguation ?? false,

@@ -16,7 +16,7 @@ export const about = {
     },
     account: {
       title: 'To the account server, only if you sign in',
-      text: "Your e-mail address and language, your saved articles, your recent reads and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
+      text: "Your e-mail address and language, your saved articles, your recent reads, your place in them and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
     },
     yours: {
       title: 'Wherever you send them',

@@ -1,6 +1,11 @@
 export const reader = {
   progress: 'Reading progress',
   minutes: (count: number) => `${count} min read`,
+  minutesLeft: (count: number) => `${count} min left`,
+  countsIn: (seconds: number) => `Counts in ${seconds} s`,
+  counted: 'Counted',
+  resume: 'Go to where you left off',
+  stayHere: 'Stay here',
   quickFacts: 'Quick facts',
   sources: (count: number) => `Notes and sources (${count})`,
   source: 'Source',

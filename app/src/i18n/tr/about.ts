@@ -17,7 +17,7 @@ export const about: Messages['about'] = {
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
-      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
+      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların, onlarda kaldığın yer ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
     },
     yours: {
       title: 'Senin seçtiğin yere',

@@ -3,6 +3,11 @@ import type { Messages } from '../en';
 export const reader: Messages['reader'] = {
   progress: 'Okuma ilerlemesi',
   minutes: (count) => `${count} dakikalık okuma`,
+  minutesLeft: (count) => `${count} dk kaldı`,
+  countsIn: (seconds) => `${seconds} sn sonra sayılır`,
+  counted: 'Sayıldı',
+  resume: 'Kaldığın yere git',
+  stayHere: 'Burada kal',
   quickFacts: 'Kısa bilgiler',
   sources: (count) => `Notlar ve kaynaklar (${count})`,
   source: 'Kaynak',

@@ -13,37 +13,44 @@ import { createTableScrolls } from './blocks/tableScrolls';
 import { ArticleList } from './list/ArticleList';
 import { createScroller } from './list/scroller';
 import { useRows } from './list/useRows';
+import { useStart, type StartAnchor } from './list/useStart';
 import { useBody } from './loading/useBody';
 import { FoundContext, PageContext } from './pageContext';
 import { ReadReward } from './ReadReward';
 import { AsideView } from './tools/AsideView';
 import { FindBar } from './tools/FindBar';
+import { PlaceOffer } from './tools/PlaceOffer';
 import { ReaderBar } from './tools/ReaderBar';
 import { TextSizeBar } from './tools/TextSizeBar';
 import { useAside } from './tools/useAside';
-import { useFind } from './tools/useFind';
+import { useBackFirst } from './tools/useBackFirst';
+import { useTools } from './tools/useTools';
 import { useVisit } from './useVisit';
 
 interface Props {
   opened: Card;
-  anchor: string | undefined;
+  anchor: StartAnchor;
 }
 
 export function Reader({ opened, anchor }: Props): ReactElement {
-  const { services, settings, articles } = useStores();
+  const { services, settings } = useStores();
   const body = useBody(opened);
   const { visit, card } = useVisit(opened, body);
   const reward = useStore(visit, (state) => state.reward);
 
   const [scroller] = useState(() => createScroller(visit.getState().see));
-  const { jumpTo, ...rows } = useRows(
-    body,
-    scroller,
-    () => anchor ?? articles.getState().position(card.id),
+  const rows = useRows(body, scroller);
+  const { place } = visit.getState();
+  const { dropLastLine } = place.getState();
+  const offered = useStart(anchor, body, place, rows);
+
+  const { aside, setAside, goTo, follow, unfollow, view, viewOriginal } = useAside(
+    card,
+    body.blocks,
+    rows,
   );
-  const { aside, setAside, goTo, follow, view, viewOriginal } = useAside(card, body.blocks, jumpTo);
-  const find = useFind(body.blocks, jumpTo);
-  const [sizing, setSizing] = useState(false);
+  const tools = useTools(body.blocks, rows);
+  useBackFirst(tools.open ? tools.close : unfollow);
 
   // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
   const frame = useSafeAreaFrame();
@@ -61,15 +68,9 @@ export function Reader({ opened, anchor }: Props): ReactElement {
       card={card}
       visit={visit}
       hasBody={body.blocks.length > 0}
-      onContents={() => setAside({ kind: 'contents', topBlock: scroller.top()?.block ?? -1 })}
-      onFind={() => {
-        setSizing(false);
-        find.type(find.typed === null ? '' : null);
-      }}
-      onTextSize={() => {
-        find.type(null);
-        setSizing(!sizing);
-      }}
+      onContents={() => setAside({ kind: 'contents', topBlock: rows.here().block })}
+      onFind={() => tools.toggle('find')}
+      onTextSize={() => tools.toggle('textSize')}
     />
   );
 
@@ -77,10 +78,19 @@ export function Reader({ opened, anchor }: Props): ReactElement {
     <PageContext value={page}>
       <Screen list header={bar}>
         <View style={styles.toolsBelow}>
-          {find.typed !== null && <FindBar {...find} />}
-          {sizing && <TextSizeBar onClose={() => setSizing(false)} />}
+          {tools.open === 'find' && <FindBar {...tools.find} />}
+          {tools.open === 'textSize' && <TextSizeBar onClose={tools.close} />}
+          {!tools.open && offered && (
+            <PlaceOffer
+              onAccept={() => {
+                rows.jumpTo(offered);
+                dropLastLine();
+              }}
+              onDecline={dropLastLine}
+            />
+          )}
           <View onLayout={onLayout} style={styles.article}>
-            <FoundContext value={find.found}>
+            <FoundContext value={tools.find.found}>
               <ArticleList card={card} body={body} scroller={scroller} {...rows} />
             </FoundContext>
             <ReadReward reward={reward} />

@@ -6,6 +6,7 @@ import { TopBar } from '../../ui/TopBar';
 import { LoadingLines } from './loading/LoadingLines';
 import { ProblemPanel } from './loading/ProblemPanel';
 import { useCard } from './loading/useCard';
+import { useRedirectAnchor } from './loading/useRedirectAnchor';
 import { Reader } from './Reader';
 import { OriginalButton } from './tools/OriginalButton';
 
@@ -15,7 +16,8 @@ export function ReaderScreen({
   navigation,
 }: ScreenProps<'Reader'>): ReactElement {
   const { card, problem, retry } = useCard(params.lang, params.title);
-  if (card) return <Reader key={card.id} opened={card} anchor={params.anchor} />;
+  const redirectAnchor = useRedirectAnchor(params.title, card);
+  if (card) return <Reader key={card.id} opened={card} anchor={params.anchor ?? redirectAnchor} />;
 
   return (
     <Screen header={<TopBar onBack={navigation.goBack} />}>

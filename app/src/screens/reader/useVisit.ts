@@ -30,7 +30,10 @@ export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: C
   }, [visit, profile, classified, failed]);
 
   const counted = useStore(visit, (state) => state.counted);
-  const nearTheEnd = useStore(visit, (state) => state.progress >= NEAR_THE_END);
+  const nearTheEnd = useStore(
+    visit.getState().place,
+    ({ view }) => (view?.sight.progress ?? 0) >= NEAR_THE_END,
+  );
   const { data: related } = useRelated(card, (counted || nearTheEnd) && !failed);
 
   // These cards will say "Because you read …", so a glance brings none.

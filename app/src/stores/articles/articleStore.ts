@@ -11,7 +11,7 @@ import type { NoticeStore } from '../notices/noticeStore';
 import { createCopies, type Copies } from './copies';
 import { createDownloads } from './downloads';
 
-interface ArticleState extends Pick<Copies, 'pictureUri' | 'position' | 'keepPosition'> {
+interface ArticleState extends Pick<Copies, 'pictureUri'> {
   isReadyOffline(id: string): boolean;
   /** The card of an article that is on this device. */
   storedCard(lang: Language, title: string): Card | undefined;
@@ -47,8 +47,6 @@ export function createArticleStore(needs: Needs): ArticleStore {
 
   const store = createStore<ArticleState>(() => ({
     pictureUri: copies.pictureUri,
-    position: copies.position,
-    keepPosition: copies.keepPosition,
     isReadyOffline: (id) => copies.get(id) !== undefined,
     storedCard: (lang, title) => copies.named(lang, title)?.card,
 

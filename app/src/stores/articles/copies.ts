@@ -11,14 +11,10 @@ export const CACHE_LIMITS = { length: 50_000_000, articles: 200 } as const;
 
 const copySchema = v.object({ card: cardSchema, length: v.number(), storedAt: v.number() });
 const cachedSchema = v.array(v.object({ id: articleIdSchema, length: v.number() }));
-const positionSchema = v.object({ block: v.number(), share: v.number() });
 
 type Copy = v.InferOutput<typeof copySchema>;
 
-/** A line of an article: a block's index, and how far down that block, from 0 to 1. */
-export type Position = v.InferOutput<typeof positionSchema>;
-
-/** The articles on this device, each with its lead picture and the place where it was left. */
+/** The articles on this device, each with its lead picture. */
 export interface Copies {
   get(id: string): Copy | undefined;
   named(lang: Language, title: string): Copy | undefined;
@@ -28,8 +24,6 @@ export interface Copies {
   keep(card: Card, html: string): Promise<boolean>;
   pictureUri(id: string): Promise<string | null>;
   keepPicture(id: string, url: string): Promise<void>;
-  position(id: string): Position | undefined;
-  keepPosition(id: string, position: Position | null): void;
   /** Makes these the newest in the cache, and drops what no longer fits in it. */
   touch(ids: readonly string[]): void;
 }
@@ -52,11 +46,6 @@ export function createCopies(
 ): Copies {
   const copies = storage.table('articles', { owner: 'account', version: 1, schema: copySchema });
   const titles = storage.table('titles', { owner: 'account', version: 1, schema: articleIdSchema });
-  const positions = storage.table('positions', {
-    owner: 'account',
-    version: 1,
-    schema: positionSchema,
-  });
   const cached = storage.record('cachedArticles', {
     owner: 'account',
     version: 1,
@@ -69,7 +58,6 @@ export function createCopies(
     const card = copies.read(id)?.card;
     if (card) titles.remove(titleKey(card.lang, card.title));
     copies.remove(id);
-    positions.remove(id);
 
     Promise.all([files.remove(htmlFile(id)), files.remove(pictureFile(id))]).catch(reportFailure);
   }
@@ -129,7 +117,6 @@ export function createCopies(
     keep: (card, html) => (lastWrite = lastWrite.then(() => store(card, html))),
     pictureUri: (id) => files.uri(pictureFile(id)),
 
-    position: positions.read,
     touch,
 
     named(lang, title) {
@@ -152,11 +139,6 @@ export function createCopies(
       await files.download(pictureFile(id), url);
       // The copy may have been dropped meanwhile, or all local data cleared.
       if (lifetime.aborted || !copies.read(id)) await files.remove(pictureFile(id));
-    },
-
-    keepPosition(id, position) {
-      if (position && copies.read(id)) positions.write(id, position);
-      else positions.remove(id);
     },
   };
 }

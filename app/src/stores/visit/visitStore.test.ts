@@ -1,4 +1,3 @@
-import type { Sight } from '@learning-feed/core/reading/visit';
 import { makeCard } from '../../../../core/test/cards';
 import { fakeServices } from '../../../test/fakeServices';
 import { launchForTest } from '../../../test/launch';
@@ -7,10 +6,10 @@ import { createVisitStore } from './visitStore';
 const CLASSIFIED = makeCard(1);
 const SEARCHED = { ...CLASSIFIED, category: null, topic: null };
 
-const scrolledTo = (progress: number): Sight => ({
-  progress,
-  fitsOneScreen: false,
-  cause: 'scroll',
+const scrolledTo = (progress: number) => ({
+  blocks: [],
+  top: null,
+  sight: { progress, above: 0, fitsOneScreen: false, cause: 'scroll' },
 });
 
 function open() {
@@ -55,7 +54,7 @@ test('time counts only while the screen is focused and the app is in front', () 
 test("a read waits for the article's category", () => {
   const { classify, see, xp } = open();
 
-  see(scrolledTo(0.85), null);
+  see(scrolledTo(0.85));
   expect(xp()).toBeUndefined();
   classify(CLASSIFIED);
 
@@ -65,7 +64,7 @@ test("a read waits for the article's category", () => {
 test('a read whose category never came counts on leaving', () => {
   const { see, leave, xp } = open();
 
-  see(scrolledTo(0.85), null);
+  see(scrolledTo(0.85));
   leave();
 
   expect(xp()).toBe(10);
@@ -74,7 +73,7 @@ test('a read whose category never came counts on leaving', () => {
 test('Recent gets the article on opening, and its progress when the app goes to the back', () => {
   const { services, app, see } = open();
 
-  see(scrolledTo(0.4), null);
+  see(scrolledTo(0.4));
   expect(app.replica.get('recent', SEARCHED.id)).toMatchObject({ progress: 0 });
 
   services.setInFront(false);

@@ -3,28 +3,35 @@ import {
   afterSight,
   afterTime,
   msUntilRead,
+  nearnessOf,
   NEW_VISIT,
-  type Sight,
 } from '@learning-feed/core/reading/visit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import type { Services, Unsubscribe } from '../../platform/services';
-import type { ArticleStore } from '../articles/articleStore';
-import type { Position } from '../articles/copies';
 import type { LibraryStore } from '../library/libraryStore';
 import type { ProfileStore } from '../profile/profileStore';
 import type { ProgressStore, Reward } from '../progress/progressStore';
+import type { Places } from './places';
+import { createPlaceStore, type PlaceStore, type View } from './placeStore';
+
+/** The wait for a read is told in steps this long, since a ticking figure would draw the eye. */
+const WAIT_STEP_MS = 10_000;
+
+const inSteps = (ms: number): number => (Math.ceil(ms / WAIT_STEP_MS) * WAIT_STEP_MS) / 1_000;
 
 interface VisitState {
-  progress: number;
+  place: PlaceStore;
+  /** How near the visit is to counting, from 0 to 1, and the most that it can still take. */
+  nearness: number;
+  secondsToGo: number;
   counted: boolean;
   reward: Reward | null;
   /** The screen has the focus, until the returned function is called. */
   attend(): Unsubscribe;
   /** The card's category is settled. A read waits for this, since its XP depends on it. */
   classify(card: Card): void;
-  /** `top` is the line at the top of the screen; null while that shows the title. */
-  see(sight: Sight, top: Position | null): void;
+  see(view: View): void;
 }
 
 export type VisitStore = StoreApi<VisitState>;
@@ -35,22 +42,21 @@ interface Needs {
   library: LibraryStore;
   profile: ProfileStore;
   progress: ProgressStore;
-  articles: ArticleStore;
+  places: Places;
 }
 
 /** One opening of an article: times it, counts it as a read, and remembers where it ended. */
 export function createVisitStore(
-  { services: { clock }, device, library, profile, progress, articles }: Needs,
+  { services: { clock }, device, library, profile, progress, places }: Needs,
   opened: Card,
 ): VisitStore {
+  const place = createPlaceStore(places, opened.id);
   let classified: Card | null = null;
   let visit = NEW_VISIT;
-  let resumeAt = articles.getState().position(opened.id) ?? null;
   let watchedSince: number | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const card = (): Card => classified ?? opened;
-  const noteRead = (): void => library.getState().noteRead(card(), store.getState().progress);
 
   /** Brings the time spent up to date, and counts the read if it is due. */
   function update(watching = watchedSince !== null): void {
@@ -60,8 +66,10 @@ export function createVisitStore(
     if (store.getState().counted) return;
 
     const wait = msUntilRead(visit);
+    store.setState({ nearness: nearnessOf(visit), secondsToGo: inSteps(wait) });
+
     if (wait > 0) {
-      if (watching) timer = setTimeout(() => update(), wait);
+      if (watching) timer = setTimeout(() => update(), wait % WAIT_STEP_MS || WAIT_STEP_MS);
     } else if (classified || !watching) {
       store.setState({ counted: true, reward: progress.getState().countRead(card()) });
       profile.getState().signal(card(), 'countedRead');
@@ -70,17 +78,18 @@ export function createVisitStore(
 
   function lookAway(): void {
     update(false);
-    noteRead();
-    articles.getState().keepPosition(opened.id, resumeAt);
+    library.getState().noteRead(card(), place.getState().keep(visit.read));
   }
 
-  const store = createStore<VisitState>((set) => ({
-    progress: 0,
+  const store = createStore<VisitState>(() => ({
+    place,
+    nearness: 0,
+    secondsToGo: inSteps(msUntilRead(visit)),
     counted: false,
     reward: null,
 
     attend() {
-      noteRead();
+      library.getState().noteRead(card(), 0);
       update(device.getState().inFront);
 
       const unsubscribe = device.subscribe(({ inFront }, before) => {
@@ -98,12 +107,10 @@ export function createVisitStore(
       update();
     },
 
-    see(sight, top) {
+    see(view) {
       update();
-      visit = afterSight(visit, sight);
-      // An article that was read to its end opens at the top again.
-      resumeAt = sight.progress < 1 ? top : null;
-      set({ progress: sight.progress });
+      visit = afterSight(visit, view.sight);
+      place.getState().see(view);
       update();
     },
   }));

@@ -59,6 +59,7 @@ function addIfBlank(scope: Scope, key: KeyRun): void {
     if (draft.shown !== before) return;
     flow.separateWords();
     flow.add(key, scope);
+    flow.separate(' ');
   });
 }
 

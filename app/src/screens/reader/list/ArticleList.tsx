@@ -21,7 +21,7 @@ import type { Rows } from './useRows';
 const LOWEST_ROW = 28;
 const DRAW_DISTANCE = 400;
 
-interface Props extends Omit<Rows, 'jumpTo'> {
+interface Props extends Pick<Rows, 'rows' | 'toggle' | 'letGo'> {
   card: Card;
   body: Body;
   scroller: Scroller;
@@ -41,7 +41,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
   }, [scroller, focused]);
 
   useLayoutEffect(() => scroller.hold(), [scroller, fontSize, width, focused]);
-  useEffect(() => scroller.onLayout(), [scroller, rows]);
+  useEffect(() => scroller.onRows(body.blocks), [scroller, rows, body.blocks]);
 
   useEffect(() => {
     if (focused) scroller.focus();

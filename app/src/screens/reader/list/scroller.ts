@@ -1,10 +1,17 @@
+import type { Block } from '@learning-feed/core/article/model';
 import { clamp } from '@learning-feed/core/model/numbers';
+import type { Position } from '@learning-feed/core/reading/line';
 import type { Sight } from '@learning-feed/core/reading/visit';
 import type { LegendListRef } from '@legendapp/list/react-native';
-import type { Position } from '../../../stores/articles/copies';
+import type { View } from '../../../stores/visit/placeStore';
 import type { Row } from './rows';
 
 type Layout = ReturnType<LegendListRef['getState']>;
+
+/** In points. A list this near to where it was sent has not been scrolled by the reader. */
+const DRIFT = 24;
+
+export const TITLE: Position = { block: -1, share: 0 };
 
 export interface Destination extends Position {
   /** How far down the screen the line should stand, from 0 to 1. */
@@ -25,6 +32,8 @@ export interface Scroller {
   focus(): void;
   onScroll(): void;
   onLayout(): void;
+  /** The list has new rows, made of these blocks. */
+  onRows(blocks: readonly Block[]): void;
   onRowResized(row: { index: number }): void;
 }
 
@@ -51,8 +60,16 @@ function progressAt(layout: Layout, offset: number, near: number): number | null
 const indexOf = ({ data }: Layout, { block }: Position): number =>
   data.filter((row: Row) => row.index <= block).length - 1;
 
-export function createScroller(see: (sight: Sight, top: Position | null) => void): Scroller {
+/** How far the list is scrolled when a destination is in its place, or as near to it as can be. */
+function offsetOf(layout: Layout, { down = 0, ...position }: Destination): number {
+  const index = indexOf(layout, position);
+  const line = layout.positionAtIndex(index) + (position.share * layout.sizeAtIndex(index) || 0);
+  return clamp(line - down * layout.scrollLength, 0, layout.contentLength - layout.scrollLength);
+}
+
+export function createScroller(see: (view: View) => void): Scroller {
   let list: LegendListRef | null = null;
+  let blocks: readonly Block[] = [];
   let top: Position | null = null;
   let held: Destination | null = null;
   let movesUnderWay = 0;
@@ -71,7 +88,8 @@ export function createScroller(see: (sight: Sight, top: Position | null) => void
     if (progress === null) return;
 
     const fitsOneScreen = progressAt(layout, layout.scrollLength, 0) === 1;
-    see({ progress, fitsOneScreen, cause: jumped ? 'jump' : cause }, top);
+    const above = progressAt(layout, layout.scroll, layout.start) ?? 0;
+    see({ blocks, top, sight: { progress, above, fitsOneScreen, cause: jumped ? 'jump' : cause } });
     jumped = false;
   }
 
@@ -93,8 +111,21 @@ export function createScroller(see: (sight: Sight, top: Position | null) => void
   return {
     top: () => top,
     focus: () => list?.getScrollableNode()?.focus?.(),
-    onScroll: () => look('scroll'),
     onLayout: () => look('layout'),
+
+    onScroll() {
+      // The list also reports the scrolling that a jump asked of it.
+      const isOwn =
+        !held ||
+        !list ||
+        Math.abs(list.getState().scroll - offsetOf(list.getState(), held)) > DRIFT;
+      look(isOwn ? 'scroll' : 'layout');
+    },
+
+    onRows(shown) {
+      blocks = shown;
+      look('layout');
+    },
 
     attach(mounted) {
       list = mounted;

@@ -1,15 +1,15 @@
-import { blockOfAnchor } from '@learning-feed/core/article/contents';
+import type { Position } from '@learning-feed/core/reading/line';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { Position } from '../../../stores/articles/copies';
 import type { Body } from '../loading/useBody';
 import { foldsOf, rowsOf, type Fold, type Row } from './rows';
-import type { Destination, Scroller } from './scroller';
-
-/** Where a visit starts, unless at the top: the anchor of a link, or where the last one ended. */
-type Start = string | Position | undefined;
+import { TITLE, type Destination, type Scroller } from './scroller';
 
 export interface Rows {
   rows: readonly Row[];
+  /** Whether the article has been scrolled or jumped in since it opened. */
+  hasMoved: boolean;
+  /** The line at the top of the screen. */
+  here(): Position;
   toggle(fold: Fold): void;
   /** Opens the fold that hides the line, if one does. */
   jumpTo(destination: Destination): void;
@@ -17,16 +17,8 @@ export interface Rows {
   letGo(): void;
 }
 
-/** Null until that much of the body is parsed. */
-function positionOf(start: string | Position, { blocks }: Body): Position | null {
-  if (typeof start !== 'string') return start.block < blocks.length ? start : null;
-
-  const block = blockOfAnchor(blocks, start);
-  return block === null ? null : { block, share: 0 };
-}
-
-export function useRows(body: Body, scroller: Scroller, startOf: () => Start): Rows {
-  const [start, setStart] = useState(startOf);
+export function useRows(body: Body, scroller: Scroller): Rows {
+  const [hasMoved, setMoved] = useState(false);
   const [openFolds, setOpenFolds] = useState<readonly number[]>([]);
   const [destination, setDestination] = useState<Destination>();
   const rows = useMemo(() => rowsOf(body, openFolds), [body, openFolds]);
@@ -38,7 +30,7 @@ export function useRows(body: Body, scroller: Scroller, startOf: () => Start): R
       const fold = foldsOf(body.blocks).find(hides);
 
       if (fold) setOpenFolds((open) => (open.includes(fold.start) ? open : [...open, fold.start]));
-      setStart(undefined);
+      setMoved(true);
       setDestination({ ...line });
     },
     [body.blocks],
@@ -52,12 +44,9 @@ export function useRows(body: Body, scroller: Scroller, startOf: () => Start): R
 
   function letGo(): void {
     scroller.release();
-    setStart(undefined);
+    setMoved(true);
     setDestination(undefined);
   }
-
-  const startPosition = start === undefined ? null : positionOf(start, body);
-  if (startPosition) jumpTo(startPosition);
 
   // By now the list has the rows of any fold that was opened for it. A line among the last that are
   // parsed cannot reach the top of the screen yet, so the jump is made again as the body grows.
@@ -65,5 +54,7 @@ export function useRows(body: Body, scroller: Scroller, startOf: () => Start): R
     if (destination) scroller.jumpTo(destination);
   }, [scroller, destination, body]);
 
-  return { rows, toggle, jumpTo, letGo };
+  const here = useCallback(() => scroller.top() ?? TITLE, [scroller]);
+
+  return { rows, hasMoved, here, toggle, jumpTo, letGo };
 }

@@ -10,6 +10,7 @@ import { usePage } from '../pageContext';
 import { Barred } from './Barred';
 import { HIGHLIGHTS, type Highlight } from './highlights';
 import { inksOn, type Inks } from './inks';
+import type { Piece } from './pieces';
 
 /** Sizes and shifts are in ems of the text around. */
 const SMALL = 0.86;
@@ -24,7 +25,7 @@ const MARK = /[[\]]|^\s*:/;
 const LONGEST_BARRED = 20;
 
 interface Props {
-  run: TextRun;
+  run: TextRun & Piece;
   /** Of the text around. */
   font: TextStyle & { fontSize: number; color: string };
   inks: Inks;
@@ -44,7 +45,7 @@ function linesOf({ underline, strike, link }: TextRun['style']): TextStyle['text
  * Marks and remarks stay text: their brackets set them apart even where `top` does nothing.
  */
 export function StyledRun({
-  run: { text, style },
+  run: { text, style, stem },
   font,
   inks: around,
   found,
@@ -63,7 +64,7 @@ export function StyledRun({
   const isShort = script && !isMark && SHORT_SCRIPT.test(text);
   const small = isShort ? smallForm(text, script) : null;
   const isRuled = style.bar && text.length <= LONGEST_BARRED;
-  const words = style.bar && !isRuled ? barred(small ?? text) : (small ?? text);
+  const words = style.bar && !isRuled ? (stem ?? '') + barred(small ?? text) : (small ?? text);
 
   const look: StyleProp<TextStyle> = [
     { color: ink, textDecorationLine: linesOf(style) },
@@ -92,7 +93,7 @@ export function StyledRun({
   );
   if (isRuled)
     return (
-      <Barred fontSize={fontSize} colour={ink}>
+      <Barred stem={<Text style={[font, look]}>{stem}</Text>} fontSize={fontSize} colour={ink}>
         {drawn}
       </Barred>
     );

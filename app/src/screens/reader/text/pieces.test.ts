@@ -27,3 +27,11 @@ test('a phrase that runs the other way is isolated once, however many styles it 
     'From \u2067טחנת גאות\u2069 (1)',
   );
 });
+
+test('digits under a bar take the start of their number along', () => {
+  const runs = [
+    { kind: 'text', text: 'is 0.8', style: {} },
+    { kind: 'text', text: '3', style: { bar: true } },
+  ];
+  expect(piecesOf(runs, [])).toMatchObject([{ text: 'is ' }, { stem: '0.8', text: '3' }]);
+});

@@ -2,11 +2,16 @@ import type { Match } from '@learning-feed/core/article/find';
 import type { Direction, RichText, Run } from '@learning-feed/core/article/model';
 
 /** A run, or the part of one that lies inside or outside a match. */
-export type Piece = Run & { match?: Match };
+export type Piece = Run & {
+  match?: Match;
+  /** For digits under a bar, the start of their number. */
+  stem?: string;
+};
 
 const ISOLATES: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' };
 const END_OF_ISOLATE = '\u2069';
 const WORD_JOINER = '\u2060';
+const NUMBER_SO_FAR = /[\d.,]{1,12}$/;
 
 function cutAtMatches(runs: RichText, matches: readonly Match[]): Piece[] {
   let passed = 0;
@@ -48,8 +53,30 @@ function tied(piece: Piece): Piece[] {
   return isMark ? [{ kind: 'text', text: WORD_JOINER, style: {} }, piece] : [piece];
 }
 
+const isBarred = (piece: Piece | undefined): boolean =>
+  piece?.kind === 'text' && piece.style.bar === true;
+
+function stemOf(piece: Piece | undefined, next: Piece | undefined): string {
+  const isPlain = piece?.kind === 'text' && !piece.style.script && !isBarred(piece);
+  return (isPlain && isBarred(next) && NUMBER_SO_FAR.exec(piece.text)?.[0]) || '';
+}
+
+/** Barred digits are a view, before which a line may break. So they take their whole number along. */
+function joinedToBar(piece: Piece, index: number, pieces: readonly Piece[]): Piece {
+  const stem = stemOf(pieces[index - 1], piece);
+  if (stem) return { ...piece, stem };
+
+  const given = stemOf(piece, pieces[index + 1]);
+  return given && piece.kind === 'text'
+    ? { ...piece, text: piece.text.slice(0, -given.length) }
+    : piece;
+}
+
 /** `matches` may be those of the whole article. */
 export function piecesOf(runs: RichText, matches: readonly Match[]): Piece[] {
   const own = matches.filter((match) => match.runs === runs);
-  return (own.length > 0 ? cutAtMatches(runs, own) : runs).map(isolated).flatMap(tied);
+  return (own.length > 0 ? cutAtMatches(runs, own) : runs)
+    .map(joinedToBar)
+    .map(isolated)
+    .flatMap(tied);
 }

@@ -1,22 +1,20 @@
 import type { Drawing } from '@learning-feed/core/formula/portableSvg';
+import { memoized } from '@learning-feed/core/model/memoized';
 import { useQuery } from '@tanstack/react-query';
+import { useStores } from '../../../ui/storesContext';
+import { createTurns } from './turns';
 
-let lastTurn = Promise.resolve();
-
-/** A paragraph can hold dozens of formulas, so each is drawn in a turn of its own. */
-function nextTurn(): Promise<void> {
-  lastTurn = lastTurn.then(() => new Promise((resolve) => setTimeout(resolve, 0)));
-  return lastTurn;
-}
+/** A paragraph can hold dozens of formulas, so all of them share one queue. */
+const turnsOf = memoized(createTurns);
 
 /** Null until the formula is drawn, and if it cannot be. The first call loads the typesetter. */
 export function useDrawing(mathml: string): Drawing | null {
+  const inTurn = turnsOf(useStores().services.clock);
   const { data } = useQuery({
     queryKey: ['formula', mathml],
     async queryFn({ signal }) {
       const { drawFormula } = await import('@learning-feed/core/formula/draw');
-      await nextTurn();
-      return signal.aborted ? null : drawFormula(mathml);
+      return inTurn(() => (signal.aborted ? null : drawFormula(mathml)));
     },
     staleTime: Infinity,
   });

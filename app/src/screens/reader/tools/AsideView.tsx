@@ -38,10 +38,14 @@ export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactE
   switch (aside.kind) {
     case 'contents':
       return (
-        <Sheet title={t.reader.contents} onClose={onClose}>
-          <Contents blocks={body.blocks} topBlock={aside.topBlock} onChoose={onJump} />
+        <Contents
+          blocks={body.blocks}
+          topBlock={aside.topBlock}
+          onChoose={onJump}
+          onClose={onClose}
+        >
           {original}
-        </Sheet>
+        </Contents>
       );
 
     case 'picture': {

@@ -19,7 +19,7 @@ export function FindBar({ typed, found: { matches, current }, type, step }: Find
   const close = (): void => type(null);
 
   return (
-    <ToolTray onClose={close}>
+    <ToolTray>
       <View style={styles.steps}>
         <IconButton
           repeats

@@ -12,6 +12,7 @@ import { useMessages } from '../../../ui/useMessages';
 import { LoadingLines } from '../loading/LoadingLines';
 import { ProblemPanel } from '../loading/ProblemPanel';
 import { useCard } from '../loading/useCard';
+import { useRedirectAnchor } from '../loading/useRedirectAnchor';
 import { usePage } from '../pageContext';
 
 function Glimpse({ card, linked }: { card: Card; linked: string }): ReactElement {
@@ -49,6 +50,8 @@ export function LinkPreview({ title, anchor, onLeave }: Props): ReactElement {
   const { lang } = usePage();
   const openArticle = useOpenArticle();
   const { card, problem, retry } = useCard(lang, title);
+  // Asked for ahead, so that the article can open at its section at once.
+  useRedirectAnchor(title, card);
   if (problem) return <ProblemPanel problem={problem} onRetry={retry} />;
 
   function open(): void {

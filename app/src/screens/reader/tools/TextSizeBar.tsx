@@ -23,7 +23,7 @@ export function TextSizeBar({ onClose }: { onClose(): void }): ReactElement {
   }
 
   return (
-    <ToolTray onClose={onClose}>
+    <ToolTray>
       <View style={styles.bar}>
         <IconButton disc repeats icon={AArrowDown} label={t.reader.smallerText} {...stepping(-1)} />
         <View style={styles.scale}>

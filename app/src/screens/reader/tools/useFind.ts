@@ -1,8 +1,9 @@
 import { findInArticle, type Match } from '@learning-feed/core/article/find';
 import type { Block } from '@learning-feed/core/article/model';
 import { textsOf } from '@learning-feed/core/article/text';
+import type { Position } from '@learning-feed/core/reading/line';
 import { useMemo, useState } from 'react';
-import type { Destination } from '../list/scroller';
+import type { Rows } from '../list/useRows';
 import type { Found } from '../pageContext';
 
 /** Leaves the lines before a match in sight, and the match clear of the keyboard. */
@@ -32,21 +33,24 @@ function shareOf(match: Match, block: Block): number {
   }
 }
 
-export function useFind(
-  blocks: readonly Block[],
-  jumpTo: (destination: Destination) => void,
-): Find {
+/** A search starts at the line on screen, and returns there whenever it has nothing to show. */
+export function useFind(blocks: readonly Block[], { jumpTo, here }: Rows): Find {
   const [{ typed, index }, setSearch] = useState<{ typed: string | null; index: number }>({
     typed: null,
     index: 0,
   });
+  /** Where the search began, once it has led away from there. */
+  const [origin, setOrigin] = useState<Position | null>(null);
   const matches = useMemo(() => findInArticle(blocks, typed ?? ''), [blocks, typed]);
   const found = useMemo(() => ({ matches, current: matches[index] }), [matches, index]);
 
   function show(match: Match | undefined): void {
     const block = match && blocks[match.block];
+    if (block && !origin) setOrigin(here());
+
     if (block)
       jumpTo({ block: match.block, share: shareOf(match, block), down: MATCH_DOWN_SCREEN });
+    else if (origin) jumpTo(origin);
   }
 
   return {
@@ -54,8 +58,17 @@ export function useFind(
     found,
 
     type(text) {
-      setSearch({ typed: text, index: 0 });
-      show(findInArticle(blocks, text ?? '')[0]);
+      const all = findInArticle(blocks, text ?? '');
+      const from = origin ?? here();
+      const next = Math.max(
+        all.findIndex((match) => match.block >= from.block),
+        0,
+      );
+
+      setSearch({ typed: text, index: next });
+      // Closing on a match stays with the match.
+      if (text === null) setOrigin(null);
+      else show(all[next]);
     },
 
     step(by) {
