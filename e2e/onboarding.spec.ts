@@ -8,6 +8,8 @@ test('Acceptance 1: onboarding limits', async ({ app }) => {
   await app.checkbox('History').click();
   await expect(app.button('Continue')).toBeDisabled();
 
+  await app.button('Back').click();
+  await app.button('Continue').click();
   await app.checkbox('Nature').click();
   await expect(app.button('Continue')).toBeEnabled();
 

@@ -110,3 +110,36 @@ test('focus that lands on a card out of view does not leave the feed half scroll
   await share!.evaluate((button) => button.focus());
   await restsOn(app, title);
 });
+
+test('a card swiped right by mouse is saved, and one swiped left by touch is dismissed', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await expect(app.tab('Feed')).toBeVisible();
+  const title = await app.cardTitle();
+
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(240, 330, { steps: 8 });
+  await expect(page.getByText('Save', { exact: true })).toBeVisible();
+  await page.mouse.up();
+  await expect(app.button('Remove from Saved')).toBeVisible();
+  await restsOn(app, title);
+  await app.button('Undo').click();
+  await expect(app.button('Save')).toBeVisible();
+
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...xs: number[]) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x) => ({ x, y: 300 })),
+    });
+  await touch('touchStart', 300);
+  for (const x of [280, 220, 160, 100]) await touch('touchMove', x);
+  await touch('touchEnd');
+  await expect(app.card.getByRole('heading')).not.toHaveText(title);
+
+  await app.button('Undo').click();
+  await restsOn(app, title);
+});

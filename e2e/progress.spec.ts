@@ -20,7 +20,7 @@ test('Acceptance 5: read counting', async ({ app }) => {
   await app.radio('History').click();
   await expect(app.card.getByText('History', { exact: true })).toBeVisible();
   const title = await readCurrentCard(app);
-  await app.button('Daily goal: 1/5 read').click();
+  await app.button('Daily goal: streak 0 · 1/5 read').click();
   await app.button('See your progress').click();
   await expectTallies(app, { XP: 15 });
 

@@ -49,6 +49,8 @@ export function createHand({ page, step, sight, giveUp }: Visitor, random: Rando
 
     swipe: (up: number) => step(`swipe up by ${up}`, () => drag(MIDDLE, 0, -up)),
 
+    swipeLeft: () => step('swipe left', () => drag(MIDDLE, -150, 0)),
+
     tapWhileTurning: () =>
       onAny(
         () => true,

@@ -69,7 +69,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
 
   async function dismiss() {
     await goTo('Feed');
-    await hand.tap(t().feed.notInterested);
+    await (random() < 0.5 ? hand.swipeLeft() : hand.tap(t().feed.notInterested));
     if (random() < 0.3) await hand.press(anyOf(['ArrowDown', 'ArrowUp']));
     if (random() < 0.6) await hand.tap(t().common.undo);
   }

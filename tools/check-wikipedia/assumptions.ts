@@ -4,7 +4,7 @@ import type { Card } from '@learning-feed/core/model/card';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { classify, FEED_TOPICS } from '@learning-feed/core/model/topic';
-import { PICTURE_WIDTHS, resized } from '@learning-feed/core/picture/thumbnail';
+import { PICTURE_WIDTHS, pictureAt, thumbnailWidth } from '@learning-feed/core/picture/thumbnail';
 import { isFit } from '@learning-feed/core/text/fit';
 import type { WikipediaAddress } from '../../app/src/platform/services';
 import type { ContentSource } from '../../app/src/wikipedia/contentSource';
@@ -103,7 +103,14 @@ export function assumptions(
       async () => ({ holds: true, seen: (await wikipedia.random(lang)).card.title }),
     ],
     ["A card's picture loads", () => loads(subject().imageUrl)],
-    ["A row's thumbnail loads", () => loads(resized(subject().imageUrl, PICTURE_WIDTHS.row))],
+    ["A row's thumbnail loads", () => loads(pictureAt(subject(), PICTURE_WIDTHS.row))],
+    [
+      'A picture that came as its original loads as a thumbnail',
+      () => {
+        const small = illustrated.find(({ imageUrl }) => thumbnailWidth(imageUrl) === null);
+        return loads(pictureAt(small ?? subject(), PICTURE_WIDTHS.card));
+      },
+    ],
     [
       "A summary's picture loads",
       async () => loads((await wikipedia.summary(lang, subject().title)).imageUrl),

@@ -1,7 +1,12 @@
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
+import type { Language } from '@learning-feed/core/model/language';
 
-/** Writes dates as "8 January". */
-export function dayAndMonthIn(locale: string): (date: CalendarDate) => string {
-  return (date) =>
-    new Date(date).toLocaleDateString(locale, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+export function dayAndMonthIn(language: Language): (date: CalendarDate) => string {
+  // Making a format is slow, so a launch does not wait for it.
+  let dates: Intl.DateTimeFormat | undefined;
+
+  return (date) => {
+    dates ??= new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', timeZone: 'UTC' });
+    return dates.format(new Date(date));
+  };
 }

@@ -1,6 +1,5 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
-
-export const PINNED_FONT_SCALE = 1.4;
+import { PINNED_FONT_SCALE } from './theme';
 
 export const MostFontScaleContext = createContext(Infinity);
 

@@ -3,8 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from './IconButton';
-import { PINNED_FONT_SCALE } from './Pinned';
-import { radius, space, type, useTheme } from './theme';
+import { radius, space, type, useTheme, PINNED_FONT_SCALE } from './theme';
 import { useMessages } from './useMessages';
 
 interface Props {

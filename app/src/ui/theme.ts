@@ -104,6 +104,9 @@ export const MOST_FONT_SCALE: Record<keyof typeof type, number> = {
   caption: 2,
 };
 
+/** The same, for whatever cannot scroll. */
+export const PINNED_FONT_SCALE = 1.4;
+
 export const ThemeContext = createContext(LIGHT);
 
 export function useTheme(): Theme {

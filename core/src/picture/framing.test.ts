@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { framing } from './framing';
+import { framing, matted } from './framing';
 
 const ROOM = { width: 360, height: 400 };
 
@@ -33,4 +33,14 @@ test('a portrait is cropped mostly from the bottom', () => {
   const { frame, picture } = framing('a.jpg', { width: 960, height: 1400 }, ROOM);
   expect(picture.top).toBeLessThan(0);
   expect(-picture.top).toBeLessThan((picture.height - frame.height) / 4);
+});
+
+test('only a low picture gets a mat, and lies in its middle', () => {
+  const usual = framing('a.jpg', { width: 960, height: 640 }, ROOM);
+  expect(matted(usual, ROOM)).toEqual(usual);
+
+  expect(matted(framing('a.jpg', { width: 960, height: 320 }, ROOM), ROOM)).toEqual({
+    frame: { width: 360, height: 360 },
+    picture: { width: 360, height: 120, left: 0, top: 120 },
+  });
 });

@@ -19,6 +19,8 @@ const MOST_ENLARGEMENT = 1.5;
 /** Heads are near the top of a portrait, so only this share of a crop comes from there. */
 const CROP_FROM_TOP = 0.15;
 const DRAWING_MARGIN = 0.04;
+/** A picture that takes no more of a mat's height than this is put on one. */
+const LOW_SHARE = 0.62;
 
 /** Maps, diagrams and logos are nearly always drawings, and photographs JPEGs. */
 export const isPhotograph = (url: string): boolean => /\.(jpe?g|webp)$/i.test(url);
@@ -27,7 +29,7 @@ function isCroppable(url: string, { width, height }: Size): boolean {
   return isPhotograph(url) && Math.max(width / height, height / width) < EXTREME_ASPECT;
 }
 
-/** Places a picture in the room that there is: a photograph is cropped a little to fill more of it, anything else is fitted. */
+/** Places a picture in the room that there is: a photograph is cropped, within limits, to fill more of it, anything else is fitted. */
 export function framing(url: string, image: Size, room: Size): Framing {
   const aspect = image.width / image.height;
   const frameAspect = isCroppable(url, image)
@@ -59,4 +61,13 @@ export function covering(image: Size, frame: Size, scale = 1): Framing['picture'
     left: (frame.width - width) / 2,
     top: spare * (spare < 0 ? CROP_FROM_TOP : 0.5),
   };
+}
+
+/** Centres a picture that would leave most of its room bare on a larger mat. */
+export function matted({ frame, picture }: Framing, room: Size): Framing {
+  const mat = { width: room.width, height: Math.min(room.width, room.height) };
+  if (frame.height > mat.height * LOW_SHARE) return { frame, picture };
+
+  const [left, top] = [(mat.width - picture.width) / 2, (mat.height - picture.height) / 2];
+  return { frame: mat, picture: { ...picture, left, top } };
 }

@@ -31,9 +31,10 @@ export function afterStay(pace: Pace, ms: number): Pace {
 
 /** The widest pictures that the link brings as fast as the reader uses them. */
 export function widthFor({ costs, staysMs }: Pace): number {
-  const middleCost = [...costs].sort((a, b) => a - b)[Math.floor(costs.length / 2)];
-  if (middleCost === undefined) return WIDTHS.usual;
+  // Text that shares the link only ever slows a picture, so the quicker downloads are believed.
+  const cost = [...costs].sort((a, b) => a - b)[Math.floor(costs.length / 3)];
+  if (cost === undefined) return WIDTHS.usual;
 
   const allowedMs = PICTURE_SHARE * Math.max(BRISK_SWIPE_MS, Math.min(...staysMs));
-  return Object.values(WIDTHS).find((width) => width * middleCost <= allowedMs) ?? WIDTHS.narrowest;
+  return Object.values(WIDTHS).find((width) => width * cost <= allowedMs) ?? WIDTHS.narrowest;
 }

@@ -4,11 +4,24 @@ import { addDays, DAY_MS, localDate } from '../model/calendar';
 import { CATEGORIES } from '../model/category';
 import type { DayRow } from '../sync/rows';
 import { countRead, emptyDay, quizEarnsXp, scoreQuiz } from './day';
-import { lastDays, streakOf, totalXp } from './history';
+import { currentStreak, lastDays, streakOf, totalXp } from './history';
 
 const goalDay = (date: string) => makeDay(date, [1, 2, 3, 4, 5]);
 const goalDays = (first: string, count: number) =>
   Array.from({ length: count }, (_, index) => goalDay(addDays(first, index)));
+
+test('the days of the current streak are enough to tell its length', () => {
+  const today = '2027-03-10';
+  const days = fc.subarray(goalDays('2027-03-04', 10));
+
+  fc.assert(
+    fc.property(days, (met) => {
+      const dayAt = (date: string) => met.find(({ id }) => id === date);
+      expect(currentStreak(dayAt, today)).toBe(streakOf(met, today).current);
+    }),
+    { seed: 1 },
+  );
+});
 
 test('a streak waits for today, grows with it, and ends after a missed day', () => {
   const three = goalDays('2027-03-07', 3);

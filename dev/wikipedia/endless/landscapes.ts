@@ -8,8 +8,10 @@ const SHAPES = [
   { width: 1000, height: 1250 },
 ];
 
-/** This much grain makes a 960-pixel copy weigh what a photograph does: 100 to 200 kB. */
-const GRAIN = { type: 'gaussian', mean: 128, sigma: 32 } as const;
+/** This grain makes a copy weigh what a photograph does: about 45 kB at 500 pixels, and 140 at 960. */
+const GRAIN = { type: 'gaussian', mean: 128, sigma: 24 } as const;
+/** In pixels. Finer grain would vanish from a small copy, and leave it too light. */
+const GRAIN_SIZE = 3;
 
 function hills(hue: number, width: number, height: number): string {
   const ridges = [0, 1, 2].map(
@@ -47,7 +49,10 @@ function landscape(index: number): Artwork {
         background: 'grey',
         noise: GRAIN,
       } as const;
-      const grain = await sharp({ create: tile }).png().toBuffer();
+      const grain = await sharp({ create: tile })
+        .resize(tile.width * GRAIN_SIZE)
+        .png()
+        .toBuffer();
       const { data, info } = await sharp(Buffer.from(hills(45 * index, width, height)))
         .composite([{ input: grain, tile: true, blend: 'overlay' }])
         .raw()

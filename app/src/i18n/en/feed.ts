@@ -31,9 +31,10 @@ export const feed = {
   },
   fromYear: (year: string) => `From ${year}`,
   year: (year: number) => (year < 0 ? `${-year} BC` : `${year}`),
-  dayAndMonth: dayAndMonthIn('en-GB'),
+  dayAndMonth: dayAndMonthIn('en'),
   goal: {
-    withStreak: (goal: string, days: number) => (days > 0 ? `${goal}, ${days}-day streak` : goal),
+    standing: (streak: number, read: number, goal: number) =>
+      `Daily goal: streak ${streak} · ${read}/${goal} read`,
     title: 'What counts as a read',
     counts: (share: string, seconds: number) =>
       `Open a card, then scroll through ${share} of its article or stay with it for ${seconds} seconds.`,

@@ -10,7 +10,7 @@ export const share = {
   },
   noCategory: 'Worth knowing',
   didYouKnow: (year: string) => `Did you know… (${year})`,
-  onThisDay: (day: string, year: string) => `On this day · ${day} ${year}`,
+  onThisDay: (day: string, year: string) => `On this day · ${day}, ${year}`,
   featured: 'Featured article',
   lineCredit: (address: string) => `“Did you know” line: ${address}`,
   textCredit: (licence: string) => `Text: Wikipedia contributors, shortened, ${licence}`,

@@ -32,9 +32,9 @@ export const feed: Messages['feed'] = {
   },
   fromYear: (year) => `${year} arşivi`,
   year: (year) => (year < 0 ? `MÖ ${-year}` : `${year}`),
-  dayAndMonth: dayAndMonthIn('tr-TR'),
+  dayAndMonth: dayAndMonthIn('tr'),
   goal: {
-    withStreak: (goal, days) => (days > 0 ? `${goal}, ${days} günlük seri` : goal),
+    standing: (streak, read, goal) => `Günlük hedef: seri ${streak} · ${read}/${goal} okundu`,
     title: 'Ne zaman okunmuş sayılır?',
     counts: (share, seconds) =>
       `Bir kartı aç; ardından maddede ${share} ilerle ya da ${seconds} saniye kal.`,

@@ -60,6 +60,18 @@ test('the card is captured once its picture has loaded, as an opaque view of 108
   expect(props.collapsable).toBe(false);
 });
 
+test('an event leads its image with its date and year, and the hook stays', async () => {
+  const app = await renderApp(launchForTest());
+  const card = makeCard(2);
+  const event = { kind: 'onThisDay', date: '2027-03-10', year: 1876, text: 'A bell rang.' };
+  act(() => app.share.getState().open(card, event));
+  await layOutCard();
+
+  expect(screen.getByRole('img', { name: /^The card to share/ })).toHaveTextContent(
+    new RegExp(`^On this day · March 10, 1876.*A bell rang.${card.title}${card.hook}`),
+  );
+});
+
 test.each([
   ['is not free', async () => ({ ...CREDIT, shareable: false }), 0],
   ['has no known credit', () => Promise.reject(new Error('Offline')), 0],

@@ -2,9 +2,8 @@ import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { SignInProblem } from '../../stores/account/signInProblem';
 import { AppText } from '../../ui/AppText';
-import { PINNED_FONT_SCALE } from '../../ui/Pinned';
 import { KeepInViewContext } from '../../ui/ScreenScroller';
-import { radius, space, type, useTheme } from '../../ui/theme';
+import { radius, space, type, useTheme, PINNED_FONT_SCALE } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { Warning } from '../../ui/Warning';
 

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, ScrollView } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { makeCard } from '../../../../core/test/cards';
 import { fakeServices } from '../../../test/fakeServices';
 import { launchForTest } from '../../../test/launch';
@@ -65,6 +67,44 @@ test('only a new reader’s first card says to swipe', async () => {
 
   expect(screen.queryByText('Swipe up for more')).toBeNull();
   expect(launchForTest(services).swipeHint.getState().cardId).toBeUndefined();
+});
+
+async function swipeSideways(path: number[], state: State = State.END) {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  const moves = path.map((translationX) => ({ state: State.ACTIVE, translationX }));
+
+  await act(async () => {
+    fireGestureHandler(gesture, [...moves, { state, translationX: path.at(-1), velocityX: 0 }]);
+    await jest.advanceTimersByTimeAsync(500);
+  });
+}
+
+test('only a sideways swipe that ends far out acts, and a second one does not unsave', async () => {
+  const { feed, library, services } = await renderFeed();
+  const haptic = jest.spyOn(services.device, 'haptic');
+  const { card } = feed.getState().pages[0];
+
+  await swipeSideways([20, 60]);
+  expect(haptic).not.toHaveBeenCalled();
+  await swipeSideways([-20, -150, -160, -30]);
+  expect(haptic).toHaveBeenCalledTimes(1);
+  await swipeSideways([20, 150], State.CANCELLED);
+  expect([await shownTitle(), library.getState().isSaved(card.id)]).toEqual([card.title, false]);
+
+  await swipeSideways([20, 150]);
+  await swipeSideways([20, 150]);
+  expect(library.getState().isSaved(card.id)).toBe(true);
+
+  await swipeSideways([-20, -150]);
+  expect(await shownTitle()).not.toBe(card.title);
+});
+
+test('the header lists the reader’s own categories first, and says what counts', async () => {
+  await renderFeed();
+  expect(screen.getByLabelText('Category')).toHaveTextContent(/^AllScienceHistorySportsTechnology/);
+
+  await press('Daily goal: streak 0 · 0/5 read');
+  expect(screen.getByText(/80% of its article or stay with it for 60 seconds/)).toBeOnTheScreen();
 });
 
 test('a screen reader turns the page by an action', async () => {

@@ -17,10 +17,7 @@ export function GoalPill({ onPress, style }: { onPress(): void; style: ViewStyle
 
   return (
     <Touchable
-      aria-label={t.feed.goal.withStreak(
-        t.progress.dailyGoal(day.articlesRead, DAILY_GOAL),
-        streak,
-      )}
+      aria-label={t.feed.goal.standing(streak, day.articlesRead, DAILY_GOAL)}
       onPress={onPress}
       style={[style, styles.pill]}
     >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Panel } from '../../ui/Panel';
 import { space } from '../../ui/theme';
-import { useLanguage, useMessages } from '../../ui/useMessages';
+import { useMessages } from '../../ui/useMessages';
 import { useSize } from '../../ui/useSize';
 
 const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: Counts })));
@@ -33,17 +33,12 @@ function Counts({ days }: Props): ReactElement {
 /** The chart's axis, which also reads each day out to a screen reader. */
 function Weekdays({ days }: Props): ReactElement {
   const t = useMessages();
-  const dates = new Intl.DateTimeFormat(useLanguage(), {
-    day: 'numeric',
-    month: 'long',
-    timeZone: 'UTC',
-  });
 
   return (
     <View style={styles.columns}>
       {days.map((day) => {
         const date = new Date(day.id);
-        const label = t.progress.chartDay(dates.format(date), day.articlesRead);
+        const label = t.progress.chartDay(t.feed.dayAndMonth(day.id), day.articlesRead);
         const isToday = day === days.at(-1);
 
         return (

@@ -1,5 +1,6 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
 import type { Card } from '@learning-feed/core/model/card';
+import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
 import type { SavedArticle } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
 import { isBack, type DeviceStore } from '../../platform/deviceStore';
@@ -80,7 +81,9 @@ export function createDownloads(
     }
   }
 
-  async function fetchPicture(key: string, { id, imageUrl }: Card): Promise<Outcome> {
+  async function fetchPicture(key: string, card: Card): Promise<Outcome> {
+    const { id } = card;
+    const imageUrl = pictureAt(card, PICTURE_WIDTHS.card);
     if (!copies.get(id) || !imageUrl || !isWikipediaImage(imageUrl, services.wikipedia))
       return 'done';
     try {

@@ -39,9 +39,14 @@ export function createLibraryStore(needs: Needs): LibraryStore {
     return true;
   }
 
+  function erase(kind: ShelfRow['kind'], card: Card): boolean {
+    if (!replica.edit({ kind, id: card.id, deleted: true })) return false;
+    if (kind === 'saved') profile.getState().unsave(card);
+    return true;
+  }
+
   function remove(row: ShelfRow): boolean {
-    if (!replica.edit({ kind: row.kind, id: row.id, deleted: true })) return false;
-    if (row.kind === 'saved') profile.getState().unsave(row.card);
+    if (!erase(row.kind, row.card)) return false;
 
     notices.getState().show({
       text: (t) => t.library[row.kind].removed,
@@ -70,7 +75,7 @@ export function createLibraryStore(needs: Needs): LibraryStore {
       notices.getState().show({
         text: (t) => t.feed.saved,
         subject: card.title,
-        undo: () => replica.edit({ kind: 'saved', id: card.id, deleted: true }),
+        undo: () => erase('saved', card),
       });
     },
   }));

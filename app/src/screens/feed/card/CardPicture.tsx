@@ -1,37 +1,45 @@
 import type { Card } from '@learning-feed/core/model/card';
-import { framing, isPhotograph, type Size } from '@learning-feed/core/picture/framing';
+import { framing, isPhotograph, matted, type Size } from '@learning-feed/core/picture/framing';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Emblem } from '../../../parts/card/Emblem';
 import { CardImage } from '../../../parts/picture/CardImage';
-import { OVER_PICTURE, PLATE, radius, space } from '../../../ui/theme';
+import { OVER_PICTURE, PLATE, radius, space, TOUCH_TARGET } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useMessages } from '../../../ui/useMessages';
 import { useSize } from '../../../ui/useSize';
-import { CreditButton } from './CreditButton';
 
 /** Where the text leaves less height than this, the card does without its picture. */
 const LOWEST_PICTURE = 72;
 
-function Framed({ card, room }: { card: Card; room: Size }): ReactElement {
+interface Props {
+  card: Card;
+  onView(): void;
+  /** The text has taken all the height, and may need more. */
+  onNoRoom(): void;
+}
+
+function Framed({ card, room, onView }: Omit<Props, 'onNoRoom'> & { room: Size }): ReactElement {
+  const t = useMessages();
   const { imageUrl: url, imageSize: size } = card;
-  const { frame, picture } = url && size ? framing(url, size, room) : { frame: room };
+  const { frame, picture } = url && size ? matted(framing(url, size, room), room) : { frame: room };
   const emblem = <Emblem category={card.category} room={frame} />;
 
   return (
     <View style={[styles.frame, frame, url !== null && !isPhotograph(url) && styles.plate]}>
       <CardImage card={card} fallback={emblem} style={[styles.picture, picture]} />
-      {url !== null && size && <CreditButton key={card.id} card={card} url={url} size={size} />}
+      {picture && (
+        <Touchable aria-label={t.feed.pictureCredit} onPress={onView} style={styles.credit}>
+          <Info size={22} strokeWidth={1.6} color={OVER_PICTURE.text} style={styles.creditIcon} />
+        </Touchable>
+      )}
     </View>
   );
 }
 
-interface Props {
-  card: Card;
-  /** The text has taken all the height, and may need more. */
-  onNoRoom(): void;
-}
-
 /** The card's picture, or else its category's emblem, in whatever height the text leaves. */
-export function CardPicture({ card, onNoRoom }: Props): ReactElement {
+export function CardPicture({ card, onView, onNoRoom }: Props): ReactElement {
   const [room, noteRoom] = useSize();
 
   function onLayout(event: LayoutChangeEvent): void {
@@ -42,7 +50,7 @@ export function CardPicture({ card, onNoRoom }: Props): ReactElement {
 
   return (
     <View onLayout={onLayout} style={styles.room}>
-      {room && room.height >= LOWEST_PICTURE && <Framed card={card} room={room} />}
+      {room && room.height >= LOWEST_PICTURE && <Framed card={card} room={room} onView={onView} />}
     </View>
   );
 }
@@ -54,6 +62,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     overflow: 'hidden',
     borderRadius: radius.lg,
+    backgroundColor: OVER_PICTURE.surface,
     outlineWidth: 1,
     outlineStyle: 'solid',
     outlineColor: OVER_PICTURE.line,
@@ -61,4 +70,14 @@ const styles = StyleSheet.create({
   // Under a photograph, which is opaque, a plate would only show as a pale rim.
   plate: { backgroundColor: PLATE },
   picture: { position: 'absolute' },
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  creditIcon: { borderRadius: radius.pill, backgroundColor: OVER_PICTURE.surface },
 });

@@ -1,5 +1,6 @@
 import type { FeedItem } from '@learning-feed/core/feed/reason';
 import { wordingOf } from '@learning-feed/core/feed/wording';
+import type { Card } from '@learning-feed/core/model/card';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenArticle } from '../../../parts/article/useOpenArticle';
@@ -13,6 +14,7 @@ import { useSingleTap } from '../../../ui/useSingleTap';
 import { ArticleFace } from './ArticleFace';
 import { CardActions } from './CardActions';
 import { CardPicture } from './CardPicture';
+import { CardViewer } from './CardViewer';
 import { DidYouKnowFace } from './DidYouKnowFace';
 import type { FaceProps } from './face';
 import { FeaturedFace } from './FeaturedFace';
@@ -40,6 +42,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const openArticle = useOpenArticle();
   const { short } = useRoom();
   const { fontScale } = useWindowDimensions();
+  const [viewed, setViewed] = useState<Card | null>(null);
 
   // Cards are recycled, so a squeeze is remembered with what it was for.
   const [fit, setFit] = useState({ card, fontScale, squeeze: 1 });
@@ -54,7 +57,9 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   const sizes = typeSizes({ title: card.title, ...wording }, { short, fontScale, squeeze });
   const { deep } = isSpecial(reason) ? SPECIAL_LOOKS[reason.kind] : categoryLook(card.category);
   // A new view reports its height even when that is nothing again.
-  const picture = <CardPicture key={squeeze} card={card} onNoRoom={squeezeText} />;
+  const picture = (
+    <CardPicture key={squeeze} card={card} onView={() => setViewed(card)} onNoRoom={squeezeText} />
+  );
 
   return (
     <Pinned>
@@ -70,6 +75,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
       </Pressable>
       <CardActions card={card} reason={reason} onOpen={open} />
       <SwipeHint cardId={card.id} />
+      {viewed && <CardViewer card={viewed} onClose={() => setViewed(null)} />}
     </Pinned>
   );
 }

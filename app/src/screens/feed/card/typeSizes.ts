@@ -1,7 +1,6 @@
 import type { Wording } from '@learning-feed/core/feed/wording';
 import { clamp } from '@learning-feed/core/model/numbers';
-import { PINNED_FONT_SCALE } from '../../../ui/Pinned';
-import { MOST_FONT_SCALE } from '../../../ui/theme';
+import { MOST_FONT_SCALE, PINNED_FONT_SCALE } from '../../../ui/theme';
 
 /** In points, for a short, a middling and a long text. */
 const POINTS = {

@@ -3,9 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { AppText } from '../../../ui/AppText';
-import { PINNED_FONT_SCALE } from '../../../ui/Pinned';
 import { useStores } from '../../../ui/storesContext';
-import { DARK, OVER_PICTURE, radius, space } from '../../../ui/theme';
+import { DARK, OVER_PICTURE, radius, space, PINNED_FONT_SCALE } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
 import { ACTING_DISTANCE, type Swipe } from './useSideSwipe';
 

@@ -1,5 +1,6 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { framing } from '@learning-feed/core/picture/framing';
+import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ImageProps } from 'react-native';
@@ -35,7 +36,9 @@ function StoredImage({ card, ...props }: ShownProps): ReactElement | null {
 /** The feed's copy, or Wikipedia's, or else the one that was downloaded when the article was saved. */
 function LeadImage({ card, ...props }: ShownProps): ReactElement {
   const saved = <StoredImage card={card} {...props} />;
-  const fetched = <WikiImage url={card.imageUrl} fallback={saved} {...props} />;
+  const fetched = (
+    <WikiImage url={pictureAt(card, PICTURE_WIDTHS.card)} fallback={saved} {...props} />
+  );
   return <CardImage card={card} fallback={fetched} {...props} />;
 }
 
@@ -44,7 +47,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
   const [loaded, setLoaded] = useState(false);
   const [viewing, setViewing] = useState(false);
 
-  const { Icon, gradient, deep } = categoryLook(card.category);
+  const { Icon, gradient } = categoryLook(card.category);
   const size = card.imageSize;
   const isLandscape = !size || size.width / size.height > ASPECTS.other;
   const width = usePage().width + 2 * space.xl;
@@ -60,11 +63,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
         <View
           role="img"
           aria-label={t.picture.view(card.title)}
-          style={[
-            styles.stage,
-            loaded ? { backgroundColor: deep } : gradient,
-            { height: room.height },
-          ]}
+          style={[styles.stage, loaded ? styles.behindPicture : gradient, { height: room.height }]}
         >
           {!loaded && (
             <Icon size={96} strokeWidth={1} color={OVER_PICTURE.text} style={styles.emblem} />
@@ -100,6 +99,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
 
 const styles = StyleSheet.create({
   stage: { width: '100%', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  behindPicture: { backgroundColor: OVER_PICTURE.background },
   emblem: { position: 'absolute', opacity: 0.25 },
   frame: { position: 'absolute', overflow: 'hidden' },
   plate: { backgroundColor: PLATE },
