@@ -8,6 +8,8 @@ export interface QuizRules {
   kindNouns: Partial<Record<Kind, string>>;
   /** Well-known subjects, which make up the options where a device holds too few of a kind. */
   kindExamples: Record<Exclude<Kind, 'unknown'>, string>;
+  /** The fields that ideas belong to: how their words begin, as running text, and some examples. */
+  fields: Record<string, Field>;
   /**
    * A line to a country: "its name | its people's adjective | its cities | other words for it".
    * Countries and cities run from the best known down.
@@ -19,6 +21,11 @@ export interface QuizRules {
   numbers: NumberRules;
   definitions: DefinitionRules;
   grammar: GrammarRules;
+}
+
+export interface Field {
+  words: string;
+  examples: string;
 }
 
 /** Words around a name that tell what it is the name of: "the island of …". */

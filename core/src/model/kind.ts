@@ -40,9 +40,18 @@ const FAMILIES = {
   honours: ['award', 'office'],
   pastimes: ['sport', 'game', 'genre'],
   speech: ['language', 'script'],
-  ideas: ['discipline', 'theory', 'belief', 'method', 'process', 'measure', 'maths', 'concept'],
+  ideas: [
+    'discipline',
+    'theory',
+    'belief',
+    'method',
+    'process',
+    'measure',
+    'maths',
+    'concept',
+    'unknown',
+  ],
   surveys: ['survey'],
-  unknown: ['unknown'],
 } as const;
 
 export type Family = keyof typeof FAMILIES;
@@ -54,4 +63,13 @@ const FAMILY_OF = Object.fromEntries(
 
 export function familyOf(kind: Kind): Family {
   return FAMILY_OF[kind];
+}
+
+export function isPersonKind(kind: Kind | undefined): boolean {
+  return kind !== undefined && familyOf(kind) === 'people';
+}
+
+/** Subjects of such a kind have little in common. */
+export function isVague(kind: Kind): boolean {
+  return kind === 'concept' || kind === 'unknown';
 }

@@ -1,5 +1,5 @@
 import { RULES } from '../language/languages';
-import type { QuizRules } from '../language/quizRules';
+import type { Field, QuizRules } from '../language/quizRules';
 import { CONTINENT_OF, type Region } from '../language/regions';
 import type { Kind } from '../model/kind';
 import type { Language } from '../model/language';
@@ -28,6 +28,7 @@ interface Lexicon {
   functionWords: ReadonlySet<string>;
   honorifics: ReadonlySet<string>;
   vagueWords: RegExp;
+  fieldOfWord: ReadonlyMap<string, Field>;
   kindOfNoun: ReadonlyMap<string, Kind>;
   /** By every word for it or its people, and by each of its cities. */
   countryOf: ReadonlyMap<string, Country>;
@@ -96,6 +97,7 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
     vagueWords: new RegExp(`^(?:${wordsOf(rules.grammar.vagueWords).join('|')})`),
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
+    fieldOfWord: indexed(Object.values(rules.fields), ({ words }) => wordsOf(words)),
     countries,
     countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [
       name,

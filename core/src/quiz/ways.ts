@@ -1,4 +1,5 @@
 import { factOf } from '../fact/fact';
+import { isPersonKind, isVague } from '../model/kind';
 import { isCapitalised } from '../text/words';
 import { askableOf, type Askable } from './askable';
 import { descriptionGaps } from './gaps/description';
@@ -6,7 +7,7 @@ import type { Gap, Setting } from './gaps/gap';
 import { gapsIn } from './gaps/gapsIn';
 import { longWordGaps } from './gaps/keyWords';
 import { keyOf, type Draft, type QuestionKind } from './question';
-import { isPersonKind, isVague, kindOf } from './subjects/kindOf';
+import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
 import { draftOf } from './title/offer';
 import { definitionOffer, sentenceOffer } from './title/titleOffers';

@@ -1,10 +1,12 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
+import { isPersonKind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
-import { isPersonKind, kindNamedIn, kindOf } from '../subjects/kindOf';
+import { kindNamedIn } from '../subjects/kindNamedIn';
+import { kindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
 import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';

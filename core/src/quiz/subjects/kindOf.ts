@@ -1,10 +1,13 @@
 import { RULES } from '../../language/languages';
+import type { Field } from '../../language/quizRules';
 import type { CardText } from '../../model/card';
-import { familyOf, type Family, type Kind } from '../../model/kind';
+import { familyOf, isPersonKind, isVague, type Family, type Kind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { lexiconOf } from '../lexicon';
+import { kindNamedIn } from './kindNamedIn';
 import { bareTitle, givenName } from './names';
+import { mostNamed } from './votes';
 
 /** Enough of a lead to hold its first sentence, with the other names and dates in it. */
 const OPENING_LENGTH = 600;
@@ -31,6 +34,7 @@ const IN_GENERAL: Partial<Record<Family, Kind>> = {
 /** "Punic Wars" says more than "a period of Roman history" does. */
 const VAGUER_THAN_A_NAME: ReadonlySet<Family> = new Set([
   'ideas',
+  'surveys',
   'times',
   'territories',
   'conflicts',
@@ -43,20 +47,17 @@ const TOLD_BY_NAME: ReadonlySet<Family> = new Set([
   'surveys',
 ]);
 
-export function kindNamedIn(text: string, lang: Language): Kind | undefined {
-  const { kindOfNoun } = lexiconOf(lang);
-  const nouns = RULES[lang].quiz.definitions.headNounsOf(text);
-  return kindOfNoun.get(nouns.find((noun) => kindOfNoun.has(noun)) ?? '');
-}
-
-export function isPersonKind(kind: Kind | undefined): boolean {
-  return kind !== undefined && familyOf(kind) === 'people';
-}
-
-/** Subjects of such a kind have little in common. */
-export function isVague(kind: Kind): boolean {
-  return kind === 'concept' || kind === 'unknown';
-}
+/** A lead on anything at all may name these. */
+const NAMED_IN_PASSING: ReadonlySet<Family> = new Set([
+  'people',
+  'territories',
+  'times',
+  'ideas',
+  'surveys',
+  'speech',
+  'honours',
+  'peoples',
+]);
 
 /** Whether the lead writes the title in lower case. */
 function isCommonNoun({ title, lead, lang }: CardText): boolean {
@@ -78,49 +79,72 @@ function callingIn(definition: string, lang: Language): Kind | undefined {
   return parts.map((part) => kindNamedIn(part, lang)).find(isPersonKind);
 }
 
-function particularKindOf({ title, description, hook, lead, lang }: CardText): Kind | undefined {
+/** The kind that a card's description or definition names. */
+function statedKindOf({ title, description, hook, lead, lang }: CardText): Kind | undefined {
   const { definingPartOf, bygone } = RULES[lang].quiz.definitions;
   const described = description === null ? undefined : kindNamedIn(description, lang);
   if (isPersonKind(described)) return described;
 
   const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
-  const defined = described ?? kindNamedIn(definition, lang);
-  const kind = defined === 'survey' ? undefined : defined;
+  const kind = described ?? kindNamedIn(definition, lang);
   if (isPersonKind(kind)) return callingIn(definition, lang) ?? kind;
   if (kind && !VAGUER_THAN_A_NAME.has(familyOf(kind))) return kind;
 
-  const mayBePerson = !kind || familyOf(kind) === 'ideas';
-  if (mayBePerson && (isGivenAndFamilyName(title) || RULES[lang].facts.isPerson(lead, hook))) {
-    return callingIn(definition, lang) ?? kindNamedIn(title, lang) ?? 'person';
-  }
-
-  const name = bareTitle(title);
-  const named = kindNamedIn(name, lang);
-  const qualifier = title.slice(name.length + ' ('.length, -1);
-  if (!kind) return kindNamedIn(qualifier, lang) ?? (isPersonKind(named) ? 'office' : named);
+  const named = kindNamedIn(bareTitle(title), lang);
   if (named && (named === 'realm' || TOLD_BY_NAME.has(familyOf(named)))) return named;
 
+  const mayBePerson = !kind || familyOf(kind) === 'ideas';
+  if (mayBePerson && (isGivenAndFamilyName(title) || RULES[lang].facts.isPerson(lead, hook))) {
+    return callingIn(definition, lang) ?? named ?? 'person';
+  }
+
+  if (kind === 'date') return /^\d\S*(?: \S+)?$/.test(title) ? 'date' : 'festival';
   if (kind === 'country' || kind === 'realm') return bygone.test(hook) ? 'realm' : 'country';
-  return kind;
+  if (kind && kind !== 'survey') return kind;
+  return kindNamedIn(/\((.*)\)$/.exec(title)?.[1] ?? '', lang);
 }
 
-/** For a definition whose own noun is not listed: the first listed noun near it, or in the title. */
-function guessedKindOf({ title, description, hook, lang }: CardText): Kind {
+/** For a definition whose own noun is not listed: one near it, or the one that the lead uses most. */
+function guessedKindOf(card: CardText): Kind {
+  const { title, description, hook, lang } = card;
   const { definingPartOf, wordsNearHead } = RULES[lang].quiz.definitions;
-  const words = [description ?? definingPartOf(hook), title].flatMap(wordsNearHead);
-  const kinds = words.map((word) => kindNamedIn(word, lang));
-  return kinds.find((kind) => kind && familyOf(kind) !== 'ideas' && kind !== 'date') ?? 'unknown';
+
+  const named = kindNamedIn(bareTitle(title), lang);
+  if (named) return isPersonKind(named) ? 'office' : named;
+
+  // A particular thing is defined by a date, a place or a maker.
+  const isGeneral = !/ [\p{Lu}\d]/u.test(hook) || / \p{Ll}+$/u.test(bareTitle(title));
+  if (isGeneral || isCommonNoun(card)) return 'concept';
+
+  const isLikely = (kind: Kind | undefined): boolean =>
+    kind !== undefined && !NAMED_IN_PASSING.has(familyOf(kind));
+  const near = [description ?? definingPartOf(hook), title].flatMap(wordsNearHead);
+  return (
+    near.map((word) => kindNamedIn(word, lang)).find(isLikely) ??
+    mostNamed(card, lexiconOf(lang).kindOfNoun).find(isLikely) ??
+    'unknown'
+  );
 }
+
+const classified = memoized((card: CardText) => {
+  const stated = statedKindOf(card);
+  const kind = stated ?? guessedKindOf(card);
+  const general = IN_GENERAL[familyOf(kind)];
+
+  return {
+    kind: general && isCommonNoun(card) ? general : kind,
+    isGuess: !stated && !isVague(kind),
+  };
+});
 
 /** What a card is about, by the noun that its description, its definition or its title turns on. */
-export const kindOf = memoized((card: CardText): Kind => {
-  const kind = particularKindOf(card);
+export const kindOf = (card: CardText): Kind => classified(card).kind;
 
-  if (kind === undefined) {
-    // A particular thing is defined by a date, a place or a maker.
-    const isGeneral = !/ [\p{Lu}\d]/u.test(card.hook) || / \p{Ll}+$/u.test(bareTitle(card.title));
-    return isGeneral || isCommonNoun(card) ? 'concept' : guessedKindOf(card);
-  }
-  const general = IN_GENERAL[familyOf(kind)];
-  return general && isCommonNoun(card) ? general : kind;
+export const isKindGuessed = (card: CardText): boolean => classified(card).isGuess;
+
+/** The field of an idea, which tells more than whether it is a theory or a method. */
+export const fieldOf = memoized((card: CardText): Field | null => {
+  const [field] =
+    familyOf(kindOf(card)) === 'ideas' ? mostNamed(card, lexiconOf(card.lang).fieldOfWord) : [];
+  return field ?? null;
 });

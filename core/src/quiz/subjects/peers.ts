@@ -5,7 +5,7 @@ import { shuffled } from '../../model/random';
 import { foldCase } from '../../text/fold';
 import { entriesOf, lexiconOf } from '../lexicon';
 import type { QuestionSources } from '../question';
-import { kindOf } from './kindOf';
+import { fieldOf, isKindGuessed, kindOf } from './kindOf';
 import { likenessTo } from './likeness';
 import { profileOf, type Profile } from './profile';
 
@@ -26,7 +26,7 @@ const APART = {
   era: 2,
   gender: 3,
   closeKind: 3,
-  field: 8,
+  subjectOfIdea: 4,
   /** A reader has never met an example, so any held card of the kind comes before one. */
   example: 14,
   kind: 15,
@@ -73,8 +73,10 @@ function distanceFrom(card: CardText): (other: CardText) => number {
   const kindWord = family === 'people' ? undefined : kindWordOf(card);
 
   function kindDistance(other: CardText): number {
-    if (kindOf(other) === kind) return 0;
     if (familyOf(kindOf(other)) !== family) return APART.family;
+    if (fieldOf(other) !== fieldOf(card)) return APART.kind;
+    if (kindOf(other) === kind) return 0;
+    if (kind === 'unknown' || kindOf(other) === 'unknown') return 2 * APART.closeKind;
     return CLOSE_FAMILIES.has(family) ? APART.closeKind : APART.kind;
   }
 
@@ -87,6 +89,7 @@ function distanceFrom(card: CardText): (other: CardText) => number {
 
     return (
       kindDistance(other) +
+      (isKindGuessed(other) && (isWordedApart || !kindWord) ? APART.kind : 0) +
       (family === 'ideas' ? 0 : originDistance(own, its)) +
       (family !== 'ideas' && isOtherEra(own.year, its.year) ? APART.era : 0) +
       ((own.gender === 'female') !== (its.gender === 'female') ? APART.gender : 0) +
@@ -108,7 +111,10 @@ function examplesFor(card: CardText, { random }: QuestionSources): Peer[] {
     }));
 
   return [
-    ...(kind === 'unknown' ? [] : peersFrom(kindExamples[kind], APART.example)),
+    ...peersFrom(
+      fieldOf(card)?.examples ?? kindExamples[kind === 'unknown' ? 'concept' : kind],
+      APART.example,
+    ),
     ...peersFrom(`${kindExamples.concept}, ${kindExamples.discipline}`, 2 * APART.family),
   ];
 }
@@ -116,6 +122,7 @@ function examplesFor(card: CardText, { random }: QuestionSources): Peer[] {
 /** The cards of a source that are worth a closer look: its kind, its family, then a few others. */
 function shortlist(card: CardText, source: readonly CardText[]): CardText[] {
   const kind = kindOf(card);
+  const field = fieldOf(card);
   const ofKind: CardText[] = [];
   const ofFamily: CardText[] = [];
   const strangers: CardText[] = [];
@@ -125,7 +132,7 @@ function shortlist(card: CardText, source: readonly CardText[]): CardText[] {
     if (other.lang !== card.lang || other.title === card.title) continue;
 
     const otherKind = kindOf(other);
-    if (otherKind === kind) ofKind.push(other);
+    if (field ? fieldOf(other) === field : otherKind === kind) ofKind.push(other);
     else if (familyOf(otherKind) === familyOf(kind)) ofFamily.push(other);
     else if (strangers.length < MOST_STRANGERS) strangers.push(other);
   }
@@ -142,10 +149,8 @@ export function peersOf(card: Card, sources: QuestionSources): Peer[] {
   const lists = [read, shown, relatedTo(card)].map((source) => shortlist(card, source));
   const likenessOf = likenessTo(card, lists.flat());
 
-  // An idea has no country or age to give it away, but it has a field.
-  const weight = ['ideas', 'unknown'].includes(familyOf(kindOf(card)))
-    ? APART.field
-    : APART.subject;
+  // An idea has no country or age to give it away, only its subject matter.
+  const weight = familyOf(kindOf(card)) === 'ideas' ? APART.subjectOfIdea : APART.subject;
 
   const held = lists.flatMap((list) =>
     list

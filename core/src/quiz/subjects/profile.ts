@@ -1,11 +1,12 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
+import { isPersonKind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
 import { foldAccents } from '../../text/fold';
 import { nameIn } from '../../text/hook';
 import { mentions, rootsOf } from '../clues';
 import { lexiconOf, type Country } from '../lexicon';
-import { isPersonKind, kindOf } from './kindOf';
+import { kindOf } from './kindOf';
 import { bareTitle, givenName, type Gender } from './names';
 
 /** What a reader can tell of a subject from its name alone, and so match to a prompt. */

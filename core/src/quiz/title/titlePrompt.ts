@@ -1,10 +1,12 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
+import { isPersonKind } from '../../model/kind';
 import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { askableOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
-import { isPersonKind, kindNamedIn, kindOf } from '../subjects/kindOf';
+import { kindNamedIn } from '../subjects/kindNamedIn';
+import { kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { profileOf } from '../subjects/profile';
 import { titleSpans } from './mask';

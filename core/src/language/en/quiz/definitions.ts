@@ -55,7 +55,8 @@ export const definitions: DefinitionRules = {
   predicate: /^(?:[ ,][^.;]{0,60}?)?? (?:is|was|are|were) ((?:an?|the|one of|any) .+)\.$/,
   shortened,
   openingSubject: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) /,
-  nextName: /^,? (?:or|also|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
+  nextName:
+    /^(?: [A-Z]\S*){0,3},? (?:or|also|doing|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
   headNounsOf,
   wordsNearHead: (text) => (text.split(PHRASE_END, 1)[0] ?? '').split(' ').reverse(),
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',

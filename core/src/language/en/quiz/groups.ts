@@ -83,7 +83,6 @@ export const groups: QuizRules['groups'] = {
     quantities: 'temperature, pressure, density, velocity, wavelength, voltage',
     rays: 'infrared, ultraviolet, microwave, gamma',
     molecules: 'proteins, lipids, carbohydrates, vitamins, nucleotides',
-    cellParts: 'nucleus, cytoplasm, membrane, ribosome',
     tissues: 'muscles, nerves, bones, arteries, glands',
     earthLayers: 'crust, mantle, stratosphere, troposphere',
     rocks: 'igneous, sedimentary, metamorphic, meteoric',

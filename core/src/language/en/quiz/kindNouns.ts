@@ -36,7 +36,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
 
   band: `band, duo, trio, quartet, orchestra, girl group, pop group, rock group, musical group`,
   company: `company, corporation, manufacturer, conglomerate, firm, bank, airline, brand, retailer,
-    publisher, studio, record label, automaker, restaurant chain, brewery, flag carrier`,
+    publisher, studio, record label, automaker, restaurant chain, brewery, flag carrier, food chain`,
   team: `club, team`,
   party: `party`,
   school: `university, college, school, academy`,
@@ -54,7 +54,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
   region: `region, province, county, district, territory, prefecture, department, oblast,
     continent, canton, governorate, u.s. state, us state, federal state, constituent state, diocese`,
   town: `city, town, village, capital, municipality, commune, comune, settlement, hamlet, borough,
-    suburb, township, neighbourhood, neighborhood, parish, community, port, metropolis, ward`,
+    suburb, township, neighbourhood, neighborhood, parish, community, port, metropolis, ward, polis, city state`,
   island: `island, archipelago, atoll, peninsula`,
   mountain: `mountain, mount, volcano, stratovolcano, peak, mountain range, hill, massif`,
   landscape: `desert, forest, rainforest, valley, canyon, plateau, plain, park, cave, glacier, reef,

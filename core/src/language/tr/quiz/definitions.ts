@@ -7,7 +7,7 @@ const ENDINGS =
 
 /** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
 const PASSES_ON =
-  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|verilen (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
+  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|sınıfı|modeli|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|(?:verilen|verdiği) (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
 
 /** The first clause ends at a full stop after a word, or at a copula that more clauses follow. */
 const CLAUSE_END =
@@ -72,7 +72,8 @@ export const definitions: DefinitionRules = {
   shortened,
   openingSubject:
     /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
-  nextName: /^,? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
+  nextName:
+    /^(?: [A-ZÇİÖŞÜ]\S*){0,3},? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
   headNounsOf,
   wordsNearHead: (text) => text.split(' ').slice(-3).reverse(),
   definingPartOf,

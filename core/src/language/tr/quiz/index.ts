@@ -1,6 +1,7 @@
 import type { QuizRules } from '../../quizRules';
 import { countries } from './countries';
 import { definitions } from './definitions';
+import { fields } from './fields';
 import { grammar } from './grammar';
 import { groups } from './groups';
 import { kindExamples } from './kindExamples';
@@ -11,6 +12,7 @@ import { numbers } from './numbers';
 export const quiz: QuizRules = {
   kindNouns,
   kindExamples,
+  fields,
   countries,
   groups,
   names,
