@@ -32,6 +32,8 @@ export const dullCues: Record<string, Cue> = {
     matches: phrases('(in|of|off|at|to|from|near|on) (* ){1,3}, the (*est|most)'),
   },
 
+  faintPraise: { weight: -1.2, matches: phrases('(is|was) (a (prominent|major)|important in)') },
+
   routine: {
     weight: -2.5,
     matches: phrases(`
