@@ -79,6 +79,7 @@ test.each([
   ['damaged', text.replace('"days":', '"saved":[],"days":')],
   ['damaged', text.replace('}],"days"', '},],"days"')],
   ['damaged', text + text],
+  ['damaged', edited({ saved: [{ ...makeSaved(1), ballast: Array(500_000).fill({}) }] })],
   ['damaged', `${text},`],
   ['damaged', edited({ days: undefined })],
   ['damaged', edited({ date: '2027-02-30' })],

@@ -4,13 +4,15 @@
 export interface Span {
   start: number;
   end: number;
+  /** How many brackets, commas and strings it holds. The memory that it takes grows with them. */
+  signs: number;
 }
 
 /** The text ends inside a value. */
 export class CutShort extends Error {}
 
-/** Far above any value that the app writes, and small enough to parse whatever it holds. */
-const LONGEST_VALUE = 2_000_000;
+/** Far above any value that the app writes, and few enough to parse on a phone. */
+const MOST_SIGNS = 1_000_000;
 
 const SIGN = /["{}[\],:]/g;
 const NOT_SPACE = /\S/g;
@@ -35,18 +37,20 @@ function closingQuote(text: string, opening: number): number {
 function valueAt(text: string, from: number): Span {
   const start = find(NOT_SPACE, text, from);
   let depth = 0;
+  let signs = 0;
 
   for (let at = find(SIGN, text, start); ; at = find(SIGN, text, at + 1)) {
     const sign = text[at];
+    signs++;
     if (sign === '"') at = closingQuote(text, at);
     else if (sign === '{' || sign === '[') depth++;
-    else if (depth === 0) return { start, end: at };
+    else if (depth === 0) return { start, end: at, signs };
     else if (sign === '}' || sign === ']') depth--;
   }
 }
 
 /** What stands between a pair of brackets that fill the span: a list's items, or an object's keys and values. */
-function* partsOf(text: string, { start, end }: Span, brackets: '[]' | '{}'): Generator<Span> {
+function* partsOf(text: string, { start, end }: Omit<Span, 'signs'>, brackets: '[]' | '{}'): Generator<Span> {
   if (text[start] !== brackets[0]) throw new SyntaxError(`No ${brackets} at ${start}`);
 
   let part = valueAt(text, start + 1);
@@ -62,8 +66,8 @@ function* partsOf(text: string, { start, end }: Span, brackets: '[]' | '{}'): Ge
 }
 
 /** Accents that a program has split from their letters are joined, or they would take a hook past its length. */
-export function parseSpan(text: string, { start, end }: Span): unknown {
-  if (end - start > LONGEST_VALUE) throw new RangeError(`The value at ${start} is too long`);
+export function parseSpan(text: string, { start, end, signs }: Span): unknown {
+  if (signs > MOST_SIGNS) throw new RangeError(`The value at ${start} is too large`);
   return JSON.parse(text.slice(start, end).normalize());
 }
 

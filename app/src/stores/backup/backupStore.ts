@@ -74,7 +74,11 @@ export function createBackupStore(needs: Needs): BackupStore {
     if (!file) return null;
     if (file.bytes > BACKUP_BYTES.read) return 'too_large';
 
-    const read = readBackup(await file.text());
+    // Some file providers do not tell the size.
+    const text = await file.text();
+    if (text.length > BACKUP_BYTES.read) return 'too_large';
+
+    const read = readBackup(text);
     if ('refusal' in read) {
       store.setState({ field: read.field });
       return read.refusal;
