@@ -158,6 +158,18 @@ test('a wipe leaves no tombstones to send', () => {
   expect(launch().unsent()).toEqual({ pending: [], refused: [] });
 });
 
+test('a full exchange makes every row pending with one write, also after a restart', () => {
+  const { replica, launch, calls } = device();
+  replica.mergePulled([makeSaved(1), makeSaved(2)]);
+  calls.length = 0;
+
+  replica.markAllPending();
+  expect(calls).toEqual(['set records']);
+
+  replica.mergePulled([makeSaved(1)]);
+  expect(launch().unsent().pending).toEqual([makeSaved(2)]);
+});
+
 test('a damaged ledger loses no pending edit', () => {
   const { replica, launch, disk } = device();
   replica.unsent();

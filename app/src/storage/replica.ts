@@ -45,6 +45,7 @@ export interface Replica {
   settle(sent: Row, mark: Mark): boolean;
   /** Brings back the rows that a wrong clock stamped in the future. */
   restamp(serverTime: number): boolean;
+  /** Begins a full exchange with the server, without touching a row. */
   markAllPending(): boolean;
   /** An account takes the rows over. No removal made before its next pull reaches it. */
   join(): boolean;
@@ -64,9 +65,20 @@ export function createReplica({ storage, services }: Needs): Replica {
   const ledger = createReplicaLedger(storage);
   const listeners = new Set<(change: ReplicaChange) => void>();
 
-  const entryOf = ({ kind, id }: RowKey): Entry | undefined => tables[kind].read(id);
-  const allEntries = (): Entry[] => ROW_KINDS.flatMap((kind) => tables[kind].entries());
-  const write = (entry: Entry): boolean => tables[entry.row.kind].write(entry);
+  function current(entry: Entry): Entry {
+    const stands = entry.mark === 'local' || entry.exchange === ledger.read().exchange;
+    return stands ? entry : asPending(entry.row);
+  }
+
+  function entryOf({ kind, id }: RowKey): Entry | undefined {
+    const entry = tables[kind].read(id);
+    return entry && current(entry);
+  }
+
+  const allEntries = (): Entry[] =>
+    ROW_KINDS.flatMap((kind) => tables[kind].entries().map(current));
+  const write = (entry: Entry): boolean =>
+    tables[entry.row.kind].write({ ...entry, exchange: ledger.read().exchange });
   const announce = (change: ReplicaChange): void => listeners.forEach((listen) => listen(change));
 
   function dropBeyondCap(kind: RowKind): string[] {
@@ -180,9 +192,8 @@ export function createReplica({ storage, services }: Needs): Replica {
     },
 
     markAllPending() {
-      const markPending = ({ row, mark }: Entry): boolean =>
-        mark === 'pending' || mark === 'local' || write(asPending(row));
-      return ledger.update({ unsent: null }) && allEntries().every(markPending);
+      const exchange = nextStamp(services.clock.now(), ledger.read().exchange ?? 0);
+      return ledger.update({ exchange, unsent: null });
     },
   };
 }

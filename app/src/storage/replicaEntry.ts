@@ -11,6 +11,8 @@ export type Mark = (typeof MARKS)[number];
 export interface Entry {
   row: Row;
   mark: Mark;
+  /** The ledger's when the mark was made. Under any other, the row is pending. */
+  exchange?: number;
 }
 
 /** What to store when a row arrives. It is `held` itself when nothing changes. */

@@ -12,6 +12,8 @@ const ledgerSchema = v.object({
   trustedStamp: instantSchema,
   /** Every unsent row is among these, so sync need not read the rest. Null when any row may be unsent. */
   unsent: v.nullable(v.array(v.object({ kind: v.picklist(ROW_KINDS), id: v.string() }))),
+  /** When the last full exchange with the server began. */
+  exchange: v.optional(instantSchema),
   /** From when the rows pass to an account until its first pull. */
   joining: v.optional(v.boolean()),
 });

@@ -19,7 +19,11 @@ export function createReplicaTable(storage: Storage, kind: RowKind): ReplicaTabl
   const table = storage.cachedTable<Entry>(KINDS[kind].table, {
     owner: 'account',
     version: 1,
-    schema: v.object({ row: KINDS[kind].schema, mark: v.picklist(MARKS) }),
+    schema: v.object({
+      row: KINDS[kind].schema,
+      mark: v.picklist(MARKS),
+      exchange: v.optional(v.number()),
+    }),
   });
   let rows: Row[] | undefined;
   storage.onWipe(() => (rows = undefined));

@@ -20,6 +20,8 @@ interface Needs {
   onWriteFailure(): void;
 }
 
+const MOST_NOTED = 50_000;
+
 function decode<T>(text: string, format: Format<T>): T | undefined {
   try {
     const { version, value } = JSON.parse(text) as { version: unknown; value: unknown };
@@ -34,12 +36,17 @@ export function createTable<T>(
   { store, lifetime, setAside, onWriteFailure }: Needs,
   format: Format<T>,
 ): Table<T> {
-  /** What was last read or written, so that changing it need not validate it again. */
-  let lastReadable: string | undefined;
+  /** Changing one of these need not validate what it replaces. */
+  const readable = new Set<string>();
+
+  function noteReadable(id: string): void {
+    if (readable.size >= MOST_NOTED) readable.clear();
+    readable.add(id);
+  }
 
   /** An unreadable row stays where a later release may read it, until its key is needed. */
   function keepIfUnreadable(id: string): void {
-    const text = id === lastReadable ? undefined : store().get(id);
+    const text = readable.has(id) ? undefined : store().get(id);
     if (text !== undefined && decode(text, format) === undefined) setAside(id, text);
   }
 
@@ -47,7 +54,7 @@ export function createTable<T>(
     if (lifetime.aborted) return false;
     try {
       keepIfUnreadable(id);
-      lastReadable = id;
+      noteReadable(id);
       apply();
       return true;
     } catch {
@@ -66,7 +73,7 @@ export function createTable<T>(
   function read(id: string): T | undefined {
     const text = store().get(id);
     const value = text === undefined ? undefined : decode(text, format);
-    if (value !== undefined) lastReadable = id;
+    if (value !== undefined) noteReadable(id);
     return value;
   }
 

@@ -50,7 +50,11 @@ function valueAt(text: string, from: number): Span {
 }
 
 /** What stands between a pair of brackets that fill the span: a list's items, or an object's keys and values. */
-function* partsOf(text: string, { start, end }: Omit<Span, 'signs'>, brackets: '[]' | '{}'): Generator<Span> {
+function* partsOf(
+  text: string,
+  { start, end }: Omit<Span, 'signs'>,
+  brackets: '[]' | '{}',
+): Generator<Span> {
   if (text[start] !== brackets[0]) throw new SyntaxError(`No ${brackets} at ${start}`);
 
   let part = valueAt(text, start + 1);

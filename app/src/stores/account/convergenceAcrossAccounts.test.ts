@@ -28,6 +28,7 @@ const ODDS = {
   sync: 6,
   loseReplies: 1,
   signIn: 4,
+  lend: 1,
   signOut: 1,
   restart: 1,
 };
@@ -124,6 +125,13 @@ async function play(steps: Step[]) {
         phone.network = network;
       },
       signIn: () => signIn(device, address, answer),
+      async lend() {
+        const [owner, guest] = device.readFor === ADDRESSES[0] ? ADDRESSES : ADDRESSES.toReversed();
+        await signIn(device, guest, 'backOut');
+        actions.remove();
+        actions.glance();
+        await signIn(device, owner, answer);
+      },
       signOut: () => phone.session().signOut(),
       restart: () => phone.restart(),
     };
