@@ -4,6 +4,7 @@ import { plainText } from '../text';
 
 // All widths are in ems. A character is given more than its average, so that few words break.
 const CHARACTER = 0.62;
+const BOLD = 1.1;
 const POINT = 1 / 14;
 const NARROWEST = 1;
 /** A line up to this wide is not wrapped. Headers wrap sooner, since they often top short figures. */
@@ -40,7 +41,7 @@ function rigidWidth(runs: RichText): number {
 }
 
 function cellWidth({ runs, header }: Cell): number {
-  const text = textWidth(plainText(runs), header);
+  const text = textWidth(plainText(runs), header) * (header ? BOLD : 1);
   const rigid = Math.min(rigidWidth(runs), 2 * WIDEST);
 
   // A flag shares its line with a name, while anything large has a line to itself.

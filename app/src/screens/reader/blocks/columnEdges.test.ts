@@ -1,4 +1,4 @@
-import { columnEdges } from './columnEdges';
+import { columnEdges, fixedColumns } from './columnEdges';
 
 const EM = 15;
 
@@ -12,4 +12,13 @@ test('prose gives way to make a table fit, and figures keep their width', () => 
 
 test('a table of many figures runs past the room rather than squeeze them', () => {
   expect(columnEdges(Array(10).fill(3), EM, 350).at(-1)).toBe(620);
+});
+
+test('a first column that stays in view leaves half the room to the rest', () => {
+  const edges = columnEdges([20, ...Array(10).fill(3)], EM, 280);
+  expect([edges[1], fixedColumns(edges, 280)]).toEqual([140, 1]);
+});
+
+test('a column of ranks keeps the names beside it in view', () => {
+  expect(fixedColumns(columnEdges([1, 7, ...Array(10).fill(3)], EM, 280), 280)).toBe(2);
 });
