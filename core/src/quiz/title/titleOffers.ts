@@ -12,7 +12,7 @@ import { definitionSpans, mentionSpans, promptOf, pronounSpans } from './titlePr
 const LONGEST_PAIR = 280;
 
 /** What it costs to depart from the plain hook. The fact is best left for the first review. */
-const COST = { shorterHook: 1, secondSentence: 2, fact: 2, noHook: 12 };
+const COST = { shorterHook: 1, secondSentence: 2, fact: 8, noHook: 12 };
 
 /** An offer, with the sentence that it chiefly asks. */
 interface Choice extends Offer {
@@ -35,7 +35,7 @@ export function sentenceOffer(
   peers: readonly Peer[],
 ): Offer | null {
   const spans = mentionSpans(sentence, card);
-  if (!spans) return null;
+  if (!spans || RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
 
   const prompt = promptOf(sentence, spans.length > 0 ? spans : pronounSpans(sentence, card), card);
   return offerOf(prompt, sentence === factOf(card) ? 'fact' : 'detail', card, peers);

@@ -7,7 +7,7 @@ const ENDINGS =
 
 /** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
 const PASSES_ON =
-  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|sınıfı|modeli|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|(?:verilen|verdiği) (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
+  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|(?<=l[ae]r )dizisi|sınıfı|modeli|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|(?:verilen|verdiği) (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
 
 /** The first clause ends at a full stop after a word, or at a copula that more clauses follow. */
 const CLAUSE_END =
