@@ -34,7 +34,7 @@ function questionsOn(card: Card, sources: QuestionSources): Question[] {
   return questions;
 }
 
-function rowsOf(texts: readonly CardText[]): Row[] {
+export function quizRows(texts: readonly CardText[]): Row[] {
   const cards = texts.map((text, at) => makeCard(at + 1, text));
   const sources = {
     read: cards.slice(0, READS),
@@ -47,5 +47,5 @@ function rowsOf(texts: readonly CardText[]): Row[] {
 }
 
 export function printQuiz(lang: Language, file: string): Promise<void> {
-  return reportOnPages(lang, file, rowsOf);
+  return reportOnPages(lang, file, quizRows);
 }

@@ -33,6 +33,26 @@ describe('buildQuiz', () => {
     expect(new Set(questions.map(({ rightIndex }) => rightIndex)).size).toBe(4);
   });
 
+  it('offers no article that an earlier question was on', () => {
+    const quiz = buildQuiz(sourcesOf({ read }));
+
+    quiz.forEach(({ options }, at) => {
+      for (const { card } of quiz.slice(0, at)) expect(options).not.toContain(card.title);
+    });
+  });
+
+  it('asks the given reads before any other', () => {
+    const quiz = buildQuiz(sourcesOf({ read }), [comet, neon]);
+
+    expect(
+      quiz
+        .map(({ card }) => card.title)
+        .slice(0, 2)
+        .sort(),
+    ).toEqual(['Comet', 'Neon']);
+    expect(quiz).toHaveLength(5);
+  });
+
   it('asks about a page without text only when it must, by its first letter', () => {
     const empty = cardFromLead(9, 'Zither', '');
     const prompts = (cards: Card[]) => quizzes(cards).map(({ prompt }) => prompt);

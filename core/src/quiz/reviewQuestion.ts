@@ -58,8 +58,8 @@ function bestQuestion(
     givenAway ??= question;
   }
 
-  const last = allowed.find(({ key }) => key === asked.at(-1));
-  return givenAway ?? (last ? questionOf(last) : null);
+  const repeats = allowed.filter(({ key }) => key === asked.at(-1));
+  return givenAway ?? repeats.map(questionOf).find(Boolean) ?? null;
 }
 
 /**

@@ -9,9 +9,9 @@ import { longWordGaps } from './gaps/keyWords';
 import { keyOf, type Draft, type QuestionKind } from './question';
 import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
+import { definitionSpans } from './title/blanks';
 import { draftOf } from './title/offer';
 import { definitionOffer, sentenceOffer } from './title/titleOffers';
-import { definitionSpans } from './title/titlePrompt';
 
 /** One way to ask about an article. */
 export interface Way {

@@ -12,7 +12,7 @@ export interface Shown {
 
 /** The last cards that were on screen, in a ring of rows. */
 export function createShown(storage: Storage): Shown {
-  const ring = storage.table('shown', { owner: 'account', version: 1, schema: cardSchema });
+  const ring = storage.cachedTable('shown', { owner: 'account', version: 1, schema: cardSchema });
   const head = storage.record('shownHead', { owner: 'account', version: 1, schema: v.number() });
   let next = head.read() ?? 0;
 

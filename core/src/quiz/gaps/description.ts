@@ -7,15 +7,18 @@ import { BLANK, mixedIn, WRONG_COUNT, type Draft } from '../question';
 import { kindOf } from '../subjects/kindOf';
 import type { Name } from '../subjects/names';
 import { overlap, profileOf } from '../subjects/profile';
+import { definitionSpans } from '../title/blanks';
 import { titleSpans } from '../title/mask';
-import { definitionSpans } from '../title/titlePrompt';
-import type { Gap, Setting } from './gap';
+import { LAST_RESORT, type Gap, type Setting } from './gap';
 
 const OPTION_LENGTH = { least: 12, most: 130, ratio: 2.2 };
 const MOST_PEERS = 16;
 
-/** A definition shows far more than a title does, so only close peers lend theirs. */
-const MOST_DISTANCE = 9;
+/** A definition shows far more than a title does, so distant peers lend theirs only at need. */
+const REACHES = [
+  { distance: 11, worth: 0.55 },
+  { distance: Infinity, worth: 3 * LAST_RESORT },
+];
 
 interface Description extends Name {
   /** The definition up to where it begins to describe. */
@@ -53,9 +56,10 @@ function titleRootsIn(text: string, title: string, { lang }: CardText): string[]
 function descriptionDraft(
   { sentence, card, sources, peers }: Setting,
   right: Description,
+  reach: number,
 ): Draft | null {
   const echoes = titleRootsIn(right.text, card.title.replace(/[()]/g, ''), card);
-  const alike = peers().filter((peer) => peer.distance <= MOST_DISTANCE);
+  const alike = peers().filter((peer) => peer.distance <= reach);
   const rightRoots = rootsOf(right.text, card.lang);
   const wrong: string[] = [];
   let said = foldedTextOf(card);
@@ -96,7 +100,10 @@ export function descriptionGaps(setting: Setting): Gap[] {
   const right = descriptionOf(setting.card);
   if (!right || kindOf(setting.card) === 'unknown') return [];
 
-  return [
-    { ...right, kind: 'description', worth: 0.55, ask: () => descriptionDraft(setting, right) },
-  ];
+  return REACHES.map(({ distance, worth }) => ({
+    ...right,
+    kind: 'description',
+    worth,
+    ask: () => descriptionDraft(setting, right, distance),
+  }));
 }

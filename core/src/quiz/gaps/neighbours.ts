@@ -1,7 +1,7 @@
 import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
+import { isOtherEra } from '../subjects/distance';
 import { namesIn, type Name } from '../subjects/names';
-import { isOtherEra } from '../subjects/peers';
 import { firstYearIn, profileOf } from '../subjects/profile';
 import { closestFirst, type Setting } from './gap';
 

@@ -74,7 +74,9 @@ export function yearGaps(setting: Setting): Gap[] {
 
   const gapsOf = (pattern: RegExp, draft: typeof yearDraft): Gap[] =>
     foundBy(pattern, sentence)
-      .filter((found) => !isQuoted(sentence, found) && !blanked(sentence, found).includes(found.text))
+      .filter(
+        (found) => !isQuoted(sentence, found) && !blanked(sentence, found).includes(found.text),
+      )
       .map((found) => ({ ...found, kind: 'year', worth: 0.65, ask: () => draft(setting, found) }));
 
   return yearsIn(sentence).length > 0 ? gapsOf(year, yearDraft) : gapsOf(century, centuryDraft);

@@ -3,14 +3,9 @@ import type { Random } from '../../model/random';
 import { mixedIn, WRONG_COUNT, type Draft } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
+import { isSubjectBlank } from './blanks';
 import { ruledOutBy, type Telling } from './onlyFit';
-import {
-  isSubjectBlank,
-  MOST_BLANKS,
-  withFewerBlanks,
-  withSharedWords,
-  type Prompt,
-} from './titlePrompt';
+import { MOST_BLANKS, withFewerBlanks, withSharedWords, type Prompt } from './titlePrompt';
 
 /** A prompt for a title, with wrong options for it. */
 export interface Offer {

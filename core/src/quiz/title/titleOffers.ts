@@ -6,8 +6,10 @@ import { askableOf } from '../askable';
 import { BLANK } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
+import { definitionSpans, mentionSpans, pronounSpans } from './blanks';
+import { titleSpans } from './mask';
 import { distanceOf, offerOf, type Offer } from './offer';
-import { definitionSpans, mentionSpans, promptOf, pronounSpans } from './titlePrompt';
+import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 
 const LONGEST_PAIR = 280;
 
@@ -34,11 +36,18 @@ export function sentenceOffer(
   card: CardText,
   peers: readonly Peer[],
 ): Offer | null {
-  const spans = mentionSpans(sentence, card);
-  if (!spans || RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
+  const isFact = sentence === factOf(card);
+  if (!isFact && RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
 
-  const prompt = promptOf(sentence, spans.length > 0 ? spans : pronounSpans(sentence, card), card);
-  return offerOf(prompt, sentence === factOf(card) ? 'fact' : 'detail', card, peers);
+  // The fact is worth asking even if one word of the title has to be hidden in it.
+  const words = isFact ? titleSpans(sentence, profileOf(card).name, card.lang) : [];
+  const spans = words.length === 1 ? words : mentionSpans(sentence, card);
+  if (!spans) return null;
+
+  const opening =
+    spans.length < MOST_BLANKS && spans[0]?.start !== 0 ? pronounSpans(sentence, card) : [];
+  const prompt = promptOf(sentence, [...opening, ...spans], card);
+  return offerOf(prompt, isFact ? 'fact' : 'detail', card, peers);
 }
 
 function pairOffer(
@@ -90,15 +99,18 @@ function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
     if (offer) return offer;
   }
 
+  // What little there is could be true of any like subject, so the options are the least like.
   const { name } = profileOf(card);
   const [initial = ''] = name;
-  const names = new Set(peers.map((peer) => profileOf(peer.card).name));
+  const names = new Set(peers.map((peer) => profileOf(peer.card).name).reverse());
+  const byInitial = {
+    prompt: initial + BLANK,
+    sentence: name,
+    answerSpans: [{ start: 0, end: name.length }],
+  };
+
   return {
-    prompt: {
-      prompt: initial + BLANK,
-      sentence: name,
-      answerSpans: [{ start: 0, end: name.length }],
-    },
+    prompt: hookPrompt(card) ?? byInitial,
     wrong: [...names].filter((other) => !foldAccents(other).startsWith(foldAccents(initial))),
     cost: 0,
   };

@@ -1,0 +1,97 @@
+import { RULES } from '../../language/languages';
+import type { CardText } from '../../model/card';
+import { isPersonKind } from '../../model/kind';
+import { isCapitalised, wordsOf, type Span } from '../../text/words';
+import { cluesOf } from '../clues';
+import { kindOf } from '../subjects/kindOf';
+import { namesIn } from '../subjects/names';
+import { profileOf } from '../subjects/profile';
+import { titleSpans } from './mask';
+
+/** Beyond this, what stands before the verb is more than a name. */
+const LONGEST_NAME = 8;
+const LONGEST_ENDING = 3;
+
+/** Whether these words stand for the subject itself, and not for something named after it. */
+export function namesSubject(sentence: string, span: Span, card: CardText): boolean {
+  const said = cluesOf(sentence.slice(span.start, span.end), card.lang);
+  const name = cluesOf(profileOf(card).name, card.lang);
+
+  // "Roger II of Sicily" is Roger, and never Sicily.
+  if (isPersonKind(kindOf(card))) {
+    const [own = ''] = card.title.split(
+      new RegExp(`,| (?:${RULES[card.lang].quiz.names.joiners}) `),
+    );
+    return (
+      said.every((word) => name.includes(word)) && cluesOf(own, card.lang).includes(said[0] ?? '')
+    );
+  }
+
+  const ending = said.join(' ').length - name.join(' ').length;
+  return said.join(' ').startsWith(name.join(' ').slice(0, -1)) && ending <= LONGEST_ENDING;
+}
+
+/** Whether the title can fill a blank, where the others only hide its words. */
+export function isSubjectBlank(sentence: string, span: Span, card: CardText): boolean {
+  const opens = /^(?:\S{1,3} )?["“]?$/.test(sentence.slice(0, span.start));
+  const runsOn =
+    /^ \p{Lu}/u.test(sentence.slice(span.end)) && span.end - span.start < card.title.length / 2;
+  return (opens && !runsOn) || namesSubject(sentence, span, card);
+}
+
+/** The words with which a definition names its subject, whether or not they are the title's. */
+function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): Span | undefined {
+  const { definitions, grammar } = RULES[card.lang].quiz;
+  const [, subject = ''] = definitions.openingSubject.exec(sentence) ?? [];
+  const [first] = spans;
+  const words = wordsOf(subject);
+
+  const isWhole = spans.every(({ start, end }) => end <= subject.length || start > subject.length);
+  const isAlias =
+    first !== undefined &&
+    new RegExp(`^(?:,| (?:${grammar.conjunctions})) `).test(subject.slice(first.end));
+  const isName =
+    !first ||
+    (first.start < subject.length &&
+      (isAlias || isPersonKind(kindOf(card)) || words.every(isCapitalised)));
+  if (words.length > 0 && words.length <= LONGEST_NAME && isWhole && isName) {
+    return { start: 0, end: subject.length };
+  }
+  return undefined;
+}
+
+/** What to blank in a lead's first sentence. Two of the subject's names in a row are one blank. */
+export function definitionSpans(sentence: string, card: CardText): Span[] {
+  const found = titleSpans(sentence, profileOf(card).name, card.lang);
+  const subject = subjectSpan(sentence, found, card);
+  const [first, ...rest] = subject
+    ? [subject, ...found.filter(({ start }) => start >= subject.end)]
+    : found;
+  if (!first) return [];
+
+  const { nextName } = RULES[card.lang].quiz.definitions;
+  let { end } = first;
+  for (const span of rest) if (nextName.test(sentence.slice(end, span.start))) end = span.end;
+
+  return [{ start: first.start, end }, ...rest.filter(({ start }) => start >= end)];
+}
+
+/** What to blank in a later sentence. Null where the title could not fill every blank. */
+export function mentionSpans(sentence: string, card: CardText): Span[] | null {
+  const spans = titleSpans(sentence, profileOf(card).name, card.lang);
+  const isInLongerName = (span: Span): boolean =>
+    namesIn(sentence, card.lang).some(
+      ({ start, end }) =>
+        start < span.end && end > span.start && (start < span.start || end > span.end),
+    );
+
+  return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))
+    ? spans
+    : null;
+}
+
+/** The "He" or "It" that a sentence opens with. */
+export function pronounSpans(sentence: string, { lang }: CardText): Span[] {
+  const [pronoun] = RULES[lang].quiz.grammar.openingPronoun.exec(sentence) ?? [];
+  return pronoun ? [{ start: 0, end: pronoun.length }] : [];
+}
