@@ -71,6 +71,10 @@ export const phoneRules = {
         message: 'Hermes lacks the v flag.',
       },
       {
+        selector: 'JSXAttribute[name.name="blurRadius"]',
+        message: 'iOS hands a finished blur to its view even when that has been recycled.',
+      },
+      {
         selector: 'JSXOpeningElement[name.name=/^[a-z]/]',
         message: 'A phone has no HTML elements.',
       },

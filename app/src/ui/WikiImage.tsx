@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 import { isWikipediaImage } from '../wikipedia/images';
 import { useStores } from './storesContext';
 
-// No blur: iOS hands a finished one to its view even when that has been recycled for another picture.
-type Props = Omit<ImageProps, 'source' | 'onError' | 'blurRadius'> & {
+type Props = Omit<ImageProps, 'source' | 'onError'> & {
   url: string | null;
   /** Shown instead when there is no picture, or it is not Wikipedia's, or it does not load. */
   fallback?: ReactNode;
