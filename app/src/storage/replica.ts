@@ -1,35 +1,25 @@
 import { mergeRows } from '@learning-feed/core/sync/merge';
-import { beyondCap } from '@learning-feed/core/sync/retention';
 import {
-  isTombstone,
   keyOf,
   KINDS,
   ROW_KINDS,
   type Row,
-  type RowKey,
   type RowKind,
   type RowOf,
 } from '@learning-feed/core/sync/rows';
 import { nextStamp } from '@learning-feed/core/sync/stamp';
 import { sameRow } from '@learning-feed/core/sync/versions';
 import { restamped } from '@learning-feed/core/sync/wrongClock';
-import type { Services, Unsubscribe } from '../platform/services';
-import { afterImport, afterPull, type Arrival, type Entry, type Mark } from './replicaEntry';
-import { createReplicaLedger, highestStamp, listOfUnsent } from './replicaLedger';
-import { createReplicaTable, type ReplicaTable } from './replicaTable';
+import type { Services } from '../platform/services';
+import { afterImport, afterPull, asPending, type Arrival, type Entry, type Mark } from './replicaEntry';
+import { createReplicaLedger, highestStamp } from './replicaLedger';
+import { createReplicaRows, type ReplicaRows } from './replicaRows';
 import type { Storage } from './storage';
 
 type Unstamped<R> = R extends Row ? Omit<R, 'stamp'> : never;
 
-interface ReplicaChange {
-  kind: RowKind;
-  /** The rows that changed or are gone. A wipe takes them all, and names none. */
-  ids: readonly string[];
-  source: 'edit' | 'backup' | 'server' | 'wipe';
-}
-
 /** The device's copy of the rows that sync. Its writes are false when they fail. */
-export interface Replica {
+export interface Replica extends Pick<ReplicaRows, 'subscribe' | 'unsent'> {
   get<K extends RowKind>(kind: K, id: string): RowOf<K> | undefined;
   /** Tombstones included, in no order. The first call reads every row of the kind: keep it out of launch. */
   list<K extends RowKind>(kind: K): readonly RowOf<K>[];
@@ -39,8 +29,6 @@ export interface Replica {
   edit(row: Unstamped<Row>): boolean;
   mergeBackup(rows: readonly Row[]): boolean;
   mergePulled(rows: readonly Row[]): boolean;
-  subscribe(listener: (change: ReplicaChange) => void): Unsubscribe;
-  unsent(): Record<'pending' | 'refused', Row[]>;
   /** Records the server's answer, unless the row has been edited since it was sent. */
   settle(sent: Row, mark: Mark): boolean;
   /** Brings back the rows that a wrong clock stamped in the future. */
@@ -56,59 +44,9 @@ interface Needs {
   services: Pick<Services, 'clock'>;
 }
 
-const asPending = (row: Row): Entry => ({ row, mark: 'pending' });
-
 export function createReplica({ storage, services }: Needs): Replica {
-  const tables = Object.fromEntries(
-    ROW_KINDS.map((kind) => [kind, createReplicaTable(storage, kind)]),
-  ) as Record<RowKind, ReplicaTable>;
   const ledger = createReplicaLedger(storage);
-  const listeners = new Set<(change: ReplicaChange) => void>();
-
-  function current(entry: Entry): Entry {
-    const stands = entry.mark === 'local' || entry.exchange === ledger.read().exchange;
-    return stands ? entry : asPending(entry.row);
-  }
-
-  function entryOf({ kind, id }: RowKey): Entry | undefined {
-    const entry = tables[kind].read(id);
-    return entry && current(entry);
-  }
-
-  const allEntries = (): Entry[] =>
-    ROW_KINDS.flatMap((kind) => tables[kind].entries().map(current));
-  const write = (entry: Entry): boolean =>
-    tables[entry.row.kind].write({ ...entry, exchange: ledger.read().exchange });
-  const announce = (change: ReplicaChange): void => listeners.forEach((listen) => listen(change));
-
-  function dropBeyondCap(kind: RowKind): string[] {
-    const { cap } = KINDS[kind].retention;
-    if (cap === undefined || tables[kind].ids().length <= cap) return [];
-
-    const dropped = beyondCap(kind, tables[kind].rows()).map(({ id }) => id);
-    dropped.forEach(tables[kind].remove);
-    return dropped;
-  }
-
-  function store(entries: Entry[], source: ReplicaChange['source']): boolean {
-    const { unsent, highestStamp: highest } = ledger.read();
-    const rows = entries.map(({ row }) => row);
-    const toSend = entries.filter(({ mark }) => mark !== 'sent').map(({ row }) => row);
-    const noted = ledger.update({
-      highestStamp: highestStamp(rows, highest),
-      unsent: unsent && listOfUnsent([...unsent, ...toSend]),
-    });
-    if (!noted) return false;
-
-    const failedAt = entries.findIndex((entry) => !write(entry));
-    const written = failedAt < 0 ? rows : rows.slice(0, failedAt);
-
-    for (const kind of ROW_KINDS) {
-      const ids = written.filter((row) => row.kind === kind).map(({ id }) => id);
-      if (ids.length > 0) announce({ kind, ids: [...ids, ...dropBeyondCap(kind)], source });
-    }
-    return failedAt < 0;
-  }
+  const { tables, entryOf, store, write, forgetRemovals, unsent, subscribe } = createReplicaRows(storage, ledger);
 
   function edited(edit: Unstamped<Row>): Row {
     const held = entryOf(edit)?.row;
@@ -128,37 +66,20 @@ export function createReplica({ storage, services }: Needs): Replica {
     return changes.size === 0 || store([...changes.values()], source);
   }
 
-  function forgetRemovals(): void {
-    for (const { row } of allEntries()) if (isTombstone(row)) tables[row.kind].remove(row.id);
-  }
-
-  function unsent(): Record<'pending' | 'refused', Row[]> {
-    const listed = ledger.read().unsent;
-    const entries = listed ? listed.flatMap((key) => entryOf(key) ?? []) : allEntries();
-    const marked = (wanted: Mark): Row[] =>
-      entries.filter(({ mark }) => mark === wanted).map(({ row }) => row);
-    const pending = marked('pending');
-    const refused = marked('refused');
-
-    const left = listOfUnsent([...pending, ...refused]);
-    if (left?.length !== listed?.length) ledger.update({ unsent: left });
-    return { pending, refused };
-  }
-
-  storage.onWipe(() => ROW_KINDS.forEach((kind) => announce({ kind, ids: [], source: 'wipe' })));
-
   return {
     get: (kind, id) => tables[kind].read(id)?.row as RowOf<typeof kind> | undefined,
     list: (kind) => tables[kind].rows() as RowOf<typeof kind>[],
     ids: (kind) => tables[kind].ids(),
     edit: (row) => store([asPending(edited(row))], 'edit'),
+    join: () => ledger.update({ joining: true }),
+    unsent,
+    subscribe,
+
     mergeBackup(rows) {
       const whole = merge(rows, afterImport, 'backup');
       for (const kind of ROW_KINDS) tables[kind].unload();
       return whole;
     },
-    unsent,
-    join: () => ledger.update({ joining: true }),
 
     mergePulled(rows) {
       const { joining, trustedStamp } = ledger.read();
@@ -170,11 +91,6 @@ export function createReplica({ storage, services }: Needs): Replica {
         joining: false,
       });
       return noted && merge(rows, afterPull, 'server');
-    },
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
 
     settle(sent, mark) {

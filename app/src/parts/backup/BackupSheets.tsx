@@ -5,29 +5,37 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
-import { ImportSheet } from './ImportSheet';
-import { SkippedSheet } from './SkippedSheet';
+import { ImportOffer } from './ImportOffer';
+import { SkippedSaves } from './SkippedSaves';
 
-/** Offers the file that was picked and the saves that it skipped, or says what went wrong. */
-export function BackupSheets(): ReactElement {
+/**
+ * Offers the file that was picked, then the saves that it skipped, or says what went wrong. The steps
+ * share one mounted sheet, since iOS presents no modal while another is leaving.
+ */
+export function BackupSheets(): ReactElement | null {
   const t = useMessages().backup;
   const { problem, field, offered, skipped, dismiss } = useStore(useStores().backup);
 
-  return (
+  const sheet = (title: string, content: ReactElement): ReactElement => (
+    <Sheet title={title} onClose={dismiss}>
+      {content}
+    </Sheet>
+  );
+
+  if (offered) return sheet(t.ask, <ImportOffer offered={offered} />);
+  if (skipped) return sheet(t.imported, <SkippedSaves saves={skipped.saves} />);
+  if (!problem) return null;
+
+  return sheet(
+    t.problems[problem].title,
     <>
-      {offered && <ImportSheet offered={offered} />}
-      {skipped && <SkippedSheet saves={skipped.saves} />}
-      {problem && (
-        <Sheet title={t.problems[problem].title} onClose={dismiss}>
-          <AppText tone="muted">{t.problems[problem].advice}</AppText>
-          {field !== undefined && (
-            <AppText variant="small" tone="muted" numberOfLines={3}>
-              {t.wrongField(field)}
-            </AppText>
-          )}
-          <Button kind="secondary" label={t.understood} onPress={dismiss} />
-        </Sheet>
+      <AppText tone="muted">{t.problems[problem].advice}</AppText>
+      {field !== undefined && (
+        <AppText variant="small" tone="muted" numberOfLines={3}>
+          {t.wrongField(field)}
+        </AppText>
       )}
-    </>
+      <Button kind="secondary" label={t.understood} onPress={dismiss} />
+    </>,
   );
 }

@@ -1,4 +1,5 @@
 import { BACKUP_BYTES } from '@learning-feed/core/backup/limits';
+import { UNREAD } from '@learning-feed/core/reading/coverage';
 import { backupText, makeBackup } from '../../../../core/test/backups';
 import { makeCard } from '../../../../core/test/cards';
 import { makeDay, makeSaved } from '../../../../core/test/rows';
@@ -85,7 +86,7 @@ test('an import adds to what is here and removes nothing, and a second one chang
   expect(await phone.exported()).toBe(once);
 });
 
-test('a new phone has the quiz record, and knows which cards were seen', async () => {
+test('a new phone has the quiz record and the reading places, and knows which cards were seen', async () => {
   const [old, phone] = [newPhone(), newPhone()];
   const attempt = {
     id: '0b9a6f0e-3c1d-4e5f-8a7b-9c0d1e2f3a4b',
@@ -97,10 +98,13 @@ test('a new phone has the quiz record, and knows which cards were seen', async (
   // These two share a row of marks.
   const [there, here] = [makeCard(1), makeCard(510)];
   old.storage.backedUp('quizzes').write(attempt.id, attempt);
+  const line = { block: 7, share: 0.25, landmarks: null };
+  old.replica.edit({ kind: 'place', id: there.id, line, read: UNREAD, minutes: null });
   old.marks.add('seen', there);
   phone.marks.add('seen', here);
 
   await phone.take(await old.exported());
+  expect(phone.replica.get('place', there.id)?.line).toEqual(line);
   expect(phone.quiz.getState().scores()).toEqual([4]);
   expect([there, here].map((card) => phone.marks.has('seen', card))).toEqual([true, true]);
 });

@@ -14,8 +14,7 @@ import { gatherSections, mergeSections, nextTurn, restoreSkippedSaves } from './
 type Task = 'export' | 'pick' | 'import';
 type Problem = Refusal | 'too_large' | 'too_much' | `${Task}_failed`;
 
-interface BackupState {
-  busy: Task | null;
+interface Shown {
   problem: Problem | null;
   /** Where a damaged file is wrong. */
   field?: string;
@@ -23,6 +22,15 @@ interface BackupState {
   offered: CheckedBackup | null;
   /** The saves that the last import left out as removed, while the reader may still restore them. */
   skipped: { saves: number; file: CheckedBackup } | null;
+}
+
+const NOTHING_SHOWN: Shown = { problem: null, field: undefined, offered: null, skipped: null };
+
+/** What a task leaves for the reader to see. */
+type Outcome = Partial<Shown>;
+
+interface BackupState extends Shown {
+  busy: Task | null;
   exportFile(): Promise<void>;
   pickFile(): Promise<void>;
   importOffered(): Promise<void>;
@@ -58,86 +66,73 @@ export function createBackupStore(needs: Needs): BackupStore {
     };
   }
 
-  async function save(): Promise<Problem | null> {
+  async function save(): Promise<Outcome> {
     const backup = gather();
     const file = writeBackup(backup);
-    if (!file) return 'too_much';
+    if (!file) return { problem: 'too_much' };
 
     const { text, reviewsLeftOut } = file;
     if (await documents.save(`learning-feed-${backup.date}.json`, text))
       notices.getState().show({ text: (t) => t.backup.exported(reviewsLeftOut) });
-    return null;
+    return {};
   }
 
-  async function offer(): Promise<Problem | null> {
+  async function offer(): Promise<Outcome> {
     const file = await documents.pick();
-    if (!file) return null;
-    if (file.bytes > BACKUP_BYTES.read) return 'too_large';
+    if (!file) return {};
+    if (file.bytes > BACKUP_BYTES.read) return { problem: 'too_large' };
 
     // Some file providers do not tell the size.
     const text = await file.text();
-    if (text.length > BACKUP_BYTES.read) return 'too_large';
+    if (text.length > BACKUP_BYTES.read) return { problem: 'too_large' };
 
     const read = readBackup(text);
-    if ('refusal' in read) {
-      store.setState({ field: read.field });
-      return read.refusal;
-    }
-
-    store.setState({ offered: read.backup });
-    return null;
+    return 'refusal' in read ? { problem: read.refusal, field: read.field } : { offered: read.backup };
   }
 
-  async function mergeOffered(): Promise<Problem | null> {
+  async function mergeOffered(): Promise<Outcome> {
     const { offered: file } = store.getState();
-    if (!file) return null;
+    if (!file) return {};
 
-    const merged = await mergeSections(needs, file).finally(() =>
-      store.setState({ offered: null }),
-    );
-    if (!merged) return 'import_failed';
+    const merged = await mergeSections(needs, file);
+    if (!merged) return { problem: 'import_failed' };
 
+    const saves = merged.skippedSaves;
     // Said first, so that the notice of a failed write below would replace it.
-    if (merged.skippedSaves > 0) store.setState({ skipped: { saves: merged.skippedSaves, file } });
-    else notices.getState().show({ text: (t) => t.backup.imported });
+    if (saves === 0) notices.getState().show({ text: (t) => t.backup.imported });
 
     settings.getState().update(file.settings);
     profile.getState().importProfile(file.profile);
-    return null;
+    return saves === 0 ? {} : { skipped: { saves, file } };
   }
 
-  async function restore(): Promise<Problem | null> {
+  async function restore(): Promise<Outcome> {
     const { skipped } = store.getState();
-    if (!skipped) return null;
-
-    const whole = await restoreSkippedSaves(needs, skipped.file);
-    store.setState({ skipped: null });
-    if (!whole) return 'import_failed';
+    if (!skipped) return {};
+    if (!(await restoreSkippedSaves(needs, skipped.file))) return { problem: 'import_failed' };
 
     const { saves } = skipped;
     notices.getState().show({ text: (t) => t.backup.skipped.restored(saves) });
-    return null;
+    return {};
   }
 
-  async function run(task: Task, work: () => Promise<Problem | null>): Promise<void> {
+  async function run(task: Task, work: () => Promise<Outcome>): Promise<void> {
     if (store.getState().busy) return;
 
-    store.setState({ busy: task, problem: null, field: undefined });
-    const problem = await work().catch(() => `${task}_failed` as const);
-    store.setState({ busy: null, problem });
+    store.setState({ busy: task });
+    const outcome = await work().catch((): Outcome => ({ problem: `${task}_failed` }));
+    store.setState({ ...NOTHING_SHOWN, ...outcome, busy: null });
   }
 
   const store: BackupStore = createStore<BackupState>((set, get) => ({
+    ...NOTHING_SHOWN,
     busy: null,
-    problem: null,
-    offered: null,
-    skipped: null,
     exportFile: () => run('export', () => nextTurn().then(save)),
     pickFile: () => run('pick', offer),
     importOffered: () => run('import', () => nextTurn().then(mergeOffered)),
     restoreSkipped: () => run('import', restore),
     dismiss() {
-      if (get().busy !== 'import') set({ offered: null, skipped: null, problem: null });
+      if (get().busy !== 'import') set(NOTHING_SHOWN);
     },
   }));
 

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Section';
-import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
@@ -25,14 +24,14 @@ function Count({ name, count = 0 }: { name: string; count?: number }): ReactElem
 }
 
 /** Says what a file holds, and asks before any of it is taken. */
-export function ImportSheet({ offered }: { offered: CheckedBackup }): ReactElement {
+export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactElement {
   const { backup: t, common } = useMessages();
   const { busy, importOffered, dismiss } = useStore(useStores().backup);
   const { counts } = offered;
   const importing = busy === 'import';
 
   return (
-    <Sheet title={t.ask} onClose={dismiss}>
+    <>
       <Section title={t.madeOn(offered.date)}>
         <Count name={t.holds.saved} count={counts.saved} />
         <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
@@ -45,7 +44,7 @@ export function ImportSheet({ offered }: { offered: CheckedBackup }): ReactEleme
       </AppText>
       <Button label={t.confirm} busy={importing} onPress={() => void importOffered()} />
       <Button kind="plain" label={common.cancel} disabled={importing} onPress={dismiss} />
-    </Sheet>
+    </>
   );
 }
 
