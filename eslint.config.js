@@ -5,7 +5,7 @@ import globals from 'globals';
 import ts from 'typescript-eslint';
 import { phoneRules } from './tools/lint/phoneRules.js';
 
-const tests = ['**/*.test.*', '**/test/**', 'e2e/**'];
+const tests = ['fixtures/**', '**/*.test.*', '**/test/**', 'e2e/**'];
 
 const iconIndex = {
   regex: '^lucide-react-native$',

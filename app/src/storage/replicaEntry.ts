@@ -15,6 +15,8 @@ export interface Entry {
   exchange?: number;
 }
 
+export const asPending = (row: Row): Entry => ({ row, mark: 'pending' });
+
 /** What to store when a row arrives. It is `held` itself when nothing changes. */
 export type Arrival = (held: Entry | undefined, incoming: Row) => Entry;
 
@@ -40,5 +42,5 @@ export const afterImport: Arrival = (held, imported) => {
   if (isTombstone(imported)) return held ?? { row: imported, mark: 'local' };
 
   const row = mergeRows(held?.row, imported);
-  return held && (isTombstone(row) || sameRow(held.row, row)) ? held : { row, mark: 'pending' };
+  return held && (isTombstone(row) || sameRow(held.row, row)) ? held : asPending(row);
 };

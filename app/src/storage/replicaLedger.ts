@@ -22,7 +22,7 @@ type Ledger = v.InferOutput<typeof ledgerSchema>;
 
 const BLANK: Ledger = { highestStamp: 0, trustedStamp: 0, unsent: null };
 
-interface ReplicaLedger {
+export interface ReplicaLedger {
   read(): Ledger;
   update(changes: Partial<Ledger>): boolean;
 }

@@ -1,6 +1,6 @@
 import type { Reading } from '@learning-feed/core/format/format';
 import { memoized } from '@learning-feed/core/model/memoized';
-import { SYNC_LIMITS, type PushReply, type Refusal } from '@learning-feed/core/sync/protocol';
+import type { PushReply, Refusal } from '@learning-feed/core/sync/protocol';
 import { afterPush, screenPush, type Pushed } from '@learning-feed/core/sync/pushRules';
 import {
   keyOf,
