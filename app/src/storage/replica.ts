@@ -11,7 +11,14 @@ import { nextStamp } from '@learning-feed/core/sync/stamp';
 import { sameRow } from '@learning-feed/core/sync/versions';
 import { restamped } from '@learning-feed/core/sync/wrongClock';
 import type { Services } from '../platform/services';
-import { afterImport, afterPull, asPending, type Arrival, type Entry, type Mark } from './replicaEntry';
+import {
+  afterImport,
+  afterPull,
+  asPending,
+  type Arrival,
+  type Entry,
+  type Mark,
+} from './replicaEntry';
 import { createReplicaLedger, highestStamp } from './replicaLedger';
 import { createReplicaRows, type ReplicaRows } from './replicaRows';
 import type { Storage } from './storage';
@@ -46,7 +53,10 @@ interface Needs {
 
 export function createReplica({ storage, services }: Needs): Replica {
   const ledger = createReplicaLedger(storage);
-  const { tables, entryOf, store, write, forgetRemovals, unsent, subscribe } = createReplicaRows(storage, ledger);
+  const { tables, entryOf, store, write, forgetRemovals, unsent, subscribe } = createReplicaRows(
+    storage,
+    ledger,
+  );
 
   function edited(edit: Unstamped<Row>): Row {
     const held = entryOf(edit)?.row;

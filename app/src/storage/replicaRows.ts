@@ -1,5 +1,12 @@
 import { beyondCap } from '@learning-feed/core/sync/retention';
-import { isTombstone, KINDS, ROW_KINDS, type Row, type RowKey, type RowKind } from '@learning-feed/core/sync/rows';
+import {
+  isTombstone,
+  KINDS,
+  ROW_KINDS,
+  type Row,
+  type RowKey,
+  type RowKind,
+} from '@learning-feed/core/sync/rows';
 import type { Unsubscribe } from '../platform/services';
 import { asPending, type Entry, type Mark } from './replicaEntry';
 import { highestStamp, listOfUnsent, type ReplicaLedger } from './replicaLedger';
@@ -97,12 +104,16 @@ export function createReplicaRows(storage: Storage, ledger: ReplicaLedger): Repl
   storage.onWipe(() => ROW_KINDS.forEach((kind) => announce({ kind, ids: [], source: 'wipe' })));
 
   return {
-    tables, entryOf, store, write, forgetRemovals, unsent,
+    tables,
+    entryOf,
+    store,
+    write,
+    forgetRemovals,
+    unsent,
 
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-
   };
 }

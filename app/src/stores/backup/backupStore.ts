@@ -87,7 +87,9 @@ export function createBackupStore(needs: Needs): BackupStore {
     if (text.length > BACKUP_BYTES.read) return { problem: 'too_large' };
 
     const read = readBackup(text);
-    return 'refusal' in read ? { problem: read.refusal, field: read.field } : { offered: read.backup };
+    return 'refusal' in read
+      ? { problem: read.refusal, field: read.field }
+      : { offered: read.backup };
   }
 
   async function mergeOffered(): Promise<Outcome> {
