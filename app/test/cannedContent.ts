@@ -34,8 +34,11 @@ export function createCannedContent(overrides: Partial<ContentSource> = {}): Can
     return candidate;
   }
 
-  const inventMany = (lang: Language, topic: Topic | null, length: number): Candidate[] =>
-    Array.from({ length }, (_, place) => ({ ...invent(lang, topic), disambiguation: place >= 17 }));
+  const inventMany = (lang: Language, length: number, topics: Topic[] = []): Candidate[] =>
+    Array.from({ length }, (_, place) => ({
+      ...invent(lang, topics[place % 2] ?? null),
+      disambiguation: place >= 17,
+    }));
 
   function named(lang: Language, title: string): Card {
     const card = invented.find((known) => known.lang === lang && known.title === title);
@@ -49,9 +52,9 @@ export function createCannedContent(overrides: Partial<ContentSource> = {}): Can
       .map(({ id, title, description }) => ({ id, lang, title, description, thumbnailUrl: null }));
 
   const answers: ContentSource = {
-    byTopic: async (lang, { topic }) => inventMany(lang, topic, 20),
+    byTopic: async (lang, { topic, partner = topic }) => inventMany(lang, 20, [topic, partner]),
     byTitles: async (lang, titles) => titles.map((title) => invent(lang, null, title)),
-    similar: async (lang, _title, limit) => inventMany(lang, null, limit),
+    similar: async (lang, _title, limit) => inventMany(lang, limit),
     random: async (lang) => invent(lang, null),
     daily: async () => ({ featured: [], onThisDay: [], didYouKnow: [] }),
     onThisDay: async () => [],

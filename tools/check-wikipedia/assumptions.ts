@@ -36,7 +36,7 @@ export function assumptions(
 
   async function topicYield(category: Category): Promise<Finding> {
     const [topic] = FEED_TOPICS[category];
-    const fit = (await wikipedia.byTopic(lang, { topic, kind: 'ranked', part: 0 })).filter(isFit);
+    const fit = (await wikipedia.byTopic(lang, { topic, kind: 'ranked', offset: 0 })).filter(isFit);
     for (const { card } of fit) {
       if (card.imageUrl) illustrated.push({ ...card, imageUrl: card.imageUrl });
     }

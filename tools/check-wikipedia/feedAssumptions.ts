@@ -20,8 +20,8 @@ export function feedAssumptions(
     (await wikipedia.byTopic(lang, search)).filter(isFit).map(({ card }) => card.pageId);
 
   async function goesDeeper(): Promise<Finding> {
-    const first = await fitIds({ topic: 'space', kind: 'ranked', part: 0 });
-    const second = await fitIds({ topic: 'space', kind: 'ranked', part: 1 });
+    const first = await fitIds({ topic: 'space', kind: 'ranked', offset: 0 });
+    const second = await fitIds({ topic: 'space', kind: 'ranked', offset: 20 });
     return count(
       second.filter((id) => !first.includes(id)),
       5,
@@ -29,10 +29,16 @@ export function feedAssumptions(
     );
   }
 
+  async function twoTopics(): Promise<Finding> {
+    const search = { kind: 'ranked', topic: 'mathematics', partner: 'space', offset: 0 } as const;
+    const topics = new Set((await wikipedia.byTopic(lang, search)).map(({ card }) => card.topic));
+    return count([...topics], 2, 'topics');
+  }
+
   /** These two topics' categories are found by the two searches of one request. */
   async function categories(): Promise<Finding> {
-    const sports = await fitIds({ topic: 'sports', kind: 'ranked', part: 0 });
-    const history = await fitIds({ topic: 'history', kind: 'ranked', part: 0 });
+    const sports = await fitIds({ topic: 'sports', kind: 'ranked', offset: 0 });
+    const history = await fitIds({ topic: 'history', kind: 'ranked', offset: 0 });
     const found = new Set((await wikipedia.categories(lang, [...sports, ...history])).values());
     return { holds: found.has('sports') && found.has('history'), seen: [...found].join(', ') };
   }
@@ -52,9 +58,10 @@ export function feedAssumptions(
 
   return [
     ['Ranked search goes deeper', goesDeeper],
+    ['One request tells two topics apart', twoTopics],
     [
       'A random draw fills a pool',
-      async () => count(await fitIds({ topic: 'space', kind: 'best', part: 0 }), 5, 'fit cards'),
+      async () => count(await fitIds({ topic: 'space', kind: 'best', draw: 0 }), 5, 'fit cards'),
     ],
     ['Search by page id tells categories', categories],
     ['A picture has categories', pictureCategories],

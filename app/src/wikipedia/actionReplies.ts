@@ -1,13 +1,18 @@
 import { articleId } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
-import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
+import type { TopicScore } from '@learning-feed/core/model/topic';
 import { creditOf, type PictureCredit } from '@learning-feed/core/picture/credit';
 import { plainExtract } from '@learning-feed/core/text/html';
 import * as v from 'valibot';
 import { inTurns } from '../platform/inTurns';
 import type { Clock } from '../platform/services';
 import { cardOf, pageSchema } from './cards';
-import { ContentError, type NamedCandidate, type SearchResults } from './contentSource';
+import {
+  ContentError,
+  type NamedCandidate,
+  type SearchResults,
+  type TopicSearch,
+} from './contentSource';
 import { maybe, readJson, wellFormed } from './replies';
 
 const TOPIC_TAG = /^classification\.(?:prediction|ores)\.articletopic\/(.+)\|(\d+)$/;
@@ -99,14 +104,16 @@ export function readCandidates(
   lang: Language,
   text: string,
   clock: Clock,
-  topic: Topic | null = null,
+  wanted?: TopicSearch,
 ): Promise<NamedCandidate[]> {
-  const { pages, normalized = [], redirects = [] } = readRanked(text);
+  const { pages, search = [], normalized = [], redirects = [] } = readRanked(text);
   const leadingTo = (titles: string[], renamings: Renaming[]): string[] =>
     renamings.filter(({ to }) => titles.includes(to)).map(({ from }) => from);
 
   return inTurns(pages, clock, (page) => {
     const redirected = leadingTo([page.title], redirects);
+    const isPartners = search.some(({ pageid }) => pageid === page.pageid);
+    const topic = isPartners ? wanted?.partner : wanted?.topic;
 
     return {
       card: cardOf(lang, { ...page, extract: plainExtract(page.extract ?? '') }, topic),

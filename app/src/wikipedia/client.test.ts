@@ -18,7 +18,7 @@ afterEach(() => wiki.behave());
 afterAll(() => wiki.close());
 
 test.each(['en', 'tr'])('one request gives twenty whole cards of a topic in %s', async (lang) => {
-  const cards = (await client().byTopic(lang, { topic: 'space', kind: 'ranked', part: 3 })).map(
+  const cards = (await client().byTopic(lang, { topic: 'space', kind: 'ranked', offset: 60 })).map(
     ({ card }) => card,
   );
 

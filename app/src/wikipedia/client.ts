@@ -48,7 +48,7 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       get(
         lang,
         requests.topicPath(lang, search),
-        (text) => readCandidates(lang, text, clock, search.topic),
+        (text) => readCandidates(lang, text, clock, search),
         ask,
       ),
 

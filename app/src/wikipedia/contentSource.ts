@@ -41,16 +41,11 @@ export interface Ask {
 /** The most cards that one reply can hold. */
 export const FULL_REPLY = 20;
 
-/** How many addresses, shared by all installs, each kind of search has for a topic. */
-export const SEARCH_PARTS = { ranked: 25, best: 32, any: 32 };
-
-export interface TopicSearch {
-  topic: Topic;
-  /** The most read articles in order, or a random draw of the `best` ones or of `any`. */
-  kind: keyof typeof SEARCH_PARTS;
-  /** Which twenty of the ranking, or which draw, from 0. */
-  part: number;
-}
+export type TopicSearch =
+  /** Its most read articles in order, among them those of the `partner`, if one is given. */
+  | { kind: 'ranked'; topic: Topic; offset: number; partner?: Topic }
+  /** One of a few numbered random draws, which all installs share, of its `best` articles or of `any`. */
+  | { kind: 'best' | 'any'; topic: Topic; draw: number; partner?: never };
 
 /** Wikipedia leaves out a part that it failed to make. */
 export interface DailyPicks {

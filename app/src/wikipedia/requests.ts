@@ -36,6 +36,7 @@ const ROW_FIELDS = {
 /** Anything shorter is a stub. */
 const ANY_ARTICLE = 'textbytes:>4000';
 const MOST_TITLES = 50;
+const BY_READERS = 'popular_inclinks_pv';
 
 /** Drawn at random, these would be mostly the lives of researchers. */
 const WITHOUT_BIOGRAPHIES: readonly Category[] = ['science', 'technology', 'nature'];
@@ -54,6 +55,14 @@ const search = (text: string, limit: number): Record<string, string | number> =>
   gsrlimit: limit,
 });
 
+/** A request has room for one more search, which gives page ids alone. */
+const secondSearch = (text: string): Record<string, string | number> => ({
+  list: 'search',
+  srsearch: text,
+  srlimit: MOST_TITLES,
+  srprop: '',
+});
+
 /** Every search of the feed, however wide, leaves out medicine and sex. */
 function topicTerms(lang: Language, keywords: readonly string[], ...narrowing: string[]): string {
   const { unsafe, unsafeInBiology } = RULES[lang].sources.filters;
@@ -69,24 +78,41 @@ function topicTerms(lang: Language, keywords: readonly string[], ...narrowing: s
     .join(' ');
 }
 
-export function topicPath(lang: Language, { topic, kind, part }: TopicSearch): string {
-  const narrowing = kind === 'any' ? [ANY_ARTICLE] : [RULES[lang].sources.filters[kind]];
-  if (kind === 'best' && WITHOUT_BIOGRAPHIES.includes(categoryOfTopic(topic))) {
-    narrowing.push('-articletopic:biography');
+export function topicPath(lang: Language, wanted: TopicSearch): string {
+  const { filters } = RULES[lang].sources;
+  const { topic, partner } = wanted;
+
+  if (wanted.kind === 'ranked') {
+    return query({
+      ...CARD_FIELDS,
+      ...search(topicTerms(lang, partner ? [topic, partner] : [topic], filters.ranked), FULL_REPLY),
+      gsrqiprofile: BY_READERS,
+      gsroffset: wanted.offset,
+      // The second search tells which of the cards are the partner's.
+      ...(partner && {
+        ...secondSearch(topicTerms(lang, [partner], filters.ranked)),
+        srqiprofile: BY_READERS,
+      }),
+      smaxage: DAY,
+    });
   }
 
+  const noLives = WITHOUT_BIOGRAPHIES.includes(categoryOfTopic(topic))
+    ? '-articletopic:biography'
+    : '';
+  const narrowing = wanted.kind === 'best' ? [filters.best, noLives] : [ANY_ARTICLE];
   return query({
     ...CARD_FIELDS,
     ...search(topicTerms(lang, [topic], ...narrowing), FULL_REPLY),
-    ...(kind === 'ranked'
-      ? { gsrqiprofile: 'popular_inclinks_pv', gsroffset: part * FULL_REPLY, smaxage: DAY }
-      : { gsrsort: 'random', requestid: part, smaxage: HOUR }),
+    gsrsort: 'random',
+    requestid: wanted.draw,
+    smaxage: HOUR,
   });
 }
 
 /**
  * Which of the pages belong to each of two categories. The index's own record of a page's topics
- * is never cached, but a search is, and a request has room for two.
+ * is never cached, but a search is.
  */
 export function categoriesPath(
   lang: Language,
@@ -97,10 +123,7 @@ export function categoriesPath(
 
   return query({
     ...search(topicTerms(lang, keywordsOf(first), among), MOST_TITLES),
-    list: 'search',
-    srsearch: topicTerms(lang, keywordsOf(second), among),
-    srlimit: MOST_TITLES,
-    srprop: '',
+    ...secondSearch(topicTerms(lang, keywordsOf(second), among)),
     smaxage: DAY,
   });
 }

@@ -60,7 +60,8 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
 
   for (;;) {
     const pressed = drawn.length < atLeast;
-    const ready = open.filter((slot) => has(poolOf(slot)));
+    // A feed opens on what was asked for, whichever pool is filled first.
+    const ready = open.filter((slot) => (recent.length > 0 || !slot.surprise) && has(poolOf(slot)));
     const slot = nextSlot(ready, recent) ?? (pressed && !filter ? open[0] : undefined);
     if (!slot) break;
 

@@ -12,6 +12,11 @@ import { BATCH_SIZE } from './slots';
 
 /** A pool is short when it holds fewer than this besides its part of a batch. */
 const RESERVE = 2;
+/** Cards of less appeal do not count towards that, until the pool is large: more would be no better. */
+const UNWELCOME = -1;
+const LARGE_POOL = 36;
+/** How often an untried topic goes before a promising one. */
+const EXPLORING = 0.25;
 /** A category with at least this part of the feed deserves several topics at a time. */
 const MAJOR_SHARE = 0.12;
 /** A sure liking or a second topic is worth a request readily; anything else, only for a clear gain. */
@@ -46,7 +51,11 @@ function categoriesInUse(demand: Demand): Category[] {
 }
 
 function isShort(category: Category, demand: Demand): boolean {
-  return demand.available[category].length < RESERVE + BATCH_SIZE * shareOf(category, demand);
+  const pool = demand.available[category];
+  if (pool.length >= LARGE_POOL) return false;
+
+  const welcome = pool.filter(({ card }) => appealOf(demand.profile.taste, card) > UNWELCOME);
+  return welcome.length < RESERVE + BATCH_SIZE * shareOf(category, demand);
 }
 
 function countOf(topic: Topic, category: Category, available: Available): number {
@@ -162,7 +171,10 @@ export function shortages(demand: Demand, random: Random): CategoryWant[] {
 
 /** What would make it suit the reader better, the most promising first. */
 export function improvements(demand: Demand, random: Random): CategoryWant[] {
-  return [...untriedTopics(demand, random), ...promisingTopics(demand)].map((topic) => ({
+  const [promising, untried] = [promisingTopics(demand), untriedTopics(demand, random)];
+  const topics = random() < EXPLORING ? [...untried, ...promising] : [...promising, ...untried];
+
+  return topics.map((topic) => ({
     kind: 'better',
     category: categoryOfTopic(topic),
     topics: [topic],

@@ -10,6 +10,8 @@ import { ApiError, integer, limit, required, values, warn, type ApiCall } from '
 const LAST_RESULT = 10_000;
 const LONGEST_PREFIX = 255;
 
+const byFame = (a: Page, b: Page): number => b.fame - a.fame;
+
 function onePage(call: ApiCall, name: string, hits: Page[], count: number): Page[] {
   const offset = integer(call, name, 0);
   if (offset >= LAST_RESULT) {
@@ -43,10 +45,7 @@ function search(call: ApiCall): Page[] {
     const lacking = wanted - edition.pages().filter(matches).length;
     if (lacking > 0) edition.drawable(query.topics, Math.max(lacking, count));
 
-    const ranking = edition
-      .pages()
-      .filter(matches)
-      .sort((a, b) => b.fame - a.fame);
+    const ranking = edition.pages().filter(matches).sort(byFame);
     return onePage(call, 'gsroffset', ranking, count);
   }
 
@@ -86,6 +85,7 @@ export function addSearchList(call: ApiCall): void {
   call.query.search = call.edition
     .pages()
     .filter((page) => filters.every((filter) => filter(page)))
+    .sort(byFame)
     .slice(0, limit(call, 'srlimit', { module: 'search', fallback: 10, most: 500 }))
     .map(({ id, title }) => ({ ns: 0, title, pageid: id }));
 }

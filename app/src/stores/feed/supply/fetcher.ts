@@ -3,8 +3,9 @@ import type { Language } from '@learning-feed/core/model/language';
 import { ContentError } from '../../../wikipedia/contentSource';
 import { editorsPicks } from './sources/editorsPicks';
 import { likeSeeds, randomPage, seedTitles } from './sources/fallbacks';
+import { randomSearch } from './sources/randomSearch';
+import { rankedSearch } from './sources/rankedSearch';
 import type { CardSource, Fetch, SourceNeeds } from './sources/source';
-import { randomSearch, rankedSearch } from './sources/topicSearch';
 
 /** A want goes to the first of these that has something for it. */
 const SOURCES = [editorsPicks, rankedSearch, randomSearch, seedTitles, likeSeeds, randomPage];

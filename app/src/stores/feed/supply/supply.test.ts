@@ -52,7 +52,11 @@ describe('the order of sources', () => {
 
     const made = searches(wikipedia).filter(({ topic }) => topic === 'sports');
     expect(made.slice(0, 25)).toEqual(
-      Array.from({ length: 25 }, (_, part) => ({ topic: 'sports', kind: 'ranked', part })),
+      Array.from({ length: 25 }, (_, part) => ({
+        topic: 'sports',
+        kind: 'ranked',
+        offset: 20 * part,
+      })),
     );
     expect(made[25].kind).toBe('best');
   });

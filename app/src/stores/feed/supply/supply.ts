@@ -3,8 +3,9 @@ import {
   shortages,
   surprises,
   type Demand,
-  type Want,
+  type CategoryWant,
 } from '@learning-feed/core/feed/demand';
+import { needsLookup } from '@learning-feed/core/feed/pictures';
 import { hasCards } from '@learning-feed/core/feed/pooled';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
@@ -17,8 +18,8 @@ import { createCursors } from './sources/cursors';
 /** A feed is `exhausted` when the reader has seen all that its sources have, and `empty` if they had nothing. */
 export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty' | 'exhausted';
 
-/** A search for better cards waits until so many have been shown since the last search of any kind. */
-const CARDS_BETWEEN_SEARCHES = 12;
+/** Each request of a search puts off the next search for better cards, by so many cards shown. */
+const WAIT = { perRequest: 9, most: 45 };
 /** How famous the articles like one that was read are taken to be, for want of a rank. */
 const RELATED_FAME = 0.5;
 
@@ -48,11 +49,12 @@ export function createSupply(needs: Needs): Supply {
   const intake = createIntake(needs);
   const cursors = createCursors(storage);
   const fetcher = createFetcher({ ...needs, intake, cursors });
-  let sinceSearch = 0;
+  let cardsToWait = WAIT.perRequest;
 
-  function search(want: Want, demand: Demand): boolean {
+  function search(want: CategoryWant, demand: Demand): boolean {
     const isSent = fetcher.fetch(want, demand);
-    if (isSent) sinceSearch = 0;
+    const requests = needsLookup(want.topics[0] ?? null) ? 2 : 1;
+    if (isSent) cardsToWait = Math.min(WAIT.most, cardsToWait + requests * WAIT.perRequest);
     return isSent;
   }
 
@@ -75,7 +77,7 @@ export function createSupply(needs: Needs): Supply {
       if (fetcher.isFetching(demand.lang)) return;
 
       for (const want of surprises(demand)) fetcher.fetch(want, demand);
-      if (sinceSearch >= CARDS_BETWEEN_SEARCHES) {
+      if (cardsToWait === 0) {
         improvements(demand, random).some((want) => search(want, demand));
       }
     },
@@ -104,7 +106,7 @@ export function createSupply(needs: Needs): Supply {
     },
 
     cardShown() {
-      sinceSearch += 1;
+      cardsToWait = Math.max(0, cardsToWait - 1);
     },
 
     startOver,
