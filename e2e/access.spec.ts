@@ -1,4 +1,4 @@
-import { enrol } from '../core/src/review/review';
+import { enrol } from '../core/src/review/schedule';
 import { makeCard } from '../core/test/cards';
 import { makeDay, makeRecent, makeSaved } from '../core/test/rows';
 import { startDevServer } from '../server/dev/start';
@@ -94,7 +94,7 @@ test('the feed, the library, the quiz and review', async ({ app, page }) => {
   const ids = [1, 2, 3, 4, 5];
   await page.clock.install({ time: '2027-03-10T12:00+03:00' });
   await app.onboard();
-  await app.store('reviews/en:1', enrol(makeCard(1), '2027-03-09'));
+  await app.store('waitingReviews/en:1', enrol(makeCard(1), '2027-03-09'));
   await relaunchWith(app, [
     makeSaved(1),
     makeDay('2027-03-10', ids),

@@ -1,5 +1,5 @@
 import { OPTION_COUNT } from '@learning-feed/core/quiz/question';
-import type { RoundState } from '../src/stores/quiz/round';
+import type { RoundState } from '../src/stores/quiz/roundMoves';
 
 /** Answers the next questions of a quiz or a review, each rightly or wrongly. */
 export function answer(store: { getState(): RoundState }, ...rightly: boolean[]) {

@@ -8,6 +8,7 @@ import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
 import { createNoticeStore, type NoticeStore } from '../src/stores/notices/noticeStore';
 import { createMarks } from '../src/stores/profile/marks';
 import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
+import { createReviewStore, type ReviewStore } from '../src/stores/review/reviewStore';
 import type { SettingsStore } from '../src/stores/settings/settingsStore';
 import type { ContentSource } from '../src/wikipedia/contentSource';
 import { memoryDisk } from './memory';
@@ -27,6 +28,7 @@ interface RigOptions {
 export interface FeedRig {
   feed: FeedStore;
   profile: ProfileStore;
+  review: ReviewStore;
   settings: SettingsStore;
   device: DeviceStore;
   replica: Replica;
@@ -80,10 +82,12 @@ export function startFeed({
   const replica = createReplica(data);
   const profile = createProfileStore(data);
   const notices = createNoticeStore();
-  const feed = createFeedStore({ ...data, replica, profile, notices });
+  const review = createReviewStore({ ...data, replica });
+  const feed = createFeedStore({ ...data, replica, review, profile, notices });
   return {
     feed,
     profile,
+    review,
     settings,
     device,
     replica,

@@ -1,10 +1,10 @@
 import { writeBackup, type Backup } from '../src/backup/write';
-import { enrol } from '../src/review/review';
+import { enrol } from '../src/review/schedule';
 import { afterReaction, startingProfile } from '../src/taste/profile';
 import { makeCard } from './cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
 
-export function makeBackup(overrides = {}): Backup & Record<string, unknown> {
+export function makeBackup(overrides = {}): Backup {
   const interests = ['nature', 'technology', 'history'] as const;
 
   return {
@@ -25,9 +25,10 @@ export function makeBackup(overrides = {}): Backup & Record<string, unknown> {
     saved: [makeSaved(1), makeSaved(2), makeTombstone('saved', 3)],
     recent: [makeRecent(4)],
     days: [makeDay('2027-03-09', [4, 5, 6])],
-    reviews: [enrol(makeCard(4), '2027-03-09')],
+    reviews: [],
+    waitingReviews: [enrol(makeCard(4), '2027-03-09')],
     ...overrides,
   };
 }
 
-export const backupText = (overrides = {}) => writeBackup(makeBackup(overrides))!.text;
+export const backupText = (overrides = {}) => writeBackup(makeBackup(overrides))!;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { CATEGORIES } from '../src/model/category';
 import { covering, UNREAD } from '../src/reading/coverage';
+import { enrol } from '../src/review/schedule';
 import type { Row, RowKind } from '../src/sync/rows';
 import { makeCard } from './cards';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
@@ -48,10 +49,27 @@ const place = fc
   })
   .map((fields) => ({ kind: 'place' as const, id: 'en:1', ...fields }));
 
+const review = fc
+  .record({
+    stamp: few,
+    deleted: fc.boolean(),
+    rights: few,
+    timesAsked: few,
+    askedOn: fc.constantFrom(null, '2027-03-10'),
+    dropped: fc.subarray(['person.a.0', 'title.b.0', 'year.c.4']),
+  })
+  .map((fields) => ({
+    ...(!fields.deleted && enrol(makeCard(1), '2027-03-09')),
+    ...fields,
+    kind: 'review',
+    id: 'en:1',
+  }));
+
 /** Versions of one row of each kind. The merge laws and the convergence test cover every kind listed here. */
 export const ROW_VERSIONS: Record<RowKind, fc.Arbitrary<Row>> = {
   day,
   place,
   recent,
+  review,
   saved,
 };

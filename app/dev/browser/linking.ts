@@ -23,6 +23,7 @@ export const linking: LinkingOptions<Routes> = {
       Original: 'original/:lang(en|tr)/:title',
       Quiz: 'quiz',
       Review: 'review',
+      Practice: 'practice',
       Taste: 'taste',
       About: 'about',
       SignIn: 'sign-in',

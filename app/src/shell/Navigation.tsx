@@ -20,6 +20,7 @@ import { AccountOfferScreen } from '../screens/onboarding/AccountOfferScreen';
 import { InterestsScreen } from '../screens/onboarding/InterestsScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { PracticeScreen } from '../screens/quiz/PracticeScreen';
 import { QuizScreen } from '../screens/quiz/QuizScreen';
 import { ReviewScreen } from '../screens/quiz/ReviewScreen';
 import { OriginalScreen } from '../screens/reader/OriginalScreen';
@@ -78,6 +79,7 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
           <Stack.Screen name="Original" getComponent={() => OriginalScreen} />
           <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
           <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
           <Stack.Screen name="Taste" getComponent={() => TasteScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
         </>

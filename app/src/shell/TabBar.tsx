@@ -6,11 +6,14 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../ui/AppText';
 import type { TabRoutes } from '../ui/routes';
+import { useStores } from '../ui/storesContext';
 import { column, DARK, OVER_PICTURE, space, TAB_BAR_HEIGHT, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useMessages } from '../ui/useMessages';
+import { DueBadge } from './DueBadge';
 
 const ICONS = { Feed: Layers, Search, Library: Bookmark, Progress: Flame, Settings };
 const UNDER_FEED = { ...DARK, surface: OVER_PICTURE.background, accent: OVER_PICTURE.accent };
@@ -20,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const appTheme = useTheme();
   const names = state.routeNames as (keyof TabRoutes)[];
   const theme = names[state.index] === 'Feed' ? UNDER_FEED : appTheme;
+  const due = useStore(useStores().review, ({ loaded, plan }) => (loaded ? plan().due.length : 0));
 
   return (
     <View
@@ -38,11 +42,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const Icon = ICONS[name];
           const selected = index === state.index;
           const color = selected ? theme.accent : theme.muted;
+          const hasBadge = name === 'Progress' && due > 0;
 
           return (
             <Touchable
               key={name}
               role="tab"
+              aria-label={t.common.tabs[name]}
+              accessibilityHint={hasBadge ? t.quiz.due(due) : undefined}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
@@ -56,6 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 {t.common.tabs[name]}
               </AppText>
+              {hasBadge && <DueBadge count={due} />}
             </Touchable>
           );
         })}

@@ -1,10 +1,9 @@
 import type { BackedUp } from '@learning-feed/core/backup/backedUp';
 import type { Unsubscribe } from '../platform/services';
 import type { CachedTable } from './cachedTable';
-import type { Table } from './table';
 
 /** A cached table that a backup carries, and that does not sync. */
-export interface BackedUpTable<T> extends Table<T> {
+export interface BackedUpTable<T> extends CachedTable<T> {
   /** False when they could not all be stored. */
   mergeBackup(values: readonly { id: string; value: T }[]): boolean;
   onImport(listener: () => void): Unsubscribe;

@@ -18,7 +18,9 @@ import { createMarks, type Marks } from './profile/marks';
 import { createPictureStore, type PictureStore } from './pictures/pictureStore';
 import { createProfileStore, type ProfileStore } from './profile/profileStore';
 import { createProgressStore, type ProgressStore } from './progress/progressStore';
+import { createFeedQuestionStore, type FeedQuestionStore } from './quiz/feedQuestionStore';
 import { createKeptRelated, type KeptRelated } from './quiz/keptRelated';
+import { createPracticeStore, type PracticeStore } from './quiz/practiceStore';
 import { createQuizStore, type QuizStore } from './quiz/quizStore';
 import { createReviewRoundStore, type ReviewRoundStore } from './quiz/reviewRoundStore';
 import { createReviewStore, type ReviewStore } from './review/reviewStore';
@@ -55,6 +57,8 @@ export interface Stores {
   keptRelated: KeptRelated;
   quiz: QuizStore;
   reviewRound: ReviewRoundStore;
+  practice: PracticeStore;
+  feedQuestions: FeedQuestionStore;
   share: ShareStore;
   backup: BackupStore;
   account: Account | null;
@@ -103,6 +107,8 @@ export function createStores(
     swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),
+    practice: createPracticeStore(reading),
+    feedQuestions: createFeedQuestionStore(reading),
     share: createShareStore(reading),
     backup: createBackupStore(reading),
     account: createAccount(data),

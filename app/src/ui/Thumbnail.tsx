@@ -2,7 +2,7 @@ import type { Category } from '@learning-feed/core/model/category';
 import type { Size } from '@learning-feed/core/picture/framing';
 import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { categoryLook } from './categoryLook';
 import { OVER_PICTURE, PLATE, radius } from './theme';
 import { useRoom } from './useRoom';
@@ -14,16 +14,17 @@ interface Props {
   url: string | null;
   size?: Size | null;
   category: Category | null;
+  style?: ViewStyle;
 }
 
 /** A small square picture, over its category's gradient until it loads. It gives way to large text. */
-export function Thumbnail({ url, size, category }: Props): ReactElement | null {
+export function Thumbnail({ url, size, category, style }: Props): ReactElement | null {
   const { Icon, gradient } = categoryLook(category);
   const [loaded, setLoaded] = useState<string | null>();
   if (useRoom().narrow) return null;
 
   return (
-    <View aria-hidden style={[styles.square, gradient]}>
+    <View aria-hidden style={[styles.square, gradient, style]}>
       <Icon size={24} color={OVER_PICTURE.muted} />
       <WikiImage
         key={url}

@@ -22,6 +22,7 @@ export type Routes = {
   Original: { lang: Language; title: string };
   Quiz: undefined;
   Review: undefined;
+  Practice: undefined;
   Taste: undefined;
   About: undefined;
   SignIn: undefined;

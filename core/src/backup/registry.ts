@@ -1,4 +1,4 @@
 // Every table that goes in the backup without syncing, under its name on the device and in the file.
 export { feedRounds, seen } from './tables/marks';
 export { quizzes } from './tables/quizzes';
-export { reviews } from './tables/reviews';
+export { remembered, reviews, waitingReviews } from './tables/reviews';

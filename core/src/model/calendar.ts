@@ -26,3 +26,7 @@ export function msUntilMidnight(now: number, utcOffset: number): number {
 export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dateAt(Date.parse(date) + days * DAY_MS);
 }
+
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}

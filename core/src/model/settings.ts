@@ -25,6 +25,8 @@ export const settingsSchema = v.pipe(
       v.check((interests) => new Set(interests).size === interests.length),
     ),
     onboarded: v.boolean(),
+    /** Keeps review's questions out of the feed. */
+    hideQuestions: v.optional(v.boolean()),
   }),
   v.check(({ onboarded, interests }) => !onboarded || interests.length >= MIN_INTERESTS),
 );

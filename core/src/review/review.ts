@@ -1,72 +1,50 @@
-import { fsrs, Rating, S_MAX, S_MIN } from 'ts-fsrs';
 import * as v from 'valibot';
-import { calendarDateSchema, DAY_MS, type CalendarDate } from '../model/calendar';
-import { cardSchema, type Card } from '../model/card';
-import { between } from '../model/numbers';
-import { instantSchema } from '../sync/stamp';
+import { calendarDateSchema } from '../model/calendar';
+import { cardSchema } from '../model/card';
+import { wholeNumber } from '../model/numbers';
 
-/** How well the reader knows one article. Stability and difficulty are those of FSRS. */
+/** So many right answers, days and weeks apart, and a subject is learned. */
+export const RIGHTS_TO_LEARN = 3;
+export const LONGEST_PASSAGE = 1500;
+export const MOST_KEYS = 40;
+
+const keysSchema = v.pipe(v.array(v.pipe(v.string(), v.maxLength(40))), v.maxLength(MOST_KEYS));
+
+/** How far the reader is in learning an article, or one passage of it. */
 export const reviewSchema = v.object({
+  /** The article's id, or what `passageReviewId` makes of it. */
+  id: v.pipe(v.string(), v.regex(/^[a-z]{2,3}:\d{1,16}(#[\w.:/-]{1,80})?$/)),
   card: cardSchema,
-  stability: between(S_MIN, S_MAX),
-  difficulty: between(1, 10),
-  /** The day of the last answer, or of the read until there is one. */
-  date: calendarDateSchema,
-  lastAnswer: v.nullable(
-    v.object({ at: instantSchema, right: v.boolean(), inQuiz: v.optional(v.boolean()) }),
-  ),
+  passage: v.nullable(v.pipe(v.string(), v.maxLength(LONGEST_PASSAGE))),
+  /** The day it was read or highlighted, where that is known. */
+  readOn: v.nullable(calendarDateSchema),
+  dueOn: calendarDateSchema,
+  /** The last day on which it was one of review's questions. A quiz counts neither here nor below. */
+  askedOn: v.nullable(calendarDateSchema),
+  timesAsked: wholeNumber(0),
+  rights: wholeNumber(0, RIGHTS_TO_LEARN),
+  /** Whether the last answer, in review or in a quiz, was right. */
+  wasRight: v.nullable(v.boolean()),
+  /** The keys of its latest questions, the last one last. */
+  asked: keysSchema,
+  /** The keys of those that the reader called bad. */
+  dropped: keysSchema,
 });
 
 export type Review = v.InferOutput<typeof reviewSchema>;
-type Answer = NonNullable<Review['lastAnswer']>;
 
-// An article is asked at most once a day, so the steps of minutes are off.
-const memory = fsrs({ enable_short_term: false });
-
-/** Negative for a review that is dated after today. */
-export function daysSince({ date }: Review, today: CalendarDate): number {
-  return (Date.parse(today) - Date.parse(date)) / DAY_MS;
+/** `key` tells the passage from the article's others: up to 80 ASCII letters, digits and `_.:/-`. */
+export function passageReviewId(articleId: string, key: string): string {
+  return `${articleId}#${key}`;
 }
 
-/** Reading proves less than recalling does, so it starts as a hard answer: due the next day. */
-export function enrol(card: Card, date: CalendarDate): Review {
-  return { card, ...memory.next_state(null, 0, Rating.Hard), date, lastAnswer: null };
+export function isOfItsCard({ id, card }: Pick<Review, 'id' | 'card'>): boolean {
+  return id.split('#')[0] === card.id;
 }
 
-export function answered(review: Review, answer: Answer, today: CalendarDate): Review {
-  const elapsed = Math.max(0, daysSince(review, today));
-  const next = memory.next_state(review, elapsed, answer.right ? Rating.Good : Rating.Again);
-  return { card: review.card, ...next, date: today, lastAnswer: answer };
+/** A read waits until it is first asked. A passage never does, since the reader chose it. */
+export function isUnderWay({ timesAsked, passage }: Review): boolean {
+  return timesAsked > 0 || passage !== null;
 }
 
-/** The days after its date on which a review falls due. */
-export function intervalOf({ stability }: Review): number {
-  return memory.next_interval(stability, 0);
-}
-
-export function chanceOfRecall(review: Review, today: CalendarDate): number {
-  return memory.forgetting_curve(Math.max(0, daysSince(review, today)), review.stability);
-}
-
-/** Any answer is later than a mere read, so reading an article on a new phone loses no history. */
-export function isLater(review: Review, other: Review): boolean {
-  const lead = (review.lastAnswer?.at ?? -1) - (other.lastAnswer?.at ?? -1);
-  return lead === 0 ? review.date > other.date : lead > 0;
-}
-
-export function wasMissed({ lastAnswer }: Review): boolean {
-  return lastAnswer?.right === false;
-}
-
-export function wasReviewedOn({ date, lastAnswer }: Review, today: CalendarDate): boolean {
-  return date === today && lastAnswer !== null && !lastAnswer.inQuiz;
-}
-
-/** A miss in the quiz counts as one in review, but neither takes nor puts off a review of the day. */
-export function missedInQuiz(review: Review, at: number, today: CalendarDate): Review {
-  if (wasMissed(review)) return review;
-
-  const miss = { at, right: false, inQuiz: !wasReviewedOn(review, today) };
-  const isDue = daysSince(review, today) >= intervalOf(review);
-  return isDue ? { ...review, lastAnswer: miss } : answered(review, miss, today);
-}
+export const isLearned = ({ rights }: Pick<Review, 'rights'>): boolean => rights >= RIGHTS_TO_LEARN;

@@ -3,4 +3,5 @@
 export { day } from './kinds/day';
 export { place } from './kinds/place';
 export { recent } from './kinds/recent';
+export { review } from './kinds/review';
 export { saved } from './kinds/saved';

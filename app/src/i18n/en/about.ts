@@ -16,7 +16,7 @@ export const about = {
     },
     account: {
       title: 'To the account server, only if you sign in',
-      text: "Your e-mail address and language, your saved articles, your recent reads, your place in them and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
+      text: "Your e-mail address and language, your saved articles, your recent reads, your place in them, your reviews under way and how they went, and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
     },
     yours: {
       title: 'Wherever you send them',
@@ -24,7 +24,7 @@ export const about = {
     },
     kept: {
       title: 'To no server',
-      text: 'Your mix, learned words, muted articles, review answers and the time that you spend on a card.',
+      text: 'Your mix, learned words, muted articles, the list of all that you remember and the time that you spend on a card.',
     },
   },
 

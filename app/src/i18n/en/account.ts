@@ -5,7 +5,8 @@ const changes = (count: number): string =>
 
 export const account = {
   title: 'Account',
-  pitch: 'Sign in to have your saved articles, recent reads and streak on all your devices.',
+  pitch:
+    'Sign in to have your saved articles, recent reads, reviews under way and streak on all your devices.',
   promptTitle: 'Keep what you learn',
   promptText: 'An account is optional. You can read, save and build a streak without one.',
   benefits: {

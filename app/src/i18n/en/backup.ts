@@ -6,10 +6,7 @@ export const backup = {
   hint: 'Your library, progress, reviews, taste and settings in one file, to keep or to take to a new phone.',
   export: 'Export',
   import: 'Import',
-  exported: (reviewsLeftOut: number) =>
-    reviewsLeftOut === 0
-      ? 'Backup exported'
-      : `Backup exported. Old reviews left out to make it fit: ${common.number(reviewsLeftOut)}.`,
+  exported: 'Backup exported',
 
   ask: 'Import this backup?',
   madeOn: (date: string) =>

@@ -1,4 +1,7 @@
-const articles = (count: number): string => (count === 1 ? '1 article' : `${count} articles`);
+import { common } from './common';
+
+const articles = (count: number): string =>
+  count === 1 ? '1 article' : `${common.number(count)} articles`;
 
 export const progress = {
   dailyGoal: (read: number, goal: number) => `Daily goal: ${read}/${goal} read`,
@@ -17,10 +20,11 @@ export const progress = {
   chartDay: (date: string, read: number) => `${date}: ${articles(read)}`,
   /** From Sunday. */
   weekdays: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
-  remembered: 'Still remembered',
-  rememberedOf: (count: string, read: string) =>
-    `An estimated ${count} of the ${read} you've read.`,
-  rememberedNone: 'Read an article, then review it to keep it here.',
+  remembered: 'Remembered',
+  rememberedCount: (count: number) => `${articles(count)} that you got right when last asked.`,
+  rememberedNone:
+    'Nothing yet. An article appears here when you answer a question on it correctly.',
+  showMore: 'Show more',
   otherCategory: 'Other',
   moreReads: (count: number) => `and ${count} more`,
   stopOrSwipe: 'A good place to stop. Or swipe on.',

@@ -3,6 +3,13 @@ export const settings = {
   languageHint: 'For the app, new cards and search. Saved articles keep their own.',
   theme: 'Theme',
   themes: { light: 'Light', dark: 'Dark', system: 'System' },
+  questions: {
+    title: 'Questions in the feed',
+    hint: (cards: number) =>
+      `When a review is due, at most once in ${cards} cards. Swiping past costs nothing.`,
+    on: 'On',
+    off: 'Off',
+  },
   interests: 'Interests',
   tooFewInterests: 'Pick at least three',
   saveInterests: 'Save interests',

@@ -17,7 +17,7 @@ export const about: Messages['about'] = {
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
-      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların, onlarda kaldığın yer ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
+      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların, onlarda kaldığın yer, süren tekrarların ile sonuçları ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
     },
     yours: {
       title: 'Senin seçtiğin yere',
@@ -25,7 +25,7 @@ export const about: Messages['about'] = {
     },
     kept: {
       title: 'Hiçbir sunucuya gitmeyenler',
-      text: 'Kategori dağılımın, öğrenilen kelimeler, gizlediğin maddeler, günlük tekrar yanıtların ve bir kartta geçirdiğin süre.',
+      text: 'Kategori dağılımın, öğrenilen kelimeler, gizlediğin maddeler, aklında kalanların listesi ve bir kartta geçirdiğin süre.',
     },
   },
 

@@ -3,7 +3,8 @@ import { common } from './common';
 
 export const account: Messages['account'] = {
   title: 'Hesap',
-  pitch: 'Giriş yap; kaydettiklerin, son okudukların ve ilerlemen tüm cihazlarında seninle olsun.',
+  pitch:
+    'Giriş yap; kaydettiklerin, son okudukların, süren tekrarların ve ilerlemen tüm cihazlarında seninle olsun.',
   promptTitle: 'Öğrendiklerin seninle kalsın',
   promptText: 'Hesap açmak zorunlu değil. Her şey hesapsız da çalışır.',
   benefits: {

@@ -7,10 +7,7 @@ export const backup: Messages['backup'] = {
   hint: 'Kitaplığın, ilerlemen, günlük tekrarların, akış tercihlerin ve ayarların tek dosyada: ister sakla, ister yeni telefonuna taşı.',
   export: 'Dışa aktar',
   import: 'İçe aktar',
-  exported: (reviewsLeftOut) =>
-    reviewsLeftOut === 0
-      ? 'Yedek dışa aktarıldı'
-      : `Yedek dışa aktarıldı. En eski ${common.number(reviewsLeftOut)} tekrar dosyaya sığmadı.`,
+  exported: 'Yedek dışa aktarıldı',
 
   ask: 'Yedek içe aktarılsın\u00a0mı?',
   madeOn: (date) =>

@@ -1,4 +1,5 @@
 import type { Messages } from '../en';
+import { common } from './common';
 
 export const progress: Messages['progress'] = {
   dailyGoal: (read, goal) => `Günlük hedef: ${read}/${goal} okundu`,
@@ -17,9 +18,9 @@ export const progress: Messages['progress'] = {
   chartDay: (date, read) => `${date}: ${read} madde`,
   weekdays: ['Pz', 'Pt', 'Sa', 'Ça', 'Pe', 'Cu', 'Ct'],
   remembered: 'Aklında kalanlar',
-  rememberedOf: (count, read) =>
-    `Okuduğun ${read} maddeden tahminen ${count} tanesini hatırlıyorsun.`,
-  rememberedNone: 'Okuyup tekrar ettiğin maddeler burada birikir.',
+  rememberedCount: (count) => `Son sorulduğunda doğru bildiğin ${common.number(count)} madde.`,
+  rememberedNone: 'Henüz yok. Sorusunu doğru bildiğin maddeler burada birikir.',
+  showMore: 'Daha fazla göster',
   otherCategory: 'Diğer',
   moreReads: (count) => `ve ${count} madde daha`,
   stopOrSwipe: 'İster mola ver, ister devam et.',

@@ -1,8 +1,12 @@
 import type { Messages } from '../en';
 
+const span = (days: number): string => (days % 7 === 0 ? `${days / 7} hafta` : `${days} gün`);
+const ago = (days: number): string => (days === 1 ? 'dün' : `${span(days)} önce`);
+
 export const quiz: Messages['quiz'] = {
   quiz: 'Test',
   practice: 'Test · alıştırma',
+  resume: 'Test · devam et',
   locked: '5 madde okuyunca açılır',
   invitation: 'Okuduklarından beş soru',
   invitationHint: (xp) => `Günün ilk testinde her doğru yanıt ${xp} XP kazandırır.`,
@@ -23,8 +27,17 @@ export const quiz: Messages['quiz'] = {
     right: (text) => `${text}, doğru yanıt`,
     wrong: (text) => `${text}, senin yanıtın, yanlış`,
   },
-  verdict: { right: 'Doğru', wrong: 'Yanlış' },
-  reread: 'Yeniden oku',
+  verdict: { right: 'Doğru', wrong: 'Yanlış', dropped: 'Çıkarıldı' },
+  origin: {
+    article: (days) => `Bunu ${ago(days)} okudun`,
+    passage: (days) => `Bunu ${ago(days)} vurguladın`,
+  },
+  comesBack: (days) => (days > 1 ? `${span(days)} sonra yine sorulur` : 'Yarın yine sorulur'),
+  learned: 'Öğrendin, tekrarı bitti',
+  drop: 'Kötü soru',
+  dropped: 'Soru çıkarıldı. Yanlış sayılmaz.',
+  stop: 'Tekrardan çıkar',
+  stopped: 'Tekrardan çıkarıldı',
 
   leaveTitle: 'Testten çıkılsın\u00a0mı?',
   leaveText: 'Kazandığın XP sende kalır. Bugün çözeceğin diğer testler alıştırma sayılır.',
@@ -34,6 +47,9 @@ export const quiz: Messages['quiz'] = {
   praise: { all: 'Hepsi doğru', most: 'Aklında kalmış', few: 'Bir daha göz at' },
   result: { right: 'Doğru', wrong: 'Yanlış. Yeniden oku' },
   noXp: 'Bu bir alıştırmaydı. Yalnızca günün ilk testi XP kazandırır.',
+  practiceOutcome: 'Bu bir alıştırmaydı, XP kazandırmaz.',
+  practiceOver: 'Bu alıştırma bitti. Kapatıp yenisini başlatabilirsin.',
+  allDropped: 'Soru kalmadı',
   record: (percent, quizzes) => `${quizzes} testte ${percent} doğru`,
   done: 'Bitti',
 
@@ -43,6 +59,9 @@ export const quiz: Messages['quiz'] = {
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: (most) =>
-    `Okuduğun madde önce ertesi gün, sonra giderek daha seyrek sorulur. Günde en çok ${most} soru.`,
+    `Okudukların, günde ${most} soruya sığdığı kadarıyla bir gün, bir hafta ve üç hafta arayla sorulur.`,
+  keptUp: (count, most) => `${count} maddenin tekrarı sürüyor. Günde en çok ${most} soru sorulur.`,
+  waiting: (count, perDay, kept) =>
+    `Okuduğun ${count} madde henüz sorulmadı. Tekrara günde yaklaşık ${perDay} yeni madde girebilir; sırada yalnızca son ${kept} madde bekler.`,
   reviewOutcome: 'Bildiklerini daha seyrek, bilemediklerini daha sık soracağız.',
 };

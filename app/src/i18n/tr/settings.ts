@@ -6,6 +6,13 @@ export const settings: Messages['settings'] = {
     'Uygulamanın, yeni kartların ve aramanın dili. Kaydettiğin maddeler kendi dilinde kalır.',
   theme: 'Tema',
   themes: { light: 'Açık', dark: 'Koyu', system: 'Sistem' },
+  questions: {
+    title: 'Akışta sorular',
+    hint: (cards) =>
+      `Bekleyen tekrar varsa en çok ${cards} kartta bir sorulur. Geçersen bir şey kaybetmezsin.`,
+    on: 'Sorulsun',
+    off: 'Sorulmasın',
+  },
   interests: 'İlgi alanları',
   tooFewInterests: 'En az üç alan seç',
   saveInterests: 'İlgi alanlarını kaydet',

@@ -28,6 +28,7 @@ export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactEleme
   const { backup: t, common } = useMessages();
   const { busy, importOffered, dismiss } = useStore(useStores().backup);
   const { counts } = offered;
+  const { reviews = 0, reviewsUnderWay = 0, waitingReviews = 0 } = counts;
   const importing = busy === 'import';
 
   return (
@@ -36,7 +37,7 @@ export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactEleme
         <Count name={t.holds.saved} count={counts.saved} />
         <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
         <Count name={t.holds.days} count={counts.days} />
-        <Count name={t.holds.reviews} count={counts.reviews} />
+        <Count name={t.holds.reviews} count={reviews + reviewsUnderWay + waitingReviews} />
         <Count name={t.holds.muted} count={offered.profile.mutedTitles.length} />
       </Section>
       <AppText variant="small" tone="muted">

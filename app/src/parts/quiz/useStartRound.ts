@@ -1,16 +1,17 @@
-import type { RoundState } from '../../stores/quiz/round';
+import type { RoundState } from '../../stores/quiz/roundMoves';
 import { useAppNavigation } from '../../ui/routes';
 
 /** Starts a round and shows its screen. */
-export function useStartRound(
-  store: { getState(): RoundState },
-  screen: 'Quiz' | 'Review',
+export function useStartRound<State extends RoundState>(
+  store: { getState(): State },
+  screen: 'Quiz' | 'Review' | 'Practice',
+  start: (state: State) => boolean,
 ): () => void {
   const navigation = useAppNavigation();
 
   return () => {
     // A double tap must not swap the round that earns XP for a second one that does not.
-    const { round, start } = store.getState();
-    if (round || start()) navigation.navigate(screen);
+    const state = store.getState();
+    if (state.round || start(state)) navigation.navigate(screen);
   };
 }

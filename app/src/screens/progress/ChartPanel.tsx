@@ -1,28 +1,42 @@
+import { DAILY_GOAL } from '@learning-feed/core/progress/day';
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
-import { Panel } from '../../ui/Panel';
+import { Section } from '../../ui/Section';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { useSize } from '../../ui/useSize';
 
-const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: Counts })));
+const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: () => <View /> })));
 
-const BARS_HEIGHT = 104;
+const BARS_HEIGHT = 88;
 /** The chart library leaves this much above its highest bar. */
 const HEADROOM = 10;
+/** With that, room for the highest bar's count. */
+const COUNT_ROOM = 6;
 
 interface Props {
   days: readonly DayRow[];
 }
 
-/** Stands where the bars will, until their library has loaded or if it cannot. */
-function Counts({ days }: Props): ReactElement {
+/** Each day's count, on top of its bar. They are there even if the bars' library cannot load. */
+function Counts({ days, top }: Props & { top: number }): ReactElement {
   return (
-    <View style={[styles.columns, styles.counts]}>
+    <View style={[StyleSheet.absoluteFill, styles.columns, styles.counts]}>
       {days.map(({ id, articlesRead }) => (
-        <AppText key={id} variant="caption" centred allowFontScaling={false} style={styles.column}>
+        <AppText
+          key={id}
+          variant="caption"
+          tone={articlesRead > 0 ? 'text' : 'muted'}
+          centred
+          allowFontScaling={false}
+          style={[
+            styles.column,
+            styles.small,
+            { marginBottom: Math.max(space.xs, (BARS_HEIGHT * articlesRead) / top) },
+          ]}
+        >
           {articlesRead}
         </AppText>
       ))}
@@ -31,7 +45,7 @@ function Counts({ days }: Props): ReactElement {
 }
 
 /** The chart's axis, which also reads each day out to a screen reader. */
-function Weekdays({ days }: Props): ReactElement {
+function Dates({ days }: Props): ReactElement {
   const t = useMessages();
 
   return (
@@ -48,9 +62,9 @@ function Weekdays({ days }: Props): ReactElement {
               tone={isToday ? 'text' : 'muted'}
               centred
               maxFontSizeMultiplier={1.2}
-              style={[styles.weekday, isToday && styles.today]}
+              style={[styles.small, isToday && styles.today]}
             >
-              {t.progress.weekdays[date.getUTCDay()]}
+              {`${t.progress.weekdays[date.getUTCDay()]}\n${date.getUTCDate()}`}
             </AppText>
           </View>
         );
@@ -62,30 +76,36 @@ function Weekdays({ days }: Props): ReactElement {
 export function ChartPanel({ days }: Props): ReactElement {
   const t = useMessages();
   const [size, onLayout] = useSize();
-  const counts = <Counts days={days} />;
+  const top = Math.max(DAILY_GOAL, ...days.map(({ articlesRead }) => articlesRead));
+  const ends = [...days.slice(0, 1), ...days.slice(-1)].map(({ id }) => t.feed.dayAndMonth(id));
 
   return (
-    <Panel style={styles.panel}>
-      <AppText role="heading" aria-level={2} variant="label">
-        {t.progress.chart}
-      </AppText>
-      <View aria-hidden onLayout={onLayout} style={styles.bars}>
-        <Suspense fallback={counts}>
-          {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}
-        </Suspense>
+    <Section title={t.progress.chart} hint={ends.join(' – ')}>
+      <View style={styles.chart}>
+        <View aria-hidden onLayout={onLayout} style={styles.bars}>
+          <Suspense>
+            {size && <DayBars days={days} top={top} width={size.width} height={BARS_HEIGHT} />}
+          </Suspense>
+          <Counts days={days} top={top} />
+        </View>
+        <Dates days={days} />
       </View>
-      <Weekdays days={days} />
-    </Panel>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm },
-  bars: { height: BARS_HEIGHT + HEADROOM, overflow: 'hidden', pointerEvents: 'none' },
-  counts: { marginTop: 'auto' },
+  chart: { gap: space.xs },
+  bars: {
+    height: BARS_HEIGHT + HEADROOM + COUNT_ROOM,
+    paddingTop: COUNT_ROOM,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  counts: { alignItems: 'flex-end' },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   // Two letters must fit a fourteenth of the narrowest screen.
-  weekday: { fontSize: 10.5 },
+  small: { fontSize: 10.5 },
   today: { fontWeight: '700' },
 });

@@ -10,12 +10,14 @@ const FAINT = '55';
 
 interface Props {
   days: readonly DayRow[];
+  /** The count that fills the height. */
+  top: number;
   width: number;
   height: number;
 }
 
 /** One bar a day under a dashed line at the goal. This is the only module that loads the chart library. */
-export default function DayBars({ days, width, height }: Props): ReactElement {
+export default function DayBars({ days, top, width, height }: Props): ReactElement {
   const theme = useTheme();
   const slot = width / days.length;
   const gap = slot * (1 - BAR_SHARE);
@@ -27,8 +29,7 @@ export default function DayBars({ days, width, height }: Props): ReactElement {
   return (
     <BarChart
       data={bars}
-      // The library divides by the highest value, which is 0 for a new reader.
-      maxValue={Math.max(DAILY_GOAL, ...bars.map(({ value }) => value))}
+      maxValue={top}
       noOfSections={1}
       width={width}
       height={height}

@@ -7,22 +7,25 @@ import { useSyncOnFocus } from '../../parts/account/useSyncOnFocus';
 import { TodayPanel } from '../../parts/progress/TodayPanel';
 import { useHistory } from '../../parts/progress/useHistory';
 import { QuizButton } from '../../parts/quiz/QuizButton';
-import { ReviewButton } from '../../parts/quiz/ReviewButton';
+import { useDayPlan } from '../../parts/quiz/useDayPlan';
 import { Screen } from '../../ui/Screen';
 import { TabTitle } from '../../ui/TabTitle';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
 import { ChartPanel } from './ChartPanel';
 import { RememberedPanel } from './RememberedPanel';
+import { ReviewPanel } from './ReviewPanel';
 import { Tally } from './Tally';
 
 export function ProgressScreen(): ReactElement {
   const t = useMessages();
   const { streak, xp, fortnight } = useHistory();
+  const isReviewDue = useDayPlan().due.length > 0;
   useSyncOnFocus();
 
   return (
     <Screen tab header={<TabTitle title={t.common.tabs.Progress} />}>
+      {isReviewDue && <ReviewPanel />}
       <TodayPanel />
       <View style={styles.tallies}>
         <Tally icon={Flame} name={t.progress.streak} value={streak.current} />
@@ -30,10 +33,8 @@ export function ProgressScreen(): ReactElement {
         <Tally icon={Sparkles} name={t.progress.xp} value={xp} />
       </View>
       <ChartPanel days={fortnight} />
-      <View style={styles.actions}>
-        <QuizButton />
-        <ReviewButton />
-      </View>
+      <QuizButton />
+      {!isReviewDue && <ReviewPanel />}
       <RememberedPanel />
     </Screen>
   );
@@ -41,5 +42,4 @@ export function ProgressScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tallies: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  actions: { gap: space.sm },
 });

@@ -1,43 +1,54 @@
 import { sum } from '@learning-feed/core/model/numbers';
-import { rememberedByCategory } from '@learning-feed/core/review/remembered';
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useReviews } from '../../parts/quiz/useReviews';
-import { AppText } from '../../ui/AppText';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
 import { CategoryMeter } from '../../ui/CategoryMeter';
-import { Panel } from '../../ui/Panel';
+import { Section } from '../../ui/Section';
 import { useStores } from '../../ui/storesContext';
+import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
+import { useWhileFocused } from '../../ui/useWhileFocused';
+import { RememberedPicture } from './RememberedPicture';
+
+const SHOWN = { atFirst: 6, more: 18 };
 
 export function RememberedPanel(): ReactElement {
   const t = useMessages();
-  const today = useStore(useStores().device, (state) => state.today);
-  const reviews = useReviews();
-  const remembered = useMemo(() => rememberedByCategory(reviews, today), [reviews, today]);
-  const counts = remembered.map(({ count }) => count);
-  const total = sum(counts);
+  const { review } = useStores();
+  const { counts, latest } = useWhileFocused(review.subscribe, review.getState().remembered);
+  const [shown, setShown] = useState(SHOWN.atFirst);
+
+  const total = sum(counts.map(({ count }) => count));
+  const most = counts[0]?.count ?? 0;
+  if (total === 0)
+    return <Section title={t.progress.remembered} hint={t.progress.rememberedNone} />;
 
   return (
-    <Panel>
-      <View>
-        <AppText role="heading" aria-level={2} variant="label">
-          {t.progress.remembered}
-        </AppText>
-        <AppText variant="small" tone="muted">
-          {total > 0
-            ? t.progress.rememberedOf(t.common.number(total), t.common.number(reviews.length))
-            : t.progress.rememberedNone}
-        </AppText>
+    <Section title={t.progress.remembered} hint={t.progress.rememberedCount(total)}>
+      <View style={styles.pictures}>
+        {latest.slice(0, shown).map((article) => (
+          <RememberedPicture key={article.id} article={article} />
+        ))}
       </View>
-      {remembered.map(({ category, count }) => (
+      {shown < latest.length && (
+        <Button
+          kind="secondary"
+          label={t.progress.showMore}
+          onPress={() => setShown(shown + SHOWN.more)}
+        />
+      )}
+      {counts.map(({ category, count }) => (
         <CategoryMeter
           key={category}
           category={category}
           figure={t.common.number(count)}
-          share={count / Math.max(...counts)}
+          share={count / most}
         />
       ))}
-    </Panel>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  pictures: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+});

@@ -6,13 +6,13 @@ import Brain from 'lucide-react-native/icons/brain';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { QuizButton } from '../../parts/quiz/QuizButton';
+import { RoundScreen } from '../../parts/quiz/round/RoundScreen';
 import { AppText } from '../../ui/AppText';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import type { ScreenProps } from '../../ui/routes';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
-import { RoundScreen } from './round/RoundScreen';
 
 function Earnings(): ReactElement {
   const t = useMessages();
@@ -43,9 +43,16 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
   const state = useStore(useStores().quiz);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  const { round, paidDay } = state;
-  const xpAtStake = paidDay !== null && round !== null && round.choices.length < QUIZ_LENGTH;
-  usePreventRemove(xpAtStake, ({ data }) => setLeaving(data.action));
+  const { round, paidDay, abandon } = state;
+
+  function leave(action: NavigationAction): void {
+    abandon();
+    navigation.dispatch(action);
+  }
+
+  // Only XP is worth asking about.
+  const isUnfinished = round !== null && round.choices.length < QUIZ_LENGTH;
+  usePreventRemove(isUnfinished, ({ data }) => (paidDay ? setLeaving : leave)(data.action));
 
   return (
     <>
@@ -67,7 +74,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
           title={t.quiz.leaveTitle}
           text={t.quiz.leaveText}
           confirmLabel={t.quiz.leave}
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={() => leave(leaving)}
           onClose={() => setLeaving(null)}
         />
       )}

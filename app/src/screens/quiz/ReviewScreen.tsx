@@ -3,11 +3,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ReviewButton } from '../../parts/quiz/ReviewButton';
+import { RoundScreen } from '../../parts/quiz/round/RoundScreen';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
-import { RoundScreen } from './round/RoundScreen';
 
 export function ReviewScreen(): ReactElement {
   const t = useMessages();

@@ -6,6 +6,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { CARDS_PER_QUESTION } from '../../stores/feed/questionPage';
 import { Panel } from '../../ui/Panel';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
@@ -23,7 +24,7 @@ import { SettingsRow } from './SettingsRow';
 export function SettingsScreen(): ReactElement {
   const { settings: t, about, common } = useMessages();
   const navigation = useAppNavigation();
-  const { language, theme, interests, update } = useStore(useStores().settings);
+  const { language, theme, interests, hideQuestions, update } = useStore(useStores().settings);
   const [sheet, setSheet] = useState<'interests' | 'clear' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
@@ -61,6 +62,16 @@ export function SettingsScreen(): ReactElement {
           value={theme}
           nameOf={(option) => t.themes[option]}
           onChange={(chosen) => update({ theme: chosen })}
+        />
+      </Section>
+
+      <Section title={t.questions.title} hint={t.questions.hint(CARDS_PER_QUESTION)}>
+        <Segmented
+          label={t.questions.title}
+          options={['on', 'off'] as const}
+          value={hideQuestions ? 'off' : 'on'}
+          nameOf={(option) => t.questions[option]}
+          onChange={(chosen) => update({ hideQuestions: chosen === 'off' })}
         />
       </Section>
 

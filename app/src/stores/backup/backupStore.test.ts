@@ -70,12 +70,14 @@ test('an import adds to what is here and removes nothing, and a second one chang
   phone.replica.edit({ kind: 'saved', id: 'en:2', deleted: true });
   phone.profile.getState().dismiss(makeCard(8));
   phone.progress.getState().countRead(makeCard(4));
-  phone.review.getState().noteAnswer('en:4', true);
+  phone.review
+    .getState()
+    .noteAnswer({ use: 'quiz', reviewId: 'en:4', key: 'key', card: makeCard(4) }, true);
 
   await phone.take(backupText());
   expect(phone.savedIds()).toEqual(['en:1', 'en:3', 'en:7']);
   expect(phone.replica.get('day', '2027-03-09')?.articlesRead).toBe(5);
-  expect(phone.review.getState().reviews()).toMatchObject([{ lastAnswer: { right: true } }]);
+  expect(phone.review.getState().reviews()).toMatchObject([{ wasRight: true }]);
   expect(phone.profile.getState()).toMatchObject({
     weights: makeBackup().profile.weights,
     mutedTitles: [...makeBackup().profile.mutedTitles, 'Subject 8'],

@@ -8,6 +8,7 @@ import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { ProfileStore } from '../profile/profileStore';
+import type { ReviewStore } from '../review/reviewStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import { gatherSections, mergeSections, nextTurn, restoreSkippedSaves } from './sections';
 
@@ -47,12 +48,13 @@ interface Needs {
   notices: NoticeStore;
   settings: SettingsStore;
   profile: ProfileStore;
+  review: ReviewStore;
   replica: Replica;
   storage: Storage;
 }
 
 export function createBackupStore(needs: Needs): BackupStore {
-  const { device, notices, settings, profile } = needs;
+  const { device, notices, settings, profile, review } = needs;
   const { documents } = needs.services;
 
   function gather(): Backup {
@@ -67,13 +69,13 @@ export function createBackupStore(needs: Needs): BackupStore {
   }
 
   async function save(): Promise<Outcome> {
+    await review.getState().load();
     const backup = gather();
-    const file = writeBackup(backup);
-    if (!file) return { problem: 'too_much' };
+    const text = writeBackup(backup);
+    if (text === null) return { problem: 'too_much' };
 
-    const { text, reviewsLeftOut } = file;
     if (await documents.save(`learning-feed-${backup.date}.json`, text))
-      notices.getState().show({ text: (t) => t.backup.exported(reviewsLeftOut) });
+      notices.getState().show({ text: (t) => t.backup.exported });
     return {};
   }
 
@@ -97,6 +99,7 @@ export function createBackupStore(needs: Needs): BackupStore {
     if (!file) return {};
 
     const merged = await mergeSections(needs, file);
+    await review.getState().load();
     if (!merged) return { problem: 'import_failed' };
 
     const saves = merged.skippedSaves;

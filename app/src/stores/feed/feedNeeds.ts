@@ -6,6 +6,7 @@ import type { ContentSource } from '../../wikipedia/contentSource';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { Marks } from '../profile/marks';
 import type { ProfileStore } from '../profile/profileStore';
+import type { ReviewStore } from '../review/reviewStore';
 import type { SettingsStore } from '../settings/settingsStore';
 
 export interface FeedNeeds {
@@ -18,5 +19,6 @@ export interface FeedNeeds {
   notices: NoticeStore;
   marks: Marks;
   profile: ProfileStore;
+  review: ReviewStore;
   services: Pick<Services, 'clock' | 'random'>;
 }

@@ -9,6 +9,7 @@ import { createDismissals, type Dismissals } from './dismissals';
 import type { FeedNeeds } from './feedNeeds';
 import type { Filter } from './filter';
 import { createPlaces } from './places';
+import { createQuestionPageSource } from './questionPage';
 import { createQueue } from './queue';
 import { watchReadElsewhere } from './readElsewhere';
 import { createShown } from './shown';
@@ -46,7 +47,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     pools,
     supply,
     shown,
-    pageSources: [createDayPageSource(needs)],
+    pageSources: [createDayPageSource(needs), createQuestionPageSource(needs)],
     onChange: (view) => store.setState(view),
   });
   let choice: { language: Language; interests: readonly Category[] } | null = null;

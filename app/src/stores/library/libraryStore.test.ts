@@ -98,7 +98,9 @@ test('a launch and a save read none of the library, the past days or the reviews
   };
   const app = launchForTest({ ...services, openStore });
   const longLists = () =>
-    ['saved', 'recent', 'days', 'reviews', 'quizzes'].filter((name) => listed.has(name));
+    ['saved', 'recent', 'days', 'reviews', 'reviewsUnderWay', 'waitingReviews', 'quizzes'].filter(
+      (name) => listed.has(name),
+    );
 
   app.library.getState().toggleSaved(makeCard(2));
   expect(longLists()).toEqual([]);

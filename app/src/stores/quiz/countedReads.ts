@@ -9,14 +9,21 @@ interface Needs {
   review: ReviewStore;
 }
 
+export function reviewedArticles(review: ReviewStore): Card[] {
+  return review
+    .getState()
+    .reviews()
+    .flatMap(({ card, passage }) => (passage === null ? card : []));
+}
+
 /**
  * The recent reads that counted. Where Recent has been cleared or crowded out by glances, the
- * articles under review stand in, so a quiz that was unlocked never locks again.
+ * articles under review stand in, so that does not lock the quiz again.
  */
 export function countedReads({ replica, review }: Needs): Card[] {
   const recent = shownRecent(replica.list('recent')).filter(({ counted }) => counted);
-  const reads =
-    recent.length >= QUIZ_LENGTH ? recent : review.getState().reviews().slice(-RECENT_SHOWN);
 
-  return reads.map(({ card }) => card);
+  return recent.length >= QUIZ_LENGTH
+    ? recent.map(({ card }) => card)
+    : reviewedArticles(review).slice(-RECENT_SHOWN);
 }

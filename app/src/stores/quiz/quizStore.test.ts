@@ -1,5 +1,3 @@
-import { answeredOn, dueReviews } from '@learning-feed/core/review/due';
-import { rememberedByCategory } from '@learning-feed/core/review/remembered';
 import { makeCard } from '../../../../core/test/cards';
 import { answer } from '../../../test/answering';
 import { habitRig } from '../../../test/habitRig';
@@ -30,7 +28,8 @@ test('five different articles must have counted', () => {
 });
 
 test('clearing Recent does not lock the quiz again', () => {
-  const app = startedQuiz();
+  const app = habitRig();
+  app.read(1, 2, 3, 4, 5);
   for (const { id } of app.replica.list('recent'))
     app.replica.edit({ kind: 'recent', id, deleted: true });
 
@@ -42,10 +41,12 @@ test("a missed article is not remembered, leads tomorrow's review and takes none
   const missed = app.quiz.getState().round.questions[3].card;
   answer(app.quiz, true, true, true, false, true);
 
-  const reviews = app.relaunch().review.getState().reviews();
-  expect(rememberedByCategory(reviews, '2027-03-10')).toEqual([{ category: 'science', count: 4 }]);
-  expect(answeredOn(reviews, '2027-03-10')).toBe(0);
-  expect(dueReviews(reviews, '2027-03-11')[0].card).toEqual(missed);
+  const { remembered, plan } = app.relaunch().review.getState();
+  expect(remembered().counts).toEqual([{ category: 'science', count: 4 }]);
+  expect(plan().askedToday).toBe(0);
+
+  app.resumeAt('2027-03-11T12:00+03:00');
+  expect(plan().due[0].card).toEqual(missed);
 });
 
 test('a missed article that was due for review stays due', () => {
@@ -54,7 +55,7 @@ test('a missed article that was due for review stays due', () => {
   app.quiz.getState().start();
   answer(app.quiz, false, false, false, false, false);
 
-  expect(dueReviews(app.review.getState().reviews(), '2027-03-11')).toHaveLength(5);
+  expect(app.review.getState().plan().due).toHaveLength(5);
 });
 
 test('each right answer earns 5 XP, and the attempt is stored', () => {
@@ -86,10 +87,11 @@ test('a question takes one answer and cannot be skipped', () => {
 });
 
 test.each([[[]], [[true, true]]])(
-  'quitting after the answers %j keeps their XP and gives no second chance',
+  'giving up after the answers %j keeps their XP and gives no second chance',
   (answers) => {
     const first = startedQuiz();
     answer(first.quiz, ...answers);
+    first.quiz.getState().abandon();
 
     const app = first.relaunch();
     app.quiz.getState().start();
@@ -100,6 +102,50 @@ test.each([[[]], [[true, true]]])(
     expect(app.disk.openStore('quizzes').keys()).toHaveLength(2);
   },
 );
+
+test("a quiz that the app's closing cut short resumes, and pays in full", () => {
+  const first = startedQuiz();
+  const { questions } = first.quiz.getState().round;
+  answer(first.quiz, true, true);
+  first.quiz.getState().leave();
+
+  const app = first.relaunch();
+  app.quiz.getState().start();
+  expect(app.quiz.getState().round).toMatchObject({ questions, index: 2 });
+
+  answer(app.quiz, true, true, true);
+  expect(app.xp()).toBe(READING_XP + 25);
+  expect(app.quiz.getState().scores()).toEqual([5]);
+  expect(app.quiz.getState().canResume()).toBe(false);
+});
+
+test("the day's closing quiz asks about that day's reads", () => {
+  const app = habitRig('2027-03-09T12:00+03:00');
+  app.read(...Array.from({ length: 20 }, (_, index) => 10 + index));
+  app.resumeAt('2027-03-10T12:00+03:00');
+  app.read(1, 2, 3, 4, 5);
+  app.quiz.getState().start('today');
+
+  const asked = app.quiz.getState().round.questions.map(({ card }) => card.pageId);
+  expect(asked.sort()).toEqual([1, 2, 3, 4, 5]);
+});
+
+test('a dropped question earns nothing, is no miss, and stays out of the next quiz', () => {
+  const app = startedQuiz();
+  const { round, choose, drop, next, start } = app.quiz.getState();
+  const [{ card, rightIndex }] = round.questions;
+  choose((rightIndex + 1) % 4);
+  drop();
+  next();
+  answer(app.quiz, true, true, true, true);
+
+  expect(app.quiz.getState().attempt).toMatchObject({ answered: 4, score: 4, xp: 20 });
+  expect(app.review.getState().reviewOf(card.id).wasRight).toBeNull();
+
+  app.read(6);
+  start('today');
+  expect(app.quiz.getState().round.questions.map((each) => each.card)).not.toContainEqual(card);
+});
 
 test("a quiz that runs past midnight pays into the day it began, and leaves the new day's chance", () => {
   const app = startedQuiz('2027-03-10T23:59+03:00');

@@ -1,35 +1,41 @@
-import type { Question } from '@learning-feed/core/quiz/question';
-import { reviewQuestion } from '@learning-feed/core/quiz/reviewQuestion';
-import { dueReviews } from '@learning-feed/core/review/due';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Asked } from '../review/answers';
+import { askReview } from './asking';
 import { questionSources, type SourceNeeds } from './questionSources';
-import { newRound, roundMoves, type RoundState } from './round';
+import { newRound } from './round';
+import { roundMoves, type RoundState } from './roundMoves';
 
-export type ReviewRoundStore = StoreApi<RoundState>;
+interface ReviewRoundState extends RoundState {
+  /** False when there is nothing to ask. */
+  start(): boolean;
+}
+
+export type ReviewRoundStore = StoreApi<ReviewRoundState>;
 
 /** Asks the reviews that are due, from the cards kept with them: it needs no request and pays no XP. */
 export function createReviewRoundStore(needs: SourceNeeds): ReviewRoundStore {
-  const { services, device, review } = needs;
-  const { reviews, noteAnswer } = review.getState();
+  const { review } = needs;
+  const { plan } = review.getState();
 
-  return createStore<RoundState>((set, _get, api) => ({
+  // The plan is read anew each time, so what another device answers meanwhile is not asked.
+  function nextQuestion(earlier: readonly Asked[]): Asked | null {
+    const left = plan().due.filter(({ id }) => !earlier.some(({ reviewId }) => reviewId === id));
+
+    for (const { id } of left) {
+      const question = askReview(review, id, questionSources(needs), earlier);
+      if (question) return question;
+    }
+    return null;
+  }
+
+  return createStore<ReviewRoundState>((set, _get, api) => ({
     round: null,
-    ...roundMoves(api, services.device, ({ card }, right) => noteAnswer(card.id, right)),
+    ...roundMoves(api, { ...needs, nextQuestion }),
 
     start() {
-      const { today } = device.getState();
-      const due = dueReviews(reviews(), today);
-      if (due.length === 0) return false;
-
-      const sources = questionSources(needs);
-      const round: Question[] = [];
-      for (const { card } of due) {
-        const question = reviewQuestion(card, sources, { round });
-        if (question) round.push(question);
-      }
-
-      set({ round: newRound(round) });
-      return true;
+      const first = nextQuestion([]);
+      if (first) set({ round: newRound([first], plan().due.length) });
+      return first !== null;
     },
   }));
 }

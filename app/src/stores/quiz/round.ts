@@ -1,74 +1,45 @@
-import type { Question } from '@learning-feed/core/quiz/question';
-import type { Device } from '../../platform/services';
+import type { Asked } from '../review/answers';
+
+/** The option that was chosen, or a "Bad question", which counts neither way. */
+export type Choice = number | 'dropped';
+export type Verdict = 'right' | 'wrong' | 'dropped';
 
 /** The questions of a quiz or a review, and how far the reader is through them. */
 export interface Round {
-  questions: readonly Question[];
-  /** The option chosen for each question so far. */
-  choices: readonly number[];
+  /** Those made so far. */
+  questions: readonly Asked[];
+  length: number;
+  choices: readonly Choice[];
   /** The question on screen. One past the last stands for the results. */
   index: number;
 }
 
-export type Verdict = 'right' | 'wrong';
-
-interface RoundMoves {
-  /** Only the first choice for a question counts. */
-  choose(option: number): void;
-  /** Moves on from a question that has been answered. */
-  next(): void;
-  leave(): void;
+export function newRound(questions: readonly Asked[], length = questions.length): Round {
+  return { questions, length, choices: [], index: 0 };
 }
 
-export interface RoundState extends RoundMoves {
-  round: Round | null;
-  /** False when there is nothing to ask. */
-  start(): boolean;
+export function verdictOf({ rightIndex }: Asked, choice: Choice): Verdict {
+  if (choice === 'dropped') return choice;
+  return choice === rightIndex ? 'right' : 'wrong';
 }
 
-interface RoundHolder {
-  getState(): Pick<RoundState, 'round'>;
-  setState(change: Pick<RoundState, 'round'>): void;
+/** A right answer stands even when its question is dropped. */
+export function afterDrop({ rightIndex }: Asked, choice: Choice | undefined): Choice {
+  return choice === rightIndex ? choice : 'dropped';
 }
 
-export function newRound(questions: readonly Question[]): Round {
-  return { questions, choices: [], index: 0 };
-}
-
-/** One for each answer so far. */
+/** One for each choice so far. */
 export function verdictsOf({ questions, choices }: Round): Verdict[] {
-  return choices.map((choice, index) =>
-    choice === questions[index]?.rightIndex ? 'right' : 'wrong',
-  );
+  return questions.flatMap((question, index) => {
+    const choice = choices[index];
+    return choice === undefined ? [] : verdictOf(question, choice);
+  });
 }
 
-export function scoreOf(round: Round): number {
-  return verdictsOf(round).filter((verdict) => verdict === 'right').length;
-}
-
-/** The moves that the quiz's store and the review's have in common. */
-export function roundMoves(
-  { getState, setState }: RoundHolder,
-  device: Device,
-  onAnswer: (question: Question, right: boolean) => void,
-): RoundMoves {
+export function scoreOf(round: Round): { right: number; answered: number } {
+  const counted = verdictsOf(round).filter((verdict) => verdict !== 'dropped');
   return {
-    choose(option) {
-      const { round } = getState();
-      const question = round?.questions[round.index];
-      if (!round || !question || round.choices.length > round.index) return;
-
-      const right = option === question.rightIndex;
-      setState({ round: { ...round, choices: [...round.choices, option] } });
-      device.haptic(right ? 'success' : 'failure');
-      onAnswer(question, right);
-    },
-
-    next() {
-      const { round } = getState();
-      if (round) setState({ round: { ...round, index: round.choices.length } });
-    },
-
-    leave: () => setState({ round: null }),
+    right: counted.filter((verdict) => verdict === 'right').length,
+    answered: counted.length,
   };
 }

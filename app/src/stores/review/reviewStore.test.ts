@@ -1,54 +1,149 @@
+import { passageReviewId } from '@learning-feed/core/review/review';
+import { WAITING_KEPT } from '@learning-feed/core/review/waiting';
+import { cardFromLead } from '../../../../core/test/extracts';
 import { makeRecent } from '../../../../core/test/rows';
 import { answer } from '../../../test/answering';
 import { habitRig } from '../../../test/habitRig';
 
 type App = ReturnType<typeof habitRig>;
 
-const march = (date: number) => `2027-03-${date}T12:00+03:00`;
+const MILL = cardFromLead(
+  1,
+  'Harwick Mill',
+  'Harwick Mill is a tide mill on a northern estuary. Harwick Mill was built in 1793 by local merchants. Its wheel is 14 metres across and turns twice a day.',
+);
 
-/** Starts a review on a day in March, and gives the articles that it asks about. */
-function askedOn(app: App, date: number) {
+const march = (date: number) => `2027-03-${String(date).padStart(2, '0')}T12:00+03:00`;
+const upTo = (length: number) => Array.from({ length }, (_, index) => index + 1);
+const rememberedIds = ({ review }: App) =>
+  review
+    .getState()
+    .remembered()
+    .latest.map(({ id }) => id);
+const onScreen = ({ reviewRound }: App) => reviewRound.getState().round.questions.at(-1);
+
+/** Starts a review on a day in March, and gives the articles that are due. */
+function dueOn(app: App, date: number) {
   app.resumeAt(march(date));
-  if (!app.reviewRound.getState().start()) return [];
-  return app.reviewRound.getState().round!.questions.map(({ card }) => card.pageId);
+  app.reviewRound.getState().start();
+  return app.review
+    .getState()
+    .plan()
+    .due.map(({ card }) => card.pageId);
 }
 
-const importInto = ({ storage }, reviews) =>
-  storage.backedUp('reviews').mergeBackup(reviews.map((value) => ({ id: value.card.id, value })));
+function reviewOn(app: App, date: number, ...rightly: boolean[]) {
+  dueOn(app, date);
+  answer(app.reviewRound, ...rightly);
+}
 
 test('reads are asked the next day, for no XP, and a miss returns sooner', () => {
   const first = habitRig(march(10));
   first.read(1, 2);
-  expect(askedOn(first, 10)).toEqual([]);
+  expect(dueOn(first, 10)).toEqual([]);
 
   const app = first.relaunch();
-  expect(askedOn(app, 11)).toEqual([1, 2]);
-  answer(app.reviewRound, true, false);
+  reviewOn(app, 11, true, false);
 
   expect(app.xp()).toBe(25);
-  expect([11, 12, 16].map((date) => askedOn(app, date))).toEqual([[], [2], [2, 1]]);
+  expect([11, 12, 18].map((date) => dueOn(app, date))).toEqual([[], [2], [2, 1]]);
 });
 
-test('leaving and restarting never gets past ten a day', () => {
+test('only a right answer makes an article remembered, and it stays so once learned', () => {
+  const app = habitRig(march(1));
+  app.read(1, 2);
+  expect(rememberedIds(app)).toEqual([]);
+
+  reviewOn(app, 2, true, true);
+  reviewOn(app, 9, true, true);
+  reviewOn(app, 30, true, false);
+  app.read(1);
+
+  expect(rememberedIds(app)).toEqual(['en:1']);
+  expect(['en:1', 'en:2'].map(app.review.getState().outlookOf)).toEqual(['learned', 7]);
+  expect(app.replica.get('review', 'en:1')).not.toHaveProperty('card');
+});
+
+test('leaving and restarting never gets past twenty a day', () => {
   const first = habitRig(march(10));
-  first.read(...Array.from({ length: 25 }, (_, index) => index + 1));
-  expect(askedOn(first, 20)).toHaveLength(10);
-  answer(first.reviewRound, true, false, true, true);
+  first.read(...upTo(25));
+  reviewOn(first, 20, true, false, true, true);
 
   const app = first.relaunch();
-  expect(askedOn(app, 20)).toHaveLength(6);
-  answer(app.reviewRound, true, true, true, true, true, true);
-  expect(askedOn(app, 20)).toEqual([]);
+  reviewOn(app, 20, ...Array(16).fill(true));
+  expect(app.reviewRound.getState().round).toMatchObject({ length: 16, index: 16 });
+  expect(app.review.getState().plan()).toMatchObject({ due: [], keptUp: 20, waiting: 5 });
 });
 
-test('reading an article again keeps its schedule', () => {
+test('an article is asked neither as the quiz asked it, nor the same way twice running', () => {
+  let app = habitRig(march(10));
+  app.progress.getState().countRead(MILL);
+  app.practice.getState().start([MILL]);
+  const keys = [app.practice.getState().round.questions[0].key];
+  answer(app.practice, true);
+
+  for (const date of [11, 12, 13, 14]) {
+    app = app.relaunch();
+    dueOn(app, date);
+    expect(onScreen(app).key).not.toBe(keys.at(-1));
+    keys.push(onScreen(app).key);
+    answer(app.reviewRound, false);
+  }
+  expect(app.xp()).toBe(15);
+});
+
+describe('"Bad question"', () => {
+  test('takes back the miss, and the question never returns', () => {
+    const app = habitRig(march(1));
+    app.progress.getState().countRead(MILL);
+    reviewOn(app, 2, true);
+
+    dueOn(app, 9);
+    const bad = onScreen(app);
+    app.reviewRound.getState().choose((bad.rightIndex + 1) % 4);
+    app.reviewRound.getState().drop();
+
+    expect(app.reviewRound.getState().round.choices).toEqual(['dropped']);
+    expect(app.review.getState().reviewOf('en:1')).toMatchObject({ wasRight: true, rights: 1 });
+    expect([rememberedIds(app), dueOn(app, 9)]).toEqual([['en:1'], []]);
+
+    for (const date of [10, 12, 14, 16]) {
+      reviewOn(app, date, false);
+      expect(onScreen(app).key).not.toBe(bad.key);
+    }
+  });
+
+  test('ends the review of an article that has no other', () => {
+    const app = habitRig(march(1));
+    app.read(1);
+    for (const date of upTo(9)) if (dueOn(app, date).length > 0) app.reviewRound.getState().drop();
+
+    expect(app.review.getState().outlookOf('en:1')).toBe('stopped');
+  });
+});
+
+test('a review that was stopped stays so when the article is opened again, until that is undone', () => {
   const app = habitRig(march(10));
   app.read(1);
-  askedOn(app, 11);
-  answer(app.reviewRound, true);
+  const undo = app.review.getState().stop('en:1');
   app.read(1);
+  expect(dueOn(app, 11)).toEqual([]);
 
-  expect(askedOn(app, 12)).toEqual([]);
+  undo();
+  expect(dueOn(app, 11)).toEqual([1]);
+});
+
+test('a passage has a review of its own, which says nothing of its article', () => {
+  const app = habitRig(march(10));
+  const passage = 'The millpond was enlarged in 1846 after a dry summer.';
+  app.review.getState().addPassage(MILL, 'a1', passage);
+
+  reviewOn(app, 11, true);
+  expect(onScreen(app)).toMatchObject({ sentence: passage, kind: 'year' });
+  expect(rememberedIds(app)).toEqual([]);
+
+  app.review.getState().stop(passageReviewId(MILL.id, 'a1'));
+  expect(dueOn(app, 18)).toEqual([]);
 });
 
 test.each(['mergePulled', 'mergeBackup'] as const)(
@@ -58,60 +153,52 @@ test.each(['mergePulled', 'mergeBackup'] as const)(
     const readAt = Date.parse(march(10));
     app.replica[merge]([{ ...makeRecent(1, readAt), counted: true }, makeRecent(2, readAt)]);
 
-    expect(askedOn(app, 12)).toEqual([1]);
+    expect(dueOn(app, 12)).toEqual([1]);
   },
 );
 
+test('another device goes on where this one stopped, even in the middle of a round', () => {
+  const [phone, tablet] = [habitRig(march(10)), habitRig(march(10))];
+  const sync = () =>
+    tablet.replica.mergePulled([...phone.replica.list('recent'), ...phone.replica.list('review')]);
+  phone.read(1, 2, 3, 4);
+  reviewOn(phone, 11, true);
+  sync();
+  expect(dueOn(tablet, 11)).toEqual([2, 3, 4]);
+
+  answer(phone.reviewRound, false, true);
+  sync();
+  answer(tablet.reviewRound, false);
+
+  expect(onScreen(tablet).card.pageId).toBe(4);
+  expect(rememberedIds(tablet).sort()).toEqual(['en:1', 'en:3']);
+  expect(tablet.review.getState().plan().askedToday).toBe(3);
+});
+
+test('only the latest reads wait for their first question', () => {
+  const app = habitRig(march(10));
+  app.read(1000);
+  app.resumeAt(march(11));
+  app.read(...upTo(WAITING_KEPT));
+
+  expect(app.disk.openStore('waitingReviews').keys()).toHaveLength(WAITING_KEPT);
+  expect(app.review.getState().reviewOf('en:1000')).toBeUndefined();
+});
+
 test("starting fresh drops the last account's reviews", () => {
   const app = habitRig(march(10));
-  app.read(1);
-  expect(askedOn(app, 11)).toEqual([1]);
+  app.read(1, 2);
+  reviewOn(app, 11, true);
   app.storage.wipeAccount();
 
-  expect(askedOn(app, 11)).toEqual([]);
+  expect([dueOn(app, 11), rememberedIds(app)]).toEqual([[], []]);
   expect(app.relaunch().review.getState().reviews()).toEqual([]);
 });
 
 test('a corrupt review leaves the others whole', () => {
   const app = habitRig(march(10));
   app.read(1, 2);
-  app.disk.openStore('reviews').set('en:1', '{"version":1,"value":{"stability":0}}');
+  app.disk.openStore('waitingReviews').set('en:1', '{"version":1,"value":{"rights":9}}');
 
-  expect(askedOn(app.relaunch(), 11)).toEqual([2]);
-});
-
-describe('importing', () => {
-  function oldPhonesReviews() {
-    const old = habitRig(march(10));
-    old.read(1, 2, 3);
-    askedOn(old, 11);
-    answer(old.reviewRound, true, true, true);
-    return old.review.getState().reviews();
-  }
-
-  test('keeps the later review of each article', () => {
-    const app = habitRig(march(12));
-    app.read(1, 2);
-    askedOn(app, 13);
-    answer(app.reviewRound, false);
-
-    expect(importInto(app, oldPhonesReviews())).toBe(true);
-    expect(
-      app.review
-        .getState()
-        .reviews()
-        .map(({ card, date }) => [card.pageId, date]),
-    ).toEqual([
-      [1, '2027-03-13'],
-      [2, '2027-03-11'],
-      [3, '2027-03-11'],
-    ]);
-  });
-
-  test('reports a full device', () => {
-    const app = habitRig();
-    app.disk.full = true;
-
-    expect(importInto(app, oldPhonesReviews())).toBe(false);
-  });
+  expect(dueOn(app.relaunch(), 11)).toEqual([2]);
 });

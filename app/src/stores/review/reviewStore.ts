@@ -1,73 +1,126 @@
-import { localDate, type CalendarDate } from '@learning-feed/core/model/calendar';
-import { answered, enrol, missedInQuiz, type Review } from '@learning-feed/core/review/review';
+import { daysBetween } from '@learning-feed/core/model/calendar';
+import type { Card } from '@learning-feed/core/model/card';
+import { planDay, type DayPlan } from '@learning-feed/core/review/due';
+import { isLearned, passageReviewId, type Review } from '@learning-feed/core/review/review';
+import { enrol } from '@learning-feed/core/review/schedule';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
+import { inTurns } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
+import { createAnswers, type Answers } from './answers';
+import { watchArrivals } from './arrivals';
+import { createRememberedArticles, type RememberedSummary } from './rememberedArticles';
+import { createReviewList } from './reviewList';
+import { upgradeReviews } from './upgradeReviews';
 
-interface ReviewState {
+/** Lets a launch show its first card first. */
+const LOAD_DELAY_MS = 500;
+
+/** The days until a review's next question, or why there is none. Null where there is no review. */
+export type Outlook = number | 'learned' | 'stopped' | null;
+
+interface ReviewState extends Answers {
   /** Rises with each change, since the reviews themselves are read only when asked for. */
   revision: number;
-  /** The same array until a review changes. The first call reads them all: keep it out of launch. */
-  reviews(): readonly Review[];
-  noteAnswer(id: string, right: boolean): void;
-  noteQuizMiss(id: string): void;
+  /** Until then, `plan` and `reviews` would read every review at once: keep them out of launch. */
+  loaded: boolean;
+  /** Upgrades any of version 1's reviews and reads the rest, a little at a time. */
+  load(): Promise<void>;
+
+  /** This and `remembered` give the same object until something changes. */
+  plan(): DayPlan;
+  remembered(): RememberedSummary;
+  /** Whether the last answer on an article was right. */
+  isRemembered(articleId: string): boolean;
+  /** Those that have not ended. */
+  reviews(): Review[];
+  reviewOf(id: string): Review | undefined;
+  outlookOf(id: string): Outlook;
+
+  /** Reviews whole sentences of an article from tomorrow on, under `passageReviewId(card.id, key)`. */
+  addPassage(card: Card, key: string, passage: string): boolean;
+  /** Gives the way to undo it, or null when nothing was stopped. */
+  stop(id: string): (() => void) | null;
 }
 
 export type ReviewStore = StoreApi<ReviewState>;
 
 interface Needs {
-  services: Services;
+  services: Pick<Services, 'clock'>;
+  lifetime: AbortSignal;
   storage: Storage;
   device: DeviceStore;
   replica: Replica;
 }
 
-/** Keeps a review for every counted read, whether it was made here, synced or imported. */
-export function createReviewStore({ services, storage, device, replica }: Needs): ReviewStore {
-  const { clock } = services;
-  const table = storage.backedUp('reviews');
-  const keep = (review: Review): boolean => table.write(review.card.id, review);
-  const today = (): CalendarDate => device.getState().today;
+export function createReviewStore(needs: Needs): ReviewStore {
+  const { services, lifetime, storage, device, replica } = needs;
+  const list = createReviewList(needs);
+  const remembered = createRememberedArticles(storage);
+  const parts = { ...needs, list, remembered, onChange };
 
-  function publish(): void {
+  let plan: DayPlan | undefined;
+  let summary: RememberedSummary | undefined;
+  let loading = Promise.resolve();
+
+  function onChange(): void {
+    plan = summary = undefined;
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
-  function revise(id: string, change: (review: Review) => Review): void {
-    const review = table.read(id);
-    if (!review) return;
-
-    keep(change(review));
-    publish();
+  function planToday(): DayPlan {
+    const ended = replica.list('review').filter((row) => row.deleted);
+    return planDay(list.all(), ended, device.getState().today);
   }
 
-  function enrolIfCounted(id: string): void {
-    const read = replica.get('recent', id);
-    if (!read || read.deleted || !read.counted || table.read(id)) return;
-
-    // Another device's clock may have been ahead.
-    const readAt = Math.min(read.readAt, clock.now());
-    keep(enrol(read.card, localDate(readAt, clock.utcOffset())));
+  async function load(): Promise<void> {
+    await upgradeReviews(parts);
+    await inTurns(list.ids(), services.clock, list.get);
+    store.setState({ loaded: true });
   }
 
   const store = createStore<ReviewState>(() => ({
+    ...createAnswers(parts),
     revision: 0,
-    reviews: table.readAll,
+    loaded: false,
+    load: () => (loading = loading.then(load)),
 
-    noteAnswer: (id, right) =>
-      revise(id, (review) => answered(review, { at: clock.now(), right }, today())),
-    noteQuizMiss: (id) => revise(id, (review) => missedInQuiz(review, clock.now(), today())),
+    plan: () => (plan ??= planToday()),
+    remembered: () => (summary ??= remembered.summary()),
+    isRemembered: remembered.has,
+    reviews: list.all,
+    reviewOf: list.get,
+
+    outlookOf(id) {
+      const review = list.get(id);
+      if (review) return Math.max(0, daysBetween(device.getState().today, review.dueOn));
+
+      const ended = replica.get('review', id);
+      if (!ended) return null;
+      return isLearned(ended) ? 'learned' : 'stopped';
+    },
+
+    addPassage(card, key, passage) {
+      const id = passageReviewId(card.id, key);
+      return list.keep({ ...(list.get(id) ?? enrol(card, device.getState().today)), id, passage });
+    },
+
+    stop(id) {
+      const review = list.get(id);
+      return review && list.end(review) ? () => void list.keep(review) : null;
+    },
   }));
 
-  replica.subscribe(({ kind, ids }) => {
-    if (kind !== 'recent') return;
-    ids.forEach(enrolIfCounted);
-    publish();
+  watchArrivals(parts);
+  device.subscribe(({ today }, before) => {
+    if (today !== before.today) onChange();
   });
-  table.onImport(publish);
-  storage.onWipe(publish);
+
+  setTimeout(() => {
+    if (!lifetime.aborted) void store.getState().load();
+  }, LOAD_DELAY_MS);
 
   return store;
 }

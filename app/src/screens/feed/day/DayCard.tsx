@@ -37,7 +37,7 @@ function Summary({ roomy }: { roomy: boolean }): ReactElement {
         </AppText>
       </View>
       <DayReads day={day} />
-      <QuizButton />
+      <QuizButton scope="today" />
       <AppText variant="small" tone="muted" centred>
         {t.progress.stopOrSwipe}
       </AppText>

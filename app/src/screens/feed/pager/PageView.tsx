@@ -8,6 +8,7 @@ import { OffScreenContext } from '../../../ui/Touchable';
 import { FeedCard } from '../card/FeedCard';
 import { DayCard } from '../day/DayCard';
 import { HEADER_HEIGHT } from '../FeedHeader';
+import { QuestionCard } from '../question/QuestionCard';
 import { EndPage } from './EndPage';
 
 const Content = memo(function Content({ page }: { page: FeedPage }): ReactElement {
@@ -16,6 +17,8 @@ const Content = memo(function Content({ page }: { page: FeedPage }): ReactElemen
       return <FeedCard card={page.card} reason={page.reason} />;
     case 'day':
       return <DayCard />;
+    case 'question':
+      return <QuestionCard page={page} />;
     case 'end':
       return <EndPage />;
   }

@@ -27,7 +27,6 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     'react-native-svg',
     'react-native-view-shot',
     'react-native-webview',
-    'ts-fsrs',
     'valibot',
     'zustand',
   ],

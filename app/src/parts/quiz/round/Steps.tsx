@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { verdictsOf, type Round } from '../../../stores/quiz/round';
 import { radius, space, useTheme } from '../../../ui/theme';
 
-/** A dash for each question: right, wrong, on screen or still to come. */
+const COLOURS = { right: 'right', wrong: 'wrong', dropped: 'muted' } as const;
+
+/** A dash for each question: right, wrong, dropped, on screen or still to come. */
 export function Steps({ round }: { round: Round }): ReactElement {
   const theme = useTheme();
-  const verdicts = verdictsOf(round);
+  const colours = verdictsOf(round).map((verdict) => COLOURS[verdict]);
   const colourOf = (index: number): string =>
-    theme[verdicts[index] ?? (index === round.index ? 'accent' : 'line')];
+    theme[colours[index] ?? (index === round.index ? 'accent' : 'line')];
 
   return (
     <View style={styles.steps}>
-      {round.questions.map(({ card }, index) => (
-        <View key={card.id} style={[styles.step, { backgroundColor: colourOf(index) }]} />
+      {Array.from({ length: round.length }, (_, index) => (
+        <View key={index} style={[styles.step, { backgroundColor: colourOf(index) }]} />
       ))}
     </View>
   );

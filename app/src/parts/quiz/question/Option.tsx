@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Verdict } from '../../../stores/quiz/round';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../ui/AppText';
-import { MOST_FONT_SCALE, radius, space, useTheme } from '../../../ui/theme';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useMessages } from '../../../ui/useMessages';
 import { VERDICT_LOOKS } from './verdictLook';
 
-const MARK_SIZE = 20;
+const MARK_SIZE = 18;
 
 interface Props {
   text: string;
   /** Once answered, the right option and a wrongly chosen one have a verdict. The rest fade. */
-  verdict: Verdict | null;
+  verdict: keyof typeof VERDICT_LOOKS | null;
   answered: boolean;
+  compact: boolean;
   onPress(): void;
+  style: StyleProp<ViewStyle>;
 }
 
-export function Option({ text, verdict, answered, onPress }: Props): ReactElement {
+export function Option({ text, verdict, answered, compact, onPress, style }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const look = verdict && VERDICT_LOOKS[verdict];
@@ -31,29 +32,26 @@ export function Option({ text, verdict, answered, onPress }: Props): ReactElemen
       aria-label={verdict ? t.quiz.option[verdict](text) : text}
       disabled={answered && !verdict}
       onPress={onPress}
-      style={[styles.option, colours]}
+      style={[styles.option, compact && styles.compact, colours, style]}
     >
-      <AppText maxFontSizeMultiplier={MOST_FONT_SCALE.label} style={styles.text}>
+      <AppText variant={compact ? 'smallLabel' : 'label'} centred>
         {text}
       </AppText>
-      <View style={styles.mark}>
-        {look && <look.Icon size={MARK_SIZE} color={colours.borderColor} />}
-      </View>
+      {look && <look.Icon size={MARK_SIZE} color={colours.borderColor} style={styles.mark} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
-    paddingLeft: space.lg,
+    minHeight: 60,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    // The mark's room is kept from the start, so that an answer rewraps no text.
+    paddingHorizontal: MARK_SIZE + space.sm,
     borderWidth: 1.5,
     borderRadius: radius.md,
   },
-  text: { flex: 1 },
-  // Its room is kept from the start, so that an answer rewraps no text.
-  mark: { width: MARK_SIZE },
+  compact: { minHeight: TOUCH_TARGET, paddingVertical: 2 },
+  mark: { position: 'absolute', right: 6 },
 });

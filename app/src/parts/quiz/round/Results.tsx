@@ -2,7 +2,7 @@ import type { Card } from '@learning-feed/core/model/card';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOpenArticle } from '../../../parts/article/useOpenArticle';
-import { scoreOf, verdictsOf, type Round, type Verdict } from '../../../stores/quiz/round';
+import { scoreOf, verdictsOf, type Round } from '../../../stores/quiz/round';
 import { AppText } from '../../../ui/AppText';
 import { ArticleRow } from '../../../ui/ArticleRow';
 import { Panel } from '../../../ui/Panel';
@@ -10,14 +10,14 @@ import { ScoreRing } from '../../../ui/ScoreRing';
 import { column, space, useTheme } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useMessages } from '../../../ui/useMessages';
-import { VERDICT_LOOKS } from './verdictLook';
+import { VERDICT_LOOKS } from '../question/verdictLook';
 
 function gradeOf(share: number): 'all' | 'most' | 'few' {
   if (share === 1) return 'all';
   return share > 0.5 ? 'most' : 'few';
 }
 
-function ResultRow({ card, verdict }: { card: Card; verdict: Verdict }): ReactElement {
+function ResultRow({ card, verdict }: { card: Card; verdict: 'right' | 'wrong' }): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const openArticle = useOpenArticle();
@@ -52,23 +52,23 @@ interface Props {
 export function Results({ round, children }: Props): ReactElement {
   const t = useMessages();
   const verdicts = verdictsOf(round);
-  const right = scoreOf(round);
-  const total = round.questions.length;
-  const score = t.quiz.score(right, total);
+  const { right, answered } = scoreOf(round);
+  const score = t.quiz.score(right, answered);
   useAnnouncement(score);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Panel style={styles.summary}>
-        <ScoreRing count={right} outOf={total} label={score} />
+        {answered > 0 && <ScoreRing count={right} outOf={answered} label={score} />}
         <AppText role="heading" aria-live="polite" variant="title" centred>
-          {t.quiz.praise[gradeOf(right / total)]}
+          {answered > 0 ? t.quiz.praise[gradeOf(right / answered)] : t.quiz.allDropped}
         </AppText>
         {children}
       </Panel>
-      {round.questions.map(({ card }, index) => (
-        <ResultRow key={card.id} card={card} verdict={verdicts[index] ?? 'wrong'} />
-      ))}
+      {round.questions.map(({ reviewId, card }, index) => {
+        const verdict = verdicts[index] ?? 'dropped';
+        return verdict !== 'dropped' && <ResultRow key={reviewId} card={card} verdict={verdict} />;
+      })}
     </ScrollView>
   );
 }

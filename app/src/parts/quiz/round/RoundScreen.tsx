@@ -1,15 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RoundState } from '../../../stores/quiz/round';
+import type { RoundState } from '../../../stores/quiz/roundMoves';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useAppNavigation } from '../../../ui/routes';
 import { Screen } from '../../../ui/Screen';
 import { space } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
-import { QuestionView } from './QuestionView';
 import { Results } from './Results';
+import { RoundQuestion } from './RoundQuestion';
 import { Steps } from './Steps';
 
 interface Props {
@@ -24,10 +24,15 @@ interface Props {
 export function RoundScreen({ state, invitation, earnings }: Props): ReactElement {
   const t = useMessages();
   const navigation = useAppNavigation();
-  const { round, choose, next, leave } = state;
+  const { round, choose, drop, next, leave } = state;
   const question = round?.questions[round.index];
 
   useEffect(() => leave, [leave]);
+
+  function dropAndGoOn(): void {
+    drop();
+    next();
+  }
 
   const header = (
     <View style={styles.header}>
@@ -37,14 +42,21 @@ export function RoundScreen({ state, invitation, earnings }: Props): ReactElemen
   );
 
   if (!round) return <Screen header={header}>{invitation}</Screen>;
+
+  const footer = question ? (
+    <Button
+      label={t.common.continue}
+      disabled={round.choices.length <= round.index}
+      onPress={next}
+    />
+  ) : (
+    <Button label={t.quiz.done} onPress={navigation.goBack} />
+  );
+
   return (
-    <Screen
-      list
-      header={header}
-      footer={!question && <Button label={t.quiz.done} onPress={navigation.goBack} />}
-    >
+    <Screen list header={header} footer={footer}>
       {question ? (
-        <QuestionView round={round} question={question} onChoose={choose} onNext={next} />
+        <RoundQuestion round={round} question={question} onChoose={choose} onDrop={dropAndGoOn} />
       ) : (
         <Results round={round}>{earnings}</Results>
       )}

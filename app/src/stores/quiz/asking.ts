@@ -1,0 +1,64 @@
+import type { Card } from '@learning-feed/core/model/card';
+import type { Question, QuestionSources } from '@learning-feed/core/quiz/question';
+import { buildQuiz, QUIZ_LENGTH, quizQuestion } from '@learning-feed/core/quiz/quiz';
+import { passageQuestion, reviewQuestion } from '@learning-feed/core/quiz/reviewQuestion';
+import type { Services } from '../../platform/services';
+import type { Asked } from '../review/answers';
+import type { ReviewStore } from '../review/reviewStore';
+
+export interface AnswerNeeds {
+  services: Services;
+  review: ReviewStore;
+}
+
+export function noteChoice(
+  { services, review }: AnswerNeeds,
+  question: Asked,
+  option: number,
+): void {
+  const right = option === question.rightIndex;
+  services.device.haptic(right ? 'success' : 'failure');
+  review.getState().noteAnswer(question, right);
+}
+
+export function askedInQuiz(question: Question): Asked {
+  return { ...question, use: 'quiz', reviewId: question.card.id };
+}
+
+/** A quiz that leaves out the questions that were dropped, unless it cannot be filled without them. */
+export function askQuiz(
+  store: ReviewStore,
+  sources: QuestionSources,
+  first: readonly Card[] = [],
+): Asked[] {
+  function isFair(card: Card): boolean {
+    const dropped = store.getState().reviewOf(card.id)?.dropped ?? [];
+    return dropped.length === 0 || !dropped.includes(quizQuestion(card, sources).key);
+  }
+
+  const read = sources.read.filter(isFair);
+  const enough = read.length >= QUIZ_LENGTH ? { ...sources, read } : sources;
+  return buildQuiz(enough, first.filter(isFair)).map(askedInQuiz);
+}
+
+/** A review's next question. One whose every question has been dropped is stopped, and gives null. */
+export function askReview(
+  store: ReviewStore,
+  reviewId: string,
+  sources: QuestionSources,
+  round: readonly Question[] = [],
+): Asked | null {
+  const { reviewOf, stop } = store.getState();
+  const review = reviewOf(reviewId);
+  if (!review) return null;
+
+  // A passage may need wrong options that only another device holds.
+  const { card, passage, asked, dropped } = review;
+  const before = { asked, dropped, round };
+  const question =
+    (passage === null ? null : passageQuestion(card, passage, sources, before)) ??
+    reviewQuestion(card, sources, before);
+
+  if (!question) stop(reviewId);
+  return question && { ...question, use: 'review', reviewId };
+}
