@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Request } from '@playwright/test';
-import { SEED_TITLES } from '../core/src/feed/seeds';
+import { RULES } from '../core/src/language/languages';
 import { startDevServer } from '../server/dev/start';
 import { driveApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
@@ -11,12 +11,12 @@ test.use({ reducedMotion: 'reduce' });
 
 const TYPED = 'tide mill';
 const TOPIC_SEARCH =
-  /^articletopic:[a-z-]+( (-articletopic:[a-z-]+|incategory:\S+|textbytes:>\d+))*$/;
+  /^articletopic:[a-z|-]+( (-articletopic:[a-z-]+|-inproject:"[^"]+"|incategory:\S+|textbytes:>\d+|pageid:[\d|]+))*$/;
 const BROWSER_HEADER = /^(accept|user-agent|referer|origin|sec-)/;
 
 /** Parameters that say which fields are wanted, and in what form. */
 const OF_FORM =
-  /^(action|format|formatversion|origin|uselang|prop|generator|redirects|s?maxage|(ex|pi|pp|ii|cd)[a-z]+|g(sr|ps)(namespace|limit|sort|qiprofile|info))$/;
+  /^(action|format|formatversion|origin|uselang|prop|generator|list|redirects|disableeditsection|s?maxage|(ex|pi|pp|ii|cd|rv)[a-z]+|(g?sr|gps)(namespace|limit|sort|qiprofile|info|prop))$/;
 
 test('an anonymous reader asks Wikipedia for content, and tells nobody anything else', async ({
   page,
@@ -31,7 +31,9 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
 
   const app = await driveApp(page, wiki, server.url);
   await page.clock.install();
-  const daily = page.waitForResponse(/feed\/featured/).then((reply) => reply.text());
+  const editorsPicks = [/feed\/featured/, /action=parse/].map(async (route) =>
+    (await page.waitForResponse(route)).text(),
+  );
   await app.onboard();
   await page.clock.fastForward(5000);
   await app.swipe();
@@ -52,9 +54,9 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
   await app.launch();
   await app.swipe();
 
-  const seeds = Object.values(SEED_TITLES.en).flat();
+  const seeds = Object.values(RULES.en.sources.seeds).flat();
   const openedIds = JSON.parse(backup).recent.map(({ card }) => `${card.pageId}`);
-  const dailyIds = (await daily).match(/(?<="pageid":)\d+/g)!;
+  const picked = (await Promise.all(editorsPicks)).join();
   const mayCarry: Record<string, (value: string) => boolean> = {
     gpssearch: (text) => text === TYPED,
     gsrsearch: (text) =>
@@ -62,8 +64,16 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
       TOPIC_SEARCH.test(text) ||
       [...seeds, ...chosen].some((title) => text === `morelike:${title}`),
     titles: (titles) =>
-      /^File:[^|]+$/.test(titles) || titles.split('|').every((title) => seeds.includes(title)),
-    pageids: (id) => [...openedIds, ...dailyIds].includes(id),
+      titles
+        .split('|')
+        .every(
+          (title) =>
+            /^(File|MediaWiki):/.test(title) || seeds.includes(title) || picked.includes(title),
+        ),
+    pageids: (id) => openedIds.includes(id),
+    srsearch: (text) => TOPIC_SEARCH.test(text),
+    gsroffset: (offset) => /^\d{0,2}0$/.test(offset),
+    page: (title) => title.startsWith('Wikipedia:Did you know archive/'),
     requestid: (draw) => /^\d\d?$/.test(draw),
   };
 

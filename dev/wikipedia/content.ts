@@ -3,7 +3,7 @@ import type { MediaFile } from './pictures/mediaFile';
 
 export type HtmlForm = 'mobile-html' | 'parsoid';
 
-export interface Page {
+export interface WikiPage {
   id: number;
   title: string;
   redirects: readonly string[];
@@ -43,12 +43,12 @@ export interface DayEvent {
 
 /** What a stand-in serves. Addresses in it name Wikimedia's hosts; the server rewrites them. */
 export interface Content {
-  pages(lang: Language): Page[];
+  pages(lang: Language): WikiPage[];
   file(name: string): MediaFile | undefined;
   /** What an archive page holds. Content without end can `draw` new pages to write lines about. */
-  lines(lang: Language, draw: (count: number) => Page[]): Line[];
+  lines(lang: Language, draw: (count: number) => WikiPage[]): Line[];
   /** The events of `MM/DD`. Where there are none, the stand-in makes some up from dated leads. */
   events?(lang: Language, day: string): DayEvent[];
   /** Content without end makes new pages for each random draw. No topics means any topic. */
-  freshPages?(lang: Language, topics: readonly string[], count: number): Page[];
+  freshPages?(lang: Language, topics: readonly string[], count: number): WikiPage[];
 }

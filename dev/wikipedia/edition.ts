@@ -1,5 +1,5 @@
 import type { Language } from '@learning-feed/core/model/language';
-import type { Content, Page } from './content';
+import type { Content, WikiPage } from './content';
 import { normalTitle } from './titles';
 
 /** When every page was last edited. */
@@ -8,23 +8,23 @@ export const EDITED_AT = '2026-01-01T00:00:00Z';
 /** The pages of one language. */
 export interface Edition {
   lang: Language;
-  pages(): Page[];
-  byId(id: number): Page | undefined;
+  pages(): WikiPage[];
+  byId(id: number): WikiPage | undefined;
   /** Takes a title in any spelling that MediaWiki would, and follows a redirect. */
-  byTitle(title: string): Page | undefined;
+  byTitle(title: string): WikiPage | undefined;
   /** What to draw `count` random pages from. Not all of them need be on the topics. */
-  drawable(topics: readonly string[], count: number): Page[];
+  drawable(topics: readonly string[], count: number): WikiPage[];
   /** Replaces any page of the same title. */
-  add(page: Page): void;
+  add(page: WikiPage): void;
 }
 
 export function createEdition(lang: Language, content: Content): Edition {
-  const ids = new Map<number, Page>();
-  const titles = new Map<string, Page>();
+  const ids = new Map<number, WikiPage>();
+  const titles = new Map<string, WikiPage>();
   const redirects = new Map<string, string>();
-  const pages = (): Page[] => [...titles.values()];
+  const pages = (): WikiPage[] => [...titles.values()];
 
-  function add(page: Page): void {
+  function add(page: WikiPage): void {
     const title = normalTitle(page.title, lang);
     ids.set(page.id, page);
     titles.set(title, page);

@@ -3,7 +3,7 @@ import { sentencesOf } from '@learning-feed/core/text/sentences';
 import { escapeText } from 'entities';
 import { seededRandom } from '../../core/test/random';
 import type { Json } from './action/apiCall';
-import type { Content, DayEvent, Line, Page } from './content';
+import type { Content, DayEvent, Line, WikiPage } from './content';
 import type { Edition } from './edition';
 import { summaryOf, summaryText } from './rest/summary';
 import { titleKey } from './titles';
@@ -34,7 +34,7 @@ export function createMainPage(edition: Edition, content: Content): MainPage {
     .filter((page) => !page.disambiguation && page.lead.length >= SHORTEST_FEATURED_LEAD);
 
   // In a feed, `title` has underscores and the readable title has a field of its own.
-  const inFeed = (page: Page): Json => ({
+  const inFeed = (page: WikiPage): Json => ({
     ...summaryOf(lang, page),
     title: titleKey(page.title),
     normalizedtitle: page.title,

@@ -1,7 +1,7 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { fastify } from 'fastify';
 import { actionRoute } from './action/actionRoute';
-import type { Content, HtmlForm, Page } from './content';
+import type { Content, HtmlForm, WikiPage } from './content';
 import { allowMisbehaviour, type Behave } from './edge/behaviour';
 import { allowOrigins } from './edge/cors';
 import { keepPicturesLocal } from './edge/localPictures';
@@ -40,12 +40,12 @@ export interface StandIn {
   /** Every request so far, oldest first, without preflights. */
   requests: LoggedRequest[];
   behave: Behave;
-  pages(lang: Language): Page[];
-  addPage(lang: Language, page: NewPage): Page;
+  pages(lang: Language): WikiPage[];
+  addPage(lang: Language, page: NewPage): WikiPage;
   close(): Promise<void>;
 }
 
-function pageFrom(lang: Language, { html, form, ...facts }: NewPage): Page {
+function pageFrom(lang: Language, { html, form, ...facts }: NewPage): WikiPage {
   const page = writtenPage(lang, facts);
   return { ...page, html: (asked) => (form && asked !== form ? null : (html ?? page.html(asked))) };
 }

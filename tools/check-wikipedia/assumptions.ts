@@ -1,5 +1,5 @@
 import { parseArticle } from '@learning-feed/core/article/parse';
-import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
+import { RULES } from '@learning-feed/core/language/languages';
 import type { Card } from '@learning-feed/core/model/card';
 import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
@@ -93,7 +93,7 @@ export function assumptions(
       'Seed titles exist',
       async () =>
         count(
-          (await wikipedia.byTitles(lang, SEED_TITLES[lang].science)).filter(isFit),
+          (await wikipedia.byTitles(lang, RULES[lang].sources.seeds.science)).filter(isFit),
           15,
           'fit cards',
         ),

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { ARTICLE_LIMITS } from '@learning-feed/core/article/limits';
-import { parseArticle, type Refusal } from '@learning-feed/core/article/parse';
+import { parseArticle, type ParseLimit } from '@learning-feed/core/article/parse';
 import { articleText } from '@learning-feed/core/article/text';
 
-const REFUSALS: Record<Refusal, string> = {
+const REFUSALS: Record<ParseLimit, string> = {
   'too-large': `is longer than ${ARTICLE_LIMITS.length.toLocaleString('en')} characters`,
   'too-deep': `nests elements more than ${ARTICLE_LIMITS.depth} deep`,
 };

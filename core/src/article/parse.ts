@@ -1,16 +1,16 @@
 import { decodeHTML } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { Draft, type Page } from './html/draft';
+import { Draft, type ArticleName } from './html/draft';
 import type { ElementReader } from './html/element';
 import { Rulebook } from './html/rulebook';
 import { Scope } from './html/scope';
 import { ARTICLE_LIMITS } from './limits';
 import type { Article } from './model';
 
-export type Refusal = 'too-large' | 'too-deep';
+export type ParseLimit = 'too-large' | 'too-deep';
 
 export type ParseState =
-  { status: 'parsing' | 'done'; article: Article } | { status: 'refused'; reason: Refusal };
+  { status: 'parsing' | 'done'; article: Article } | { status: 'refused'; reason: ParseLimit };
 
 interface ArticleParser {
   /** Parses on for `STEP_MS` of the given clock. Call it again while it is `parsing`. */
@@ -63,8 +63,8 @@ function streamTo(root: ElementReader, onTooDeep: () => void): Parser {
   );
 }
 
-export function createArticleParser(html: string, page: Page): ArticleParser {
-  let refusal: Refusal | null = html.length > ARTICLE_LIMITS.length ? 'too-large' : null;
+export function createArticleParser(html: string, page: ArticleName): ArticleParser {
+  let refusal: ParseLimit | null = html.length > ARTICLE_LIMITS.length ? 'too-large' : null;
   let position = 0;
 
   const draft = new Draft(page);
@@ -95,6 +95,6 @@ export function createArticleParser(html: string, page: Page): ArticleParser {
 }
 
 /** Parses in one go, for where no screen waits. */
-export function parseArticle(html: string, page: Page): ParseState {
+export function parseArticle(html: string, page: ArticleName): ParseState {
   return createArticleParser(html, page).step(() => 0);
 }

@@ -5,7 +5,7 @@ import { HEAD_FIELDS, HEADER, headFormat, REQUIRED_SECTIONS, type BackupHead } f
 import { CutShort, fieldsOf, itemsOf, parseSpan, type Span } from './jsonSpans';
 import { keyedSchema, SECTIONS, type BackedUpName, type Keyed } from './sections';
 
-export type Refusal = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
+export type BackupFault = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
 /** A file that has been checked whole. Its items are parsed again as they are needed, and never all held at once. */
 export interface CheckedBackup extends BackupHead {
@@ -17,14 +17,14 @@ export interface CheckedBackup extends BackupHead {
 
 /** `field` leads to the first value that is wrong, such as `saved.3.card.title`. */
 interface Verdict {
-  refusal: Refusal;
+  refusal: BackupFault;
   field?: string;
 }
 
 class Refused extends Error {
   readonly verdict: Verdict;
 
-  constructor(refusal: Refusal, field?: string) {
+  constructor(refusal: BackupFault, field?: string) {
     super(refusal);
     this.verdict = { refusal, field };
   }

@@ -2,12 +2,12 @@ import { CATEGORIES, type Category } from '../model/category';
 import type { Language } from '../model/language';
 import { sum } from '../model/numbers';
 import type { Random } from '../model/random';
-import { categoryOfTopic, FEED_TOPICS, type Topic } from '../model/topic';
+import { FEED_TOPICS, type Topic } from '../model/topic';
 import { isSure } from '../taste/leanings';
 import type { Profile } from '../taste/profile';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { topicTrait } from '../taste/traits';
-import { hasCards, type Available } from './pooled';
+import type { Available } from './pooled';
 import { BATCH_SIZE } from './slots';
 
 /** A pool is short when it holds fewer than this besides its part of a batch. */
@@ -15,8 +15,6 @@ const RESERVE = 2;
 /** Cards of less appeal do not count towards that, until the pool is large: more would be no better. */
 const UNWELCOME = -1;
 const LARGE_POOL = 36;
-/** How often an untried topic goes before a promising one. */
-const EXPLORING = 0.25;
 /** A category with at least this part of the feed deserves several topics at a time. */
 const MAJOR_SHARE = 0.12;
 /** A sure liking or a second topic is worth a request readily; anything else, only for a clear gain. */
@@ -44,13 +42,13 @@ function shareOf(category: Category, { profile: { weights }, filter }: Demand): 
 }
 
 /** The categories that the feed draws from, the likeliest first. */
-function categoriesInUse(demand: Demand): Category[] {
+export function categoriesInUse(demand: Demand): Category[] {
   return CATEGORIES.filter((category) => shareOf(category, demand) > 0).sort(
     (a, b) => shareOf(b, demand) - shareOf(a, demand),
   );
 }
 
-function isShort(category: Category, demand: Demand): boolean {
+export function isShort(category: Category, demand: Demand): boolean {
   const pool = demand.available[category];
   if (pool.length >= LARGE_POOL) return false;
 
@@ -63,7 +61,11 @@ function countOf(topic: Topic, category: Category, available: Available): number
 }
 
 /** A category's topics, the one most worth fetching first. */
-function rankTopics(category: Category, { profile, available }: Demand, random: Random): Topic[] {
+export function rankTopics(
+  category: Category,
+  { profile, available }: Demand,
+  random: Random,
+): Topic[] {
   const promiseOf = (topic: Topic): number => {
     const { liking, doubt } = opinionOf(profile.taste, topicTrait(topic));
     return (
@@ -81,7 +83,7 @@ function rankTopics(category: Category, { profile, available }: Demand, random: 
 }
 
 /** What a filtered feed needs when its pool is too much of one topic to avoid three in a row. */
-function topicsForVariety(demand: Demand, random: Random): Topic[] {
+export function topicsForVariety(demand: Demand, random: Random): Topic[] {
   const { filter, available } = demand;
   if (!filter) return [];
 
@@ -92,7 +94,7 @@ function topicsForVariety(demand: Demand, random: Random): Topic[] {
 }
 
 /** Topics of the reader's main categories that have never had their chance. */
-function untriedTopics(demand: Demand, random: Random): Topic[] {
+export function untriedTopics(demand: Demand, random: Random): Topic[] {
   const { profile, available } = demand;
 
   return CATEGORIES.filter((category) => shareOf(category, demand) >= MAJOR_SHARE)
@@ -119,7 +121,7 @@ function hopesOf(taste: Taste): Map<Topic, number> {
 }
 
 /** Topics whose fresh cards should beat what is pooled, the greatest gain first. */
-function promisingTopics(demand: Demand): Topic[] {
+export function promisingTopics(demand: Demand): Topic[] {
   const { taste } = demand.profile;
   const hopes = hopesOf(taste);
 
@@ -143,46 +145,4 @@ function promisingTopics(demand: Demand): Topic[] {
     .filter(({ gain }) => gain > 0)
     .sort((a, b) => b.gain - a.gain)
     .map(({ topic }) => topic);
-}
-
-/** Cards of one category, from the first of the topics that has any. */
-export interface CategoryWant {
-  /** Its pool is `short`, or could be `better`, or the feed has no card at all and takes `any`. */
-  kind: 'short' | 'better' | 'any';
-  category: Category;
-  topics: readonly Topic[];
-}
-
-/** What the feed would like a source to fetch. */
-export type Want = CategoryWant | { kind: 'picks'; lacksLines: boolean };
-
-/** What keeps the feed going. */
-export function shortages(demand: Demand, random: Random): CategoryWant[] {
-  const kind = demand.filter || hasCards(demand.available, null) ? 'short' : 'any';
-
-  return categoriesInUse(demand).flatMap((category): CategoryWant[] => {
-    if (isShort(category, demand)) {
-      return [{ kind, category, topics: rankTopics(category, demand, random) }];
-    }
-    const topics = topicsForVariety(demand, random);
-    return topics.length > 0 ? [{ kind: 'better', category, topics }] : [];
-  });
-}
-
-/** What would make it suit the reader better, the most promising first. */
-export function improvements(demand: Demand, random: Random): CategoryWant[] {
-  const [promising, untried] = [promisingTopics(demand), untriedTopics(demand, random)];
-  const topics = random() < EXPLORING ? [...untried, ...promising] : [...promising, ...untried];
-
-  return topics.map((topic) => ({
-    kind: 'better',
-    category: categoryOfTopic(topic),
-    topics: [topic],
-  }));
-}
-
-/** What the surprise slots take. It waits until the reader has other cards to look at. */
-export function surprises({ filter, available }: Demand): Want[] {
-  if (filter || !hasCards(available, null)) return [];
-  return [{ kind: 'picks', lacksLines: available.didYouKnow.length === 0 }];
 }

@@ -1,3 +1,5 @@
+import type { Category } from '../model/category';
+
 /** A page of old "Did you know" lines. */
 export interface Archive {
   /** The names that it has had, the likeliest first. */
@@ -8,6 +10,8 @@ export interface Archive {
 
 /** Where an edition's cards come from. */
 export interface SourceRules {
+  /** Twenty well-known articles a category, which feed the pools when topic search cannot. */
+  seeds: Record<Category, readonly string[]>;
   /** Terms of Wikipedia's search syntax. */
   filters: {
     /** Ranking looks at a limited number of matches, so a big topic has to be narrowed. */

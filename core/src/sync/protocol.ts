@@ -34,6 +34,6 @@ export const pullReplySchema = v.object({
   more: v.boolean(),
 });
 
-export type Refusal = v.InferOutput<typeof refusalSchema>;
+export type RefusedChange = v.InferOutput<typeof refusalSchema>;
 export type PushReply = v.InferOutput<typeof pushReplySchema>;
 export type PullReply = v.InferOutput<typeof pullReplySchema>;

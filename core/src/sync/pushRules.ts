@@ -1,5 +1,5 @@
 import { mergeRows } from './merge';
-import type { Refusal } from './protocol';
+import type { RefusedChange } from './protocol';
 import { isStamped, KINDS, readRow, type Row } from './rows';
 import { isFutureStamp } from './stamp';
 
@@ -9,7 +9,7 @@ export interface Pushed {
   sent: object;
 }
 
-export function screenPush(sent: unknown, serverTime: number): Pushed | Refusal['reason'] {
+export function screenPush(sent: unknown, serverTime: number): Pushed | RefusedChange['reason'] {
   const reading = readRow(sent);
   if (reading.outcome !== 'read') return 'invalid';
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { seededRandom } from '../../../core/test/random';
-import type { Content, Page } from '../content';
+import type { Content, WikiPage } from '../content';
 import type { Edition } from '../edition';
 import type { MainPage } from '../mainPage';
 import { ApiError, type ApiCall, type Json } from './apiCall';
@@ -53,12 +53,12 @@ export function actionRoute(
   { edition, content, mainPage, now }: Served,
 ): void {
   const random = seededRandom(`draws ${edition.lang}`);
-  const draws = new Map<string, { pages: Page[]; until: number }>();
+  const draws = new Map<string, { pages: WikiPage[]; until: number }>();
 
   app.get(`/${edition.lang}/w/api.php`, ({ url }) => {
     const params = new URL(url, 'http://stand-in').searchParams;
 
-    function cached(draw: () => Page[]): Page[] {
+    function cached(draw: () => WikiPage[]): WikiPage[] {
       const earlier = draws.get(url);
       if (earlier && now() < earlier.until) return earlier.pages;
 

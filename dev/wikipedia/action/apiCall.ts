@@ -1,5 +1,5 @@
 import { clamp } from '@learning-feed/core/model/numbers';
-import type { Content, Page } from '../content';
+import type { Content, WikiPage } from '../content';
 import type { Edition } from '../edition';
 
 export type Json = Record<string, unknown>;
@@ -26,7 +26,7 @@ export interface ApiCall {
   edition: Edition;
   content: Content;
   /** Draws at random, unless the CDN would still hold an earlier draw for this URL. */
-  cached(draw: () => Page[]): Page[];
+  cached(draw: () => WikiPage[]): WikiPage[];
   random(): number;
   warnings: Record<string, { warnings: string }>;
   continuation: Json;

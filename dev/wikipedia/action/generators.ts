@@ -1,6 +1,6 @@
 import { shuffled } from '@learning-feed/core/model/random';
 import { escapeText } from 'entities';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import { completions } from '../search/completions';
 import { parseQuery } from '../search/parseQuery';
 import { byLikeness, byRelevance } from '../search/ranking';
@@ -10,9 +10,9 @@ import { ApiError, integer, limit, required, values, warn, type ApiCall } from '
 const LAST_RESULT = 10_000;
 const LONGEST_PREFIX = 255;
 
-const byFame = (a: Page, b: Page): number => b.fame - a.fame;
+const byFame = (a: WikiPage, b: WikiPage): number => b.fame - a.fame;
 
-function onePage(call: ApiCall, name: string, hits: Page[], count: number): Page[] {
+function onePage(call: ApiCall, name: string, hits: WikiPage[], count: number): WikiPage[] {
   const offset = integer(call, name, 0);
   if (offset >= LAST_RESULT) {
     const info = `Could not retrieve results. Up to ${LAST_RESULT} search results are supported.`;
@@ -24,11 +24,11 @@ function onePage(call: ApiCall, name: string, hits: Page[], count: number): Page
   return hits.slice(offset, offset + count);
 }
 
-function search(call: ApiCall): Page[] {
+function search(call: ApiCall): WikiPage[] {
   const { edition, params, random } = call;
   const count = limit(call, 'gsrlimit', { module: 'search', fallback: 10, most: 500 });
   const query = parseQuery(required(call, 'gsrsearch'), edition);
-  const matches = (page: Page): boolean => query.filters.every((filter) => filter(page));
+  const matches = (page: WikiPage): boolean => query.filters.every((filter) => filter(page));
   for (const warning of query.warnings) warn(call, 'search', warning);
 
   if (params.get('gsrsort') === 'random') {
@@ -67,7 +67,7 @@ function search(call: ApiCall): Page[] {
   return onePage(call, 'gsroffset', hits, count);
 }
 
-function prefixsearch(call: ApiCall): Page[] {
+function prefixsearch(call: ApiCall): WikiPage[] {
   const count = limit(call, 'gpslimit', { module: 'prefixsearch', fallback: 10, most: 500 });
   const typed = required(call, 'gpssearch');
   if ([...typed].length > LONGEST_PREFIX) {

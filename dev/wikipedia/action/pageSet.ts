@@ -1,5 +1,5 @@
 import type { Language } from '@learning-feed/core/model/language';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import type { MediaFile } from '../pictures/mediaFile';
 import { numberFor } from '../seeded';
 import { isValidTitle, normalTitle, titleKey } from '../titles';
@@ -13,12 +13,12 @@ const PICTURE_LIST = 'MediaWiki:Bad image list';
 /** One item of `query.pages`, with the page or file that it stands for, if that exists. */
 export interface Entry {
   json: Json;
-  page?: Page;
+  page?: WikiPage;
   file?: MediaFile;
   wikitext?: string;
 }
 
-function entryOf(page: Page, index?: number): Entry {
+function entryOf(page: WikiPage, index?: number): Entry {
   return { page, json: { pageid: page.id, ns: 0, title: page.title, index } };
 }
 

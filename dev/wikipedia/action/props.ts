@@ -1,4 +1,4 @@
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import { EDITED_AT } from '../edition';
 import { originalOf, thumbnailOf } from '../pictures/mediaFile';
 import { canonicalUrl, titlePath } from '../titles';
@@ -10,7 +10,7 @@ import type { Entry } from './pageSet';
 
 type Prop = (call: ApiCall, entries: Entry[]) => void;
 
-function ofEachPage(fields: (page: Page, call: ApiCall) => Json | null): Prop {
+function ofEachPage(fields: (page: WikiPage, call: ApiCall) => Json | null): Prop {
   return (call, entries) => {
     for (const { json, page } of entries) if (page) Object.assign(json, fields(page, call));
   };

@@ -1,8 +1,8 @@
-import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
+import { RULES } from '@learning-feed/core/language/languages';
 import { CATEGORIES } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import { FEED_TOPICS, TOPICS } from '@learning-feed/core/model/topic';
-import type { Content, Page } from '../content';
+import type { Content, WikiPage } from '../content';
 import { htmlOf } from '../html/marked';
 import { itemAt } from '../seeded';
 import { generatedPage } from './generatedPage';
@@ -29,9 +29,9 @@ export function endlessContent(seed = 1): Content {
     topics: readonly string[],
     count: number,
     title?: string,
-  ): Page[] {
+  ): WikiPage[] {
     const choices = TOPICS.filter((topic) => topics.length === 0 || topics.includes(topic));
-    const links = (): string[] => Object.values(SEED_TITLES[lang]).flat();
+    const links = (): string[] => Object.values(RULES[lang].sources.seeds).flat();
 
     return Array.from({ length: choices.length > 0 ? count : 0 }, () => {
       const serial = (serials[lang] += 1);
@@ -39,9 +39,9 @@ export function endlessContent(seed = 1): Content {
     });
   }
 
-  function pages(lang: Language): Page[] {
+  function pages(lang: Language): WikiPage[] {
     const seeds = CATEGORIES.flatMap((category) =>
-      SEED_TITLES[lang][category].flatMap((title) =>
+      RULES[lang].sources.seeds[category].flatMap((title) =>
         freshPages(lang, FEED_TOPICS[category], 1, title),
       ),
     );

@@ -2,7 +2,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { shuffled, type Random } from '@learning-feed/core/model/random';
 import type { Topic } from '@learning-feed/core/model/topic';
 import { seededRandom } from '../../../core/test/random';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import type { Article } from '../html/article';
 import { plainTextOf } from '../html/marked';
 import { writtenPage } from '../html/writtenPage';
@@ -87,7 +87,7 @@ function articleOf({ lang, seed, serial, links }: Order, lead: string, fill: Fil
   };
 }
 
-export function generatedPage(order: Order): Page {
+export function generatedPage(order: Order): WikiPage {
   const { lang, seed, serial, topic } = order;
   const phrases = PHRASES[lang];
   const random = seededRandom(`page ${seed} ${lang} ${serial}`);

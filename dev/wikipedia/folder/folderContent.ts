@@ -1,6 +1,6 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { cleanLead } from '@learning-feed/core/text/lead';
-import type { Content, Page } from '../content';
+import type { Content, WikiPage } from '../content';
 import { landscapeFile } from '../endless/landscapes';
 import { writtenPage } from '../html/writtenPage';
 import { fileNameFor, type Artwork, type MediaFile } from '../pictures/mediaFile';
@@ -85,7 +85,7 @@ async function recordingsIn(
   return [...new Set(known.values())];
 }
 
-function pageOf(lang: Language, recording: Recording, gallery: Gallery, fame: number): Page {
+function pageOf(lang: Language, recording: Recording, gallery: Gallery, fame: number): WikiPage {
   const { title, articles } = recording;
   const [article] = articles;
   const lead = article?.lead || (recording.lead?.extract ?? '');
@@ -117,7 +117,7 @@ export async function folderContent(folder: string): Promise<FolderContent> {
   const skipped: string[] = [];
   const gallery = createGallery(await recordedImages(folder, skipped));
   const fameOf = await recordedFame(folder);
-  const pagesIn = async (lang: Language): Promise<Page[]> =>
+  const pagesIn = async (lang: Language): Promise<WikiPage[]> =>
     (await recordingsIn(folder, lang, skipped)).map((recording) =>
       pageOf(lang, recording, gallery, fameOf(recording.title, recording.lead)),
     );

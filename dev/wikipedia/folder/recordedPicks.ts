@@ -3,7 +3,7 @@ import { foldCase } from '@learning-feed/core/text/fold';
 import { escapeText } from 'entities';
 import { join } from 'node:path';
 import * as v from 'valibot';
-import type { Content, DayEvent, Line, Page } from '../content';
+import type { Content, DayEvent, Line, WikiPage } from '../content';
 import { itemAt, numberFor } from '../seeded';
 import { titlePath } from '../titles';
 import { filesIn, parsed, textOf } from './files';
@@ -39,7 +39,7 @@ function lineAbout(title: string, text: string, heading: string): Line[] {
 }
 
 /** The Turkish texts were recorded without links, so these are the titles that one names, longest first. */
-function titlesIn(text: string, pages: readonly Page[]): string[] {
+function titlesIn(text: string, pages: readonly WikiPage[]): string[] {
   const spaced = ` ${text.replace(/[,.;:'’"]/g, ' ')} `;
   return pages
     .map(({ title }) => title)
@@ -51,7 +51,7 @@ async function textsIn(path: string): Promise<string[]> {
   return parsed(await textOf(path), textsSchema)?.facts.map(({ text }) => text) ?? [];
 }
 
-async function englishLines(folder: string, pages: readonly Page[]): Promise<Line[]> {
+async function englishLines(folder: string, pages: readonly WikiPage[]): Promise<Line[]> {
   const titles = new Set(pages.map(({ title }) => title));
   const files = (await filesIn(join(folder, 'dyk'))).filter((path) => path.endsWith('.jsonl'));
   const rows = (await Promise.all(files.map(textOf))).join('\n').split('\n');
@@ -64,7 +64,7 @@ async function englishLines(folder: string, pages: readonly Page[]): Promise<Lin
   });
 }
 
-async function turkishLines(folder: string, pages: readonly Page[]): Promise<Line[]> {
+async function turkishLines(folder: string, pages: readonly WikiPage[]): Promise<Line[]> {
   const lines = (await textsIn(join(folder, 'dyk', 'tr-hooks.json'))).map((text) => ({
     text,
     title: titlesIn(text, pages)[0],
@@ -95,7 +95,7 @@ async function englishDays(folder: string): Promise<DayEvent[][]> {
 /** The recorded "Did you know" lines whose subjects the folder has, and its events. */
 export async function recordedPicks(
   folder: string,
-  pages: Record<Language, Page[]>,
+  pages: Record<Language, WikiPage[]>,
 ): Promise<Pick<Content, 'lines' | 'events'>> {
   const lines = {
     en: await englishLines(folder, pages.en),

@@ -1,6 +1,6 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { escapeAttribute, escapeText } from 'entities';
-import type { HtmlForm, Page } from '../content';
+import type { HtmlForm, WikiPage } from '../content';
 import { originalOf } from '../pictures/mediaFile';
 import { numberFor } from '../seeded';
 import { canonicalUrl, titleKey } from '../titles';
@@ -14,9 +14,9 @@ const USUAL_BYTES = 30_000;
 /** Made-up ids start above those of the real site. */
 const FIRST_MADE_UP_ID = 100_000_000;
 
-export type PageFacts = Pick<Page, 'title' | 'lead'> & Partial<Omit<Page, 'html'>>;
+export type PageFacts = Pick<WikiPage, 'title' | 'lead'> & Partial<Omit<WikiPage, 'html'>>;
 
-function headHtml(lang: Language, page: Page, form: HtmlForm): string {
+function headHtml(lang: Language, page: WikiPage, form: HtmlForm): string {
   const tags = [
     '<meta charset="utf-8">',
     `<meta property="mw:pageId" content="${page.id}">`,
@@ -40,7 +40,7 @@ function headingHtml(heading: string, form: HtmlForm): string {
   return form === 'parsoid' ? bare : `<div class="pcs-edit-section-header v2">${bare}</div>`;
 }
 
-function sectionsHtml(lang: Language, page: Page, article: Article, form: HtmlForm): string {
+function sectionsHtml(lang: Language, page: WikiPage, article: Article, form: HtmlForm): string {
   const lead = article.lead ? paragraphsHtml(article.lead, htmlOf) : paragraphsHtml(page.lead);
   const sections = [
     [lead, infoboxHtml(page.title, article.facts, form)],
@@ -58,7 +58,7 @@ function sectionsHtml(lang: Language, page: Page, article: Article, form: HtmlFo
     .join('\n');
 }
 
-function documentHtml(lang: Language, page: Page, article: Article, form: HtmlForm): string {
+function documentHtml(lang: Language, page: WikiPage, article: Article, form: HtmlForm): string {
   const sections = sectionsHtml(lang, page, article, form);
   const header =
     `<header><h1 class="pcs-edit-section-title">${escapeText(page.title)}</h1>` +
@@ -78,8 +78,8 @@ export function writtenPage(
   lang: Language,
   facts: PageFacts,
   article = (): Article => ({ sections: [] }),
-): Page {
-  const page: Page = {
+): WikiPage {
+  const page: WikiPage = {
     title: facts.title,
     lead: facts.lead,
     id: facts.id ?? FIRST_MADE_UP_ID + numberFor(`${lang} ${facts.title}`),

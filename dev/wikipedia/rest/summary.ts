@@ -1,7 +1,7 @@
 import type { Language } from '@learning-feed/core/model/language';
 import { escapeText } from 'entities';
 import type { Json } from '../action/apiCall';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import { EDITED_AT } from '../edition';
 import { paragraphsHtml } from '../html/marked';
 import { originalOf, thumbnailOf } from '../pictures/mediaFile';
@@ -10,13 +10,13 @@ import { canonicalUrl, titleKey } from '../titles';
 const THUMBNAIL_WIDTH = 330;
 
 /** The first paragraph, without the bracketed asides of more than one word. */
-export function summaryText({ lead }: Page): string {
+export function summaryText({ lead }: WikiPage): string {
   // Indented lines are the pieces of a formula, not new paragraphs.
   const [paragraph = ''] = lead.trim().split(/(?<=\S) ?\n+(?=\S)/, 1);
   return paragraph.replace(/\s+/g, ' ').replace(/ \((?=[^()]* )[^()]*\)/g, '');
 }
 
-export function summaryOf(lang: Language, page: Page): Json {
+export function summaryOf(lang: Language, page: WikiPage): Json {
   const { id, title, description, picture } = page;
   const display = `<span lang="${lang}" dir="ltr"><span class="mw-page-title-main">${escapeText(title)}</span></span>`;
   const url = canonicalUrl(lang, title);

@@ -2,7 +2,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { SUBJECTS } from '../../sample';
 import { DID_YOU_KNOW } from '../../sample/didYouKnow';
 import type { Part, Picture, Subject } from '../../sample/subject';
-import type { Content, Line, Page } from '../content';
+import type { Content, Line, WikiPage } from '../content';
 import type { ArticlePart } from '../html/article';
 import { htmlOf, plainTextOf } from '../html/marked';
 import { writtenPage } from '../html/writtenPage';
@@ -27,7 +27,7 @@ export function sampleContent(): Content {
     return file;
   }
 
-  function pageOf(subject: Subject, lang: Language): Page {
+  function pageOf(subject: Subject, lang: Language): WikiPage {
     const { title, redirects, description, lead, facts } = subject[lang];
     const withFile = (part: Part): ArticlePart =>
       typeof part === 'object' && 'figure' in part
@@ -50,7 +50,7 @@ export function sampleContent(): Content {
   const lines = (lang: Language): Line[] =>
     DID_YOU_KNOW.map((line) => ({ heading: '', html: htmlOf(line[lang]) }));
 
-  const pagesIn = (lang: Language): Page[] => SUBJECTS.map((subject) => pageOf(subject, lang));
+  const pagesIn = (lang: Language): WikiPage[] => SUBJECTS.map((subject) => pageOf(subject, lang));
   const pages = { en: pagesIn('en'), tr: pagesIn('tr') };
   return { pages: (lang) => pages[lang], file: (name) => files.get(name), lines };
 }

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import type { Edition } from '../edition';
 import { ranked } from './ranking';
 
@@ -26,7 +26,7 @@ function closeness(typed: string, title: string): number {
 }
 
 /** The pages with a title or redirect that starts with the text, give or take one typo. */
-export function completions(text: string, edition: Edition): Page[] {
+export function completions(text: string, edition: Edition): WikiPage[] {
   const typed = folded(text);
   if (typed === '') return [];
 

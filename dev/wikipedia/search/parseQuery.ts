@@ -1,5 +1,5 @@
 import { ApiError } from '../action/apiCall';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import type { Edition } from '../edition';
 import { normalTitle } from '../titles';
 import { isKnownTopic } from '../topics';
@@ -21,7 +21,7 @@ const CLAUSE = new RegExp(
   'g',
 );
 
-type Filter = (page: Page) => boolean;
+type Filter = (page: WikiPage) => boolean;
 
 /** A search in CirrusSearch's syntax. */
 interface Query {
@@ -30,7 +30,7 @@ interface Query {
   words: string[];
   /** The topics that were asked for, not those that were excluded. */
   topics: string[];
-  like: Page[] | null;
+  like: WikiPage[] | null;
   warnings: string[];
 }
 

@@ -1,12 +1,15 @@
 import type { Language } from '@learning-feed/core/model/language';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 import { indexed, termsOf } from './terms';
 
 /** A shared topic counts for about as much as two rare words. */
 const SHARED_TOPIC = 12;
 
 /** The pages that score above zero, the best first. */
-export function ranked(pages: readonly Page[], scoreOf: (page: Page) => number): Page[] {
+export function ranked(
+  pages: readonly WikiPage[],
+  scoreOf: (page: WikiPage) => number,
+): WikiPage[] {
   return pages
     .map((page) => ({ page, score: scoreOf(page) }))
     .filter(({ score }) => score > 0)
@@ -16,10 +19,10 @@ export function ranked(pages: readonly Page[], scoreOf: (page: Page) => number):
 
 /** The more of its title the words make up, the higher a page stands. */
 export function byRelevance(
-  pages: readonly Page[],
+  pages: readonly WikiPage[],
   words: readonly string[],
   lang: Language,
-): Page[] {
+): WikiPage[] {
   return ranked(pages, (page) => {
     const title = termsOf(page.title, lang);
     return 1 + title.filter((term) => words.includes(term)).length / (title.length + 1);
@@ -28,13 +31,13 @@ export function byRelevance(
 
 /** Likeness is shared topics and shared words, the rarer the weightier. */
 export function byLikeness(
-  pages: readonly Page[],
-  models: readonly Page[],
+  pages: readonly WikiPage[],
+  models: readonly WikiPage[],
   lang: Language,
-): Page[] {
+): WikiPage[] {
   const topics = models.flatMap((model) => model.topics);
   const candidates = pages.map((page) => ({ page, terms: indexed(page, lang).terms }));
-  const shared = new Map<Page, number>();
+  const shared = new Map<WikiPage, number>();
 
   for (const term of new Set(models.flatMap((model) => [...indexed(model, lang).terms]))) {
     const holders = candidates.filter(({ terms }) => terms.has(term));

@@ -1,5 +1,5 @@
 import type { Language } from '@learning-feed/core/model/language';
-import type { Page } from '../content';
+import type { WikiPage } from '../content';
 
 /** The words of a text as the index holds them. English drops accents; Turkish keeps its letters. */
 export function termsOf(text: string, lang: Language): string[] {
@@ -18,9 +18,9 @@ interface IndexedPage {
   terms: Set<string>;
 }
 
-const index = new WeakMap<Page, IndexedPage>();
+const index = new WeakMap<WikiPage, IndexedPage>();
 
-export function indexed(page: Page, lang: Language): IndexedPage {
+export function indexed(page: WikiPage, lang: Language): IndexedPage {
   let entry = index.get(page);
   if (!entry) {
     const titles = termsOf([page.title, ...page.redirects].join(' '), lang);

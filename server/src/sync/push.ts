@@ -1,6 +1,6 @@
 import type { Reading } from '@learning-feed/core/format/format';
 import { memoized } from '@learning-feed/core/model/memoized';
-import type { PushReply, Refusal } from '@learning-feed/core/sync/protocol';
+import type { PushReply, RefusedChange } from '@learning-feed/core/sync/protocol';
 import { afterPush, screenPush, type Pushed } from '@learning-feed/core/sync/pushRules';
 import {
   keyOf,
@@ -45,9 +45,9 @@ const statements = memoized(({ db, tables: { users } }: Connection) => {
   };
 });
 
-function screen(batch: unknown[], now: number): { changes: Change[]; refused: Refusal[] } {
+function screen(batch: unknown[], now: number): { changes: Change[]; refused: RefusedChange[] } {
   const changes: Change[] = [];
-  const refused: Refusal[] = [];
+  const refused: RefusedChange[] = [];
 
   batch.forEach((sent, index) => {
     const verdict = screenPush(sent, now);
@@ -82,7 +82,7 @@ async function store(
   userId: string,
   changes: Change[],
   now: number,
-): Promise<Refusal[]> {
+): Promise<RefusedChange[]> {
   const { lockAccount, saveCounters } = statements(connection);
   const [account] = await lockAccount.execute({ userId });
   if (!account) throw notSignedIn();
@@ -90,7 +90,7 @@ async function store(
   const held = await findHeld(connection, userId, changes);
   const tables = rowTables(connection);
   const grownCaps = new Map<RowKind, number>();
-  const refused: Refusal[] = [];
+  const refused: RefusedChange[] = [];
 
   for (const change of changes) {
     const { index, row } = change;

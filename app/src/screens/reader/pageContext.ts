@@ -5,7 +5,7 @@ import { createContext, useContext } from 'react';
 import type { TableScrolls } from './blocks/tableScrolls';
 
 /** What every block of an open article needs to know. */
-interface Page {
+interface OpenArticle {
   lang: Language;
   /** Of body text, in points, before the system's font scale. */
   fontSize: number;
@@ -22,10 +22,10 @@ export interface Found {
   current: Match | undefined;
 }
 
-export const PageContext = createContext<Page | null>(null);
+export const PageContext = createContext<OpenArticle | null>(null);
 export const FoundContext = createContext<Found>({ matches: [], current: undefined });
 
-export function usePage(): Page {
+export function usePage(): OpenArticle {
   const page = useContext(PageContext);
   if (!page) throw new Error('An article is drawn only inside the reader');
   return page;

@@ -1,5 +1,5 @@
 import { BACKUP_BYTES } from '@learning-feed/core/backup/limits';
-import { readBackup, type CheckedBackup, type Refusal } from '@learning-feed/core/backup/read';
+import { readBackup, type CheckedBackup, type BackupFault } from '@learning-feed/core/backup/read';
 import { writeBackup, type Backup } from '@learning-feed/core/backup/write';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
@@ -13,7 +13,7 @@ import type { SettingsStore } from '../settings/settingsStore';
 import { gatherSections, mergeSections, nextTurn, restoreSkippedSaves } from './sections';
 
 type Task = 'export' | 'pick' | 'import';
-type Problem = Refusal | 'too_large' | 'too_much' | `${Task}_failed`;
+type Problem = BackupFault | 'too_large' | 'too_much' | `${Task}_failed`;
 
 interface Shown {
   problem: Problem | null;

@@ -4,7 +4,7 @@ import { foldPronunciation } from '../pronunciation';
 import { plainText } from '../text';
 
 /** Which article the HTML is of: its links are relative to that. */
-export type Page = Pick<Card, 'lang' | 'title'>;
+export type ArticleName = Pick<Card, 'lang' | 'title'>;
 
 const NO_ANCHORS: readonly string[] = [];
 const RUNNING_TEXT = ['paragraph', 'heading', 'equation', 'item', 'term', 'code'];
@@ -20,7 +20,7 @@ function opensText(block: Block): boolean {
 
 /** The article so far, and what the readers of its elements have to share. */
 export class Draft {
-  readonly page: Page;
+  readonly page: ArticleName;
   readonly head: ArticleHead = { title: null, description: null, topics: [] };
   /** The mark that stands for each source in the text, such as "[a]", by the source's anchor. */
   readonly marks = new Map<string, string>();
@@ -34,7 +34,7 @@ export class Draft {
   private anchors: string[] = [];
   private lastId = 0;
 
-  constructor(page: Page) {
+  constructor(page: ArticleName) {
     this.page = page;
   }
 

@@ -1,6 +1,6 @@
 import type { Link } from '../model';
 import { webAddress } from './address';
-import type { Page } from './draft';
+import type { ArticleName } from './draft';
 import { decoded, hasClass, nameSet } from './element';
 import type { Rule } from './scope';
 
@@ -27,13 +27,13 @@ function titleOf(path: string): string | null {
   }
 }
 
-function external(address: string, page: Page): Link | null {
+function external(address: string, page: ArticleName): Link | null {
   const url = webAddress(address, page.lang);
   return url === null ? null : { kind: 'external', url };
 }
 
 /** `target` is "Title#Part". Only the title is percent-encoded, so a bare "?" starts a query. */
-function wikiLink(target: string, page: Page): Link | null {
+function wikiLink(target: string, page: ArticleName): Link | null {
   const hash = target.indexOf('#');
   const path = hash < 0 ? target : target.slice(0, hash);
   const anchor = hash < 0 ? null : target.slice(hash + 1) || null;
@@ -47,7 +47,7 @@ function wikiLink(target: string, page: Page): Link | null {
   return isArticle(title) ? { kind: 'article', title, anchor } : external(`/wiki/${target}`, page);
 }
 
-function linkTo(href: string, page: Page): Link | null {
+function linkTo(href: string, page: ArticleName): Link | null {
   if (href.startsWith('./')) return wikiLink(href.slice('./'.length), page);
   if (href.startsWith('/wiki/')) return wikiLink(href.slice('/wiki/'.length), page);
   return href.startsWith('#') ? wikiLink(href, page) : external(href, page);

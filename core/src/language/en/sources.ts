@@ -1,4 +1,5 @@
 import type { SourceRules } from '../sourceRules';
+import { seeds } from './seeds';
 
 const MONTHS =
   'January February March April May June July August September October November December';
@@ -7,6 +8,8 @@ const MONTHS =
 const ARCHIVED = { from: 2014, to: 2026 };
 
 export const sources: SourceRules = {
+  seeds,
+
   filters: {
     ranked: 'textbytes:>20000',
     best: 'incategory:Featured_articles|Good_articles',

@@ -1,6 +1,9 @@
 import type { SourceRules } from '../sourceRules';
+import { seeds } from './seeds';
 
 export const sources: SourceRules = {
+  seeds,
+
   filters: {
     ranked: 'textbytes:>12000',
     // This edition has too few reviewed articles to draw from.

@@ -1,4 +1,5 @@
-import type { Demand, Want } from '@learning-feed/core/feed/demand';
+import type { Demand } from '@learning-feed/core/feed/demand';
+import type { Want } from '@learning-feed/core/feed/wants';
 import type { Language } from '@learning-feed/core/model/language';
 import { ContentError } from '../../../wikipedia/contentSource';
 import { editorsPicks } from './sources/editorsPicks';

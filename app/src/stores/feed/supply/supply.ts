@@ -1,12 +1,12 @@
+import type { Demand } from '@learning-feed/core/feed/demand';
+import { needsLookup } from '@learning-feed/core/feed/pictures';
+import { hasCards } from '@learning-feed/core/feed/pooled';
 import {
   improvements,
   shortages,
   surprises,
-  type Demand,
   type CategoryWant,
-} from '@learning-feed/core/feed/demand';
-import { needsLookup } from '@learning-feed/core/feed/pictures';
-import { hasCards } from '@learning-feed/core/feed/pooled';
+} from '@learning-feed/core/feed/wants';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { FeedNeeds } from '../feedNeeds';

@@ -1,4 +1,4 @@
-import { SEED_TITLES } from '@learning-feed/core/feed/seeds';
+import { RULES } from '@learning-feed/core/language/languages';
 import { byCategory, type Category } from '@learning-feed/core/model/category';
 import { shuffled } from '@learning-feed/core/model/random';
 import { opensLikeStub } from '@learning-feed/core/text/fit';
@@ -20,7 +20,7 @@ export function seedTitles({ lang, wikipedia, intake }: SourceNeeds): CardSource
     const { category } = want;
 
     return async (ask) => {
-      const found = await wikipedia.byTitles(lang, SEED_TITLES[lang][category], ask);
+      const found = await wikipedia.byTitles(lang, RULES[lang].sources.seeds[category], ask);
       await intake.admit(
         found.map((item) => ({ ...filedUnder(category, item), fame: 1 })),
         ask,
@@ -32,7 +32,7 @@ export function seedTitles({ lang, wikipedia, intake }: SourceNeeds): CardSource
 
 export function likeSeeds({ lang, wikipedia, intake, services }: SourceNeeds): CardSource {
   const searches = byCategory((category) => ({
-    titles: shuffled(SEED_TITLES[lang][category], services.random),
+    titles: shuffled(RULES[lang].sources.seeds[category], services.random),
     blanks: 0,
   }));
 

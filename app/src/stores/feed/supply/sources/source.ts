@@ -1,4 +1,4 @@
-import type { Want } from '@learning-feed/core/feed/demand';
+import type { Want } from '@learning-feed/core/feed/wants';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Ask } from '../../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../../feedNeeds';

@@ -1,0 +1,58 @@
+import type { Category } from '../model/category';
+import type { Random } from '../model/random';
+import { categoryOfTopic, type Topic } from '../model/topic';
+import {
+  categoriesInUse,
+  isShort,
+  promisingTopics,
+  rankTopics,
+  topicsForVariety,
+  untriedTopics,
+  type Demand,
+} from './demand';
+import { hasCards } from './pooled';
+
+/** How often an untried topic goes before a promising one. */
+const EXPLORING = 0.25;
+
+/** Cards of one category, from the first of the topics that has any. */
+export interface CategoryWant {
+  /** Its pool is `short`, or could be `better`, or the feed has no card at all and takes `any`. */
+  kind: 'short' | 'better' | 'any';
+  category: Category;
+  topics: readonly Topic[];
+}
+
+/** What the feed would like a source to fetch. */
+export type Want = CategoryWant | { kind: 'picks'; lacksLines: boolean };
+
+/** What keeps the feed going. */
+export function shortages(demand: Demand, random: Random): CategoryWant[] {
+  const kind = demand.filter || hasCards(demand.available, null) ? 'short' : 'any';
+
+  return categoriesInUse(demand).flatMap((category): CategoryWant[] => {
+    if (isShort(category, demand)) {
+      return [{ kind, category, topics: rankTopics(category, demand, random) }];
+    }
+    const topics = topicsForVariety(demand, random);
+    return topics.length > 0 ? [{ kind: 'better', category, topics }] : [];
+  });
+}
+
+/** What would make it suit the reader better, the most promising first. */
+export function improvements(demand: Demand, random: Random): CategoryWant[] {
+  const [promising, untried] = [promisingTopics(demand), untriedTopics(demand, random)];
+  const topics = random() < EXPLORING ? [...untried, ...promising] : [...promising, ...untried];
+
+  return topics.map((topic) => ({
+    kind: 'better',
+    category: categoryOfTopic(topic),
+    topics: [topic],
+  }));
+}
+
+/** What the surprise slots take. It waits until the reader has other cards to look at. */
+export function surprises({ filter, available }: Demand): Want[] {
+  if (filter || !hasCards(available, null)) return [];
+  return [{ kind: 'picks', lacksLines: available.didYouKnow.length === 0 }];
+}
