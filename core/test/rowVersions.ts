@@ -4,6 +4,7 @@ import { covering, UNREAD } from '../src/reading/coverage';
 import { enrol } from '../src/review/schedule';
 import type { Row, RowKind } from '../src/sync/rows';
 import { makeCard } from './cards';
+import { makeQuote } from './quotes';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from './rows';
 
 // Few values, so that ties are common.
@@ -65,9 +66,20 @@ const review = fc
     id: 'en:1',
   }));
 
+const highlight = fc
+  .record({ stamp: few, edit: fc.constantFrom(1, 2), note: fc.constantFrom(null, '', 'Why?') })
+  .map(({ note, ...fields }) => ({
+    ...fields,
+    kind: 'highlight',
+    id: 'en:1#key/writer',
+    deleted: note === null,
+    ...(note !== null && { title: 'Coffee', quote: makeQuote(), note, madeAt: 1 }),
+  }));
+
 /** Versions of one row of each kind. The merge laws and the convergence test cover every kind listed here. */
 export const ROW_VERSIONS: Record<RowKind, fc.Arbitrary<Row>> = {
   day,
+  highlight,
   place,
   recent,
   review,

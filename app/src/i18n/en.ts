@@ -3,6 +3,7 @@ import { account } from './en/account';
 import { backup } from './en/backup';
 import { common } from './en/common';
 import { feed } from './en/feed';
+import { highlight } from './en/highlight';
 import { library } from './en/library';
 import { onboarding } from './en/onboarding';
 import { picture } from './en/picture';
@@ -19,6 +20,7 @@ export const en = {
   backup,
   common,
   feed,
+  highlight,
   library,
   onboarding,
   picture,

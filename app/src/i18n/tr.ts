@@ -4,6 +4,7 @@ import { account } from './tr/account';
 import { backup } from './tr/backup';
 import { common } from './tr/common';
 import { feed } from './tr/feed';
+import { highlight } from './tr/highlight';
 import { library } from './tr/library';
 import { onboarding } from './tr/onboarding';
 import { picture } from './tr/picture';
@@ -20,6 +21,7 @@ export const tr: Messages = {
   backup,
   common,
   feed,
+  highlight,
   library,
   onboarding,
   picture,

@@ -12,6 +12,7 @@ import { createArticleStore, type ArticleStore } from './articles/articleStore';
 import { createBackupStore, type BackupStore } from './backup/backupStore';
 import { createFeedStore, type FeedStore } from './feed/feedStore';
 import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
+import { createHighlightStore, type HighlightStore } from './highlights/highlightStore';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
 import { createMarks, type Marks } from './profile/marks';
@@ -50,6 +51,7 @@ export interface Stores {
   pictures: PictureStore;
   swipeHint: SwipeHintStore;
   library: LibraryStore;
+  highlights: HighlightStore;
   articles: ArticleStore;
   places: Places;
   review: ReviewStore;
@@ -104,6 +106,7 @@ export function createStores(
   return {
     ...reading,
     pictures: createPictureStore(reading),
+    highlights: createHighlightStore(reading),
     swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),

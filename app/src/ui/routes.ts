@@ -18,7 +18,7 @@ export type Routes = {
   Interests: undefined;
   AccountOffer: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Reader: { lang: Language; title: string; anchor?: string };
+  Reader: { lang: Language; title: string; anchor?: string; highlight?: string };
   Original: { lang: Language; title: string };
   Quiz: undefined;
   Review: undefined;

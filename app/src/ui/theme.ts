@@ -13,6 +13,8 @@ export interface Theme {
   onAccent: string;
   /** For rings, bars and icons; too pale for small text in the light theme. */
   goal: string;
+  /** Behind a highlighted passage. */
+  highlight: string;
   right: string;
   rightSoft: string;
   wrong: string;
@@ -30,6 +32,7 @@ export const LIGHT: Theme = {
   accentSoft: '#E8E6FB',
   onAccent: '#FFFFFF',
   goal: '#D97706',
+  highlight: '#FCEBBD',
   right: '#166534',
   rightSoft: '#DCFCE7',
   wrong: '#B91C1C',
@@ -47,6 +50,7 @@ export const DARK: Theme = {
   accentSoft: '#272B45',
   onAccent: '#12141A',
   goal: '#FBBF24',
+  highlight: '#42340E',
   right: '#4ADE80',
   rightSoft: '#14432A',
   wrong: '#FCA5A5',

@@ -3,6 +3,7 @@ import { progressMarks } from '../article/reading';
 import { plainText, textsOf, withoutMarks } from '../article/text';
 import { memoized } from '../model/memoized';
 import { sum } from '../model/numbers';
+import { hashOf } from '../text/hash';
 import { blockOfFirstVersion } from './firstVersion';
 import type { Landmarks, Line, Position } from './line';
 
@@ -10,12 +11,6 @@ import type { Landmarks, Line, Position } from './line';
 const HASHED_LENGTH = 60;
 const WEIGHTS = { opening: 4, ending: 4, before: 3, after: 2, section: 1 } as const;
 const HASHES = ['opening', 'ending', 'before', 'after', 'section'] as const;
-
-function hashOf(text: string): number {
-  let hash = 0;
-  for (let at = 0; at < text.length; at++) hash = (hash * 31 + text.charCodeAt(at)) >>> 0;
-  return hash;
-}
 
 /** Footnote marks are left out, since one new source renumbers them all. */
 const endsOf = memoized((block: Block) => {

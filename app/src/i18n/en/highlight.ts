@@ -1,0 +1,3 @@
+export const highlight = {
+  removed: 'Highlight removed',
+};
