@@ -106,8 +106,10 @@ export function createSessionStore({
 
         const user = { id: tokens.userId, address, cursor: null };
         const ownerId = get().ownerId ?? user.id;
+        // A restore of the server can bring a deleted account back.
+        const ownerDeleted = get().ownerDeleted && ownerId !== user.id;
         const authorize = authorizeFor(user);
-        return keep({ user, ownerId, authorize, expired: null, notDeleted: false });
+        return keep({ user, ownerId, ownerDeleted, authorize, expired: null, notDeleted: false });
       },
 
       takeOver(choice) {

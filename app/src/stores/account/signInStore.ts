@@ -107,7 +107,9 @@ export function createSignInStore({
       if (known) return { ...known, triesLeft: [...refused.values()].at(-1)?.triesLeft };
 
       const tokens = await api.verifyCode(mail.address, code).catch((error: unknown) => {
-        if (refusalOf(error)?.triesLeft) refused.set(code, problemOf(error));
+        const problem = problemOf(error);
+        if (problem.triesLeft) refused.set(code, problem);
+        if (problem.cause === 'no_tries_left') refused.clear();
         throw error;
       });
       if (!(await session.getState().begin(mail.address, tokens))) return { cause: 'not_kept' };

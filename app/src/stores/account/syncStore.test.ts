@@ -31,6 +31,22 @@ test('what was pending when the app was ended goes out after the next launch', a
   expect(phone.requests).toEqual(ONE_RUN);
 });
 
+test('an edit made during a run, or just after leaving, goes out with no timer', async () => {
+  phone.network = (route, send, init) => {
+    phone.network = working;
+    phone.save(1);
+    phone.services.setInFront(false);
+    return working(route, send, init);
+  };
+  await phone.syncNow();
+  await settle();
+  expect(phone.sync().countUnsent()).toBe(0);
+
+  phone.save(2);
+  await settle();
+  expect(phone.sync().countUnsent()).toBe(0);
+});
+
 test('leaving the app sends at once, and returning pulls', async () => {
   phone.save(1);
   phone.services.setInFront(false);

@@ -120,13 +120,14 @@ export function createSyncStore({
   }
 
   replica.subscribe(({ source }) => {
-    if (source !== 'server' && permitOf() && store.getState().phase === 'idle')
-      enter('due', SOON_MS);
+    if (source === 'server' || !permitOf()) return;
+    if (!device.getState().inFront) void syncNow();
+    else if (store.getState().phase === 'idle') enter('due', SOON_MS);
   });
   device.subscribe((now, before) => {
     // Timers stop in the background, so what is due goes now.
     if (!now.inFront) clearTimeout(timer);
-    const leaving = !now.inFront && store.getState().phase === 'due';
+    const leaving = !now.inFront && ['due', 'running'].includes(store.getState().phase);
     if (leaving || isBack(now, before)) void syncNow();
   });
   session.subscribe((now, before) => {
