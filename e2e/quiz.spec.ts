@@ -18,16 +18,20 @@ const options = (app: AppDriver) =>
 
 /** Answers the question on one of the facts, and gives its title. */
 async function answer(app: AppDriver, rightly: boolean) {
-  const prompt = await app.page.getByText(/^____ is /).innerText();
-  const [title] = Object.entries(FACTS).find(([, fact]) => prompt.includes(fact))!;
+  const prompt = await app.page.getByText(/^____ .+|.+ ____/).innerText();
+  const filled = (option: string) => prompt.replace('____', option);
+  const sentences = Object.entries(FACTS).map((parts) => parts.join(' '));
+
+  const texts = await options(app).allInnerTexts();
+  const right = texts.find((option) => sentences.includes(filled(option)))!;
 
   await options(app)
-    .filter(rightly ? { hasText: title } : { hasNotText: title })
+    .filter(rightly ? { hasText: right } : { hasNotText: right })
     .first()
     .click();
   await expect(app.page.getByRole('heading')).toContainText(rightly ? 'Right' : 'Not quite');
-  await expect(app.button(`${title}, the right answer`)).toBeVisible();
-  return title;
+  await expect(app.button(`${right}, the right answer`)).toBeVisible();
+  return filled(right).split(' ')[0]!;
 }
 
 test.use({ reducedMotion: 'reduce' });

@@ -48,6 +48,8 @@ export interface NameRules {
   spares: string;
   /** Names that everyone would guess, or that are other words for one another. */
   neverAsked: RegExp;
+  /** Marks a blank that stands for someone whose opinion the sentence gives. */
+  quoted: RegExp;
   /** What may stand before a person's name, besides the nouns for people. */
   honorifics: string;
   /** A ruler's name with its number, at the end of a text. */

@@ -20,7 +20,9 @@ const LIST_REACH = 80;
 
 function isInList({ sentence, card }: Setting, { start, end }: Name): boolean {
   const and = RULES[card.lang].quiz.grammar.conjunctions;
-  const moreFollow = new RegExp(`^(?:, [^,]+)*,? (?:${and}) (?:[a-z]+ )?[^a-z]`);
+  const moreFollow = new RegExp(
+    `^(?:, [^,]+)*,? (?:${and}) (?:[a-z]+ )?[^a-z]|^(?:, [A-Z][^,]+){2},`,
+  );
 
   return (
     moreFollow.test(sentence.slice(end, end + LIST_REACH)) ||

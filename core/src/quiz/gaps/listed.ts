@@ -20,7 +20,14 @@ function gapAmong(setting: Setting, { start, end }: Span, { kind, entries }: Gro
     const own = entries.map(withoutArticle).indexOf(sentence.slice(start, end));
     const candidates = closestFirst(entries, (_, at) => Math.abs(at - own) / 2, sources.random);
 
-    return wordsDraft(setting, { start, end }, candidates, shared);
+    // In "Renaissance art" the name goes without its article, and so must the others.
+    const isBare = !sentence.toLowerCase().includes(entries[own]?.toLowerCase() ?? '');
+    return wordsDraft(
+      setting,
+      { start, end },
+      isBare ? candidates.map(withoutArticle) : candidates,
+      shared,
+    );
   }
   return { kind, start, end, worth: WORTH[kind], ask };
 }

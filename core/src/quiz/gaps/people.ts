@@ -10,7 +10,7 @@ import { kindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
 import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
-import { wordsDraft, type Gap, type Setting } from './gap';
+import { blanked, wordsDraft, type Gap, type Setting } from './gap';
 import { listedNameGaps } from './listed';
 import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
 
@@ -124,7 +124,7 @@ export function personGaps(setting: Setting, name: Name): Gap[] {
   if (lexiconOf(lang).groupOf.has(person.text)) return listedNameGaps(setting, person);
 
   // Whoever is quoted on a subject matters less than whoever had a part in it.
-  const worth = /["“][^"”]{30}/.test(setting.sentence) ? 0.3 : 0.9;
+  const worth = RULES[lang].quiz.names.quoted.test(blanked(setting.sentence, person)) ? 0.1 : 0.9;
   const ask: Gap['ask'] = () =>
     wordsDraft(setting, person, peopleLike(person, setting), rootsOf(person.style, lang));
   return [{ kind: 'person', start: person.start, end: person.end, worth, ask }];

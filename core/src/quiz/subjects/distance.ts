@@ -13,14 +13,14 @@ export const APART = {
   subject: 1,
   wording: 2,
   region: 2,
-  era: 2,
+  era: 3,
   gender: 3,
   closeKind: 3,
   subjectOfIdea: 4,
   /** A reader has never met an example, so any held card of the kind comes before one. */
-  example: 14,
-  kind: 15,
-  family: 30,
+  example: 20,
+  kind: 21,
+  family: 42,
 };
 
 /** A poet and a painter are still two people, where a film and a song are not two of anything. */
@@ -70,14 +70,15 @@ export function distanceFrom(card: CardText): (other: CardText) => number {
       (kindWord !== undefined && !foldCase(its.name).includes(foldCase(kindWord).slice(0, -1))) ||
       /\d/.test(own.name) !== /\d/.test(its.name);
 
-    return (
-      kindDistance(other) +
-      (isKindGuessed(other) && (isWordedApart || !kindWord) ? APART.kind : 0) +
+    const byKind =
+      kindDistance(other) + (isKindGuessed(other) && (isWordedApart || !kindWord) ? APART.kind : 0);
+    const byName =
       (family === 'ideas' ? 0 : originDistance(own, its)) +
       (family !== 'ideas' && isOtherEra(own.year, its.year) ? APART.era : 0) +
       ((own.gender === 'female') !== (its.gender === 'female') ? APART.gender : 0) +
       (isWordedApart ? APART.wording : 0) +
-      (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths) ? APART.length : 0)
-    );
+      (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths) ? APART.length : 0);
+
+    return byKind + byName;
   };
 }

@@ -3,6 +3,7 @@ import type { CardText } from '../../model/card';
 import { isPersonKind } from '../../model/kind';
 import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { cluesOf } from '../clues';
+import { kindNamedIn } from '../subjects/kindNamedIn';
 import { kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { profileOf } from '../subjects/profile';
@@ -88,6 +89,19 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
   return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))
     ? spans
     : null;
+}
+
+export function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {
+  const word = sentence.slice(start, end);
+  return !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
+}
+
+/** The one word of the title in a sentence, unless its blank would be taken for the subject. */
+export function loneWordSpans(sentence: string, card: CardText): Span[] | null {
+  const [span, ...more] = titleSpans(sentence, profileOf(card).name, card.lang);
+  if (!span || more.length > 0) return null;
+
+  return isKindWord(sentence, span, card) || !isSubjectBlank(sentence, span, card) ? [span] : null;
 }
 
 /** The "He" or "It" that a sentence opens with. */

@@ -15,7 +15,7 @@ export interface Offer {
   cost: number;
 }
 
-const COST = { secondBlank: 1, noSubjectBlank: 14, titleWordShown: 16 };
+const COST = { secondBlank: 1, noSubjectBlank: 20, titleWordShown: 22 };
 
 export const distanceOf = (peers: readonly Peer[]): number =>
   peers.slice(0, WRONG_COUNT).reduce((sum, peer) => sum + peer.distance, 0);

@@ -6,15 +6,14 @@ import { askableOf } from '../askable';
 import { BLANK } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
-import { definitionSpans, mentionSpans, pronounSpans } from './blanks';
-import { titleSpans } from './mask';
+import { definitionSpans, loneWordSpans, mentionSpans, pronounSpans } from './blanks';
 import { distanceOf, offerOf, type Offer } from './offer';
 import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 
 const LONGEST_PAIR = 280;
 
 /** What it costs to depart from the plain hook. The fact is best left for the first review. */
-const COST = { shorterHook: 1, secondSentence: 2, fact: 8, noHook: 12 };
+const COST = { shorterHook: 1, secondSentence: 2, fact: 8, noHook: 18 };
 
 /** An offer, with the sentence that it chiefly asks. */
 interface Choice extends Offer {
@@ -39,9 +38,7 @@ export function sentenceOffer(
   const isFact = sentence === factOf(card);
   if (!isFact && RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
 
-  // The fact is worth asking even if one word of the title has to be hidden in it.
-  const words = isFact ? titleSpans(sentence, profileOf(card).name, card.lang) : [];
-  const spans = words.length === 1 ? words : mentionSpans(sentence, card);
+  const spans = mentionSpans(sentence, card) ?? (isFact ? loneWordSpans(sentence, card) : null);
   if (!spans) return null;
 
   const opening =

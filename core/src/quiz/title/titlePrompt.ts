@@ -4,10 +4,8 @@ import { wordsOf, type Span } from '../../text/words';
 import { askableOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
-import { kindNamedIn } from '../subjects/kindNamedIn';
-import { kindOf } from '../subjects/kindOf';
 import { profileOf } from '../subjects/profile';
-import { definitionSpans, isSubjectBlank, namesSubject } from './blanks';
+import { definitionSpans, isKindWord, isSubjectBlank, namesSubject } from './blanks';
 import { titleSpans } from './mask';
 
 export type Prompt = Pick<Draft, 'prompt' | 'sentence' | 'answerSpans'>;
@@ -50,11 +48,6 @@ export function withSharedWords(
     (span) => isSubjectBlank(sentence, span, card) || !isShared(span),
   );
   return spans.length < answerSpans.length ? promptOf(sentence, spans, card) : prompt;
-}
-
-function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {
-  const word = sentence.slice(start, end);
-  return !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
 }
 
 /** Two blanks, for the name and the most telling of its parts. Null where the name alone needs more. */

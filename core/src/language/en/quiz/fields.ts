@@ -2,27 +2,33 @@ import type { QuizRules } from '../../quizRules';
 
 export const fields: QuizRules['fields'] = {
   mathematics: {
-    words: `mathematic algebra geometry theorem equation integer probability statistic vector matrix
-      calculus polynomial arithmetic triangle infinite finite proof multiplication variable`,
+    words: `mathematic algebra geometry theorem equation integer probability statistic vector
+      matrix calculus polynomial arithmetic triangle infinite finite proof multiplication variable`,
     examples: 'Logarithm, Parabola, Factorial, Polynomial, Determinant',
   },
   physics: {
-    words: `physics physical energy particle quantum electron electric magnetic wave velocity gravit atom atoms
-      nuclear radiation optical mechanics temperature orbit astronom solar light matter earth`,
+    words: `physics physical energy particle quantum electron electric magnetic wave velocity
+      gravit atom atoms nuclear radiation optical mechanics temperature orbit astronom solar light
+      matter`,
     examples: 'Inertia, Diffraction, Entropy, Resonance, Convection',
   },
   chemistry: {
     words: `chemi molecul reaction compound acid solvent catalyst oxide crystal ion ions`,
     examples: 'Catalysis, Electrolysis, Titration, Oxidation, Distillation',
   },
+  earth: {
+    words: `earth geolog rock rocks soil climate weather atmospher ocean volcan sediment rain wind
+      ice`,
+    examples: 'Erosion, Monsoon, Subduction, Permafrost, Weathering',
+  },
   biology: {
-    words: `biolog organism species cell cells gene genes genetic evolution animal plant protein dna
-      ecolog habitat bacteria tissue insect bee`,
+    words: `biolog organism species cell cells gene genes genetic evolution animal plant protein
+      dna ecolog habitat bacteria tissue insect bee`,
     examples: 'Symbiosis, Mitosis, Pollination, Mimicry, Hibernation',
   },
   medicine: {
-    words: `medic disease health patient treatment symptom clinical surgery infection blood therapy
-      diagnosis pain drug`,
+    words: `medic disease health patient treatment symptom clinical surgery infection blood
+      therapy diagnosis pain drug`,
     examples: 'Anaesthesia, Dialysis, Quarantine, Biopsy, Triage',
   },
   mind: {
@@ -44,8 +50,8 @@ export const fields: QuizRules['fields'] = {
     examples: 'Inflation, Monopoly, Tariff, Barter, Insurance',
   },
   politics: {
-    words: `politic government law laws legal rights election party state states parliament military
-      war nation policy citizen democracy propaganda court empire corruption`,
+    words: `politic government law laws legal rights election party state states parliament
+      military war nation policy citizen democracy propaganda court empire corruption`,
     examples: 'Federalism, Sovereignty, Diplomacy, Suffrage, Censorship',
   },
   society: {
@@ -53,12 +59,13 @@ export const fields: QuizRules['fields'] = {
     examples: 'Urbanisation, Kinship, Migration, Taboo, Social mobility',
   },
   thought: {
-    words: `philosoph religio god church christian islam muslim jewish ethics moral belief spiritual
-      theolog ritual sacred logic`,
+    words: `philosoph religio god church christian islam muslim jewish ethics moral belief
+      spiritual theolog ritual sacred logic`,
     examples: 'Stoicism, Asceticism, Dualism, Humanism, Mysticism',
   },
   arts: {
-    words: `art arts artist music literary literature poetry film painting narrative fiction theatre aesthetic`,
+    words: `art arts artist music literary literature poetry film painting narrative fiction
+      theatre aesthetic`,
     examples: 'Allegory, Perspective, Counterpoint, Satire, Collage',
   },
 };

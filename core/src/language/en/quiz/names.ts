@@ -41,6 +41,8 @@ export const names: NameRules = {
     RKO Pictures`,
   neverAsked:
     /Nobel|World Cup|World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
+  quoted:
+    /(?:ccording to|istorian|critic) _|_ (?:has )?(?:call|describe|note|argue|opine|wr[io]te|sa[iy])\w{0,2}\b/,
   honorifics: 'Sir, Dame, Lord, Lady, Dr, Captain, Lieutenant, Major',
   regnalName: /\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
   rankedName: / (?:Pasha|Bey|Khan)$/,

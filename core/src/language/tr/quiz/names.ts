@@ -41,6 +41,7 @@ export const names: NameRules = {
     Belgrad Kuşatması, Malta Kuşatması, Decca Records, Island Records, Capitol Records,
     Atlantic Records, Paramount Pictures, Universal Pictures, Columbia Pictures, RKO Pictures`,
   neverAsked: /Nobel|Dünya Kupası|Dünya Savaşı|Doğu Roma|İstiklal Savaşı|^En İyi/,
+  quoted: /(?:arihçi|leştirmen)\S* _|_\S* göre/,
   honorifics: 'Sir, Lord, Dr, Prof, Gazi, Hacı, Kaptan',
   regnalName: /(?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})\. (?!Meşrutiyet|Dünya|Dönem)\p{Lu}\p{Ll}+$/u,
   rankedName: / (?:Paşa|Bey|Han|Efendi|Çelebi|Hatun|Sultan|Gazi)$/,
