@@ -10,6 +10,7 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     '@react-navigation/native-stack',
     '@tanstack/react-query',
     'color2k',
+    'fflate',
     'htmlparser2',
     'react',
     'react-error-boundary',
