@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { cardSchema, type Card } from '../model/card';
 import { leaningsOn, subjectSchema, type Subject } from '../taste/leanings';
-import { appealOf, NO_TASTE, type Taste } from '../taste/taste';
+import { appealOf, type Taste } from '../taste/taste';
 import type { Drawn } from './batch';
 import { originSchema } from './pooled';
 

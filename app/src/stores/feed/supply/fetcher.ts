@@ -1,7 +1,6 @@
 import type { Demand } from '@learning-feed/core/feed/demand';
 import type { Want } from '@learning-feed/core/feed/wants';
 import type { Language } from '@learning-feed/core/model/language';
-import { ContentError } from '../../../wikipedia/contentSource';
 import { editorsPicks } from './sources/editorsPicks';
 import { likeSeeds, randomPage, seedTitles } from './sources/fallbacks';
 import { randomSearch } from './sources/randomSearch';
@@ -75,10 +74,7 @@ export function createFetcher(needs: Omit<SourceNeeds, 'lang'> & { onChange(): v
 
     const hasFailed = await fetch({ urgent, signal }).then(
       () => false,
-      (error: unknown) => {
-        if (error instanceof ContentError) return true;
-        throw error;
-      },
+      () => true,
     );
     if (signal.aborted || lifetime.aborted) return;
 

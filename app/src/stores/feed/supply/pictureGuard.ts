@@ -43,7 +43,7 @@ export function createPictureGuard({ services, storage, wikipedia }: FeedNeeds):
     if (!first) return (card) => card;
 
     if (Math.abs(clock.now() - list.checkedAt) >= RETRY_MS) {
-      list = { checkedAt: clock.now(), names: freshNames(ask) };
+      list = { checkedAt: clock.now(), names: freshNames({ urgent: ask.urgent }) };
     }
 
     const asked = cards.flatMap((card) => (needsLookup(card.topic) && fileNameOf(card)) || []);

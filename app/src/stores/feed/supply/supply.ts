@@ -1,3 +1,4 @@
+import { isNewcomer } from '@learning-feed/core/feed/choose';
 import type { Demand } from '@learning-feed/core/feed/demand';
 import { needsLookup } from '@learning-feed/core/feed/pictures';
 import { hasCards } from '@learning-feed/core/feed/pooled';
@@ -19,7 +20,9 @@ import { createCursors } from './sources/cursors';
 export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty' | 'exhausted';
 
 /** Each request of a search puts off the next search for better cards, by so many cards shown. */
-const WAIT = { perRequest: 9, most: 45 };
+const WAIT = { perRequest: 11, most: 55 };
+/** So many requests for a newcomer's first pools put nothing off. */
+const FIRST_REQUESTS = 4;
 /** How famous the articles like one that was read are taken to be, for want of a rank. */
 const RELATED_FAME = 0.5;
 
@@ -44,12 +47,12 @@ interface Needs extends FeedNeeds {
 }
 
 export function createSupply(needs: Needs): Supply {
-  const { storage, pools, marks, device } = needs;
+  const { storage, pools, marks, device, profile } = needs;
   const { random } = needs.services;
   const intake = createIntake(needs);
   const cursors = createCursors(storage);
   const fetcher = createFetcher({ ...needs, intake, cursors });
-  let cardsToWait = WAIT.perRequest;
+  let cardsToWait = WAIT.perRequest * (isNewcomer(profile.getState().taste) ? -FIRST_REQUESTS : 1);
 
   function search(want: CategoryWant, demand: Demand): boolean {
     const isSent = fetcher.fetch(want, demand);

@@ -43,7 +43,7 @@ export function editorsPicks(needs: SourceNeeds): CardSource {
     return cards.flat();
   }
 
-  async function admit(found: readonly Found[], ask: Ask): Promise<void> {
+  async function admit(found: readonly Found[], ask: Ask): Promise<number> {
     const event = found.find(isEvent);
     const filed = await intake.categorise(
       found.filter((item) => item === event || !isEvent(item)),
@@ -54,8 +54,7 @@ export function editorsPicks(needs: SourceNeeds): CardSource {
     const withEvent = filed.map((item) =>
       isEvent(item) && !hasCategory(item) ? filedUnder('history', item) : item,
     );
-    const gained = await intake.admit(withEvent.filter(hasCategory), ask);
-    blanks = gained > 0 ? 0 : blanks + 1;
+    return intake.admit(withEvent.filter(hasCategory), ask);
   }
 
   return (want) => {
@@ -78,12 +77,13 @@ export function editorsPicks(needs: SourceNeeds): CardSource {
       );
       const fetched = replies.flatMap((reply) => (reply.status === 'fulfilled' ? reply.value : []));
 
-      await admit(
+      const gained = await admit(
         fetched.flatMap(({ found }) => found),
         ask,
       );
       for (const { list, done } of fetched) {
         done();
+        if (list === archive) blanks = gained > 0 ? 0 : blanks + 1;
         notBefore.set(list, clock.now() + (list === daily ? RETRY_MS.lacking : 0));
       }
       needs.onDailyPicks();
