@@ -13,6 +13,8 @@ const uncompiled = [
   'nitro-core',
   'htmlparser2',
   'entities',
+  '(mdast|micromark|unist)-util-[^/]*',
+  'character-entities|decode-named-character-reference|longest-streak|zwitch',
   'dom(handler|utils|elementtype|-serializer)',
 ];
 

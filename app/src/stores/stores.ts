@@ -13,6 +13,7 @@ import { createBackupStore, type BackupStore } from './backup/backupStore';
 import { createFeedStore, type FeedStore } from './feed/feedStore';
 import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
 import { createHighlightStore, type HighlightStore } from './highlights/highlightStore';
+import { createLengths, type Lengths } from './library/lengths';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
 import { createMarks, type Marks } from './profile/marks';
@@ -45,6 +46,7 @@ export interface Stores {
   replica: Replica;
   settings: SettingsStore;
   marks: Marks;
+  lengths: Lengths;
 
   profile: ProfileStore;
   feed: FeedStore;
@@ -87,6 +89,7 @@ export function createStores(
     replica: createReplica(platform),
     settings: createSettingsStore(platform),
     marks: createMarks(platform.storage),
+    lengths: createLengths(platform.storage),
   };
   const learning = {
     ...data,

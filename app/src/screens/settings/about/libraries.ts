@@ -12,6 +12,7 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     'color2k',
     'fflate',
     'htmlparser2',
+    'mdast-util-to-markdown',
     'react',
     'react-error-boundary',
     'react-native',
