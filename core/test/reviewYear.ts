@@ -17,6 +17,7 @@ interface Habit {
 }
 
 export interface Day extends Pick<DayPlan, 'keptUp' | 'waiting'> {
+  day: number;
   questions: number;
   /** Due by this day, and still not asked at its end. */
   overdue: number;
@@ -53,7 +54,7 @@ export function liveThrough(habit: Habit): { days: Day[]; reads: Read[] } {
     if (isHere) due.forEach((review) => ask(review, today));
 
     const overdue = [...reviews.values()].filter(({ dueOn }) => dueOn <= today).length;
-    days.push({ questions: isHere ? due.length : 0, overdue, keptUp, waiting });
+    days.push({ day, questions: isHere ? due.length : 0, overdue, keptUp, waiting });
 
     for (let count = 0; isHere && count < habit.readsPerDay; count++) {
       const review = enrol(makeCard(reads.size + 1), today);

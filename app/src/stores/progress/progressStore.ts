@@ -4,9 +4,11 @@ import { currentStreak } from '@learning-feed/core/progress/history';
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
+import { inTurns } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import { noteRecentRead } from '../library/recentRead';
+import type { ReviewStore } from '../review/reviewStore';
 
 export type Reward = Pick<CountedRead, 'xp' | 'reachedGoal'>;
 
@@ -24,10 +26,11 @@ interface Needs {
   services: Services;
   device: DeviceStore;
   replica: Replica;
+  review: ReviewStore;
 }
 
 export function createProgressStore(needs: Needs): ProgressStore {
-  const { services, device, replica } = needs;
+  const { services, device, replica, review } = needs;
 
   function todaysRow(): DayRow {
     const { today } = device.getState();
@@ -58,6 +61,11 @@ export function createProgressStore(needs: Needs): ProgressStore {
   });
   replica.subscribe(({ kind }) => {
     if (kind === 'day') store.setState(standing());
+  });
+  // Progress shows every day there has been, so they are read ahead, once the reviews have been.
+  review.subscribe(({ loaded }, before) => {
+    if (loaded === before.loaded) return;
+    void inTurns(replica.ids('day'), services.clock, (date) => replica.get('day', date));
   });
 
   return store;
