@@ -30,6 +30,7 @@ export const quiz = {
     wrong: (text: string) => `${text}, your answer, wrong`,
   },
   verdict: { right: 'Right', wrong: 'Not quite', dropped: 'Dropped' },
+  covered: 'Answer to see the picture',
   origin: {
     article: (days: number) => `You read this ${ago(days)}`,
     passage: (days: number) => `You highlighted this ${ago(days)}`,

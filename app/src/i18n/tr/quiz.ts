@@ -28,6 +28,7 @@ export const quiz: Messages['quiz'] = {
     wrong: (text) => `${text}, senin yanıtın, yanlış`,
   },
   verdict: { right: 'Doğru', wrong: 'Yanlış', dropped: 'Çıkarıldı' },
+  covered: 'Yanıtlayınca görsel açılır',
   origin: {
     article: (days) => `Bunu ${ago(days)} okudun`,
     passage: (days) => `Bunu ${ago(days)} vurguladın`,
@@ -54,7 +55,7 @@ export const quiz: Messages['quiz'] = {
   done: 'Bitti',
 
   review: 'Günlük tekrar',
-  due: (count) => `Günlük tekrar · ${count} madde`,
+  due: (count) => `Günlük tekrar · ${count} soru`,
   nothingDue: 'Bugün bekleyen yok',
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',

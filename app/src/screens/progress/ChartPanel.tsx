@@ -1,4 +1,3 @@
-import { DAILY_GOAL } from '@learning-feed/core/progress/day';
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,29 +12,23 @@ const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: () => <Vi
 const BARS_HEIGHT = 88;
 /** The chart library leaves this much above its highest bar. */
 const HEADROOM = 10;
-/** With that, room for the highest bar's count. */
-const COUNT_ROOM = 6;
 
 interface Props {
   days: readonly DayRow[];
 }
 
-/** Each day's count, on top of its bar. They are there even if the bars' library cannot load. */
-function Counts({ days, top }: Props & { top: number }): ReactElement {
+/** Each day's count, above its bar. They are there even if the bars' library cannot load. */
+function Counts({ days }: Props): ReactElement {
   return (
-    <View style={[StyleSheet.absoluteFill, styles.columns, styles.counts]}>
+    <View aria-hidden style={styles.columns}>
       {days.map(({ id, articlesRead }) => (
         <AppText
           key={id}
           variant="caption"
           tone={articlesRead > 0 ? 'text' : 'muted'}
           centred
-          allowFontScaling={false}
-          style={[
-            styles.column,
-            styles.small,
-            { marginBottom: Math.max(space.xs, (BARS_HEIGHT * articlesRead) / top) },
-          ]}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.column, styles.small, articlesRead > 0 && styles.strong]}
         >
           {articlesRead}
         </AppText>
@@ -62,7 +55,7 @@ function Dates({ days }: Props): ReactElement {
               tone={isToday ? 'text' : 'muted'}
               centred
               maxFontSizeMultiplier={1.2}
-              style={[styles.small, isToday && styles.today]}
+              style={[styles.small, isToday && styles.strong]}
             >
               {`${t.progress.weekdays[date.getUTCDay()]}\n${date.getUTCDate()}`}
             </AppText>
@@ -76,17 +69,16 @@ function Dates({ days }: Props): ReactElement {
 export function ChartPanel({ days }: Props): ReactElement {
   const t = useMessages();
   const [size, onLayout] = useSize();
-  const top = Math.max(DAILY_GOAL, ...days.map(({ articlesRead }) => articlesRead));
   const ends = [...days.slice(0, 1), ...days.slice(-1)].map(({ id }) => t.feed.dayAndMonth(id));
 
   return (
     <Section title={t.progress.chart} hint={ends.join(' – ')}>
       <View style={styles.chart}>
+        <Counts days={days} />
         <View aria-hidden onLayout={onLayout} style={styles.bars}>
           <Suspense>
-            {size && <DayBars days={days} top={top} width={size.width} height={BARS_HEIGHT} />}
+            {size && <DayBars days={days} width={size.width} height={BARS_HEIGHT} />}
           </Suspense>
-          <Counts days={days} top={top} />
         </View>
         <Dates days={days} />
       </View>
@@ -96,16 +88,10 @@ export function ChartPanel({ days }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { gap: space.xs },
-  bars: {
-    height: BARS_HEIGHT + HEADROOM + COUNT_ROOM,
-    paddingTop: COUNT_ROOM,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  counts: { alignItems: 'flex-end' },
+  bars: { height: BARS_HEIGHT + HEADROOM, overflow: 'hidden', pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   // Two letters must fit a fourteenth of the narrowest screen.
   small: { fontSize: 10.5 },
-  today: { fontWeight: '700' },
+  strong: { fontWeight: '700' },
 });

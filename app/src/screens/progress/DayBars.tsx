@@ -10,14 +10,12 @@ const FAINT = '55';
 
 interface Props {
   days: readonly DayRow[];
-  /** The count that fills the height. */
-  top: number;
   width: number;
   height: number;
 }
 
 /** One bar a day under a dashed line at the goal. This is the only module that loads the chart library. */
-export default function DayBars({ days, top, width, height }: Props): ReactElement {
+export default function DayBars({ days, width, height }: Props): ReactElement {
   const theme = useTheme();
   const slot = width / days.length;
   const gap = slot * (1 - BAR_SHARE);
@@ -29,7 +27,8 @@ export default function DayBars({ days, top, width, height }: Props): ReactEleme
   return (
     <BarChart
       data={bars}
-      maxValue={top}
+      // The library divides by the highest value, which is 0 for a new reader.
+      maxValue={Math.max(DAILY_GOAL, ...bars.map(({ value }) => value))}
       noOfSections={1}
       width={width}
       height={height}

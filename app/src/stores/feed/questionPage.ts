@@ -10,7 +10,7 @@ export function createQuestionPageSource(needs: FeedNeeds): PageSource {
   const cardsSince = new Set<string>();
   const offered = new Set<string>();
   const keyOf = (reviewId: string): string => `${device.getState().today}/${reviewId}`;
-  storage.onWipe(() => cardsSince.clear());
+  storage.onWipe(() => offered.clear());
 
   return {
     due(list) {

@@ -52,12 +52,13 @@ export function askReview(
   const review = reviewOf(reviewId);
   if (!review) return null;
 
-  // A passage may need wrong options that only another device holds.
   const { card, passage, asked, dropped } = review;
   const before = { asked, dropped, round };
-  const question =
-    (passage === null ? null : passageQuestion(card, passage, sources, before)) ??
-    reviewQuestion(card, sources, before);
+  const onPassage = passage === null ? null : passageQuestion(card, passage, sources, before);
+
+  // A passage's wrong options may be on another device, and then its article stands in.
+  const mayAskArticle = passage === null || dropped.length === 0;
+  const question = onPassage ?? (mayAskArticle ? reviewQuestion(card, sources, before) : null);
 
   if (!question) stop(reviewId);
   return question && { ...question, use: 'review', reviewId };

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextTurn } from '../../platform/inTurns';
+import type { Storage } from '../../storage/storage';
 import type { Asked } from '../review/answers';
 import { askReview, noteChoice } from './asking';
 import { questionSources, type SourceNeeds } from './questionSources';
@@ -21,8 +22,8 @@ interface FeedQuestionState {
 export type FeedQuestionStore = StoreApi<FeedQuestionState>;
 
 /** Holds a question, and the reader's answer, for each of the feed's question pages. */
-export function createFeedQuestionStore(needs: SourceNeeds): FeedQuestionStore {
-  const { feed, review } = needs;
+export function createFeedQuestionStore(needs: SourceNeeds & { storage: Storage }): FeedQuestionStore {
+  const { storage, feed, review } = needs;
 
   function settle(pageKey: string, question: Asked, choice: Choice): void {
     store.setState(({ questions }) => ({
@@ -70,6 +71,7 @@ export function createFeedQuestionStore(needs: SourceNeeds): FeedQuestionStore {
     const next = pages[position + 1];
     if (next?.kind === 'question' && !before.pages.includes(next)) void nextTurn().then(matchPages);
   });
+  storage.onWipe(() => store.setState({ questions: {} }));
 
   return store;
 }

@@ -1,4 +1,5 @@
 import { localDate } from '@learning-feed/core/model/calendar';
+import { hasText } from '@learning-feed/core/quiz/quiz';
 import { isLearned, type Review } from '@learning-feed/core/review/review';
 import { enrol } from '@learning-feed/core/review/schedule';
 import type { Services } from '../../platform/services';
@@ -23,7 +24,7 @@ export function watchArrivals(needs: Needs): void {
 
   function newReviewOf(id: string): Review[] {
     const read = replica.get('recent', id);
-    if (!read || read.deleted || !read.counted || list.get(id)) return [];
+    if (!read || read.deleted || !read.counted || !hasText(read.card) || list.get(id)) return [];
 
     // Another device's clock may have been ahead.
     const readAt = Math.min(read.readAt, clock.now());

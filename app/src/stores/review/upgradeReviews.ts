@@ -1,9 +1,9 @@
 import type { Category } from '@learning-feed/core/model/category';
 import { pictured, type Pictured } from '@learning-feed/core/review/remembered';
-import { isLearned, isUnderWay } from '@learning-feed/core/review/review';
+import { isLearned, isUnderWay, type Review } from '@learning-feed/core/review/review';
 import { fromVersion1 } from '@learning-feed/core/review/version1';
 import { WAITING_KEPT } from '@learning-feed/core/review/waiting';
-import { REVIEWS_KEPT } from '@learning-feed/core/sync/kinds/review';
+import { REVIEWS_KEPT, type ReviewRow } from '@learning-feed/core/sync/kinds/review';
 import { inTurns } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
@@ -22,6 +22,13 @@ interface Needs {
 interface Dated {
   id: string;
   at: number;
+}
+
+const BATCH = 20;
+
+function inBatches(items: readonly Dated[]): Dated[][] {
+  const length = Math.ceil(items.length / BATCH);
+  return Array.from({ length }, (_, index) => items.slice(index * BATCH, (index + 1) * BATCH));
 }
 
 /** A typed array is sorted natively, which tens of thousands need without a JIT. */
@@ -64,14 +71,19 @@ export async function upgradeReviews(needs: Needs): Promise<void> {
     known.get(category)?.push(pictured(review.card, at));
   }
 
-  function carryOver({ id, at }: Dated): boolean {
-    const stored = old.read(id);
-    if (!stored) return false;
+  function carryOver(batch: Dated[]): boolean {
+    const rows: ReviewRow[] = [];
+    const reads: Review[] = [];
 
-    const review = fromVersion1(stored);
-    return isUnderWay(review)
-      ? replica.mergeBackup([{ ...review, kind: 'review', deleted: false, stamp: at }])
-      : list.addWaiting([review]);
+    for (const { id, at: stamp } of batch) {
+      const stored = old.read(id);
+      if (!stored) return false;
+
+      const review = fromVersion1(stored);
+      if (isUnderWay(review)) rows.push({ ...review, kind: 'review', deleted: false, stamp });
+      else reads.push(review);
+    }
+    return replica.mergeBackup(rows) && list.addWaiting(reads);
   }
 
   // A wipe meanwhile has emptied the table, and nothing of it may reach the next account.
@@ -83,7 +95,7 @@ export async function upgradeReviews(needs: Needs): Promise<void> {
   const kept = [...newest(underWay, REVIEWS_KEPT), ...newest(waiting, WAITING_KEPT)];
   const written = [
     ...(await inTurns([...known], services.clock, remember)),
-    ...(await inTurns(kept, services.clock, carryOver)),
+    ...(await inTurns(inBatches(kept), services.clock, carryOver)),
   ];
   if (written.every(Boolean)) await inTurns(readable, services.clock, old.remove);
 }

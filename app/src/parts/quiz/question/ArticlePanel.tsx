@@ -1,4 +1,3 @@
-import type { QuestionKind } from '@learning-feed/core/quiz/question';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,10 +14,6 @@ import { useOpenArticle } from '../../article/useOpenArticle';
 import type { Fit } from './fit';
 import { QuestionActions } from './QuestionActions';
 import { QuestionPicture } from './QuestionPicture';
-
-const LEAST_PICTURE = 120;
-/** A picture of the subject would answer these. */
-const TOLD_BY_PICTURE: readonly QuestionKind[] = ['title', 'description'];
 
 interface Props {
   question: Asked;
@@ -59,15 +54,11 @@ function Article({ question, fit }: Pick<Props, 'question' | 'fit'>): ReactEleme
 
 /** The picture, and after the answer the way to the article, with one more fact of it. */
 export function ArticlePanel({ question, answered, fit, onDrop }: Props): ReactElement {
+  const hasLargePicture = !(answered && fit.smallPicture);
+
   return (
-    <Panel style={[styles.panel, !(answered && fit.smallPicture) && styles.tall]}>
-      {!(answered && fit.smallPicture) && (
-        <QuestionPicture
-          card={question.card}
-          covered={!answered && TOLD_BY_PICTURE.includes(question.kind)}
-          minHeight={answered ? LEAST_PICTURE : 0}
-        />
-      )}
+    <Panel style={[styles.panel, hasLargePicture && styles.tall, !answered && styles.bare]}>
+      {hasLargePicture && <QuestionPicture question={question} answered={answered} />}
       {answered && <Article question={question} fit={fit} />}
       <QuestionActions question={question} answered={answered} onDrop={onDrop} />
     </Panel>
@@ -76,6 +67,7 @@ export function ArticlePanel({ question, answered, fit, onDrop }: Props): ReactE
 
 const styles = StyleSheet.create({
   panel: { gap: 0, padding: 0, overflow: 'hidden' },
+  bare: { backgroundColor: 'transparent', borderColor: 'transparent' },
   tall: { flexGrow: 1 },
   article: { gap: space.xs, paddingHorizontal: space.md, paddingTop: space.sm },
   head: {

@@ -23,7 +23,7 @@ export function Options({ question, choice, fit, onChoose }: Props): ReactElemen
   const { width, fontScale } = useWindowDimensions();
   const answered = choice !== undefined;
 
-  const letters = width / POINTS_PER_LETTER / Math.min(fontScale, fit.mostFontScale);
+  const letters = width / POINTS_PER_LETTER / fontScale;
   const abreast = question.options.every(
     (text) => text.length < 2 * letters && text.split(' ').every(({ length }) => length <= letters),
   );

@@ -1,17 +1,23 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { framing, type Size } from '@learning-feed/core/picture/framing';
 import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
+import type { Question, QuestionKind } from '@learning-feed/core/quiz/question';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { categoryLook } from '../../../ui/categoryLook';
-import { PLATE } from '../../../ui/theme';
+import { AppText } from '../../../ui/AppText';
+import { PLATE, radius, space, useTheme } from '../../../ui/theme';
+import { useMessages } from '../../../ui/useMessages';
 import { useSize } from '../../../ui/useSize';
 import { WikiImage } from '../../../ui/WikiImage';
 import { Emblem } from '../../card/Emblem';
 
-const LOWEST = 56;
+const HEIGHTS = { lowest: 72, afterAnswer: 120 };
+/** A picture of the subject would answer these. */
+const TOLD_BY_PICTURE: readonly QuestionKind[] = ['title', 'description'];
 
 function Picture({ card, room }: { card: Card; room: Size }): ReactElement {
+  const { line } = useTheme();
   const emblem = <Emblem category={card.category} room={room} />;
   if (!card.imageUrl) return emblem;
 
@@ -20,7 +26,7 @@ function Picture({ card, room }: { card: Card; room: Size }): ReactElement {
   const top = picture.top + (room.height - frame.height) / 2;
 
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: categoryLook(card.category).deep }]}>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: line }]}>
       <WikiImage
         url={pictureAt(card, PICTURE_WIDTHS.card)}
         fallback={emblem}
@@ -30,27 +36,42 @@ function Picture({ card, room }: { card: Card; room: Size }): ReactElement {
   );
 }
 
+function Cover({ room }: { room: Size }): ReactElement {
+  const t = useMessages();
+  const { accent, accentSoft } = useTheme();
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: `${accentSoft}80` }]}>
+      <CircleQuestionMark size={room.height / 3} strokeWidth={0.9} color={accent} />
+      <AppText variant="caption" tone="accent" centred maxFontSizeMultiplier={1.2}>
+        {t.quiz.covered}
+      </AppText>
+    </View>
+  );
+}
+
 interface Props {
-  card: Card;
-  /** An emblem of no category takes its place. */
-  covered: boolean;
-  minHeight: number;
+  question: Question;
+  answered: boolean;
 }
 
 /** The article's picture, in whatever height the question leaves. */
-export function QuestionPicture({ card, covered, minHeight }: Props): ReactElement {
+export function QuestionPicture({ question: { card, kind }, answered }: Props): ReactElement {
   const [room, onLayout] = useSize();
-  const shown = room && room.height >= LOWEST;
+  const shown = room && room.height >= HEIGHTS.lowest;
+  const covered = !answered && TOLD_BY_PICTURE.includes(kind);
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[styles.room, { minHeight }]}>
-      {shown && covered && <Emblem category={null} room={room} />}
-      {shown && !covered && <Picture card={card} room={room} />}
+    <View aria-hidden onLayout={onLayout} style={[styles.room, answered ? styles.answered : styles.alone]}>
+      {shown && (covered ? <Cover room={room} /> : <Picture card={card} room={room} />)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, overflow: 'hidden' },
+  alone: { borderRadius: radius.lg },
+  answered: { minHeight: HEIGHTS.afterAnswer },
   picture: { position: 'absolute', backgroundColor: PLATE },
+  cover: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });

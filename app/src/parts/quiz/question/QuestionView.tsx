@@ -5,7 +5,7 @@ import { verdictOf, type Choice } from '../../../stores/quiz/round';
 import type { Asked } from '../../../stores/review/answers';
 import { AppText } from '../../../ui/AppText';
 import { MostFontScaleContext } from '../../../ui/Pinned';
-import { column, space, useTheme } from '../../../ui/theme';
+import { column, MOST_FONT_SCALE, space, useTheme } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useMessages } from '../../../ui/useMessages';
 import { useRoom } from '../../../ui/useRoom';
@@ -46,7 +46,7 @@ export function QuestionView(props: Props): ReactElement {
   }
 
   return (
-    <MostFontScaleContext value={fit.mostFontScale}>
+    <MostFontScaleContext value={scrolls ? MOST_FONT_SCALE.label : fit.mostFontScale}>
       <View style={[styles.question, fit.compact && styles.compact, { minHeight: height }]}>
         {/* A new view reports the height even when a step has not changed it. */}
         <View key={`${step} ${height}`} onLayout={makeRoom} style={styles.gauge} />

@@ -1,3 +1,5 @@
+import { PINNED_FONT_SCALE } from '../../../ui/theme';
+
 /** In points, for a short, a middling and a long question. */
 const POINTS = [28, 25, 22] as const;
 const LENGTHS = { short: 90, middling: 170 };
@@ -30,7 +32,7 @@ function startingPoints({ length }: string): number {
 export function fitAt(step: number, prompt: string): Fit {
   return {
     points: Math.max(SMALLEST, startingPoints(prompt) * STEP ** step),
-    mostFontScale: Math.max(1, 1.4 - 0.1 * Math.max(0, step - 5)),
+    mostFontScale: Math.max(1, PINNED_FONT_SCALE * STEP ** Math.max(0, step - 5)),
     compact: step >= 1,
     smallPicture: step >= 2,
     fewOptions: step >= 3,
