@@ -1,3 +1,5 @@
+import { CARDS_PER_QUESTION } from '../app/src/stores/feed/questionPage';
+import { enrol } from '../core/src/review/schedule';
 import { cardFromLead } from '../core/test/extracts';
 import { makeRecent } from '../core/test/rows';
 import type { AppDriver } from './support/appDriver';
@@ -68,7 +70,7 @@ test('Acceptance 11: quiz lock', async ({ app }) => {
   await expect(article(app)).toContainText(title!);
 });
 
-test('leaving a quiz keeps its XP, and the next one is practice', async ({ app }) => {
+test('a quiz outlasts a relaunch, leaving it keeps its XP, and the next is practice', async ({ app }) => {
   const reads = Object.entries(FACTS).map(([title, fact], index) => ({
     ...makeRecent(index + 1),
     card: cardFromLead(index + 1, title, `${title} ${fact}`),
@@ -78,10 +80,15 @@ test('leaving a quiz keeps its XP, and the next one is practice', async ({ app }
 
   await app.button('Quiz').dblclick();
   await answer(app, true);
+  await app.launch('/progress');
+  await app.button('Quiz · resume').click();
+  await expect(app.page.getByRole('heading')).toContainText('Question 2 of 5');
   await app.page.goBack();
   await app.button('Leave').click();
   await expectTallies(app, { XP: 5 });
 
+  await app.button('Quiz · practice').click();
+  await app.button('Close').click();
   await app.button('Quiz · practice').click();
   for (let question = 0; question < 5; question++) {
     await answer(app, true);
@@ -113,20 +120,41 @@ test('a review falls due as the clock advances, works offline, and a miss return
 
   await passDays(1);
   await app.button('Review · 2 due').click();
-  await answer(app, true);
+  const known = await answer(app, true);
   await app.button('Continue').click();
   const missed = await answer(app, false);
-  await app.button('Read again').click();
+  await app.button(/Comes back tomorrow/).click();
   await expect(article(app)).toContainText(missed);
   for (const button of ['Back', 'Continue', 'Done']) await app.button(button).click();
-  await expect(app.page.getByText("An estimated 1 of the 2 you've read.")).toBeVisible();
+  await expect(app.page.getByText('1 article that you got right')).toBeVisible();
 
   await passDays(1);
   await app.button('Review · 1 due').click();
   expect(await answer(app, true)).toBe(missed);
   await app.button('Close').click();
   await expect(app.button('Review Done for today')).toBeDisabled();
-  await passDays(4);
+  await passDays(7);
   await expect(app.button('Review · 2 due')).toBeVisible();
+  await expect(app.tab('Progress')).toContainText('2');
   await expectTallies(app, { XP: 20 });
+
+  await context.setOffline(false);
+  await app.button(known).click();
+  await expect(article(app)).toContainText(known);
+});
+
+test('a due question comes in the feed, and fits a small phone once answered', async ({ app }) => {
+  const amber = cardFromLead(1, 'Amber', `Amber ${FACTS.Amber}`);
+  await app.store('waitingReviews/en:1', enrol(amber, '2027-03-09'));
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.launch();
+
+  for (let card = 1; card < CARDS_PER_QUESTION; card++) await app.swipe();
+  expect(await app.swipe()).toBe('You read this yesterday');
+  await answer(app, false);
+  await expect(app.button('Stop reviewing')).toBeInViewport({ ratio: 1 });
+
+  await app.button('Bad question').click();
+  await expect(app.button(/wrong$/)).toHaveCount(0);
+  await expect(app.tab('Progress')).toHaveText('Progress');
 });

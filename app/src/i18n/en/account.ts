@@ -11,13 +11,13 @@ export const account = {
   promptText: 'An account is optional. You can read, save and build a streak without one.',
   benefits: {
     library: 'Your saved articles and recent reads, on every device',
-    streak: 'A streak that survives a new phone',
+    streak: 'Your streak and reviews under way survive a new phone',
     privacy: 'No password. What your feed learns stays on this device',
   },
   signIn: 'Sign in',
   skip: 'Skip',
 
-  addressText: "We'll e-mail you a six-digit code. If you're new, that also creates your account.",
+  addressText: "We'll e-mail you a six-digit code. If you're new, that also creates your account. It syncs your library, progress and reviews under way.",
   lapsedText: 'The code we sent has expired. Send a new one to sign in.',
   address: 'E-mail address',
   addressExample: 'name@example.com',

@@ -9,13 +9,13 @@ export const account: Messages['account'] = {
   promptText: 'Hesap açmak zorunlu değil. Her şey hesapsız da çalışır.',
   benefits: {
     library: 'Kaydettiklerin ve son okudukların her cihazında',
-    streak: 'Telefonun değişse de günlük seri bozulmaz',
+    streak: 'Telefonun değişse de günlük seri bozulmaz, tekrarların sürer',
     privacy: 'Şifre yok. Akışının öğrendikleri bu cihazda kalır',
   },
   signIn: 'Giriş yap',
   skip: 'Şimdilik geç',
 
-  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır.',
+  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır. Kaydettiklerin, ilerlemen ve süren tekrarların eşitlenir.',
   lapsedText: 'Gönderdiğimiz kodun süresi doldu. Giriş yapmak için yeni bir kod iste.',
   address: 'E-posta adresi',
   addressExample: 'ad@example.com',
