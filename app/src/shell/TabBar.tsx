@@ -48,7 +48,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Touchable
               key={name}
               role="tab"
-              aria-label={t.common.tabs[name]}
               accessibilityHint={hasBadge ? t.quiz.due(due) : undefined}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
