@@ -70,7 +70,9 @@ test('Acceptance 11: quiz lock', async ({ app }) => {
   await expect(article(app)).toContainText(title!);
 });
 
-test('a quiz outlasts a relaunch, leaving it keeps its XP, and the next is practice', async ({ app }) => {
+test('a quiz outlasts a relaunch, leaving it keeps its XP, and the next is practice', async ({
+  app,
+}) => {
   const reads = Object.entries(FACTS).map(([title, fact], index) => ({
     ...makeRecent(index + 1),
     card: cardFromLead(index + 1, title, `${title} ${fact}`),

@@ -51,7 +51,10 @@ export async function look() {
     if (!element.contains(document.elementFromPoint(x, y))) return [];
 
     const role = element.role ?? element.localName;
-    return { role, name: element.ariaLabel ?? element.textContent, x, y };
+    // A tab's badge is no part of its name.
+    const text =
+      role === 'tab' ? element.textContent.replace(/(?<=[a-z])\d+$/, '') : element.textContent;
+    return { role, name: element.ariaLabel ?? text, x, y };
   });
 
   const [feed] = shown('[data-testid=feed]');

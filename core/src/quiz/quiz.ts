@@ -8,7 +8,8 @@ import { hookOffer } from './title/titleOffers';
 
 export const QUIZ_LENGTH = 5;
 
-export const hasText = ({ hook, description }: Card): boolean => hook !== '' || description !== null;
+export const hasText = ({ hook, description }: Card): boolean =>
+  hook !== '' || description !== null;
 
 /** No article is asked twice in a round, so one that has been would be no option at all. */
 export function peersInRound(

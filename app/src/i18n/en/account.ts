@@ -17,7 +17,8 @@ export const account = {
   signIn: 'Sign in',
   skip: 'Skip',
 
-  addressText: "We'll e-mail you a six-digit code. If you're new, that also creates your account. It syncs your library, progress and reviews under way.",
+  addressText:
+    "We'll e-mail you a six-digit code. If you're new, that also creates your account. It syncs your library, progress and reviews under way.",
   lapsedText: 'The code we sent has expired. Send a new one to sign in.',
   address: 'E-mail address',
   addressExample: 'name@example.com',

@@ -15,7 +15,8 @@ export const account: Messages['account'] = {
   signIn: 'Giriş yap',
   skip: 'Şimdilik geç',
 
-  addressText: 'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır. Kaydettiklerin, ilerlemen ve süren tekrarların eşitlenir.',
+  addressText:
+    'E-postana altı haneli bir kod göndereceğiz. Hesabın yoksa kodu girdiğinde açılır. Kaydettiklerin, ilerlemen ve süren tekrarların eşitlenir.',
   lapsedText: 'Gönderdiğimiz kodun süresi doldu. Giriş yapmak için yeni bir kod iste.',
   address: 'E-posta adresi',
   addressExample: 'ad@example.com',

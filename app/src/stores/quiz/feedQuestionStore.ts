@@ -22,7 +22,9 @@ interface FeedQuestionState {
 export type FeedQuestionStore = StoreApi<FeedQuestionState>;
 
 /** Holds a question, and the reader's answer, for each of the feed's question pages. */
-export function createFeedQuestionStore(needs: SourceNeeds & { storage: Storage }): FeedQuestionStore {
+export function createFeedQuestionStore(
+  needs: SourceNeeds & { storage: Storage },
+): FeedQuestionStore {
   const { storage, feed, review } = needs;
 
   function settle(pageKey: string, question: Asked, choice: Choice): void {

@@ -4,21 +4,27 @@ import { AppText } from '../../../ui/AppText';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useMessages } from '../../../ui/useMessages';
+import type { Fit } from './fit';
 import { VERDICT_LOOKS } from './verdictLook';
 
 const MARK_SIZE = 18;
+
+function variantAt({ compact, tiny }: Fit): 'label' | 'smallLabel' | 'caption' {
+  if (tiny) return 'caption';
+  return compact ? 'smallLabel' : 'label';
+}
 
 interface Props {
   text: string;
   /** Once answered, the right option and a wrongly chosen one have a verdict. The rest fade. */
   verdict: keyof typeof VERDICT_LOOKS | null;
   answered: boolean;
-  compact: boolean;
+  fit: Fit;
   onPress(): void;
   style: StyleProp<ViewStyle>;
 }
 
-export function Option({ text, verdict, answered, compact, onPress, style }: Props): ReactElement {
+export function Option({ text, verdict, answered, fit, onPress, style }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const look = verdict && VERDICT_LOOKS[verdict];
@@ -32,9 +38,9 @@ export function Option({ text, verdict, answered, compact, onPress, style }: Pro
       aria-label={verdict ? t.quiz.option[verdict](text) : text}
       disabled={answered && !verdict}
       onPress={onPress}
-      style={[styles.option, compact && styles.compact, colours, style]}
+      style={[styles.option, fit.compact && styles.compact, colours, style]}
     >
-      <AppText variant={compact ? 'smallLabel' : 'label'} centred>
+      <AppText variant={variantAt(fit)} centred>
         {text}
       </AppText>
       {look && <look.Icon size={MARK_SIZE} color={colours.borderColor} style={styles.mark} />}

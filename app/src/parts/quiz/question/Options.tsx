@@ -42,7 +42,7 @@ export function Options({ question, choice, fit, onChoose }: Props): ReactElemen
             text={text}
             verdict={verdictOn(option)}
             answered={answered}
-            compact={fit.compact}
+            fit={fit}
             onPress={() => onChoose(option)}
             style={abreast ? styles.half : styles.whole}
           />

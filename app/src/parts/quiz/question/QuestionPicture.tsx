@@ -62,7 +62,11 @@ export function QuestionPicture({ question: { card, kind }, answered }: Props): 
   const covered = !answered && TOLD_BY_PICTURE.includes(kind);
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[styles.room, answered ? styles.answered : styles.alone]}>
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      style={[styles.room, answered ? styles.answered : styles.alone]}
+    >
       {shown && (covered ? <Cover room={room} /> : <Picture card={card} room={room} />)}
     </View>
   );

@@ -3,7 +3,7 @@ import { PINNED_FONT_SCALE } from '../../../ui/theme';
 /** In points, for a short, a middling and a long question. */
 const POINTS = [28, 25, 22] as const;
 const LENGTHS = { short: 90, middling: 170 };
-const SMALLEST = 15;
+const SMALLEST = { usual: 15, tiny: 13 };
 const STEP = 0.88;
 
 /** From here on a step takes something away, which only a page that cannot scroll needs. */
@@ -21,6 +21,8 @@ export interface Fit {
   /** After the answer, only the right option and a wrongly chosen one stay. */
   fewOptions: boolean;
   extraFact: boolean;
+  /** The last resort, for the longest questions on the smallest phones. */
+  tiny: boolean;
 }
 
 function startingPoints({ length }: string): number {
@@ -30,12 +32,15 @@ function startingPoints({ length }: string): number {
 
 /** How a question is set after so many steps of making room. */
 export function fitAt(step: number, prompt: string): Fit {
+  const tiny = step >= 6;
+
   return {
-    points: Math.max(SMALLEST, startingPoints(prompt) * STEP ** step),
+    points: Math.max(SMALLEST[tiny ? 'tiny' : 'usual'], startingPoints(prompt) * STEP ** step),
     mostFontScale: Math.max(1, PINNED_FONT_SCALE * STEP ** Math.max(0, step - 5)),
     compact: step >= 1,
     smallPicture: step >= 2,
     fewOptions: step >= 3,
     extraFact: step < 5,
+    tiny,
   };
 }
