@@ -15,6 +15,7 @@ import type { Services } from '../../platform/services';
 import type { Storage } from '../../storage/storage';
 import type { SettingsStore } from '../settings/settingsStore';
 import { SIGNALS, type Marks, type Signal } from './marks';
+import { createProfileHistory, type Change } from './profileHistory';
 
 type Undo = () => void;
 
@@ -46,10 +47,6 @@ interface Needs {
   services: Pick<Services, 'clock'>;
 }
 
-type Change = (profile: Profile) => Profile;
-
-/** A change can be undone until this many others have followed it. */
-const UNDO_DEPTH = 50;
 /** The taste is the one large record, so mere looks store it only this often, and on leaving. */
 const LOOKS_PER_WRITE = 10;
 
@@ -78,13 +75,12 @@ export function createProfileStore({
   const boosts = storage.table('saveBoosts', { owner: 'account', version: 1, schema: boostSchema });
 
   const fresh = (): Profile => startingProfile(settings.getState().interests);
-  let profile: Profile = {
+  const history = createProfileHistory({
     weights: records.weights.read() ?? fresh().weights,
     mutedTitles: records.mutedTitles.read() ?? fresh().mutedTitles,
     taste: records.taste.read() ?? fresh().taste,
     updatedAt: records.updatedAt.read() ?? fresh().updatedAt,
-  };
-  let history: { before: Profile; change: Change; at: number }[] = [];
+  });
   let unstoredLooks = 0;
 
   function reacting(card: Card, reaction: Reaction): Change {
@@ -93,16 +89,12 @@ export function createProfileStore({
   }
 
   function storeTaste(): void {
-    records.taste.write(profile.taste);
+    records.taste.write(history.current().taste);
     unstoredLooks = 0;
   }
 
-  function apply(change: Change, at = services.clock.now()): void {
-    history = [...history.slice(-UNDO_DEPTH), { before: profile, change, at }];
-    profile = { ...change(profile), updatedAt: at };
-  }
-
   function publish(): void {
+    const profile = history.current();
     const { weights, mutedTitles } = store.getState();
     if (profile.weights !== weights) records.weights.write(profile.weights);
     if (profile.mutedTitles !== mutedTitles) records.mutedTitles.write(profile.mutedTitles);
@@ -110,8 +102,8 @@ export function createProfileStore({
     store.setState(profile);
   }
 
-  function commit(change: Change, at?: number): void {
-    apply(change, at);
+  function commit(change: Change, at = services.clock.now()): void {
+    history.apply(change, at);
     storeTaste();
     publish();
   }
@@ -122,32 +114,24 @@ export function createProfileStore({
     commit(change, at);
   }
 
-  /** Replays what came after a change without it, which is exact whatever was clamped meanwhile. */
-  function undo(change: Change): void {
-    const place = history.findIndex((step) => step.change === change);
-    const [undone, ...later] = place < 0 ? [] : history.splice(place);
-    if (!undone) return;
-
-    profile = undone.before;
-    for (const step of later) apply(step.change, step.at);
-    storeTaste();
-    publish();
-  }
-
   function undoable(change: Change): Undo {
     commit(change);
-    return () => undo(change);
+    return () => {
+      history.undo(change);
+      storeTaste();
+      publish();
+    };
   }
 
   const store = createStore<ProfileState>(() => ({
-    ...profile,
+    ...history.current(),
 
     signal(card, signal) {
       if (!marks.add(signal, card)) return;
 
-      const before = profile;
+      const before = history.current();
       commit(reacting(card, signal));
-      if (signal === 'save') boosts.write(card.id, boostOf(card, before, profile));
+      if (signal === 'save') boosts.write(card.id, boostOf(card, before, history.current()));
     },
 
     unsave(card) {
@@ -163,7 +147,7 @@ export function createProfileStore({
       // After a save, say, the time spent on a card adds nothing to what is known of the taste.
       const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
       const react = reacting(card, look);
-      apply((held) => ({ ...react(held), ...(isJudged && { taste: held.taste }) }));
+      history.apply((held) => ({ ...react(held), ...(isJudged && { taste: held.taste }) }), services.clock.now());
 
       unstoredLooks += 1;
       if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
@@ -182,7 +166,7 @@ export function createProfileStore({
 
     reset: () => replace(fresh),
 
-    exportProfile: () => profile,
+    exportProfile: history.current,
 
     importProfile(imported) {
       const take: Change = (held) => ({
