@@ -147,7 +147,10 @@ export function createProfileStore({
       // After a save, say, the time spent on a card adds nothing to what is known of the taste.
       const isJudged = SIGNALS.some((signal) => marks.has(signal, card));
       const react = reacting(card, look);
-      history.apply((held) => ({ ...react(held), ...(isJudged && { taste: held.taste }) }), services.clock.now());
+      history.apply(
+        (held) => ({ ...react(held), ...(isJudged && { taste: held.taste }) }),
+        services.clock.now(),
+      );
 
       unstoredLooks += 1;
       if (unstoredLooks >= LOOKS_PER_WRITE || !device.getState().inFront) storeTaste();
