@@ -60,6 +60,10 @@ describe('reviewQuestion', () => {
     expect(reviewQuestion(card, sourcesOf(), { dropped })).toBeNull();
   });
 
+  it('has nothing to ask of a page that only lists others', () => {
+    expect(reviewQuestion(english('Marl', 'Marl may refer to:'), sourcesOf())).toBeNull();
+  });
+
   it('asks for nothing that an earlier answer in the round has shown', () => {
     const [, first] = reviews(1);
     const earlier = english(

@@ -63,8 +63,8 @@ function bestQuestion(
 }
 
 /**
- * The next question on a card. It repeats the last only where the lead allows no other, and is null
- * once the reader has dropped them all.
+ * The next question on a card. It repeats the last only where the lead allows no other. It is null
+ * for a page without a whole sentence, and once the reader has dropped them all.
  */
 export function reviewQuestion(
   card: Card,
@@ -75,9 +75,10 @@ export function reviewQuestion(
     ...waysOfSentences(askableOf(card), article),
     ...waysOfDefinition(article),
   ]);
-  if (question && question.key !== before.asked?.at(-1)) return question;
+  const isNew = question !== null && question.key !== before.asked?.at(-1);
+  if (isNew || askableOf(card).definition === null) return question;
 
-  // The quiz's question asks less of its options, and every card has one.
+  // The quiz's question asks less of its options.
   const spare = quizQuestion(card, sources, before.round);
   return before.dropped?.includes(spare.key) ? question : spare;
 }

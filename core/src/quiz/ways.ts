@@ -10,7 +10,7 @@ import { keyOf, type Draft, type QuestionKind } from './question';
 import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
 import { definitionSpans } from './title/blanks';
-import { draftOf } from './title/offer';
+import { draftOf, isFair } from './title/offer';
 import { definitionOffer, sentenceOffer } from './title/titleOffers';
 
 /** One way to ask about an article. */
@@ -57,7 +57,7 @@ function titleGap(setting: Setting, offerFor: typeof sentenceOffer, worth: numbe
 
   function ask(): Draft | null {
     const offer = offerFor(sentence, card, peers().filter(isOfKind));
-    return offer && draftOf(offer, card, sources.random);
+    return offer && isFair(offer) ? draftOf(offer, card, sources.random) : null;
   }
   return { kind: 'title', start: 0, end: 0, worth: isVague(kindOf(card)) ? worth / 2 : worth, ask };
 }

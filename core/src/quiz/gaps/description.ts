@@ -4,6 +4,7 @@ import { memoized } from '../../model/memoized';
 import { askableOf } from '../askable';
 import { foldedTextOf, mentions, rootsOf } from '../clues';
 import { BLANK, mixedIn, WRONG_COUNT, type Draft } from '../question';
+import { APART } from '../subjects/distance';
 import { kindOf } from '../subjects/kindOf';
 import type { Name } from '../subjects/names';
 import { overlap, profileOf } from '../subjects/profile';
@@ -17,6 +18,7 @@ const MOST_PEERS = 16;
 /** A definition shows far more than a title does, so distant peers lend theirs only at need. */
 const REACHES = [
   { distance: 11, worth: 0.55 },
+  { distance: APART.example, worth: LAST_RESORT / 2 },
   { distance: Infinity, worth: 3 * LAST_RESORT },
 ];
 

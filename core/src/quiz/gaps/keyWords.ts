@@ -9,7 +9,7 @@ const MOST_CARDS = 40;
 const WORTH = { recurringNoun: 0.25, noun: LAST_RESORT, word: 2 * LAST_RESORT };
 const RECURRING = 3;
 
-const PLAIN_WORD = /(?<= )\p{Ll}{6,}(?=[ ,.])/gu;
+const PLAIN_WORD = /(?<= )\p{Ll}{6,}(?=[ ,])/gu;
 const ENDING_LENGTH = 3;
 const MOST_WORDS = 4;
 
@@ -58,7 +58,7 @@ export function longWordGaps(setting: Setting): Gap[] {
       return wordGap(
         setting,
         word,
-        new RegExp(`(?<= )\\p{Ll}{3,}${ending}(?=[ ,.])`, 'gu'),
+        new RegExp(`(?<= )\\p{Ll}{3,}${ending}(?=[ ,])`, 'gu'),
         WORTH.word,
       );
     });

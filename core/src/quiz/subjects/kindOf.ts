@@ -91,7 +91,8 @@ function statedKindOf({ title, description, hook, lead, lang }: CardText): Kind 
   if (kind && !VAGUER_THAN_A_NAME.has(familyOf(kind))) return kind;
 
   const named = kindNamedIn(bareTitle(title), lang);
-  if (named && (named === 'realm' || TOLD_BY_NAME.has(familyOf(named)))) return named;
+  const isState = kind === 'country' || kind === 'realm';
+  if (named === 'realm' || (named && !isState && TOLD_BY_NAME.has(familyOf(named)))) return named;
 
   const mayBePerson = !kind || familyOf(kind) === 'ideas';
   if (mayBePerson && (isGivenAndFamilyName(title) || RULES[lang].facts.isPerson(lead, hook))) {
@@ -99,7 +100,7 @@ function statedKindOf({ title, description, hook, lead, lang }: CardText): Kind 
   }
 
   if (kind === 'date') return /^\d\S*(?: \S+)?$/.test(title) ? 'date' : 'festival';
-  if (kind === 'country' || kind === 'realm') return bygone.test(hook) ? 'realm' : 'country';
+  if (isState) return bygone.test(hook) ? 'realm' : 'country';
   if (kind && kind !== 'survey') return kind;
   return kindNamedIn(/\((.*)\)$/.exec(title)?.[1] ?? '', lang);
 }

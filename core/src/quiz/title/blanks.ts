@@ -77,7 +77,7 @@ export function definitionSpans(sentence: string, card: CardText): Span[] {
   return [{ start: first.start, end }, ...rest.filter(({ start }) => start >= end)];
 }
 
-/** What to blank in a later sentence. Null where the title could not fill every blank. */
+/** What to blank in a later sentence. Null where its blanks would mislead. */
 export function mentionSpans(sentence: string, card: CardText): Span[] | null {
   const spans = titleSpans(sentence, profileOf(card).name, card.lang);
   const isInLongerName = (span: Span): boolean =>
@@ -86,22 +86,17 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
         start < span.end && end > span.start && (start < span.start || end > span.end),
     );
 
-  return spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))
-    ? spans
-    : null;
+  if (spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))) return spans;
+
+  // One word of the title may be hidden too, unless its blank would be taken for the subject.
+  const isPlainWord = (span: Span): boolean =>
+    isKindWord(sentence, span, card) || !isSubjectBlank(sentence, span, card);
+  return spans.length === 1 && spans.every(isPlainWord) ? spans : null;
 }
 
 export function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {
   const word = sentence.slice(start, end);
   return !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
-}
-
-/** The one word of the title in a sentence, unless its blank would be taken for the subject. */
-export function loneWordSpans(sentence: string, card: CardText): Span[] | null {
-  const [span, ...more] = titleSpans(sentence, profileOf(card).name, card.lang);
-  if (!span || more.length > 0) return null;
-
-  return isKindWord(sentence, span, card) || !isSubjectBlank(sentence, span, card) ? [span] : null;
 }
 
 /** The "He" or "It" that a sentence opens with. */

@@ -15,7 +15,10 @@ export interface Offer {
   cost: number;
 }
 
-const COST = { secondBlank: 1, noSubjectBlank: 20, titleWordShown: 22 };
+const COST = { secondBlank: 1, noSubjectBlank: 20, titleWordShown: 70 };
+
+/** An offer that shows a word of the title is for the quiz alone, which has to ask something. */
+export const isFair = ({ cost }: Offer): boolean => cost < COST.titleWordShown;
 
 export const distanceOf = (peers: readonly Peer[]): number =>
   peers.slice(0, WRONG_COUNT).reduce((sum, peer) => sum + peer.distance, 0);

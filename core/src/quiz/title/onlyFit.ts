@@ -75,6 +75,7 @@ export function ruledOutBy(
     if (telling === 'fact' || telling === 'detail' || unsaid < 2 || other.lead === '') return false;
 
     const isForeign = namesCountry && its.country && its.country.region !== own.country?.region;
-    return Boolean(isForeign) || familyOf(kindOf(other)) !== familyOf(kindOf(card));
+    const isUnlike = kindOf(other) !== kindOf(card) && unsaid === roots.length;
+    return Boolean(isForeign) || isUnlike || familyOf(kindOf(other)) !== familyOf(kindOf(card));
   };
 }

@@ -6,7 +6,7 @@ import { askableOf } from '../askable';
 import { BLANK } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
-import { definitionSpans, loneWordSpans, mentionSpans, pronounSpans } from './blanks';
+import { definitionSpans, mentionSpans, pronounSpans } from './blanks';
 import { distanceOf, offerOf, type Offer } from './offer';
 import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 
@@ -38,7 +38,7 @@ export function sentenceOffer(
   const isFact = sentence === factOf(card);
   if (!isFact && RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
 
-  const spans = mentionSpans(sentence, card) ?? (isFact ? loneWordSpans(sentence, card) : null);
+  const spans = mentionSpans(sentence, card);
   if (!spans) return null;
 
   const opening =
@@ -96,21 +96,17 @@ function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
     if (offer) return offer;
   }
 
-  // What little there is could be true of any like subject, so the options are the least like.
   const { name } = profileOf(card);
   const [initial = ''] = name;
-  const names = new Set(peers.map((peer) => profileOf(peer.card).name).reverse());
-  const byInitial = {
-    prompt: initial + BLANK,
-    sentence: name,
-    answerSpans: [{ start: 0, end: name.length }],
-  };
+  const names = [...new Set(peers.map((peer) => profileOf(peer.card).name))];
+  const wrong = names.filter((other) => !foldAccents(other).startsWith(foldAccents(initial)));
 
-  return {
-    prompt: hookPrompt(card) ?? byInitial,
-    wrong: [...names].filter((other) => !foldAccents(other).startsWith(foldAccents(initial))),
-    cost: 0,
-  };
+  // So slight a hook could be true of any like subject, so its options are the least like.
+  const hook = hookPrompt(card);
+  if (hook) return { prompt: hook, wrong: wrong.reverse(), cost: 0 };
+
+  const answerSpans = [{ start: 0, end: name.length }];
+  return { prompt: { prompt: initial + BLANK, sentence: name, answerSpans }, wrong, cost: 0 };
 }
 
 /** The hook with its title blanked, and more of the lead where that lets in closer options. */

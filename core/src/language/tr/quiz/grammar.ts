@@ -41,7 +41,7 @@ export const grammar: GrammarRules = {
   conjunctions: 've|veya|ya da',
   nounForms: NOUN_ENDINGS.map(nounEndingIn),
   vagueWords: `
-    alan amaç aralar bazı biçim bölge bölüm bun çalışma çeşit diğer dönem durum faaliyet form grup
+    alan amaç aralar bazı biçim bilgi bölge bölüm bun çalışma çeşit diğer dönem durum faaliyet form grup
     gün insan isim katkı kavram kısım kişi konu koşul neden ölçü örnek özellik sonuç süreç şekil
     tarih tür unsur ülke yapı yer yıl yön zaman
   `,

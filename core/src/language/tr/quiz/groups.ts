@@ -72,7 +72,7 @@ export const groups: QuizRules['groups'] = {
     crops: 'buğday, arpa, pamuk, tütün, zeytin, fındık',
     organs: 'karaciğer, böbrek, akciğer, mide, pankreas, dalak',
     diseases: 'verem, sıtma, kolera, veba, zatürre, tifüs, kuduz',
-    energies: 'kinetik, termal, nükleer, manyetik, potansiyel',
+    energies: 'kinetik, termal, nükleer, manyetik',
     quantities: 'sıcaklık, basınç, yoğunluk, hacim, ivme',
     rays: 'kızılötesi, morötesi, mikrodalga, gama',
     molecules: 'protein, lipit, karbonhidrat, vitamin, nükleotit',
