@@ -3,22 +3,24 @@ import { lexiconOf } from '../lexicon';
 import { isQuoted, LAST_RESORT, wordsDraft, type Gap, type Setting } from './gap';
 import { foundBy, type Found } from './numberOptions';
 
-const MOST_CARDS = 40;
+const MOST_CARDS = 120;
 
 /** A noun that the lead comes back to is one of its terms. Other words are a last resort. */
 const WORTH = { recurringNoun: 0.25, noun: LAST_RESORT, word: 2 * LAST_RESORT };
 const RECURRING = 3;
 
-const PLAIN_WORD = /(?<= )\p{Ll}{6,}(?=[ ,])/gu;
+const PLAIN_WORD = /(?<= )\p{Ll}{5,}(?=[ ,])/gu;
 const ENDING_LENGTH = 3;
-const MOST_WORDS = 4;
+const MOST_WORDS = 10;
 
 /** A word, among words of the same form from the articles most like this one. */
 function wordGap(setting: Setting, word: Found, form: RegExp, worth: number): Gap {
   const { vagueWords } = lexiconOf(setting.card.lang);
 
   function ask(): ReturnType<Gap['ask']> {
-    const leads = setting.peers().flatMap(({ card }) => card.lead || []);
+    const leads = [...setting.peers().map(({ card }) => card), ...setting.sources.read].flatMap(
+      ({ lead }) => lead || [],
+    );
     const alike = leads.slice(0, MOST_CARDS).flatMap((lead) => lead.match(form) ?? []);
     return wordsDraft(
       setting,
@@ -58,7 +60,7 @@ export function longWordGaps(setting: Setting): Gap[] {
       return wordGap(
         setting,
         word,
-        new RegExp(`(?<= )\\p{Ll}{3,}${ending}(?=[ ,])`, 'gu'),
+        new RegExp(`(?<= )\\p{Ll}{2,}${ending}(?=[ ,])`, 'gu'),
         WORTH.word,
       );
     });

@@ -86,11 +86,13 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
         start < span.end && end > span.start && (start < span.start || end > span.end),
     );
 
-  if (spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span))) return spans;
+  if (spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span)))
+    return spans;
 
-  // One word of the title may be hidden too, unless its blank would be taken for the subject.
+  // A plain word of the title may be hidden too, where it is the only one.
   const isPlainWord = (span: Span): boolean =>
-    isKindWord(sentence, span, card) || !isSubjectBlank(sentence, span, card);
+    !isInLongerName(span) &&
+    (isKindWord(sentence, span, card) || /^\p{Ll}+$/u.test(sentence.slice(span.start, span.end)));
   return spans.length === 1 && spans.every(isPlainWord) ? spans : null;
 }
 

@@ -3,7 +3,7 @@ import type { Random } from '../../model/random';
 import { mixedIn, WRONG_COUNT, type Draft } from '../question';
 import type { Peer } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
-import { isSubjectBlank } from './blanks';
+import { isKindWord, isSubjectBlank } from './blanks';
 import { ruledOutBy, type Telling } from './onlyFit';
 import { MOST_BLANKS, withFewerBlanks, withSharedWords, type Prompt } from './titlePrompt';
 
@@ -15,7 +15,7 @@ export interface Offer {
   cost: number;
 }
 
-const COST = { secondBlank: 1, noSubjectBlank: 20, titleWordShown: 70 };
+const COST = { secondBlank: 1, kindWordShown: 3, noSubjectBlank: 20, titleWordShown: 70 };
 
 /** An offer that shows a word of the title is for the quiz alone, which has to ask something. */
 export const isFair = ({ cost }: Offer): boolean => cost < COST.titleWordShown;
@@ -55,7 +55,16 @@ export function offerOf(
   if (blanks <= MOST_BLANKS) return { prompt: shown, wrong, cost };
 
   const fewer = withFewerBlanks(shown, card);
-  return fewer && { prompt: fewer, wrong, cost: cost + COST.titleWordShown };
+  if (!fewer) return null;
+
+  const showsOnlyKind = shown.answerSpans.every(
+    (span) => fewer.answerSpans.includes(span) || isKindWord(shown.sentence, span, card),
+  );
+  return {
+    prompt: fewer,
+    wrong,
+    cost: cost + COST[showsOnlyKind ? 'kindWordShown' : 'titleWordShown'],
+  };
 }
 
 export function draftOf({ prompt, wrong }: Offer, card: CardText, random: Random): Draft {

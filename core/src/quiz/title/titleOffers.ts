@@ -13,7 +13,7 @@ import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 const LONGEST_PAIR = 280;
 
 /** What it costs to depart from the plain hook. The fact is best left for the first review. */
-const COST = { shorterHook: 1, secondSentence: 2, fact: 8, noHook: 18 };
+const COST = { secondSentence: 2, shorterHook: 10, fact: 8, noHook: 18 };
 
 /** An offer, with the sentence that it chiefly asks. */
 interface Choice extends Offer {
@@ -65,7 +65,7 @@ function pairOffer(
   return offerOf(promptOf(pair, spans, card), 'definition', card, peers);
 }
 
-/** The hook alone, the hook with each other sentence, and each of those alone. */
+/** The hook alone, with each other sentence, and shortened. Then each other sentence alone. */
 function* attemptsOn(
   card: CardText,
   peers: readonly Peer[],
@@ -75,12 +75,12 @@ function* attemptsOn(
   if (definition !== null) {
     yield [definition, definitionOffer(definition, card, peers), 0];
 
+    for (const other of ofSubject) {
+      yield [other, pairOffer(definition, other, card, peers), COST.secondSentence];
+    }
     for (const form of RULES[card.lang].facts.shorterForms(definition, true)) {
       if (definition.startsWith(form.split(' ', 1)[0] ?? ''))
         yield [definition, definitionOffer(form, card, peers), COST.shorterHook];
-    }
-    for (const other of ofSubject) {
-      yield [other, pairOffer(definition, other, card, peers), COST.secondSentence];
     }
   }
   for (const other of ofSubject) yield [other, sentenceOffer(other, card, peers), COST.noHook];

@@ -93,7 +93,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
   date: `yıl, gün, onyıl, yüzyıl`,
 
   film: `film, belgesel`,
-  series: `televizyon dizisi, dizi, bölüm, televizyon programı, yarışma programı, sitcom, anime, şov,
+  series: `televizyon dizisi, dizi, seri, bölüm, televizyon programı, yarışma programı, sitcom, anime, şov,
     durum komedisi, televizyon serisi`,
   book: `kitap, roman, şiir, destan, öykü, hikâye, eser, metin, masal, manga serisi, mesnevi,
     sözlük, ansiklopedi, seyahatname, risale, yazma`,
