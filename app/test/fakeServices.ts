@@ -36,6 +36,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       onForeground: foreground.listen,
       haptic() {},
       async openUrl() {},
+      async copyText() {},
     },
     sharing: {
       capture: async () => 'file:///card.png',
@@ -49,6 +50,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       nativeDriver: true,
       listUnderKeyboard: {},
       listOfTexts: {},
+      longPress: (onLongPress) => ({ onLongPress, accessibilityRole: 'text' }),
     },
     WebPage: () => null,
     PagerInput: null,

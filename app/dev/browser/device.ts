@@ -15,6 +15,7 @@ export const device: Device = {
   onForeground: (listener) =>
     listen(document, ['visibilitychange'], () => listener(document.visibilityState === 'visible')),
   haptic() {},
+  copyText: async (text) => navigator.clipboard.writeText(text),
   async openUrl(url) {
     window.open(url, '_blank', 'noopener,noreferrer');
   },

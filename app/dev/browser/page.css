@@ -38,6 +38,18 @@ svg {
   pointer-events: none;
 }
 
+/* A selection's tools take the focus, which a mouse has no need to see. */
+body:not(.stepping) [role='toolbar'] :focus-visible {
+  outline: none;
+}
+
+/* A finger's long press selects a sentence, as on a phone, and not the browser's own word. */
+@media (pointer: coarse) {
+  [role='document'] {
+    user-select: none;
+  }
+}
+
 .pager {
   display: flex;
   flex: 1;

@@ -5,6 +5,7 @@ import { onSite } from '../../src/wikipedia/address';
 import type { DevSettings } from '../devSettings';
 import { device } from './device';
 import { documents, sharing } from './handOver';
+import { longPress } from './longPress';
 import { PagerInput } from './PagerInput';
 import { indexedFiles, localSecret, localStore } from './storage';
 
@@ -33,6 +34,7 @@ export function browserServices({
       nativeDriver: false,
       listUnderKeyboard: {},
       listOfTexts: {},
+      longPress,
     },
     PagerInput,
     WebPage: ({ url, title, onLoad }) => (

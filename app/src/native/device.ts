@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Linking } from 'react-native';
+import { AppState, Clipboard, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Device, Unsubscribe } from '../platform/services';
@@ -39,5 +39,7 @@ export function phoneDevice(): Device {
     onForeground,
     haptic: (kind) => trigger(HAPTICS[kind]),
     openUrl: (url) => Linking.openURL(url),
+    // Deprecated, but still part of React Native, and one call is not worth another native library.
+    copyText: async (text) => Clipboard.setString(text),
   };
 }

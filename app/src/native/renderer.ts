@@ -10,4 +10,10 @@ export const renderer: Renderer = {
   nativeDriver: true,
   listUnderKeyboard: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' },
   listOfTexts: { scrollsChildToFocus: false },
+  // Without a role, React Native makes every pressable text a link for screen readers.
+  longPress: (onLongPress) => ({
+    onLongPress,
+    accessibilityRole: 'text',
+    suppressHighlighting: true,
+  }),
 };

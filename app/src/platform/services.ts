@@ -1,7 +1,7 @@
 import type { Language } from '@learning-feed/core/model/language';
 import type { Random } from '@learning-feed/core/model/random';
 import type { ComponentType, ReactNode } from 'react';
-import type { HostInstance, ScrollViewProps } from 'react-native';
+import type { HostInstance, ScrollViewProps, TextProps } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -68,6 +68,7 @@ export interface Device {
   haptic(kind: 'tap' | 'success' | 'failure'): void;
   /** Hands an address to the system's browser. */
   openUrl(url: string): Promise<void>;
+  copyText(text: string): Promise<void>;
 }
 
 /** A browser without a share sheet downloads the picture or copies the link instead. */
@@ -123,6 +124,8 @@ export interface Renderer {
   listUnderKeyboard: Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'keyboardDismissMode'>;
   /** Likewise, for a list of selectable texts. Android would scroll a tapped one into view. */
   listOfTexts: Pick<ScrollViewProps, 'scrollsChildToFocus'>;
+  /** The props that make a text inside another answer a long press. Scrolling calls it off. */
+  longPress(act: () => void): TextProps;
 }
 
 export interface WikipediaAddress {

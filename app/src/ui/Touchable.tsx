@@ -1,7 +1,8 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type HostInstance,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,6 +13,7 @@ import { useSingleTap } from './useSingleTap';
 export const OffScreenContext = createContext(false);
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<HostInstance>;
   onPress(): void;
   /** Counts both halves of a double tap, for a button that steps through something. */
   repeats?: boolean;

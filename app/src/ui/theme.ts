@@ -13,8 +13,9 @@ export interface Theme {
   onAccent: string;
   /** For rings, bars and icons; too pale for small text in the light theme. */
   goal: string;
-  /** Behind a highlighted passage. */
+  /** Behind a highlighted passage, and a selected one. */
   highlight: string;
+  selection: string;
   right: string;
   rightSoft: string;
   wrong: string;
@@ -33,6 +34,7 @@ export const LIGHT: Theme = {
   onAccent: '#FFFFFF',
   goal: '#D97706',
   highlight: '#FCEBBD',
+  selection: '#DAD7FA',
   right: '#166534',
   rightSoft: '#DCFCE7',
   wrong: '#B91C1C',
@@ -51,6 +53,7 @@ export const DARK: Theme = {
   onAccent: '#12141A',
   goal: '#FBBF24',
   highlight: '#42340E',
+  selection: '#2E3366',
   right: '#4ADE80',
   rightSoft: '#14432A',
   wrong: '#FCA5A5',

@@ -1,8 +1,25 @@
-import type { Article, Block, RichText } from './model';
+import type { Article, Block, RichText, Run } from './model';
 import { plainForm } from './plainForm';
 
 export function plainText(runs: RichText): string {
   return runs.reduce((text, run) => text + run.text, '');
+}
+
+/** The runs between two offsets of their plain text. A formula or a picture goes where it starts. */
+export function sliceRuns(runs: RichText, start: number, end: number): RichText {
+  const slice: Run[] = [];
+  let from = 0;
+
+  for (const run of runs) {
+    if (from >= end) break;
+
+    const to = from + run.text.length;
+    if (from >= start && (to <= end || run.kind !== 'text')) slice.push(run);
+    else if (to > start && run.kind === 'text')
+      slice.push({ ...run, text: run.text.slice(Math.max(start - from, 0), end - from) });
+    from = to;
+  }
+  return slice;
 }
 
 /** Without the marks of footnotes, such as "[3]". */

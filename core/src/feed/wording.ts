@@ -14,3 +14,8 @@ export function wordingOf(card: Card, reason: Reason | null): Wording {
   if (reason && 'text' in reason) return { line: reason.text, hook: card.hook };
   return { line: lineOf(card), hook: factOf(card) === null ? null : card.hook };
 }
+
+/** A passage may itself be the first sentence, so the short description stands in for the hook. */
+export function quoteWording({ description }: Card, passage: string): Wording {
+  return { line: `“${passage}”`, hook: description ?? '' };
+}

@@ -21,7 +21,7 @@ export function SharePreview({ card }: { card: Card }): ReactElement {
   const [size, onLayout] = useSize();
   const maxWidth = useWindowDimensions().height * MOST_OF_WINDOW * ASPECT;
 
-  const { pictureDropped, reason } = useStore(useStores().share);
+  const { pictureDropped, reason, quote } = useStore(useStores().share);
   const special = reason && isSpecial(reason) ? reason : null;
   const url = pictureDropped || !card.imageSize ? null : card.imageUrl;
   const { data: credit, isLoading } = useCredit(card.lang, url);
@@ -43,6 +43,7 @@ export function SharePreview({ card }: { card: Card }): ReactElement {
               key={picture?.url}
               card={card}
               special={special}
+              quote={quote}
               picture={picture}
               provisional={isLoading}
             />

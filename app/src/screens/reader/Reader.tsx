@@ -5,11 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ShareSheet } from '../../parts/share/ShareSheet';
+import { createSelectionStore } from '../../stores/highlights/selectionStore';
 import { Screen } from '../../ui/Screen';
 import { useStores } from '../../ui/storesContext';
 import { column, space } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { createTableScrolls } from './blocks/tableScrolls';
+import { MarkingContext } from './highlight/markingContext';
+import { SelectionTray } from './highlight/SelectionTray';
+import { useInSight } from './highlight/useInSight';
+import { useMarking } from './highlight/useMarking';
+import { useOpenedPassage } from './highlight/useOpenedPassage';
 import { ArticleList } from './list/ArticleList';
 import { createScroller } from './list/scroller';
 import { useRows } from './list/useRows';
@@ -30,10 +36,13 @@ import { useVisit } from './useVisit';
 interface Props {
   opened: Card;
   anchor: StartAnchor;
+  /** The id of the highlight to open at. */
+  highlight: string | undefined;
 }
 
-export function Reader({ opened, anchor }: Props): ReactElement {
-  const { services, settings } = useStores();
+export function Reader({ opened, anchor, highlight }: Props): ReactElement {
+  const stores = useStores();
+  const { services, settings } = stores;
   const body = useBody(opened);
   const { visit, card } = useVisit(opened, body);
   const reward = useStore(visit, (state) => state.reward);
@@ -42,19 +51,23 @@ export function Reader({ opened, anchor }: Props): ReactElement {
   const rows = useRows(body, scroller);
   const { place } = visit.getState();
   const { dropLastLine } = place.getState();
-  const offered = useStart(anchor, body, place, rows);
+  const passage = useOpenedPassage(highlight, body);
+  const offered = useStart(highlight ? passage : anchor, body, place, rows);
 
   const { aside, setAside, goTo, follow, unfollow, view, viewOriginal } = useAside(
     card,
     body.blocks,
     rows,
   );
-  const tools = useTools(body.blocks, rows);
+  const [selection] = useState(() => createSelectionStore(stores));
+  const marking = useMarking(card, body, selection);
+  const tools = useTools(body.blocks, rows, marking);
   useBackFirst(tools.open ? tools.close : unfollow);
 
   // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
   const frame = useSafeAreaFrame();
   const [size, onLayout] = useSize();
+  useInSight(selection, scroller, size?.height);
   const width = Math.min((size ?? frame).width, column.maxWidth) - 2 * space.xl;
   const fontSize = useStore(settings, (state) => textPoints(state.textSize));
   const [tableScrolls] = useState(() => createTableScrolls(services.clock));
@@ -78,7 +91,8 @@ export function Reader({ opened, anchor }: Props): ReactElement {
     <PageContext value={page}>
       <Screen list header={bar}>
         <View style={styles.toolsBelow}>
-          {tools.open === 'find' && <FindBar {...tools.find} />}
+          {tools.open === 'find' && <FindBar {...tools.find} onSelect={tools.selectMatch} />}
+          {tools.open === 'selection' && <SelectionTray store={selection} />}
           {tools.open === 'textSize' && <TextSizeBar onClose={tools.close} />}
           {!tools.open && offered && (
             <PlaceOffer
@@ -91,7 +105,9 @@ export function Reader({ opened, anchor }: Props): ReactElement {
           )}
           <View onLayout={onLayout} style={styles.article}>
             <FoundContext value={tools.find.found}>
-              <ArticleList card={card} body={body} scroller={scroller} {...rows} />
+              <MarkingContext value={marking}>
+                <ArticleList card={card} body={body} scroller={scroller} {...rows} />
+              </MarkingContext>
             </FoundContext>
             <ReadReward reward={reward} />
           </View>

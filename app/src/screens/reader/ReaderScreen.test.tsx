@@ -5,6 +5,7 @@ import { fakeServices } from '../../../test/fakeServices';
 import { launchForTest } from '../../../test/launch';
 import { layOut, press, renderApp } from '../../../test/renderApp';
 import { TIDE_MILL_LEAD, tideMillHtml } from '../../../test/tideMill';
+import { renderer } from '../../native/renderer';
 import type { Services } from '../../platform/services';
 
 const CARD = makeCard(7, {
@@ -15,6 +16,8 @@ const CARD = makeCard(7, {
   imageUrl: 'https://thumb.wikimedia.org/wikipedia/commons/thumb/a/ab/Mill.jpg/960px-Mill.jpg',
   imageSize: { width: 960, height: 640 },
 });
+
+const OPENING = /^A tide mill is.*It lifts H₂O to h/;
 
 /** Brings the article's first few rows within what the list draws. */
 const LOW_ROWS = { x: 0, y: 0, width: 390, height: 300 };
@@ -46,8 +49,7 @@ test('the opening is drawn with what a phone can put in a line of text', async (
   expect(screen.getByText('Technology · 1 min read')).toBeOnTheScreen();
   expect(profile.getState().weights.technology).toBeCloseTo(0.15 + 0.05);
 
-  const lead = screen.getByText(/It lifts H₂O to h/);
-  expect(lead).toHaveProp('selectable', true);
+  const lead = screen.getByText(OPENING);
   expect(lead).toHaveTextContent(/\u2067طاحونة\u2069 \(1\)/);
   expect(StyleSheet.flatten(screen.getByText('max').props.style).top).toBeGreaterThan(0);
 
@@ -57,7 +59,7 @@ test('the opening is drawn with what a phone can put in a line of text', async (
 
   await press('Text size');
   await press('Larger text');
-  expect(screen.getByText(/It lifts H₂O to h/)).toHaveStyle({ fontSize: 20 });
+  expect(screen.getByText(OPENING)).toHaveStyle({ fontSize: 20 });
 });
 
 test('a mark shows its source, whose link goes to the browser, and Quick facts unfold', async () => {
@@ -73,6 +75,33 @@ test('a mark shows its source, whose link goes to the browser, and Quick facts u
   await press('Quick facts');
   await layOut(LOW_ROWS);
   expect(screen.getByText('Two tides a day')).toBeOnTheScreen();
+});
+
+test('a long press, also on a link, or a screen reader selects a sentence, which is no link itself', async () => {
+  const { highlights, services } = await openReader(tideMillHtml(1), {
+    renderer: { ...renderer, nativeDriver: false },
+  });
+  const copyText = jest.spyOn(services.device, 'copyText');
+  const { accessibilityActions, selectable } = screen.getByText(OPENING).props;
+  expect(selectable).toBeUndefined();
+  expect(screen.queryByRole('link', { name: /It lifts/ })).toBeNull();
+
+  fireEvent(screen.getByText(/^It lifts/), 'longPress');
+  await press('Add the previous sentence');
+  await press('Copy');
+  expect(copyText.mock.calls[0][0]).toMatch(/^A tide mill is .* sea\. It lifts H₂O .* mgh\.$/);
+
+  const link = screen.getByRole('link', { name: 'millpond' });
+  act(() => link.parent!.props.onLongPress());
+  await press('Highlight');
+  expect(highlights.getState().all()[0].quote.text).toMatch(/^In Arabic .* millpond\.$/);
+
+  expect(accessibilityActions[2].label).toMatch(/^Select the sentence: In Arabic/);
+  fireEvent(screen.getByText(OPENING), 'accessibilityAction', {
+    nativeEvent: { actionName: accessibilityActions[2].name },
+  });
+  await press('Remove');
+  expect(highlights.getState().all()).toEqual([]);
 });
 
 if (Platform.OS === 'android') {

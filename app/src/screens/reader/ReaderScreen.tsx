@@ -17,7 +17,15 @@ export function ReaderScreen({
 }: ScreenProps<'Reader'>): ReactElement {
   const { card, problem, retry } = useCard(params.lang, params.title);
   const redirectAnchor = useRedirectAnchor(params.title, card);
-  if (card) return <Reader key={card.id} opened={card} anchor={params.anchor ?? redirectAnchor} />;
+  if (card)
+    return (
+      <Reader
+        key={card.id}
+        opened={card}
+        anchor={params.anchor ?? redirectAnchor}
+        highlight={params.highlight}
+      />
+    );
 
   return (
     <Screen header={<TopBar onBack={navigation.goBack} />}>

@@ -1,5 +1,5 @@
 import type { Match } from '@learning-feed/core/article/find';
-import type { Figure, Link } from '@learning-feed/core/article/model';
+import type { Block, Figure, Link } from '@learning-feed/core/article/model';
 import type { Language } from '@learning-feed/core/model/language';
 import { createContext, useContext } from 'react';
 import type { TableScrolls } from './blocks/tableScrolls';
@@ -23,6 +23,7 @@ export interface Found {
 }
 
 export const PageContext = createContext<OpenArticle | null>(null);
+export const BlockContext = createContext<Block | null>(null);
 export const FoundContext = createContext<Found>({ matches: [], current: undefined });
 
 export function usePage(): OpenArticle {

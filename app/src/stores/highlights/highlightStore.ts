@@ -17,7 +17,7 @@ import type { NoticeStore } from '../notices/noticeStore';
 import type { ReviewStore } from '../review/reviewStore';
 import { createHighlightRows } from './highlightRows';
 
-export type Refusal = 'longNote' | 'longQuote' | 'tooMany' | 'notStored';
+export type HighlightRefusal = 'longNote' | 'longQuote' | 'tooMany' | 'notStored';
 
 interface Draft {
   /** Of the highlight to change. Without one, a new highlight is made. */
@@ -37,7 +37,7 @@ interface HighlightState {
   /** Reads every row, a little at a time. */
   load(): Promise<void>;
   /** A new highlight saves its article. */
-  keep(card: Card, draft: Draft): Highlight | Refusal;
+  keep(card: Card, draft: Draft): Highlight | HighlightRefusal;
   /** Stops its review too, and offers Undo. */
   remove(id: string): boolean;
 }
@@ -73,7 +73,7 @@ export function createHighlightStore(needs: Needs): HighlightStore {
     }
   }
 
-  function keep(card: Card, { quote, ...draft }: Draft): Highlight | Refusal {
+  function keep(card: Card, { quote, ...draft }: Draft): Highlight | HighlightRefusal {
     const id = draft.id ?? newId(card, quote);
     const held = get(id);
     const note = draft.note.trim();

@@ -1,5 +1,6 @@
 import type { Reason } from '@learning-feed/core/feed/reason';
 import type { Card } from '@learning-feed/core/model/card';
+import { cutAtWord } from '@learning-feed/core/text/cut';
 import { foldAccents } from '@learning-feed/core/text/fold';
 import type { HostInstance } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -13,6 +14,8 @@ export const IMAGE_PIXELS = { width: 1080, height: 1350 } as const;
 export const PICTURE_WAIT_MS = 6000;
 
 const LONGEST_FILE_NAME = 60;
+/** In characters. More could not be read in a preview of the image. */
+const LONGEST_QUOTE = 700;
 
 type Way = 'image' | 'link';
 
@@ -21,10 +24,13 @@ interface ShareState {
   card: Card | null;
   /** Why it was in the feed, if it is shared from there. */
   reason: Reason | null;
+  /** The passage that leads the image, in place of the card's own line. */
+  quote: string | null;
   pictureDropped: boolean;
   busy: Way | null;
   failed: Way | null;
   open(card: Card, reason?: Reason): void;
+  openQuote(card: Card, passage: string): void;
   close(): void;
   dropPicture(): void;
   /** Gives the card's view once all of it is laid out and loaded, and null when that ends. */
@@ -53,10 +59,14 @@ export function createShareStore({ services: { sharing }, profile, notices }: Ne
   let stopWaiting: ((view: HostInstance | null) => void) | undefined;
 
   return createStore<ShareState>((set, get) => {
-    function show(card: Card | null, reason: Reason | null = null): void {
+    function show(
+      card: Card | null,
+      reason: Reason | null = null,
+      quote: string | null = null,
+    ): void {
       turn += 1;
       stopWaiting?.(null);
-      set({ card, reason, pictureDropped: false, busy: null, failed: null });
+      set({ card, reason, quote, pictureDropped: false, busy: null, failed: null });
     }
 
     async function untilDrawn(): Promise<HostInstance | null> {
@@ -103,10 +113,12 @@ export function createShareStore({ services: { sharing }, profile, notices }: Ne
     return {
       card: null,
       reason: null,
+      quote: null,
       pictureDropped: false,
       busy: null,
       failed: null,
       open: show,
+      openQuote: (card, passage) => show(card, null, cutAtWord(passage, LONGEST_QUOTE)),
       close: () => show(null),
       dropPicture: () => set({ pictureDropped: true }),
       send,

@@ -1,4 +1,4 @@
-import { wordingOf } from '@learning-feed/core/feed/wording';
+import { quoteWording, wordingOf } from '@learning-feed/core/feed/wording';
 import type { Card } from '@learning-feed/core/model/card';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { creditLines, printedAddress, type CreditedPicture } from './smallPrint'
 
 /** For the text that leads the image. */
 function leadPixels({ length }: string): number {
+  if (length > 320) return 38;
   if (length > 160) return 46;
   if (length > 90) return 52;
   if (length > 44) return 60;
@@ -20,13 +21,14 @@ function leadPixels({ length }: string): number {
 interface Props {
   card: Card;
   special: Special | null;
+  quote: string | null;
   picture: CreditedPicture | null;
   scale: number;
 }
 
-/** All the card's text, in the language of its article. The title leads only where no fact or event does. */
-export function Caption({ card, special, picture, scale }: Props): ReactElement {
-  const { line, hook } = wordingOf(card, special);
+/** All the card's text, in the language of its article. The title leads only where no fact, event or quote does. */
+export function Caption({ card, special, quote, picture, scale }: Props): ReactElement {
+  const { line, hook } = quote === null ? wordingOf(card, special) : quoteWording(card, quote);
 
   return (
     <View style={styles.caption}>
@@ -49,9 +51,11 @@ export function Caption({ card, special, picture, scale }: Props): ReactElement 
             <Print pixels={38 * scale} serif style={styles.title}>
               {card.title}
             </Print>
-            <Print pixels={29 * scale} style={styles.hook}>
-              {hook}
-            </Print>
+            {hook !== '' && (
+              <Print pixels={29 * scale} style={styles.hook}>
+                {hook}
+              </Print>
+            )}
           </View>
         </>
       )}

@@ -14,6 +14,7 @@ import { useCaptionFit } from './useCaptionFit';
 interface Props {
   card: Card;
   special: Special | null;
+  quote: string | null;
   /** Null for the gradient. It stays the same for as long as the card is mounted. */
   picture: CreditedPicture | null;
   /** Set while a picture may yet take the gradient's place. */
@@ -21,7 +22,7 @@ interface Props {
 }
 
 /** The image that is passed on. */
-export function ShareCard({ card, special, picture, provisional }: Props): ReactElement {
+export function ShareCard({ card, special, quote, picture, provisional }: Props): ReactElement {
   const { noteDrawn, dropPicture } = useStores().share.getState();
   const view = useRef<HostInstance>(null);
   const { scale, room, onLayout } = useCaptionFit();
@@ -49,7 +50,7 @@ export function ShareCard({ card, special, picture, provisional }: Props): React
         {room && !(picture && loaded) && <Emblem category={card.category} room={room} />}
       </View>
       <View onLayout={onLayout}>
-        <Caption card={card} special={special} picture={picture} scale={scale} />
+        <Caption card={card} special={special} quote={quote} picture={picture} scale={scale} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import type { Block } from '@learning-feed/core/article/model';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../../../ui/theme';
-import { usePage } from '../pageContext';
+import { BlockContext, usePage } from '../pageContext';
 import { Branch } from './Branch';
 import { Chart } from './Chart';
 import { Fact } from './Fact';
@@ -88,7 +88,9 @@ export const BlockRow = memo(function BlockRow({ block, endsFold }: Props): Reac
               ]}
             />
           )}
-          <Content block={block} room={room} />
+          <BlockContext value={block}>
+            <Content block={block} room={room} />
+          </BlockContext>
         </View>
       </View>
     </View>

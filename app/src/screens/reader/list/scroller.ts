@@ -10,6 +10,8 @@ type Layout = ReturnType<LegendListRef['getState']>;
 
 /** In points. A list this near to where it was sent has not been scrolled by the reader. */
 const DRIFT = 24;
+/** A line's place in its block is reckoned from its characters, and may be one line off. */
+const REVEAL_MARGIN = 44;
 
 export const TITLE: Position = { block: -1, share: 0 };
 
@@ -24,6 +26,8 @@ export interface Scroller {
   /** The line at the top of the screen; null while that shows the title. */
   top(): Position | null;
   jumpTo(destination: Destination): void;
+  /** Scrolls no further than it takes to show two lines in so much height, or else the first. */
+  reveal(first: Position, last: Position, height: number): void;
   /** Keeps the top line in its place while the rows take new sizes. */
   hold(): void;
   /** The reader has taken over. */
@@ -60,10 +64,14 @@ function progressAt(layout: Layout, offset: number, near: number): number | null
 const indexOf = ({ data }: Layout, { block }: Position): number =>
   data.filter((row: Row) => row.index <= block).length - 1;
 
+function pixelOf(layout: Layout, position: Position): number {
+  const index = indexOf(layout, position);
+  return layout.positionAtIndex(index) + (position.share * layout.sizeAtIndex(index) || 0);
+}
+
 /** How far the list is scrolled when a destination is in its place, or as near to it as can be. */
 function offsetOf(layout: Layout, { down = 0, ...position }: Destination): number {
-  const index = indexOf(layout, position);
-  const line = layout.positionAtIndex(index) + (position.share * layout.sizeAtIndex(index) || 0);
+  const line = pixelOf(layout, position);
   return clamp(line - down * layout.scrollLength, 0, layout.contentLength - layout.scrollLength);
 }
 
@@ -135,6 +143,19 @@ export function createScroller(see: (view: View) => void): Scroller {
       top = held = destination;
       jumped = true;
       void moveToHeld();
+    },
+
+    reveal(first, last, height) {
+      if (!list) return;
+
+      const layout = list.getState();
+      const least = pixelOf(layout, last) + REVEAL_MARGIN - height;
+      const most = pixelOf(layout, first) - REVEAL_MARGIN;
+      const offset = Math.min(Math.max(layout.scroll, least), most);
+      if (offset === layout.scroll) return;
+
+      held = null;
+      void list.scrollToOffset({ offset, animated: false });
     },
 
     hold() {

@@ -5,10 +5,11 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { PlaceStore } from '../../../stores/visit/placeStore';
 import type { Body } from '../loading/useBody';
+import type { Destination } from './scroller';
 import type { Rows } from './useRows';
 
-/** Null for none, and undefined while it is being looked up. */
-export type StartAnchor = string | null | undefined;
+/** A link's anchor or a highlight's line. Null for none, and undefined while it is being looked up. */
+export type StartAnchor = string | Destination | null | undefined;
 
 /**
  * Starts a visit at its link's anchor, or else where the last one ended. A reader who has moved
@@ -29,6 +30,7 @@ export function useStart(
 
   useLayoutEffect(() => {
     if (hasMoved || anchor === undefined) return;
+    if (anchor !== null && typeof anchor === 'object') return jumpTo(anchor);
 
     const block = anchor === null ? null : blockOfAnchor(blocks, anchor);
     if (block !== null) {

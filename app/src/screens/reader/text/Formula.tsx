@@ -3,7 +3,7 @@ import { clamp } from '@learning-feed/core/model/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { HIGHLIGHTS, type Highlight } from './highlights';
+import { FOUND_LOOKS, type FoundLook } from './foundLooks';
 import { useDrawing } from './useDrawing';
 
 /** MathJax's letters are smaller than the serif's of the same size. */
@@ -16,15 +16,15 @@ interface Props {
   font: { fontSize: number; color: string };
   room: number;
   leastScale: number;
-  found: Highlight | undefined;
+  found: FoundLook | undefined;
 }
 
 /** A formula inside a text. Its plain form stands in until it is drawn. */
 export function Formula({ run, font, room, leastScale, found }: Props): ReactElement {
   const drawing = useDrawing(run.mathml);
   const { fontScale } = useWindowDimensions();
-  const highlight = found && HIGHLIGHTS[found];
-  if (!drawing) return <Text style={[styles.plain, highlight]}>{run.text}</Text>;
+  const look = found && FOUND_LOOKS[found];
+  if (!drawing) return <Text style={[styles.plain, look]}>{run.text}</Text>;
 
   const fullEm = font.fontSize * fontScale * ENLARGEMENT;
   const em = clamp(room / drawing.width, fullEm * leastScale, fullEm);
@@ -35,10 +35,8 @@ export function Formula({ run, font, room, leastScale, found }: Props): ReactEle
 
   return (
     <View accessible role="img" aria-label={run.text} style={{ width, height: height - overhang }}>
-      <View
-        style={[styles.drawing, { width, height, backgroundColor: highlight?.backgroundColor }]}
-      >
-        <SvgXml xml={drawing.svg} width={width} height={height} color={(highlight ?? font).color} />
+      <View style={[styles.drawing, { width, height, backgroundColor: look?.backgroundColor }]}>
+        <SvgXml xml={drawing.svg} width={width} height={height} color={(look ?? font).color} />
       </View>
     </View>
   );

@@ -13,7 +13,9 @@ import { InlinePicture } from './InlinePicture';
 import { Key } from './Key';
 import { piecesOf } from './pieces';
 import { PronunciationButton } from './PronunciationButton';
+import { Sentences } from './Sentences';
 import { StyledRun } from './StyledRun';
+import { useSentences } from './useSentences';
 import { VOICES, type Voice } from './voices';
 
 const STACKED_FORMULA = /<m(frac|table|under|over|subsup)\b/;
@@ -38,7 +40,7 @@ function OmissionLink({ what }: { what: Omitted }): ReactElement {
   return <TextLink onPress={usePage().viewOriginal}>{useMessages().reader.omitted[what]}</TextLink>;
 }
 
-/** One text of an article, with its styles, links, formulas, small pictures and found words. */
+/** One text of an article, with its styles, links, formulas, small pictures, found words and highlights. */
 export function Prose({
   runs,
   voice,
@@ -53,6 +55,8 @@ export function Prose({
   const page = usePage();
   const { matches, current } = useContext(FoundContext);
   const [unfolded, setUnfolded] = useState(false);
+  const sentences = useSentences(runs);
+  const pieces = withFolds(piecesOf(runs, matches, sentences?.cuts), unfolded);
 
   const { scale, leading, muted, typeface, fontWeight } = VOICES[voice];
   const fontSize = Math.round(page.fontSize * scale);
@@ -62,7 +66,7 @@ export function Prose({
   const inks = inksOn(ground, theme);
   const font = { fontFamily, fontWeight, fontSize, color: muted ? inks.muted : inks.text };
 
-  function draw(piece: Shown, key: number): ReactNode {
+  function draw(piece: Shown, key: number, onLongPress?: () => void): ReactNode {
     if (piece.kind === 'foldButton') {
       const toggle = (): void => setUnfolded(!unfolded);
       return <PronunciationButton key={key} fontSize={fontSize} open={unfolded} onPress={toggle} />;
@@ -90,13 +94,29 @@ export function Prose({
         );
       case 'text':
         if (!found && Object.keys(piece.style).length === 0) return piece.text;
-        return <StyledRun key={key} run={piece} font={font} inks={inks} found={found} />;
+        return (
+          <StyledRun
+            key={key}
+            run={piece}
+            font={font}
+            inks={inks}
+            found={found}
+            onLongPress={onLongPress}
+          />
+        );
     }
   }
 
+  // The system's own selection also starts with a long press, so a text has one or the other.
+  const selecting = sentences?.actions ?? { selectable: true };
+
   return (
-    <Text selectable {...props} style={[font, fitsLines && { lineHeight }, style]}>
-      {withFolds(piecesOf(runs, matches), unfolded).map(draw)}
+    <Text {...selecting} {...props} style={[font, fitsLines && { lineHeight }, style]}>
+      {sentences ? (
+        <Sentences runs={runs} pieces={pieces} marking={sentences.marking} draw={draw} />
+      ) : (
+        pieces.map((piece, key) => draw(piece, key))
+      )}
     </Text>
   );
 }

@@ -8,7 +8,7 @@ import { TextLink } from '../../../ui/TextLink';
 import { useTheme } from '../../../ui/theme';
 import { usePage } from '../pageContext';
 import { Barred } from './Barred';
-import { HIGHLIGHTS, type Highlight } from './highlights';
+import { FOUND_LOOKS, type FoundLook } from './foundLooks';
 import { inksOn, type Inks } from './inks';
 import type { Piece } from './pieces';
 
@@ -29,7 +29,9 @@ interface Props {
   /** Of the text around. */
   font: TextStyle & { fontSize: number; color: string };
   inks: Inks;
-  found: Highlight | undefined;
+  found: FoundLook | undefined;
+  /** Its sentence's. On a phone a link takes the whole touch, so it has to pass this on. */
+  onLongPress?(): void;
 }
 
 function linesOf({ underline, strike, link }: TextRun['style']): TextStyle['textDecorationLine'] {
@@ -49,6 +51,7 @@ export function StyledRun({
   font,
   inks: around,
   found,
+  onLongPress,
 }: Props): ReactElement {
   const theme = useTheme();
   const { typefaces } = useStores().services.renderer;
@@ -80,12 +83,12 @@ export function StyledRun({
         fontSize: fontSize * (isMark ? FOOTNOTE_MARK : SCRIPT),
         top: fontSize * SHIFTS[script],
       },
-    found && HIGHLIGHTS[found],
+    found && FOUND_LOOKS[found],
   ];
 
   const isView = isRuled || (isShort && small === null);
   const drawn = link ? (
-    <TextLink onPress={() => follow(link)} style={[isView && font, look]}>
+    <TextLink onPress={() => follow(link)} onLongPress={onLongPress} style={[isView && font, look]}>
       {words}
     </TextLink>
   ) : (

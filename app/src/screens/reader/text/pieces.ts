@@ -1,11 +1,14 @@
 import type { Match } from '@learning-feed/core/article/find';
 import type { Direction, RichText, Run } from '@learning-feed/core/article/model';
+import { sliceRuns } from '@learning-feed/core/article/text';
 
 /** A run, or the part of one that lies inside or outside a match. */
 export type Piece = Run & {
   match?: Match;
   /** For digits under a bar, the start of their number. */
   stem?: string;
+  /** The last of the text's cuts before it. */
+  stretch?: number;
 };
 
 const ISOLATES: Record<Direction, string> = { ltr: '\u2066', rtl: '\u2067' };
@@ -72,10 +75,22 @@ function joinedToBar(piece: Piece, index: number, pieces: readonly Piece[]): Pie
     : piece;
 }
 
-/** `matches` may be those of the whole article. */
-export function piecesOf(runs: RichText, matches: readonly Match[]): Piece[] {
+function cutAt(runs: RichText, cuts: readonly number[]): Piece[] {
+  return cuts.flatMap((stretch, index) =>
+    sliceRuns(runs, stretch, cuts[index + 1] ?? Infinity).map((run) => ({ ...run, stretch })),
+  );
+}
+
+/** `matches` may be those of the whole article. No piece crosses one of `cuts`, which rise from 0. */
+export function piecesOf(
+  runs: RichText,
+  matches: readonly Match[],
+  cuts?: readonly number[],
+): Piece[] {
   const own = matches.filter((match) => match.runs === runs);
-  return (own.length > 0 ? cutAtMatches(runs, own) : runs)
+  const parts = cuts ? cutAt(runs, cuts) : runs;
+
+  return (own.length > 0 ? cutAtMatches(parts, own) : parts)
     .map(joinedToBar)
     .map(isolated)
     .flatMap(tied);

@@ -1,6 +1,7 @@
 import { MAX_MATCHES } from '@learning-feed/core/article/find';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Highlighter from 'lucide-react-native/icons/highlighter';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
@@ -12,7 +13,17 @@ import { useMessages } from '../../../ui/useMessages';
 import { ToolTray } from './ToolTray';
 import type { Find } from './useFind';
 
-export function FindBar({ typed, found: { matches, current }, type, step }: Find): ReactElement {
+interface Props extends Find {
+  onSelect: (() => void) | null;
+}
+
+export function FindBar({
+  typed,
+  found: { matches, current },
+  type,
+  step,
+  onSelect,
+}: Props): ReactElement {
   const t = useMessages();
   const total = t.common.number(matches.length) + (matches.length === MAX_MATCHES ? '+' : '');
   const none = typed?.trim() ? t.reader.noMatches : '';
@@ -38,6 +49,9 @@ export function FindBar({ typed, found: { matches, current }, type, step }: Find
         <AppText variant="small" tone="muted" aria-live="polite" style={styles.count}>
           {current ? `${matches.indexOf(current) + 1} / ${total}` : none}
         </AppText>
+        {onSelect && (
+          <IconButton icon={Highlighter} label={t.highlight.selectMatch} onPress={onSelect} />
+        )}
         <Button kind="plain" label={t.common.close} onPress={close} style={styles.close} />
       </View>
       <SearchField

@@ -1,8 +1,8 @@
 import { findInArticle, type Match } from '@learning-feed/core/article/find';
 import type { Block } from '@learning-feed/core/article/model';
-import { textsOf } from '@learning-feed/core/article/text';
 import type { Position } from '@learning-feed/core/reading/line';
 import { useMemo, useState } from 'react';
+import { lineOfMatch } from '../list/lineOfMatch';
 import type { Rows } from '../list/useRows';
 import type { Found } from '../pageContext';
 
@@ -17,22 +17,6 @@ export interface Find {
   step(by: 1 | -1): void;
 }
 
-/** About how far down its block a match lies. */
-function shareOf(match: Match, block: Block): number {
-  const text = textsOf(block).indexOf(match.runs);
-
-  switch (block.kind) {
-    case 'table':
-      return (block.cells[text]?.row ?? 0) / block.rowCount;
-    case 'gallery':
-      return (Math.floor(text / 2) + 0.8) / Math.ceil(block.figures.length / 2);
-    case 'figure':
-      return 0.8;
-    default:
-      return match.start / Math.max(block.length, match.end);
-  }
-}
-
 /** A search starts at the line on screen, and returns there whenever it has nothing to show. */
 export function useFind(blocks: readonly Block[], { jumpTo, here }: Rows): Find {
   const [{ typed, index }, setSearch] = useState<{ typed: string | null; index: number }>({
@@ -45,11 +29,9 @@ export function useFind(blocks: readonly Block[], { jumpTo, here }: Rows): Find 
   const found = useMemo(() => ({ matches, current: matches[index] }), [matches, index]);
 
   function show(match: Match | undefined): void {
-    const block = match && blocks[match.block];
-    if (block && !origin) setOrigin(here());
+    if (match && !origin) setOrigin(here());
 
-    if (block)
-      jumpTo({ block: match.block, share: shareOf(match, block), down: MATCH_DOWN_SCREEN });
+    if (match) jumpTo({ ...lineOfMatch(blocks, match), down: MATCH_DOWN_SCREEN });
     else if (origin) jumpTo(origin);
   }
 
