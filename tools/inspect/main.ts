@@ -32,6 +32,11 @@ async function run([command, ...args]: readonly string[]): Promise<boolean> {
   return false;
 }
 
+// A reader such as `head` may stop before the output does.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   if (!(await run(process.argv.slice(2)))) {
     console.error(USAGE);
