@@ -54,11 +54,9 @@ function Article({ question, fit }: Pick<Props, 'question' | 'fit'>): ReactEleme
 
 /** The picture, and after the answer the way to the article, with one more fact of it. */
 export function ArticlePanel({ question, answered, fit, onDrop }: Props): ReactElement {
-  const hasLargePicture = !(answered && fit.smallPicture);
-
   return (
-    <Panel style={[styles.panel, hasLargePicture && styles.tall, !answered && styles.bare]}>
-      {hasLargePicture && <QuestionPicture question={question} answered={answered} />}
+    <Panel style={[styles.panel, !fit.smallPicture && styles.tall, !answered && styles.bare]}>
+      {!fit.smallPicture && <QuestionPicture question={question} answered={answered} />}
       {answered && <Article question={question} fit={fit} />}
       <QuestionActions question={question} answered={answered} onDrop={onDrop} />
     </Panel>

@@ -10,7 +10,7 @@ import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useMessages } from '../../../ui/useMessages';
 import { useRoom } from '../../../ui/useRoom';
 import { ArticlePanel } from './ArticlePanel';
-import { fitAt, LAST_STEP, LAST_WHOLE_STEP } from './fit';
+import { fitAt, LAST_STEP } from './fit';
 import { Options } from './Options';
 import { Prompt } from './Prompt';
 
@@ -42,7 +42,7 @@ export function QuestionView(props: Props): ReactElement {
 
   function makeRoom({ nativeEvent }: LayoutChangeEvent): void {
     const overflows = height !== undefined && nativeEvent.layout.height > height + 1;
-    if (overflows && step < (scrolls ? LAST_WHOLE_STEP : LAST_STEP)) setStep(step + 1);
+    if (overflows && step < LAST_STEP[scrolls ? 'scrolling' : 'fixed']) setStep(step + 1);
   }
 
   return (
@@ -64,7 +64,9 @@ export function QuestionView(props: Props): ReactElement {
         </View>
         <Prompt question={question} answered={answered} fit={fit} />
         <Options question={question} choice={choice} fit={fit} onChoose={onChoose} />
-        <ArticlePanel question={question} answered={answered} fit={fit} onDrop={onDrop} />
+        {(answered || !fit.smallPicture) && (
+          <ArticlePanel question={question} answered={answered} fit={fit} onDrop={onDrop} />
+        )}
       </View>
     </MostFontScaleContext>
   );

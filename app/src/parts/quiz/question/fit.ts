@@ -1,14 +1,12 @@
 import { PINNED_FONT_SCALE } from '../../../ui/theme';
 
 /** In points, for a short, a middling and a long question. */
-const POINTS = [28, 25, 22] as const;
+const POINTS = { most: [28, 25, 22], least: [18, 15, 15], tiny: [17, 15, 13] } as const;
 const LENGTHS = { short: 90, middling: 170 };
-const SMALLEST = { usual: 15, tiny: 13 };
 const STEP = 0.88;
 
-/** From here on a step takes something away, which only a page that cannot scroll needs. */
-export const LAST_WHOLE_STEP = 2;
-export const LAST_STEP = 9;
+/** What can scroll need not be set as tight as what cannot. */
+export const LAST_STEP = { scrolling: 3, fixed: 9 };
 
 export interface Fit {
   /** The question's size. It stays the largest text at every step. */
@@ -16,7 +14,7 @@ export interface Fit {
   /** How far its text follows the system's size. */
   mostFontScale: number;
   compact: boolean;
-  /** After the answer, the picture stands beside the title. */
+  /** The picture waits for the answer, and then stands beside the title. */
   smallPicture: boolean;
   /** After the answer, only the right option and a wrongly chosen one stay. */
   fewOptions: boolean;
@@ -25,17 +23,18 @@ export interface Fit {
   tiny: boolean;
 }
 
-function startingPoints({ length }: string): number {
-  if (length <= LENGTHS.short) return POINTS[0];
-  return POINTS[length <= LENGTHS.middling ? 1 : 2];
+function lengthOf({ length }: string): 0 | 1 | 2 {
+  if (length <= LENGTHS.short) return 0;
+  return length <= LENGTHS.middling ? 1 : 2;
 }
 
 /** How a question is set after so many steps of making room. */
 export function fitAt(step: number, prompt: string): Fit {
+  const length = lengthOf(prompt);
   const tiny = step >= 6;
 
   return {
-    points: Math.max(SMALLEST[tiny ? 'tiny' : 'usual'], startingPoints(prompt) * STEP ** step),
+    points: Math.max(POINTS[tiny ? 'tiny' : 'least'][length], POINTS.most[length] * STEP ** step),
     mostFontScale: Math.max(1, PINNED_FONT_SCALE * STEP ** Math.max(0, step - 5)),
     compact: step >= 1,
     smallPicture: step >= 2,
