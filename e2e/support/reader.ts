@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { en, type Messages } from '../../app/src/i18n/en';
 import { TIDE_MILL_LEAD, tideMillHtml } from '../../app/test/tideMill';
 import { landscapeFile } from '../../dev/wikipedia/endless/landscapes';
@@ -26,6 +26,15 @@ export async function turnWheel(app: AppDriver, pixels: number) {
   await app.page.evaluate(
     () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
   );
+}
+
+/** Holds the mouse down on some words until their sentence is selected. */
+export async function holdDown(words: Locator) {
+  const page = words.page();
+  await words.hover();
+  await page.mouse.down();
+  await page.getByRole('toolbar').waitFor();
+  await page.mouse.up();
 }
 
 /** Scrolls down by wheel until at least this share of the body has been passed. */

@@ -64,6 +64,7 @@ test('a few common words need their context', () => {
 
   expect(markedIn(`${OTHER} It failed. ${GRAIN}`)).toEqual(['0: It failed.']);
   expect(markedIn(`${OTHER} It failed. ${WHEEL}`)).toEqual([]);
+  expect(markedIn(`${POND} It failed to flood.`)).toEqual([]);
 });
 
 test('a passage keeps its sentences when they are parted, or one is taken out', () => {

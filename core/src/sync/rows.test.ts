@@ -1,6 +1,9 @@
 import { makeCard } from '../../test/cards';
+import { makeQuote } from '../../test/quotes';
 import { makeDay, makeRecent, makeSaved, makeTombstone } from '../../test/rows';
+import { QUOTE_LIMITS } from '../highlight/quote';
 import { CARD_LIMITS } from '../model/card';
+import { LONGEST_NOTE } from './kinds/highlight';
 import { SYNC_LIMITS } from './protocol';
 import { readRow } from './rows';
 
@@ -39,8 +42,27 @@ test('a day is read with its sets in order and a total that covers them', () => 
   expect(read(untidy)).toEqual(makeDay('2027-02-01', [1, 2], { categories: ['nature'] }));
 });
 
+const escaped = (length: number, start = '') => start.padEnd(length, '\u0001');
+
+test('a full batch of the longest highlights fits in a request', () => {
+  const context = escaped(QUOTE_LIMITS.context);
+  const row = {
+    kind: 'highlight',
+    id: 'en:1#key/writer',
+    stamp: 1,
+    edit: 1,
+    deleted: false,
+    title: escaped(CARD_LIMITS.title),
+    quote: { ...makeQuote(escaped(QUOTE_LIMITS.text)), before: context, after: context },
+    note: escaped(LONGEST_NOTE),
+    madeAt: 1,
+  };
+
+  expect(read(row)).toEqual(row);
+  expect(JSON.stringify(row).length * SYNC_LIMITS.pushRows).toBeLessThan(SYNC_LIMITS.pushBytes);
+});
+
 test('a full batch of the longest rows fits in a request', () => {
-  const escaped = (length: number, start = '') => start.padEnd(length, '\u0001');
   const card = {
     ...makeCard(1),
     title: escaped(CARD_LIMITS.title),

@@ -16,11 +16,11 @@ export const about = {
     },
     account: {
       title: 'To the account server, only if you sign in',
-      text: "Your e-mail address and language, your saved articles, your recent reads, your place in them, your reviews under way and how they went, and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
+      text: "Your e-mail address and language, your saved articles and lists, your highlights and notes, your recent reads, your place in them, your reviews under way and how they went, and each day's progress. It too sees your IP address. Deleting your account erases what it holds.",
     },
     yours: {
       title: 'Wherever you send them',
-      text: 'The cards and links that you share, and the backups that you export. A backup is not encrypted.',
+      text: 'The cards, passages and links that you share, and the backups, lists and highlights that you export. Exports hold your notes, and are not encrypted.',
     },
     kept: {
       title: 'To no server',

@@ -17,11 +17,11 @@ export const about: Messages['about'] = {
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',
-      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, son okudukların, onlarda kaldığın yer, süren tekrarların ile sonuçları ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
+      text: 'E-posta adresin ve dilin, kaydettiğin maddeler, listelerin, vurguların ve notların, son okudukların, onlarda kaldığın yer, süren tekrarların ile sonuçları ve günlük ilerlemen iletilir. Bu sunucu da IP adresini görür. Hesabını silersen içindekiler de silinir.',
     },
     yours: {
       title: 'Senin seçtiğin yere',
-      text: 'Paylaştığın kartlar ve bağlantılar ile dışa aktardığın yedekler. Yedekler şifrelenmez.',
+      text: 'Paylaştığın kartlar, alıntılar ve bağlantılar ile dışa aktardığın yedekler, listeler ve vurgular. Dışa aktarılan dosyalar notlarını da içerir ve şifrelenmez.',
     },
     kept: {
       title: 'Hiçbir sunucuya gitmeyenler',

@@ -18,6 +18,7 @@ import {
 import { createEditLog } from '../../../test/editLog';
 import { createFaultyNetwork, FATES } from '../../../test/faultyNetwork';
 import { memoryDisk } from '../../../test/memory';
+import { createNoteLog } from '../../../test/noteLog';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 40);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -32,6 +33,8 @@ const ODDS = {
   count: 30,
   quiz: 6,
   editAnyKind: 30,
+  rewriteNote: 25,
+  removeHighlight: 5,
   binge: 1,
   sync: 60,
   carry: 80,
@@ -78,6 +81,7 @@ async function play(clocks: number[], steps: Step[]) {
   const phones = clocks.map((ms) => Object.assign(mortalPhone(server), { skew: ms }));
   const network = createFaultyNetwork();
   const log = createEditLog();
+  const notes = createNoteLog();
   const backups: Awaited<ReturnType<Server['backup']>>[] = [];
 
   function editDay(phone: Phone, change: (day) => unknown) {
@@ -112,6 +116,8 @@ async function play(clocks: number[], steps: Step[]) {
         ),
       quiz: () => editDay(phone, (day) => scoreQuiz(day, n % 6)),
       editAnyKind: () => row && expect(phone.replica.edit(row)).toBe(true),
+      rewriteNote: () => notes.rewrite(phone),
+      removeHighlight: () => notes.remove(phone),
       // More than a batch, a page and the recent cap.
       binge() {
         for (let id = 100 + n; id < 310 + n; id++)
@@ -151,6 +157,7 @@ async function play(clocks: number[], steps: Step[]) {
       expect(phone.replica.unsent()).toEqual({ pending: [], refused: [] });
     }
     log.expectEveryEditOn([newcomer, ...phones]);
+    notes.expectEveryTextOn([newcomer, ...phones]);
   } finally {
     phones.forEach((phone) => phone.stop());
     for (const database of [server, ...backups]) await database.close();

@@ -9,7 +9,6 @@ import { passageReviewId } from '@learning-feed/core/review/review';
 import { LONGEST_NOTE } from '@learning-feed/core/sync/kinds/highlight';
 import { hashOf } from '@learning-feed/core/text/hash';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { inTurns } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { LibraryStore } from '../library/libraryStore';
@@ -32,10 +31,8 @@ interface HighlightState {
   /** In reading order. This and `all` give the same array until something in it changes. */
   of(articleId: string): readonly Highlight[];
   get(id: string): Highlight | undefined;
-  /** Article by article. Before `load`, it reads every row at once. */
+  /** Article by article. The first call reads every row. */
   all(): readonly Highlight[];
-  /** Reads every row, a little at a time. */
-  load(): Promise<void>;
   /** A new highlight saves its article. */
   keep(card: Card, draft: Draft): Highlight | HighlightRefusal;
   /** Stops its review too, and offers Undo. */
@@ -111,7 +108,6 @@ export function createHighlightStore(needs: Needs): HighlightStore {
     of: rows.of,
     get,
     all: () => (all ??= rows.articleIds().flatMap(rows.of)),
-    load: async () => void (await inTurns(rows.articleIds(), services.clock, rows.of)),
     keep,
     remove,
   }));
