@@ -49,7 +49,14 @@ export function createCannedContent(overrides: Partial<ContentSource> = {}): Can
   const hits = (lang: Language, text: string): SearchHit[] =>
     invented
       .filter((card) => card.lang === lang && foldCase(card.title).includes(foldCase(text)))
-      .map(({ id, title, description }) => ({ id, lang, title, description, thumbnailUrl: null }));
+      .map(({ id, title, description }) => ({
+        id,
+        lang,
+        title,
+        description,
+        excerpt: '',
+        thumbnailUrl: null,
+      }));
 
   const answers: ContentSource = {
     byTopic: async (lang, { topic, partner = topic }) => inventMany(lang, 20, [topic, partner]),
@@ -68,6 +75,10 @@ export function createCannedContent(overrides: Partial<ContentSource> = {}): Can
     topics: async () => [],
     searchTitles: async (lang, text) => hits(lang, text),
     searchText: async (lang, text) => ({ hits: hits(lang, text), suggestion: null }),
+    searchSpellings: async () => [],
+    existing: async () => [],
+    titleByNumber: () => Promise.reject(new ContentError('missing')),
+    languageLink: async () => null,
     credit: () => Promise.reject(new ContentError('missing')),
     pausedFor: () => 0,
     ...overrides,
@@ -99,6 +110,10 @@ export function createCannedContent(overrides: Partial<ContentSource> = {}): Can
     topics: logged('topics'),
     searchTitles: logged('searchTitles'),
     searchText: logged('searchText'),
+    searchSpellings: logged('searchSpellings'),
+    existing: logged('existing'),
+    titleByNumber: logged('titleByNumber'),
+    languageLink: logged('languageLink'),
     credit: logged('credit'),
     pausedFor: () => answers.pausedFor(),
   };

@@ -9,6 +9,8 @@ export interface WikiPage {
   redirects: readonly string[];
   /** For those of them that lead to a section, its name. */
   redirectSections?: Readonly<Record<string, string>>;
+  /** Its titles in other editions. */
+  otherTitles?: Partial<Record<Language, string>>;
   description: string | null;
   /** Plain text, a paragraph to a line. */
   lead: string;

@@ -1,9 +1,10 @@
-import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
   type LayoutChangeEvent,
   type ScrollViewInstance,
+  type ScrollViewProps,
 } from 'react-native';
 import { column, space } from './theme';
 
@@ -12,7 +13,7 @@ type OnLayout = (event: LayoutChangeEvent) => void;
 /** The `onLayout` for a child of the screen that is to stay in view, such as a field with its error. */
 export const KeepInViewContext = createContext<OnLayout | undefined>(undefined);
 
-export function ScreenScroller({ children }: { children: ReactNode }): ReactElement {
+export function ScreenScroller({ children, ...props }: ScrollViewProps): ReactElement {
   const scroller = useRef<ScrollViewInstance>(null);
   const bottoms = useRef({ child: 0, view: Infinity });
 
@@ -29,6 +30,7 @@ export function ScreenScroller({ children }: { children: ReactNode }): ReactElem
 
   return (
     <ScrollView
+      {...props}
       ref={scroller}
       onLayout={({ nativeEvent }) => note('view', nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import type {
 
 export type TabRoutes = {
   Feed: undefined;
-  Search: undefined;
+  Search: { text: string } | undefined;
   Library: undefined;
   Progress: undefined;
   Settings: undefined;

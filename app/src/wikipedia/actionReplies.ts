@@ -57,6 +57,8 @@ const articlesSchema = querySchema(
     ns: v.literal(0),
     index: maybe(v.number()),
     length: maybe(v.number()),
+    snippet: maybe(v.string()),
+    redirecttitle: maybe(v.string()),
     pageprops: maybe(v.object({ disambiguation: v.string() })),
     flagged: maybe(v.object({ pending_since: v.string() })),
   }),
@@ -138,13 +140,16 @@ export function readSearch(lang: Language, text: string): SearchResults {
 
   return {
     suggestion: searchinfo?.suggestion ?? null,
-    hits: pages.map(({ pageid, title, description, thumbnail }) => ({
-      id: articleId(lang, pageid),
-      lang,
-      title,
-      description: description ?? null,
-      thumbnailUrl: thumbnail?.source ?? null,
-    })),
+    hits: pages.map(
+      ({ pageid, title, description, thumbnail, redirecttitle = '', snippet = '' }) => ({
+        id: articleId(lang, pageid),
+        lang,
+        title,
+        excerpt: `${redirecttitle} ${plainExtract(snippet)}`.trim(),
+        description: description ?? null,
+        thumbnailUrl: thumbnail?.source ?? null,
+      }),
+    ),
   };
 }
 

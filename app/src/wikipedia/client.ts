@@ -1,6 +1,6 @@
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
-import { withoutSyntax } from '@learning-feed/core/search/query';
+import { forCompletion, withoutSyntax } from '@learning-feed/core/search/query';
 import {
   readCandidates,
   readCredit,
@@ -18,6 +18,7 @@ import { readRedirectAnchor } from './redirects';
 import { readArticle } from './replies';
 import * as requests from './requests';
 import { readSummary } from './restReplies';
+import { readExisting, readLanguageLink, readTitle } from './titleReplies';
 
 /** Two to a request. A page of several categories takes the first, so the narrow ones lead. */
 const CATEGORY_PAIRS = [
@@ -133,13 +134,34 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
     topics: (lang, pageId, ask) => get(lang, requests.topicsPath(pageId), readTopics, ask),
 
     searchTitles: (lang, query, ask) =>
-      get(lang, requests.prefixSearchPath(query), (text) => readSearch(lang, text).hits, ask),
+      get(
+        lang,
+        requests.prefixSearchPath(forCompletion(query)),
+        (text) => readSearch(lang, text).hits,
+        ask,
+      ),
 
     async searchText(lang, query, ask) {
       const words = withoutSyntax(query);
       if (words === '') return { hits: [], suggestion: null };
       return get(lang, requests.textSearchPath(words), (text) => readSearch(lang, text), ask);
     },
+
+    searchSpellings: (lang, spellings, ask) =>
+      get(
+        lang,
+        requests.spellingsSearchPath(spellings),
+        (text) => readSearch(lang, text).hits,
+        ask,
+      ),
+
+    existing: (lang, titles, ask) =>
+      get(lang, requests.existingPath(titles), (text) => readExisting(text, titles), ask),
+
+    titleByNumber: (lang, number, ask) => get(lang, requests.numberedPath(number), readTitle, ask),
+
+    languageLink: (lang, pageId, other, ask) =>
+      get(lang, requests.languageLinkPath(pageId, other), readLanguageLink, ask),
 
     async credit(lang, imageUrl, ask) {
       const file = fileOf(imageUrl);

@@ -6,6 +6,8 @@ import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import type { Topic, TopicScore } from '@learning-feed/core/model/topic';
 import type { PictureCredit } from '@learning-feed/core/picture/credit';
+import type { PageNumber, Target } from '@learning-feed/core/search/address';
+import type { Excerpt } from '@learning-feed/core/search/spelling';
 
 type ContentFault =
   /** No reply: offline, or timed out. */
@@ -66,10 +68,9 @@ export interface PictureFile {
   isListed: boolean;
 }
 
-export interface SearchHit {
+export interface SearchHit extends Excerpt {
   id: string;
   lang: Language;
-  title: string;
   description: string | null;
   thumbnailUrl: string | null;
 }
@@ -109,6 +110,13 @@ export interface ContentSource {
   topics(lang: Language, pageId: number, ask?: Ask): Promise<TopicScore[]>;
   searchTitles(lang: Language, text: string, ask?: Ask): Promise<SearchHit[]>;
   searchText(lang: Language, text: string, ask?: Ask): Promise<SearchResults>;
+  /** Takes what `anySpelling` made. Only these hits have an excerpt. */
+  searchSpellings(lang: Language, spellings: string, ask?: Ask): Promise<SearchHit[]>;
+  /** Those of the titles that name a page or a redirect. */
+  existing(lang: Language, titles: readonly string[], ask?: Ask): Promise<string[]>;
+  titleByNumber(lang: Language, number: PageNumber, ask?: Ask): Promise<string>;
+  /** The same subject in the `other` edition, if that has it. */
+  languageLink(lang: Language, pageId: number, other: Language, ask?: Ask): Promise<Target | null>;
   /** The credit of the file that a thumbnail's or an original's address shows. */
   credit(lang: Language, imageUrl: string, ask?: Ask): Promise<PictureCredit>;
   /** Milliseconds until the gate sends requests again; 0 while it is open. */

@@ -6,6 +6,7 @@ import type { Language } from '@learning-feed/core/model/language';
 import { categoryOfTopic, keywordsOf } from '@learning-feed/core/model/topic';
 import { percentEncoded } from '@learning-feed/core/model/url';
 import { PICTURE_WIDTHS } from '@learning-feed/core/picture/thumbnail';
+import type { PageNumber } from '@learning-feed/core/search/address';
 import { FULL_REPLY, type TopicSearch } from './contentSource';
 
 // Every install shares one request quota, and replies from Wikimedia's cache do not count against
@@ -186,6 +187,27 @@ export function prefixSearchPath(text: string): string {
 
 export function textSearchPath(words: string): string {
   return query({ ...ROW_FIELDS, ...search(words, 20), gsrinfo: 'suggestion', smaxage: HOUR });
+}
+
+export function spellingsSearchPath(spellings: string): string {
+  return query({
+    ...ROW_FIELDS,
+    ...search(spellings, 20),
+    gsrprop: 'snippet|redirecttitle',
+    smaxage: HOUR,
+  });
+}
+
+export function existingPath(titles: readonly string[]): string {
+  return query({ titles: titles.join('|'), smaxage: HOUR });
+}
+
+export function numberedPath({ of, id }: PageNumber): string {
+  return query({ [of === 'page' ? 'pageids' : 'revids']: id, smaxage: HOUR });
+}
+
+export function languageLinkPath(pageId: number, other: Language): string {
+  return query({ pageids: pageId, prop: 'langlinks', lllang: other, smaxage: DAY, maxage: DAY });
 }
 
 /** Wikimedia's cache never keeps this reply, so only the device is asked to. */

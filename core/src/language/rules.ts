@@ -1,5 +1,6 @@
 import type { QuizRules } from './quizRules';
 import type { FactRules } from './factRules';
+import type { SearchRules } from './searchRules';
 import type { SourceRules } from './sourceRules';
 
 /** All that the rules know of one language. Each language fills in every part. */
@@ -8,6 +9,7 @@ export interface LanguageRules {
   prose: ProseRules;
   quiz: QuizRules;
   screening: ScreeningTerms;
+  search: SearchRules;
   signposts: SignpostRules;
   sources: SourceRules;
   taste: TasteRules;

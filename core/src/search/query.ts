@@ -1,12 +1,10 @@
-import { foldCase } from '../text/fold';
-
 /** Wikipedia refuses a title prefix over 255 characters. */
 export const LONGEST_QUERY = 200;
 
 /** What was typed, without stray spaces, invisible characters or half an emoji. */
 export function cleanQuery(typed: string): string {
   return typed
-    .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f]/gu, '')
+    .replace(/[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu, '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
@@ -25,14 +23,15 @@ export function withoutSyntax(query: string): string {
     .trim();
 }
 
-/** Title matches, then full text, each article once. The very title that was typed leads. */
-export function rankHits<Hit extends { id: string; title: string }>(
-  query: string,
-  byTitle: readonly Hit[],
-  byText: readonly Hit[],
-): Hit[] {
-  const hits = [...new Map([...byTitle, ...byText].map((hit) => [hit.id, hit])).values()];
-  const exact = (hit: Hit): boolean => foldCase(hit.title) === foldCase(query);
+/** Title completion lowers "Işık" without Turkish rules, so "ışık" would miss it. */
+export function forCompletion(query: string): string {
+  return query.replace(/^ı/, 'I');
+}
 
-  return [...hits.filter(exact), ...hits.filter((hit) => !exact(hit))];
+/** Whether one change to a field put in more than a key does. */
+export function isPaste(before: string, after: string): boolean {
+  let same = 0;
+  while (same < after.length && before[same] === after[same]) same += 1;
+
+  return !before.slice(same).endsWith(after.slice(same + 1));
 }

@@ -1,6 +1,8 @@
 import type { Language } from '@learning-feed/core/model/language';
 import type { WikiPage } from '../content';
 import type { MediaFile } from '../pictures/mediaFile';
+import { parseQuery } from '../search/parseQuery';
+import { matchesIn } from '../search/snippet';
 import { numberFor } from '../seeded';
 import { isValidTitle, normalTitle, titleKey } from '../titles';
 import { ApiError, toInteger, unrecognized, values, type ApiCall, type Json } from './apiCall';
@@ -94,12 +96,33 @@ function byIds(call: ApiCall): Entry[] {
   });
 }
 
+/** A page has one revision here, which bears the page's own number. */
+function byRevisions(call: ApiCall): Entry[] {
+  return values(call, 'revids').flatMap((value) => {
+    const revid = toInteger('revids', value);
+    const page = call.edition.byId(revid);
+    if (!page) call.query.badrevids = { [revid]: { revid, missing: true } };
+    return page ? entryOf(page) : [];
+  });
+}
+
+function addMatches(call: ApiCall, entries: Entry[]): void {
+  const { edition, params } = call;
+  const { words } = parseQuery(params.get('gsrsearch') ?? '', edition);
+
+  for (const { json, page } of entries) {
+    if (page) Object.assign(json, matchesIn(page, words, edition.lang));
+  }
+}
+
 function generated(call: ApiCall, generator: string): Entry[] {
   const generate = GENERATORS.get(generator);
   if (!generate) throw new ApiError('badvalue', unrecognized('generator', generator));
 
   const offset = Number(call.params.get('gsroffset') ?? call.params.get('gpsoffset'));
-  return generate(call).map((page, rank) => entryOf(page, offset + rank + 1));
+  const entries = generate(call).map((page, rank) => entryOf(page, offset + rank + 1));
+  if (values(call, 'gsrprop').includes('snippet')) addMatches(call, entries);
+  return entries;
 }
 
 /** The pages that a query is about. They come in order of id; only `index` tells their rank. */
@@ -109,6 +132,8 @@ export function pageSet(call: ApiCall): Entry[] {
   }
   const generator = call.params.get('generator');
   const entries =
-    generator === null ? [...byTitles(call), ...byIds(call)] : generated(call, generator);
+    generator === null
+      ? [...byTitles(call), ...byIds(call), ...byRevisions(call)]
+      : generated(call, generator);
   return entries.sort((a, b) => (a.page?.id ?? 0) - (b.page?.id ?? 0));
 }

@@ -76,6 +76,13 @@ const flagged = ofEachPage(({ id, unreviewed }, { edition }) =>
     : null,
 );
 
+const langlinks = ofEachPage(({ otherTitles = {} }, { params }) => {
+  const links = Object.entries(otherTitles)
+    .map(([lang, title]) => ({ lang, title }))
+    .filter(({ lang }) => lang === (params.get('lllang') ?? lang));
+  return links.length > 0 ? { langlinks: links } : null;
+});
+
 const revisions: Prop = (_call, entries) => {
   for (const { json, wikitext } of entries) {
     if (wikitext !== undefined) json.revisions = [{ slots: { main: { content: wikitext } } }];
@@ -92,6 +99,7 @@ const PROPS = new Map<string, Prop>(
     info,
     cirrusdoc,
     flagged,
+    langlinks,
     revisions,
   }),
 );

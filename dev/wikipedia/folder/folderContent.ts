@@ -112,6 +112,18 @@ function pageOf(lang: Language, recording: Recording, gallery: Gallery, fame: nu
   return { ...page, html: (asked) => articles.find(({ form }) => form === asked)?.html ?? null };
 }
 
+/** A folder records no language links, so pages of the same title are taken for the same subject. */
+function linkNamesakes({ en, tr }: Record<Language, WikiPage[]>): void {
+  const english = new Map(en.map((page) => [page.title, page]));
+
+  for (const page of tr) {
+    const namesake = english.get(page.title);
+    if (!namesake) continue;
+    page.otherTitles = { en: page.title };
+    namesake.otherTitles = { tr: page.title };
+  }
+}
+
 /** Serves what a folder has recorded, and makes up the rest. */
 export async function folderContent(folder: string): Promise<FolderContent> {
   const skipped: string[] = [];
@@ -123,6 +135,7 @@ export async function folderContent(folder: string): Promise<FolderContent> {
     );
 
   const pages = { en: await pagesIn('en'), tr: await pagesIn('tr') };
+  linkNamesakes(pages);
   return {
     pages: (lang) => pages[lang],
     file: gallery.file,

@@ -85,6 +85,7 @@ export function writtenPage(
     id: facts.id ?? FIRST_MADE_UP_ID + numberFor(`${lang} ${facts.title}`),
     redirects: facts.redirects ?? [],
     redirectSections: facts.redirectSections,
+    otherTitles: facts.otherTitles,
     description: facts.description ?? null,
     bytes: facts.bytes ?? USUAL_BYTES,
     disambiguation: facts.disambiguation ?? false,

@@ -1,4 +1,4 @@
-import type { Language } from '@learning-feed/core/model/language';
+import { otherLanguages, type Language } from '@learning-feed/core/model/language';
 import { SUBJECTS } from '../../sample';
 import { DID_YOU_KNOW } from '../../sample/didYouKnow';
 import type { Part, Picture, Subject } from '../../sample/subject';
@@ -39,10 +39,21 @@ export function sampleContent(): Content {
       parts: parts.map(withFile),
     }));
     const picture = subject.picture && fileOf(subject, subject.picture);
+    const otherTitles = Object.fromEntries(
+      otherLanguages(lang).map((other) => [other, subject[other].title]),
+    );
 
     return writtenPage(
       lang,
-      { title, redirects, description, picture, lead: plainTextOf(lead), topics: [subject.topic] },
+      {
+        title,
+        redirects,
+        otherTitles,
+        description,
+        picture,
+        lead: plainTextOf(lead),
+        topics: [subject.topic],
+      },
       () => ({ lead, facts, sections, origin: ORIGIN[lang] }),
     );
   }

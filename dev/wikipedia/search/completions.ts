@@ -1,3 +1,4 @@
+import type { Language } from '@learning-feed/core/model/language';
 import { distance } from 'fastest-levenshtein';
 import type { WikiPage } from '../content';
 import type { Edition } from '../edition';
@@ -5,12 +6,17 @@ import { ranked } from './ranking';
 
 const SHORTEST_WITH_TYPO = 4;
 
-// Completion folds case without Turkish rules, so "ışı" misses "Işık" here as it may on the real site.
-function folded(text: string): string {
+/** The letters that an edition's index keeps apart from their plain forms. */
+const KEPT_LETTERS = { en: '', tr: 'çğıöşü' };
+
+// Completion folds case without Turkish rules, so "ışı" misses "Işık".
+function folded(text: string, lang: Language): string {
   return text
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+    .normalize('NFC')
     .toLowerCase()
+    .replace(/[^ -~]/gu, (letter) =>
+      KEPT_LETTERS[lang].includes(letter) ? letter : letter.normalize('NFD').replace(/\p{M}/gu, ''),
+    )
     .replace(/[_\s]+/g, ' ')
     .trim();
 }
@@ -27,10 +33,10 @@ function closeness(typed: string, title: string): number {
 
 /** The pages with a title or redirect that starts with the text, give or take one typo. */
 export function completions(text: string, edition: Edition): WikiPage[] {
-  const typed = folded(text);
+  const typed = folded(text, edition.lang);
   if (typed === '') return [];
 
   return ranked(edition.pages(), ({ title, redirects }) =>
-    Math.max(...[title, ...redirects].map((name) => closeness(typed, folded(name)))),
+    Math.max(...[title, ...redirects].map((name) => closeness(typed, folded(name, edition.lang)))),
   );
 }

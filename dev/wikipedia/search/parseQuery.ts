@@ -113,13 +113,16 @@ export function parseQuery(sent: string, edition: Edition): Query {
     const value = phrase?.replaceAll('\\"', '"') ?? word;
     const terms = termsOf(value, edition.lang);
 
+    const isAlternative = freeText.at(-1) === 'OR' && !keyword;
     if (!keyword) freeText.push(match[0]);
     if (!keyword && (terms.length === 0 || word === 'AND' || word === 'OR')) continue;
 
     const filter = keyword
       ? keywordFilter(keyword, value, edition, query)
       : textFilter(value, 'text', edition);
-    query.filters.push(not ? (page) => !filter(page) : filter);
+    const wanted: Filter = not ? (page) => !filter(page) : filter;
+    const other = isAlternative ? query.filters.pop() : undefined;
+    query.filters.push(other ? (page) => other(page) || wanted(page) : wanted);
     if (!not && !keyword) query.words.push(...terms);
     if (!not && keyword === 'articletopic') query.topics.push(...value.split('|'));
   }

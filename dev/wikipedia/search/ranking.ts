@@ -17,7 +17,7 @@ export function ranked(
     .map(({ page }) => page);
 }
 
-/** The more of its title the words make up, the higher a page stands. */
+/** The more of the words a page holds, and the more of its title they make up, the higher it stands. */
 export function byRelevance(
   pages: readonly WikiPage[],
   words: readonly string[],
@@ -25,7 +25,8 @@ export function byRelevance(
 ): WikiPage[] {
   return ranked(pages, (page) => {
     const title = termsOf(page.title, lang);
-    return 1 + title.filter((term) => words.includes(term)).length / (title.length + 1);
+    const held = words.filter((word) => indexed(page, lang).terms.has(word)).length;
+    return 1 + held + title.filter((term) => words.includes(term)).length / (title.length + 1);
   });
 }
 

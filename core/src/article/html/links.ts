@@ -1,23 +1,11 @@
+import { isArticle } from '../../model/title';
 import type { Link } from '../model';
 import { webAddress } from './address';
 import type { ArticleName } from './draft';
-import { decoded, hasClass, nameSet } from './element';
+import { decoded, hasClass } from './element';
 import type { Rule } from './scope';
 
-/** A colon alone says nothing: "Mission: Impossible" is an article. */
-const NAMESPACES = nameSet(
-  'Media Special Talk User Wikipedia File Image MediaWiki Template Help Category Portal Draft',
-  'MOS TimedText Module Event',
-  'Ortam Özel Tartışma Kullanıcı Vikipedi Dosya Resim Şablon Yardım Kategori Taslak Modül',
-  'Vikiproje',
-);
-const TALK = / (talk|tartışma|mesaj)$/;
 const SOUND_GUIDE = /\/wiki\/(Help|Yard[^:/]+):(IPA|UFA|Pronunciation)/;
-
-function isArticle(title: string): boolean {
-  const colon = title.indexOf(':');
-  return colon < 0 || !NAMESPACES.has(title.slice(0, colon).replace(TALK, ''));
-}
 
 function titleOf(path: string): string | null {
   try {

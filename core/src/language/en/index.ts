@@ -3,6 +3,7 @@ import { facts } from './facts/index';
 import { prose } from './prose';
 import { quiz } from './quiz/index';
 import { screening } from './screening';
+import { search } from './search';
 import { signposts } from './signposts';
 import { sources } from './sources';
 import { taste } from './taste';
@@ -12,6 +13,7 @@ export const en: LanguageRules = {
   prose,
   quiz,
   screening,
+  search,
   signposts,
   sources,
   taste,
