@@ -16,7 +16,7 @@ const BROWSER_HEADER = /^(accept|user-agent|referer|origin|sec-)/;
 
 /** Parameters that say which fields are wanted, and in what form. */
 const OF_FORM =
-  /^(action|format|formatversion|origin|uselang|prop|generator|list|redirects|disableeditsection|s?maxage|(ex|pi|pp|ii|cd|rv)[a-z]+|(g?sr|gps)(namespace|limit|sort|qiprofile|info|prop))$/;
+  /^(action|format|formatversion|origin|uselang|prop|generator|list|redirects|disableeditsection|s?maxage|(ex|pi|pp|ii|cd|rv|ll)[a-z]+|(g?sr|gps)(namespace|limit|sort|qiprofile|info|prop))$/;
 
 test('an anonymous reader asks Wikipedia for content, and tells nobody anything else', async ({
   page,

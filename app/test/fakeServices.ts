@@ -19,6 +19,7 @@ function emitter<T>() {
 export function fakeServices(overrides: Partial<Services> = {}) {
   const disk = memoryDisk();
   const connection = emitter<boolean | null>();
+  const links = emitter<string>();
   const foreground = emitter<boolean>();
 
   const services: Services = {
@@ -34,6 +35,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       language: 'en',
       onConnection: connection.listen,
       onForeground: foreground.listen,
+      onLink: links.listen,
       haptic() {},
       async openUrl() {},
       async copyText() {},
@@ -57,7 +59,13 @@ export function fakeServices(overrides: Partial<Services> = {}) {
     ...overrides,
   };
 
-  return { ...services, disk, setOnline: connection.emit, setInFront: foreground.emit };
+  return {
+    ...services,
+    disk,
+    setOnline: connection.emit,
+    setInFront: foreground.emit,
+    handLink: links.emit,
+  };
 }
 
 /** The services that lead the real client to a running stand-in. */

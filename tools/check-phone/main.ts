@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkBundle, checkBytecode } from './bundles';
 import { checkAutolinking, checkCodegen, checkPermissions } from './libraries';
+import { checkLinks } from './links';
 import { checkAndroidBack, checkGradleProject, checkXcodeProject } from './projects';
 
 /** A check lists its problems, or throws one. */
@@ -24,6 +25,7 @@ const running = [
   report('Every path in the Gradle project exists', checkGradleProject),
   report('Every path in the Xcode project exists', checkXcodeProject),
   report("Android's Back reaches the app, predictive or not", checkAndroidBack),
+  report('Links and shared text are passed to Linking', checkLinks),
   report('No library adds an Android permission', checkPermissions),
   report('Every native library autolinks', checkAutolinking),
   report('Every native library passes codegen', () => checkCodegen(join(output, 'codegen'))),

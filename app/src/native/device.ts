@@ -4,6 +4,7 @@ import { AppState, Clipboard, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Device, Unsubscribe } from '../platform/services';
+import { onLink } from './links';
 
 const HAPTICS = {
   tap: 'impactLight',
@@ -37,6 +38,7 @@ export function phoneDevice(): Device {
     language: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
     onConnection,
     onForeground,
+    onLink,
     haptic: (kind) => trigger(HAPTICS[kind]),
     openUrl: (url) => Linking.openURL(url),
     // Deprecated, but still part of React Native, and one call is not worth another native library.

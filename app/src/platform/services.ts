@@ -65,6 +65,8 @@ export interface Device {
   /** Reports each change of connection. Null means that the system does not know yet. */
   onConnection(listener: (online: boolean | null) => void): Unsubscribe;
   onForeground(listener: (inFront: boolean) => void): Unsubscribe;
+  /** Reports each link or shared text that another app hands over, and the one that launched this. */
+  onLink(listener: (text: string) => void): Unsubscribe;
   haptic(kind: 'tap' | 'success' | 'failure'): void;
   /** Hands an address to the system's browser. */
   openUrl(url: string): Promise<void>;

@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import type { Routes } from '../ui/routes';
 import { StoresContext } from '../ui/storesContext';
 import { DARK, LIGHT, ThemeContext } from '../ui/theme';
 import { CrashScreen } from './CrashScreen';
+import type { Handed } from './HandedLink';
 import { Navigation } from './Navigation';
 
 interface Props {
@@ -25,6 +26,14 @@ export function App({ launch, linking }: Props): ReactElement {
   const system = useColorScheme();
   const theme = (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
 
+  // Heard above the stores, so that their restart does not open the launch's link again.
+  const { device } = stores.services;
+  const [handed, setHanded] = useState<Handed | null>(null);
+  useEffect(
+    () => device.onLink((text) => setHanded({ text, onOpened: () => setHanded(null) })),
+    [device],
+  );
+
   return (
     <StoresContext key={restarts} value={stores}>
       <QueryClientProvider client={stores.queries}>
@@ -32,7 +41,7 @@ export function App({ launch, linking }: Props): ReactElement {
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <Navigation linking={linking} />
+                <Navigation linking={linking} handed={handed} />
               </ErrorBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>

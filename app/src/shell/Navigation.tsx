@@ -32,6 +32,7 @@ import { TasteScreen } from '../screens/settings/taste/TasteScreen';
 import type { Routes, TabRoutes } from '../ui/routes';
 import { useStores } from '../ui/storesContext';
 import { useTheme } from '../ui/theme';
+import { HandedLink, type Handed } from './HandedLink';
 import { NoticeBar } from './NoticeBar';
 import { TabBar } from './TabBar';
 
@@ -99,7 +100,12 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
   );
 });
 
-export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): ReactElement {
+interface Props {
+  linking?: LinkingOptions<Routes>;
+  handed: Handed | null;
+}
+
+export function Navigation({ linking, handed }: Props): ReactElement {
   const { settings } = useStores();
   const { dark, background } = useTheme();
   const theme = useMemo(
@@ -129,6 +135,7 @@ export function Navigation({ linking }: { linking?: LinkingOptions<Routes> }): R
       <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
       {onboarded && !tabsMounted && <FirstCard />}
       <ResumeSignIn />
+      {handed && <HandedLink handed={handed} onboarded={tabsMounted} />}
       <NoticeBar atTop={onFeed} />
     </NavigationContainer>
   );

@@ -30,6 +30,8 @@ export const reader = {
   points: (size: number) => `${size} pt`,
   related: 'Related articles',
   relatedFailed: "Related articles couldn't be loaded.",
+  languages: { en: 'English', tr: 'Turkish' },
+  readIn: (language: string) => `Read in ${language}`,
   viewOriginal: 'View original',
   openInBrowser: 'Open in browser',
   licence: 'Text by Wikipedia contributors, laid out for this app. Licence:',

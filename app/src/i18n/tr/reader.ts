@@ -32,6 +32,8 @@ export const reader: Messages['reader'] = {
   points: (size) => `${size} punto`,
   related: 'İlgili maddeler',
   relatedFailed: 'İlgili maddeler yüklenemedi.',
+  languages: { en: 'İngilizce', tr: 'Türkçe' },
+  readIn: (language) => `${language} oku`,
   viewOriginal: 'Özgün sayfayı aç',
   openInBrowser: 'Tarayıcıda aç',
   licence: 'Metni Vikipedi katılımcıları yazdı; düzeni bu uygulamaya uyarlandı. Lisans:',

@@ -41,6 +41,33 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="text/plain" />
+            </intent-filter>
+
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="learningfeed" />
+            </intent-filter>
+
+            <!-- Only Wikimedia could verify these. From Android 12, the reader has to turn them on. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="http" />
+                <data android:scheme="https" />
+                <data android:host="en.wikipedia.org" />
+                <data android:host="en.m.wikipedia.org" />
+                <data android:host="tr.wikipedia.org" />
+                <data android:host="tr.m.wikipedia.org" />
+                <data android:pathPrefix="/wiki/" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>

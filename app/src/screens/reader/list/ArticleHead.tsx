@@ -1,12 +1,14 @@
 import { readingMinutes } from '@learning-feed/core/article/reading';
 import type { Card } from '@learning-feed/core/model/card';
+import { otherLanguages } from '@learning-feed/core/model/language';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Headline } from '../../../ui/Headline';
-import { space, type } from '../../../ui/theme';
+import { space, TOUCH_TARGET } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
 import type { Body } from '../loading/useBody';
+import { LanguageOffer } from './LanguageOffer';
 import { LeadPicture } from './LeadPicture';
 
 export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactElement {
@@ -29,9 +31,14 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
       )}
       <View style={styles.words}>
         <Headline selectable title={card.title} />
-        <AppText variant="small" tone="muted" style={styles.facts}>
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
+        <View style={styles.line}>
+          <AppText variant="small" tone="muted" style={styles.facts}>
+            {facts.filter(Boolean).join(' · ')}
+          </AppText>
+          {otherLanguages(card.lang).map((lang) => (
+            <LanguageOffer key={lang} card={card} lang={lang} />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -39,7 +46,14 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
 
 const styles = StyleSheet.create({
   noPicture: { height: space.xl },
-  words: { gap: 2, paddingHorizontal: space.xl },
+  words: { paddingHorizontal: space.xl },
   // The line keeps its room while it is empty, so that the lead does not move when it fills.
-  facts: { minHeight: type.small.lineHeight },
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginVertical: -space.sm,
+  },
+  facts: { flex: 1 },
 });
