@@ -82,7 +82,7 @@ test('the feed says when Wikipedia fails, and recovers by itself', async ({ app,
   await expect(app.button('Open')).toBeVisible();
 });
 
-test.describe('on a Wikipedia of ninety articles', () => {
+test.describe('on a Wikipedia of a hundred articles', () => {
   test.use({ content: 'sample' });
 
   test('Acceptance 2: not interested', async ({ app }) => {

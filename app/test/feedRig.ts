@@ -6,11 +6,13 @@ import { createReplica, type Replica } from '../src/storage/replica';
 import { createStorage, type Storage } from '../src/storage/storage';
 import { createFeedStore, type FeedStore } from '../src/stores/feed/feedStore';
 import { createNoticeStore, type NoticeStore } from '../src/stores/notices/noticeStore';
+import { createPathStore, type PathStore } from '../src/stores/paths/pathStore';
 import { createMarks } from '../src/stores/profile/marks';
 import { createProfileStore, type ProfileStore } from '../src/stores/profile/profileStore';
 import { createReviewStore, type ReviewStore } from '../src/stores/review/reviewStore';
 import type { SettingsStore } from '../src/stores/settings/settingsStore';
 import type { ContentSource } from '../src/wikipedia/contentSource';
+import { createPictureGuard } from '../src/wikipedia/pictureGuard';
 import { memoryDisk } from './memory';
 
 type Disk = ReturnType<typeof memoryDisk>;
@@ -29,6 +31,7 @@ export interface FeedRig {
   feed: FeedStore;
   profile: ProfileStore;
   review: ReviewStore;
+  paths: PathStore;
   settings: SettingsStore;
   device: DeviceStore;
   replica: Replica;
@@ -83,11 +86,22 @@ export function startFeed({
   const profile = createProfileStore(data);
   const notices = createNoticeStore();
   const review = createReviewStore({ ...data, replica });
-  const feed = createFeedStore({ ...data, replica, review, profile, notices });
+  const paths = createPathStore({ ...data, replica, notices });
+  const guardPictures = createPictureGuard(data);
+  const feed = createFeedStore({
+    ...data,
+    replica,
+    review,
+    profile,
+    notices,
+    paths,
+    guardPictures,
+  });
   return {
     feed,
     profile,
     review,
+    paths,
     settings,
     device,
     replica,

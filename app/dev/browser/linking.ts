@@ -21,6 +21,7 @@ export const linking: LinkingOptions<Routes> = {
       AccountOffer: 'welcome/account',
       Reader: 'read/:lang(en|tr)/:title',
       Original: 'original/:lang(en|tr)/:title',
+      Path: 'path/:id',
       Quiz: 'quiz',
       Review: 'review',
       Practice: 'practice',

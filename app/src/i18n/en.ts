@@ -2,10 +2,12 @@ import { about } from './en/about';
 import { account } from './en/account';
 import { backup } from './en/backup';
 import { common } from './en/common';
+import { explore } from './en/explore';
 import { feed } from './en/feed';
 import { highlight } from './en/highlight';
 import { library } from './en/library';
 import { onboarding } from './en/onboarding';
+import { path } from './en/path';
 import { picture } from './en/picture';
 import { progress } from './en/progress';
 import { quiz } from './en/quiz';
@@ -19,10 +21,12 @@ export const en = {
   account,
   backup,
   common,
+  explore,
   feed,
   highlight,
   library,
   onboarding,
+  path,
   picture,
   progress,
   quiz,

@@ -3,10 +3,12 @@ import { about } from './tr/about';
 import { account } from './tr/account';
 import { backup } from './tr/backup';
 import { common } from './tr/common';
+import { explore } from './tr/explore';
 import { feed } from './tr/feed';
 import { highlight } from './tr/highlight';
 import { library } from './tr/library';
 import { onboarding } from './tr/onboarding';
+import { path } from './tr/path';
 import { picture } from './tr/picture';
 import { progress } from './tr/progress';
 import { quiz } from './tr/quiz';
@@ -20,10 +22,12 @@ export const tr: Messages = {
   account,
   backup,
   common,
+  explore,
   feed,
   highlight,
   library,
   onboarding,
+  path,
   picture,
   progress,
   quiz,

@@ -19,6 +19,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { AccountOfferScreen } from '../screens/onboarding/AccountOfferScreen';
 import { InterestsScreen } from '../screens/onboarding/InterestsScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { PathScreen } from '../screens/path/PathScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { PracticeScreen } from '../screens/quiz/PracticeScreen';
 import { QuizScreen } from '../screens/quiz/QuizScreen';
@@ -78,6 +79,11 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
           <Stack.Screen name="Tabs" component={Tabs} options={{ animation: 'none' }} />
           <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
           <Stack.Screen name="Original" getComponent={() => OriginalScreen} />
+          <Stack.Screen
+            name="Path"
+            getId={({ params }) => params.id}
+            getComponent={() => PathScreen}
+          />
           <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
           <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
           <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />

@@ -6,6 +6,7 @@ import { createReplica, type Replica } from '../storage/replica';
 import { createStorage, type Storage } from '../storage/storage';
 import { createWikipedia } from '../wikipedia/client';
 import type { ContentSource } from '../wikipedia/contentSource';
+import { createPictureGuard } from '../wikipedia/pictureGuard';
 import { createQueries } from '../wikipedia/queries';
 import { createAccount, type Account } from './account/account';
 import { createArticleStore, type ArticleStore } from './articles/articleStore';
@@ -16,6 +17,8 @@ import { createHighlightStore, type HighlightStore } from './highlights/highligh
 import { createLengths, type Lengths } from './library/lengths';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
+import { createPathBuilder, type PathBuilder } from './paths/pathBuilder';
+import { createPathStore, type PathStore } from './paths/pathStore';
 import { createMarks, type Marks } from './profile/marks';
 import { createPictureStore, type PictureStore } from './pictures/pictureStore';
 import { createProfileStore, type ProfileStore } from './profile/profileStore';
@@ -26,6 +29,7 @@ import { createPracticeStore, type PracticeStore } from './quiz/practiceStore';
 import { createQuizStore, type QuizStore } from './quiz/quizStore';
 import { createReviewRoundStore, type ReviewRoundStore } from './quiz/reviewRoundStore';
 import { createReviewStore, type ReviewStore } from './review/reviewStore';
+import { createRecentSearches, type RecentSearches } from './search/recentSearches';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { createShareStore, type ShareStore } from './share/shareStore';
 import { createPlaces, type Places } from './visit/places';
@@ -63,6 +67,9 @@ export interface Stores {
   reviewRound: ReviewRoundStore;
   practice: PracticeStore;
   feedQuestions: FeedQuestionStore;
+  paths: PathStore;
+  pathBuilder: PathBuilder;
+  recentSearches: RecentSearches;
   share: ShareStore;
   backup: BackupStore;
   account: Account | null;
@@ -95,6 +102,8 @@ export function createStores(
     ...data,
     profile: createProfileStore(data),
     review: createReviewStore(data),
+    paths: createPathStore(data),
+    guardPictures: createPictureGuard(data),
     keptRelated: createKeptRelated(data.storage),
   };
   const reading = {
@@ -115,6 +124,8 @@ export function createStores(
     reviewRound: createReviewRoundStore(reading),
     practice: createPracticeStore(reading),
     feedQuestions: createFeedQuestionStore(reading),
+    pathBuilder: createPathBuilder(reading),
+    recentSearches: createRecentSearches(reading),
     share: createShareStore(reading),
     backup: createBackupStore(reading),
     account: createAccount(data),

@@ -20,6 +20,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Reader: { lang: Language; title: string; anchor?: string; highlight?: string };
   Original: { lang: Language; title: string };
+  Path: { id: string };
   Quiz: undefined;
   Review: undefined;
   Practice: undefined;

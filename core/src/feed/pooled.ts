@@ -7,6 +7,9 @@ import { between } from '../model/numbers';
 export const originSchema = v.variant('kind', [
   /** Listed under an article of this title that the reader opened. */
   v.object({ kind: v.literal('related'), title: v.string() }),
+  /** A step of the path of this title, or an article near it. */
+  v.object({ kind: v.literal('step'), title: v.string(), number: v.number() }),
+  v.object({ kind: v.literal('nearPath'), title: v.string() }),
   v.object({ kind: v.literal('featured'), date: calendarDateSchema }),
   v.object({
     kind: v.literal('onThisDay'),

@@ -1,11 +1,13 @@
 import type { QuizRules } from './quizRules';
 import type { FactRules } from './factRules';
 import type { SearchRules } from './searchRules';
+import type { PathRules } from './pathRules';
 import type { SourceRules } from './sourceRules';
 
 /** All that the rules know of one language. Each language fills in every part. */
 export interface LanguageRules {
   facts: FactRules;
+  paths: PathRules;
   prose: ProseRules;
   quiz: QuizRules;
   screening: ScreeningTerms;

@@ -1,8 +1,5 @@
 export const search = {
   field: 'Search Wikipedia',
-  invitation: 'What do you want to know?',
-  invitationHint: 'Type a title or a topic, or start from one of these.',
-  ideas: ['Black hole', 'Printing press', 'Silk Road', 'Jazz', 'Octopus', 'Marathon'],
   didYouMean: (suggestion: string) => `Did you mean “${suggestion}”?`,
   noResults: 'No results',
   noResultsHint: 'Check the spelling, or try fewer words.',

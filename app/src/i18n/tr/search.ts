@@ -2,9 +2,6 @@ import type { Messages } from '../en';
 
 export const search: Messages['search'] = {
   field: "Vikipedi'de ara",
-  invitation: 'Ne öğrenmek istersin?',
-  invitationHint: 'Merak ettiğin konuyu yaz ya da şunlardan biriyle başla.',
-  ideas: ['Kara delik', 'Matbaa', 'İpek Yolu', 'Caz', 'Ahtapot', 'Maraton'],
   didYouMean: (suggestion) => `Bunu mu demek istedin: “${suggestion}”?`,
   noResults: 'Sonuç yok',
   noResultsHint: 'Yazımı kontrol et ya da daha az kelimeyle dene.',

@@ -1,4 +1,5 @@
-import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
+import { CATEGORIES } from '@learning-feed/core/model/category';
+import Route from 'lucide-react-native/icons/route';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import {
   ScrollView,
@@ -8,25 +9,33 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useStore } from 'zustand';
+import { isPathFilter, pathFilter, type Filter } from '../../stores/feed/filter';
 import { AppText } from '../../ui/AppText';
 import { useStores } from '../../ui/storesContext';
 import { OVER_PICTURE, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useMessages } from '../../ui/useMessages';
+import { useLanguage, useMessages } from '../../ui/useMessages';
 
 /** A chosen filter slides this close to the row's start, which shows its neighbours on both sides. */
 const PEEK = 56;
 
-/** All, then the reader's own categories, then the others. */
+/** All, then the reader's paths and own categories, then the others. */
 export function FilterRow({ chipStyle }: { chipStyle: ViewStyle }): ReactElement {
   const t = useMessages();
-  const { feed, settings } = useStores();
+  const lang = useLanguage();
+  const { feed, settings, paths } = useStores();
   const chosen = useStore(feed, (state) => state.filter);
   const interests = useStore(settings, (state) => state.interests);
-  const filters = [null, ...new Set([...interests, ...CATEGORIES])];
+  const followed = useStore(paths, (state) => state.paths).filter((path) => path.lang === lang);
+  const labels = new Map<Filter, string>([
+    [null, t.feed.all],
+    ...followed.map(({ id, title }) => [pathFilter(id), title] as const),
+    ...[...interests, ...CATEGORIES].map((each) => [each, t.common.categories[each]] as const),
+  ]);
+  const filters = [...labels.keys()];
 
   const row = useRef<ScrollViewInstance>(null);
-  const offsets = useRef(new Map<Category | null, number>());
+  const offsets = useRef(new Map<Filter, number>());
 
   const showChosen = useCallback(() => {
     const offset = offsets.current.get(chosen);
@@ -53,10 +62,18 @@ export function FilterRow({ chipStyle }: { chipStyle: ViewStyle }): ReactElement
               offsets.current.set(filter, nativeEvent.layout.x);
               if (filter === chosen) showChosen();
             }}
-            style={[chipStyle, filter === chosen && styles.chosen]}
+            style={[chipStyle, styles.chip, filter === chosen && styles.chosen]}
           >
-            <AppText variant="smallLabel" tone={filter === chosen ? 'onAccent' : 'text'}>
-              {filter ? t.common.categories[filter] : t.feed.all}
+            {isPathFilter(filter) && (
+              <Route size={16} color={OVER_PICTURE[filter === chosen ? 'onAccent' : 'text']} />
+            )}
+            <AppText
+              variant="smallLabel"
+              tone={filter === chosen ? 'onAccent' : 'text'}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {labels.get(filter)}
             </AppText>
           </Touchable>
         ))}
@@ -68,5 +85,7 @@ export function FilterRow({ chipStyle }: { chipStyle: ViewStyle }): ReactElement
 const styles = StyleSheet.create({
   row: { flexGrow: 0, borderTopLeftRadius: radius.pill, borderBottomLeftRadius: radius.pill },
   filters: { flexDirection: 'row', gap: space.sm, paddingRight: space.lg },
+  chip: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { maxWidth: 190 },
   chosen: { backgroundColor: OVER_PICTURE.accent },
 });

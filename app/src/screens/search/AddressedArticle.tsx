@@ -10,7 +10,7 @@ import type { Routes } from '../../ui/routes';
 import { useMessages } from '../../ui/useMessages';
 import { isFault } from '../../wikipedia/contentSource';
 import { Failure } from './Failure';
-import { LoadingRows } from './LoadingRows';
+import { LoadingRows } from '../../ui/LoadingRows';
 import { Refusal } from './Refusal';
 import { useTarget } from './useTarget';
 

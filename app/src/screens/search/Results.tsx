@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import type { Routes } from '../../ui/routes';
 import { useMessages } from '../../ui/useMessages';
 import { Failure, PartialFailure } from './Failure';
-import { LoadingRows } from './LoadingRows';
+import { LoadingRows } from '../../ui/LoadingRows';
 import { useSearch } from './useSearch';
 
 interface Props {

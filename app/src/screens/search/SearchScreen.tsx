@@ -10,18 +10,24 @@ import { useStores } from '../../ui/storesContext';
 import { TabTitle } from '../../ui/TabTitle';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
-import { Invitation } from './Invitation';
+import { Explore } from './explore/Explore';
 import { SearchOutcome } from './SearchOutcome';
 import { useField } from './useField';
 
 export function SearchScreen({ route }: { route: RouteProp<TabRoutes, 'Search'> }): ReactElement {
   const t = useMessages();
-  const { services } = useStores();
+  const { services, recentSearches } = useStores();
   const openArticle = useOpenArticle();
   const isFocused = useIsFocused();
   const field = useField(route.params);
 
+  function submit(): void {
+    recentSearches.getState().add(field.typed);
+    field.submit(field.typed);
+  }
+
   function open(article: Routes['Reader']): void {
+    recentSearches.getState().add(field.settled);
     field.noteOpened();
     Keyboard.dismiss();
     openArticle(article);
@@ -39,7 +45,7 @@ export function SearchScreen({ route }: { route: RouteProp<TabRoutes, 'Search'> 
               label={t.search.field}
               value={field.typed}
               onChange={field.type}
-              onSubmit={() => field.submit(field.typed)}
+              onSubmit={submit}
             />
           </View>
         </>
@@ -47,7 +53,7 @@ export function SearchScreen({ route }: { route: RouteProp<TabRoutes, 'Search'> 
     >
       <ScreenScroller key={field.settled} {...services.renderer.listUnderKeyboard}>
         {field.settled === '' ? (
-          <Invitation onSearch={field.submit} />
+          <Explore onSearch={field.submit} />
         ) : (
           <SearchOutcome
             text={field.settled}

@@ -4,8 +4,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createDwell } from './dwell';
 import { createExtraPages, type PageSource } from './extraPages';
 import type { FeedNeeds } from './feedNeeds';
-import { filterSchema, type Filter } from './filter';
+import { filterSchema, isPathFilter, pathIdOf, type Filter } from './filter';
 import type { FeedPage } from './pages';
+import { createPathQueue } from './pathQueue';
 import type { Place, Places } from './places';
 import { createQueue, type Queue } from './queue';
 import type { Shown } from './shown';
@@ -53,8 +54,7 @@ interface Needs extends FeedNeeds {
 const POOLS_DELAY_MS = 1500;
 
 export function createActiveFeed(needs: Needs): ActiveFeed {
-  const { storage, settings, device, replica, profile, marks, places, pools, supply, shown } =
-    needs;
+  const { storage, settings, device, replica, profile, marks, pools, supply, shown } = needs;
   const lastFilter = storage.record('feedFilter', {
     owner: 'account',
     version: 1,
@@ -64,8 +64,8 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
   const extras = createExtraPages(needs.pageSources);
   const dwell = createDwell(needs.services.clock, profile.getState().noteLook);
 
-  let place = places.open(settings.getState().language, lastFilter.read() ?? null);
-  let queue = createQueue(needs, pools, place);
+  let place = placeFor(needs, lastFilter.read() ?? null);
+  let queue = queueFor(needs, place);
   queue.append(upcoming.restore(place));
   if (place.wasLeftLongAgo()) queue.showFreshCard();
   queue.tidy();
@@ -109,13 +109,13 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
     if (!settings.getState().onboarded) return;
 
     queue.tidy();
-    let demand: Demand;
+    let demand: Demand | null;
     do {
       demand = queue.demand();
-      supply.meet(demand);
+      if (demand) supply.meet(demand);
     } while (queue.extend(supply.isFetching(place.lang)));
 
-    publish(supply.status(demand));
+    publish(demand ? supply.status(demand) : 'exhausted');
   }
 
   const advanceUnlessDelayed = (): void => (poolsDelay === undefined ? advance() : publish());
@@ -163,13 +163,27 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
       dwell.cover();
       queue.withdraw();
       extras.clear(place.list);
-      lastFilter.write(filter);
 
-      place = places.open(settings.getState().language, filter);
-      queue = createQueue(needs, pools, place);
+      place = placeFor(needs, filter);
+      lastFilter.write(place.filter);
+      queue = queueFor(needs, place);
       advance();
     },
   };
+}
+
+/** A path's chip gives way to All once it is unfollowed, and in the other language. */
+function placeFor({ settings, paths, places }: Needs, filter: Filter): Place {
+  const { language } = settings.getState();
+  const isGone =
+    isPathFilter(filter) && paths.getState().pathOf(pathIdOf(filter))?.lang !== language;
+  return places.open(language, isGone ? null : filter);
+}
+
+function queueFor(needs: Needs, place: Place): Queue {
+  return isPathFilter(place.filter)
+    ? createPathQueue(needs, place, pathIdOf(place.filter))
+    : createQueue(needs, needs.pools, place, place.filter);
 }
 
 function viewOf({ key, filter, list }: Place, status: SupplyStatus): FeedView {

@@ -3,7 +3,9 @@ import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 import type { ContentSource } from '../../wikipedia/contentSource';
+import type { PictureGuard } from '../../wikipedia/pictureGuard';
 import type { NoticeStore } from '../notices/noticeStore';
+import type { PathStore } from '../paths/pathStore';
 import type { Marks } from '../profile/marks';
 import type { ProfileStore } from '../profile/profileStore';
 import type { ReviewStore } from '../review/reviewStore';
@@ -20,5 +22,7 @@ export interface FeedNeeds {
   marks: Marks;
   profile: ProfileStore;
   review: ReviewStore;
+  paths: PathStore;
+  guardPictures: PictureGuard;
   services: Pick<Services, 'clock' | 'random'>;
 }

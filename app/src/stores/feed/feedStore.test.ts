@@ -170,7 +170,7 @@ describe('a relaunch', () => {
 
     expect(cards()).toEqual(first.cards());
     expect(state().position).toBe(4);
-    expect(disk.touches.filter(({ act }) => act === 'list')).toEqual([]);
+    expect(disk.touches.filter(({ act }) => act === 'list')).toEqual([{ act: 'list', name: 'paths' }]);
     expect(wikipedia.calls).toEqual([]);
   });
 

@@ -7,7 +7,8 @@ import { createActiveFeed, type FeedView } from './activeFeed';
 import { createDayPageSource } from './dayPage';
 import { createDismissals, type Dismissals } from './dismissals';
 import type { FeedNeeds } from './feedNeeds';
-import type { Filter } from './filter';
+import { isPathFilter, type Filter } from './filter';
+import { watchPaths } from './pathChanges';
 import { createPlaces } from './places';
 import { createQuestionPageSource } from './questionPage';
 import { createQueue } from './queue';
@@ -55,7 +56,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
   function warmOrAdvance(): void {
     if (!choice || settings.getState().onboarded) return feed.advance();
 
-    const first = createQueue(needs, pools, places.open(choice.language, null));
+    const first = createQueue(needs, pools, places.open(choice.language, null), null);
     supply.warm(choice.interests, first.demand());
   }
 
@@ -92,7 +93,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
 
     goRoundAgain() {
       const place = feed.place();
-      marks.startRound(place.lang, place.filter);
+      if (!isPathFilter(place.filter)) marks.startRound(place.lang, place.filter);
       places.forget(place);
       supply.startOver();
       feed.moveTo(place.filter);
@@ -118,6 +119,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
       feed.advance();
     }
   });
+  watchPaths(needs, feed, places);
   watchReadElsewhere(needs, pools, (ids) => {
     feed.queue().redraw(({ card }) => ids.has(card.id));
     feed.advanceUnlessDelayed();

@@ -3,8 +3,12 @@ import { RECENT_CARDS } from '@learning-feed/core/feed/choose';
 import type { Demand } from '@learning-feed/core/feed/demand';
 import { availableOf, mayShow, type Available, type Pooled } from '@learning-feed/core/feed/pooled';
 import { currentReason, reasonFor } from '@learning-feed/core/feed/reason';
-import { planBatch, type Slot } from '@learning-feed/core/feed/slots';
+import { BATCH_SIZE, planBatch, type Slot } from '@learning-feed/core/feed/slots';
+import { withStep, type DueStep } from '@learning-feed/core/feed/steps';
+import type { Category } from '@learning-feed/core/model/category';
+import { shuffled } from '@learning-feed/core/model/random';
 import { shallow } from 'zustand/vanilla/shallow';
+import { dueSteps } from './dueSteps';
 import type { FeedNeeds } from './feedNeeds';
 import { cardPage, isCardPage, type FeedPage } from './pages';
 import type { Place } from './places';
@@ -15,8 +19,8 @@ const FEWEST_AHEAD = 3;
 
 /** Draws cards from the pools into a place's pages, and looks after those not yet seen. */
 export interface Queue {
-  /** What the supply needs to know, to keep this queue going. */
-  demand(): Demand;
+  /** What the supply needs to know, to keep this queue going. Null if it needs no supply. */
+  demand(): Demand | null;
   unseen(): Drawn[];
   append(cards: readonly Drawn[]): void;
   /** Draws what is due, and says if there was any. While `patient`, slots wait for their pools. */
@@ -32,10 +36,13 @@ export interface Queue {
 }
 
 export function createQueue(
-  { device, profile, services: { random } }: FeedNeeds,
+  needs: FeedNeeds,
   pools: Pools,
-  { lang, filter, list }: Place,
-): Queue {
+  { lang, list }: Place,
+  filter: Category | null,
+): { demand(): Demand } & Queue {
+  const { device, profile } = needs;
+  const { random } = needs.services;
   const drawnCards = new Map<string, Drawn>();
   let open: Slot[] = [];
   let removedTitles: readonly string[] = [];
@@ -67,6 +74,13 @@ export function createQueue(
     );
   }
 
+  /** Two steps of paths are at least a batch apart. */
+  function stepsFor(at: number): DueStep[] {
+    const around = list.pages().slice(Math.max(0, at - BATCH_SIZE), at + BATCH_SIZE);
+    if (around.some((page) => isCardPage(page) && page.reason.kind === 'step')) return [];
+    return shuffled(dueSteps(needs, lang), random).filter(({ card }) => !isListed(card.id));
+  }
+
   /** Returns the slots that stay open. */
   function fill(at: number, slots: readonly Slot[], atLeast: number): Slot[] {
     const pages = list.pages();
@@ -80,7 +94,7 @@ export function createQueue(
       random,
     });
 
-    insert(at, filled.drawn);
+    insert(at, withStep(filled.drawn, stepsFor(at)));
     return filled.open;
   }
 

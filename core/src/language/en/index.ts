@@ -1,5 +1,6 @@
 import type { LanguageRules } from '../rules';
 import { facts } from './facts/index';
+import { paths } from './paths';
 import { prose } from './prose';
 import { quiz } from './quiz/index';
 import { screening } from './screening';
@@ -10,6 +11,7 @@ import { taste } from './taste';
 
 export const en: LanguageRules = {
   facts,
+  paths,
   prose,
   quiz,
   screening,

@@ -68,7 +68,7 @@ function isCommonNoun({ title, lead, lang }: CardText): boolean {
   );
 }
 
-function isGivenAndFamilyName(title: string): boolean {
+export function isGivenAndFamilyName(title: string): boolean {
   const [first = '', ...rest] = bareTitle(title).split(' ');
   return rest.length > 0 && rest.length < 3 && givenName(first) !== undefined;
 }

@@ -8,6 +8,10 @@ export function reasonText(reason: Reason, t: Messages): string | null {
   switch (reason.kind) {
     case 'related':
       return reasons.read(reason.title);
+    case 'step':
+      return t.path.stepOf(reason.number, reason.title);
+    case 'nearPath':
+      return t.path.near(reason.title);
     case 'topic':
       return reasons.liked(t.common.topics[reason.topic]);
     case 'word':

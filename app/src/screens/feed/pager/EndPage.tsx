@@ -1,10 +1,13 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Layers from 'lucide-react-native/icons/layers';
+import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useOpenPath } from '../../../parts/path/useFollow';
+import { isPathFilter, pathIdOf } from '../../../stores/feed/filter';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Loading } from '../../../ui/Loading';
@@ -36,18 +39,28 @@ export function EndPage(): ReactElement {
   const status = useStore(feed, (state) => state.status);
   const filter = useStore(feed, (state) => state.filter);
   const { retry, goRoundAgain, setFilter } = feed.getState();
+  const openPath = useOpenPath();
   if (status === 'loading' || status === 'ready') return <CardSkeleton />;
 
-  const cause = {
-    offline: { icon: WifiOff, title: t.feed.offline },
-    error: { icon: CloudAlert, title: t.feed.failed, hint: t.feed.failedHint },
-    empty: { icon: Layers, title: t.feed.empty },
-    exhausted: { icon: CheckCheck, title: t.feed.seenAll, hint: t.feed.seenAllHint },
-  }[status];
-  const action =
-    status === 'exhausted'
-      ? { label: t.feed.goRoundAgain, onPress: goRoundAgain }
-      : { label: t.common.retry, onPress: retry };
+  const again = { label: t.common.retry, onPress: retry };
+  const { action, ...cause } = isPathFilter(filter)
+    ? {
+        icon: Route,
+        title: t.path.feedEnd,
+        hint: t.path.feedEndHint,
+        action: { label: t.path.see, onPress: () => openPath(pathIdOf(filter)) },
+      }
+    : {
+        offline: { icon: WifiOff, title: t.feed.offline, action: again },
+        error: { icon: CloudAlert, title: t.feed.failed, hint: t.feed.failedHint, action: again },
+        empty: { icon: Layers, title: t.feed.empty, action: again },
+        exhausted: {
+          icon: CheckCheck,
+          title: t.feed.seenAll,
+          hint: t.feed.seenAllHint,
+          action: { label: t.feed.goRoundAgain, onPress: goRoundAgain },
+        },
+      }[status];
 
   return (
     <Pinned>

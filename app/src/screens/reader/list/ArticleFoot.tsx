@@ -4,6 +4,7 @@ import { isFit } from '@learning-feed/core/text/fit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenArticle } from '../../../parts/article/useOpenArticle';
+import { NextStep } from '../../../parts/path/NextStep';
 import { AppText } from '../../../ui/AppText';
 import { ArticleRow } from '../../../ui/ArticleRow';
 import { TextLink } from '../../../ui/TextLink';
@@ -66,6 +67,7 @@ export function ArticleFoot({
   return (
     <View style={styles.foot}>
       <View style={[styles.rule, { backgroundColor: theme.line }]} />
+      <NextStep articleId={card.id} />
       {withRelated && <Related card={card} />}
       <OriginalButton card={card} />
       <AppText variant="small" tone="muted">

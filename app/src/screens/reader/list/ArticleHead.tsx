@@ -3,9 +3,10 @@ import type { Card } from '@learning-feed/core/model/card';
 import { otherLanguages } from '@learning-feed/core/model/language';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FollowButton } from '../../../parts/path/FollowButton';
 import { AppText } from '../../../ui/AppText';
 import { Headline } from '../../../ui/Headline';
-import { space, TOUCH_TARGET } from '../../../ui/theme';
+import { space, type } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
 import type { Body } from '../loading/useBody';
 import { LanguageOffer } from './LanguageOffer';
@@ -31,10 +32,11 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
       )}
       <View style={styles.words}>
         <Headline selectable title={card.title} />
-        <View style={styles.line}>
-          <AppText variant="small" tone="muted" style={styles.facts}>
-            {facts.filter(Boolean).join(' · ')}
-          </AppText>
+        <AppText variant="small" tone="muted" style={styles.facts}>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+        <View style={styles.offers}>
+          <FollowButton card={card} />
           {otherLanguages(card.lang).map((lang) => (
             <LanguageOffer key={lang} card={card} lang={lang} />
           ))}
@@ -46,14 +48,14 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
 
 const styles = StyleSheet.create({
   noPicture: { height: space.xl },
-  words: { paddingHorizontal: space.xl },
+  words: { gap: 2, paddingHorizontal: space.xl },
   // The line keeps its room while it is empty, so that the lead does not move when it fills.
-  line: {
-    minHeight: TOUCH_TARGET,
+  facts: { minHeight: type.small.lineHeight },
+  offers: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
-    marginVertical: -space.sm,
+    columnGap: space.lg,
+    marginBottom: -space.sm,
   },
-  facts: { flex: 1 },
 });

@@ -9,7 +9,6 @@ import { isGrim } from '@learning-feed/core/text/grim';
 import { inTurns } from '../../../platform/inTurns';
 import { ContentError, type Ask } from '../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../feedNeeds';
-import { createPictureGuard } from './pictureGuard';
 import type { Pools } from './pools';
 
 /** A candidate, with what its source knows of it. `fame` runs from 0 to 1. */
@@ -35,9 +34,8 @@ export function filedUnder<Item extends Candidate>(category: Category | null, fo
 }
 
 export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
-  const { wikipedia, pools, marks, profile } = needs;
+  const { wikipedia, pools, marks, profile, guardPictures } = needs;
   const { clock } = needs.services;
-  const guardPictures = createPictureGuard(needs);
   const fedFeeds = new Set<string>();
 
   const isKnown = ({ card }: Pick<Found, 'card'>): boolean =>

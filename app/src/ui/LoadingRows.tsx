@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Loading } from '../../ui/Loading';
-import { Skeleton } from '../../ui/Skeleton';
-import { space } from '../../ui/theme';
-import { THUMBNAIL_SIZE } from '../../ui/Thumbnail';
+import { Loading } from './Loading';
+import { Skeleton } from './Skeleton';
+import { space } from './theme';
+import { THUMBNAIL_SIZE } from './Thumbnail';
 
 export function LoadingRows({ count = 4 }: { count?: number }): ReactElement {
   return (

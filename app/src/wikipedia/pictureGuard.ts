@@ -2,20 +2,27 @@ import { isFitPicture, needsLookup } from '@learning-feed/core/feed/pictures';
 import { DAY_MS } from '@learning-feed/core/model/calendar';
 import type { Card } from '@learning-feed/core/model/card';
 import * as v from 'valibot';
-import type { Ask } from '../../../wikipedia/contentSource';
-import { fileOf } from '../../../wikipedia/images';
-import type { FeedNeeds } from '../feedNeeds';
+import type { Services } from '../platform/services';
+import type { Storage } from '../storage/storage';
+import type { Ask, ContentSource } from './contentSource';
+import { fileOf } from './images';
 
 const LIST_LASTS_MS = 7 * DAY_MS;
 const RETRY_MS = 60_000;
 
 /** Learns what it can of some cards' pictures, and gives what takes a doubtful one off its card. */
-type PictureGuard = (cards: readonly Card[], ask: Ask) => Promise<(card: Card) => Card>;
+export type PictureGuard = (cards: readonly Card[], ask: Ask) => Promise<(card: Card) => Card>;
+
+interface Needs {
+  services: Pick<Services, 'clock'>;
+  storage: Storage;
+  wikipedia: ContentSource;
+}
 
 const fileNameOf = ({ imageUrl }: Card): string | undefined =>
   fileOf(imageUrl ?? '')?.name.replaceAll('_', ' ');
 
-export function createPictureGuard({ services, storage, wikipedia }: FeedNeeds): PictureGuard {
+export function createPictureGuard({ services, storage, wikipedia }: Needs): PictureGuard {
   const { clock } = services;
   const record = storage.record('listedPictures', {
     owner: 'device',

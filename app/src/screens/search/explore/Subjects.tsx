@@ -1,0 +1,63 @@
+import { RULES } from '@learning-feed/core/language/languages';
+import { CATEGORIES } from '@learning-feed/core/model/category';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFollow } from '../../../parts/path/useFollow';
+import { AppText } from '../../../ui/AppText';
+import { space } from '../../../ui/theme';
+import { useLanguage, useMessages } from '../../../ui/useMessages';
+import { SubjectTile } from './SubjectTile';
+import { useSubjectCards } from './useSubjectCards';
+
+/** Subjects to follow, a row for each category. */
+export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactElement {
+  const t = useMessages();
+  const lang = useLanguage();
+  const follow = useFollow();
+  const { cardOf, find } = useSubjectCards(lang);
+
+  // Where the card cannot be had, a search says why, or finds the article under a new title.
+  async function start(title: string): Promise<void> {
+    const card = await find(title);
+    if (card) follow(card);
+    else onSearch(title);
+  }
+
+  return (
+    <View style={styles.subjects}>
+      <View>
+        <AppText role="heading" aria-level={2} variant="title">
+          {t.explore.subjects}
+        </AppText>
+        <AppText variant="small" tone="muted">
+          {t.explore.subjectsHint}
+        </AppText>
+      </View>
+
+      {CATEGORIES.map((category) => (
+        <View key={category} style={styles.category}>
+          <AppText role="heading" aria-level={3} variant="smallLabel" tone="muted">
+            {t.common.categories[category]}
+          </AppText>
+          <View style={styles.tiles}>
+            {RULES[lang].paths.subjects[category].map((title) => (
+              <SubjectTile
+                key={title}
+                title={title}
+                card={cardOf(title)}
+                category={category}
+                onPress={() => void start(title)}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  subjects: { gap: space.lg },
+  category: { gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,33 @@
+import { RULES } from '@learning-feed/core/language/languages';
+import type { Card } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
+import { useQuery } from '@tanstack/react-query';
+import { useStores } from '../../../ui/storesContext';
+import type { NamedCandidate } from '../../../wikipedia/contentSource';
+
+interface SubjectCards {
+  cardOf(title: string): Card | undefined;
+  /** Waits for the cards, and asks again if they failed to come. */
+  find(title: string): Promise<Card | undefined>;
+}
+
+function named(title: string, found: readonly NamedCandidate[] = []): Card | undefined {
+  return found.find(({ card, aliases }) => card.title === title || aliases?.includes(title))?.card;
+}
+
+/** The cards of a language's subjects, from one request that every device shares. */
+export function useSubjectCards(lang: Language): SubjectCards {
+  const { wikipedia } = useStores();
+  const titles = Object.values(RULES[lang].paths.subjects).flat();
+
+  const { data, refetch } = useQuery({
+    queryKey: ['subjects', lang],
+    queryFn: () => wikipedia.byTitles(lang, titles, { urgent: true }),
+    staleTime: Infinity,
+  });
+
+  return {
+    cardOf: (title) => named(title, data),
+    find: async (title) => named(title, data ?? (await refetch({ cancelRefetch: false })).data),
+  };
+}

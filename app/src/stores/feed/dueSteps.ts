@@ -1,0 +1,25 @@
+import type { DueStep } from '@learning-feed/core/feed/steps';
+import type { Card } from '@learning-feed/core/model/card';
+import type { Language } from '@learning-feed/core/model/language';
+import type { FeedNeeds } from './feedNeeds';
+
+/** Each path's first step that is new to the reader, since the feed repeats nothing. */
+export function dueSteps({ paths, marks, profile }: FeedNeeds, lang: Language): DueStep[] {
+  const { paths: followed, cardOf } = paths.getState();
+
+  const isNew = (card: Card | undefined): boolean =>
+    card !== undefined &&
+    !marks.has('seen', card) &&
+    !marks.has('read', card) &&
+    !profile.getState().mutedTitles.includes(card.title);
+
+  return followed
+    .filter((path) => path.lang === lang)
+    .flatMap((path) => {
+      const step = path.steps.find(({ id, read }) => !read && isNew(cardOf(id)));
+      const card = step && cardOf(step.id);
+      return card
+        ? { card, path, category: card.category ?? cardOf(path.id)?.category ?? null }
+        : [];
+    });
+}

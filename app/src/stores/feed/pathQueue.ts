@@ -1,0 +1,52 @@
+import { originOnPath } from '@learning-feed/core/feed/steps';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { FeedNeeds } from './feedNeeds';
+import { cardPage, isCardPage, type CardPage } from './pages';
+import type { Place } from './places';
+import type { Queue } from './queue';
+
+/** The queue under a path's chip: its steps, then the cards near them. It draws on no pool. */
+export function createPathQueue(
+  { paths, profile }: FeedNeeds,
+  { list }: Place,
+  pathId: string,
+): Queue {
+  function wantedPages(): CardPage[] {
+    const { pathOf, cardOf } = paths.getState();
+    const path = pathOf(pathId);
+    if (!path) return [];
+
+    return [...path.steps.map(({ id }) => id), ...path.nearby]
+      .flatMap((id) => cardOf(id) ?? [])
+      .filter(({ title }) => !profile.getState().mutedTitles.includes(title))
+      .map((card) => cardPage({ card, reason: originOnPath(path, card) }));
+  }
+
+  /** Pages that were seen stay where they are, and the others follow in the path's order. */
+  function matchPath(): void {
+    const wanted = new Map(wantedPages().map((page) => [page.key, page]));
+    list.remove((page) => isCardPage(page) && !wanted.has(page.key));
+
+    const listed = list.pages().filter(isCardPage);
+    for (const { key, card, reason } of listed) {
+      const page = wanted.get(key);
+      if (page && (page.card !== card || !shallow(page.reason, reason))) list.replace(page);
+    }
+    if (listed.length === wanted.size) return;
+
+    list.remove((page) => isCardPage(page) && !list.wasSeen(page.key));
+    const unseen = [...wanted.values()].filter(({ key }) => !list.wasSeen(key));
+    list.insert(list.pages().length - 1, unseen);
+  }
+
+  return {
+    demand: () => null,
+    unseen: () => [],
+    extend: () => false,
+    append: matchPath,
+    redraw: matchPath,
+    withdraw: matchPath,
+    showFreshCard: matchPath,
+    tidy: matchPath,
+  };
+}
