@@ -20,11 +20,11 @@ beforeAll(async () => {
 });
 afterAll(() => wiki.close());
 
-test('each category has 15 subjects, each topic has one, and most have a picture', () => {
+test('each category has 17 subjects, each topic has one, and most have a picture', () => {
   const count = (category) =>
     SUBJECTS.filter(({ topic }) => categoryOfTopic(topic) === category).length;
 
-  expect(byCategory(count)).toEqual(byCategory(() => 15));
+  expect(byCategory(count)).toEqual(byCategory(() => 17));
   expect(new Set(SUBJECTS.map(({ topic }) => topic))).toEqual(new Set(TOPICS));
   expect(SUBJECTS.filter(({ picture }) => picture).length).toBeGreaterThan(0.8 * SUBJECTS.length);
 });

@@ -13,6 +13,8 @@ export interface Picture {
 
 export type Part =
   | Marked
+  /** A note that names the section's own articles. */
+  | { main: string[] }
   | { list: Marked[] }
   | { table: { caption: string; head: string[]; rows: Marked[][] } }
   | { figure: Picture; caption: Marked }

@@ -48,7 +48,11 @@ test('what a card shows to be generic or unfit is passed for good', () => {
 
 test('a related article is a step if it speaks of the subject, or if the path would be short', () => {
   const lead = 'Eling has one of the last tide mills that still work. It grinds flour.';
-  const found = [['Sluice'], [page(2, 'Sluice')], [page(3, 'Windmill'), page(4, 'Eling', { lead })]];
+  const found = [
+    ['Sluice'],
+    [page(2, 'Sluice')],
+    [page(3, 'Windmill'), page(4, 'Eling', { lead })],
+  ];
 
   expect(choose(...found)).toMatchObject({ steps: ['Sluice', 'Eling'], nearby: ['Windmill'] });
   expect(choose(...found, { atLeast: 3 }).steps).toEqual(['Sluice', 'Eling', 'Windmill']);

@@ -1,7 +1,8 @@
 import { blocksOf } from '../../test/articles';
 import { outlineOf, plannedTitles } from './outline';
 
-const FILLING = ' Much more could be said of this, and later writers have said it at length.'.repeat(3);
+const FILLING =
+  ' Much more could be said of this, and later writers have said it at length.'.repeat(3);
 
 /** Each line is a heading (`#`), a note (`>`) or a paragraph, with `[[Title]]` or `[[Title|label]]`. */
 function htmlOf(text: string) {
@@ -33,7 +34,14 @@ const TIDE_MILL = `
   #Parts
   The sea enters by a [[Sluice]], and leaves past a [[Water wheel]].`;
 
-const STEPS = ['Watermill', 'Tide', 'Nendrum Monastery mill', 'Sluice', 'Water wheel', 'Tidal power'];
+const STEPS = [
+  'Watermill',
+  'Tide',
+  'Nendrum Monastery mill',
+  'Sluice',
+  'Water wheel',
+  'Tidal power',
+];
 
 test('a path runs from the subject through its basics and parts to what came of it', () => {
   expect(pathOf(TIDE_MILL)).toEqual(['Tide mill', ...STEPS]);
@@ -82,5 +90,12 @@ test('Turkish has its own notes, headings and generic titles', () => {
     { lang: 'tr', title: 'Su değirmeni' },
   );
 
-  expect(path).toEqual(['Su değirmeni', 'Su çarkı', 'Değirmen', 'Hierapolis bıçkı değirmeni', 'Cezerî', 'Hidroelektrik']);
+  expect(path).toEqual([
+    'Su değirmeni',
+    'Su çarkı',
+    'Değirmen',
+    'Hierapolis bıçkı değirmeni',
+    'Cezerî',
+    'Hidroelektrik',
+  ]);
 });

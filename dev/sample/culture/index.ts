@@ -5,6 +5,7 @@ import { literature } from './literature';
 import { music } from './music';
 import { performingArts } from './performingArts';
 import { philosophy } from './philosophy';
+import { surveys } from './surveys';
 import { visualArts } from './visualArts';
 
 export const culture: Subject[] = [
@@ -15,4 +16,5 @@ export const culture: Subject[] = [
   ...performingArts,
   ...philosophy,
   ...visualArts,
+  ...surveys,
 ];

@@ -6,6 +6,7 @@ import { laterWarfare } from './laterWarfare';
 import { middleAges } from './middleAges';
 import { modernEra } from './modernEra';
 import { silkRoad } from './silkRoad';
+import { surveys } from './surveys';
 
 export const history: Subject[] = [
   ...gobekliTepe,
@@ -15,4 +16,5 @@ export const history: Subject[] = [
   ...modernEra,
   ...ancientWarfare,
   ...laterWarfare,
+  ...surveys,
 ];

@@ -6,6 +6,7 @@ import { geology } from './geology';
 import { landLife } from './landLife';
 import { molluscs } from './molluscs';
 import { seaLife } from './seaLife';
+import { surveys } from './surveys';
 
 export const nature: Subject[] = [
   ...anatolia,
@@ -15,4 +16,5 @@ export const nature: Subject[] = [
   ...landLife,
   ...molluscs,
   ...seaLife,
+  ...surveys,
 ];

@@ -5,6 +5,7 @@ import { physics } from './physics';
 import { pi } from './pi';
 import { saturn } from './saturn';
 import { space } from './space';
+import { surveys } from './surveys';
 
 export const science: Subject[] = [
   ...physics,
@@ -13,4 +14,5 @@ export const science: Subject[] = [
   ...mathematics,
   ...saturn,
   ...space,
+  ...surveys,
 ];

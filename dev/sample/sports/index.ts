@@ -5,6 +5,7 @@ import { champions } from './champions';
 import { cycling } from './cycling';
 import { racketSports } from './racketSports';
 import { strategyGames } from './strategyGames';
+import { surveys } from './surveys';
 import { teamSports } from './teamSports';
 
 export const sports: Subject[] = [
@@ -15,4 +16,5 @@ export const sports: Subject[] = [
   ...racketSports,
   ...strategyGames,
   ...teamSports,
+  ...surveys,
 ];

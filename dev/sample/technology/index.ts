@@ -4,6 +4,7 @@ import { computing } from './computing';
 import { engineering } from './engineering';
 import { inventions } from './inventions';
 import { software } from './software';
+import { surveys } from './surveys';
 import { transistor } from './transistor';
 import { transportation } from './transportation';
 
@@ -15,4 +16,5 @@ export const technology: Subject[] = [
   ...software,
   ...bicycle,
   ...transportation,
+  ...surveys,
 ];

@@ -2,7 +2,9 @@ import type { Marked, Part } from '../../sample/subject';
 import type { MediaFile } from '../pictures/mediaFile';
 
 export type ArticlePart =
-  Exclude<Part, { figure: unknown }> | { figure: MediaFile; caption: Marked };
+  | Exclude<Part, { figure: unknown } | { main: unknown }>
+  | { note: Marked }
+  | { figure: MediaFile; caption: Marked };
 
 /** An article that the stand-in turns into HTML. In its text, `[^1]` cites the first reference. */
 export interface Article {

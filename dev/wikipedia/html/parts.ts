@@ -42,6 +42,7 @@ export function infoboxHtml(title: string, facts: Article['facts'], form: HtmlFo
 
 export function partHtml(part: ArticlePart, form: HtmlForm): string {
   if (typeof part === 'string') return each('p', [part]);
+  if ('note' in part) return `<div role="note" class="hatnote">${htmlOf(part.note)}</div>`;
   if ('list' in part) return `<ul>${each('li', part.list)}</ul>`;
   if ('figure' in part) return figureHtml(part.figure, part.caption, form);
   if ('formula' in part) {

@@ -1,6 +1,7 @@
 import { otherLanguages, type Language } from '@learning-feed/core/model/language';
 import { SUBJECTS } from '../../sample';
 import { DID_YOU_KNOW } from '../../sample/didYouKnow';
+import { seeAlso } from '../../sample/seeAlso';
 import type { Part, Picture, Subject } from '../../sample/subject';
 import type { Content, Line, WikiPage } from '../content';
 import type { ArticlePart } from '../html/article';
@@ -14,6 +15,16 @@ const ORIGIN = {
   en: 'This sample article is model-written. It is not Wikipedia’s text.',
   tr: 'Bu örnek maddeyi bir dil modeli yazdı. Metin Vikipedi’ye ait değildir.',
 };
+const SEE_ALSO = { en: 'See also', tr: 'Ayrıca bakınız' };
+const MAIN = {
+  en: { one: 'Main article', many: 'Main articles' },
+  tr: { one: 'Ana madde', many: 'Ana maddeler' },
+};
+
+function mainNote(titles: readonly string[], lang: Language): string {
+  const links = new Intl.ListFormat(lang).format(titles.map((title) => `[[${title}]]`));
+  return `${MAIN[lang][titles.length > 1 ? 'many' : 'one']}: ${links}`;
+}
 
 /** The subjects of dev/sample, as an encyclopedia. */
 export function sampleContent(): Content {
@@ -29,15 +40,19 @@ export function sampleContent(): Content {
 
   function pageOf(subject: Subject, lang: Language): WikiPage {
     const { title, redirects, description, lead, facts } = subject[lang];
-    const withFile = (part: Part): ArticlePart =>
-      typeof part === 'object' && 'figure' in part
-        ? { ...part, figure: fileOf(subject, part.figure) }
-        : part;
+
+    function articlePart(part: Part): ArticlePart {
+      if (typeof part === 'string') return part;
+      if ('main' in part) return { note: mainNote(part.main, lang) };
+      return 'figure' in part ? { ...part, figure: fileOf(subject, part.figure) } : part;
+    }
 
     const sections = subject[lang].sections.map(({ heading, parts }) => ({
       heading,
-      parts: parts.map(withFile),
+      parts: parts.map(articlePart),
     }));
+    const list = seeAlso(subject).map((other) => `[[${other[lang].title}]]`);
+    if (list.length > 0) sections.push({ heading: SEE_ALSO[lang], parts: [{ list }] });
     const picture = subject.picture && fileOf(subject, subject.picture);
     const otherTitles = Object.fromEntries(
       otherLanguages(lang).map((other) => [other, subject[other].title]),

@@ -170,7 +170,9 @@ describe('a relaunch', () => {
 
     expect(cards()).toEqual(first.cards());
     expect(state().position).toBe(4);
-    expect(disk.touches.filter(({ act }) => act === 'list')).toEqual([{ act: 'list', name: 'paths' }]);
+    expect(disk.touches.filter(({ act }) => act === 'list')).toEqual([
+      { act: 'list', name: 'paths' },
+    ]);
     expect(wikipedia.calls).toEqual([]);
   });
 

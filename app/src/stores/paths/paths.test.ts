@@ -63,8 +63,16 @@ test('following makes ten steps from four requests that every device shares', as
   }
 
   expect(phones[0].titles()).toEqual([
-    'Ottoman Empire', 'Fall of Constantinople', 'Piri Reis map', 'Mimar Sinan', 'Turkish coffee',
-    'Karagöz and Hacivat', 'Tulip', 'Tünel', 'The Tortoise Trainer', 'Gallipoli campaign',
+    'Ottoman Empire',
+    'Fall of Constantinople',
+    'Piri Reis map',
+    'Mimar Sinan',
+    'Turkish coffee',
+    'Karagöz and Hacivat',
+    'Tulip',
+    'Tünel',
+    'The Tortoise Trainer',
+    'Gallipoli campaign',
   ]);
   expect(asked[0]).toEqual(new Array(4).fill(expect.stringMatching(/rest_v1|smaxage/)));
   expect(asked[1]).toEqual(asked[0]);
@@ -138,7 +146,8 @@ test('a thin article, a full list and a lost connection each say so', async () =
   expect(paths.getState().paths).toEqual([]);
 
   const full = newPhone();
-  for (let id = 1; id <= PATH_LIMITS.paths; id++) full.paths.getState().keep(makePath([makeCard(id)]));
+  for (let id = 1; id <= PATH_LIMITS.paths; id++)
+    full.paths.getState().keep(makePath([makeCard(id)]));
   expect(await full.follow('Geology')).toBe('tooMany');
 });
 

@@ -3,7 +3,15 @@ import { launchForTest } from '../../../test/launch';
 
 test('the last eight searches are kept, each once however it was typed', () => {
   const services = fakeServices();
-  const typed = [...'abcdefg', 'İpek Yolu', 'tide', '  ipek   YOLU ', ' ', 'https://en.wikipedia.org/wiki/Tide', 'long '.repeat(200)];
+  const typed = [
+    ...'abcdefg',
+    'İpek Yolu',
+    'tide',
+    '  ipek   YOLU ',
+    ' ',
+    'https://en.wikipedia.org/wiki/Tide',
+    'long '.repeat(200),
+  ];
   typed.forEach(launchForTest(services).recentSearches.getState().add);
 
   const { searches } = launchForTest(services).recentSearches.getState();
