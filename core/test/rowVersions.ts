@@ -53,14 +53,14 @@ const place = fc
 const review = fc
   .record({
     stamp: few,
-    deleted: fc.boolean(),
+    ended: fc.boolean(),
     rights: few,
     timesAsked: few,
     askedOn: fc.constantFrom(null, '2027-03-10'),
     dropped: fc.subarray(['person.a.0', 'title.b.0', 'year.c.4']),
   })
   .map((fields) => ({
-    ...(!fields.deleted && enrol(makeCard(1), '2027-03-09')),
+    ...(!fields.ended && enrol(makeCard(1), '2027-03-09')),
     ...fields,
     kind: 'review',
     id: 'en:1',

@@ -9,7 +9,7 @@ export type BackupFault = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
 /** A file that has been checked whole. Its items are parsed again as they are needed, and never all held at once. */
 export interface CheckedBackup extends BackupHead {
-  /** How many items each section has, without the tombstones. */
+  /** How many items each section has, without tombstones and reviews that have ended. */
   counts: Partial<Record<string, number>>;
   rows<K extends RowKind>(kind: K): Iterable<RowOf<K>>;
   values(name: BackedUpName): Iterable<Keyed>;
@@ -37,6 +37,10 @@ function valueOf<T>(reading: Reading<T>, place?: string): T {
 }
 
 const KNOWN_FIELDS = new Set([...Object.keys(HEADER), ...HEAD_FIELDS, ...SECTIONS.keys()]);
+
+function isLive({ deleted, ended }: { deleted?: boolean; ended?: boolean }): boolean {
+  return !deleted && !ended;
+}
 
 function openBackup(text: string): CheckedBackup {
   const spans = new Map<string, Span>();
@@ -77,7 +81,7 @@ function openBackup(text: string): CheckedBackup {
   const counts: CheckedBackup['counts'] = {};
   for (const [section, schema] of SECTIONS) {
     for (const item of items(section, schema))
-      if (!('deleted' in item && item.deleted)) counts[section] = (counts[section] ?? 0) + 1;
+      if (isLive(item)) counts[section] = (counts[section] ?? 0) + 1;
   }
 
   return {

@@ -35,7 +35,7 @@ export function watchArrivals(needs: Needs): void {
     const row = replica.get('review', id);
     if (!row) return;
 
-    if (row.deleted) {
+    if (row.ended) {
       const read = replica.get('recent', id);
       if (isLearned(row) && read?.deleted === false)
         remembered.noteAnswer(read.card, true, row.stamp);

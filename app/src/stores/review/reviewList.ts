@@ -12,7 +12,7 @@ export interface ReviewList {
   /** Ends one that is learned. Writes are false when they fail. */
   keep(review: Review): boolean;
   end(review: Review): boolean;
-  /** Takes those of the reads that have no row, not even a tombstone. */
+  /** Takes those of the reads that have no row, not even one that has ended. */
   addWaiting(reviews: readonly Review[]): boolean;
   /** Lets go of waiting reads that have got a row, and of those beyond the limit. */
   tidy(): void;
@@ -30,7 +30,7 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
   function end({ id, askedOn, timesAsked, rights, dropped }: Review): boolean {
     return replica.edit({
       kind: 'review',
-      deleted: true,
+      ended: true,
       id,
       askedOn,
       timesAsked,
@@ -54,11 +54,11 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
     get(id) {
       const row = replica.get('review', id);
       if (!row) return waiting.read(id);
-      return row.deleted ? undefined : row;
+      return row.ended ? undefined : row;
     },
 
     all: () => [
-      ...replica.list('review').filter((row) => !row.deleted),
+      ...replica.list('review').filter((row) => !row.ended),
       ...waiting.readAll().filter(({ id }) => !hasRow(id)),
     ],
 
@@ -66,7 +66,7 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
       if (isLearned(review)) return end(review);
 
       return isUnderWay(review) || hasRow(review.id)
-        ? replica.edit({ ...review, kind: 'review', deleted: false })
+        ? replica.edit({ ...review, kind: 'review', ended: false })
         : waiting.write(review.id, review);
     },
 

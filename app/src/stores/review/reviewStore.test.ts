@@ -175,6 +175,17 @@ test('another device goes on where this one stopped, even in the middle of a rou
   expect(tablet.review.getState().plan().askedToday).toBe(3);
 });
 
+test('a review that ended before the sign-in does not start again on a new phone', () => {
+  const [old, fresh] = [habitRig(march(10)), habitRig(march(10))];
+  old.read(1, 2);
+  old.review.getState().stop('en:1');
+  old.replica.join();
+  old.replica.mergePulled([]);
+  fresh.replica.mergePulled(old.replica.unsent().pending);
+
+  expect(dueOn(fresh, 11)).toEqual([2]);
+});
+
 test('only the latest reads wait for their first question', () => {
   const app = habitRig(march(10));
   app.read(1000);

@@ -71,7 +71,7 @@ export function createReviewStore(needs: Needs): ReviewStore {
   }
 
   function planToday(): DayPlan {
-    const ended = replica.list('review').filter((row) => row.deleted);
+    const ended = replica.list('review').filter((row) => row.ended);
     return planDay(list.all(), ended, device.getState().today);
   }
 

@@ -80,7 +80,7 @@ export async function upgradeReviews(needs: Needs): Promise<void> {
       if (!stored) return false;
 
       const review = fromVersion1(stored);
-      if (isUnderWay(review)) rows.push({ ...review, kind: 'review', deleted: false, stamp });
+      if (isUnderWay(review)) rows.push({ ...review, kind: 'review', ended: false, stamp });
       else reads.push(review);
     }
     return replica.mergeBackup(rows) && list.addWaiting(reads);
@@ -91,11 +91,13 @@ export async function upgradeReviews(needs: Needs): Promise<void> {
     return old.read(articles[0]?.id ?? '') !== undefined && remembered.addAll(category, articles);
   }
 
+  async function allStored<T>(items: readonly T[], store: (item: T) => boolean): Promise<boolean> {
+    return (await inTurns(items, services.clock, store)).every(Boolean);
+  }
+
   await inTurns(old.ids(), services.clock, sortOut);
   const kept = [...newest(underWay, REVIEWS_KEPT), ...newest(waiting, WAITING_KEPT)];
-  const written = [
-    ...(await inTurns([...known], services.clock, remember)),
-    ...(await inTurns(inBatches(kept), services.clock, carryOver)),
-  ];
-  if (written.every(Boolean)) await inTurns(readable, services.clock, old.remove);
+
+  if ((await allStored([...known], remember)) && (await allStored(inBatches(kept), carryOver)))
+    await inTurns(readable, services.clock, old.remove);
 }

@@ -5,21 +5,25 @@ import type { Kind } from '../kind';
 import { instantSchema } from '../stamp';
 import { later, sortedSet } from '../versions';
 
-/** Twenty questions a day keep about 170 under way. The rest is room for passages and tombstones. */
+/** Twenty questions a day keep about 170 under way. The rest is room for passages, and those that have ended. */
 export const REVIEWS_KEPT = 500;
 
 const stamped = { kind: v.literal('review'), stamp: instantSchema };
-/** A review that was learned or stopped keeps no card, but still counts among its day's questions. */
-const ended = v.pick(reviewSchema, ['id', 'askedOn', 'timesAsked', 'rights', 'dropped']);
+
+/**
+ * All that is left of a review that was learned or stopped. It is no tombstone, since it has to reach
+ * an account that is joined later, or a new phone would start the review again from the recent read.
+ */
+const outcome = v.pick(reviewSchema, ['id', 'askedOn', 'timesAsked', 'rights', 'dropped']);
 
 const schema = selfVersioned({
   version: 1,
   schema: v.pipe(
-    v.variant('deleted', [
-      v.object({ ...stamped, deleted: v.literal(false), ...reviewSchema.entries }),
-      v.object({ ...stamped, deleted: v.literal(true), ...ended.entries }),
+    v.variant('ended', [
+      v.object({ ...stamped, ended: v.literal(false), ...reviewSchema.entries }),
+      v.object({ ...stamped, ended: v.literal(true), ...outcome.entries }),
     ]),
-    v.check((row) => row.deleted || isOfItsCard(row), 'the card must be that of the row'),
+    v.check((row) => row.ended || isOfItsCard(row), 'the card must be that of the row'),
     v.transform((row) => ({ ...row, dropped: sortedSet(row.dropped) })),
   ),
 });
