@@ -22,7 +22,7 @@ export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty' |
 /** Each request of a search puts off the next search for better cards, by so many cards shown. */
 const WAIT = { perRequest: 11, most: 55 };
 /** So many requests for a newcomer's first pools put nothing off. */
-const FIRST_REQUESTS = 4;
+const FIRST_REQUESTS = 5;
 /** How famous the articles like one that was read are taken to be, for want of a rank. */
 const RELATED_FAME = 0.5;
 
