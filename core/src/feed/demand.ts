@@ -14,7 +14,9 @@ import { BATCH_SIZE } from './slots';
 const RESERVE = 2;
 /** Cards of less appeal do not count towards that, until the pool is large: more would be no better. */
 const UNWELCOME = -1;
-const LARGE_POOL = 36;
+const LARGE_POOL = 30;
+/** The most cards kept of a topic. Those drawn but unseen are among them, and a pool must still get large. */
+export const POOL_SIZE = LARGE_POOL + 2 * BATCH_SIZE;
 /** A category with at least this part of the feed deserves several topics at a time. */
 const MAJOR_SHARE = 0.12;
 /** A sure liking or a second topic is worth a request readily; anything else, only for a clear gain. */

@@ -1,12 +1,10 @@
 import { isNewcomer, meritOf } from '@learning-feed/core/feed/choose';
+import { POOL_SIZE } from '@learning-feed/core/feed/demand';
 import { pickDate, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
 import { LANGUAGES, type Language } from '@learning-feed/core/model/language';
 import type { Storage } from '../../../storage/storage';
 import type { ProfileStore } from '../../profile/profileStore';
-
-/** The most cards kept of one topic, or of one category's cards without a topic. */
-const POOL_SIZE = 40;
 
 export interface Pools {
   /** One stored card, without loading the others. */

@@ -175,6 +175,21 @@ describe('the order of sources', () => {
   });
 });
 
+test('a reader who dislikes a whole category does not keep the feed asking', async () => {
+  const { state, look, wikipedia } = openFeed();
+  const { byTopic } = wikipedia.answers;
+  state().setFilter('sports');
+  const { card } = await look();
+  wikipedia.calls.length = 0;
+  wikipedia.answers.byTopic = (lang, search) =>
+    wikipedia.calls.length < 20 ? byTopic(lang, search) : nothing();
+
+  state().dismiss(card.id);
+  await pass(1000);
+
+  expect(wikipedia.calls.length).toBeLessThan(4);
+});
+
 test('a Wikipedia that has no cards is empty, not exhausted', async () => {
   const stub = async () => makeCandidate(1, { lead: 'It is small.' });
   const { state } = openFeed({
