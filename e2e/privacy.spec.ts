@@ -54,7 +54,7 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
   await app.launch();
   await app.swipe();
 
-  const seeds = Object.values(RULES.en.sources.seeds).flat();
+  const seeds = [RULES.en.sources.seeds, RULES.en.paths.subjects].flatMap(Object.values).flat();
   const openedIds = JSON.parse(backup).recent.map(({ card }) => `${card.pageId}`);
   const picked = (await Promise.all(editorsPicks)).join();
   const mayCarry: Record<string, (value: string) => boolean> = {

@@ -53,6 +53,9 @@ export function freshCards(wiki: StandIn): Check {
       `The card "${title}" is in the wrong language`,
     );
 
+    // A path's chip shows all of its steps, also those that were met elsewhere.
+    if (![t.feed.all, ...Object.values(t.common.categories)].includes(now.filter)) return;
+
     const key = `${now.language}:${title}`;
     const here = { filter: now.filter, place: position - insertions };
     const earlier = met.get(key) ?? here;

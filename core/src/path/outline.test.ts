@@ -85,6 +85,7 @@ test('Turkish has its own notes, headings and generic titles', () => {
     #Tarihçe
     >Ana madde: [[Hierapolis bıçkı değirmeni]]
     [[1206]] yılında [[Cezerî]] bunları çizdi. [[Fransa]] her [[Kilometre]] için bir tane kurdu.
+    Çoğu bugün çalışmaz.
     #Kaynakça
     [[Değirmenler Kitabı]]`,
     { lang: 'tr', title: 'Su değirmeni' },

@@ -12,7 +12,7 @@ export const about = {
     hint: 'There are no ads, analytics or trackers.',
     wikipedia: {
       title: 'To Wikipedia',
-      text: 'Your searches, and requests for the articles that you open, preview or save and the pictures that you see or share. Cards are requested by broad topic, such as space, and more often for topics that you like. Like any website, Wikipedia sees your IP address.',
+      text: 'Your searches, and requests for the articles that you open, preview or save, the subjects that you follow with their steps, and the pictures that you see or share. Cards are requested by broad topic, such as space, and more often for topics that you like. Like any website, Wikipedia sees your IP address.',
     },
     account: {
       title: 'To the account server, only if you sign in',

@@ -21,6 +21,7 @@ export const backup = {
     recent: 'Recent reads',
     days: 'Days of progress',
     reviews: 'Articles in review',
+    paths: 'Paths',
     muted: 'Muted articles',
   },
   effect:

@@ -14,6 +14,7 @@ export const path = {
   step: (number: number) => `Step ${number}`,
   stepRead: (number: number) => `Step ${number}, read`,
   stepRemembered: 'Remembered',
+  showRead: (count: number) => `Show the ${count} steps that you read`,
   next: 'Next',
   readNext: 'Read the next step',
   startWith: (title: string) => `Start with ${title}`,

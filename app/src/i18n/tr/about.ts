@@ -13,7 +13,7 @@ export const about: Messages['about'] = {
     hint: 'Reklam, kullanım analizi ya da takip yok.',
     wikipedia: {
       title: "Vikipedi'ye",
-      text: 'Aramaların iletilir. Açtığın, önizlediğin ya da kaydettiğin maddeler ile gördüğün ya da paylaştığın görseller oradan indirilir. Kartlar “uzay” gibi genel konu adlarıyla aranır; sevdiğin konular daha sık sorgulanır. Her site gibi Vikipedi de IP adresini görür.',
+      text: 'Aramaların iletilir. Açtığın, önizlediğin ya da kaydettiğin maddeler, rotalarının adımları ve gördüğün ya da paylaştığın görseller oradan indirilir. Kartlar “uzay” gibi genel konu adlarıyla aranır; sevdiğin konular daha sık sorgulanır. Her site gibi Vikipedi de IP adresini görür.',
     },
     account: {
       title: 'Yalnızca giriş yaparsan, hesap sunucusuna',

@@ -22,6 +22,7 @@ export const backup: Messages['backup'] = {
     recent: 'Son okunanlar',
     days: 'Kayıtlı günler',
     reviews: 'Günlük tekrardaki maddeler',
+    paths: 'Rotalar',
     muted: 'Gizlenen maddeler',
   },
   effect:

@@ -14,6 +14,7 @@ export const path: Messages['path'] = {
   step: (number) => `${number}. adım`,
   stepRead: (number) => `${number}. adım, okundu`,
   stepRemembered: 'Aklında kaldı',
+  showRead: (count) => `Okuduğun ${count} adımı göster`,
   next: 'Sıradaki',
   readNext: 'Sıradaki adımı oku',
   startWith: (title) => `Başla: ${title}`,

@@ -4,13 +4,15 @@ import { useStores } from '../../ui/storesContext';
 import { cardKey } from '../../wikipedia/queries';
 
 /** Opens the reader. Given a whole card, it has something to show before any request. */
-export function useOpenArticle(): (article: Card | Routes['Reader']) => void {
+export function useOpenArticle(
+  how: 'push' | 'replace' = 'push',
+): (article: Card | Routes['Reader']) => void {
   const { queries } = useStores();
   const navigation = useAppNavigation();
 
   return (article) => {
     const { lang, title } = article;
     if ('hook' in article) queries.setQueryData(cardKey(lang, title), article);
-    navigation.push('Reader', 'hook' in article ? { lang, title } : article);
+    navigation[how]('Reader', 'hook' in article ? { lang, title } : article);
   };
 }

@@ -38,6 +38,7 @@ export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactEleme
         <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
         <Count name={t.holds.days} count={counts.days} />
         <Count name={t.holds.reviews} count={reviews + reviewsUnderWay + waitingReviews} />
+        {counts.paths !== undefined && <Count name={t.holds.paths} count={counts.paths} />}
         <Count name={t.holds.muted} count={offered.profile.mutedTitles.length} />
       </Section>
       <AppText variant="small" tone="muted">

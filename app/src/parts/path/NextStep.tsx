@@ -18,7 +18,8 @@ import { useOpenPath } from './useFollow';
 export function NextStep({ articleId }: { articleId: string }): ReactElement | null {
   const t = useMessages();
   const theme = useTheme();
-  const openArticle = useOpenArticle();
+  // One Back then leaves the path, however many steps were read in a row.
+  const openArticle = useOpenArticle('replace');
   const openPath = useOpenPath();
   const { routes } = useAppNavigation().getState();
   const { paths, cardOf } = useStore(useStores().paths);

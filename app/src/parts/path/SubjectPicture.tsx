@@ -5,7 +5,7 @@ import { pictureAt } from '@learning-feed/core/picture/thumbnail';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { categoryLook } from '../../ui/categoryLook';
-import { PLATE } from '../../ui/theme';
+import { OVER_PICTURE, PLATE } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { WikiImage } from '../../ui/WikiImage';
 import { Emblem } from '../card/Emblem';
@@ -29,7 +29,7 @@ export function SubjectPicture({ card, category, pixels, style }: Props): ReactE
     <View
       aria-hidden
       onLayout={onLayout}
-      style={[styles.stage, categoryLook(category).gradient, style]}
+      style={[styles.stage, loaded ? styles.behindPicture : categoryLook(category).gradient, style]}
     >
       {room && !loaded && <Emblem category={category} room={room} />}
       {framed && (
@@ -47,6 +47,7 @@ export function SubjectPicture({ card, category, pixels, style }: Props): ReactE
 
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  behindPicture: { backgroundColor: OVER_PICTURE.background },
   frame: { position: 'absolute', overflow: 'hidden' },
   plate: { backgroundColor: PLATE },
   picture: { position: 'absolute' },

@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, borderTopLeftRadius: radius.pill, borderBottomLeftRadius: radius.pill },
   filters: { flexDirection: 'row', gap: space.sm, paddingRight: space.lg },
   chip: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { maxWidth: 190 },
+  label: { maxWidth: 130 },
   chosen: { backgroundColor: OVER_PICTURE.accent },
 });

@@ -1,5 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
-import { isFinished, nextStep, type Path } from '@learning-feed/core/path/path';
+import { isFinished, nextStep, PATH_LENGTH, type Path } from '@learning-feed/core/path/path';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PathProgress } from '../../parts/path/PathProgress';
@@ -15,6 +15,8 @@ import { PathActions } from './PathActions';
 import { PathHead } from './PathHead';
 import { StepRow } from './StepRow';
 
+const FEWEST_FOLDED = 4;
+
 interface Props {
   path: Path;
   subject: Card | undefined;
@@ -27,10 +29,15 @@ export function FollowedPath({ path, subject, cards, attempt }: Props): ReactEle
   const navigation = useAppNavigation();
   const { unfollow, removeStep } = useStores().paths.getState();
   const [editing, setEditing] = useState(false);
+  const [showsAll, setShowsAll] = useState(false);
 
   const finished = isFinished(path);
   const next = cards.find(({ id }) => id === nextStep(path)?.id);
   const read = cards.filter(({ id }) => path.steps.some((step) => step.id === id && step.read));
+  // On a path that went deeper, the steps already read would push the next one out of sight.
+  const behind = next ? cards.indexOf(next) : 0;
+  const isLong = cards.length > PATH_LENGTH && behind >= FEWEST_FOLDED;
+  const folded = isLong && !showsAll ? behind : 0;
   const canRemove = editing && cards.length > 1;
 
   return (
@@ -67,18 +74,21 @@ export function FollowedPath({ path, subject, cards, attempt }: Props): ReactEle
         <PathProgress path={path} />
       </PathHead>
 
-      {finished && (
+      {finished && !editing && (
         <AppText role="heading" aria-level={2} variant="title">
           {t.path.learned}
         </AppText>
       )}
+      {folded > 0 && (
+        <Button kind="plain" label={t.path.showRead(folded)} onPress={() => setShowsAll(true)} />
+      )}
       <View role="list">
-        {cards.map((card, at) => (
+        {cards.slice(folded).map((card, at) => (
           <StepRow
             key={card.id}
             card={card}
             category={card.category ?? subject?.category ?? null}
-            number={at + 1}
+            number={folded + at + 1}
             isRead={read.includes(card)}
             isNext={card === next}
             showsLine={finished && !editing}

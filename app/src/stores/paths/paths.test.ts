@@ -20,6 +20,7 @@ function newPhone(services = fakeServices(reaching(wiki))) {
   const fetch = jest.fn(services.fetch);
   const documents = { save: jest.fn().mockResolvedValue(true), pick: jest.fn() };
   const app = launchForTest({ ...services, fetch, documents }, { fresh: true });
+  app.settings.getState().update({ interests: ['science', 'history', 'sports'] });
   const path = () => app.paths.getState().paths[0];
   const cards = () => app.paths.getState().stepCards(path());
 
@@ -123,6 +124,7 @@ test('a backup carries a path to a phone without a network, and restores no remo
   const [phone, other] = [newPhone(), newPhone(fakeServices())];
   await phone.follow('Geology');
   phone.progress.getState().countRead(phone.cards()[0]);
+  phone.settings.getState().update({ onboarded: true });
   const file = await phone.exported();
 
   await other.take(file);

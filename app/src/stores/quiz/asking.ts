@@ -1,4 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
+import { shuffled } from '@learning-feed/core/model/random';
 import type { Question, QuestionSources } from '@learning-feed/core/quiz/question';
 import { buildQuiz, QUIZ_LENGTH, quizQuestion } from '@learning-feed/core/quiz/quiz';
 import { passageQuestion, reviewQuestion } from '@learning-feed/core/quiz/reviewQuestion';
@@ -39,6 +40,17 @@ export function askQuiz(
   const read = sources.read.filter(isFair);
   const enough = read.length >= QUIZ_LENGTH ? { ...sources, read } : sources;
   return buildQuiz(enough, first.filter(isFair)).map(askedInQuiz);
+}
+
+/** Asks about facts, and others each time: whoever practises on a few articles knows their titles. */
+export function askPractice(store: ReviewStore, sources: QuestionSources): Asked[] {
+  return shuffled(sources.read, sources.random)
+    .slice(0, QUIZ_LENGTH)
+    .reduce<Asked[]>((round, card) => {
+      const { asked, dropped } = store.getState().reviewOf(card.id) ?? {};
+      const question = reviewQuestion(card, sources, { asked, dropped, round });
+      return question ? [...round, askedInQuiz(question)] : round;
+    }, []);
 }
 
 /** A review's next question. One whose every question has been dropped is stopped, and gives null. */

@@ -1,6 +1,6 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { askQuiz } from './asking';
+import { askPractice } from './asking';
 import { questionSources, type SourceNeeds } from './questionSources';
 import { newRound } from './round';
 import { roundMoves, type RoundState } from './roundMoves';
@@ -21,7 +21,7 @@ export function createPracticeStore(needs: SourceNeeds): PracticeStore {
     start(cards, others = []) {
       const held = questionSources(needs);
       const sources = { ...held, read: cards, shown: [...others, ...held.read, ...held.shown] };
-      const questions = askQuiz(needs.review, sources);
+      const questions = askPractice(needs.review, sources);
 
       if (questions.length > 0) set({ round: newRound(questions) });
       return questions.length > 0;

@@ -34,6 +34,7 @@ export function RecentSearchList({ onSearch }: Props): ReactElement | null {
         {searches.map((text) => (
           <Touchable
             key={text}
+            aria-label={t.search.searchFor(text)}
             onPress={() => onSearch(text)}
             style={[styles.chip, { backgroundColor: theme.surface, borderColor: theme.line }]}
           >
