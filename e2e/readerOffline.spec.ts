@@ -20,7 +20,9 @@ test('a saved article that was never opened reads in full, with its picture, wit
   await page.getByRole('link', { name: 'tidal cousin' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   const waitingDownloads = () =>
-    page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('/downloads/')));
+    page.evaluate(() =>
+      Object.keys(localStorage).filter((key) => key.includes('/askedDownloads/')),
+    );
   await expect.poll(waitingDownloads).toEqual([]);
 
   // Routing also turns off the browser's cache, so the picture can come only from the app's copy.

@@ -1,6 +1,6 @@
 import { seededRandom } from '../../core/test/random';
 import { nodeFetch } from '../../dev/nodeFetch';
-import type { Services } from '../src/platform/services';
+import type { Connection, Services } from '../src/platform/services';
 import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
 import { memoryDisk, memoryFiles, memorySecret } from './memory';
 
@@ -18,7 +18,7 @@ function emitter<T>() {
 /** A device in memory, with no network unless one is given. Launch twice on it to restart. */
 export function fakeServices(overrides: Partial<Services> = {}) {
   const disk = memoryDisk();
-  const connection = emitter<boolean | null>();
+  const connection = emitter<Connection>();
   const links = emitter<string>();
   const foreground = emitter<boolean>();
 
@@ -62,9 +62,9 @@ export function fakeServices(overrides: Partial<Services> = {}) {
   return {
     ...services,
     disk,
-    setOnline: connection.emit,
-    setInFront: foreground.emit,
     handLink: links.emit,
+    setOnline: (online: boolean | null, metered = false) => connection.emit({ online, metered }),
+    setInFront: foreground.emit,
   };
 }
 

@@ -60,6 +60,7 @@ export function startFeed({
   const storage = createStorage({ services, lifetime, onWriteFailure: () => undefined });
   const device = createStore<ExtractState<DeviceStore>>(() => ({
     online,
+    metered: false,
     inFront: true,
     today: '2027-03-10',
   }));

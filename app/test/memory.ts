@@ -29,11 +29,15 @@ export function memoryDisk() {
   return disk;
 }
 
-export function memoryFiles(files = new Map<string, string>()): FileStore {
+/** A downloaded file holds its address. */
+export function memoryFiles(files = new Map<string, string | Uint8Array>()): FileStore {
+  const bytesOf = (name: string) => (files.has(name) ? Buffer.from(files.get(name)!) : null);
+
   return {
-    read: async (name) => files.get(name) ?? null,
-    write: async (name, text) => void files.set(name, text),
-    download: async (name, url) => void files.set(name, url),
+    read: async (name) => bytesOf(name),
+    readText: async (name) => bytesOf(name)?.toString() ?? null,
+    write: async (name, bytes) => void files.set(name, bytes),
+    download: async (name, url) => files.set(name, url) && url.length,
     uri: async (name) => (files.has(name) ? `file:///${name}` : null),
     remove: async (name) => void files.delete(name),
     clear: async () => files.clear(),

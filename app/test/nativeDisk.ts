@@ -16,6 +16,7 @@ export function createNativeDisk() {
     getConstants: () => ({ DocumentDirectoryPath: '/documents', CachesDirectoryPath: '/caches' }),
     exists: async (path: string) => exists(path),
     mkdir: jest.fn(async (path: string) => void folders.add(path)),
+    readFile: async (path: string) => files.get(path)!.toString('base64'),
     writeFile: async (path: string, base64: string) => put(path, Buffer.from(base64, 'base64')),
     appendFile: jest.fn(async (path: string, base64: string) =>
       put(path, Buffer.concat([files.get(path)!, Buffer.from(base64, 'base64')])),

@@ -27,7 +27,7 @@ export function clientOf(site: string, services: Pick<Services, 'fetch' | 'clock
       random: seededRandom('gate'),
       wikipedia: { site, headers, imageOrigins: [] },
     },
-    device: createStore(() => ({ online: true, inFront: true, today: '' })),
+    device: createStore(() => ({ online: true, metered: false, inFront: true, today: '' })),
     lifetime: new AbortController().signal,
   });
 }

@@ -1,3 +1,4 @@
+import { pageIdOf } from '@learning-feed/core/article/pageId';
 import type { Language } from '@learning-feed/core/model/language';
 import { fastify } from 'fastify';
 import { actionRoute } from './action/actionRoute';
@@ -46,7 +47,7 @@ export interface StandIn {
 }
 
 function pageFrom(lang: Language, { html, form, ...facts }: NewPage): WikiPage {
-  const page = writtenPage(lang, facts);
+  const page = writtenPage(lang, { id: pageIdOf(html ?? '') ?? undefined, ...facts });
   return { ...page, html: (asked) => (form && asked !== form ? null : (html ?? page.html(asked))) };
 }
 

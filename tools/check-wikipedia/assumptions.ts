@@ -1,3 +1,4 @@
+import { pageIdOf } from '@learning-feed/core/article/pageId';
 import { parseArticle } from '@learning-feed/core/article/parse';
 import { RULES } from '@learning-feed/core/language/languages';
 import type { Card } from '@learning-feed/core/model/card';
@@ -71,6 +72,13 @@ export function assumptions(
       : count(parsed.article.blocks, 10, 'blocks');
   }
 
+  async function identity(): Promise<Finding> {
+    const { pageId, title } = subject();
+    const named = pageIdOf(await wikipedia.articleHtml(lang, title));
+    const current = await wikipedia.titleOf(lang, pageId);
+    return { holds: named === pageId && current === title, seen: `page ${named} is ${current}` };
+  }
+
   async function redirect(): Promise<Finding> {
     const anchor = await wikipedia.redirectAnchor(lang, SECTION_REDIRECT);
     return {
@@ -117,6 +125,7 @@ export function assumptions(
     ],
     ['A picture has a licence', credit],
     ['mobile-html gives a readable article', article],
+    ['An article names its page id, and the id its title', identity],
     ...(lang === 'en' ? [['A redirect names its section', redirect] satisfies Assumption] : []),
     ['An article has a category', category],
     [

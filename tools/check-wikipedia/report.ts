@@ -14,7 +14,7 @@ export async function report(
 ): Promise<number> {
   const wikipedia = createWikipedia({
     services: { wikipedia: address, fetch: nodeFetch, clock: systemClock, random: Math.random },
-    device: createStore(() => ({ online: true, inFront: true, today: '' })),
+    device: createStore(() => ({ online: true, metered: false, inFront: true, today: '' })),
     lifetime: new AbortController().signal,
   });
   let broken = 0;

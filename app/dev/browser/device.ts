@@ -1,4 +1,4 @@
-import type { Device, Unsubscribe } from '../../src/platform/services';
+import type { Connection, Device, Unsubscribe } from '../../src/platform/services';
 
 function listen(target: EventTarget, events: string[], listener: () => void): Unsubscribe {
   const listening = new AbortController();
@@ -11,11 +11,25 @@ function listen(target: EventTarget, events: string[], listener: () => void): Un
 /** `?link=ADDRESS` stands in for a link that launches the app. It counts once. */
 const launchLink = new URLSearchParams(location.search).get('link');
 if (launchLink) history.replaceState(null, '', location.pathname);
+/** Only Chromium has this, and only on Android does it name the type. */
+const { connection: network = new EventTarget() } = navigator as { connection?: EventTarget };
+
+function onConnection(listener: (connection: Connection) => void): Unsubscribe {
+  function report(): void {
+    const { type, saveData } = network as { type?: string; saveData?: boolean };
+    listener({ online: navigator.onLine, metered: type === 'cellular' || saveData === true });
+  }
+
+  const stops = [
+    listen(window, ['online', 'offline'], report),
+    listen(network, ['change'], report),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
 
 export const device: Device = {
   language: navigator.language.startsWith('tr') ? 'tr' : 'en',
-  onConnection: (listener) =>
-    listen(window, ['online', 'offline'], () => listener(navigator.onLine)),
+  onConnection,
   onForeground: (listener) =>
     listen(document, ['visibilitychange'], () => listener(document.visibilityState === 'visible')),
   onLink(listener) {

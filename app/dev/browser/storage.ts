@@ -1,5 +1,6 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { FileStore, KeyValueStore, SecretStore } from '../../src/platform/services';
+import { DownloadRefusal, untilStalled } from '../../src/platform/transfer';
 
 export function localStore(prefix: string): KeyValueStore {
   return {
@@ -21,6 +22,21 @@ export function localSecret(key: string): SecretStore {
   };
 }
 
+function fetchBlob(url: string): Promise<Blob> {
+  return untilStalled(async ({ signal, onProgress }) => {
+    const response = await fetch(url, { signal });
+    if (response.status !== 200) throw new DownloadRefusal(response.status);
+
+    const watched = new TransformStream<Uint8Array, Uint8Array>({
+      transform(piece, body): void {
+        onProgress();
+        body.enqueue(piece);
+      },
+    });
+    return new Response(response.body?.pipeThrough(watched), response).blob();
+  });
+}
+
 export function indexedFiles(database: string): FileStore {
   const files = createStore(database, 'files');
   /** An address keeps its file alive until it is revoked. */
@@ -32,16 +48,21 @@ export function indexedFiles(database: string): FileStore {
   }
 
   return {
-    read: async (name) => (await get<Blob>(name, files))?.text() ?? null,
-    write: (name, text) => set(name, new Blob([text]), files),
+    readText: async (name) => (await get<Blob>(name, files))?.text() ?? null,
+    write: (name, bytes) => set(name, new Blob([bytes.slice()]), files),
     remove: (name) => del(name, files).then(() => revoke(name)),
     clear: () => clear(files).then(() => [...addresses.keys()].forEach(revoke)),
 
+    async read(name) {
+      const file = await get<Blob>(name, files);
+      return file ? new Uint8Array(await file.arrayBuffer()) : null;
+    },
+
     async download(name, url) {
-      const response = await fetch(url);
-      if (!response.ok) throw new Error(`HTTP ${response.status}`);
-      await set(name, await response.blob(), files);
+      const file = await fetchBlob(url);
+      await set(name, file, files);
       revoke(name);
+      return file.size;
     },
 
     async uri(name) {

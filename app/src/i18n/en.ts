@@ -6,6 +6,7 @@ import { explore } from './en/explore';
 import { feed } from './en/feed';
 import { highlight } from './en/highlight';
 import { library } from './en/library';
+import { offline } from './en/offline';
 import { onboarding } from './en/onboarding';
 import { path } from './en/path';
 import { picture } from './en/picture';
@@ -25,6 +26,7 @@ export const en = {
   feed,
   highlight,
   library,
+  offline,
   onboarding,
   path,
   picture,

@@ -7,6 +7,7 @@ import { explore } from './tr/explore';
 import { feed } from './tr/feed';
 import { highlight } from './tr/highlight';
 import { library } from './tr/library';
+import { offline } from './tr/offline';
 import { onboarding } from './tr/onboarding';
 import { path } from './tr/path';
 import { picture } from './tr/picture';
@@ -26,6 +27,7 @@ export const tr: Messages = {
   feed,
   highlight,
   library,
+  offline,
   onboarding,
   path,
   picture,

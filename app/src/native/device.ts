@@ -1,9 +1,9 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { AppState, Clipboard, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
-import type { Device, Unsubscribe } from '../platform/services';
+import type { Connection, Device, Unsubscribe } from '../platform/services';
 import { onLink } from './links';
 
 const HAPTICS = {
@@ -17,8 +17,13 @@ function onForeground(listener: (inFront: boolean) => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-function onConnection(listener: (online: boolean | null) => void): Unsubscribe {
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => listener(isConnected));
+function onConnection(listener: (connection: Connection) => void): Unsubscribe {
+  const stopListening = NetInfo.addEventListener(({ isConnected, type, details }) =>
+    listener({
+      online: isConnected,
+      metered: type === NetInfoStateType.cellular || details?.isConnectionExpensive === true,
+    }),
+  );
   // A suspended app is not told of changes.
   const stopRefreshing = onForeground((inFront) => {
     if (inFront) void NetInfo.refresh();

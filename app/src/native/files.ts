@@ -1,18 +1,31 @@
-import { downloadFile, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import {
+  downloadFile,
+  exists,
+  mkdir,
+  moveFile,
+  type DownloadResultT,
+} from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../platform/services';
-import { readText, removePath, writeText } from './disk';
+import { DownloadRefusal, STALL_MS } from '../platform/transfer';
+import { readBytes, readText, removePath, writeBytes } from './disk';
+
+/** On both systems these limit the wait for the next byte, not the whole download. */
+const STALL_LIMITS = { connectionTimeout: STALL_MS, readTimeout: STALL_MS };
 
 async function download(
   fromUrl: string,
   toFile: string,
   headers: Record<string, string>,
-): Promise<void> {
-  const { statusCode } = await new Promise<{ statusCode: number }>((resolve, reject) => {
+): Promise<number> {
+  const { statusCode, bytesWritten } = await new Promise<DownloadResultT>((resolve, reject) => {
     // On iOS, a download that is cut short but could be resumed never settles its own promise.
     const resumable = (): void => reject(new Error('The download was cut short'));
-    downloadFile({ fromUrl, toFile, headers, resumable }).promise.then(resolve, reject);
+    const { promise } = downloadFile({ fromUrl, toFile, headers, resumable, ...STALL_LIMITS });
+    promise.then(resolve, reject);
   });
-  if (statusCode !== 200) throw new Error(`HTTP ${statusCode}`);
+
+  if (statusCode !== 200) throw new DownloadRefusal(statusCode);
+  return bytesWritten;
 }
 
 export function folderFiles(folder: string, headers: Record<string, string>): FileStore {
@@ -32,22 +45,23 @@ export function folderFiles(folder: string, headers: Record<string, string>): Fi
     return (await exists(pathOf(name))) ? `file://${pathOf(name)}` : null;
   }
 
-  async function read(name: string): Promise<string | null> {
+  async function read<T>(name: string, from: (uri: string) => Promise<T>): Promise<T | null> {
     const address = await uri(name);
-    return address === null ? null : readText(address);
+    return address === null ? null : from(address);
   }
 
-  async function replace(name: string, fill: (draft: string) => Promise<void>): Promise<void> {
+  async function replace<T>(name: string, fill: (draft: string) => Promise<T>): Promise<T> {
     const draft = `${drafts}/${++draftCount}`;
     await inTurn(() => mkdir(drafts));
 
     try {
-      await fill(draft);
+      const filled = await fill(draft);
       await inTurn(async () => {
         await mkdir(folder);
         await removePath(pathOf(name));
         await moveFile(draft, pathOf(name));
       });
+      return filled;
     } catch (error) {
       await removePath(draft);
       throw error;
@@ -58,9 +72,10 @@ export function folderFiles(folder: string, headers: Record<string, string>): Fi
   void inTurn(() => removePath(drafts));
 
   return {
-    read: (name) => inTurn(() => read(name)),
+    read: (name) => inTurn(() => read(name, readBytes)),
+    readText: (name) => inTurn(() => read(name, readText)),
     uri: (name) => inTurn(() => uri(name)),
-    write: (name, text) => replace(name, (draft) => writeText(draft, text)),
+    write: (name, bytes) => replace(name, (draft) => writeBytes(draft, bytes)),
     download: (name, url) => replace(name, (draft) => download(url, draft, headers)),
     remove: (name) => inTurn(() => removePath(pathOf(name))),
     clear: () => inTurn(() => removePath(folder)),

@@ -1,10 +1,8 @@
 import { localDate, msUntilMidnight, type CalendarDate } from '@learning-feed/core/model/calendar';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from './services';
+import type { Connection, Services } from './services';
 
-interface DeviceState {
-  /** Null until the system knows. False can be stale, so it never forbids a request that the reader asks for. */
-  online: boolean | null;
+interface DeviceState extends Connection {
   inFront: boolean;
   /** Moves on at midnight and on return to the app. */
   today: CalendarDate;
@@ -32,7 +30,12 @@ interface Needs {
 export function createDeviceStore({ services, lifetime }: Needs): DeviceStore {
   const { clock, device } = services;
   const today = (): CalendarDate => localDate(clock.now(), clock.utcOffset());
-  const store = createStore<DeviceState>(() => ({ online: null, inFront: true, today: today() }));
+  const store = createStore<DeviceState>(() => ({
+    online: null,
+    metered: false,
+    inFront: true,
+    today: today(),
+  }));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function watchDate(inFront: boolean): void {
@@ -47,7 +50,7 @@ export function createDeviceStore({ services, lifetime }: Needs): DeviceStore {
   }
 
   watchDate(true);
-  const stopConnection = device.onConnection((online) => store.setState({ online }));
+  const stopConnection = device.onConnection((connection) => store.setState(connection));
   const stopForeground = device.onForeground(watchDate);
 
   lifetime.addEventListener('abort', () => {

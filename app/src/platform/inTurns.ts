@@ -11,13 +11,14 @@ export async function inTurns<Item, Result>(
   items: readonly Item[],
   clock: Clock,
   work: (item: Item) => Result,
+  turnMs = TURN_MS,
 ): Promise<Result[]> {
   const results: Result[] = [];
   let start = clock.now();
 
   for (const item of items) {
     results.push(work(item));
-    if (Math.abs(clock.now() - start) < TURN_MS) continue;
+    if (Math.abs(clock.now() - start) < turnMs) continue;
 
     await nextTurn();
     start = clock.now();

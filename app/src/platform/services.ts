@@ -15,12 +15,16 @@ export interface KeyValueStore {
 
 /** Large things, such as article bodies, in one flat folder. Names match `[\w.-]+`. */
 export interface FileStore {
-  /** Resolves to null when there is no such file. */
-  read(name: string): Promise<string | null>;
-  /** A reader sees the old text or the new, never a part. */
-  write(name: string, text: string): Promise<void>;
-  /** Rejects, and leaves no file, unless the whole reply arrived with status 200. */
-  download(name: string, url: string): Promise<void>;
+  /** Both resolve to null when there is no such file. */
+  read(name: string): Promise<Uint8Array | null>;
+  readText(name: string): Promise<string | null>;
+  /** A reader sees the old bytes or the new, never a part. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /**
+   * Resolves to the file's size. Leaves no file if it stalls or is cut short, and rejects with a
+   * `DownloadRefusal` for any status but 200.
+   */
+  download(name: string, url: string): Promise<number>;
   /** An address at which `Image` can show a downloaded file, or null when there is none. */
   uri(name: string): Promise<string | null>;
   /** Removing a file that is not there is no error. */
@@ -60,10 +64,17 @@ export interface Clock {
   utcOffset(): number;
 }
 
+export interface Connection {
+  /** Null until the system knows. False can be stale, so it never forbids a request that the reader asks for. */
+  online: boolean | null;
+  /** Mobile data, or a network that is marked as costly. */
+  metered: boolean;
+}
+
 export interface Device {
   language: Language;
-  /** Reports each change of connection. Null means that the system does not know yet. */
-  onConnection(listener: (online: boolean | null) => void): Unsubscribe;
+  /** Reports each change of connection. */
+  onConnection(listener: (connection: Connection) => void): Unsubscribe;
   onForeground(listener: (inFront: boolean) => void): Unsubscribe;
   /** Reports each link or shared text that another app hands over, and the one that launched this. */
   onLink(listener: (text: string) => void): Unsubscribe;

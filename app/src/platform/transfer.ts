@@ -1,7 +1,7 @@
 import type { Fetch, HttpReply, HttpRequest } from './services';
 
 /** A transfer ends after this long without a byte, however long it has run. */
-const STALL_MS = 10_000;
+export const STALL_MS = 10_000;
 /** 32 kbit/s. Systems report an upload as done once it is buffered, so its time is allowed for. */
 const SLOWEST_UPLOAD_PER_MS = 4;
 
@@ -9,16 +9,24 @@ export interface Transferred extends Omit<HttpReply, 'text'> {
   text: string;
 }
 
-/** Makes a request and reads its reply. Rejects if it stalls, fails or is cancelled. */
-export async function transfer(
-  fetch: Fetch,
-  url: string,
-  request: Pick<HttpRequest, 'method' | 'headers' | 'body'>,
+export class DownloadRefusal extends Error {
+  /** The server is busy or failing, so the file may yet come. */
+  readonly mayPass: boolean;
+
+  constructor(status: number) {
+    super(`HTTP ${status}`);
+    this.mayPass = status === 429 || status >= 500;
+  }
+}
+
+/** Gives `run` a signal that ends once it stops reporting progress, or is cancelled. */
+export async function untilStalled<T>(
+  run: (watch: Pick<HttpRequest, 'signal' | 'onProgress'>) => Promise<T>,
   cancellers: readonly AbortSignal[] = [],
-): Promise<Transferred> {
+  uploadMs = 0,
+): Promise<T> {
   const attempt = new AbortController();
   const abort = (): void => attempt.abort();
-  const uploadMs = (request.body?.length ?? 0) / SLOWEST_UPLOAD_PER_MS;
   let timer = setTimeout(abort, STALL_MS + uploadMs);
 
   function onProgress(): void {
@@ -28,13 +36,29 @@ export async function transfer(
 
   for (const canceller of cancellers) canceller.addEventListener('abort', abort);
   try {
-    const reply = await fetch(url, { ...request, signal: attempt.signal, onProgress });
-    const { ok, status, headers } = reply;
-    // A refusal, such as a rate limit, stands even if its body is lost.
-    const text = await (ok ? reply.text() : reply.text().catch(() => ''));
-    return { ok, status, headers, text };
+    return await run({ signal: attempt.signal, onProgress });
   } finally {
     clearTimeout(timer);
     for (const canceller of cancellers) canceller.removeEventListener('abort', abort);
   }
+}
+
+/** Makes a request and reads its reply. Rejects if it stalls, fails or is cancelled. */
+export function transfer(
+  fetch: Fetch,
+  url: string,
+  request: Pick<HttpRequest, 'method' | 'headers' | 'body'>,
+  cancellers: readonly AbortSignal[] = [],
+): Promise<Transferred> {
+  return untilStalled(
+    async (watch) => {
+      const reply = await fetch(url, { ...request, ...watch });
+      const { ok, status, headers } = reply;
+      // A refusal, such as a rate limit, stands even if its body is lost.
+      const text = await (ok ? reply.text() : reply.text().catch(() => ''));
+      return { ok, status, headers, text };
+    },
+    cancellers,
+    (request.body?.length ?? 0) / SLOWEST_UPLOAD_PER_MS,
+  );
 }

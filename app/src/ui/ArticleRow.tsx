@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 import { useRoom } from './useRoom';
 
 interface Props {
+  articleId?: string;
   title: string;
   detail: string | null;
   imageUrl: string | null;
@@ -21,6 +22,7 @@ interface Props {
 
 /** An article in a list. */
 export function ArticleRow({
+  articleId,
   title,
   detail,
   imageUrl,
@@ -33,7 +35,7 @@ export function ArticleRow({
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Thumbnail url={imageUrl} size={imageSize} category={category} />
+      <Thumbnail articleId={articleId} url={imageUrl} size={imageSize} category={category} />
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={narrow ? 4 : 2}>
           {title}

@@ -8,10 +8,11 @@ type Props = Omit<ImageProps, 'source' | 'onError'> & {
   url: string | null;
   /** Shown instead when there is no picture, or it is not Wikipedia's, or it does not load. */
   fallback?: ReactNode;
+  onFail?(): void;
 };
 
 /** A picture from Wikipedia. One that failed is tried again when the connection changes. */
-export function WikiImage({ url, fallback = null, ...props }: Props): ReactNode {
+export function WikiImage({ url, fallback = null, onFail, ...props }: Props): ReactNode {
   const { services, device } = useStores();
   const online = useStore(device, (state) => state.online);
   const [failed, setFailed] = useState<string>();
@@ -26,7 +27,10 @@ export function WikiImage({ url, fallback = null, ...props }: Props): ReactNode 
       accessibilityIgnoresInvertColors
       {...props}
       source={source}
-      onError={() => setFailed(attempt)}
+      onError={() => {
+        setFailed(attempt);
+        onFail?.();
+      }}
     />
   );
 }

@@ -14,7 +14,7 @@ import { fetchText } from './http';
 import { fileOf } from './images';
 import { pickReaders } from './pickReplies';
 import { readFiles, readListedPictures } from './pictureReplies';
-import { readRedirectAnchor } from './redirects';
+import { readRedirectAnchor, readCurrentTitle } from './redirects';
 import { readArticle } from './replies';
 import * as requests from './requests';
 import { readSummary } from './restReplies';
@@ -121,6 +121,8 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
 
     redirectAnchor: (lang, title, ask) =>
       get(lang, requests.redirectPath(title), readRedirectAnchor, ask),
+
+    titleOf: (lang, pageId, ask) => get(lang, requests.titlePath(pageId), readCurrentTitle, ask),
 
     articleHtml: (lang, title, ask) =>
       get(lang, requests.pagePath('mobile-html', title), readArticle, ask).catch(

@@ -104,6 +104,8 @@ export interface ContentSource {
   summary(lang: Language, title: string, ask?: Ask): Promise<Card>;
   /** The anchor of the section that a title redirects to, if it does. */
   redirectAnchor(lang: Language, title: string, ask?: Ask): Promise<string | null>;
+  /** The title that a page has today. It is `missing` once it is deleted, or merged into another. */
+  titleOf(lang: Language, pageId: number, ask?: Ask): Promise<string>;
   /** The article as mobile-html, or else as Parsoid HTML. */
   articleHtml(lang: Language, title: string, ask?: Ask): Promise<string>;
   /** What the topic model says of an article whose HTML does not carry it. */

@@ -220,6 +220,10 @@ export function redirectPath(title: string): string {
   return query({ titles: title, redirects: 1, smaxage: DAY, maxage: DAY });
 }
 
+export function titlePath(pageId: number): string {
+  return query({ pageids: pageId, prop: 'info', smaxage: HOUR });
+}
+
 export function creditPath(fileName: string): string {
   return query({
     titles: `File:${fileName}`,

@@ -13,8 +13,8 @@ export type ParseState =
   { status: 'parsing' | 'done'; article: Article } | { status: 'refused'; reason: ParseLimit };
 
 interface ArticleParser {
-  /** Parses on for `STEP_MS` of the given clock. Call it again while it is `parsing`. */
-  step(now: () => number): ParseState;
+  /** Parses on for `ms` of the given clock. Call it again while it is `parsing`. */
+  step(now: () => number, ms?: number): ParseState;
 }
 
 /**
@@ -81,11 +81,11 @@ export function createArticleParser(html: string, page: ArticleName): ArticlePar
   }
 
   return {
-    step(now) {
+    step(now, ms = STEP_MS) {
       const start = now();
       while (!refusal && position < html.length) {
         readChunk();
-        if (Math.abs(now() - start) >= STEP_MS) break;
+        if (Math.abs(now() - start) >= ms) break;
       }
 
       if (refusal) return { status: 'refused', reason: refusal };

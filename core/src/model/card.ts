@@ -86,3 +86,8 @@ export interface Candidate {
   /** Its text holds edits that still wait for a reviewer, and may be vandalism. */
   unreviewed?: boolean;
 }
+
+/** The card of an article that may have been moved. */
+export function retitled(card: Card, title: string): Card {
+  return title === card.title ? card : { ...card, title, sourceUrl: sourceUrlOf(card.lang, title) };
+}

@@ -8,8 +8,14 @@ const ORIGINAL = /^(.*\/wikipedia\/[\w-]+)\/([\da-f]\/[\da-f]{2})\/([^/]+\.(jpe?
 /** In bytes. A thumbnail's address does not repeat a longer name. */
 const LONGEST_NAME = 160;
 
-/** In pixels: a picture in a list's row, on a card, and on the full screen. */
-export const PICTURE_WIDTHS = { row: 250, card: 960, fullScreen: 1280 } as const;
+/** In pixels: a picture in a list's row, on a card and on the full screen, and those kept with a saved article. */
+export const PICTURE_WIDTHS = {
+  row: 250,
+  card: 960,
+  fullScreen: 1280,
+  offlineLead: 500,
+  offlineBody: 250,
+} as const;
 
 /** Null for the address of an original. */
 export function thumbnailWidth(url: string): number | null {

@@ -1,3 +1,4 @@
+import { byteSlicesOf } from '@learning-feed/core/text/slices';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { unescape } from 'node:querystring';
 import { Readable } from 'node:stream';
@@ -29,7 +30,7 @@ export interface Behaviour {
   /** The seconds of `Retry-After` on a 429 or a 503. Without it, the header is not sent. */
   retryAfter?: number;
   delayMs?: number;
-  /** Replies queue for one link of this speed. */
+  /** Replies share one link of this speed, a second at a time. */
   bitsPerSecond?: number;
   /** Which requests it applies to; a pattern is tried on the decoded URL. Without it, all. */
   match?: RegExp | ((request: LoggedRequest) => boolean);
@@ -95,6 +96,14 @@ export function allowMisbehaviour(app: FastifyInstance): Behave {
   let behaviours: Behaviour[] = [];
   let linkFreeAt = 0;
 
+  async function* overLink(body: Buffer, bitsPerSecond: number): AsyncGenerator<Uint8Array> {
+    for (const piece of byteSlicesOf(body, Math.ceil(bitsPerSecond / 8))) {
+      linkFreeAt = Math.max(linkFreeAt, performance.now()) + (8000 * piece.length) / bitsPerSecond;
+      await wait(linkFreeAt - performance.now());
+      yield piece;
+    }
+  }
+
   app.addHook('onRequest', async (request, reply) => {
     const applying = behaviours.filter((behaviour) => applies(behaviour, logged(request)));
     for (const behaviour of applying) if (behaviour.times) behaviour.times -= 1;
@@ -108,17 +117,15 @@ export function allowMisbehaviour(app: FastifyInstance): Behave {
   app.addHook('onSend', async (request, reply, payload) => {
     const { fault, bitsPerSecond } = plans.get(request) ?? {};
     if (typeof payload !== 'string' && !Buffer.isBuffer(payload)) return payload;
-    const bytes = Buffer.byteLength(payload);
+    if (fault !== 'cut' && !bitsPerSecond) return payload;
 
-    if (bitsPerSecond) {
-      linkFreeAt = Math.max(linkFreeAt, performance.now()) + (8000 * bytes) / bitsPerSecond;
-      await wait(linkFreeAt - performance.now());
-    }
-    if (fault !== 'cut') return payload;
+    const whole = Buffer.from(payload);
+    const sent = fault === 'cut' ? whole.subarray(0, whole.length / 2) : whole;
 
     // Fastify corrects a wrong length, except on a stream.
-    reply.header('content-length', bytes).header('connection', 'close');
-    return Readable.from(Buffer.from(payload).subarray(0, bytes / 2));
+    reply.header('content-length', whole.length);
+    if (fault === 'cut') reply.header('connection', 'close');
+    return Readable.from(bitsPerSecond ? overLink(sent, bitsPerSecond) : sent);
   });
 
   return (...next) => {

@@ -20,6 +20,7 @@ import { ArticleList } from './list/ArticleList';
 import { createScroller } from './list/scroller';
 import { useRows } from './list/useRows';
 import { useStart, type StartAnchor } from './list/useStart';
+import { SummaryOnly } from './loading/SummaryOnly';
 import { useBody } from './loading/useBody';
 import { FoundContext, PageContext } from './pageContext';
 import { ReadReward } from './ReadReward';
@@ -72,8 +73,17 @@ export function Reader({ opened, anchor, highlight }: Props): ReactElement {
   const fontSize = useStore(settings, (state) => textPoints(state.textSize));
   const [tableScrolls] = useState(() => createTableScrolls(services.clock));
   const page = useMemo(
-    () => ({ lang: card.lang, fontSize, width, tableScrolls, follow, view, viewOriginal }),
-    [card.lang, fontSize, width, tableScrolls, follow, view, viewOriginal],
+    () => ({
+      id: card.id,
+      lang: card.lang,
+      fontSize,
+      width,
+      tableScrolls,
+      follow,
+      view,
+      viewOriginal,
+    }),
+    [card.id, card.lang, fontSize, width, tableScrolls, follow, view, viewOriginal],
   );
 
   const bar = (
@@ -102,6 +112,9 @@ export function Reader({ opened, anchor, highlight }: Props): ReactElement {
               }}
               onDecline={dropLastLine}
             />
+          )}
+          {!tools.open && body.status === 'failed' && (
+            <SummaryOnly problem={body.problem} onRetry={body.retry} />
           )}
           <View onLayout={onLayout} style={styles.article}>
             <FoundContext value={tools.find.found}>

@@ -6,6 +6,7 @@ import type { TableScrolls } from './blocks/tableScrolls';
 
 /** What every block of an open article needs to know. */
 interface OpenArticle {
+  id: string;
   lang: Language;
   /** Of body text, in points, before the system's font scale. */
   fontSize: number;

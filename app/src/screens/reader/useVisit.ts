@@ -1,6 +1,6 @@
-import type { Card } from '@learning-feed/core/model/card';
+import { retitled, type Card } from '@learning-feed/core/model/card';
 import { useFocusEffect } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { createVisitStore, type VisitStore } from '../../stores/visit/visitStore';
 import { useStores } from '../../ui/storesContext';
@@ -11,13 +11,18 @@ import { useRelated } from './loading/useRelated';
 /** From this much progress on, the related cards are worth their request. */
 const NEAR_THE_END = 0.8;
 
+/** The old title of an article that has been moved may lead to another, so it is not to be shared. */
+function useTitled(card: Card, title = card.title): Card {
+  return useMemo(() => retitled(card, title), [card, title]);
+}
+
 /** The visit that this screen is, and its card with as much of a category as is known. */
 export function useVisit(opened: Card, body: Body): { visit: VisitStore; card: Card } {
   const stores = useStores();
   const { profile, feed, keptRelated } = stores;
   const [visit] = useState(() => createVisitStore(stores, opened));
   const classified = useClassified(opened, body);
-  const card = classified ?? opened;
+  const card = useTitled(classified ?? opened, body.copy?.title);
   const failed = body.status === 'failed';
 
   useFocusEffect(visit.getState().attend);

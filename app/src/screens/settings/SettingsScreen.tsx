@@ -19,6 +19,7 @@ import { AccountSection } from './account/AccountSection';
 import { BackupSection } from './BackupSection';
 import { ClearDataSheet } from './ClearDataSheet';
 import { InterestsSheet } from './InterestsSheet';
+import { OfflineSection } from './offline/OfflineSection';
 import { SettingsRow } from './SettingsRow';
 
 export function SettingsScreen(): ReactElement {
@@ -76,6 +77,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
 
       <AccountSection />
+      <OfflineSection />
       <BackupSection />
 
       <Panel>

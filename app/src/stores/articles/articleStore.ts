@@ -1,80 +1,101 @@
+import { STEP_MS } from '@learning-feed/core/article/parse';
 import { DAY_MS } from '@learning-feed/core/model/calendar';
 import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { DeviceStore } from '../../platform/deviceStore';
-import type { Services } from '../../platform/services';
-import type { Replica } from '../../storage/replica';
-import type { Storage } from '../../storage/storage';
-import type { Ask, ContentSource } from '../../wikipedia/contentSource';
-import type { NoticeStore } from '../notices/noticeStore';
-import { createCopies, type Copies } from './copies';
-import { createDownloads } from './downloads';
+import type { Ask } from '../../wikipedia/contentSource';
+import { createArticleFiles } from './articleFiles';
+import type { ArticleNeeds } from './articleNeeds';
+import { createCache } from './cache';
+import { createCopies, type ArticleText } from './copies';
+import { createDownloadQueue } from './downloadQueue';
+import { createDownloads, type Downloads, type DownloadState } from './downloads';
+import { createFetching } from './fetching';
+import { createKeptPictures, type KeptPictures } from './keptPictures';
+import { createQueueing, type Queueing } from './queueing';
+import { createSpace, type Space } from './space';
+import { createWanted } from './wanted';
 
-interface ArticleState extends Pick<Copies, 'pictureUri'> {
+/** An older copy is renewed when it is opened. */
+const FRESH_MS = 7 * DAY_MS;
+/** If that takes longer than this, the old copy opens, and the new one is kept for the next time. */
+export const RENEWAL_WAIT_MS = 1000;
+
+interface ArticleState
+  extends DownloadState, Space, Pick<Downloads, 'allowMobileData'>, Pick<Queueing, 'keepOffline'> {
+  /** Its text is on this device, and no picture of it is still on its way. */
   isReadyOffline(id: string): boolean;
+  /** Its pictures have not been downloaded, as with an article that was only opened. */
+  isTextOnly(id: string): boolean;
   /** The card of an article that is on this device. */
   storedCard(lang: Language, title: string): Card | undefined;
-  /** The article's HTML: the device's copy, or else Wikipedia's, which is then kept. */
-  open(card: Card, signal?: AbortSignal): Promise<string>;
+  pictureUri: KeptPictures['uri'];
+  /** The device's copy, or else Wikipedia's, which is then kept. */
+  open(card: Card, signal?: AbortSignal): Promise<ArticleText>;
+  /** Wikipedia's text of today, which takes the place of this one. */
+  renew(held: ArticleText): Promise<ArticleText>;
 }
 
 export type ArticleStore = StoreApi<ArticleState>;
 
-interface Needs {
-  services: Services;
-  storage: Storage;
-  replica: Replica;
-  wikipedia: ContentSource;
-  device: DeviceStore;
-  notices: NoticeStore;
-  lifetime: AbortSignal;
-}
+const IDLE: DownloadState = { bulk: null, coming: [] };
 
-/** An older copy still opens at once, and is renewed for the next time. */
-const FRESH_MS = 7 * DAY_MS;
+export function createArticleStore(needs: ArticleNeeds): ArticleStore {
+  const { services, storage, device } = needs;
+  const articleFiles = createArticleFiles(needs);
+  const copies = createCopies(needs, articleFiles, () => store.setState({}));
+  const pictures = createKeptPictures(needs, articleFiles);
+  const wanted = createWanted(needs);
+  const cache = createCache(needs, copies, wanted);
+  const fetching = createFetching(needs);
+  const queue = createDownloadQueue(needs);
 
-export function createArticleStore(needs: Needs): ArticleStore {
-  const { services, replica, wikipedia } = needs;
-  const copies = createCopies(needs, () => store.setState({}));
-  const downloads = createDownloads(needs, copies);
+  const parts = { articleFiles, copies, pictures, wanted, cache, fetching, queue };
+  const downloads = createDownloads(needs, parts, (state) => store.setState(state));
+  const queueing = createQueueing(needs, { ...parts, downloads });
 
-  async function fetchAndKeep(card: Card, ask: Ask): Promise<string> {
-    const html = await wikipedia.articleHtml(card.lang, card.title, ask);
-    void copies.keep(card, html);
-    return html;
+  async function fetchAndKeep(card: Card, ask: Ask, held?: string): Promise<ArticleText> {
+    const text = await fetching.forReader(card, ask, held);
+
+    void copies.keep(text).then(() => cache.touch([card.id]));
+    if (wanted.cardOf(card.id)) queueing.ask([card]);
+    return text;
   }
 
-  const store = createStore<ArticleState>(() => ({
-    pictureUri: copies.pictureUri,
-    isReadyOffline: (id) => copies.get(id) !== undefined,
+  /** If it fails, the old copy stays and the next opening tries again. */
+  function renewIfQuick(held: ArticleText): Promise<ArticleText> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(held), RENEWAL_WAIT_MS);
+
+      void fetchAndKeep(held.card, {}, held.html)
+        .catch(() => held)
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  const store = createStore<ArticleState>((_set, get) => ({
+    ...IDLE,
+    ...createSpace(needs, { ...parts, downloads, queueing }),
+    allowMobileData: downloads.allowMobileData,
+    keepOffline: queueing.keepOffline,
+    isReadyOffline: (id) => !get().coming.includes(id) && copies.get(id) !== undefined,
+    isTextOnly: (id) => queue.endOf(id) !== 'whole',
     storedCard: (lang, title) => copies.named(lang, title)?.card,
+    pictureUri: async (id, url) => (url || copies.get(id) ? pictures.uri(id, url) : null),
+    renew: (held) => fetchAndKeep(held.card, { urgent: true }, held.html),
 
     async open(card, signal) {
-      const html = await copies.html(card.id).catch(() => null);
-      if (html === null) return fetchAndKeep(card, { urgent: true, signal });
+      // The reader is waiting, so unpacking takes turns as long as the parser's.
+      const held = await copies.read(card.id, STEP_MS).catch(() => null);
+      if (!held) return fetchAndKeep(card, { urgent: true, signal });
 
-      copies.touch([card.id]);
-      const age = services.clock.now() - (copies.get(card.id)?.storedAt ?? 0);
-      // If this fails, the old copy stays and the next opening tries again.
-      if (age > FRESH_MS) fetchAndKeep(card, {}).catch(() => null);
-      return html;
+      cache.touch([card.id]);
+      const isOld = services.clock.now() - held.storedAt > FRESH_MS;
+      return isOld && device.getState().online !== false ? renewIfQuick(held) : held;
     },
   }));
 
-  replica.subscribe(({ kind, ids, source }) => {
-    if (kind !== 'saved') return;
-
-    const rows = ids.flatMap((id) => replica.get('saved', id) ?? []);
-    const saves = rows.filter((row) => !row.deleted);
-
-    // What is no longer saved goes back to the cache, so that Undo costs no request.
-    copies.touch(rows.filter((row) => row.deleted).map(({ id }) => id));
-    if (saves.length === 0) return;
-
-    if (source === 'edit') downloads.addNew(saves);
-    else downloads.addArrived(saves);
-  });
-
+  storage.onWipe(() => store.setState(IDLE));
   return store;
 }

@@ -1,126 +1,115 @@
 import { backoffMs } from '@learning-feed/core/model/backoff';
-import type { Card } from '@learning-feed/core/model/card';
-import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
-import type { SavedArticle } from '@learning-feed/core/sync/rows';
-import * as v from 'valibot';
-import { isBack, type DeviceStore } from '../../platform/deviceStore';
-import type { Services } from '../../platform/services';
-import type { Replica } from '../../storage/replica';
-import type { Storage } from '../../storage/storage';
-import { isFault, type ContentSource } from '../../wikipedia/contentSource';
-import { isWikipediaImage } from '../../wikipedia/images';
-import type { Copies } from './copies';
+import { isBack } from '../../platform/deviceStore';
+import type { ArticleNeeds } from './articleNeeds';
+import { createBulk, type BulkProgress } from './bulk';
+import type { Cache } from './cache';
+import { downloadArticle, type DownloadParts, type Outcome } from './downloadArticle';
+import type { Wanted } from './wanted';
 
-/** Lets the launch, and the feed's first requests, go first. */
-const AFTER_LAUNCH_MS = 3000;
 /** Every install shares one request quota, so a whole library comes at three articles a minute. */
 const PACE = { few: 10, fewMs: 1000, manyMs: 20_000 };
-/** A failed download does not say whether the picture is gone for good. */
+/** A server that fails to draw a picture does not say whether it ever will. */
 const PICTURE_TRIES = 5;
 
-type Outcome = 'done' | 'later' | 'no-room';
-
-interface Downloads {
-  /** What the reader has just saved here. It goes first, and at once. */
-  addNew(saves: readonly SavedArticle[]): void;
-  /** What came by sync or from a backup. */
-  addArrived(saves: readonly SavedArticle[]): void;
+export interface DownloadState {
+  bulk: BulkProgress | null;
+  /** The articles whose pictures are on their way. */
+  coming: readonly string[];
 }
 
-/** Keys sort by the time of saving, so the queue is put in order without reading a row. */
-const keyOf = ({ id, savedAt }: SavedArticle): string =>
-  `${String(savedAt).padStart(16, '0')}/${id}`;
-const idOf = (key: string): string => key.slice(key.indexOf('/') + 1);
-
-interface Needs {
-  services: Services;
-  storage: Storage;
-  replica: Replica;
-  wikipedia: ContentSource;
-  device: DeviceStore;
-  lifetime: AbortSignal;
+export interface Downloads {
+  /** Call it when the queue has changed. What the reader asked for starts at once. */
+  wake(): void;
+  allowMobileData(allowed: boolean): void;
 }
 
-/** Fetches saved articles with their lead pictures: one at a time, the newest first. */
+/** Works through the queue, one article at a time. */
 export function createDownloads(
-  { services, storage, replica, wikipedia, device, lifetime }: Needs,
-  copies: Copies,
+  needs: ArticleNeeds,
+  parts: DownloadParts & { wanted: Wanted; cache: Cache },
+  publish: (state: Partial<DownloadState>) => void,
 ): Downloads {
-  const table = storage.table('downloads', {
-    owner: 'account',
-    version: 1,
-    schema: v.object({ pictureTries: v.number() }),
-  });
-  let sortedKeys: string[] | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let working = false;
-  let savedMeanwhile = false;
+  const { services, device, lifetime } = needs;
+  const { queue, copies, wanted, cache } = parts;
+  const bulk = createBulk(needs, queue);
+  /** Those whose last try failed. */
+  const failed = new Set<string>();
   let failures = 0;
+  let lastWasAsked = false;
+  let hasRoom = true;
+  let current: string | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const queue = (): string[] => (sortedKeys ??= table.ids().sort());
-  const enter = (save: SavedArticle): boolean => table.write(keyOf(save), { pictureTries: 0 });
+  const untried = (): string[] => queue.asked.ids().filter((id) => !failed.has(id));
 
-  function nextSave(): { key: string; card: Card } | null {
-    for (let key = queue().pop(); key !== undefined; key = queue().pop()) {
-      const row = replica.get('saved', idOf(key));
-      if (row?.deleted === false) return { key, card: row.card };
-      table.remove(key);
-    }
-    return null;
+  /** Texts go before pictures, so that a reader who saves several and leaves can read them all. */
+  function next(): string | undefined {
+    const { online, inFront } = device.getState();
+    if (online === false || !inFront || lifetime.aborted) return undefined;
+
+    const asked = untried().find((id) => !copies.get(id)) ?? untried()[0];
+    const inBulk = bulk.waitsForWifi() ? undefined : queue.bulk.first();
+    // Those that failed take turns with the bulk, so that neither holds up the other.
+    const again = queue.asked.first();
+    return asked ?? (lastWasAsked ? (inBulk ?? again) : (again ?? inBulk));
   }
 
-  async function fetchText(card: Card): Promise<Outcome> {
-    if (copies.get(card.id)) return 'done';
-    try {
-      const html = await wikipedia.articleHtml(card.lang, card.title);
-      // The save may have gone meanwhile, and with it the account that it belonged to.
-      if (replica.get('saved', card.id)?.deleted !== false) return 'later';
-      return (await copies.keep(card, html)) ? 'done' : 'no-room';
-    } catch (error) {
-      return isFault(error, 'missing') ? 'done' : 'later';
-    }
+  function coming(): string[] {
+    const ids = device.getState().online === false ? [] : untried().concat(current ?? []);
+    return ids.filter((id) => !failed.has(id));
   }
 
-  async function fetchPicture(key: string, card: Card): Promise<Outcome> {
-    const { id } = card;
-    const imageUrl = pictureAt(card, PICTURE_WIDTHS.card);
-    if (!copies.get(id) || !imageUrl || !isWikipediaImage(imageUrl, services.wikipedia))
-      return 'done';
-    try {
-      if ((await copies.pictureUri(id)) === null) await copies.keepPicture(id, imageUrl);
-      return 'done';
-    } catch {
-      const pictureTries = (table.read(key)?.pictureTries ?? 0) + 1;
-      table.write(key, { pictureTries });
-      return pictureTries < PICTURE_TRIES ? 'later' : 'done';
+  function report(): void {
+    bulk.endIfOver();
+    publish({ bulk: bulk.progress(hasRoom), coming: coming() });
+  }
+
+  function settle(id: string, outcome: Outcome): void {
+    hasRoom = outcome !== 'noRoom';
+    if (outcome === 'interrupted' || !queue.has(id)) return;
+
+    lastWasAsked = queue.asked.has(id);
+    const line = lastWasAsked ? queue.asked : queue.bulk;
+    const givesUp = outcome === 'refused' && line.countTry(id) >= PICTURE_TRIES;
+    if (givesUp || outcome === 'whole' || outcome === 'missing') {
+      if (!lastWasAsked) bulk.countDone();
+      queue.end(id, outcome === 'missing' ? 'missing' : 'whole');
+      failed.delete(id);
+      failures = 0;
+    } else {
+      // So that it holds up no other.
+      line.putLast(id);
+      failed.add(id);
+      failures += 1;
     }
   }
 
   async function work(): Promise<void> {
     timer = undefined;
-    const { online, inFront } = device.getState();
-    const save = working || online === false || !inFront ? null : nextSave();
-    if (!save) return;
+    const id = current === undefined ? next() : undefined;
+    if (id === undefined) return report();
 
-    const { key, card } = save;
-    working = true;
-    savedMeanwhile = false;
-    const text = await fetchText(card);
-    const outcome = text === 'done' ? await fetchPicture(key, card) : text;
-    working = false;
+    const card = wanted.cardOf(id);
+    if (!card) {
+      queue.forget(id);
+      return workIn(0);
+    }
 
-    const others = queue().filter((other) => other !== key);
-    if (outcome === 'done') table.remove(key);
-    // One that failed goes to the back, so that it holds up no other.
-    sortedKeys = outcome === 'done' ? others : [key, ...others];
-    failures = outcome === 'done' ? 0 : failures + 1;
+    current = id;
+    report();
+    settle(id, await downloadArticle(needs, parts, card, () => next() === id));
+    current = undefined;
+    if (!wanted.cardOf(id)) cache.touch([id]);
+    report();
 
     // A full device is tried again when the reader saves another or comes back to the app.
-    if (outcome !== 'no-room' && sortedKeys.length > 0) workIn(savedMeanwhile ? 0 : pause());
+    if (hasRoom && next() !== undefined) workIn(pause());
   }
 
   function pause(): number {
-    const pace = queue().length > PACE.few ? PACE.manyMs : PACE.fewMs;
+    if (untried().length > 0) return 0;
+
+    const pace = queue.bulk.length() > PACE.few ? PACE.manyMs : PACE.fewMs;
     // Nobody is waiting, so failures go on lengthening the pause past the backoff's limit.
     return Math.max(pace, failures * backoffMs(failures, services.random));
   }
@@ -130,26 +119,30 @@ export function createDownloads(
     if (!lifetime.aborted) timer = setTimeout(() => void work(), ms);
   }
 
-  workIn(AFTER_LAUNCH_MS);
-  storage.onWipe(() => (sortedKeys = undefined));
   lifetime.addEventListener('abort', () => clearTimeout(timer));
   device.subscribe((now, before) => {
-    if (isBack(now, before)) workIn(0);
+    const isLinkChanged = now.online !== before.online || now.metered !== before.metered;
+    // The first report of the connection is part of the launch.
+    if (isBack(now, before) || (isLinkChanged && before.online !== null)) workIn(0);
   });
 
   return {
-    addNew(saves) {
-      saves.forEach(enter);
-      sortedKeys?.push(...saves.map(keyOf));
-      savedMeanwhile = true;
-      workIn(0);
+    wake() {
+      for (const id of failed) if (!queue.has(id)) failed.delete(id);
+
+      if (untried().length > 0) {
+        publish({ coming: coming() });
+        workIn(0);
+      } else {
+        report();
+        if (timer === undefined) workIn(PACE.fewMs);
+      }
     },
 
-    addArrived(saves) {
-      // The first write that fails has told the reader.
-      saves.every(enter);
-      sortedKeys = undefined;
-      if (timer === undefined) workIn(PACE.fewMs);
+    allowMobileData(allowed) {
+      bulk.allowMobileData(allowed);
+      report();
+      workIn(0);
     },
   };
 }

@@ -17,7 +17,7 @@ export async function openParsed(
   part: 'head' | 'whole',
   signal?: AbortSignal,
 ): Promise<Article | null> {
-  const html = await articles.getState().open(card, signal);
+  const { html } = await articles.getState().open(card, signal);
   const parser = createArticleParser(html, card);
 
   for (;;) {

@@ -3,26 +3,34 @@ import type { Size } from '@learning-feed/core/picture/framing';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeptImage } from '../../../ui/KeptImage';
 import { PLATE, radius, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useKeptPicture } from '../../../ui/useKeptPicture';
 import { useMessages } from '../../../ui/useMessages';
-import { WikiImage } from '../../../ui/WikiImage';
 import { usePage } from '../pageContext';
 import { Pins } from './Pins';
 
 interface ImageProps {
   url: string;
+  kept: string | null;
   alt?: string;
   size: Size;
+  onFail?(): void;
 }
 
 /** The plate comes with the picture, so that a dark page has no bright gaps while it loads. */
-export function PlatedImage({ url, alt, size }: ImageProps): ReactElement {
+export function PlatedImage({ alt, size, ...props }: ImageProps): ReactElement {
   const [loaded, setLoaded] = useState(false);
 
   return (
     <View style={[size, loaded && styles.plate]}>
-      <WikiImage url={url} alt={alt || undefined} onLoad={() => setLoaded(true)} style={size} />
+      <KeptImage
+        {...props}
+        alt={alt || undefined}
+        onLoad={() => setLoaded(true)}
+        style={[styles.image, size]}
+      />
     </View>
   );
 }
@@ -31,8 +39,9 @@ export function PlatedImage({ url, alt, size }: ImageProps): ReactElement {
 export function ArticlePicture({ figure, size }: { figure: Figure; size: Size }): ReactElement {
   const t = useMessages();
   const theme = useTheme();
-  const { view } = usePage();
+  const { id, view } = usePage();
   const { url, alt, pins } = figure.picture;
+  const kept = useKeptPicture(id, url);
 
   return (
     <Touchable
@@ -41,7 +50,7 @@ export function ArticlePicture({ figure, size }: { figure: Figure; size: Size })
       style={[styles.frame, size, { backgroundColor: theme.line }]}
     >
       <ImageIcon size={24} color={theme.muted} style={styles.icon} />
-      <PlatedImage url={url} size={size} />
+      <PlatedImage url={url} kept={kept} size={size} />
       {pins && <Pins pins={pins} />}
     </Touchable>
   );
@@ -49,6 +58,7 @@ export function ArticlePicture({ figure, size }: { figure: Figure; size: Size })
 
 const styles = StyleSheet.create({
   plate: { backgroundColor: PLATE },
+  image: { position: 'absolute' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import { AppText } from '../../../ui/AppText';
 import { Headline } from '../../../ui/Headline';
 import { space, type } from '../../../ui/theme';
 import { useMessages } from '../../../ui/useMessages';
+import { CopyAge } from '../loading/CopyAge';
 import type { Body } from '../loading/useBody';
 import { LanguageOffer } from './LanguageOffer';
 import { LeadPicture } from './LeadPicture';
@@ -41,6 +42,7 @@ export function ArticleHead({ card, body }: { card: Card; body: Body }): ReactEl
             <LanguageOffer key={lang} card={card} lang={lang} />
           ))}
         </View>
+        {body.copy && <CopyAge copy={body.copy} />}
       </View>
     </View>
   );

@@ -53,7 +53,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
         case 'head':
           return <ArticleHead card={card} body={body} />;
         case 'summary':
-          return <Summary card={card} body={body} />;
+          return <Summary card={card} />;
         case 'block':
           return <BlockRow block={row.block} endsFold={row.endsFold} />;
         case 'fold':

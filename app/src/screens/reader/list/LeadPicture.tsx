@@ -1,46 +1,23 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { framing } from '@learning-feed/core/picture/framing';
 import { PICTURE_WIDTHS, pictureAt } from '@learning-feed/core/picture/thumbnail';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View, type ImageProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardImage } from '../../../parts/picture/CardImage';
 import { PictureViewer } from '../../../parts/picture/PictureViewer';
 import { categoryLook } from '../../../ui/categoryLook';
+import { KeptImage } from '../../../ui/KeptImage';
 import { Pinned } from '../../../ui/Pinned';
-import { useStores } from '../../../ui/storesContext';
 import { OVER_PICTURE, PLATE, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useKeptPicture } from '../../../ui/useKeptPicture';
 import { useMessages } from '../../../ui/useMessages';
-import { WikiImage } from '../../../ui/WikiImage';
 import { usePage } from '../pageContext';
 import { LeadCredit } from './LeadCredit';
 
 /** The stage is taller for a square or a portrait, but always leaves room for the lead. */
 const ASPECTS = { landscape: 1.6, other: 1.25 };
 const TALLEST = 400;
-
-type ShownProps = Pick<ImageProps, 'style' | 'onLoad'> & { card: Card };
-
-function StoredImage({ card, ...props }: ShownProps): ReactElement | null {
-  const { articles } = useStores();
-  const { data: uri } = useQuery({
-    queryKey: ['storedPicture', card.id],
-    queryFn: () => articles.getState().pictureUri(card.id),
-    gcTime: 0,
-  });
-
-  return uri ? <Image accessibilityIgnoresInvertColors {...props} source={{ uri }} /> : null;
-}
-
-/** The feed's copy, or Wikipedia's, or else the one that was downloaded when the article was saved. */
-function LeadImage({ card, ...props }: ShownProps): ReactElement {
-  const saved = <StoredImage card={card} {...props} />;
-  const fetched = (
-    <WikiImage url={pictureAt(card, PICTURE_WIDTHS.card)} fallback={saved} {...props} />
-  );
-  return <CardImage card={card} fallback={fetched} {...props} />;
-}
 
 export function LeadPicture({ card, url }: { card: Card; url: string }): ReactElement {
   const t = useMessages();
@@ -57,6 +34,9 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
   };
   const { frame, picture } = framing(url, size ?? room, room);
 
+  const copies = { url: pictureAt(card, PICTURE_WIDTHS.card), kept: useKeptPicture(card.id) };
+  const shown = { onLoad: () => setLoaded(true), style: [styles.picture, picture] };
+
   return (
     <>
       <Touchable onPress={() => setViewing(true)}>
@@ -69,11 +49,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
             <Icon size={96} strokeWidth={1} color={OVER_PICTURE.text} style={styles.emblem} />
           )}
           <View style={[styles.frame, frame, loaded && styles.plate]}>
-            <LeadImage
-              card={card}
-              onLoad={() => setLoaded(true)}
-              style={[styles.picture, picture]}
-            />
+            <CardImage card={card} fallback={<KeptImage {...copies} {...shown} />} {...shown} />
           </View>
         </View>
         <Pinned>
@@ -88,7 +64,7 @@ export function LeadPicture({ card, url }: { card: Card; url: string }): ReactEl
           caption={card.title}
           preview={{
             size: size ?? room,
-            image: <StoredImage card={card} style={StyleSheet.absoluteFill} />,
+            image: <KeptImage {...copies} style={StyleSheet.absoluteFill} />,
           }}
           onClose={() => setViewing(false)}
         />

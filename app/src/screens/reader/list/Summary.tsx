@@ -2,20 +2,15 @@ import type { Card } from '@learning-feed/core/model/card';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../ui/theme';
-import { ProblemPanel } from '../loading/ProblemPanel';
-import type { Body } from '../loading/useBody';
 import { Prose } from '../text/Prose';
 
 /** The card's own text: there to read before any reply, and all there is if none comes. */
-export function Summary({ card, body }: { card: Card; body: Body }): ReactElement {
+export function Summary({ card }: { card: Card }): ReactElement {
   return (
     <View style={styles.summary}>
       {card.lead.split('\n').map((text, index) => (
         <Prose key={index} runs={[{ kind: 'text', text, style: {} }]} voice="body" />
       ))}
-      {body.status === 'failed' && (
-        <ProblemPanel underSummary problem={body.problem} onRetry={body.retry} />
-      )}
     </View>
   );
 }

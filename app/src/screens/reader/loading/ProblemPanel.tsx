@@ -10,12 +10,10 @@ import { PROBLEM_ICONS, type Problem } from './problem';
 
 interface Props {
   problem: Problem;
-  /** Set when the article's summary stands above, in place of its body. */
-  underSummary?: boolean;
   onRetry(): void;
 }
 
-export function ProblemPanel({ problem, underSummary, onRetry }: Props): ReactElement {
+export function ProblemPanel({ problem, onRetry }: Props): ReactElement {
   const t = useMessages();
   const theme = useTheme();
   const { narrow } = useRoom();
@@ -29,13 +27,11 @@ export function ProblemPanel({ problem, underSummary, onRetry }: Props): ReactEl
         <View style={styles.words}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="small" tone="muted">
-            {underSummary ? `${t.reader.summaryOnly} ${hint}` : hint}
+            {hint}
           </AppText>
         </View>
       </View>
-      {problem !== 'unshowable' && (
-        <Button kind="secondary" label={t.common.retry} onPress={onRetry} />
-      )}
+      <Button kind="secondary" label={t.common.retry} onPress={onRetry} />
     </Panel>
   );
 }

@@ -6,9 +6,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PictureViewer } from '../../../parts/picture/PictureViewer';
 import { AppText } from '../../../ui/AppText';
+import { KeptImage } from '../../../ui/KeptImage';
 import { Sheet } from '../../../ui/Sheet';
+import { useKeptPicture } from '../../../ui/useKeptPicture';
 import { useMessages } from '../../../ui/useMessages';
-import { WikiImage } from '../../../ui/WikiImage';
 import { Pins } from '../blocks/Pins';
 import { LoadingLines } from '../loading/LoadingLines';
 import type { Body } from '../loading/useBody';
@@ -28,6 +29,11 @@ interface Props {
   body: Body;
   onJump(block: number): void;
   onClose(): void;
+}
+
+function SmallPicture({ articleId, url }: { articleId: string; url: string }): ReactElement {
+  const kept = useKeptPicture(articleId, url);
+  return <KeptImage url={url} kept={kept} style={StyleSheet.absoluteFill} />;
 }
 
 /** A link in a source reuses its sheet, since iOS cannot present one while another is leaving. */
@@ -50,7 +56,7 @@ export function AsideView({ aside, card, body, onJump, onClose }: Props): ReactE
 
     case 'picture': {
       const { picture, caption } = aside.figure;
-      const image = <WikiImage url={picture.url} style={StyleSheet.absoluteFill} />;
+      const image = <SmallPicture articleId={card.id} url={picture.url} />;
 
       return (
         <PictureViewer
