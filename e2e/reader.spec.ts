@@ -37,7 +37,7 @@ test('the same line is at the top after Back, a change of size and reopening', a
   app,
   page,
 }) => {
-  const passage = article(app).getByText('Passage 6.3');
+  const passage = article(app).getByText('Passage 6.3 begins here. The pond');
   /** The share of the passage that lies above the screen. */
   async function passed() {
     const { y, height } = await boxOf(passage);
@@ -188,7 +188,7 @@ test('the end has related cards, the licence and the original, and only it costs
   page,
   wiki,
 }) => {
-  const aboutIt = new RegExp(`morelike|Tide_mill|imageinfo|${PAGE_IDS.tideMill}`);
+  const aboutIt = new RegExp(`morelike|Tide_mill|Mill\\.jpg|${PAGE_IDS.tideMill}`);
   const asked = () => wiki.requests.filter(({ url }) => aboutIt.test(url));
   const kinds = () => asked().map(({ url }) => url.match(/summary|mobile-html|imageinfo/)?.[0]);
   await expect.poll(() => kinds().sort()).toEqual(['imageinfo', 'mobile-html', 'summary']);

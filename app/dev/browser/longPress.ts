@@ -47,5 +47,6 @@ function watchPress({ button, clientX, clientY }: ReactPointerEvent, act: () => 
 
 /** react-native-web's `Text` has no `onLongPress`, but passes pointer events on to its element. */
 export function longPress(act: () => void): TextProps {
-  return { onPointerDown: (press: ReactPointerEvent) => watchPress(press, act) } as TextProps;
+  const onPointerDown = (press: ReactPointerEvent): void => watchPress(press, act);
+  return { onPointerDown, dataSet: { longPress: true } } as TextProps;
 }

@@ -38,6 +38,12 @@ svg {
   pointer-events: none;
 }
 
+/* On a phone, the space between two lines belongs to their text. */
+span[data-long-press] {
+  padding-block: calc((1lh - 1.1em) / 2);
+  background-clip: content-box;
+}
+
 /* A selection's tools take the focus, which a mouse has no need to see. */
 body:not(.stepping) [role='toolbar'] :focus-visible {
   outline: none;

@@ -1,8 +1,9 @@
 import type { Block } from '../article/model';
 import type { Language } from '../model/language';
 import { sentencesOf } from '../text/sentences';
+import type { Span } from '../text/words';
 import { occurrencesOf, surroundingsOf, type Surroundings } from './occurrences';
-import { quotedText, sentenceAt, type Passage, type Span } from './passage';
+import { quotedText, sentenceAt, type Passage } from './passage';
 import { QUOTE_LIMITS, type Quote } from './quote';
 import { spellingOf } from './spelling';
 

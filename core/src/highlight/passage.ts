@@ -4,10 +4,10 @@ import { plainForm } from '../article/plainForm';
 import { plainText, sliceRuns } from '../article/text';
 import type { Language } from '../model/language';
 import { sentencesOf } from '../text/sentences';
+import type { Span } from '../text/words';
 
 /** A stretch of one text of an article, such as a paragraph or a caption. */
 export type Passage = Match;
-export type Span = Pick<Passage, 'start' | 'end'>;
 
 /** Stands for each character of a mark, so that offsets hold. */
 const HIDDEN = '\ue000';

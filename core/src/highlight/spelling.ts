@@ -1,5 +1,5 @@
 import { foldCase } from '../text/fold';
-import type { Span } from './passage';
+import type { Span } from '../text/words';
 
 /** A word, or a sign that changes a number: its decimal mark or its minus. */
 const WORD = /[\p{L}\p{N}\p{M}]+|(?<=\p{N}\p{M}?)[.,](?=\p{M}?\p{N})|([-−–⁻₋])(?=\p{N})/gu;

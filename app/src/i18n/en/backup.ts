@@ -18,6 +18,7 @@ export const backup = {
     }),
   holds: {
     saved: 'Saved articles',
+    highlights: 'Highlights',
     recent: 'Recent reads',
     days: 'Days of progress',
     reviews: 'Articles in review',

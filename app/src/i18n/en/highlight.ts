@@ -36,7 +36,8 @@ export const highlight = {
     longQuote: 'This passage is too long to highlight. Leave out a sentence.',
     tooMany: `An article holds up to ${MOST_HIGHLIGHTS_IN_ARTICLE} highlights. Remove one to add another.`,
     notStored: common.writeFailed,
-    noQuestion: 'This makes no fair question. Add a sentence with a name, a date or a number.',
+    noQuestion:
+      'No fair question can be made of this alone. Add a sentence: dates and numbers work best.',
     longQuestion: 'This is too long for a question. Leave out a sentence.',
     notCopied: "The passage couldn't be copied. Try again.",
   },

@@ -37,7 +37,8 @@ export const highlight: Messages['highlight'] = {
     longQuote: 'Bu bölüm vurgulamak için çok uzun. Bir cümleyi çıkar.',
     tooMany: `Bir maddede en çok ${MOST_HIGHLIGHTS_IN_ARTICLE} vurgu olabilir. Yenisi için birini kaldır.`,
     notStored: common.writeFailed,
-    noQuestion: 'Bundan iyi bir soru çıkmıyor. İçinde ad, tarih ya da sayı geçen bir cümle ekle.',
+    noQuestion:
+      'Yalnızca bundan iyi bir soru çıkmıyor. Bir cümle daha ekle; tarihler ve sayılar işe yarar.',
     longQuestion: 'Bu bölüm bir soru için çok uzun. Bir cümleyi çıkar.',
     notCopied: 'Metin kopyalanamadı. Yeniden dene.',
   },

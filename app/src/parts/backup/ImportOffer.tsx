@@ -35,6 +35,7 @@ export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactEleme
     <>
       <Section title={t.madeOn(offered.date)}>
         <Count name={t.holds.saved} count={counts.saved} />
+        <Count name={t.holds.highlights} count={counts.highlights} />
         <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
         <Count name={t.holds.days} count={counts.days} />
         <Count name={t.holds.reviews} count={reviews + reviewsUnderWay + waitingReviews} />

@@ -1,5 +1,5 @@
 import type { RichText } from '@learning-feed/core/article/model';
-import type { Span } from '@learning-feed/core/highlight/passage';
+import type { Span } from '@learning-feed/core/text/words';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useStores } from '../../../ui/storesContext';
