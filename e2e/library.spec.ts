@@ -21,7 +21,7 @@ async function openFiveSaved(app: AppDriver) {
 
 /** Expects these rows and no others, in this order, each touching the next. */
 async function expectRows(app: AppDriver, titles: string[]) {
-  await expect(app.button(/^Remove /)).toHaveCount(titles.length);
+  await expect(app.button(/^Options for /)).toHaveCount(titles.length);
   await expect(async () => {
     const boxes = await Promise.all(
       titles.map(async (title) => (await row(app, title).boundingBox())!),
@@ -67,13 +67,17 @@ test('a swipe removes a row and leaves no hole, and Undo brings it back', async 
   await expectRows(app, TITLES);
 });
 
-test('a button removes a row too: one for a double tap, and by keyboard', async ({ app }) => {
+test('its menu removes a row too: one for a double tap, and by keyboard', async ({ app }) => {
   await openFiveSaved(app);
 
-  await app.button('Remove Amber').dblclick();
+  await app.button('Options for Amber').click();
+  await app.button('Remove from Saved').dblclick();
   await expectRows(app, TITLES.slice(1));
 
-  for (const title of TITLES.slice(1)) await app.button(`Remove ${title}`).press('Enter');
+  for (const title of TITLES.slice(1)) {
+    await app.button(`Options for ${title}`).press('Enter');
+    await app.button('Remove from Saved').press('Enter');
+  }
   await expect(app.page.getByText('Nothing saved yet')).toBeVisible();
   await app.tab('Recent').click();
   await expect(app.page.getByText('Articles you read appear here')).toBeVisible();
@@ -83,6 +87,7 @@ test('the filter finds Turkish titles however they are typed', async ({ app }) =
   await openFiveSaved(app);
   const filter = app.page.getByRole('searchbox');
 
+  await app.button('Filter saved articles').click();
   await filter.fill('IZMIR ');
   await expectRows(app, ['İzmir']);
   await filter.fill('granite');

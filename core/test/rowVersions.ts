@@ -76,10 +76,26 @@ const highlight = fc
     ...(note !== null && { title: 'Coffee', quote: makeQuote(), note, madeAt: 1 }),
   }));
 
+const list = fc
+  .record({ stamp: few, name: fc.constantFrom(null, 'Space', 'Garden') })
+  .map(({ stamp, name }) => ({
+    kind: 'list',
+    id: 'a1',
+    stamp,
+    deleted: name === null,
+    ...(name !== null && { name, madeAt: 1 }),
+  }));
+
+const thereOrNot = (kind: RowKind, id: string) =>
+  fc.record({ stamp: few, deleted: fc.boolean() }).map((fields) => ({ kind, id, ...fields }));
+
 /** Versions of one row of each kind. The merge laws and the convergence test cover every kind listed here. */
 export const ROW_VERSIONS: Record<RowKind, fc.Arbitrary<Row>> = {
   day,
+  finished: thereOrNot('finished', 'en:1'),
   highlight,
+  list,
+  listEntry: thereOrNot('listEntry', 'a1/en:1'),
   place,
   recent,
   review,

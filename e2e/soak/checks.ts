@@ -79,9 +79,7 @@ export function noLostSave(owed: Map<string, string>): Check {
       owed.set(newest.id, newest.title);
     }
 
-    const rowButton = new RegExp(`^${t.library.removeTitle('.+')}$`);
-    const removing =
-      pressed(now, t.library.unsave) || now.clicks.some(({ name }) => rowButton.test(name));
+    const removing = pressed(now, t.library.unsave, t.common.undo);
     const gone = [...owed.keys()].filter((id) => !holds(now, id));
     assert(gone.length <= Number(removing), `Saves were lost on the device: ${gone.join(', ')}`);
     gone.forEach((id) => owed.delete(id));

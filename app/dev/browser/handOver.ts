@@ -62,8 +62,8 @@ export const sharing: Sharing = {
 };
 
 export const documents: Documents = {
-  async save(fileName, text) {
-    download(new File([text], fileName, { type: 'application/json' }));
+  async save(fileName, text, type) {
+    download(new File([text], fileName, { type }));
     return true;
   },
 

@@ -8,7 +8,7 @@ function noneIfCancelled(error: unknown): [] {
 }
 
 export const documents: Documents = {
-  async save(fileName, text) {
+  async save(fileName, text, mimeType) {
     const path = await outgoingPath(fileName);
 
     try {
@@ -16,7 +16,7 @@ export const documents: Documents = {
       const [saved] = await saveDocuments({
         sourceUris: [`file://${path}`],
         fileName,
-        mimeType: 'application/json',
+        mimeType,
         copy: true,
       }).catch(noneIfCancelled);
 

@@ -99,10 +99,10 @@ export interface PickedDocument {
   text(): Promise<string>;
 }
 
-/** JSON files that the reader keeps outside the app. */
+/** Files that the reader keeps outside the app. */
 export interface Documents {
   /** Resolves to false when the reader backs out. */
-  save(fileName: string, text: string): Promise<boolean>;
+  save(fileName: string, text: string, mimeType: string): Promise<boolean>;
   /** Resolves to null when the reader backs out. */
   pick(): Promise<PickedDocument | null>;
 }

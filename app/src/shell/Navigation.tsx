@@ -11,11 +11,15 @@ import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 're
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useFreshStarts } from '../parts/account/useAccount';
+import { AddToListSheet } from '../parts/lists/AddToListSheet';
 import { ResumeSignIn } from '../screens/account/ResumeSignIn';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { FirstCard } from '../screens/feed/FirstCard';
+import { HighlightsScreen } from '../screens/library/HighlightsScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { ListScreen } from '../screens/library/ListScreen';
+import { ListsScreen } from '../screens/library/ListsScreen';
 import { AccountOfferScreen } from '../screens/onboarding/AccountOfferScreen';
 import { InterestsScreen } from '../screens/onboarding/InterestsScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
@@ -84,6 +88,9 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
             getId={({ params }) => params.id}
             getComponent={() => PathScreen}
           />
+          <Stack.Screen name="Lists" getComponent={() => ListsScreen} />
+          <Stack.Screen name="List" getComponent={() => ListScreen} />
+          <Stack.Screen name="Highlights" getComponent={() => HighlightsScreen} />
           <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
           <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
           <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
@@ -142,6 +149,7 @@ export function Navigation({ linking, handed }: Props): ReactElement {
       {onboarded && !tabsMounted && <FirstCard />}
       <ResumeSignIn />
       {handed && <HandedLink handed={handed} onboarded={tabsMounted} />}
+      <AddToListSheet />
       <NoticeBar atTop={onFeed} />
     </NavigationContainer>
   );

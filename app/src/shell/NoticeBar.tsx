@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Pinned } from '../ui/Pinned';
 import { Rise } from '../ui/Rise';
+import { SmallButton } from '../ui/SmallButton';
 import { useStores } from '../ui/storesContext';
 import { column, DARK, OVER_PICTURE, radius, space, ThemeContext } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -19,7 +19,7 @@ const BAR_CLEARANCE = 72;
 export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
   const t = useMessages();
   const insets = useSafeAreaInsets();
-  const { notice, covered, expire, undo } = useStore(useStores().notices);
+  const { notice, covered, expire, undo, takeOffer } = useStore(useStores().notices);
   const place = atTop
     ? { top: insets.top + BAR_CLEARANCE }
     : { bottom: insets.bottom + BAR_CLEARANCE };
@@ -47,9 +47,12 @@ export function NoticeBar({ atTop }: { atTop: boolean }): ReactElement {
                   )}
                   <AppText variant="small">{notice.text(t)}</AppText>
                 </View>
-                {notice.undo && (
-                  <Button kind="plain" label={t.common.undo} onPress={undo} style={styles.undo} />
-                )}
+                <View style={styles.actions}>
+                  {notice.offer && (
+                    <SmallButton label={notice.offer.label(t)} onPress={takeOffer} />
+                  )}
+                  {notice.undo && <SmallButton label={t.common.undo} onPress={undo} />}
+                </View>
               </View>
             </Pinned>
           </Rise>
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
   place: { position: 'absolute', left: space.xl, right: space.xl, pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: OVER_PICTURE.line,
@@ -78,6 +82,13 @@ const styles = StyleSheet.create({
     top: space.sm,
     bottom: -space.sm,
   },
-  words: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
-  undo: { paddingLeft: space.xs },
+  words: {
+    flexGrow: 1,
+    flexBasis: 100,
+    flexShrink: 1,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.md,
+  },
+  actions: { flexDirection: 'row', marginLeft: 'auto', paddingRight: space.sm },
 });

@@ -32,6 +32,8 @@ export interface Replica extends Pick<ReplicaRows, 'subscribe' | 'unsent'> {
   list<K extends RowKind>(kind: K): readonly RowOf<K>[];
   /** Tombstones included. It reads no row. */
   ids(kind: RowKind): string[];
+  /** `note` is called before a held row is replaced or removed. If it fails, the row stays as it is. */
+  beforeChange(kind: RowKind, note: (id: string) => boolean): void;
   /** Gives the row a new stamp, if its kind has one, and merges it with what is held. */
   edit(row: Unstamped<Row>): boolean;
   mergeBackup(rows: readonly Row[]): boolean;
@@ -80,6 +82,7 @@ export function createReplica({ storage, services }: Needs): Replica {
     get: (kind, id) => tables[kind].read(id)?.row as RowOf<typeof kind> | undefined,
     list: (kind) => tables[kind].rows() as RowOf<typeof kind>[],
     ids: (kind) => tables[kind].ids(),
+    beforeChange: (kind, note) => tables[kind].beforeChange(note),
     edit: (row) => store([asPending(edited(row))], 'edit'),
     join: () => ledger.update({ joining: true }),
     unsent,

@@ -12,6 +12,7 @@ export interface ReplicaTable {
   /** The same array until a row changes. */
   rows(): readonly Row[];
   unload(): void;
+  beforeChange(note: (id: string) => boolean): void;
 }
 
 /** The rows of one kind, each with its mark. */
@@ -28,21 +29,30 @@ export function createReplicaTable(storage: Storage, kind: RowKind): ReplicaTabl
   let rows: Row[] | undefined;
   storage.onWipe(() => (rows = undefined));
 
+  const notes: ((id: string) => boolean)[] = [];
+  const noteChange = (id: string): boolean => notes.every((note) => note(id));
+
   return {
     read: table.read,
     entries: table.readAll,
     ids: table.ids,
     unload: table.unload,
+    beforeChange: (note) => void notes.push(note),
     rows: () => (rows ??= table.readAll().map(({ row }) => row)),
 
     write(entry) {
+      const held = table.read(entry.row.id)?.row;
+
       // A new mark alone changes nothing that a screen shows.
-      if (table.read(entry.row.id)?.row !== entry.row) rows = undefined;
+      if (held !== entry.row) {
+        if (held && !noteChange(held.id)) return false;
+        rows = undefined;
+      }
       return table.write(entry.row.id, entry);
     },
 
     remove(id) {
-      table.remove(id);
+      if (noteChange(id)) table.remove(id);
       rows = undefined;
     },
   };

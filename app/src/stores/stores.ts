@@ -14,8 +14,10 @@ import { createBackupStore, type BackupStore } from './backup/backupStore';
 import { createFeedStore, type FeedStore } from './feed/feedStore';
 import { createSwipeHintStore, type SwipeHintStore } from './feed/swipeHintStore';
 import { createHighlightStore, type HighlightStore } from './highlights/highlightStore';
+import { createCatalogue, type Catalogue } from './library/catalogue';
 import { createLengths, type Lengths } from './library/lengths';
 import { createLibraryStore, type LibraryStore } from './library/libraryStore';
+import { createListStore, type ListStore } from './library/listStore';
 import { createNoticeStore, type NoticeStore } from './notices/noticeStore';
 import { createPathBuilder, type PathBuilder } from './paths/pathBuilder';
 import { createPathStore, type PathStore } from './paths/pathStore';
@@ -57,6 +59,8 @@ export interface Stores {
   pictures: PictureStore;
   swipeHint: SwipeHintStore;
   library: LibraryStore;
+  catalogue: Catalogue;
+  lists: ListStore;
   highlights: HighlightStore;
   articles: ArticleStore;
   places: Places;
@@ -101,6 +105,7 @@ export function createStores(
   const learning = {
     ...data,
     profile: createProfileStore(data),
+    catalogue: createCatalogue(data),
     review: createReviewStore(data),
     paths: createPathStore(data),
     guardPictures: createPictureGuard(data),
@@ -110,6 +115,7 @@ export function createStores(
     ...learning,
     feed: createFeedStore(learning),
     library: createLibraryStore(learning),
+    lists: createListStore(learning),
     articles: createArticleStore(learning),
     places: createPlaces(learning),
     progress: createProgressStore(learning),

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -42,7 +42,8 @@ export function Sheet({ title, onClose, locked, startAt, children }: Props): Rea
       aria-label={title}
       onRequestClose={close}
     >
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
         collapsable={false}
         onAccessibilityEscape={close}
         style={[styles.overlay, { paddingTop: insets.top + space.xl }]}
@@ -65,6 +66,7 @@ export function Sheet({ title, onClose, locked, startAt, children }: Props): Rea
           </View>
           <ScrollView
             ref={content}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.xl }]}
           >
             {children}
@@ -77,7 +79,7 @@ export function Sheet({ title, onClose, locked, startAt, children }: Props): Rea
           onPress={onTapOutside}
           style={StyleSheet.absoluteFill}
         />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

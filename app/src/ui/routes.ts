@@ -21,6 +21,9 @@ export type Routes = {
   Reader: { lang: Language; title: string; anchor?: string; highlight?: string };
   Original: { lang: Language; title: string };
   Path: { id: string };
+  Lists: undefined;
+  List: { id: string };
+  Highlights: undefined;
   Quiz: undefined;
   Review: undefined;
   Practice: undefined;

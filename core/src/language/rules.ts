@@ -8,6 +8,8 @@ import type { SourceRules } from './sourceRules';
 export interface LanguageRules {
   facts: FactRules;
   paths: PathRules;
+  /** Letters that have a place of their own in its alphabet, each with the plain letter before it. */
+  lettersAfter: Record<string, string>;
   prose: ProseRules;
   quiz: QuizRules;
   screening: ScreeningTerms;

@@ -1,7 +1,20 @@
+import { LIST_LIMITS } from '@learning-feed/core/library/lists';
+import { common } from './common';
+
+const { number } = common;
+const counted = (count: number, noun: string): string =>
+  `${number(count)} ${noun}${count === 1 ? '' : 's'}`;
+
 export const library = {
   save: 'Save',
   unsave: 'Remove from Saved',
-  removeTitle: (title: string) => `Remove ${title}`,
+  optionsFor: (title: string) => `Options for ${title}`,
+  minutes: (minutes: number) => `${minutes} min`,
+  minutesLeft: (minutes: number) => `${minutes} min left`,
+  continueReading: 'Continue reading',
+  finished: 'Finished',
+  markFinished: 'Mark as finished',
+  markUnread: 'Mark as unread',
   readyOffline: 'Ready offline',
   shareRead: (percent: string) => `${percent} read`,
   noMatches: 'No matches',
@@ -18,7 +31,71 @@ export const library = {
     filter: 'Filter recent articles',
     empty: 'Articles you read appear here',
     emptyHint: 'Open a card, and pick it up again here whenever you like.',
+    remove: 'Remove from Recent',
     removed: 'Removed from Recent',
   },
   toFeed: 'Browse the feed',
+  show: 'Show',
+  showings: { all: 'All', unread: 'Unread', finished: 'Finished' },
+  none: {
+    unread: { title: 'All caught up', hint: 'You have finished every article here.' },
+    finished: { title: 'Nothing finished yet', hint: 'Articles you read to the end appear here.' },
+  },
+  sort: 'Sort',
+  orders: {
+    newest: 'Newest first',
+    oldest: 'Oldest first',
+    title: 'Title, A to Z',
+    shortest: 'Shortest first',
+    longest: 'Longest first',
+  },
+  lists: {
+    name: 'Lists',
+    filter: 'Filter lists',
+    count: (count: number) => counted(count, 'article'),
+    seeAll: 'See all',
+    new: 'New',
+    newList: 'New list',
+    nameLabel: 'List name',
+    create: 'Create list',
+    addTo: 'Add to list',
+    done: 'Done',
+    takeOut: 'Remove from this list',
+    takenOut: 'Removed from the list. It stays saved.',
+    rename: 'Rename',
+    delete: 'Delete list',
+    deleted: 'List deleted. Its articles stay saved.',
+    none: 'No lists yet',
+    noneHint: 'Gather your saved articles by subject, or for a trip.',
+    empty: 'This list is empty',
+    emptyHint: 'Open the menu beside any saved article, and choose “Add to list”.',
+    gone: 'This list was deleted',
+    toSaved: 'Go to Saved',
+    problems: {
+      noName: 'Give the list a name.',
+      longName: `A name can have up to ${LIST_LIMITS.name} characters. Shorten it a little.`,
+      nameTaken: 'You already have a list with this name.',
+      tooManyLists: `You can have up to ${number(LIST_LIMITS.lists)} lists. Delete one to make room.`,
+      listFull: `A list holds up to ${number(LIST_LIMITS.articles)} articles. Choose another one.`,
+      notStored: common.writeFailed,
+    },
+  },
+  highlights: {
+    name: 'Highlights',
+    filter: 'Filter highlights and notes',
+    count: (count: number) => counted(count, 'highlight'),
+    passages: (count: number) => counted(count, 'passage'),
+    options: 'Options for this highlight',
+    remove: 'Remove highlight',
+    empty: 'No highlights yet',
+    emptyHint: 'Press and hold a sentence in any article to keep it here.',
+  },
+  export: {
+    action: 'Export as Markdown',
+    done: 'Exported as Markdown',
+    failed: "The file couldn't be saved. Try again, or choose another place.",
+    unlisted: 'Other saved articles',
+    credit:
+      'Quoted passages are by Wikipedia contributors, who are named in the history of each linked article. Licence:',
+  },
 };

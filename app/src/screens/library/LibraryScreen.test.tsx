@@ -5,7 +5,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { makeRecent, makeSaved } from '../../../../core/test/rows';
 import { launchForTest } from '../../../test/launch';
 import { press, renderApp } from '../../../test/renderApp';
-import { LibraryRow } from './LibraryRow';
+import { LibraryRow } from './rows/LibraryRow';
 
 async function openLibrary() {
   const app = launchForTest();
@@ -18,7 +18,7 @@ async function openLibrary() {
 }
 
 const rowOf = (id: string) =>
-  screen.UNSAFE_getAllByType(LibraryRow.type).find(({ props }) => props.row.id === id)!;
+  screen.UNSAFE_getAllByType(LibraryRow.type).find(({ props }) => props.id === id)!;
 
 function swipe(id: string, translationX: number, state: State = State.END) {
   const { gesture } = rowOf(id).findByType(GestureDetector).props;

@@ -1,32 +1,36 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSyncOnFocus } from '../../parts/account/useSyncOnFocus';
-import { matching, shelved, SHELVES, type Shelf } from '../../stores/library/shelves';
+import { DownloadProgress } from '../../parts/offline/DownloadProgress';
+import { recentItems } from '../../stores/library/items';
+import { SHELVES, type Shelf } from '../../stores/library/libraryStore';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/SearchField';
 import { Segmented } from '../../ui/Segmented';
-import { useStores } from '../../ui/storesContext';
 import { TabTitle } from '../../ui/TabTitle';
 import { column, space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
-import { useWhileFocused } from '../../ui/useWhileFocused';
-import { ShelfList } from './ShelfList';
+import { EmptyPage } from './EmptyPage';
+import { ExportButton } from './ExportButton';
+import { FilteredItems } from './FilteredItems';
+import { SavedArticles } from './SavedArticles';
+import { ContinueReading } from './top/ContinueReading';
+import { ListStrip } from './top/ListStrip';
+import { useCatalogue } from './useCatalogue';
 
 const ICONS = { saved: Bookmark, recent: Clock };
 
-function EmptyShelf({ shelf }: { shelf: Shelf }): ReactElement {
+function EmptyShelf({ shelf, top }: { shelf: Shelf; top?: ReactNode }): ReactElement {
   const t = useMessages();
   const navigation = useAppNavigation();
   const { empty, emptyHint } = t.library[shelf];
 
   return (
-    <ScrollView contentContainerStyle={styles.grow}>
+    <EmptyPage header={top}>
       <EmptyState icon={ICONS[shelf]} title={empty} hint={emptyHint}>
         <Button
           kind="secondary"
@@ -34,45 +38,44 @@ function EmptyShelf({ shelf }: { shelf: Shelf }): ReactElement {
           onPress={() => navigation.navigate('Tabs', { screen: 'Feed' })}
         />
       </EmptyState>
-    </ScrollView>
-  );
-}
-
-function ShelfView({ shelf }: { shelf: Shelf }): ReactElement {
-  const t = useMessages();
-  const { replica } = useStores();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-
-  const stored = useWhileFocused(replica.subscribe, () => replica.list(shelf));
-  const rows = useMemo(() => shelved(shelf, stored), [shelf, stored]);
-  const matches = useMemo(() => matching(rows, query), [rows, query]);
-
-  if (rows.length === 0 && typed === '') return <EmptyShelf shelf={shelf} />;
-  return (
-    <>
-      <View style={styles.control}>
-        <SearchField label={t.library[shelf].filter} value={typed} onChange={setTyped} />
-      </View>
-      {matches.length > 0 ? (
-        <ShelfList key={query} rows={matches} />
-      ) : (
-        <ScrollView contentContainerStyle={styles.grow}>
-          <EmptyState icon={SearchX} title={t.library.noMatches} hint={t.library.noMatchesHint} />
-        </ScrollView>
-      )}
-    </>
+    </EmptyPage>
   );
 }
 
 export function LibraryScreen(): ReactElement {
   const t = useMessages();
   const [shelf, setShelf] = useState<Shelf>('saved');
+  const { saved, recent, lists, highlightCount } = useCatalogue();
+  const keepsAnything = saved().length + lists().length + highlightCount() > 0;
   useSyncOnFocus();
 
+  const header = (
+    <View style={styles.header}>
+      <TabTitle title={t.common.tabs.Library} />
+      <View style={styles.export}>{keepsAnything && <ExportButton what="library" />}</View>
+    </View>
+  );
+  const top = (
+    <>
+      <ContinueReading />
+      {keepsAnything && <ListStrip />}
+      <DownloadProgress style={styles.downloads} />
+    </>
+  );
+  const shelves = {
+    saved:
+      saved().length > 0 ? <SavedArticles top={top} /> : <EmptyShelf shelf="saved" top={top} />,
+    recent:
+      recent().length > 0 ? (
+        <FilteredItems label={t.library.recent.filter} itemsOf={recentItems} />
+      ) : (
+        <EmptyShelf shelf="recent" />
+      ),
+  };
+
   return (
-    <Screen tab list header={<TabTitle title={t.common.tabs.Library} />}>
-      <View style={styles.control}>
+    <Screen tab list header={header}>
+      <View style={styles.tabs}>
         <Segmented<Shelf>
           tabs
           label={t.common.tabs.Library}
@@ -82,12 +85,14 @@ export function LibraryScreen(): ReactElement {
           onChange={setShelf}
         />
       </View>
-      <ShelfView key={shelf} shelf={shelf} />
+      {shelves[shelf]}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { ...column, paddingHorizontal: space.xl, paddingBottom: space.sm },
-  grow: { flexGrow: 1, paddingHorizontal: space.xl },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  export: { paddingRight: space.sm, paddingTop: space.sm },
+  downloads: { marginHorizontal: space.xl, marginBottom: space.sm },
+  tabs: { ...column, paddingHorizontal: space.xl, paddingBottom: space.sm },
 });

@@ -86,7 +86,9 @@ describe('saved articles', () => {
     const { services, site, launch } = offlinePhone();
     const before = launch();
     before.replica.mergeBackup(cards(300).map(savedRow));
+    await pass(MINUTE);
     before.stop();
+    site.asked.length = 0;
 
     const saved = services.disk.openStore('saved');
     const reads = jest.spyOn(saved, 'get');

@@ -74,7 +74,7 @@ export function createBackupStore(needs: Needs): BackupStore {
     const text = writeBackup(backup);
     if (text === null) return { problem: 'too_much' };
 
-    if (await documents.save(`learning-feed-${backup.date}.json`, text))
+    if (await documents.save(`learning-feed-${backup.date}.json`, text, 'application/json'))
       notices.getState().show({ text: (t) => t.backup.exported });
     return {};
   }

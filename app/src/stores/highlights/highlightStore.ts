@@ -82,7 +82,7 @@ export function createHighlightStore(needs: Needs): HighlightStore {
     const madeAt = held?.madeAt ?? services.clock.now();
     if (!rows.write(id, { title: card.title, quote, note, madeAt })) return 'notStored';
 
-    if (!held && !library.getState().isSaved(card.id)) library.getState().toggleSaved(card);
+    if (!held) library.getState().save(card);
     return get(id) ?? 'notStored';
   }
 

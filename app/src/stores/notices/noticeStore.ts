@@ -6,6 +6,8 @@ interface Notice {
   /** What was acted on, such as an article's title, which tells one Undo from the next. */
   subject?: string;
   undo?(): void;
+  /** A next step, shown beside Undo. */
+  offer?: { label(t: Messages): string; take(): void };
 }
 
 interface NoticeState {
@@ -17,6 +19,7 @@ interface NoticeState {
   expire(): void;
   /** Undoes the notice, and shows the one before it. */
   undo(): void;
+  takeOffer(): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
@@ -48,6 +51,12 @@ export function createNoticeStore(): NoticeStore {
         const { notice, covered } = get();
         showFirst(covered);
         notice?.undo?.();
+      },
+
+      takeOffer() {
+        const { notice, expire } = get();
+        expire();
+        notice?.offer?.take();
       },
     };
   });

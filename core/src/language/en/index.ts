@@ -12,6 +12,7 @@ import { taste } from './taste';
 export const en: LanguageRules = {
   facts,
   paths,
+  lettersAfter: {},
   prose,
   quiz,
   screening,

@@ -1,4 +1,5 @@
 import type { LanguageRules } from '../rules';
+import { lettersAfter } from './alphabet';
 import { facts } from './facts/index';
 import { paths } from './paths';
 import { prose } from './prose';
@@ -12,6 +13,7 @@ import { taste } from './taste';
 export const tr: LanguageRules = {
   facts,
   paths,
+  lettersAfter,
   prose,
   quiz,
   screening,

@@ -2,11 +2,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { SIDEWAYS, sidewaysReach } from '../../ui/sideways';
-import { useStores } from '../../ui/storesContext';
-import { space, useTheme } from '../../ui/theme';
-import { useReducedMotion } from '../../ui/useReducedMotion';
-import { useSize } from '../../ui/useSize';
+import { SIDEWAYS, sidewaysReach } from '../../../ui/sideways';
+import { useStores } from '../../../ui/storesContext';
+import { space, useTheme } from '../../../ui/theme';
+import { useReducedMotion } from '../../../ui/useReducedMotion';
+import { useSize } from '../../../ui/useSize';
 
 /** A row goes when it is let go past this share of its width, or would coast there. */
 const REMOVING_SHARE = 0.35;
@@ -33,6 +33,12 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
 
   const close = (): void => slide(0, () => setSwiping(false));
 
+  // The list may keep a removed row mounted, and Undo must not bring it back swiped aside.
+  function reset(): void {
+    offset.setValue(0);
+    setSwiping(false);
+  }
+
   const pan = usePanGesture({
     ...SIDEWAYS,
     onActivate: () => setSwiping(true),
@@ -42,7 +48,8 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
       if (end.canceled || !size || sidewaysReach(end) < size.width * REMOVING_SHARE) return close();
 
       slide(Math.sign(end.translationX) * size.width, () => {
-        if (!onRemove()) close();
+        if (onRemove()) reset();
+        else close();
       });
     },
   });

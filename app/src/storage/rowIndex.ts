@@ -1,0 +1,124 @@
+import { isTombstone, type Live, type RowKind } from '@learning-feed/core/sync/rows';
+import * as v from 'valibot';
+import { inTurns } from '../platform/inTurns';
+import type { Services } from '../platform/services';
+import type { Replica } from './replica';
+import type { Storage } from './storage';
+import type { Upkeep } from './upkeep';
+
+/** Fewer rows than this are read about as fast as an index. */
+export const FEW_ROWS = 50;
+
+/** Change it when a summary changes, and every index is made anew. */
+const EDITION = '1';
+
+/** A summary of each live row of one kind, to be had without reading the rows. */
+export interface RowIndex<Summary> {
+  has(id: string): boolean;
+  /** In no order. The same array until a row changes. */
+  all(): readonly Summary[];
+}
+
+interface Needs {
+  services: Pick<Services, 'clock'>;
+  storage: Storage;
+  replica: Replica;
+  upkeep: Upkeep;
+}
+
+/**
+ * The summaries are stored as one value, which an edit leaves alone. A new row is missing from it,
+ * and a changed row is listed as outdated before it is written, so no crash makes it lie.
+ */
+export function createRowIndex<K extends RowKind, Summary extends object | string>(
+  { services, storage, replica, upkeep }: Needs,
+  kind: K,
+  summarise: (row: Live<K>) => Summary,
+): RowIndex<Summary> {
+  // The rows were validated when they were summarised. Doing so again would cost what this saves.
+  const stored = storage.table(`${kind}Index`, {
+    owner: 'account',
+    version: 1,
+    schema: v.object({
+      ids: v.custom<string[]>(Array.isArray),
+      summaries: v.custom<(Summary | null)[]>(Array.isArray),
+    }),
+  });
+  const outdated = storage.table(`${kind}Outdated`, {
+    owner: 'account',
+    version: 1,
+    schema: v.null(),
+  });
+
+  /** A tombstone's summary is null. */
+  let known: Map<string, Summary | null> | undefined;
+  let all: Summary[] | undefined;
+  const unread = new Set<string>();
+  let unstored = 0;
+
+  function load(): Map<string, Summary | null> {
+    const { ids = [], summaries = [] } = stored.read(EDITION) ?? {};
+    const loaded = new Map<string, Summary | null>();
+
+    ids.forEach((id, place) => loaded.set(id, summaries[place] ?? null));
+    outdated.ids().forEach((id) => loaded.delete(id));
+    replica.ids(kind).forEach((id) => loaded.has(id) || unread.add(id));
+
+    noteUnstored(unread.size);
+    return loaded;
+  }
+
+  function readRow(id: string): void {
+    if (!unread.delete(id)) return;
+
+    const row = replica.get(kind, id);
+    if (row) known?.set(id, isTombstone(row) ? null : summarise(row as Live<K>));
+    else known?.delete(id);
+  }
+
+  function current(): Map<string, Summary | null> {
+    known ??= load();
+    if (unread.size > 0) unread.forEach(readRow);
+    return known;
+  }
+
+  async function store(): Promise<void> {
+    known ??= load();
+    await inTurns([...unread], services.clock, readRow);
+
+    const summaries = current();
+    unstored = 0;
+    if (summaries.size < FEW_ROWS) return;
+    if (!stored.write(EDITION, { ids: [...summaries.keys()], summaries: [...summaries.values()] }))
+      return;
+
+    outdated.ids().forEach(outdated.remove);
+    for (const other of stored.ids()) if (other !== EDITION) stored.remove(other);
+  }
+
+  async function storeIfMissing(): Promise<void> {
+    if (!stored.ids().includes(EDITION) && replica.ids(kind).length >= FEW_ROWS) await store();
+  }
+
+  function noteUnstored(rows: number): void {
+    unstored += rows;
+    if (unstored >= FEW_ROWS) upkeep(store);
+  }
+
+  replica.beforeChange(kind, (id) => outdated.write(id, null));
+  replica.subscribe((change) => {
+    if (change.kind !== kind) return;
+
+    all = undefined;
+    if (change.source === 'wipe') known = undefined;
+    if (known) change.ids.forEach((id) => unread.add(id));
+    noteUnstored(change.ids.length);
+  });
+
+  upkeep(storeIfMissing);
+
+  return {
+    has: (id) => Boolean(current().get(id)),
+    all: () => (all ??= [...current().values()].filter((summary) => summary !== null)),
+  };
+}

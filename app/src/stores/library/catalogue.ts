@@ -1,0 +1,95 @@
+import { listsOf, type List } from '@learning-feed/core/library/lists';
+import { countsOf, shelvePassage, type ShelvedPassage } from '@learning-feed/core/library/passages';
+import { newestFirst, shelve, type Shelved } from '@learning-feed/core/library/shelf';
+import { memoized } from '@learning-feed/core/model/memoized';
+import { partsOfEntry } from '@learning-feed/core/sync/kinds/listEntry';
+import { RECENT_SHOWN } from '@learning-feed/core/sync/retention';
+import type { RowKind } from '@learning-feed/core/sync/rows';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../../platform/services';
+import type { Replica } from '../../storage/replica';
+import { createRowIndex } from '../../storage/rowIndex';
+import type { Storage } from '../../storage/storage';
+import { createUpkeep } from '../../storage/upkeep';
+import type { Lengths } from './lengths';
+
+/** A new object after each change. Each array stays the same until something in it changes. */
+export interface CatalogueState {
+  /** These three give the newest first. */
+  saved(): readonly Shelved[];
+  recent(): readonly Shelved[];
+  lists(): readonly List[];
+  passages(): readonly ShelvedPassage[];
+  highlightCount(): number;
+  highlightsIn(id: string): number;
+  isFinished(id: string): boolean;
+  minutesOf(id: string): number | null;
+}
+
+/** What the library holds, told without reading its rows. Nothing is loaded until it is asked for. */
+export type Catalogue = StoreApi<CatalogueState>;
+
+const KINDS_IN_LISTS: RowKind[] = ['saved', 'list', 'listEntry'];
+const KINDS_SHOWN: RowKind[] = [...KINDS_IN_LISTS, 'recent', 'place', 'finished', 'highlight'];
+
+const WHOLE = 0.99;
+
+const byDate = memoized((articles: readonly Shelved[]) => [...articles].sort(newestFirst));
+const latest = memoized((articles: readonly Shelved[]) => byDate(articles).slice(0, RECENT_SHOWN));
+const counts = memoized(countsOf);
+
+/** A recent read that is not saved, or that version 1 made, has only its progress to show for it. */
+const readWhole = memoized(
+  (reads: readonly { id: string; progress: number }[]) =>
+    new Set(reads.filter(({ progress }) => progress >= WHOLE).map(({ id }) => id)),
+);
+
+interface Needs {
+  services: Pick<Services, 'clock'>;
+  storage: Storage;
+  replica: Replica;
+  lengths: Lengths;
+  lifetime: AbortSignal;
+}
+
+export function createCatalogue({
+  services,
+  storage,
+  replica,
+  lengths,
+  lifetime,
+}: Needs): Catalogue {
+  const needs = { services, storage, replica, upkeep: createUpkeep(lifetime) };
+
+  const saved = createRowIndex(needs, 'saved', ({ card, savedAt }) => shelve(card, savedAt));
+  const recent = createRowIndex(needs, 'recent', ({ card, readAt, progress }) => ({
+    ...shelve(card, readAt),
+    progress,
+  }));
+  const names = createRowIndex(needs, 'list', ({ id, name, madeAt }) => ({ id, name, madeAt }));
+  const entries = createRowIndex(needs, 'listEntry', ({ id }) => partsOfEntry(id));
+  const finished = createRowIndex(needs, 'finished', ({ id }) => id);
+  const passages = createRowIndex(needs, 'highlight', shelvePassage);
+  let lists: List[] | undefined;
+
+  const store = createStore<CatalogueState>(() => ({
+    saved: () => byDate(saved.all()),
+    recent: () => latest(recent.all()),
+    lists: () =>
+      (lists ??= listsOf({ lists: names.all(), entries: entries.all(), isSaved: saved.has })),
+    passages: passages.all,
+    highlightCount: () => counts(passages.all()).total,
+    highlightsIn: (id) => counts(passages.all()).byArticle.get(id) ?? 0,
+    isFinished: (id) =>
+      finished.has(id) || (readWhole(recent.all()).has(id) && !replica.get('finished', id)),
+    minutesOf: lengths.getState().minutesOf,
+  }));
+
+  replica.subscribe(({ kind }) => {
+    if (KINDS_IN_LISTS.includes(kind)) lists = undefined;
+    if (KINDS_SHOWN.includes(kind)) store.setState({});
+  });
+  lengths.subscribe(() => store.setState({}));
+
+  return store;
+}
