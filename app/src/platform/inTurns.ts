@@ -1,7 +1,7 @@
 import type { Clock } from './services';
 
 /** With one more item on top, a turn still leaves most of a frame for a swipe. */
-const TURN_MS = 2;
+export const TURN_MS = 2;
 
 /** On a phone, this is after the next frame. */
 export const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));

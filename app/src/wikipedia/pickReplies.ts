@@ -5,7 +5,7 @@ import type { EditorsPick } from '@learning-feed/core/feed/pooled';
 import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Language } from '@learning-feed/core/model/language';
 import * as v from 'valibot';
-import { inTurns, nextTurn } from '../platform/inTurns';
+import { inTurns, nextTurn, TURN_MS } from '../platform/inTurns';
 import type { Clock } from '../platform/services';
 import { pageSchema } from './cards';
 import type { DailyPicks } from './contentSource';
@@ -49,7 +49,7 @@ export function pickReaders(lang: Language, clock: Clock): PickReaders {
 
     for (;;) {
       await nextTurn();
-      const state = parser.step(clock.now);
+      const state = parser.step(clock.now, TURN_MS);
       if (state.status === 'refused') return [];
       if (state.status === 'parsing') continue;
 
