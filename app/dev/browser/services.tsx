@@ -7,7 +7,7 @@ import { device } from './device';
 import { documents, sharing } from './handOver';
 import { longPress } from './longPress';
 import { PagerInput } from './PagerInput';
-import { indexedFiles, localSecret, localStore } from './storage';
+import { indexedFiles, localSecret, localStores } from './storage';
 
 export function browserServices({
   site,
@@ -20,7 +20,7 @@ export function browserServices({
     wikipedia: { site, imageOrigins, headers: {} },
     accountServer,
     fetch: xhrFetch,
-    openStore: (name) => localStore(`${dataName}/${name}/`),
+    openStore: localStores(dataName),
     files: indexedFiles(dataName),
     secrets: localSecret(`${dataName}/secret`),
     clock: systemClock,

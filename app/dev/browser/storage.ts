@@ -2,15 +2,33 @@ import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { FileStore, KeyValueStore, SecretStore } from '../../src/platform/services';
 import { DownloadRefusal, untilStalled } from '../../src/platform/transfer';
 
-export function localStore(prefix: string): KeyValueStore {
-  return {
-    get: (key) => localStorage.getItem(prefix + key) ?? undefined,
-    set: (key, value) => localStorage.setItem(prefix + key, value),
-    remove: (key) => localStorage.removeItem(prefix + key),
-    keys: () =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => key.slice(prefix.length)),
+/** `localStorage` can only list all its keys, so they are sorted into stores once, at launch. */
+export function localStores(dataName: string): (name: string) => KeyValueStore {
+  const keysByStore: Record<string, Set<string>> = {};
+  const keysOf = (name: string): Set<string> => (keysByStore[name] ??= new Set());
+
+  for (const path of Object.keys(localStorage)) {
+    const [data, name = '', ...key] = path.split('/');
+    if (data === dataName) keysOf(name).add(key.join('/'));
+  }
+
+  return (name) => {
+    const prefix = `${dataName}/${name}/`;
+
+    return {
+      get: (key) => localStorage.getItem(prefix + key) ?? undefined,
+      keys: () => [...keysOf(name)],
+
+      set(key, value) {
+        localStorage.setItem(prefix + key, value);
+        keysOf(name).add(key);
+      },
+
+      remove(key) {
+        localStorage.removeItem(prefix + key);
+        keysOf(name).delete(key);
+      },
+    };
   };
 }
 

@@ -4,20 +4,24 @@ import { addDays, DAY_MS, localDate } from '../model/calendar';
 import { CATEGORIES } from '../model/category';
 import type { DayRow } from '../sync/rows';
 import { countRead, emptyDay, quizEarnsXp, scoreQuiz } from './day';
-import { currentStreak, lastDays, streakOf, totalXp } from './history';
+import { currentStreak, lastDays, runUpTo, streakOf, totalXp } from './history';
 
 const goalDay = (date: string) => makeDay(date, [1, 2, 3, 4, 5]);
 const goalDays = (first: string, count: number) =>
   Array.from({ length: count }, (_, index) => goalDay(addDays(first, index)));
 
-test('the days of the current streak are enough to tell its length', () => {
+test('the days of the current streak are enough to tell its length, with any run known before', () => {
   const today = '2027-03-10';
   const days = fc.subarray(goalDays('2027-03-04', 10));
 
   fc.assert(
-    fc.property(days, (met) => {
+    fc.property(days, days, fc.nat(9), (met, metBefore, age) => {
       const dayAt = (date: string) => met.find(({ id }) => id === date);
-      expect(currentStreak(dayAt, today)).toBe(streakOf(met, today).current);
+      const dayBefore = (date: string) => metBefore.find(({ id }) => id === date) && dayAt(date);
+      const known = runUpTo(addDays('2027-03-04', age), dayBefore);
+      const run = runUpTo(addDays(today, -1), dayAt, known);
+
+      expect(currentStreak(run, dayAt)).toBe(streakOf(met, today).current);
     }),
     { seed: 1 },
   );

@@ -36,18 +36,31 @@ export function streakOf(days: readonly DayRow[], today: CalendarDate): Streak {
   return streak;
 }
 
-/** The current streak, from no more days than it is long. */
-export function currentStreak(
-  dayAt: (date: CalendarDate) => DayRow | undefined,
-  today: CalendarDate,
-): number {
-  const days: DayRow[] = [];
+type DayAt = (date: CalendarDate) => DayRow | undefined;
 
-  for (let date = addDays(today, 1); ; date = addDays(date, -1)) {
-    const day = dayAt(date);
-    if (day && goalMet(day)) days.push(day);
-    else if (date < today) return streakOf(days, today).current;
+/** Days in a row on which the goal was met. A met goal stays met, so a run is never wrong later. */
+interface Run {
+  last: CalendarDate;
+  length: number;
+}
+
+const isMet = (day: DayRow | undefined): boolean => day !== undefined && goalMet(day);
+
+/** The run that ends on `last`. The days of a known one are not read again. */
+export function runUpTo(last: CalendarDate, dayAt: DayAt, known?: Run): Run {
+  for (let length = 0; ;) {
+    const date = addDays(last, -length);
+
+    if (date === known?.last && known.length > 0) length += known.length;
+    else if (isMet(dayAt(date))) length += 1;
+    else return { last, length };
   }
+}
+
+/** The current streak as `streakOf` tells it, from the run that ends yesterday. */
+export function currentStreak({ last, length }: Run, dayAt: DayAt): number {
+  const tomorrow = Number(isMet(dayAt(addDays(last, 2))));
+  return isMet(dayAt(addDays(last, 1))) ? length + 1 + tomorrow : Math.max(length, tomorrow);
 }
 
 /** The 14 days that end today, oldest first, with days of no reading filled in. */

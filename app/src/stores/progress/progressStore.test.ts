@@ -94,3 +94,13 @@ test('resuming the next morning starts a new day, with its quiz XP to earn', () 
   expect(quizEarnsXp(day)).toBe(true);
   expect(app.streak().current).toBe(1);
 });
+
+test('a launch tells a long streak without reading its days', () => {
+  const app = habitRig();
+  const dates = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((day) => `2027-03-0${day}`);
+  app.replica.mergeBackup(dates.map((date) => makeDay(date, FIVE)));
+  app.read(...FIVE);
+
+  dates.forEach(app.disk.openStore('days').remove);
+  expect(app.relaunch().progress.getState().streak).toBe(10);
+});

@@ -1,19 +1,20 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { countRead, emptyDay, type CountedRead } from '@learning-feed/core/progress/day';
-import { currentStreak } from '@learning-feed/core/progress/history';
 import type { DayRow } from '@learning-feed/core/sync/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import { inTurns } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
+import type { Storage } from '../../storage/storage';
 import { noteRecentRead } from '../library/recentRead';
 import type { ReviewStore } from '../review/reviewStore';
+import { createStreak } from './streak';
 
 export type Reward = Pick<CountedRead, 'xp' | 'reachedGoal'>;
 
 interface ProgressState {
-  /** Today's row. A launch reads no other days than those of the streak. */
+  /** Today's row. */
   day: DayRow;
   streak: number;
   /** Null when the read earns nothing: it has counted today, or it could not be stored. */
@@ -25,12 +26,14 @@ export type ProgressStore = StoreApi<ProgressState>;
 interface Needs {
   services: Services;
   device: DeviceStore;
+  storage: Storage;
   replica: Replica;
   review: ReviewStore;
 }
 
 export function createProgressStore(needs: Needs): ProgressStore {
   const { services, device, replica, review } = needs;
+  const streakOn = createStreak(needs);
 
   function todaysRow(): DayRow {
     const { today } = device.getState();
@@ -39,7 +42,7 @@ export function createProgressStore(needs: Needs): ProgressStore {
 
   const standing = (): Pick<ProgressState, 'day' | 'streak'> => ({
     day: todaysRow(),
-    streak: currentStreak((date) => replica.get('day', date), device.getState().today),
+    streak: streakOn(device.getState().today),
   });
 
   const store = createStore<ProgressState>(() => ({
