@@ -6,8 +6,8 @@ import { instantSchema } from '../sync/stamp';
 
 /** The steps of a new path, the subject included, and those that "Go deeper" adds. */
 export const PATH_LENGTH = 10;
-/** The steps that a new path has after its subject: as a rule, where few are close, and at the least. */
-export const NEW_PATH = { count: PATH_LENGTH - 1, atLeast: 6, fewest: 4 } as const;
+/** How many steps follow the subject in a new path. */
+export const NEW_PATH = { count: PATH_LENGTH - 1, atLeast: 4 } as const;
 export const PATH_LIMITS = { paths: 20, steps: 50, nearby: 20, passed: 300 } as const;
 
 const title = v.pipe(v.string(), v.nonEmpty(), v.maxLength(CARD_LIMITS.title));

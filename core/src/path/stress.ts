@@ -65,7 +65,7 @@ function targetsOf(all: readonly PlacedLink[], subject: Subject): Target[] {
   byKey.delete(likenessKey(subject.title, subject.lang));
 
   return [...byKey.values()].map((links) => {
-    const { title } = links[0];
+    const { title } = links.reduce((a, b) => (SPOT_WORTH[b.spot] > SPOT_WORTH[a.spot] ? b : a));
     return { title, links, names: namesFor(title, links, subject.lang) };
   });
 }

@@ -46,6 +46,7 @@ export function NextStep({ articleId }: { articleId: string }): ReactElement | n
       </View>
       {next && (
         <ArticleRow
+          articleId={next.id}
           title={next.title}
           detail={next.description ?? next.hook}
           imageUrl={next.imageUrl}

@@ -5,9 +5,10 @@ import { pictureAt } from '@learning-feed/core/picture/thumbnail';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { categoryLook } from '../../ui/categoryLook';
+import { KeptImage } from '../../ui/KeptImage';
 import { OVER_PICTURE, PLATE } from '../../ui/theme';
+import { useKeptPicture } from '../../ui/useKeptPicture';
 import { useSize } from '../../ui/useSize';
-import { WikiImage } from '../../ui/WikiImage';
 import { Emblem } from '../card/Emblem';
 
 interface Props {
@@ -22,8 +23,9 @@ interface Props {
 export function SubjectPicture({ card, category, pixels, style }: Props): ReactElement {
   const [room, onLayout] = useSize();
   const [loaded, setLoaded] = useState(false);
+  const kept = useKeptPicture(card?.id);
   const url = card ? pictureAt(card, pixels) : null;
-  const framed = url && room && framing(url, card?.imageSize ?? room, room);
+  const framed = url !== null && room && framing(url, card?.imageSize ?? room, room);
 
   return (
     <View
@@ -34,7 +36,8 @@ export function SubjectPicture({ card, category, pixels, style }: Props): ReactE
       {room && !loaded && <Emblem category={category} room={room} />}
       {framed && (
         <View style={[styles.frame, framed.frame, loaded && styles.plate]}>
-          <WikiImage
+          <KeptImage
+            kept={kept}
             url={url}
             onLoad={() => setLoaded(true)}
             style={[styles.picture, framed.picture]}

@@ -14,7 +14,6 @@ import { Thumbnail, THUMBNAIL_SIZE } from '../../ui/Thumbnail';
 import { Touchable } from '../../ui/Touchable';
 import { useMessages } from '../../ui/useMessages';
 import { StepMark, type StepState } from './StepMark';
-import { useMinutes } from './useMinutes';
 
 interface Props extends StepState {
   card: Card;
@@ -27,7 +26,7 @@ interface Props extends StepState {
 export function StepRow({ card, category, showsLine, onRemove, ...state }: Props): ReactElement {
   const t = useMessages();
   const openArticle = useOpenArticle();
-  const minutes = useMinutes(card, state.isNext);
+  const minutes = useStore(useStores().lengths, ({ minutesOf }) => minutesOf(card.id));
   const isRemembered = useStore(useStores().review, (review) => review.isRemembered(card.id));
 
   const about = card.description ?? card.hook;
@@ -55,7 +54,12 @@ export function StepRow({ card, category, showsLine, onRemove, ...state }: Props
           )}
         </View>
         {!showsLine && !onRemove && (
-          <Thumbnail url={card.imageUrl} size={card.imageSize} category={category} />
+          <Thumbnail
+            articleId={card.id}
+            url={card.imageUrl}
+            size={card.imageSize}
+            category={category}
+          />
         )}
       </Touchable>
       {onRemove && (

@@ -62,7 +62,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
 
     const found = await findSteps(needs, card, { ...NEW_PATH, steps: [], passed: [] }, signal);
     if (signal.aborted) return null;
-    if (!found || found.steps.length < NEW_PATH.fewest) return 'thin';
+    if (!found || found.steps.length < NEW_PATH.atLeast) return 'thin';
 
     const { id, lang, title } = card;
     const followedAt = services.clock.now();

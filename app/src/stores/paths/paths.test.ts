@@ -59,8 +59,9 @@ test('following makes ten steps from four requests that every device shares', as
   const asked = [];
   for (const { follow, fetch } of phones) {
     await follow('Ottoman Empire');
-    // The list of barred pictures is the feed's, which fetches it once a week.
-    asked.push(fetch.mock.calls.map(([url]) => url).filter((url) => !url.includes('Bad%20image')));
+    // The list of barred pictures is the feed's, and the steps' own copies come afterwards.
+    const isOfPath = (url: string) => !/Bad%20image|html\/(?!Ottoman)|\/thumb\//.test(url);
+    asked.push(fetch.mock.calls.map(([url]) => url).filter(isOfPath));
   }
 
   expect(phones[0].titles()).toEqual([
@@ -97,6 +98,23 @@ test('a step is ticked wherever it was read, before or after following, and stay
 
   expect(phone.readTitles()).toEqual(['Mimar Sinan', 'Tulip']);
   expect(newPhone(phone.services).readTitles()).toEqual(['Mimar Sinan', 'Tulip']);
+});
+
+test('the steps are downloaded, take their own categories, and open offline after a restart', async () => {
+  const { follow, cards, paths, services } = newPhone();
+  await follow('Astronomy');
+  await new Promise<void>((resolve) =>
+    paths.subscribe(() => cards().every(({ category }) => category) && resolve()),
+  );
+  expect(cards()[2]).toMatchObject({ title: 'Library of Alexandria', category: 'history' });
+
+  const offline = newPhone({ ...services, fetch: fakeServices().fetch });
+  const texts = await Promise.all(
+    offline.cards().map((card) => offline.articles.getState().open(card)),
+  );
+  expect(texts.map(({ html }) => html)).toEqual(
+    new Array(cards().length).fill(expect.stringContaining('model-written')),
+  );
 });
 
 test('going deeper adds ten new steps, and none that was removed', async () => {

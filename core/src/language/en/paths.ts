@@ -21,6 +21,8 @@ export const paths: PathRules = {
   joint: /^(?:,? (?:and|or)|,) (?:the )?$/,
 
   generic: [
+    /^(?:city|town|village|capital city|country|sovereign state|population|metropolitan area|sea level|year|day)$/,
+    /^(?:(?:sub)?species|genus|(?:family|order|class) \(biology\)|(?:extant )?taxon|common name)$/,
     /\((?:identifier|unit|mass|length|currency|magazine|newspaper|journal|website)\)$/,
     /^(?:square |cubic |nautical |long |short |metric )?(?:kilo|centi|milli|micro|nano|mega)?(?:met(?:re|er)|gram|lit(?:re|er)|mile|inch|ton|tonne|watt|hertz|joule|second|byte)s?(?: per .*)?$/,
     /^(?:celsius|fahrenheit|kelvin|hectare|acre|horsepower|astronomical unit|light-year|euro|pound sterling|.* dollar)$/,
@@ -36,18 +38,21 @@ export const paths: PathRules = {
   speech:
     /^(?!.*(?:programming|formal|markup|query|assembly|scripting|machine|natural|body) ).* \(?languages?\)?$| (?:alphabet|script|dialects?)$|^(?:\S+ )?(?:latin|greek|english|french|arabic|chinese|turkish|hebrew|norse|sanskrit|pinyin)$/,
 
-  broad: `Africa, Asia, Europe, Americas, North America, South America, Oceania, Eurasia, Middle East,
-    Western Europe, Eastern Europe, Central Europe, Southeast Europe, East Asia, South Asia, West Asia,
-    Southeast Asia, North Africa, Latin America, Western world, Northern Hemisphere, Southern Hemisphere,
-    City, Town, Village, Capital city, Country, Sovereign state, Population, Metropolitan area, Human,
-    Year, Day, Number, Species, Genus, Family (biology), Order (biology), Common name, Sea level,
-    Science, Mathematics, Physics, Chemistry, Biology, History, Philosophy, Technology, Culture,
-    Religion, Politics, Company, University, Professor, Doctor of Philosophy, Scientist, Physicist,
-    Mathematician, Chemist, Philosopher, Writer, Poet, Politician, Tourism, UNESCO, United Nations,
-    European Union, World War I, World War II, Interwar period, Animal, Plant, Leaf, Water, Air, Fire,
-    Heat, Temperature, Color, Food, Wood, Metal, Life, Death, Time, Season, Surface, Mass, Weight, Volume,
-    Density, Speed, Energy, Universe, World, Nature, Mountain, River, Sea, Island, Coast, Forest, War,
-    Army, Law, Government, Money, Trade, Industry, Agriculture, Education, Art, Book, Film, Television`,
+  broad: `Africa, Asia, Europe, Americas, North America, South America, Oceania, Eurasia,
+    Middle East, Western Europe, Eastern Europe, Central Europe, Southeast Europe, East Asia,
+    South Asia, West Asia, Southeast Asia, North Africa, Latin America, Western world,
+    Northern Hemisphere, Southern Hemisphere, Human, Number, Science, Mathematics, Physics,
+    Chemistry, Biology, History, Philosophy, Technology, Culture, Religion, Politics, Company,
+    University, Professor, Doctor of Philosophy, Scientist, Physicist, Mathematician, Chemist,
+    Philosopher, Writer, Poet, Politician, Tourism, UNESCO, United Nations, European Union,
+    World War I, World War II, Interwar period, Animal, Plant, Leaf, Water, Air, Fire, Heat,
+    Temperature, Color, Food, Wood, Metal, Life, Death, Time, Season, Surface, Mass, Weight,
+    Volume, Density, Speed, Energy, Universe, World, Nature, Mountain, River, Sea, Island, Coast,
+    Forest, War, Army, Law, Government, Money, Trade, Industry, Agriculture, Education, Art, Book,
+    Film, Television, Cyprus, Malta, Luxembourg, Monaco, Vatican City, Northern Ireland,
+    Great Britain, Slovakia, Moldova, Kosovo, Montenegro, North Macedonia, Bosnia and Herzegovina,
+    Georgia (country), Singapore, Taiwan, North Korea, Jordan, Somalia, Jamaica, Paraguay,
+    Soviet Union, West Germany`,
 
   filler: /s\b| (?:theory|law|principle) of\b/g,
 

@@ -20,6 +20,7 @@ export const paths: PathRules = {
   joint: /^(?:,| ve| veya| ile) $/,
 
   generic: [
+    /^(?:şehir|kasaba|köy|il|ilçe|başkent|ülke|nüfus|deniz seviyesi|yil|gün|(?:alt ?)?tür|cins|familya)$/,
     /\((?:tanimlayici|birim|para birimi|dergi|gazete)\)$/,
     /^(?:kilo|santi|mili|mikro|nano|mega)?(?:metre|gram|litre|mil|inç|ton|watt|hertz|joule|saniye|bayt)(?: ?kare| ?küp|\/.*)?$/,
     /^(?:celsius|santigrat|fahrenhayt|kelvin|hektar|dönüm|deniz mili|beygir gücü|astronomik? birimi?|işik yili|euro|avro|türk lirasi|.* dolari)$/,
@@ -35,17 +36,18 @@ export const paths: PathRules = {
   speech:
     /^(?!.*(?:programlama|işaretleme|makine|betik|beden) ).* (?:dili|dilleri|alfabesi|lehçesi|türkçesi)$|(?:^| )(?:türk|latin|yunan|grek|arap|fars|ingiliz|fransiz|alman|italyan|ispanyol|portekiz|rus|rum|çin|japon|kore|ibrani|ermeni|kürt|gürcü|moğol|macar|bulgar|sirp|süryani|sanskrit|hitit|sümer|akad|azer[a-z]+)[cç][ae]$/,
 
-  broad: `Afrika, Asya, Avrupa, Amerika, Kuzey Amerika, Güney Amerika, Okyanusya, Avrasya, Orta Doğu,
-    Batı Avrupa, Doğu Avrupa, Orta Avrupa, Güneydoğu Avrupa, Doğu Asya, Güney Asya, Batı Asya,
-    Güneydoğu Asya, Kuzey Afrika, Latin Amerika, Batı dünyası, Kuzey yarımküre, Güney yarımküre,
-    Şehir, Kasaba, Köy, İl, İlçe, Başkent, Ülke, Devlet, Nüfus, İnsan, Türkler, Yıl, Gün, Sayı, Tür,
-    Cins, Familya, Deniz seviyesi, Su, Bilim, Matematik, Fizik, Kimya, Biyoloji, Tarih, Felsefe,
-    Teknoloji, Kültür, Din, Siyaset, Şirket, Üniversite, Profesör, Doktora, Bilim insanı, Fizikçi,
-    Matematikçi, Kimyager, Filozof, Yazar, Şair, Siyasetçi, Turizm, UNESCO, Birleşmiş Milletler,
-    Avrupa Birliği, I. Dünya Savaşı, II. Dünya Savaşı, Hayvan, Bitki, Yaprak, Hava, Ateş, Isı, Sıcaklık,
-    Renk, Yiyecek, Ahşap, Metal, Yaşam, Ölüm, Zaman, Mevsim, Yüzey, Yarımküre, Kütle, Ağırlık, Hacim,
-    Yoğunluk, Hız, Enerji, Evren, Doğa, Dağ, Nehir, Deniz, Ada, Kıyı, Orman, Savaş, Ordu, Hukuk,
-    Hükûmet, Para, Ticaret, Sanayi, Tarım, Eğitim, Sanat, Kitap, Film, Televizyon`,
+  broad: `Afrika, Asya, Avrupa, Amerika, Kuzey Amerika, Güney Amerika, Okyanusya, Avrasya,
+    Orta Doğu, Batı Avrupa, Doğu Avrupa, Orta Avrupa, Güneydoğu Avrupa, Doğu Asya, Güney Asya,
+    Batı Asya, Güneydoğu Asya, Kuzey Afrika, Latin Amerika, Batı dünyası, Kuzey yarımküre,
+    Güney yarımküre, Devlet, İnsan, Türkler, Sayı, Su, Bilim, Matematik, Fizik, Kimya, Biyoloji,
+    Tarih, Felsefe, Teknoloji, Kültür, Din, Siyaset, Şirket, Üniversite, Profesör, Doktora,
+    Bilim insanı, Fizikçi, Matematikçi, Kimyager, Filozof, Yazar, Şair, Siyasetçi, Turizm, UNESCO,
+    Birleşmiş Milletler, Avrupa Birliği, I. Dünya Savaşı, II. Dünya Savaşı, Hayvan, Bitki, Yaprak,
+    Hava, Ateş, Isı, Sıcaklık, Renk, Yiyecek, Ahşap, Metal, Yaşam, Ölüm, Zaman, Mevsim, Yüzey,
+    Yarımküre, Kütle, Ağırlık, Hacim, Yoğunluk, Hız, Enerji, Evren, Doğa, Dağ, Nehir, Deniz, Ada,
+    Kıyı, Orman, Savaş, Ordu, Hukuk, Hükûmet, Para, Ticaret, Sanayi, Tarım, Eğitim, Sanat, Kitap,
+    Film, Televizyon, ABD, Kıbrıs, Malta, Lüksemburg, Monako, Vatikan, Slovakya, Slovenya,
+    Moldova, Kosova, Karadağ, Singapur, Tayvan, Kuzey Kore, Ürdün, Sovyetler Birliği`,
 
   filler: /l[ae]r(?= |$)| (?:teorisi|kuramı)$/g,
 

@@ -1,9 +1,10 @@
 import { RULES } from '@learning-feed/core/language/languages';
 import { CATEGORIES } from '@learning-feed/core/model/category';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFollow } from '../../../parts/path/useFollow';
 import { AppText } from '../../../ui/AppText';
+import { useAppNavigation } from '../../../ui/routes';
 import { space } from '../../../ui/theme';
 import { useLanguage, useMessages } from '../../../ui/useMessages';
 import { SubjectTile } from './SubjectTile';
@@ -15,10 +16,18 @@ export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactE
   const lang = useLanguage();
   const follow = useFollow();
   const { cardOf, find } = useSubjectCards(lang);
+  const navigation = useAppNavigation();
+  const [awaited, setAwaited] = useState<string | null>(null);
 
   // Where the card cannot be had, a search says why, or finds the article under a new title.
   async function start(title: string): Promise<void> {
+    if (awaited !== null) return;
+
+    setAwaited(title);
     const card = await find(title);
+    setAwaited(null);
+
+    if (!navigation.isFocused()) return;
     if (card) follow(card);
     else onSearch(title);
   }
@@ -46,6 +55,7 @@ export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactE
                 title={title}
                 card={cardOf(title)}
                 category={category}
+                busy={title === awaited}
                 onPress={() => void start(title)}
               />
             ))}

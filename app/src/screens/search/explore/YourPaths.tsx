@@ -21,6 +21,7 @@ function PathRow({ path }: { path: Path }): ReactElement {
 
   return (
     <ArticleRow
+      articleId={path.id}
       title={path.title}
       detail={next ? t.explore.next(next.title) : t.path.finished}
       imageUrl={subject?.imageUrl ?? null}

@@ -7,7 +7,7 @@ import type { NamedCandidate } from '../../../wikipedia/contentSource';
 
 interface SubjectCards {
   cardOf(title: string): Card | undefined;
-  /** Waits for the cards, and asks again if they failed to come. */
+  /** Unless the device has the card, waits for it, and asks again if it failed to come. */
   find(title: string): Promise<Card | undefined>;
 }
 
@@ -17,7 +17,7 @@ function named(title: string, found: readonly NamedCandidate[] = []): Card | und
 
 /** The cards of a language's subjects, from one request that every device shares. */
 export function useSubjectCards(lang: Language): SubjectCards {
-  const { wikipedia } = useStores();
+  const { wikipedia, articles } = useStores();
   const titles = Object.values(RULES[lang].paths.subjects).flat();
 
   const { data, refetch } = useQuery({
@@ -28,6 +28,9 @@ export function useSubjectCards(lang: Language): SubjectCards {
 
   return {
     cardOf: (title) => named(title, data),
-    find: async (title) => named(title, data ?? (await refetch({ cancelRefetch: false })).data),
+    find: async (title) =>
+      named(title, data) ??
+      articles.getState().storedCard(lang, title) ??
+      named(title, (await refetch({ cancelRefetch: false })).data),
   };
 }
