@@ -1,5 +1,6 @@
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
+import { PLAIN_SCORE } from './score';
 import { readLead } from './statements';
 
 interface Choice {
@@ -8,15 +9,19 @@ interface Choice {
   score: number;
 }
 
-/** A weak fact is worse than none. */
-const TELLING_SCORE = 2.7;
+/** A weak fact is worse than none, so it needs about even odds of being telling. */
+const TELLING_SCORE = -0.4;
 
 /** One sentence reads better than two, so a fact has to beat the first by this much. */
-const FIRST_ADVANTAGE = 1;
+const FIRST_ADVANTAGE = 0.5;
 
 export const choiceOf = memoized((card: CardText): Choice => {
   const { first, others, isFair } = readLead(card);
-  const opening = { fact: null, line: first?.text ?? card.hook, score: first?.score ?? 0 };
+  const opening = {
+    fact: null,
+    line: first?.text ?? card.hook,
+    score: first?.score ?? PLAIN_SCORE,
+  };
 
   const toBeat = Math.max(TELLING_SCORE, opening.score + FIRST_ADVANTAGE);
   const best = others.find((statement) => statement.score >= toBeat && isFair(statement));

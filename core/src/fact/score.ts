@@ -1,38 +1,51 @@
-import type { Cue, Role } from '../language/factRules';
+import type { Cue, Cues, Role } from '../language/factRules';
+import { memoized } from '../model/memoized';
 import type { Spaced } from '../text/phrases';
 
-/** A cue counts for less where the sentence is about something other than the subject. */
-const ROLE_SHARES: Record<Role, number> = {
-  topic: 1,
-  owner: 0.85,
-  implied: 0.78,
-  mention: 0.75,
-  absent: 0,
-  unclear: 0,
+/** The score of a sentence without a cue: about one in thirty is telling. */
+export const PLAIN_SCORE = -3.4;
+
+/** What it costs that a sentence is about something other than the subject. */
+const ROLE_COSTS: Partial<Record<Role, number>> = {
+  topic: 0,
+  implied: 0.2,
+  owner: 0.5,
+  mention: 0.8,
 };
 
 /** Each further cue counts this share of the one before, so that many weak ones make no fact. */
 const FURTHER_SHARE = 0.5;
 
-/** A sentence is read at a glance up to this length, and loses a tenth for each hundred more. */
-const GLANCE_LENGTH = 140;
-const COST_PER_CHARACTER = 0.001;
+/** A shorter sentence says little, and a longer one is not read at a glance. */
+const LENGTH = { least: 60, most: 140 };
+const LOSS_PER_CHARACTER = { short: 0.004, long: 0.001 };
 
-/** How well a sentence says why its subject matters, or how much it surprises. */
-export function scoreOf(sentence: Spaced, role: Role, cues: Record<string, Cue>): number {
-  if (ROLE_SHARES[role] === 0) return 0;
+const sortedCues = memoized((cues: Cues) => {
+  const all = Object.values(cues).sort((a, b) => b.weight - a.weight);
+  return {
+    telling: all.filter(({ weight }) => weight > 0),
+    dull: all.filter(({ weight }) => weight < 0),
+  };
+});
 
-  const weightsOf = (sign: number): number[] =>
-    Object.values(cues)
-      .filter(({ weight, matches }) => Math.sign(weight) === sign && matches(sentence))
-      .map(({ weight }) => weight);
+/** The log odds that a reader finds that a sentence says why its subject matters, or surprises. */
+export function scoreOf(sentence: Spaced, role: Role, cues: Cues): number {
+  const roleCost = ROLE_COSTS[role];
+  if (roleCost === undefined) return PLAIN_SCORE;
 
-  const telling = weightsOf(1)
-    .sort((a, b) => b - a)
-    .reduce((sum, weight, at) => sum + weight * FURTHER_SHARE ** at, 0);
-  if (telling === 0) return 0;
+  const sumOf = (some: readonly Cue[], share: number): number =>
+    some
+      .filter(({ matches }) => matches(sentence))
+      .reduce((sum, { weight }, at) => sum + weight * share ** at, 0);
 
-  const dull = weightsOf(-1).reduce((sum, weight) => sum + weight, 0);
-  const length = Math.max(0, sentence.length - GLANCE_LENGTH) * COST_PER_CHARACTER;
-  return Math.max(0, telling * ROLE_SHARES[role] * (1 - length) + dull);
+  const { telling, dull } = sortedCues(cues);
+  const gain = sumOf(telling, FURTHER_SHARE);
+  if (gain === 0) return PLAIN_SCORE;
+
+  const loss = Math.max(
+    0,
+    (LENGTH.least - sentence.length) * LOSS_PER_CHARACTER.short,
+    (sentence.length - LENGTH.most) * LOSS_PER_CHARACTER.long,
+  );
+  return PLAIN_SCORE + Math.max(0, gain * (1 - loss) + sumOf(dull, 1) - roleCost);
 }

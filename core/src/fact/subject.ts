@@ -35,8 +35,14 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
   const [, openingName = ''] = RULES[lang].facts.openingName.exec(hook) ?? [];
   const named = wordsIn(nameIn(title));
   const isPerson = RULES[lang].facts.isPerson(lead, firstSentence);
-  const isName = anyFormOf([...named, ...wordsIn(openingName)]);
-  const shown = wordsIn(`${title} ${hook}`);
+  const called = wordsIn(openingName);
+  const isName = anyFormOf([...named, ...called]);
+  const isOneWord = isPerson || named.length < 2 || called.length === 1;
+
+  // A reader takes "the film" for the subject even where the hook was cut before that word.
+  const [, kind = ''] = RULES[lang].facts.kind.exec(firstSentence) ?? [];
+  const shown = wordsIn(`${title} ${hook} ${kind}`);
+  const kinds = [...wordsIn(kind), ...named.slice(-1)];
   const isShown = anyFormOf(shown);
 
   return {
@@ -44,8 +50,8 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
     hook,
     isPerson,
     isName,
-    isNamedIn: (text) =>
-      wordsOf(text).filter(isName).length >= (isPerson || named.length < 2 ? 1 : 2),
+    isNamedIn: (text) => wordsOf(text).filter(isName).length >= (isOneWord ? 1 : 2),
+    isKind: (word) => !isPerson && kinds.some(anyFormOf([foldCase(word)])),
     isKnown: (word) =>
       isShown(word) ||
       shown.some((each) => word.length >= SHORTEST_STEM && each.startsWith(foldCase(word))) ||

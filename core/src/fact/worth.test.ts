@@ -8,7 +8,7 @@ const record = `${plain} It is the deepest lake in the world.`;
 it('ranks a record over a weaker fact, a definition and a cut sentence', () => {
   const worths = [
     record,
-    `${plain} It is an important stop for birds.`,
+    `${plain} It is known for the many birds that stop there.`,
     plain,
     `Orva is a ${'very '.repeat(60)}cold lake.`,
   ].map((lead) => worthOf(card(lead)));

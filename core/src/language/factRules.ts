@@ -11,6 +11,8 @@ export interface Subject {
   isNamedIn(text: string): boolean;
   /** Whether a word, in any of its forms, is in the title or the hook, or means one that is. */
   isKnown(word: string): boolean;
+  /** Whether a word, in any of its forms, says what kind of thing the subject is. */
+  isKind(word: string): boolean;
 }
 
 /**
@@ -27,13 +29,16 @@ export interface Sentence {
 
 /** One way for a sentence to be telling, or with a negative weight, to be dull. */
 export interface Cue {
+  /** What it adds to a sentence's score. About 3.5 makes a fact by itself. */
   weight: number;
   matches: Phrases;
 }
 
+export type Cues = Record<string, Cue>;
+
 export interface FactRules {
-  cues: Record<string, Cue>;
-  /** Words that need the sentence before: "however", "this", "the following year". */
+  cues: Cues;
+  /** Words that need the sentence before: "however", "such", "the following year". */
   leansBack: Phrases;
   /** Crimes, charges and disrepute. */
   allegation: Phrases;
@@ -49,6 +54,8 @@ export interface FactRules {
   synonyms: string;
   /** Captures the name with which a first sentence opens. */
   openingName: RegExp;
+  /** Captures the noun by which a first sentence defines its subject. */
+  kind: RegExp;
   isPerson(lead: string, firstSentence: string): boolean;
   roleOf(sentence: string, subject: Subject, previous: Sentence): Role;
   withoutOtherNames(firstSentence: string, title: string): string;

@@ -19,6 +19,18 @@ export interface LanguageRules {
   taste: TasteRules;
 }
 
+/** A mark that may end a sentence. */
+export interface Stop {
+  /** The start of the sentence so far, its end, and its last word. */
+  head: string;
+  tail: string;
+  word: string;
+  mark: string;
+  /** Whether a closing quotation mark or bracket follows the mark. */
+  isQuoted: boolean;
+  after: string;
+}
+
 /** How a lead is cleaned and split. A word list is running text. */
 export interface ProseRules {
   /** A pattern for the name of any month. */
@@ -36,10 +48,14 @@ export interface ProseRules {
   };
   /** Words that open a sentence, and hardly ever continue a name. */
   openers: string;
-  /** Whether the full stop after `word`, with which `text` ends, may belong to the word. */
-  ownsStop(word: string, text: string): boolean;
-  /** Whether a full stop after this word ends the sentence, whatever follows. */
-  closesSentence(word: string): boolean;
+  /** Whether a full stop may belong to the word before it. */
+  ownsStop(stop: Stop): boolean;
+  /** Whether a full stop ends its sentence, even after an abbreviation or before a small letter. */
+  closesSentence(stop: Stop): boolean;
+  /** Whether a sentence opens after a doubtful stop. Undefined leaves it to the openers. */
+  opensSentence(stop: Stop): boolean | undefined;
+  /** Mends what plain text does to the language's spelling. */
+  mended(text: string): string;
   capitalised(text: string): string;
 }
 

@@ -12,6 +12,7 @@ const CLAIM_REACH = 80;
 
 /** A heading or a picture's caption above the lead, as against a sentence that lacks its stop. */
 function isCaption(line: string, next: string, title: string): boolean {
+  if (line === `${title}.` && next.includes('.')) return true;
   if (endsWithStop(line) || line.endsWith(':') || !/[.…]/.test(next)) return false;
   if (title !== '' && next.startsWith(title) && !line.startsWith(title)) return true;
   return !/[,.]| (?:is|was) /.test(line) && line.split(' ').length <= HEADING_WORDS;

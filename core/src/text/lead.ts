@@ -18,7 +18,7 @@ const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}](?<![\t-\r\u200c\u200d])/gu;
 
 /** What footnotes and audio buttons leave behind in plain text. */
 const RESIDUE = [
-  /\[(?<=(?:[\p{Ll}.,;)"”]{2}|\. )\[)(?:(?:\d{1,3}|[a-z]|not?e? \d+)\]\[?)+(?!\p{Ll})/gu,
+  /\[(?<=(?:[\p{Ll}.,;)"”]{2}|\. )\[)(?:(?:\d{1,3}|[a-z])\]\[?)+(?!\p{Ll})/gu,
   /\[[\p{Ll} ]{1,30}\?\]|ⓘ/gu,
   // A footnote's page numbers, which stand between hair spaces or right after a stop.
   /:\u200a(?:,\u200a|[^\u200a\n]){1,40}(?:\u200a|$)|:(?<=\p{Ll}{2}[.,]:)\d[\d–-]*(?!\S)/gu,
@@ -47,8 +47,6 @@ function tidyPunctuation(text: string): string {
       .replace(/\.\.(?<=\p{L}\.\.)(?=\s|$)/gu, '.')
       // A mixed number holds a plus sign that is meant for screen readers.
       .replace(/\+(?<=\d\+)(?=\d+⁄)/g, ' ')
-      // A Turkish suffix that italics parted from its name: "Sefiller 'in".
-      .replace(/ (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu, '$1')
       // The API drops the break between two paragraphs: "…yazardır.İlk kitabı".
       .replace(
         /\.(?<=(?:\p{Ll}{2}|[)"”]|\p{Lu}{2}(?=\.\p{Lu}\p{Ll}))\.)(?=["“]?[\p{Lu}\d])(?!(?:NET|Net|JS|Com)\b)/gu,
@@ -77,11 +75,11 @@ export function cleanLead(extract: string, lang: Language): string {
     .normalize()
     .replaceAll('\r\n', '\n')
     .replace(INVISIBLE, '');
-  const prose = [...RESIDUE, RULES[lang].prose.residue].reduce(
+  const prose = [RULES[lang].prose.residue, ...RESIDUE].reduce(
     (text, residue) => text.replace(residue, ''),
     plainFormulas(visible),
   );
-  const text = tidyPunctuation(tidyBlanks(withoutMarkup(prose)));
+  const text = RULES[lang].prose.mended(tidyPunctuation(tidyBlanks(withoutMarkup(prose))));
 
   return withoutCutSentence(cutAtWord(withoutHatnotes(text, lang) || text, CARD_LIMITS.lead), lang);
 }

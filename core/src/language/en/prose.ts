@@ -1,9 +1,5 @@
-import { isInitials } from '../../text/words';
 import type { ProseRules } from '../rules';
-
-/** A capital letter that labels the noun before it, and is nobody's initial. */
-const LABEL =
-  /°[CF]$|\b(?:War|[Vv]itamin|[Hh]epatitis|S[eé]rie|[Ss]eries|Group|Division|Class|[Tt]ype|Grade|Part|OS|(?:King|Queen|Emperor|Pope|Tsar|Sultan) \S+) [A-Z]$/;
+import { closesSentence, opensSentence, ownsStop } from './stops';
 
 export const prose: ProseRules = {
   month:
@@ -18,13 +14,13 @@ export const prose: ProseRules = {
     /\d{1,3}°[\d′″.]*[NS] \d/,
   ],
 
-  residue: /\[[a-z ]{1,30} needed\]|\( ?(?:listen|help·info) ?\)/g,
+  residue: /\[[a-z ]{1,30} needed\]|\[note \d+\]|\( ?(?:listen|help·info) ?\)/g,
 
   abbreviations: {
     beforeName: `
       Mr Mrs Ms Mx Messrs Mme Mlle Dr Drs Prof Rev Revd Fr Msgr Hon Rt Pres Gov Sen Rep Amb Supt Insp
       Gen Lt Lieut Col Maj Capt Cpt Cmdr Cdr Adm Brig Sgt Cpl Pvt Mt Ft Ste Sts Sta Smt
-      v vs cf viz lit feat ft aka syn var subsp ssp abbr transl pron b c d r
+      v vs cf viz lit feat ft aka syn subsp ssp abbr transl pron b c d r
     `,
     beforeNumber: `
       No no Nos nos Nr Vol vol Vols op Art art Sec Ch ch Fig fig Pt pt Ep ver Ver p pp Hob Cat Stat
@@ -48,7 +44,9 @@ export const prose: ProseRules = {
     Voiced Opened Introduced Described Headquartered Starring Having Being Beginning Starting Nicknamed
   `,
 
-  ownsStop: (word, text) => isInitials(word) && !LABEL.test(text),
-  closesSentence: () => false,
+  ownsStop,
+  closesSentence,
+  opensSentence,
+  mended: (text) => text,
   capitalised: (text) => text.charAt(0).toUpperCase() + text.slice(1),
 };

@@ -5,20 +5,26 @@ const PREDICATE = /\p{L}{3}(?:[dtln][ıiuü]r|[dt][ıiuü])$/u;
 const ORDINAL = /(?:^|[^\p{L}\d.,]|\D[.,])(?:\d{1,3}|[IVXL]+)$/u;
 const UNIT = /^[b-df-hj-np-tv-zçş]{1,3}$/;
 
+/** A long number is a year that ends its sentence, unless it numbers one of these. */
+const NUMBERED = /^(?:Sokak|Cadde|Tugay|Alay|Yıl)/;
+
+/** A suffix that italics parted from its name: "Sefiller 'in". */
+const PARTED_SUFFIX = / (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu;
+
 export const prose: ProseRules = {
   month: '(?:Ocak|Şubat|Mart|Nisan|Mayıs|Haziran|Temmuz|Ağustos|Eylül|Ekim|Kasım|Aralık)',
 
   hatnotes: [
-    /[^\n.]{1,150} için[^\n.]{0,100} (?:bakınız|bakın(?=\.)|bkz\. )/,
+    /[^\n.]{1,150} için[^\n.]{0,100} (?:bakınız|bakabilirsiniz|bakın(?=\.)|bkz\. )/,
     /[^\n.,;]{1,100} karıştırılmamalıdır/,
     /[^\n.]{1,100} buraya yönlendiril/,
-    /Bu (?:madde|sayfa),? [^\n.]{1,150} (?:hakkındadır|ilgilidir)/,
+    /Bu (?:madde|makale|sayfa),? [^\n.]{1,150} (?:hakkındadır|ilgilidir)/,
     /(?:Ana madde(?:ler)?|Ayrıca bakınız|Koordinatlar): /,
     /\d{1,3}°[\d′″.]*[NSKG] \d/,
   ],
 
   residue:
-    /\[kaynak [^\]]{1,30}\]|\( ?(?:dinle|yardım·bilgi) ?\)|\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
+    /\[kaynak [^\]]{1,30}\]|\[not \d+\]|\( ?(?:dinle|yardım·bilgi) ?\)|\d\d? \S+ \d{4} tarihinde (?:Wayback Machine|\S+) sitesinde arşivlendi\.?/g,
 
   abbreviations: {
     beforeName: `
@@ -39,7 +45,13 @@ export const prose: ProseRules = {
     Genellikle Özellikle Kendisi Onun Adını İsmini Kariyerine Şirket Şirketin Filmin Filmde Albüm
   `,
 
-  ownsStop: (word, text) => isInitials(word) || UNIT.test(word) || ORDINAL.test(text),
-  closesSentence: (word) => PREDICATE.test(word),
+  ownsStop: ({ word, tail, after }) =>
+    isInitials(word) ||
+    UNIT.test(word) ||
+    ORDINAL.test(tail) ||
+    (/^\d+$/.test(word) && NUMBERED.test(after)),
+  closesSentence: ({ word, isQuoted }) => !isQuoted && PREDICATE.test(word),
+  opensSentence: () => undefined,
+  mended: (text) => text.replace(PARTED_SUFFIX, '$1'),
   capitalised: (text) => text.charAt(0).replace('i', 'İ').toUpperCase() + text.slice(1),
 };

@@ -1,46 +1,69 @@
 import { phrases } from '../../../text/phrases';
-import type { Cue } from '../../factRules';
+import type { Cues } from '../../factRules';
 
-export const dullCues: Record<string, Cue> = {
+/** What makes a sentence with a cue dull after all. */
+export const dullCues: Cues = {
   lowRank: {
-    weight: -2.5,
-    matches: phrases(`
-      (#(st|nd|rd|th)|sixth|seventh|eighth|ninth|tenth|eleventh|twelfth|*teenth) (*est|most)
-      ranked #th
-    `),
+    weight: -4,
+    matches: phrases(
+      `(#(st|nd|rd|th)|eleventh|twelfth|*teenth|the [0-9]{2,}) (*est|most)|ranked #th`,
+    ),
   },
 
   gazetteer: {
-    weight: -3.5,
+    weight: -3,
     matches: phrases(`
-      (capital|largest|populous) (city )?is|its (capital|largest city)|is the largest city $
-      census|bordered|borders (the|on)|(county|administrative) (seat|cent(re|er))
-      (in|of) the (county|district|municipality|province|borough|genus|family|series)
+      (capital|largest|populous) (city )?is|its (capital|largest city)|is the largest city $|, (the|its) capital
+      covers # km*|bordered|borders (the|on)|(county|administrative) (seat|cent(re|er))
+    `),
+  },
+
+  smallSet: {
+    weight: -2,
+    matches: phrases(`
+      (in|of) (the|its) (county|district|municipality|province|borough|genus|family|series|region|area|group|constellation)
     `),
   },
 
   wording: {
-    weight: -3,
+    weight: -2.5,
     matches: phrases(`
-      the (term|word|name)|refers? to|is defined|definitions?|(first|only) (category|type|step|stage|part)
+      the (term|word|name|concept)|refers? to|is defined|definitions?|terminology|is the (scientific )?study of
     `),
   },
 
   /** "…in Paris, the largest city of France" ranks something else. */
   apposition: {
-    weight: -2,
-    matches: phrases('(in|of|off|at|to|from|near|on) (* ){1,3}, the (*est|most)'),
+    weight: -2.2,
+    matches: phrases(`
+      (in|of|off|at|to|from|near|on|by) (* ){1,3}, (which (is|was) )?(one of )?the (world's )?(*est|most|first|only)
+      whose (* ){1,3}(one of )?the (*est|most|first)
+    `),
   },
 
-  faintPraise: { weight: -1.2, matches: phrases('(is|was) (a (prominent|major)|important in)') },
+  /** True of some cases or kinds, and not of the subject. */
+  partial: {
+    weight: -2,
+    matches: phrases(`
+      ^ (in |for )?(some|certain|many cases)|there (is|are) (an?|several|many|two|various)|var(y|ies)|depend(s|ing)
+      (*est|most *) (* )?(factors?|types?|kinds?|features?|aspects?|methods?|examples?|differences?|sources? for)
+      (is|are|be) (*ly )?(divided|categori[sz]ed|distinguished)
+    `),
+  },
 
   routine: {
     weight: -2.5,
     matches: phrases(`
       was born|was educated|graduated|(eldest|oldest|youngest|only|first) (* )?(child|son|daughter)
-      (eldest|oldest|youngest) of|reviews|nominated|nominations?|peaked|debuted|symptoms?
+      (eldest|oldest|youngest) of|reviews|nominated|nominations?|peaked|debuted|symptoms?|headquartered
     `),
   },
 
-  list: { weight: -1, matches: phrases(', (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},') },
+  /** It makes a fact, but one that gives way to a deed or a figure. */
+  praise: {
+    weight: -1,
+    matches: phrases('most (influential|important|prominent|significant|notable|successful)'),
+  },
+
+  list: { weight: -0.7, matches: phrases(`, (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},`) },
 };

@@ -22,17 +22,27 @@ const RELATIVE =
 
 /** Nouns that, after a bare "the", mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
-  /\b[Tt]he (film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
+  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
 /** "The face in the painting…". */
 const PART_OF_KIND = /^The (?:[a-z]+ ){1,2}(?:of|in) the ([a-z]+) (?:is|was|are|were|has|have) /;
+
+/** What the subject has, and a later "it" would not mean. */
+const ITS_TRAIT =
+  /^(?:Its|Their) (?:name|plot|population|area|size|length|history|members|[a-z]+s (?:are|were|include))\b/;
+
+/** These narrow a name without making it another's: "Modern hyraxes", "Most owls". */
+const QUANTIFIER = /^(?:modern|most|all|adult|living) /i;
+
+const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
 
 /** The role of the subject in the words that open a clause, if they speak of it. */
 function roleAtStart(clause: string, subject: Subject): Role | null {
   if (/^(?:s?he|it|they) /i.test(clause)) return EMPTY_IT.test(clause) ? null : 'topic';
   if (/^(?:his|her|its|their) /i.test(clause)) return 'owner';
 
-  const [, article, word = '', owns] = /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause) ?? [];
+  const [, article, word = '', owns] =
+    /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause.replace(QUANTIFIER, '')) ?? [];
   const isKind = /^the/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
   if (!subject.isName(word) && !(isKind && subject.isKnown(word))) {
     const [, owner] = PART_OF_KIND.exec(clause) ?? [];
@@ -57,9 +67,7 @@ function mainClause(sentence: string, subject: Subject): { role: Role; at: numbe
 
 /** Whether "it" after this sentence is still the subject. */
 function goesOn({ text, role }: Sentence): boolean {
-  return (
-    role === 'topic' || role === 'implied' || (role === 'owner' && text.startsWith('Its name '))
-  );
+  return role === 'topic' || role === 'implied' || (role === 'owner' && ITS_TRAIT.test(text));
 }
 
 /** "It is the largest lake…" on a lake's card, after a sentence that at least named the lake. */
@@ -99,8 +107,23 @@ function hasLoosePronoun(sentence: string, subject: Subject): boolean {
   return at >= 0 && !/ [A-Z]/.test(sentence.slice(0, at)) && !/ by |'s /.test(subject.hook);
 }
 
+/** "This organ…" is the heart itself on its card, and any other "this" is not on the card. */
+function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
+  return [...sentence.matchAll(DEMONSTRATIVE)].some(
+    ([, noun]) => noun === undefined || previous.role !== 'topic' || !subject.isKind(noun),
+  );
+}
+
+/** "…, making it one of the deadliest pandemics in history" on a pandemic's card. */
+function ranksKind(sentence: string, subject: Subject): boolean {
+  const [, kind] =
+    /, making it (?:one of )?the (?:\S+ ){1,3}?([a-z]+) (?:in|of|on|ever)\b/.exec(sentence) ?? [];
+  return kind !== undefined && subject.isKind(kind);
+}
+
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
   if (namesUnknown(sentence, subject) || hasLoosePronoun(sentence, subject)) return 'unclear';
+  if (pointsElsewhere(sentence, subject, previous)) return 'unclear';
 
   const clause = mainClause(sentence, subject);
   const opening = PRONOUN.exec(sentence.slice(clause?.at));
@@ -122,5 +145,5 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     if (meansSubject(opening[0], subject, previous)) return 'mention';
     if (!/[a-z] [A-Z]\S+ [A-Z]/.test(sentence.slice(0, opening.index))) return 'unclear';
   }
-  return subject.isNamedIn(sentence) ? 'mention' : 'absent';
+  return subject.isNamedIn(sentence) || ranksKind(sentence, subject) ? 'mention' : 'absent';
 }

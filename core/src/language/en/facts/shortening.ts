@@ -1,3 +1,5 @@
+import { prose } from '../prose';
+
 const VERB = '(?:is|was|are|were|refers?|occurs?|comprises?|consists?|has|had)';
 
 const NAMING =
@@ -30,6 +32,8 @@ const ADDITION = new RegExp(
     ', and (?=(?:his|her|its|their|the) [^,]{1,50} (?:is|was|are|were|has|have|had|[a-z]+ed) )',
     ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
     ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
+    ', and (?=(?:also |later )?(?:[a-z]+ed|won|led|made|wrote) (?:an?|the|to|in|as) )',
+    ', (?=due to |thanks to )| (?=including )',
     ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
   ].join('|'),
   'g',
@@ -68,11 +72,12 @@ function isWhole(start: string, rest: string): boolean {
     FINITE.test(start.replace(SUBORDINATE, '').replace(RELATIVE_CLAUSE, '')) &&
     !UNFINISHED.test(start) &&
     !(OPEN_LIST.test(start) && rest.includes(', and ')) &&
+    !/: [^:]{0,40}$/.test(start) &&
     (rest.startsWith(';') ? !/[:;]/.test(start) : EARLY_VERB.test(start) || !LATE_VERB.test(rest))
   );
 }
 
-export function shorterForms(sentence: string, isFirst: boolean): string[] {
+function startsOf(sentence: string, isFirst: boolean): string[] {
   const startsBefore = (cuts: RegExp): string[] =>
     Array.from(sentence.matchAll(cuts), ({ index }) => sentence.slice(0, index));
 
@@ -88,4 +93,19 @@ export function shorterForms(sentence: string, isFirst: boolean): string[] {
     })
     .sort((a, b) => b.length - a.length)
     .map((start) => `${start.replace(/\.$/, '')}.`);
+}
+
+/** "Born in Ulm, he…" and a remark between dashes, neither of which limits the claim. */
+const REMARK =
+  /^(?:Born|Hailing|Located|Situated|Lying|Founded|Built|Written|Educated|Raised|An?) (?:(?! (?:is|was|are|were|has|had) )[^,])+, (?=(?:s?he|it) )|—[^—]+—/g;
+
+export function shorterForms(sentence: string, isFirst: boolean): string[] {
+  const starts = startsOf(sentence, isFirst);
+  const plain = sentence.replace(REMARK, (remark) =>
+    LIMIT.test(remark) || limitingAside.test(`(${remark.slice(1).trim()}`) ? remark : ' ',
+  );
+  if (isFirst || plain === sentence) return starts;
+
+  const whole = prose.capitalised(plain.replace(/ +/g, ' ').trim());
+  return [whole, ...starts, ...startsOf(whole, false)].sort((a, b) => b.length - a.length);
 }

@@ -4,19 +4,23 @@ export const connectives =
   /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact), | also(?<!(?:but|and|,) also)(?! (?:known as|called))(?= )/g;
 
 export const leansBack = phrases(`
-  ^ (but|yet|and|or|so|then|still|instead|rather|later|earlier|soon|next|finally|eventually|again)
+  ^ (but|yet|and|or|so|then|still|instead|rather|later|earlier|soon|next|finally|eventually|again|initially|at first)
   ^ (other|others|another|both|each|either|neither|some of the other|further|similar|here|that|those)
   ^ (for (example|instance)|(in|by) (contrast|comparison|turn|response|return|particular)|overall)
   ^ (as a (result|consequence)|in other words|on the other hand|at the (same )?time|together|there) ,
   ^ (the (first|second|third|last|two|three|rest|result|others?)|one|most|many|some) (is|was|are|were|,)
   ^ (* ){1,3}(years?|months?|weeks?|days?|decades?|century|centuries) (later|earlier)
+  ^ (a|the) (second|third|fourth|final|related|similar|further|resulting|remaining|new|two|three|four)(?! *est | most )
+  ^ (after|before|since|despite|following|beyond|besides) (that|which|it)
+  (^ |, )(in|of|for|among|at) (that|those|both)|(his|her|its|their) (next|other|subsequent)
   ^ (examples|exceptions|regardless|more (broadly|generally|recently|specifically))
   however|nevertheless|nonetheless|therefore|thus|hence|consequently|accordingly|meanwhile
-  likewise|similarly|conversely|subsequently|thereafter|afterwards?|aforementioned
-  this(?! day)|these|such(?! as)|the latter|the former (,|is|was|being)
+  likewise|similarly|(by|in) contrast ,|conversely|subsequently|thereafter|afterwards?|aforementioned
+  such(?! as)|the latter|the former (,|is|was|being)
   (since|until|by|from) (then|there)|the (following|next|previous|preceding)
   (that|the same) (same )?(year|time|period|day|month|season|decade|century|era|point|date)
   (see|shown|listed|described|given|mentioned) (above|below)
+  all (three|four|five) (,|$)
   of the (two|three|four|five) (*s )?(,|$|is|was|and)
 `);
 

@@ -1,50 +1,67 @@
 import { phrases } from '../../../text/phrases';
-import type { Cue } from '../../factRules';
+import type { Cues } from '../../factRules';
 
 const LOW =
   '([6-9][.]|[1-9][0-9]+[.]|altıncı|yedinci|sekizinci|dokuzuncu|onuncu|(on|yirmi) *nc[iuü])';
 
-export const dullCues: Record<string, Cue> = {
+/** What makes a sentence with a cue dull after all. */
+export const dullCues: Cues = {
   lowRank: {
-    weight: -5,
-    matches: phrases(`
-      en (* ){1,3}${LOW}(?! yüzyıl)
-      ${LOW} (en|büyük|sıra*)
-    `),
+    weight: -4.5,
+    matches: phrases(
+      `^ ((?!en |üçüncü |ikinci )* ){0,30}(en (* ){1,3}${LOW}(?! yüzyıl)|${LOW} (en|büyük|sıra*))`,
+    ),
   },
 
   gazetteer: {
     weight: -4,
     matches: phrases(`
-      (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi) (ise |olan )?(* )?*'[dt][iuü]r
-      komşu(dur|su*)|nüfus sayım*|en yakın
+      (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
+      komşu(dur|su*)|nüfus sayım*|en yakın akraba*
     `),
   },
 
   wording: {
-    weight: -3,
-    matches: phrases('kelimesi*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır'),
+    weight: -2.5,
+    matches: phrases(`kelime*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır`),
   },
 
-  /** First or alone in a set that means nothing to a reader. */
+  /** First or foremost in a set that means nothing to a reader. */
   smallSet: {
-    weight: -4,
-    matches: phrases(
-      '(cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin) … (ilk|tek|en)',
-    ),
+    weight: -3,
+    matches: phrases(`
+      (cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin) … (ilk|tek|en)
+      en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
+      ^ (* )?en * (* )?(türleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
+    `),
   },
 
   /** "… biri olan X" ranks something else, unless a comma marks X as the subject. */
-  apposition: { weight: -2.5, matches: phrases('(biri|en * *) olan(?! (* ){1,3},)') },
+  apposition: { weight: -1.2, matches: phrases(`(biri|en * *|en * * *) olan(?! (* ){1,3},)`) },
+
+  /** "… en büyük şehri olan İstanbul'daki" ranks only where the subject is. */
+  setting: { weight: -3, matches: phrases(`en (* ){2,3}olan (* )?*'n?[dt][ae](ki)?`) },
 
   routine: {
     weight: -2.5,
     matches: phrases(`
       (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*|değildir $
-      doğdu|doğmuştur|dünyaya gel*|mezun*|transfer*|sözleşme*|aday (gösteril|ol)*|eleştirmen*
+      doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|eleştirmen*
       (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde|numara*) … (yüksel*|gir*)
+      (yayınlan|yayımlan|piyasaya sürül|duyur)(d[iuü]|m[iuü]şt[iuü]r) $
     `),
   },
 
-  list: { weight: -1, matches: phrases(', (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},') },
+  /** A story's plot, or what someone holds. */
+  retelling: {
+    weight: -1.5,
+    matches: phrases(`
+      (anlatır|anlatmaktadır|söyler|savunur|keşfeder|canlandırıyor|konu (alır|edinir|almaktadır)|ifade (eder|etmektedir)) $|kurgusal
+    `),
+  },
+
+  /** It makes a fact, but one that gives way to a deed or a figure. */
+  praise: { weight: -1.2, matches: phrases('en (önemli|etkili|ünlü|önde gelen)') },
+
+  list: { weight: -0.7, matches: phrases(`, (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},`) },
 };

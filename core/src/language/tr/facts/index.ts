@@ -1,14 +1,16 @@
 import type { FactRules } from '../../factRules';
 import { dullCues } from './dullCues';
-import { mildCues } from './mildCues';
+import { legacyCues } from './legacyCues';
+import { rankCues } from './rankCues';
 import { roleOf } from './references';
 import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
-import { strongCues } from './strongCues';
-import { isPerson, openingName, smallWords, synonyms } from './subject';
+import { standingCues } from './standingCues';
+import { isPerson, kind, openingName, smallWords, synonyms } from './subject';
+import { surpriseCues } from './surpriseCues';
 import { allegation, connectives, leansBack } from './unfit';
 
 export const facts: FactRules = {
-  cues: { ...strongCues, ...mildCues, ...dullCues },
+  cues: { ...rankCues, ...surpriseCues, ...legacyCues, ...standingCues, ...dullCues },
   leansBack,
   allegation,
   connectives,
@@ -17,6 +19,7 @@ export const facts: FactRules = {
   smallWords,
   synonyms,
   openingName,
+  kind,
   isPerson,
   roleOf,
   withoutOtherNames,

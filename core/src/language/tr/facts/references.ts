@@ -16,13 +16,13 @@ const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
 
 /** Nouns that, as a sentence's first word, mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
-  /^(Film|Dizi|Albüm|Şarkı|Kita[pb]|Roman|Eser|Oyun|Gru[pb]|Takım|Kulü[pb]|Şirket|Parti|Örgüt|Savaş|Antlaşma|Anlaşma|Saldırı|Olay|Proje|Sistem|Model|Teori|Şeh(?:ir|r)|Kent|Ada|Bölge|Ülke|Yapı|Bina|Gemi|Ordu|Okul|Karakter|Seri|Bölüm|Turnuva|İkili)(?:n?[ıiuü]n|[dt][ae](?:ki)?|y?[ae])?[ ,]/;
+  /^(Film|Dizi|Albüm|Şarkı|Kita[pb]|Roman|Eser|Oyun|Gru[pb]|Takım|Kulü[pb]|Şirket|Parti|Örgüt|Savaş|Antlaşma|Anlaşma|Saldırı|Olay|Proje|Sistem|Model|Teori|Şeh(?:ir|r)|Kent|Ada|Bölge|Ülke|Yapı|Bina|Gemi|Ordu|Okul|Karakter|Seri|Bölüm|Turnuva|İkili|Liste|Üçleme|Kurum|Ekip|Ekib|Yarışma|Maç|Ödül|Hanedan|Aile)(?:n?[ıiuü]n|[dt][ae](?:ki)?|y?[ae])?[ ,]/;
 
 const OF_ONE_IN_PARTICULAR =
   /(?<![ae]n|adlı|isimli|bir|[dt][ıiuü]ğ[ıiuü]) (parti|takım|kulüb|grub|şirket|örgüt|film|dizi|albüm)ı?n?[ıiuü]n /;
 
 /** "Başkenti Katmandu'dur" says what something else is. */
-const NAMES_ANOTHER = /['’"”]y?[dt][ıiuü]r?\.$/;
+const NAMES_ANOTHER = /(?:['’"”]y?| ([A-ZÇĞİÖŞÜ][a-zçğıöşü]+))[dt][ıiuü]r?\.$/;
 
 /** A sentence that tells an event often has a subject of its own, with no comma to show it. */
 const TELLS_EVENT = /(?<!ol|edil|seçil|tanın|[aeıiuü]y|i)(?:[dt][ıiuü]|m[ıiuü]şt[ıiuü]r)\.$/;
@@ -38,11 +38,29 @@ function statedSubject(sentence: string): string | undefined {
 
 /** A person is none of these, so a sentence that says so speaks of the person's work. */
 const IS_WORK =
-  / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket|kanun|yapı|cami|teori|kuram|tablo|opera|dergi|okul|parti)(?:l[ae]r[ıi]?(?:n?d[ae]n(?: biri|d[ıi]r)| arasındadır)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
+  / (?:eser|yapıt|film|albüm|roman|şarkı|kita[pb]|dizi|oyun|single|tekli|parça|şiir|gru[pb]|takım|şirket|kanun|yapı|cami|teori|kuram|tablo|opera|dergi|okul|parti)(?:l[ae]r[ıi]?(?:n?d[ae]n(?: biri(?!\S* (?:kabul edilen|sayılan|olan) )|d[ıi]r)| arasındadır)|'?s?[ıiuü]?(?:[dt][ıiuü]r|yd[ıiuü]| ol(?:du|muş|arak))[ .,t])/;
 
 /** What a lead calls a person in place of the name. */
 const CALLING =
   /^(?:O|Kendisi|sanatçı|yazar|şair|oyuncu|şarkıcı|futbolcu|sporcu|besteci|ressam|yönetmen)$/i;
+
+/** A person's own, where no other owner is named: "En bilinen eseri, …". */
+const OWN_WORK =
+  /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş)(?:s?[ıiu]|l[ae]r[ıi])$/;
+
+/** After "ve" or a comma far into a sentence, "bu" means something in the sentence itself. */
+const DEMONSTRATIVE = /(?:^B| b)u(?<!.{50}(?: ve|,) bu)(?! yana)(?: ([^ ,;]+)|[,;])/g;
+
+/** "Bu tür" is "such" and "bu dönemde" is "then", whatever the subject is. */
+const VAGUE = /^(?:tür|dönem|durum|süre|alan|şekil|bölge|ad|isi?m|kişi|konu|yer)/;
+
+/** "Bu yasalar…" are the subject itself on their card, and any other "bu" is not on the card. */
+function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
+  return [...sentence.matchAll(DEMONSTRATIVE)].some(
+    ([, noun]) =>
+      noun === undefined || previous.role !== 'topic' || VAGUE.test(noun) || !subject.isKind(noun),
+  );
+}
 
 function isSubject(stated: string, subject: Subject): boolean {
   const head = wordsOf(stated).at(-1) ?? '';
@@ -52,23 +70,44 @@ function isSubject(stated: string, subject: Subject): boolean {
   // A name that the hook holds is another's: "Kafka" on a novel's card.
   const isOtherName = isCapitalised(head) && subject.hook.includes(` ${head}`);
   return (
-    (stated === head || DESCRIBED.test(` ${stated}, `)) && subject.isKnown(head) && !isOtherName
+    (stated === head || stated === `Bu ${head}` || DESCRIBED.test(` ${stated}, `)) &&
+    subject.isKnown(head) &&
+    !isOtherName
   );
 }
+
+/** The noun on which a sentence ends: "… en çok izlenen filmidir". */
+const PREDICATE = / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü]| oldu| olmuştur)\.$/;
+
+/** After a run of figures, a lead says these of its subject without naming it again. */
+const REPUTE = / (?:tanınır|tanınmaktadır|ünlüdür|meşhurdur|plana çıkar)\.$/;
 
 /** Turkish leaves out a subject that is the same as the last sentence's. */
 function keepsSubject(sentence: string, subject: Subject, previous: Sentence): boolean {
   if (subject.isPerson) return !IS_WORK.test(sentence) && previous.role !== 'absent';
   if (previous.role === 'topic' || previous.role === 'implied') return true;
+  if (previous.role === 'absent') return false;
 
-  // "… en çok izlenen filmidir" ends on the subject's own kind.
-  const [, predicate] =
-    / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü])\.$/.exec(sentence.slice(-45)) ?? [];
-  return previous.role !== 'absent' && predicate !== undefined && subject.isKnown(predicate);
+  const [, predicate] = PREDICATE.exec(sentence.slice(-50)) ?? [];
+  if (predicate !== undefined && subject.isKnown(predicate)) return true;
+  return (
+    previous.role === 'unclear' &&
+    !previous.text.startsWith('Bu ') &&
+    REPUTE.test(sentence.slice(-30))
+  );
+}
+
+function namesAnother(sentence: string, subject: Subject): boolean {
+  const [ending, name] = NAMES_ANOTHER.exec(sentence.slice(-24)) ?? [];
+  return (
+    ending !== undefined && (name === undefined || !(subject.isPerson || subject.isKnown(name)))
+  );
 }
 
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
-  const own = NAMES_ANOTHER.test(sentence.slice(-12)) ? 'owner' : 'topic';
+  if (pointsElsewhere(sentence, subject, previous)) return 'unclear';
+
+  const own = namesAnother(sentence, subject) ? 'mention' : 'topic';
 
   const [opening = '', particular] = ONE_IN_PARTICULAR.exec(sentence) ?? [];
   if (particular !== undefined) {
@@ -88,6 +127,8 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     }
   } else if (isSubject(stated, subject)) {
     return own;
+  } else if (subject.isPerson && previous.role === 'topic' && OWN_WORK.test(stated)) {
+    return 'owner';
   }
 
   if (subject.isNamedIn(sentence)) return 'mention';

@@ -7,7 +7,7 @@ const OR = '(?:veya|ya da|yahut)';
 
 const BY_NAME =
   `(?:(?:${LOWER}+|\\S+[cç][ae](?:deki)?) ){0,4}(?:adıyla|adlarıyla|ismiyle|isimleriyle|(?:adı|ismi) ile)|` +
-  '(?:tam|asıl|gerçek|resm[iî]|doğum|eski|diğer|özgün|sahne) (?:adı|ismi)|kısaca|resmen';
+  '(?:tam|asıl|gerçek|resm[iî]|doğum|eski|diğer|özgün|sahne) (?:adı|ismi)|kısaca|resmen|bazen|kimi zaman|eskiden';
 
 /** "X veya resmî adıyla Y, …" and "X, Y olarak da bilinir, …". */
 const CALLED = new RegExp(
@@ -75,6 +75,7 @@ const LEANS = new RegExp(
   `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
 );
 
+const BEFORE_NAME = new RegExp(`^[^,;]+ ${PARTICIPLE} (?=(?:[A-ZÇĞİÖŞÜ][^ ,;'’]* ?){1,3}, )`);
 const LAST_PHRASE = new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`);
 const SUPPOSED =
   / (?:iddia edil|öne sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n /;
@@ -119,9 +120,17 @@ function bareDefinition(definition: string): string[] {
   return isPartial || SUPPOSED.test(definition) ? [] : [name + kind];
 }
 
+/** "…'de doğan Ayla Er, …" without what describes the name. */
+function fromName(sentence: string): string[] {
+  const [describing] = BEFORE_NAME.exec(sentence) ?? [];
+  return describing === undefined || LIMIT.test(describing) || / göre /.test(describing)
+    ? []
+    : [sentence.slice(describing.length)];
+}
+
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, CLAUSE_END);
-  if (!isFirst) return starts;
+  if (!isFirst) return [...starts, ...fromName(sentence)];
 
   return [
     ...starts,

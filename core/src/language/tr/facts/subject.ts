@@ -7,7 +7,7 @@ export const synonyms = `
   roman kitap kitabı eser opera tablo
   film yapım
   grup grubu topluluk
-  şirket firma marka
+  şirket firma marka üretici geliştirici yayımcı
   savaş muharebe kuşatma çatışma
   kulüp kulübü takım
   şarkı single tekli parça
@@ -15,6 +15,8 @@ export const synonyms = `
 `;
 
 export const openingName = /^((?:[^ ,;]+ ){0,5}[^ ,;]+)(?<![dt][ae])[,;] /;
+
+export const kind = / ([^ ,;]+)\.$/;
 
 const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,40}[–-])/;
 

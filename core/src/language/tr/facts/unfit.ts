@@ -11,14 +11,17 @@ export const leansBack = phrases(`
   ^ (yaklaşık )?(* ){1,2}(yıl|ay|gün|hafta|sezon|süre) sonra
   ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
-  bu(?! yana)|bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
-  bölgenin(?! (en|ilk|tek) )|örnek olarak|yine de|ise|böylece|söz konusu|adı geçen|ertesi|(sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
-  (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan)
+  ^ (başlangıçta|ilk (başta|başlarda|zamanlarda)|artık|zamanla|özellikle ,|ikili|çift)
+  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ gerçekten|^ en *l[ae]r[iuü]n*
+  ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
+  bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
+  bölgenin(?! (en|ilk|tek) )|örnek olarak|yine de|böylece|söz konusu|adı geçen|ertesi|(sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
+  (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan|zamanlar*)
 `);
 
 export const allegation = phrases(`
   iddia*|suç*|zanlı*|tutukla*|gözaltı*|mahk[uû]m*|hüküm giy*|hapis*|hapse*|cezaevi*|yargılan*|dava(sı*|lar*|da)?
   soruşturma*|şüphe(li|len)*|sanık*|firari*|aranan|skandal*|yolsuzlu*|rüşvet*|dolandır*|zimmet*|kaçakçı*
-  doping*|şike(si*|den)?|intihal*|men edil*|taciz*|istismar*|cinayet*|katil(i|in|dir)?|terör*|mafya*|fetö*|darbeci*
+  hile*|ahlaksız*|doping*|şike(si*|den)?|intihal*|men edil*|taciz*|istismar*|cinayet*|katil(i|in|dir)?|terör*|mafya*|fetö*|darbeci*
   tartışmalı|eleştiril(di|miş*|mekte*|en|ir)|komplo*|dezenformasyon*|ırkçı*|otoriter*|diktatör*|ihlal*
 `);

@@ -1,0 +1,79 @@
+import { phrases } from '../../../text/phrases';
+import type { Cues } from '../../factRules';
+import { ACTIVE, COUNT, KEY, KNOWN, OBJECT } from './cueWords';
+
+/** What the subject did, changed or is remembered for. */
+export const legacyCues: Cues = {
+  fame: {
+    weight: 4,
+    matches: phrases(`
+      (?<!later )${KNOWN} (*ly |worldwide |today |in particular )?for
+      (best|chiefly|mainly|generally) (known|remembered) (today )?(as (the|an?|one)|from)
+      (rose|came) to (* )?(fame|prominence)|(gained|achieved|won|brought *) (* )?(fame|renown|recognition)
+      (his|her) (best known|most (famous|celebrated))
+    `),
+  },
+
+  invention: {
+    weight: 4.8,
+    matches: phrases(`
+      credited (with|as (the|an?)|for)
+      (as|called|considered|dubbed) (the|a|one of the) (founding |principal |main )?(father|mother|founder)s? of|founding fathers?
+      ${ACTIVE}(invented|discovered|pioneered|coined|proved|formulated|populari[sz]ed|devised|deciphered) ${OBJECT}
+      (an?|the) (* ){0,2}(pioneer|inventor|discoverer|originator)s? (of|in)|(his|her|their) (discover(y|ies)|inventions?) of
+    `),
+  },
+
+  turningPoint: {
+    weight: 5,
+    matches: phrases(`
+      (laid|lay|laying|forms?|formed|provided|became) (down )?the (* )?(foundations?|groundwork|basis)
+      (basis|foundations?) (of|for) (all|modern|most|much|many)|paved the way|revolutioni[sz](ed|ing)|turning point
+      the birthplace of|cradle of|usher(ed|ing) in|mark(ed|ing|s) the (* )?(end|beginning|start|birth|last time)(?! of an? )
+      (fundamentally|profoundly|radically|forever|permanently) (chang|alter|transform|shap)*|reshaped|redefined the|driving force
+      (a|the) (* )?(landmark|milestone|cornerstone|watershed|forerunner) (of|in|event|moment)
+    `),
+  },
+
+  founding: {
+    weight: 3.5,
+    matches: phrases(`
+      (the|a|and) (co |principal )?founder (and * * )?of|founding (emperor|ruler|figure)|leader of the (* ){0,2}(revolution|movement)
+      ${ACTIVE}(founded|unified|conquered|abolished|overthrew|liberated) ${OBJECT}|(uniting|unifying|conquering)
+      led … to (victory|independence)
+    `),
+  },
+
+  consequence: {
+    weight: 2.6,
+    matches: phrases(`
+      (led|, leading|contributed|contributing) (directly )?to (the|an?)|gave rise to|brought (about|an end)|sparked|spurred
+      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|responsible for|^ (he|she|it) (ended|dominated)
+      to dominate|(saw|oversaw|began) (an?|the) (* )?era|golden age|at its (peak|height|zenith|greatest extent)
+      gave (its|his|her) name|named (after (him|her)|in (his|her) hono*)|name is commemorated
+      (involved|brought|caused) (a )?* changes? in|(greatly|largely) (contributed|thanks) to|much of (* ){1,7}(originates|derives|comes) (in|from)
+    `),
+  },
+
+  honour: {
+    weight: 4.6,
+    matches: phrases(`
+      nobel|pulitzer|world heritage|wonders of the|fields medal|turing award|ballon d'or
+      masterpieces?|magnum opus|national (hero|symbol|epic|poet|dish|animal|bird|sport)|(cultural|global) icon
+      (won|winning|winner of|received) … (academy awards?|grammy awards|gold medals|olympic gold|world (cups?|championships|titles)|grand slam)
+      ${COUNT} time (* )?champion|world (* )?champion
+    `),
+  },
+
+  influence: {
+    weight: 3.6,
+    matches: phrases(`
+      (profound|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions? (to|in)|legacy)
+      (highly|hugely|widely|enormously|was|became) influential|${KEY} (figures?|thinkers?)|instrumental in
+      ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed|nurtured) (?!him |her |into |first )${OBJECT}
+      (translated|adapted) (into|for) … (#|many|numerous|over|more)
+      groundbreaking|pioneering|breakthroughs?|foundational|unprecedented|iconic|genius
+      (a|an|the) (* )?(symbol|icon|emblem|paragon|epitome|classic|pinnacle) of
+    `),
+  },
+};

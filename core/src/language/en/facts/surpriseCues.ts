@@ -1,0 +1,88 @@
+import { phrases } from '../../../text/phrases';
+import type { Cues } from '../../factRules';
+import { ABOUT, COUNT, SHARE } from './cueWords';
+
+/** Figures and turns that a reader would not have guessed. */
+export const surpriseCues: Cues = {
+  worldShare: {
+    weight: 5.5,
+    matches: phrases(`
+      (${SHARE}|most|majority) of (all|(the )?(world|earth|planet|universe)('s)?(?! or )|(the )?global|humanity)
+      ${SHARE} of (* ){1,3}(worldwide|globally|in the (world|human *))
+    `),
+  },
+
+  share: {
+    weight: 2.4,
+    matches: phrases(
+      `#%|# (percent|per cent)|(half|thirds?|quarters?|fifths?) of (the |its )?(*'s )?population`,
+    ),
+  },
+
+  multitude: {
+    weight: 4.2,
+    matches: phrases(`
+      (million|billion|trillion) (* ){0,2}(copies|records|albums|people|speakers|visitors|tourists|pilgrims|tonnes|tons|species|lives|deaths|cases|followers|adherents|users|players|stars|viewers|neurons|cells)
+      (millions|billions|trillions) of (?!years)*|trillion|once every ${COUNT} (* )?years
+      (over|more than) (#|a hundred|a thousand) (* )?(countries|languages|types|varieties|breeds|patents|works|paintings)
+    `),
+  },
+
+  bigNumber: { weight: 1.3, matches: phrases(`million|billion|thousands?|#,000`) },
+
+  comparison: {
+    weight: 4.2,
+    matches: phrases(`
+      (${COUNT}|hundred|thousand|million|billion) times (the|that|as|more|its|their|*er)|twice (the|as|that)
+      (*er|more *) than the (sun|earth|planet|age of|entire|whole)|comparable to that of|the size of an?|(an|the) entire (galaxy|planet|continent)
+    `),
+  },
+
+  feat: {
+    weight: 4.8,
+    matches: phrases(`
+      (can|may|could|known to|able to) (* )?(live|survive|reach|grow|weigh|dive|travel|exceed|last|run|fly|jump|swim|hold) … (${COUNT}|hundreds?|thousands?|without)
+      (reach*|at) (a |top )?speeds? (of|up|over)|thousand years old|from space|never lost|undefeated|prodigy
+      (won|wrote|composed|published|became|signed) (* ){1,12}at (the )?age (of )?(1?[0-9]|five|six|seven|eight|nine|ten|*teen)
+      so * that … (nothing|no|not even|anything)
+    `),
+  },
+
+  twist: {
+    weight: 4.8,
+    matches: phrases(`
+      despite (its|their|the) (* )?(name|size|appearance|failure) ,|unlike (most|all|any|other)|unique (among|in)|contrary to
+      nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misconception|mistakenly
+      only after (his|her) death|no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to
+      (once|long|originally) (thought|believed|considered)|remains? (a mystery|unsolved|undeciphered)
+      (hunted|driven|drove) (* ){0,3}to (near |the brink of )?extinction|(little known|unknown|unrecogni[sz]ed|unpublished) (in|during) (his|her) lifetime
+    `),
+  },
+
+  age: {
+    weight: 3.6,
+    matches: phrases(`
+      (#00|million|billion|thousand) years (ago|old)
+      for ${ABOUT}(#00|thousands of|a thousand) years|for ${ABOUT}(${COUNT} |a )?millenni*
+      since (antiquity|prehistory|(ancient|prehistoric) times|the (neolithic|pal*lithic|stone age|bronze age))
+      (dat(es?|ing) (back|to|from)|as (early|far back) as) (* ){1,6}bce?
+      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|evidence|mention)
+    `),
+  },
+
+  nickname: {
+    weight: 3.4,
+    matches: phrases(`
+      nicknam*|dubbed|sobriquet|(earn*|giving|gave) (it|him|her) the|hailed as|reputation as
+    `),
+  },
+
+  origin: {
+    weight: 2.2,
+    matches: phrases(`
+      (was|were) (first |originally )?(invented|domesticated|isolated|synthesi[sz]ed|discovered|coined|introduced) (in|by|around)
+      originated (in|with|as|around)|(has|have|traces?) (its|their) (origins?|roots)|developed out of|ancestor of
+      for centuries|since the middle ages|in ancient (times|egypt|greece|rome|china)
+    `),
+  },
+};

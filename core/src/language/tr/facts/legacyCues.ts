@@ -1,0 +1,83 @@
+import { phrases } from '../../../text/phrases';
+import type { Cues } from '../../factRules';
+import { COUNT, KEY, KNOWN } from './cueWords';
+
+/** "With", but not "by the name of". */
+const WITH =
+  '*l[ae](?<!adıyla|adlarıyla|adla|adlarla|isimle|isimlerle|ismiyle|isimleriyle|lakabıyla|kısaltmasıyla|likle|lukla|(adı|ismi) ile)';
+
+/** What the subject did, changed or is remembered for. */
+export const legacyCues: Cues = {
+  fame: {
+    weight: 4.2,
+    matches: phrases(`
+      ${WITH} (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*|özdeşleş(en|miş*)|dikkat çek(er|mekte*|miş*|ici*))|domine et*
+      (kurucu*|yaratıcısı|yazarı|mimarı|lideri|seçkin *) … olarak (${KNOWN}|kabul)
+      (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*|sağla*)|adını … duyur*|tarihe geç*
+      *[iuü]n (yazarı|bestecisi|mimarı|şairi)dır|yaratıcısıdır|(dünyaca|dünya çapında) (ünlü|tanın*)
+      en (bilinen|tanınmış|ünlü|çok bilinen) (eser|roman|film|yapıt|tablo|şiir|oyun)*
+    `),
+  },
+
+  invention: {
+    weight: 4.9,
+    matches: phrases(`
+      (babası|atası|annesi|kurucusu|başlangıcı)'? (olarak )?(da )?(kabul|sayıl*|görül*|düşünül*|adlandırıl*|${KNOWN})
+      öncüsü*|öncülüğü ile|öncülerinden*|öncülük e*|mucidi*|kaşifi*|icat (et*|eden)|keşfe(tmiş*|tti|den|tmesi*)|keşifler yap*|ispatla(dı|mıştır|masıdır)|ilk … (geliştir|tasarla|üret)(miş|miştir|[dt]i)
+      öncü (* ){0,2}*[dt][ae]ndır
+    `),
+  },
+
+  turningPoint: {
+    weight: 4.6,
+    matches: phrases(`
+      (temel(ini|lerini)?|kökenini) (at(an|tı|mış*)|oluştur*|hazırla*)|temelinde ya*|başlatan (isim|kişi)*|(çığır|önünü|yolunu) aç*|devrim (yarat*|niteliğ*)
+      dönüm noktası(dır|ydı| ol*)|dönüm noktalar*|beşiği*|kilometre taş*|doğum yeri olarak|zemin* hazırla(dı|mış*|yan)|(temelden|temelinden|kökten|kökünden) değiştir*
+      (çağını|dönemini|devrini|akımını) (başlat|kapat|aç)*
+    `),
+  },
+
+  founding: {
+    weight: 3.4,
+    matches: phrases(`
+      (kurucusu|kurucularından)(d[iu]r|ydu| ve| olan| olup| biri*| ,| $)|kurucu (lider|isim|baba)*|kurucuları arasında|fatihi(dir)?
+      (yaygınlaştır|birleştir|fethet)([dt]ı|mıştır)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
+      (tamamını|çoğunu|büyük (bir )?(bölümünü|kısmını)) … (ele geçir|altına al)*|(yüzyıl*|dünyasına) … egemen ol*|süper güç
+    `),
+  },
+
+  consequence: {
+    weight: 2.2,
+    matches: phrases(`
+      (yol aç|neden ol|sebep ol)(tı|du|m[ıu]ş*|an)|(nedenlerinden|sebeplerinden) biri*|sonuçlanan|başlatan|kuran|ateşle*
+      *m[ae]sını sağla(dı|mış*)|(başlangıcı|sonu)(nı|nu)? (ol(du|muş*)|işaret)|adını veren|kurulmasına yol aç*
+    `),
+  },
+
+  honour: {
+    weight: 4.6,
+    matches: phrases(`
+      nobel*|pulitzer*|dünya (kültür )?miras*|yedi harika*|ballon d'or*|başyapıt*|şaheser*|zirve nokta*
+      (ulusal|milli|halk) kahraman*|onun (adı|ismi) veril*
+      (oscar*|akademi ödül*|grammy*|altın (madalya|palmiye)*|dünya şampiyon*|olimpiyat şampiyon*) (* ){0,6}(kazan*|sahibi|ol(du|muş*|an))
+    `),
+  },
+
+  success: {
+    weight: 3.1,
+    matches: phrases(`
+      (büyük|uluslararası|dünya çapında) (bir )?(ticari )?(başarı|yankı|ses|hasılat)* (elde|kazan*|yakala*|uyandır*|getir*|ulaş*)
+      ${COUNT} (kez |defa )?(* ){0,2}şampiyon* (* ){0,12}kazan*|${COUNT} (kez|defa) … kazan*|gol kralı|yılın * (adamı )?seçil*|çok satan|(ön plana|öne) çık(ar*|an|mış*|makta*)
+    `),
+  },
+
+  influence: {
+    weight: 3.8,
+    matches: phrases(`
+      ${KEY} (bir |yeni )?(rol*|etki(si|ye|ler*)?|etken|katkı*|iz|izler|payı?) (oyna*|üstlen*|ol*|yap*|bırak*|sağla*|bulun*|sahip*|var*|yarat*|sun*)
+      (derinden|ölçüde|oranda) etkileyen|etkile(di|miştir|miş)|*nd[ae] (etkili ol(du|muş*)|etkin bir)
+      (için|*[ae]) (örnek|model) (ol|oluştur)(du|muş*)|(ilham|esin) (kaynağı|ver*)
+      (simgesi|sembolü|klasiği|klasiklerinden|simgelerinden|sembollerinden)([dt][iü]r| haline| olarak| ol*| biri*)
+    `),
+  },
+};

@@ -1,0 +1,36 @@
+import { phrases } from '../../../text/phrases';
+import type { Cues } from '../../factRules';
+import { ENDS, EVERYWHERE, FIRST, MOST } from './cueWords';
+
+/** Records and firsts. */
+export const rankCues: Cues = {
+  worldRecord: {
+    weight: 3.2,
+    matches: phrases(`${EVERYWHERE} (* ){0,5}(${MOST}|${FIRST}|(ikinci|üçüncü) büyük)`),
+  },
+
+  record: {
+    weight: 4.2,
+    matches: phrases(`
+      ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}
+      rekor* … (kır*|sahi*|elinde*)|rekortmen*|rekor(uydu|udur|a imza)|en geniş sınırlarına
+      (dünyada|*'[dt][ae]|listesinde) (ilk|birinci) (sırada|,)
+    `),
+  },
+
+  first: {
+    weight: 4.5,
+    matches: phrases(`
+      (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]*|sahip|*'[dt][ae]) ${FIRST} … (* )?${ENDS}
+      ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
+      ilk ve tek|(dünyada|tarihte|tarihinde) ilk (kez|defa)|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
+    `),
+  },
+
+  superlative: {
+    weight: 1.5,
+    matches: phrases(
+      `${MOST}|(*[ae]n|*[iuü]n|*ki) ${FIRST}|(ikinci|üçüncü) büyük|*[ae]n son (padişah|imparator|kral|hükümdar)*`,
+    ),
+  },
+};
