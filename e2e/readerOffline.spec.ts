@@ -1,13 +1,18 @@
-import { TIDE_MILL_LEAD } from '../app/test/tideMill';
+import { TIDE_MILL_LEAD, tideMillHtml } from '../app/test/tideMill';
+import { landscapeFile } from '../dev/wikipedia/endless/landscapes';
+import { originalOf } from '../dev/wikipedia/pictures/mediaFile';
 import { expect, test } from './support/fixtures';
 import { addTideMill, article, openBySearch, scrollArticle } from './support/reader';
 
-test('a saved article that was never opened reads in full, with its picture, without Wikipedia', async ({
+test('a saved article that was never opened reads in full, with its pictures, without Wikipedia', async ({
   app,
   page,
   wiki,
 }) => {
-  addTideMill(wiki);
+  const picture = landscapeFile('Mill.jpg');
+  const wheel = `<img alt="Wheel" src="${originalOf(picture).source}" width="24" height="16">`;
+  const html = tideMillHtml(12).replace('Passage 12.3', `${wheel} Passage 12.3`);
+  wiki.addPage('en', { title: 'Tide mill', lead: TIDE_MILL_LEAD, html, picture });
   const lead = 'A weir holds back a river, as does a <a href="./Tide_mill">tidal cousin</a>.';
   wiki.addPage('en', {
     title: 'Weir',
@@ -34,6 +39,7 @@ test('a saved article that was never opened reads in full, with its picture, wit
   await expect(article(app).locator('img[src^="blob:"]').first()).toBeAttached();
   await scrollArticle(app, 1);
   await expect(page.getByRole('link', { name: 'dam 12' })).toBeInViewport();
+  await expect(article(app).locator('img[alt="Wheel"][src^="blob:"]')).toBeAttached();
 });
 
 test('offline, the reader shows the summary and says why, and the rest follows the connection', async ({
