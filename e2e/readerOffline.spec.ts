@@ -33,6 +33,7 @@ test('a saved article that was never opened reads in full, with its pictures, wi
   // Routing also turns off the browser's cache, so the picture can come only from the app's copy.
   await page.route(`${wiki.origin}/**`, (route) => route.abort());
   await app.launch('/library');
+  await expect(app.button(/^Tide mill/).locator('img[src^="blob:"]')).toBeAttached();
   await app.button(/^Tide mill/).click();
 
   await expect(article(app).getByText(TIDE_MILL_LEAD)).toBeVisible();

@@ -1,8 +1,12 @@
+import { setMaxListeners } from 'node:events';
 import { seededRandom } from '../../core/test/random';
 import { nodeFetch } from '../../dev/nodeFetch';
 import type { Connection, Services } from '../src/platform/services';
 import { LIVE_WIKIPEDIA } from '../src/wikipedia/address';
 import { memoryDisk, memoryFiles, memorySecret } from './memory';
+
+// More than ten stores listen for the end of a launch, which Node would take for a leak.
+setMaxListeners(50);
 
 function emitter<T>() {
   const listeners = new Set<(value: T) => void>();

@@ -1,10 +1,6 @@
-import { setMaxListeners } from 'node:events';
 import type { Services } from '../src/platform/services';
 import { launchApp } from '../src/stores/launch';
 import { fakeServices } from './fakeServices';
-
-// More than ten stores listen for the end of a launch, which Node would take for a leak.
-setMaxListeners(50);
 
 const launches: ReturnType<typeof launchApp>[] = [];
 

@@ -15,6 +15,7 @@ export const library: Messages['library'] = {
   markFinished: 'Bitti olarak işaretle',
   markUnread: 'Okunmadı olarak işaretle',
   readyOffline: 'İndirildi',
+  textOffline: 'Metni indirildi',
   shareRead: (percent) => `${percent} okundu`,
   noMatches: 'Eşleşen madde yok',
   noMatchesHint: 'Aramanı kısalt ya da başka bir kelime dene.',

@@ -23,7 +23,7 @@ test('an old copy says its age, words an icon that it lacks, and is renewed on r
   await screen.findByText('This copy is 3 days old', {}, { timeout: 20_000 });
   await layOut({ x: 0, y: 0, width: 390, height: 300 });
 
-  fireEvent(screen.UNSAFE_getAllByProps({ alt: 'Yes' }).at(-1), 'error');
+  fireEvent(screen.getByLabelText('Yes'), 'error');
   expect(screen.getByText('Lock: Yes')).toBeOnTheScreen();
 
   site.text = '<p>The lock is gone.</p>';

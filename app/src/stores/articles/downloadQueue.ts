@@ -56,7 +56,7 @@ export function createDownloadQueue({ storage }: ArticleNeeds): DownloadQueue {
 
     ask(articles) {
       for (const { id } of articles) {
-        ends.remove(id);
+        if (ends.read(id)) ends.remove(id);
         asked.remove(id);
       }
 

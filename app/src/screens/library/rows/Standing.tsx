@@ -16,6 +16,7 @@ export function Standing({ row }: { row: ShelfRow }): ReactElement | null {
   const { articles, places } = useStores();
   const catalogue = useCatalogue();
   const isOffline = useStore(articles, (state) => state.isReadyOffline(row.id));
+  const isTextOnly = useStore(articles, (state) => state.isTextOnly(row.id));
 
   const place = places.of(row.id);
   const minutes = catalogue.minutesOf(row.id) ?? place.minutes?.whole;
@@ -30,7 +31,7 @@ export function Standing({ row }: { row: ShelfRow }): ReactElement | null {
     minutes && t.minutes(minutes),
     state,
     highlights > 0 && t.highlights.count(highlights),
-    isOffline && t.readyOffline,
+    isOffline && (isTextOnly ? t.textOffline : t.readyOffline),
   ].filter(Boolean);
   if (facts.length === 0) return null;
 

@@ -27,7 +27,8 @@ export function PlatedImage({ alt, size, ...props }: ImageProps): ReactElement {
     <View style={[size, loaded && styles.plate]}>
       <KeptImage
         {...props}
-        alt={alt || undefined}
+        accessible={Boolean(alt)}
+        aria-label={alt || undefined}
         onLoad={() => setLoaded(true)}
         style={[styles.image, size]}
       />
