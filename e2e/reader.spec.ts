@@ -188,16 +188,19 @@ test('the end has related cards, the licence and the original, and only it costs
   page,
   wiki,
 }) => {
-  const aboutIt = new RegExp(`morelike|Tide_mill|Mill\\.jpg|${PAGE_IDS.tideMill}`);
+  const aboutIt = new RegExp(`morelike|Tide_mill|File%3AMill|${PAGE_IDS.tideMill}`);
   const asked = () => wiki.requests.filter(({ url }) => aboutIt.test(url));
-  const kinds = () => asked().map(({ url }) => url.match(/summary|mobile-html|imageinfo/)?.[0]);
-  await expect.poll(() => kinds().sort()).toEqual(['imageinfo', 'mobile-html', 'summary']);
+  const kinds = () =>
+    asked().map(({ url }) => url.match(/summary|mobile-html|imageinfo|langlinks/)?.[0]);
+  await expect
+    .poll(() => kinds().sort())
+    .toEqual(['imageinfo', 'langlinks', 'mobile-html', 'summary']);
 
   await scrollArticle(app, 1);
   await turnWheel(app, 2000);
   await expect(app.button(/^Millpond/)).toBeVisible();
   await expect(page.getByRole('link', { name: 'CC BY-SA 4.0' })).toBeVisible();
-  expect(asked()).toHaveLength(4);
+  expect(asked()).toHaveLength(5);
 
   await app.button('View original').click();
   await expect(page.frameLocator('iframe').getByText('A tide mill is')).toBeVisible();

@@ -15,7 +15,6 @@ const NONE: readonly Highlight[] = [];
 
 /** Highlights as the replica holds them: a row for each writer's version. */
 export interface HighlightRows {
-  articleIds(): string[];
   of(articleId: string): readonly Highlight[];
   write(id: string, content: Content): boolean;
   /** Gives the way to undo it, or null when it failed. */
@@ -76,8 +75,6 @@ export function createHighlightRows({ services, replica, onChange }: Needs): Hig
   });
 
   return {
-    articleIds: () => [...byArticle().keys()],
-
     of(articleId) {
       if (!byArticle().has(articleId)) return NONE;
 

@@ -28,11 +28,9 @@ interface Draft {
 interface HighlightState {
   /** Rises with each change, since highlights are read only when asked for. */
   revision: number;
-  /** In reading order. This and `all` give the same array until something in it changes. */
+  /** In reading order. It gives the same array until one of them changes. */
   of(articleId: string): readonly Highlight[];
   get(id: string): Highlight | undefined;
-  /** Article by article. The first call reads every row. */
-  all(): readonly Highlight[];
   /** A new highlight saves its article. */
   keep(card: Card, draft: Draft): Highlight | HighlightRefusal;
   /** Stops its review too, and offers Undo. */
@@ -52,10 +50,8 @@ interface Needs {
 export function createHighlightStore(needs: Needs): HighlightStore {
   const { services, notices, library, review } = needs;
   const rows = createHighlightRows({ ...needs, onChange });
-  let all: Highlight[] | undefined;
 
   function onChange(): void {
-    all = undefined;
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
@@ -107,7 +103,6 @@ export function createHighlightStore(needs: Needs): HighlightStore {
     revision: 0,
     of: rows.of,
     get,
-    all: () => (all ??= rows.articleIds().flatMap(rows.of)),
     keep,
     remove,
   }));
