@@ -7,9 +7,20 @@ import { sentencesOf } from '../text/sentences';
 import { isCapitalised } from '../text/words';
 import { isProse, isRunningText, isTeaching, type Section } from './sections';
 
-/** Where a link stands. `definition` is the first sentence, and `shown` an infobox or a caption. */
+/**
+ * Where a link stands. `definition` is the first sentence, `opening` the rest of its
+ * paragraph, and `shown` an infobox or a caption.
+ */
 export type Spot =
-  'definition' | 'lead' | 'mainNote' | 'furtherNote' | 'prose' | 'seeAlso' | 'shown' | 'passing';
+  | 'definition'
+  | 'opening'
+  | 'lead'
+  | 'mainNote'
+  | 'furtherNote'
+  | 'prose'
+  | 'seeAlso'
+  | 'shown'
+  | 'passing';
 
 export interface PlacedLink {
   title: string;
@@ -97,8 +108,10 @@ export function placedLinks(sections: readonly Section[], lang: Language): Place
     }
 
     function exactSpot({ start, isToSection }: LinkInText, row: readonly LinkInText[]): Spot {
-      if (isToSection || isInBrackets(text, start) || row.some(isSetting)) return 'passing';
-      return start < Math.min(definition.length, LONGEST_DEFINITION) ? 'definition' : spot;
+      if (isToSection || isInBrackets(text, start)) return 'passing';
+      if (row.some(isSetting)) return spot === 'lead' ? 'prose' : 'passing';
+      if (start < Math.min(definition.length, LONGEST_DEFINITION)) return 'definition';
+      return block === opening ? 'opening' : spot;
     }
 
     return rowsOf(linksIn(runs), text, joint).flatMap((row) =>

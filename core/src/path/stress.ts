@@ -11,7 +11,8 @@ import { isTeaching, type Section } from './sections';
 const SPOT_WORTH: Record<Spot, number> = {
   mainNote: 5,
   definition: 3.5,
-  lead: 2.5,
+  opening: 3,
+  lead: 2.3,
   furtherNote: 2,
   seeAlso: 2,
   shown: 1,
@@ -74,7 +75,7 @@ function worthOfLinks(links: readonly PlacedLink[]): number {
   const worths = links
     .map(({ spot, inRow, section }) => {
       const depth = spot === 'mainNote' ? section.level / 2 : 1;
-      return SPOT_WORTH[spot] / Math.sqrt(((1 + inRow) / 2) * depth);
+      return SPOT_WORTH[spot] / Math.sqrt(Math.sqrt(inRow) * depth);
     })
     .sort((a, b) => b - a);
   return sum(worths.map((worth, rank) => worth * FURTHER_LINK ** rank));

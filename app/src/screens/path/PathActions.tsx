@@ -27,7 +27,7 @@ export function PathActions({ path, cards, read, next, attempt }: Props): ReactE
   const t = useMessages();
   const { pathBuilder, practice } = useStores();
   const openArticle = useOpenArticle();
-  const startQuiz = useStartRound(practice, 'Practice', ({ start }) => start(read, cards));
+  const startQuiz = useStartRound(practice, 'Practice', ({ start }) => start(read, cards, path.id));
 
   const isFull = path.steps.length >= PATH_LIMITS.steps;
   const problem = isFull ? 'noMore' : attempt?.problem;

@@ -117,6 +117,20 @@ test('the steps are downloaded, take their own categories, and open offline afte
   );
 });
 
+test("a path's quiz does not ask for its own subject's name, and earns nothing", async () => {
+  const { follow, path, cards, practice, progress } = newPhone();
+  await follow('Olympic Games');
+  progress.getState().countRead(cards()[0]);
+  const { day } = progress.getState();
+
+  practice.getState().start(cards().slice(0, 1), cards(), path().id);
+  const [question] = practice.getState().round.questions;
+  practice.getState().choose(question.rightIndex);
+
+  expect(question.options).not.toContain('Olympic Games');
+  expect(progress.getState().day).toEqual(day);
+});
+
 test('going deeper adds ten new steps, and none that was removed', async () => {
   const { follow, path, cards, titles, paths, pathBuilder } = newPhone();
   await follow('Ottoman Empire');

@@ -2,7 +2,11 @@ import type { Card } from '@learning-feed/core/model/card';
 import { shuffled } from '@learning-feed/core/model/random';
 import type { Question, QuestionSources } from '@learning-feed/core/quiz/question';
 import { buildQuiz, QUIZ_LENGTH, quizQuestion } from '@learning-feed/core/quiz/quiz';
-import { passageQuestion, reviewQuestion } from '@learning-feed/core/quiz/reviewQuestion';
+import {
+  passageQuestion,
+  reviewQuestion,
+  type Before,
+} from '@learning-feed/core/quiz/reviewQuestion';
 import type { Services } from '../../platform/services';
 import type { Asked } from '../review/answers';
 import type { ReviewStore } from '../review/reviewStore';
@@ -42,13 +46,26 @@ export function askQuiz(
   return buildQuiz(enough, first.filter(isFair)).map(askedInQuiz);
 }
 
-/** Asks about facts, and others each time: whoever practises on a few articles knows their titles. */
-export function askPractice(store: ReviewStore, sources: QuestionSources): Asked[] {
+/** Other questions each time. The practice's own subject is the answer only where there is no other. */
+export function askPractice(
+  store: ReviewStore,
+  sources: QuestionSources,
+  subjectId?: string,
+): Asked[] {
+  function questionOn(card: Card, before: Before): Question | null {
+    const question = reviewQuestion(card, sources, before);
+    if (card.id !== subjectId || question?.kind !== 'title') return question;
+
+    const dropped = [...(before.dropped ?? []), question.key];
+    const other = questionOn(card, { ...before, dropped });
+    return other && other.kind !== 'title' ? other : question;
+  }
+
   return shuffled(sources.read, sources.random)
     .slice(0, QUIZ_LENGTH)
     .reduce<Asked[]>((round, card) => {
       const { asked, dropped } = store.getState().reviewOf(card.id) ?? {};
-      const question = reviewQuestion(card, sources, { asked, dropped, round });
+      const question = questionOn(card, { asked, dropped, round });
       return question ? [...round, askedInQuiz(question)] : round;
     }, []);
 }

@@ -7,7 +7,7 @@ import { roundMoves, type RoundState } from './roundMoves';
 
 interface PracticeState extends RoundState {
   /** Asks up to five of `cards`. They and `others` lend wrong options. False when there are no cards. */
-  start(cards: readonly Card[], others?: readonly Card[]): boolean;
+  start(cards: readonly Card[], others?: readonly Card[], subjectId?: string): boolean;
 }
 
 export type PracticeStore = StoreApi<PracticeState>;
@@ -18,10 +18,10 @@ export function createPracticeStore(needs: SourceNeeds): PracticeStore {
     round: null,
     ...roundMoves(api, needs),
 
-    start(cards, others = []) {
+    start(cards, others = [], subjectId) {
       const held = questionSources(needs);
       const sources = { ...held, read: cards, shown: [...others, ...held.read, ...held.shown] };
-      const questions = askPractice(needs.review, sources);
+      const questions = askPractice(needs.review, sources, subjectId);
 
       if (questions.length > 0) set({ round: newRound(questions) });
       return questions.length > 0;
