@@ -37,6 +37,26 @@ test('a misspelling offers the right word', async ({ app, page }) => {
   await expect(app.button(/^Octopus/)).toBeVisible();
 });
 
+test('Turkish is found without its letters, and a pasted address opens at its section', async ({
+  app,
+  page,
+}) => {
+  const heading = (name) => page.getByRole('heading', { name, exact: true });
+  await app.onboard('tr');
+  await app.tab('Ara').click();
+
+  await page.getByRole('searchbox').fill('gokkusagi');
+  await app.button(/^Gökkuşağı /).click();
+  await app.button('İngilizce oku').click();
+  await expect(heading('Rainbow')).toBeVisible();
+
+  await app.launch('/search');
+  await page.getByRole('searchbox').fill('Bak: en.m.wikipedia.org/wiki/Saturn?wprov=sfla1#Moons');
+  await expect(heading('Moons')).toBeInViewport();
+  await app.button('Geri').click();
+  await expect(page.getByText('İngilizce Vikipedi · Moons')).toBeVisible();
+});
+
 test('a slow reply never replaces a newer one', async ({ app, wiki, page }) => {
   await app.onboard();
   await app.tab('Search').click();

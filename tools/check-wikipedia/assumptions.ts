@@ -12,6 +12,7 @@ import type { ContentSource } from '../../app/src/wikipedia/contentSource';
 import { isWikipediaImage } from '../../app/src/wikipedia/images';
 import { feedAssumptions } from './feedAssumptions';
 import { count, type Assumption, type Finding } from './finding';
+import { searchAssumptions } from './searchAssumptions';
 
 /** With fewer fit cards than this, a search is not worth its request. */
 const ENOUGH = 5;
@@ -132,14 +133,7 @@ export function assumptions(
       'Related articles come',
       async () => count(await wikipedia.similar(lang, subject().title, 5), 5, 'cards'),
     ],
-    [
-      'Title search finds',
-      async () => count(await wikipedia.searchTitles(lang, subject().title.slice(0, 4)), 1, 'hits'),
-    ],
-    [
-      'Full-text search finds',
-      async () => count((await wikipedia.searchText(lang, subject().title)).hits, 1, 'hits'),
-    ],
+    ...searchAssumptions(wikipedia, lang, subject),
     ...feedAssumptions(wikipedia, lang, subject),
   ];
 }

@@ -150,7 +150,7 @@ export function Navigation({ linking, handed }: Props): ReactElement {
       <ResumeSignIn />
       {handed && <HandedLink handed={handed} onboarded={tabsMounted} />}
       <AddToListSheet />
-      <NoticeBar atTop={onFeed} />
+      <NoticeBar atTop={onFeed || !onboarded} />
     </NavigationContainer>
   );
 }
