@@ -8,6 +8,7 @@ import { factOf, isTelling, lineOf } from './fact';
 
 const LAKE = ['Lake Orva', 'Lake Orva is a lake in Norland.'];
 const POET = ['Ann Lee', 'Ann Lee (born 1950) is a Welsh poet.'];
+const VOLE = ['Orva', 'Orvas are small mammals of Norland.'];
 const GOL = ['Orva Gölü', "Orva Gölü, Norland'da bulunan bir göldür."];
 const SAIR = ['Ayla Er', 'Ayla Er (d. 1950), Türk şairdir.'];
 
@@ -31,6 +32,28 @@ it.each([
   [GOL, 'Uzunluğu 9 kilometredir.', 'Dünyanın en derin tatlı su gölüdür.'],
   [GOL, '', 'Kaynaklarla beslenen göl, pembe suyuyla ünlüdür.'],
   [GOL, '', "Avrupa'nın (Ladoga'dan sonra) en büyük gölüdür."],
+  [
+    LAKE,
+    'It is one of the most important lakes of Norland.',
+    'It was the first lake to be mapped from the air.',
+  ],
+  [LAKE, 'It was named after the war.', 'It is the deepest lake in the world.'],
+  [LAKE, '', 'This lake is the deepest in the world.'],
+  [LAKE, '', 'Soundings reach 2 km, making it the deepest lake in the world.'],
+  [
+    VOLE,
+    'Adult orvas are 9 cm long.',
+    'They look like mice but are more closely related to whales.',
+  ],
+  [
+    ['Norland Ice Survey', 'The Norland Ice Survey is an agency.'],
+    '',
+    'The NIS is the oldest in the world.',
+  ],
+  [GOL, '', 'Bu göl, dünyanın en derin tatlı su gölüdür.'],
+  [GOL, '', 'Suyu kızıl olduğu için Şarap Gölü olarak da bilinir.'],
+  [GOL, '', 'Dünyanın en derin ve en soğuk tatlı su göllerinden biridir ve bu yüzden korunur.'],
+  [SAIR, '', "En bilinen eseri, on yılda yazdığı Kül'dür."],
   [SAIR, 'Hukuk okudu.', 'Nobel Ödülü kazanan ilk kadın şairdir.'],
 ])('%j, then %j: chooses %j', (subject, filler, fact) => {
   expect(factOf(card(subject, `${filler} ${fact}`))).toBe(fact);
@@ -39,6 +62,23 @@ it.each([
 it.each([
   ['is dull', LAKE, 'It has an area of 12 square kilometres.'],
   ['ranks low', LAKE, 'It is the 56th-largest lake in the world.'],
+  ['ranks a detail', LAKE, 'For anglers, depth and cold are the most important factors.'],
+  ['ranks a place nearby', LAKE, 'It lies near Benby, the largest town of Norland.'],
+  ['holds only for some', LAKE, 'In some bays of Lake Orva, there is a dominant current.'],
+  ['promises a sequel', POET, 'Initially, she gained fame as a novelist.'],
+  ['counts unnamed things', LAKE, 'The two lakes and Lake Orva are the deepest in the world.'],
+  [
+    'points at another of its kind',
+    LAKE,
+    'Ben Water lies nearby. This lake is the deepest in the world.',
+  ],
+  ['points at another thing', GOL, 'Bu dağ, dünyanın en yüksek dağıdır.'],
+  ['adds to another', GOL, 'Adaları da kuşlarıyla ünlüdür.'],
+  [
+    'follows an unnamed work',
+    SAIR,
+    'Bir sonraki kitabı Kül, en çok satan şiir kitabı olarak tarihe geçti.',
+  ],
   ['objects to another', LAKE, 'However, it is the deepest lake in the world.'],
   ['follows from another', LAKE, 'This led to the first dam in the world.'],
   ['means another thing', LAKE, 'Mount Ben stands nearby. It is the highest peak in the world.'],
@@ -81,6 +121,27 @@ describe('a sentence too long for a card', () => {
   });
 
   it.each([
+    [
+      LAKE,
+      `It is—for all its ${very}small size—the deepest lake in the world.`,
+      'It is the deepest lake in the world.',
+    ],
+    [
+      POET,
+      `Born in a ${very}small town, she was the first poet to reach the pole.`,
+      'She was the first poet to reach the pole.',
+    ],
+    [
+      SAIR,
+      `Denize ${cok}uzak bir köyde yetişen Ayla Er, kutba ulaşan ilk şairdir.`,
+      'Ayla Er, kutba ulaşan ilk şairdir.',
+    ],
+  ])('loses a remark on its subject', (subject, sentence, fact) => {
+    expect(factOf(card(subject, sentence))).toBe(fact);
+  });
+
+  it.each([
+    [LAKE, `It is—according to a ${very}old legend—the deepest lake in the world.`],
     [LAKE, `It is the deepest lake in the world, with ${very}cold water, according to a legend.`],
     [LAKE, `It is the deepest lake in the world that has ${very}cold water.`],
     [GOL, `Dünyanın en derin tatlı su gölüdür, ancak ölçümler ${cok}eskidir.`],
@@ -112,6 +173,7 @@ it('shows only the first sentence where that is the best', () => {
 
   expect([factOf(best), lineOf(best), isTelling(best)]).toEqual([null, opening, true]);
   expect(isTelling(card(LAKE))).toBe(false);
+  expect(isTelling(card(['Orva', 'Orva is the first month of the Norland year.']))).toBe(false);
 });
 
 it('shows the first sentence whole where the hook is cut', () => {

@@ -52,7 +52,10 @@ function standingAlone(
     const text = longestForm(
       whole,
       lang,
-      (form) => roleIn(form) !== 'unclear' && !facts.leansBack(spaced(form)),
+      (form) =>
+        roleIn(form) !== 'unclear' &&
+        !facts.pointsElsewhere(form, subject, previous) &&
+        !facts.leansBack(spaced(form)),
     );
     if (text !== undefined) found.push({ text, role: roleIn(text) });
     previous = { text: whole, role };

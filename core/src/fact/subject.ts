@@ -36,7 +36,13 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
   const named = wordsIn(nameIn(title));
   const isPerson = RULES[lang].facts.isPerson(lead, firstSentence);
   const called = wordsIn(openingName);
-  const isName = anyFormOf([...named, ...called]);
+  const isPartOfName = anyFormOf([...named, ...called]);
+  const initials = named
+    .map((word) => word.charAt(0))
+    .join('')
+    .toUpperCase();
+  const isAcronym = (word: string): boolean =>
+    initials.length > 1 && (word === initials || word === `${initials}s`);
   const isOneWord = isPerson || named.length < 2 || called.length === 1;
 
   // A reader takes "the film" for the subject even where the hook was cut before that word.
@@ -49,8 +55,11 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
     lead,
     hook,
     isPerson,
-    isName,
-    isNamedIn: (text) => wordsOf(text).filter(isName).length >= (isOneWord ? 1 : 2),
+    isName: (word) => isPartOfName(word) || isAcronym(word),
+    isNamedIn(text) {
+      const words = wordsOf(text);
+      return words.some(isAcronym) || words.filter(isPartOfName).length >= (isOneWord ? 1 : 2);
+    },
     isKind: (word) => !isPerson && kinds.some(anyFormOf([foldCase(word)])),
     isKnown: (word) =>
       isShown(word) ||

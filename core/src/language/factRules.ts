@@ -17,8 +17,8 @@ export interface Subject {
 
 /**
  * How a sentence speaks of the subject: as its `topic`, as the owner of its topic ("Its capital…"),
- * as a topic that is only `implied`, in a `mention` or not at all. It is `unclear` if it points at
- * something that the card lacks.
+ * as a topic that is only `implied`, in a `mention` or not at all. It is `unclear` if its topic may
+ * be something that the card lacks.
  */
 export type Role = 'topic' | 'owner' | 'implied' | 'mention' | 'absent' | 'unclear';
 
@@ -58,6 +58,8 @@ export interface FactRules {
   kind: RegExp;
   isPerson(lead: string, firstSentence: string): boolean;
   roleOf(sentence: string, subject: Subject, previous: Sentence): Role;
+  /** Whether a "this", an "it" or a "the novel" means something that the card lacks. */
+  pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean;
   withoutOtherNames(firstSentence: string, title: string): string;
   /** Whole sentences that leave clauses out and claim nothing new, the longest first. */
   shorterForms(sentence: string, isFirst: boolean): string[];

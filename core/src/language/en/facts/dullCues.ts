@@ -6,7 +6,7 @@ export const dullCues: Cues = {
   lowRank: {
     weight: -4,
     matches: phrases(
-      `(#(st|nd|rd|th)|eleventh|twelfth|*teenth|the [0-9]{2,}) (*est|most)|ranked #th`,
+      `^ ((?!*est |most )* ){0,40}(#(st|nd|rd|th)|eleventh|twelfth|*teenth|the [0-9]{2,}) (*est|most)|ranked #th`,
     ),
   },
 

@@ -1,6 +1,7 @@
 import type { FactRules } from '../../factRules';
 import { dullCues } from './dullCues';
 import { legacyCues } from './legacyCues';
+import { pointsElsewhere } from './pointers';
 import { rankCues } from './rankCues';
 import { roleOf } from './references';
 import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
@@ -22,6 +23,7 @@ export const facts: FactRules = {
   kind,
   isPerson,
   roleOf,
+  pointsElsewhere,
   withoutOtherNames,
   shorterForms,
 };

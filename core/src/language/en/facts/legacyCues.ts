@@ -9,7 +9,7 @@ export const legacyCues: Cues = {
     matches: phrases(`
       (?<!later )${KNOWN} (*ly |worldwide |today |in particular )?for
       (best|chiefly|mainly|generally) (known|remembered) (today )?(as (the|an?|one)|from)
-      (rose|came) to (* )?(fame|prominence)|(gained|achieved|won|brought *) (* )?(fame|renown|recognition)
+      (rose|came) to (* )?(fame|prominence)|(gained|achieved|won|found|brought *) (* ){0,3}(fame|renown|recognition)
       (his|her) (best known|most (famous|celebrated))
     `),
   },
@@ -18,8 +18,8 @@ export const legacyCues: Cues = {
     weight: 4.8,
     matches: phrases(`
       credited (with|as (the|an?)|for)
-      (as|called|considered|dubbed) (the|a|one of the) (founding |principal |main )?(father|mother|founder)s? of|founding fathers?
-      ${ACTIVE}(invented|discovered|pioneered|coined|proved|formulated|populari[sz]ed|devised|deciphered) ${OBJECT}
+      (as|called|considered|dubbed) (the|a|one of the) (founding |principal |main )?(father|mother|founder)s? of|founding fathers?|(father|mother|founder)s? of modern
+      ${ACTIVE}(invented|discovered|pioneered|coined|proved(?! (useful|to|an?|*ful|*ive|*ial|popular|difficult) )|formulated|populari[sz]ed|devised|deciphered) ${OBJECT}
       (an?|the) (* ){0,2}(pioneer|inventor|discoverer|originator)s? (of|in)|(his|her|their) (discover(y|ies)|inventions?) of
     `),
   },
@@ -31,7 +31,8 @@ export const legacyCues: Cues = {
       (basis|foundations?) (of|for) (all|modern|most|much|many)|paved the way|revolutioni[sz](ed|ing)|turning point
       the birthplace of|cradle of|usher(ed|ing) in|mark(ed|ing|s) the (* )?(end|beginning|start|birth|last time)(?! of an? )
       (fundamentally|profoundly|radically|forever|permanently) (chang|alter|transform|shap)*|reshaped|redefined the|driving force
-      (a|the) (* )?(landmark|milestone|cornerstone|watershed|forerunner) (of|in|event|moment)
+      (confirmed|predicted|proved|demonstrated) the existence|(changed|altered) the course of|as a classic
+      (a|the) (* )?(landmark|milestone|cornerstone|watershed|forerunners?|precursors?|high point) (of|in|event|moment)
     `),
   },
 
@@ -39,7 +40,7 @@ export const legacyCues: Cues = {
     weight: 3.5,
     matches: phrases(`
       (the|a|and) (co |principal )?founder (and * * )?of|founding (emperor|ruler|figure)|leader of the (* ){0,2}(revolution|movement)
-      ${ACTIVE}(founded|unified|conquered|abolished|overthrew|liberated) ${OBJECT}|(uniting|unifying|conquering)
+      ${ACTIVE}(founded|unified|conquered|abolished|overthrew|liberated) ${OBJECT}|(uniting|unifying|conquering)|came to dominate
       led … to (victory|independence)
     `),
   },
@@ -48,8 +49,8 @@ export const legacyCues: Cues = {
     weight: 2.6,
     matches: phrases(`
       (led|, leading|contributed|contributing) (directly )?to (the|an?)|gave rise to|brought (about|an end)|sparked|spurred
-      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|responsible for|^ (he|she|it) (ended|dominated)
-      to dominate|(saw|oversaw|began) (an?|the) (* )?era|golden age|at its (peak|height|zenith|greatest extent)
+      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|responsible for|${ACTIVE}(ended|dominated) the
+      (seized|seizing|took) control of|controll(ed|ing) (most|much) of|(saw|oversaw|began) (an?|the) (* )?era|golden age|at its (peak|height|zenith|greatest extent)
       gave (its|his|her) name|named (after (him|her)|in (his|her) hono*)|name is commemorated
       (involved|brought|caused) (a )?* changes? in|(greatly|largely) (contributed|thanks) to|much of (* ){1,7}(originates|derives|comes) (in|from)
     `),
@@ -68,7 +69,7 @@ export const legacyCues: Cues = {
   influence: {
     weight: 3.6,
     matches: phrases(`
-      (profound|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions? (to|in)|legacy)
+      (profound|formative|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions? (to|in)|legacy)
       (highly|hugely|widely|enormously|was|became) influential|${KEY} (figures?|thinkers?)|instrumental in
       ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed|nurtured) (?!him |her |into |first )${OBJECT}
       (translated|adapted) (into|for) … (#|many|numerous|over|more)

@@ -38,7 +38,7 @@ export const rankCues: Cues = {
     weight: 2.5,
     matches: phrases(`
       (and|as well as) (the )?${RANK}${MOST} … (in|of|on)|holiest
-      (closest|nearest) … to (the )?(sun|earth)|(fifth|sixth|seventh|eighth|ninth|tenth) ${MOST}
+      only … (is|are) (larger|bigger|older|longer|higher)|(closest|nearest) … to (the )?(sun|earth)|(fifth|sixth|seventh|eighth|ninth|tenth) ${MOST}
     `),
   },
 

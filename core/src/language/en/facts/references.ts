@@ -8,7 +8,7 @@ const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
 const MALE = /\b(?:he|his|him)\b/i;
-const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
+export const PERSONAL = /\b(?:s?he|his|her|him)\b/i;
 const OPENING_PERSONAL = /\.\s(?:He|She|His|Her) /;
 const EMPTY_IT = /\bit (?:is|was|has been) (?:\w+ly )?(?:\w+ that|estimated there)/i;
 
@@ -17,12 +17,10 @@ const IT_AS_OBJECT =
   /^(?:In \d{4}, )?(?:[A-Z][^ ,]* (?:de |van |von )?){1,3}(?:[a-z]+s )?(?:ha(?:s|ve) )?(?:[a-z]+ed|considers?|regards?|calls?) it /;
 
 const PLURAL = / (?:are|were|band|duo|species|genus|family) /;
+const OPENS_PLURAL = /^\w+s |^(?:[^ ,]+ ){1,4}(?:are|were|have) /;
+const OPENS_ON_THING = /^(?:The|This|These) [a-z][^A-Z]*$/;
 const RELATIVE =
   /\b(?:[Hh]is|[Hh]er|\w+'s) (?:\w+ )?(?:father|mother|son|daughter|brother|sister|wife|husband|uncle|successor)\b/;
-
-/** Nouns that, after a bare "the", mean one that an earlier sentence named. */
-const ONE_IN_PARTICULAR =
-  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
 /** "The face in the painting…". */
 const PART_OF_KIND = /^The (?:[a-z]+ ){1,2}(?:of|in) the ([a-z]+) (?:is|was|are|were|has|have) /;
@@ -34,16 +32,14 @@ const ITS_TRAIT =
 /** These narrow a name without making it another's: "Modern hyraxes", "Most owls". */
 const QUANTIFIER = /^(?:modern|most|all|adult|living) /i;
 
-const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
-
 /** The role of the subject in the words that open a clause, if they speak of it. */
 function roleAtStart(clause: string, subject: Subject): Role | null {
   if (/^(?:s?he|it|they) /i.test(clause)) return EMPTY_IT.test(clause) ? null : 'topic';
   if (/^(?:his|her|its|their) /i.test(clause)) return 'owner';
 
   const [, article, word = '', owns] =
-    /^(the |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause.replace(QUANTIFIER, '')) ?? [];
-  const isKind = /^the/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
+    /^(the |this |these |an? )?"?([^ ,'’"]+)(['’])?/i.exec(clause.replace(QUANTIFIER, '')) ?? [];
+  const isKind = /^th/i.test(article ?? '') && !subject.isPerson && /^[a-z]+$/.test(word);
   if (!subject.isName(word) && !(isKind && subject.isKnown(word))) {
     const [, owner] = PART_OF_KIND.exec(clause) ?? [];
     return owner !== undefined && !subject.isPerson && subject.isKnown(owner) ? 'owner' : null;
@@ -75,43 +71,23 @@ function restatesKind(clause: string, subject: Subject, previous: Sentence): boo
   const [, kind] =
     /^it (?:is|was) (?:one of )?the (?:\S+ ){1,3}?([a-z]+) (?:in|of|on) /i.exec(clause) ?? [];
   const isNear = previous.role === 'mention' || previous.role === 'owner';
-  return isNear && !subject.isPerson && kind !== undefined && subject.isKnown(kind);
+  return isNear && kind !== undefined && subject.isKind(kind);
 }
 
 function meansSubject(pronoun: string, subject: Subject, previous: Sentence): boolean {
   if (!PERSONAL.test(pronoun)) {
     const agrees = /^it/i.test(pronoun)
       ? !/ (?:are|were) an? /.test(subject.hook)
-      : PLURAL.test(subject.hook) || /^\w+s /.test(previous.text);
+      : PLURAL.test(subject.hook) || OPENS_PLURAL.test(previous.text);
     return !subject.isPerson && agrees && goesOn(previous);
   }
 
   const isSameSex =
     MALE.test(pronoun) === MALE.test(OPENING_PERSONAL.exec(subject.lead)?.[0] ?? pronoun);
-  const followsOther = previous.role === 'absent' || previous.text.search(RELATIVE) === 0;
+  const followsOther =
+    (previous.role === 'absent' && !OPENS_ON_THING.test(previous.text)) ||
+    previous.text.search(RELATIVE) === 0;
   return subject.isPerson && isSameSex && !followsOther;
-}
-
-function namesUnknown(sentence: string, subject: Subject): boolean {
-  return [...sentence.matchAll(ONE_IN_PARTICULAR)].some(
-    ({ 1: noun = '', index }) =>
-      !subject.isKnown(noun) && !sentence.slice(0, index).toLowerCase().includes(noun),
-  );
-}
-
-/** "He wrote it…" on a person's card, or "It was his last…" where no one has been named. */
-function hasLoosePronoun(sentence: string, subject: Subject): boolean {
-  if (subject.isPerson) return /^(?:[^ ,]+ ){1,3}(?:its?|they|them) /.test(sentence);
-
-  const at = sentence.search(PERSONAL);
-  return at >= 0 && !/ [A-Z]/.test(sentence.slice(0, at)) && !/ by |'s /.test(subject.hook);
-}
-
-/** "This organ…" is the heart itself on its card, and any other "this" is not on the card. */
-function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
-  return [...sentence.matchAll(DEMONSTRATIVE)].some(
-    ([, noun]) => noun === undefined || previous.role !== 'topic' || !subject.isKind(noun),
-  );
 }
 
 /** "…, making it one of the deadliest pandemics in history" on a pandemic's card. */
@@ -122,9 +98,6 @@ function ranksKind(sentence: string, subject: Subject): boolean {
 }
 
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
-  if (namesUnknown(sentence, subject) || hasLoosePronoun(sentence, subject)) return 'unclear';
-  if (pointsElsewhere(sentence, subject, previous)) return 'unclear';
-
   const clause = mainClause(sentence, subject);
   const opening = PRONOUN.exec(sentence.slice(clause?.at));
 

@@ -18,13 +18,18 @@ export const standingCues: Cues = {
   eminence: {
     weight: 3.2,
     matches: phrases(`
-      ${IS} (${THE}|one of ${THE}) (${KEY}|primary|principal|chief|great|main (source|cent*|means))
+      ${IS} (${THE}|one of ${THE}) (${KEY}|(primary|principal|chief)(?! (branch|component|part|type)*)|great|main (source|cent*|means))
       (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
       (cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) (* ){0,6}(trade|commerce|learning|culture|science)
     `),
   },
 
-  role: { weight: 3, matches: phrases(`play* (an? )?(* )?${KEY} … (roles?|part)`) },
+  role: {
+    weight: 3,
+    matches: phrases(
+      `play* (an? )?(* )?${KEY} … (roles?|part)|${IS} (essential|vital|crucial|fundamental|integral|indispensable|key) (to|for|in)`,
+    ),
+  },
 
   importance: {
     weight: 2.4,
@@ -53,8 +58,9 @@ export const standingCues: Cues = {
   stature: {
     weight: 1,
     matches: phrases(`
-      ${KEY}|great|famous|popular|principal|capital|legendary|severe|ancient|vast|powerful|extremely|exceptionally
+      ${KEY}(?! (europe|asia|america|africa|and))|great|famous|popular|principal|capital|legendary|severe|ancient|vast|powerful|extremely|exceptionally
       (that|which) (allows?|enables?|causes?|ended|defines?)|empire|civili[sz]ations?
+      (used|designed|intended) to|president|prime minister|emperor|supreme|revolution|world war
     `),
   },
 };

@@ -13,7 +13,7 @@ export const synonyms = `
   war conflict
   pandemic epidemic outbreak
   period era age epoch
-  area region city island
+  area region
   sport game
   series show sitcom
   song single

@@ -42,7 +42,7 @@ export const surpriseCues: Cues = {
     weight: 4.8,
     matches: phrases(`
       (can|may|could|known to|able to) (* )?(live|survive|reach|grow|weigh|dive|travel|exceed|last|run|fly|jump|swim|hold) … (${COUNT}|hundreds?|thousands?|without)
-      (reach*|at) (a |top )?speeds? (of|up|over)|thousand years old|from space|never lost|undefeated|prodigy
+      (reach*|attain*|at) (* )?(speeds?|depths?|temperatures?) (of (over|up|more)|up to|over)|thousand years old|from space|never lost|undefeated|prodigy
       (won|wrote|composed|published|became|signed) (* ){1,12}at (the )?age (of )?(1?[0-9]|five|six|seven|eight|nine|ten|*teen)
       so * that … (nothing|no|not even|anything)
     `),
@@ -52,7 +52,7 @@ export const surpriseCues: Cues = {
     weight: 4.8,
     matches: phrases(`
       despite (its|their|the) (* )?(name|size|appearance|failure) ,|unlike (most|all|any|other)|unique (among|in)|contrary to
-      nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misconception|mistakenly
+      nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misattributed|misleading|misconception|mistakenly
       only after (his|her) death|no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to
       (once|long|originally) (thought|believed|considered)|remains? (a mystery|unsolved|undeciphered)
       (hunted|driven|drove) (* ){0,3}to (near |the brink of )?extinction|(little known|unknown|unrecogni[sz]ed|unpublished) (in|during) (his|her) lifetime
@@ -66,7 +66,7 @@ export const surpriseCues: Cues = {
       for ${ABOUT}(#00|thousands of|a thousand) years|for ${ABOUT}(${COUNT} |a )?millenni*
       since (antiquity|prehistory|(ancient|prehistoric) times|the (neolithic|pal*lithic|stone age|bronze age))
       (dat(es?|ing) (back|to|from)|as (early|far back) as) (* ){1,6}bce?
-      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|evidence|mention)
+      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|documented|evidence|mention|fossils?)(?! uses? of the)|inhabited since
     `),
   },
 
@@ -74,11 +74,12 @@ export const surpriseCues: Cues = {
     weight: 3.4,
     matches: phrases(`
       nicknam*|dubbed|sobriquet|(earn*|giving|gave) (it|him|her) the|hailed as|reputation as
+      (known as|referred to as|called) the (king|queen|prince|city|land|pearl|venice|paris|jewel|roof|lungs) of
     `),
   },
 
   origin: {
-    weight: 2.2,
+    weight: 2.5,
     matches: phrases(`
       (was|were) (first |originally )?(invented|domesticated|isolated|synthesi[sz]ed|discovered|coined|introduced) (in|by|around)
       originated (in|with|as|around)|(has|have|traces?) (its|their) (origins?|roots)|developed out of|ancestor of

@@ -17,7 +17,7 @@ export const dullCues: Cues = {
     weight: -4,
     matches: phrases(`
       (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
-      komşu(dur|su*)|nüfus sayım*|en yakın akraba*
+      komşu(dur|su*)|ülkenin başkenti ve|ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
     `),
   },
 
@@ -30,9 +30,9 @@ export const dullCues: Cues = {
   smallSet: {
     weight: -3,
     matches: phrases(`
-      (cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin) … (ilk|tek|en)
+      (cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
       en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
-      ^ (* )?en * (* )?(türleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
+      ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
     `),
   },
 

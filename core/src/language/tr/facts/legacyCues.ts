@@ -23,7 +23,7 @@ export const legacyCues: Cues = {
     weight: 4.9,
     matches: phrases(`
       (babası|atası|annesi|kurucusu|başlangıcı)'? (olarak )?(da )?(kabul|sayıl*|görül*|düşünül*|adlandırıl*|${KNOWN})
-      öncüsü*|öncülüğü ile|öncülerinden*|öncülük e*|mucidi*|kaşifi*|icat (et*|eden)|keşfe(tmiş*|tti|den|tmesi*)|keşifler yap*|ispatla(dı|mıştır|masıdır)|ilk … (geliştir|tasarla|üret)(miş|miştir|[dt]i)
+      öncüsü*|öncülüğü ile|öncülerinden*|öncülük e*|mucidi*|kaşifi*|icat (et*|eden)|keşfe(tmiş*|tti|den(?! ve)|tmesi*)|keşifler yap*|ispatla(dı|mıştır|masıdır)|ilk … (geliştir|tasarla|üret)(miş|miştir|[dt]i)
       öncü (* ){0,2}*[dt][ae]ndır
     `),
   },
@@ -41,7 +41,7 @@ export const legacyCues: Cues = {
     weight: 3.4,
     matches: phrases(`
       (kurucusu|kurucularından)(d[iu]r|ydu| ve| olan| olup| biri*| ,| $)|kurucu (lider|isim|baba)*|kurucuları arasında|fatihi(dir)?
-      (yaygınlaştır|birleştir|fethet)([dt]ı|mıştır)|son ver(di|miş*|en)|sona erdir(di|miş*|en)
+      (yaygınlaştır|*[iuü] (yeniden )?birleştir|fethet)([dt]ı|mıştır)|köleliği (ortadan )?(kaldır|bitir)*|son ver(di|miş*|en)|sona erdir(di|miş*|en)
       (tamamını|çoğunu|büyük (bir )?(bölümünü|kısmını)) … (ele geçir|altına al)*|(yüzyıl*|dünyasına) … egemen ol*|süper güç
     `),
   },
@@ -67,7 +67,7 @@ export const legacyCues: Cues = {
     weight: 3.1,
     matches: phrases(`
       (büyük|uluslararası|dünya çapında) (bir )?(ticari )?(başarı|yankı|ses|hasılat)* (elde|kazan*|yakala*|uyandır*|getir*|ulaş*)
-      ${COUNT} (kez |defa )?(* ){0,2}şampiyon* (* ){0,12}kazan*|${COUNT} (kez|defa) … kazan*|gol kralı|yılın * (adamı )?seçil*|çok satan|(ön plana|öne) çık(ar*|an|mış*|makta*)
+      ${COUNT} (kez |defa )?(* ){0,2}şampiyon* (* ){0,12}kazan*|${COUNT} (kez|defa) … kazan*|gol kralı|yılın * (adamı )?seçil*|çok satan|*l[ae] (ön plana|öne) çık(ar*|an|mış*|makta*)
     `),
   },
 

@@ -23,7 +23,7 @@ export const rankCues: Cues = {
     matches: phrases(`
       (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]*|sahip|*'[dt][ae]) ${FIRST} … (* )?${ENDS}
       ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
-      ilk ve tek|(dünyada|tarihte|tarihinde) ilk (kez|defa)|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
+      ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
     `),
   },
 

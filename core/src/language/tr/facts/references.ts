@@ -18,9 +18,6 @@ const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
 const ONE_IN_PARTICULAR =
   /^(Film|Dizi|Albüm|Şarkı|Kita[pb]|Roman|Eser|Oyun|Gru[pb]|Takım|Kulü[pb]|Şirket|Parti|Örgüt|Savaş|Antlaşma|Anlaşma|Saldırı|Olay|Proje|Sistem|Model|Teori|Şeh(?:ir|r)|Kent|Ada|Bölge|Ülke|Yapı|Bina|Gemi|Ordu|Okul|Karakter|Seri|Bölüm|Turnuva|İkili|Liste|Üçleme|Kurum|Ekip|Ekib|Yarışma|Maç|Ödül|Hanedan|Aile)(?:n?[ıiuü]n|[dt][ae](?:ki)?|y?[ae])?[ ,]/;
 
-const OF_ONE_IN_PARTICULAR =
-  /(?<![ae]n|adlı|isimli|bir|[dt][ıiuü]ğ[ıiuü]) (parti|takım|kulüb|grub|şirket|örgüt|film|dizi|albüm)ı?n?[ıiuü]n /;
-
 /** "Başkenti Katmandu'dur" says what something else is. */
 const NAMES_ANOTHER = /(?:['’"”]y?| ([A-ZÇĞİÖŞÜ][a-zçğıöşü]+))[dt][ıiuü]r?\.$/;
 
@@ -47,20 +44,6 @@ const CALLING =
 /** A person's own, where no other owner is named: "En bilinen eseri, …". */
 const OWN_WORK =
   /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş)(?:s?[ıiu]|l[ae]r[ıi])$/;
-
-/** After "ve" or a comma far into a sentence, "bu" means something in the sentence itself. */
-const DEMONSTRATIVE = /(?:^B| b)u(?<!.{50}(?: ve|,) bu)(?! yana)(?: ([^ ,;]+)|[,;])/g;
-
-/** "Bu tür" is "such" and "bu dönemde" is "then", whatever the subject is. */
-const VAGUE = /^(?:tür|dönem|durum|süre|alan|şekil|bölge|ad|isi?m|kişi|konu|yer)/;
-
-/** "Bu yasalar…" are the subject itself on their card, and any other "bu" is not on the card. */
-function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
-  return [...sentence.matchAll(DEMONSTRATIVE)].some(
-    ([, noun]) =>
-      noun === undefined || previous.role !== 'topic' || VAGUE.test(noun) || !subject.isKind(noun),
-  );
-}
 
 function isSubject(stated: string, subject: Subject): boolean {
   const head = wordsOf(stated).at(-1) ?? '';
@@ -105,7 +88,8 @@ function namesAnother(sentence: string, subject: Subject): boolean {
 }
 
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
-  if (pointsElsewhere(sentence, subject, previous)) return 'unclear';
+  const [, pointedAt] = /^Bu,? ([^ ,;]+)/.exec(sentence) ?? [];
+  if (pointedAt !== undefined && !subject.isKind(pointedAt)) return 'unclear';
 
   const own = namesAnother(sentence, subject) ? 'mention' : 'topic';
 
@@ -114,9 +98,6 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
     if (!subject.isPerson && subject.isKnown(particular)) return own;
     if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n $/.test(opening)) return 'unclear';
   }
-
-  const [, owner] = OF_ONE_IN_PARTICULAR.exec(sentence) ?? [];
-  if (owner !== undefined && !subject.isKnown(owner)) return 'unclear';
 
   const stated = statedSubject(sentence);
   if (stated === undefined) {
