@@ -164,7 +164,7 @@ test('a link is previewed, saved and opened by keyboard, and is one article unde
   // Its HTML names no topic, so the category takes a request of its own.
   await expect(page.getByText('Technology · 1 min read')).toBeVisible();
   expect(
-    wiki.requests.filter(({ url }) => url.includes(`pageids=${PAGE_IDS.millpond}`)),
+    wiki.requests.filter(({ url }) => url.includes(`pageids=${PAGE_IDS.millpond}&prop=cirrusdoc`)),
   ).toHaveLength(1);
 });
 

@@ -6,11 +6,12 @@ import { createDeviceStore } from '../platform/deviceStore';
 import { createWikipedia } from './client';
 
 let wiki, wikipedia;
+const lifetime = new AbortController();
 const titlesOf = (hits) => hits.map(({ title }) => title);
 
 beforeAll(async () => {
   wiki = await startStandIn({ content: sampleContent() });
-  const needs = { services: fakeServices(reaching(wiki)), lifetime: new AbortController().signal };
+  const needs = { services: fakeServices(reaching(wiki)), lifetime: lifetime.signal };
   wikipedia = createWikipedia({ ...needs, device: createDeviceStore(needs) });
 
   wiki.addPage('tr', {
@@ -19,7 +20,10 @@ beforeAll(async () => {
     lead: 'Işıldak, kıyı bekçisi için bir araçtır.',
   });
 });
-afterAll(() => wiki.close());
+afterAll(() => {
+  lifetime.abort();
+  return wiki.close();
+});
 
 test.each([
   ['isildak', 'ışıldak'],
