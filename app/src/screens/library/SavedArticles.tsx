@@ -16,6 +16,9 @@ import { ItemList } from './rows/ItemList';
 import { ShelfBar } from './top/ShelfBar';
 import { useCatalogue } from './useCatalogue';
 
+/** Of the lists and the chips, which Saved always has. */
+const LEAST_TOP_HEIGHT = 230;
+
 interface Props {
   list?: List;
   /** Scrolls with the rows, and makes way for a search. */
@@ -72,7 +75,7 @@ export function SavedArticles({ list, top }: Props): ReactElement {
           <SmallButton label={common.cancel} onPress={() => setSearch(null)} />
         </View>
       )}
-      <ItemList key={typed} items={items} list={list} header={header} empty={empty} />
+      <ItemList key={search === null ? null : typed} items={items} list={list} header={header} headerHeight={search === null && !list ? LEAST_TOP_HEIGHT : undefined} empty={empty} />
     </>
   );
 }

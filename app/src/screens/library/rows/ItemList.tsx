@@ -25,10 +25,12 @@ interface Props {
   items(): Iterable<Item>;
   list?: List;
   header?: ReactElement;
+  /** A guess, which spares the first frame the rows that the header pushes out of sight. */
+  headerHeight?: number;
   empty: ReactElement;
 }
 
-export function ItemList({ items, list, header, empty }: Props): ReactElement {
+export function ItemList({ items, list, header, headerHeight, empty }: Props): ReactElement {
   const t = useMessages().library;
   const { renderer } = useStores().services;
   const navigation = useAppNavigation();
@@ -85,6 +87,7 @@ export function ItemList({ items, list, header, empty }: Props): ReactElement {
         onEndReached={() => setCount(Math.max(count, 2 * shown.length))}
         onEndReachedThreshold={3}
         estimatedItemSize={USUAL_ROW_HEIGHT}
+        estimatedHeaderSize={headerHeight}
         recycleItems={false}
         {...renderer.listUnderKeyboard}
         style={styles.list}

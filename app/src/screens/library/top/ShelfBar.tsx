@@ -2,13 +2,16 @@ import { SHOWINGS, type Showing } from '@learning-feed/core/library/shelf';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/IconButton';
 import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useMessages } from '../../../ui/useMessages';
 import { SortSheet } from './SortSheet';
+
+/** Below this, the chips fit only without their count and some padding. */
+const ROOMY_WIDTH = 360;
 
 interface Props {
   /** Of all the articles. */
@@ -22,6 +25,7 @@ export function ShelfBar({ count, showing, onShow, onSearch }: Props): ReactElem
   const { library: t, common } = useMessages();
   const theme = useTheme();
   const [isSorting, setSorting] = useState(false);
+  const isTight = useWindowDimensions().width < ROOMY_WIDTH;
 
   function chip(option: Showing): ReactElement {
     const chosen = option === showing;
@@ -36,11 +40,11 @@ export function ShelfBar({ count, showing, onShow, onSearch }: Props): ReactElem
         style={styles.target}
       >
         <View
-          style={[styles.chip, { backgroundColor: fill, borderColor: chosen ? fill : theme.line }]}
+          style={[styles.chip, isTight && styles.tight, { backgroundColor: fill, borderColor: chosen ? fill : theme.line }]}
         >
           <AppText variant="smallLabel" style={chosen && { color: theme.background }}>
             {t.showings[option]}
-            {option === 'all' && count !== undefined && ` ${common.number(count)}`}
+            {option === 'all' && !isTight && count !== undefined && ` ${common.number(count)}`}
           </AppText>
         </View>
       </Touchable>
@@ -72,9 +76,11 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     paddingVertical: space.xs,
   },
+  tight: { paddingHorizontal: 7 },
   chips: { flexDirection: 'row', gap: 6, paddingLeft: space.xl },
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
+    alignItems: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 7,
     borderWidth: 1,
