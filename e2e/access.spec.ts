@@ -113,10 +113,19 @@ test('the feed, the library, the quiz and review', async ({ app, page }) => {
   await expect(app.card).toContainText('Sports');
 
   await press(app.tab('Library'));
-  await press(app.button('Remove Subject 1'));
+  await press(app.button('Options for Subject 1'));
+  await press(app.button('Add to list'));
+  await expect(page.getByRole('textbox', { name: 'List name' })).toBeFocused();
+  await page.keyboard.type('Space\n');
+  await expect(page.getByRole('checkbox', { name: 'Space 1 article' })).toBeChecked();
+  await audit(page);
+  await press(app.button('Done'));
+  await audit(page);
+  await press(app.button('Options for Subject 1'));
+  await press(app.button('Remove from Saved'));
   await expect(app.button('Undo')).toBeVisible();
   await press(app.tab('Recent'), 'Space');
-  await expect(app.button('Remove Subject 5')).toBeVisible();
+  await expect(app.button('Options for Subject 5')).toBeVisible();
   await audit(page);
 
   const firstAnswer = page.getByRole('group', { name: 'Answers' }).getByRole('button').first();

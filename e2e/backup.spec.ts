@@ -47,7 +47,7 @@ test('a reader changes phones, with a file that an editor has saved', async ({
   await expect(next.button(`Unmute ${muted}`)).toBeVisible();
 
   await next.launch('/library');
-  for (const title of [saved, own]) await expect(next.button(`Remove ${title}`)).toBeVisible();
+  for (const title of [saved, own]) await expect(next.button(`Options for ${title}`)).toBeVisible();
   await next.tab('Progress').click();
   await expectTallies(next, { XP: 15 });
   expect(next.complaints).toEqual([]);
@@ -61,7 +61,7 @@ test('a backup takes the place of onboarding', async ({ app }) => {
 
   await expect(app.button('Oku')).toBeVisible();
   await app.tab('Kitaplık').click();
-  await expect(app.button(/^Kaldır: /)).toHaveCount(2);
+  await expect(app.button(/^Seçenekler: /)).toHaveCount(2);
 });
 
 test('a wrong, cut or newer file is refused by cause, with nothing changed', async ({

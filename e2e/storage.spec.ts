@@ -36,9 +36,9 @@ test('corrupt records are kept aside, and cost no other data', async ({ app, pag
   const added = await saveAndSwipe(app);
 
   await app.launch('/library');
-  await expect(app.button(/^Remove /)).toHaveCount(2);
+  await expect(app.button(/^Options for /)).toHaveCount(2);
   for (const title of [added, 'Subject 900002'])
-    await expect(app.button(`Remove ${title}`)).toBeVisible();
+    await expect(app.button(`Options for ${title}`)).toBeVisible();
   await app.tab('Progress').click();
   await expectTallies(app, { XP: 30 });
 
@@ -81,5 +81,5 @@ test('a full store refuses a save aloud, and the app goes on with its data whole
   await app.tab('Feed').click();
   await saveAndSwipe(app);
   await app.launch('/library');
-  await expect(app.button(/^Remove /)).toHaveCount(3);
+  await expect(app.button(/^Options for /)).toHaveCount(3);
 });

@@ -1,7 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { makeCard } from '../../../../core/test/cards';
+import { makeQuote } from '../../../../core/test/quotes';
 import { makeRecent, makeSaved } from '../../../../core/test/rows';
 import { launchForTest } from '../../../test/launch';
 import { press, renderApp } from '../../../test/renderApp';
@@ -18,7 +20,7 @@ async function openLibrary() {
 }
 
 const rowOf = (id: string) =>
-  screen.UNSAFE_getAllByType(LibraryRow.type).find(({ props }) => props.id === id)!;
+  screen.UNSAFE_getAllByType(LibraryRow.type).findLast(({ props }) => props.id === id)!;
 
 function swipe(id: string, translationX: number, state: State = State.END) {
   const { gesture } = rowOf(id).findByType(GestureDetector).props;
@@ -54,4 +56,42 @@ test('Turkish puts the percent sign first', async () => {
 
   await act(async () => settings.getState().update({ language: 'tr' }));
   expect(screen.getByText('%80 okundu')).toBeOnTheScreen();
+});
+
+test('a refused name stays in its field, and a swipe in a list leaves the article saved', async () => {
+  const { library } = await openLibrary();
+  const field = () => screen.getByLabelText('List name');
+  const tooLong = 'Space '.repeat(20);
+
+  await press('Options for Subject 2');
+  await press('Add to list');
+  fireEvent.changeText(field(), tooLong);
+  await press('Create list');
+  expect(screen.getByRole('alert')).toHaveTextContent(/up to 100 characters/);
+  expect(field()).toHaveDisplayValue(tooLong);
+
+  fireEvent.changeText(field(), 'Space');
+  await press('Create list');
+  await press('Done');
+  await press(/^Space/);
+  await swipe('en:2', -300);
+  expect(await screen.findByText('This list is empty')).toBeOnTheScreen();
+  expect(library.getState().isSaved('en:2')).toBe(true);
+});
+
+test('the filter finds a note, and a tap opens its passage', async () => {
+  const { highlights } = await openLibrary();
+  const { keep, of } = highlights.getState();
+  await act(async () => keep(makeCard(3), { quote: makeQuote('It is hot.'), note: 'Güneş' }));
+
+  await press('Filter saved articles');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'gunes');
+  await press(/It is hot/);
+
+  const [opened] = screen.UNSAFE_root.findAll(({ props }) => props.route?.name === 'Reader');
+  expect(opened.props.route.params).toEqual({
+    lang: 'en',
+    title: 'Subject 3',
+    highlight: of('en:3')[0].id,
+  });
 });

@@ -75,7 +75,14 @@ export function SavedArticles({ list, top }: Props): ReactElement {
           <SmallButton label={common.cancel} onPress={() => setSearch(null)} />
         </View>
       )}
-      <ItemList key={search === null ? null : typed} items={items} list={list} header={header} headerHeight={search === null && !list ? LEAST_TOP_HEIGHT : undefined} empty={empty} />
+      <ItemList
+        key={search === null ? null : typed}
+        items={items}
+        list={list}
+        header={header}
+        headerHeight={search === null && !list ? LEAST_TOP_HEIGHT : undefined}
+        empty={empty}
+      />
     </>
   );
 }

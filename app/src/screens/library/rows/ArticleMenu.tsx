@@ -45,11 +45,13 @@ export function ArticleMenu({ row, list, onClose }: Props): ReactElement {
           {!isSaved(id) && (
             <MenuRow icon={Bookmark} label={t.save} onPress={closing(() => saveWithUndo(card))} />
           )}
-          <MenuRow
-            icon={isFinished ? RotateCcw : Check}
-            label={isFinished ? t.markUnread : t.markFinished}
-            onPress={closing(() => setFinished(id, !isFinished))}
-          />
+          {row.kind === 'saved' && (
+            <MenuRow
+              icon={isFinished ? RotateCcw : Check}
+              label={isFinished ? t.markUnread : t.markFinished}
+              onPress={closing(() => setFinished(id, !isFinished))}
+            />
+          )}
           {list && (
             <MenuRow
               icon={ListMinus}

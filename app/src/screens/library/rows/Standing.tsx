@@ -21,7 +21,7 @@ export function Standing({ row }: { row: ShelfRow }): ReactElement | null {
   const place = places.of(row.id);
   const minutes = catalogue.minutesOf(row.id) ?? place.minutes?.whole;
   const share = row.kind === 'recent' ? row.progress : shareRead(place.read);
-  const isFinished = catalogue.isFinished(row.id);
+  const isFinished = row.kind === 'saved' && catalogue.isFinished(row.id);
   const isBegun = share > 0 || row.kind === 'recent';
   const highlights = catalogue.highlightsIn(row.id);
 

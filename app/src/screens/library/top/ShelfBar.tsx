@@ -40,7 +40,11 @@ export function ShelfBar({ count, showing, onShow, onSearch }: Props): ReactElem
         style={styles.target}
       >
         <View
-          style={[styles.chip, isTight && styles.tight, { backgroundColor: fill, borderColor: chosen ? fill : theme.line }]}
+          style={[
+            styles.chip,
+            isTight && styles.tight,
+            { backgroundColor: fill, borderColor: chosen ? fill : theme.line },
+          ]}
         >
           <AppText variant="smallLabel" style={chosen && { color: theme.background }}>
             {t.showings[option]}
