@@ -1,5 +1,6 @@
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
+import { mayAccuseTheLiving } from '../text/allegations';
 import { PLAIN_SCORE } from './score';
 import { readLead } from './statements';
 
@@ -20,7 +21,11 @@ export const choiceOf = memoized((card: CardText): Choice => {
   const opening = {
     fact: null,
     line: first?.text ?? card.hook,
-    score: first?.score ?? PLAIN_SCORE,
+    // An accusation in the first sentence cannot be left out, but it earns the card nothing.
+    score:
+      first && first.score > PLAIN_SCORE && !mayAccuseTheLiving(first.text, card)
+        ? first.score
+        : PLAIN_SCORE,
   };
 
   const toBeat = Math.max(TELLING_SCORE, opening.score + FIRST_ADVANTAGE);

@@ -32,7 +32,7 @@ export function wholeOpening(sentence: string, { hook, title, lang }: CardText):
   const text = facts.withoutOtherNames(sentence, nameIn(title));
   return text.length <= CARD_LIMITS.fact
     ? text
-    : (facts.shorterForms(text, true).find(fitsCard) ?? null);
+    : (facts.shorterForms(text, true, nameIn(title)).find(fitsCard) ?? null);
 }
 
 export function withoutConnectives(sentence: string, lang: Language): string {

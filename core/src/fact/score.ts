@@ -10,7 +10,7 @@ const ROLE_COSTS: Partial<Record<Role, number>> = {
   topic: 0,
   implied: 0.2,
   owner: 0.5,
-  mention: 0.8,
+  mention: 1.1,
 };
 
 /** Each further cue counts this share of the one before, so that many weak ones make no fact. */

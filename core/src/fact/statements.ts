@@ -2,6 +2,7 @@ import type { Role, Sentence, Subject } from '../language/factRules';
 import { RULES } from '../language/languages';
 import type { CardText } from '../model/card';
 import type { Language } from '../model/language';
+import { mayAccuseTheLiving } from '../text/allegations';
 import { isFitLine } from '../text/fit';
 import { isGrim, isGrimLine } from '../text/grim';
 import { leadSentences } from '../text/hook';
@@ -23,14 +24,6 @@ interface Reading {
   /** The most telling first. They are not yet screened, since a card needs only one. */
   others: Statement[];
   isFair: (statement: Statement) => boolean;
-}
-
-/** Whether a lead opens with a span of years, and names none since 1930. */
-function isLongPast(lead: string): boolean {
-  return (
-    /^[^(]{0,80}\([^)]{0,200}\d{3}[^)]{0,40}[–-][^)]{0,40}\d{3}/.test(lead) &&
-    !/19[3-9]\d|2\d{3}/.test(lead)
-  );
 }
 
 function standingAlone(
@@ -85,9 +78,8 @@ export function readLead(card: CardText): Reading {
         (a, b) => b.score - a.score || Number(a.role === 'absent') - Number(b.role === 'absent'),
       ),
 
-    // A lead seldom tells who is alive, so only one on the distant past may accuse anyone.
     isFair: ({ text }) =>
-      (isLongPast(card.lead) || !facts.allegation(spaced(text))) &&
+      !mayAccuseTheLiving(text, card) &&
       isFitLine(text) &&
       (!isGrimLine(text) || (!subject.isPerson && isGrim(card))),
   };

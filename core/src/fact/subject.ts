@@ -11,6 +11,9 @@ import { wordSet, wordsOf } from '../text/words';
 const STEM_LENGTH = 5;
 const SHORTEST_STEM = 3;
 
+/** The capitals that close the first bracket, right after the name: "Norland Ice Survey (NICE)". */
+const GIVEN_ACRONYM = /^(?:[^ (]+ ){1,7}\((?:[^()]{0,80}[;,:] )?([A-Z]{3,6})\)/;
+
 const listsOf = memoized(({ facts }: LanguageRules) => ({
   smallWords: wordSet(foldCase(facts.smallWords)),
   synonyms: foldCase(facts.synonyms).trim().split('\n').map(wordsOf),
@@ -41,8 +44,11 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
     .map((word) => word.charAt(0))
     .join('')
     .toUpperCase();
+  const acronyms = [initials, GIVEN_ACRONYM.exec(lead)?.[1] ?? ''].filter(
+    ({ length }) => length > 1,
+  );
   const isAcronym = (word: string): boolean =>
-    initials.length > 1 && (word === initials || word === `${initials}s`);
+    acronyms.some((acronym) => word === acronym || word === `${acronym}s`);
   const isOneWord = isPerson || named.length < 2 || called.length === 1;
 
   // A reader takes "the film" for the subject even where the hook was cut before that word.
@@ -50,6 +56,8 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
   const shown = wordsIn(`${title} ${hook} ${kind}`);
   const kinds = [...wordsIn(kind), ...named.slice(-1)];
   const isShown = anyFormOf(shown);
+  const meansOneOf = (word: string, isOne: (word: string) => boolean): boolean =>
+    synonyms.some((group) => group.includes(foldCase(word)) && group.some(isOne));
 
   return {
     lead,
@@ -60,10 +68,11 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
       const words = wordsOf(text);
       return words.some(isAcronym) || words.filter(isPartOfName).length >= (isOneWord ? 1 : 2);
     },
-    isKind: (word) => !isPerson && kinds.some(anyFormOf([foldCase(word)])),
+    isKind: (word) =>
+      !isPerson && (kinds.some(anyFormOf([foldCase(word)])) || meansOneOf(word, anyFormOf(kinds))),
     isKnown: (word) =>
       isShown(word) ||
       shown.some((each) => word.length >= SHORTEST_STEM && each.startsWith(foldCase(word))) ||
-      synonyms.some((group) => group.includes(foldCase(word)) && group.some(isShown)),
+      meansOneOf(word, isShown),
   };
 }

@@ -57,10 +57,12 @@ export interface FactRules {
   /** Captures the noun by which a first sentence defines its subject. */
   kind: RegExp;
   isPerson(lead: string, firstSentence: string): boolean;
+  /** Whether a person's lead shows a death, by its dates or its tense. */
+  hasDied(lead: string, firstSentence: string): boolean;
   roleOf(sentence: string, subject: Subject, previous: Sentence): Role;
   /** Whether a "this", an "it" or a "the novel" means something that the card lacks. */
   pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean;
   withoutOtherNames(firstSentence: string, title: string): string;
   /** Whole sentences that leave clauses out and claim nothing new, the longest first. */
-  shorterForms(sentence: string, isFirst: boolean): string[];
+  shorterForms(sentence: string, isFirst: boolean, title?: string): string[];
 }

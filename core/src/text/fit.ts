@@ -1,4 +1,5 @@
 import type { Candidate, Card } from '../model/card';
+import { opensWithAllegation } from './allegations';
 import { isExplicit } from './explicit';
 import { foldCase } from './fold';
 import { withoutHatnotes } from './hatnotes';
@@ -34,15 +35,17 @@ export function isFit({ card, bytes, disambiguation, unreviewed }: Judged): bool
   if (!hasProse(text, card.title)) return false;
 
   const [paragraph = ''] = text.split('\n', 1);
+  const [firstSentence = ''] = sentencesOf(paragraph, card.lang);
   const page = {
     title: foldCase(card.title),
     description: foldCase(card.description ?? ''),
-    firstSentence: foldCase(sentencesOf(paragraph, card.lang)[0] ?? ''),
+    firstSentence: foldCase(firstSentence),
     lead: foldCase(text),
   };
 
   return (
     !isSignpost(page, card.lang) &&
+    !opensWithAllegation(firstSentence, card) &&
     !isExplicit(page.title, `${page.description} ${page.firstSentence}`, page.lead)
   );
 }

@@ -11,6 +11,10 @@ const NUMBERED = /^(?:Sokak|Cadde|Tugay|Alay|Yıl)/;
 /** A suffix that italics parted from its name: "Sefiller 'in". */
 const PARTED_SUFFIX = / (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}['’](?!\p{L}))/gu;
 
+/** A verb that ends a sentence, before a capital and without its stop. */
+const LOST_STOP =
+  /(m[ıiuü]şt[ıiuü]r|m[ae]kt[ae]d[ıi]r|['’][dt][ıiuü]r) (?=[A-ZÇĞİÖŞÜ][a-zçğıöşü])/g;
+
 export const prose: ProseRules = {
   month: '(?:Ocak|Şubat|Mart|Nisan|Mayıs|Haziran|Temmuz|Ağustos|Eylül|Ekim|Kasım|Aralık)',
 
@@ -52,6 +56,6 @@ export const prose: ProseRules = {
     (/^\d+$/.test(word) && NUMBERED.test(after)),
   closesSentence: ({ word, isQuoted }) => !isQuoted && PREDICATE.test(word),
   opensSentence: () => undefined,
-  mended: (text) => text.replace(PARTED_SUFFIX, '$1'),
+  mended: (text) => text.replace(PARTED_SUFFIX, '$1').replace(LOST_STOP, '$1. '),
   capitalised: (text) => text.charAt(0).replace('i', 'İ').toUpperCase() + text.slice(1),
 };

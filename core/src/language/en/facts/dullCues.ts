@@ -34,11 +34,25 @@ export const dullCues: Cues = {
 
   /** "…in Paris, the largest city of France" ranks something else. */
   apposition: {
-    weight: -2.2,
+    weight: -2.8,
     matches: phrases(`
-      (in|of|off|at|to|from|near|on|by) (* ){1,3}, (which (is|was) )?(one of )?the (world's )?(*est|most|first|only)
-      whose (* ){1,3}(one of )?the (*est|most|first)
+      (in|of|off|at|to|from|near|on|by) (the )?(* ){1,3}, (which (is|was) )?(one of )?the (world's )?(*est|most|first|only)
+      (whose|where) (* ){1,3}(one of )?the (*est|most|first|only)|^ (in|at|on|during) one of the
     `),
+  },
+
+  /** The best among the subject's own things. */
+  ownBest: {
+    weight: -1.5,
+    matches: phrases(
+      `(best|greatest|biggest) (season|performance|result|finish|newcomer)s?|of (his|her) career`,
+    ),
+  },
+
+  /** A superlative that only marks a date. */
+  span: {
+    weight: -2.5,
+    matches: phrases(`(begins?|began|starts?|started|ranges?) (with|from|in) the (earliest|first)`),
   },
 
   /** True of some cases or kinds, and not of the subject. */

@@ -6,7 +6,7 @@ import { rankCues } from './rankCues';
 import { roleOf } from './references';
 import { limitingAside, rank, shorterForms, withoutOtherNames } from './shortening';
 import { standingCues } from './standingCues';
-import { isPerson, kind, openingName, smallWords, synonyms } from './subject';
+import { hasDied, isPerson, kind, openingName, smallWords, synonyms } from './subject';
 import { surpriseCues } from './surpriseCues';
 import { allegation, connectives, leansBack } from './unfit';
 
@@ -22,6 +22,7 @@ export const facts: FactRules = {
   openingName,
   kind,
   isPerson,
+  hasDied,
   roleOf,
   pointsElsewhere,
   withoutOtherNames,

@@ -9,8 +9,8 @@ export const legacyCues: Cues = {
     matches: phrases(`
       (?<!later )${KNOWN} (*ly |worldwide |today |in particular )?for
       (best|chiefly|mainly|generally) (known|remembered) (today )?(as (the|an?|one)|from)
-      (rose|came) to (* )?(fame|prominence)|(gained|achieved|won|found|brought *) (* ){0,3}(fame|renown|recognition)
-      (his|her) (best known|most (famous|celebrated))
+      (rose|came|shot) to (* )?(fame|prominence)|(gained|achieved|won|found|brought *) (* ){0,3}(fame|renown|recognition)
+      (his|her) (best known|most (famous|celebrated|notable))|household name|synonymous with
     `),
   },
 
@@ -20,6 +20,7 @@ export const legacyCues: Cues = {
       credited (with|as (the|an?)|for)
       (as|called|considered|dubbed) (the|a|one of the) (founding |principal |main )?(father|mother|founder)s? of|founding fathers?|(father|mother|founder)s? of modern
       ${ACTIVE}(invented|discovered|pioneered|coined|proved(?! (useful|to|an?|*ful|*ive|*ial|popular|difficult) )|formulated|populari[sz]ed|devised|deciphered) ${OBJECT}
+      ${ACTIVE}(developed|developing|created|introduced|proposed|established) the (* ){0,2}(theory|concept|principle|laws?|field|method|technique)
       (an?|the) (* ){0,2}(pioneer|inventor|discoverer|originator)s? (of|in)|(his|her|their) (discover(y|ies)|inventions?) of
     `),
   },
@@ -30,8 +31,8 @@ export const legacyCues: Cues = {
       (laid|lay|laying|forms?|formed|provided|became) (down )?the (* )?(foundations?|groundwork|basis)
       (basis|foundations?) (of|for) (all|modern|most|much|many)|paved the way|revolutioni[sz](ed|ing)|turning point
       the birthplace of|cradle of|usher(ed|ing) in|mark(ed|ing|s) the (* )?(end|beginning|start|birth|last time)(?! of an? )
-      (fundamentally|profoundly|radically|forever|permanently) (chang|alter|transform|shap)*|reshaped|redefined the|driving force
-      (confirmed|predicted|proved|demonstrated) the existence|(changed|altered) the course of|as a classic
+      (fundamentally|profoundly|radically|forever|permanently) (chang|alter|transform|shap)*|transformed the|set the stage|reshaped|redefined the|driving force
+      (confirmed|predicted|proved|demonstrated) the existence|(changed|altered) the (course|face|way)|as a classic
       (a|the) (* )?(landmark|milestone|cornerstone|watershed|forerunners?|precursors?|high point) (of|in|event|moment)
     `),
   },
@@ -41,7 +42,7 @@ export const legacyCues: Cues = {
     matches: phrases(`
       (the|a|and) (co |principal )?founder (and * * )?of|founding (emperor|ruler|figure)|leader of the (* ){0,2}(revolution|movement)
       ${ACTIVE}(founded|unified|conquered|abolished|overthrew|liberated) ${OBJECT}|(uniting|unifying|conquering)|came to dominate
-      led … to (victory|independence)
+      led … to (victory|independence)|(led|leading) the (* ){0,3}(movement|revolution|struggle|campaign for)|(chief|principal|main) architect of
     `),
   },
 
@@ -49,7 +50,7 @@ export const legacyCues: Cues = {
     weight: 2.6,
     matches: phrases(`
       (led|, leading|contributed|contributing) (directly )?to (the|an?)|gave rise to|brought (about|an end)|sparked|spurred
-      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|responsible for|${ACTIVE}(ended|dominated) the
+      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|(enabled|allowed) (the|humans|people)|responsible for|${ACTIVE}(ended|dominated) the
       (seized|seizing|took) control of|controll(ed|ing) (most|much) of|(saw|oversaw|began) (an?|the) (* )?era|golden age|at its (peak|height|zenith|greatest extent)
       gave (its|his|her) name|named (after (him|her)|in (his|her) hono*)|name is commemorated
       (involved|brought|caused) (a )?* changes? in|(greatly|largely) (contributed|thanks) to|much of (* ){1,7}(originates|derives|comes) (in|from)
@@ -60,7 +61,7 @@ export const legacyCues: Cues = {
     weight: 4.6,
     matches: phrases(`
       nobel|pulitzer|world heritage|wonders of the|fields medal|turing award|ballon d'or
-      masterpieces?|magnum opus|national (hero|symbol|epic|poet|dish|animal|bird|sport)|(cultural|global) icon
+      masterpieces?|magnum opus|national (hero|symbol|epic|poet|dish|animal|bird|sport)|(cultural|global|national) (icon|phenomenon)|intangible cultural
       (won|winning|winner of|received) … (academy awards?|grammy awards|gold medals|olympic gold|world (cups?|championships|titles)|grand slam)
       ${COUNT} time (* )?champion|world (* )?champion
     `),
@@ -70,10 +71,10 @@ export const legacyCues: Cues = {
     weight: 3.6,
     matches: phrases(`
       (profound|formative|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions? (to|in)|legacy)
-      (highly|hugely|widely|enormously|was|became) influential|${KEY} (figures?|thinkers?)|instrumental in
+      (highly|hugely|widely|enormously|was|became|been|remains?) influential|${KEY} (figures?|thinkers?)|instrumental in
       ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed|nurtured) (?!him |her |into |first )${OBJECT}
       (translated|adapted) (into|for) … (#|many|numerous|over|more)
-      groundbreaking|pioneering|breakthroughs?|foundational|unprecedented|iconic|genius
+      groundbreaking|pioneering|(major|scientific) breakthroughs?|foundational (text|work|figure|role|contribution)s?|seminal|unprecedented|iconic|genius
       (a|an|the) (* )?(symbol|icon|emblem|paragon|epitome|classic|pinnacle) of
     `),
   },

@@ -3,9 +3,12 @@ import { PERSONAL } from './references';
 
 /** Nouns that, after a bare "the", mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
-  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
+  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair|brothers|sisters|league|colony|province|rebellion|crisis|incident|game|poem|painting|opera|single|character|study|report)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
 const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
+
+/** "…and Benby F.C. Benby is the largest town": the stop of an abbreviation may have ended a sentence. */
+const RUNS_ON = /\.[A-Z]\. (?<=.{60})(?<!the U\.[SK]\. )[A-Z][a-z]+ (?:is|was|has|had) /;
 
 function namesUnknown(sentence: string, subject: Subject): boolean {
   return [...sentence.matchAll(ONE_IN_PARTICULAR)].some(
@@ -31,6 +34,7 @@ function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sen
 
 export function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
   return (
+    RUNS_ON.test(sentence) ||
     namesUnknown(sentence, subject) ||
     hasLoosePronoun(sentence, subject) ||
     hasLooseDemonstrative(sentence, subject, previous)

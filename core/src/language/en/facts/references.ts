@@ -2,7 +2,7 @@ import type { Role, Sentence, Subject } from '../../factRules';
 
 /** What may stand before a sentence's own subject: "In 1905,", "Born in Ulm,", "A keen sailor,". */
 const FRONTED =
-  /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|\w+(?:ed|ing|ly))\b/;
+  /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|[\w-]+(?:ed|ing|ly))\b/;
 const APPOSITION = /^(?:(?! (?:is|was|are|were|has|had) |, ).)+, (?:s?he|it) /;
 const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
 

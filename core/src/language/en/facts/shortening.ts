@@ -45,10 +45,19 @@ const DETAIL =
 
 /** Words that limit or hedge what stands before them. */
 const LIMIT =
-  /\b(?:but|although|though|however|except|excluding|unless|if|according to|depending|behind|second only|surpassed|tied|along with|together with|disputed|shared|at the time)\b|, (?:after|until|when|by) /;
+  /\b(?:but|although|though|however|except\w*|excluding|(?:apart|aside) from|other than|unless|if|until|according to|depending|measured|in terms of|behind|second only|surpassed|tied|along with|together with|shared|at the time|not|never)\b|, (?:after|when|by) /;
+
+/** Words that cast doubt on it. */
+const DOUBT =
+  /\b(?:(?:disput|doubt|debunk|disprov|refut|claim|alleg|purport|suppos)\w*|said to|(?:believed|thought) to|myth|legend|false|wrong|un(?:proven|verified|confirmed)|possibly|perhaps|arguably|reportedly)\b/;
+
+/** After a superlative, these may say how it was counted. */
+const COUNTING = /^,? (?:including|primarily|mainly|typically|usually|often) /;
+
+const limits = (words: string): boolean => LIMIT.test(words) || DOUBT.test(words);
 
 export const limitingAside =
-  /^\((?:(?:after|behind|before|until|by) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then)\b)/;
+  /^\((?:(?:after|behind|before|until|by) (?!\d|c\.)|(?:excluding|except|not|if|when|(?:al)?though|but|possibly|probably|perhaps|arguably|(?:alleged|reported|supposed|unofficial)ly|among|per|nominal|so far|to date|unless|counting|according to|as of|at the time|tied|(?:along|together|shared) with|alongside|jointly|other than|apart from|outside|second|or second|surpassed|depending|disputed|in terms of|measured|then|at least|or so)\b)/;
 
 export const rank =
   /\b(?:first|only|last|most|least|[a-z]{3,}est(?<!(?:for|inter|thw|qu|prot|cont|harv|pri)est)|no|not|never)\b/;
@@ -86,9 +95,11 @@ function startsOf(sentence: string, isFirst: boolean): string[] {
   return [...startsBefore(ADDITION), ...details]
     .filter((start) => {
       const rest = sentence.slice(start.length);
-      const mayBeLimited = !isFirst || rank.test(start);
+      const ranks = rank.test(start);
       return (
-        isWhole(start, rest) && !LIMIT.test(mayBeLimited ? rest : rest.split(' ', 3).join(' '))
+        isWhole(start, rest) &&
+        !(ranks && COUNTING.test(rest)) &&
+        !limits(!isFirst || ranks ? rest : rest.split(' ', 6).join(' '))
       );
     })
     .sort((a, b) => b.length - a.length)
@@ -102,7 +113,7 @@ const REMARK =
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, isFirst);
   const plain = sentence.replace(REMARK, (remark) =>
-    LIMIT.test(remark) || limitingAside.test(`(${remark.slice(1).trim()}`) ? remark : ' ',
+    limits(remark) || limitingAside.test(`(${remark.slice(1).trim()}`) ? remark : ' ',
   );
   if (isFirst || plain === sentence) return starts;
 

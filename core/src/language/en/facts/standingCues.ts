@@ -8,17 +8,17 @@ export const standingCues: Cues = {
     weight: 4.1,
     matches: phrases(`
       (necessary|required|needed|essential|vital) (for|to) … (life|all|survival)|(sustain|allows?|supports?) life|keystone species
-      (leading|major|main) causes? of|staple|lingua franca|(shield|protect)(s|ing) the (* )?from|(great|super|world) ?powers?|megadiverse|pillars of
+      (leading|major|main) causes? of (death|disab|blind|morta|cancer|disease|global|climate)*|staple|lingua franca|(shield|protect)(s|ing) the (* )?from|(great|super|world) ?powers?|megadiverse|pillars of
       (present|found|used|occurs?|central|fundamental|common) (in|by|on|to) (almost |nearly |virtually )?(all|every|most)
       (a|is|are) (* )?universal (feature|that|in)|(controls?|underlies?|powers?) (all|most|much|nearly)
-      (are|is|became|become) ubiquitous|(present|found) in … every|one of the ${COUNT} (basic|classical|fundamental|great)
+      (are|is|became|become) ubiquitous|(present|found) in … every|(all|every) (known )?(life|living *|forms of life|human (cultures?|societ*))|one of the ${COUNT} (basic|classical|fundamental|great)
     `),
   },
 
   eminence: {
     weight: 3.2,
     matches: phrases(`
-      ${IS} (${THE}|one of ${THE}) (${KEY}|(primary|principal|chief)(?! (branch|component|part|type)*)|great|main (source|cent*|means))
+      ${IS} (${THE}|one of ${THE}) (${KEY}|(primary|principal|chief)(?! (branch|component|part|type|or)*)|great|main (source|cent*|means))
       (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
       (cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) (* ){0,6}(trade|commerce|learning|culture|science)
     `),
@@ -43,7 +43,7 @@ export const standingCues: Cues = {
     matches: phrases(`
       used (in|for) a (wide|broad|vast) (range|variety)|(many|numerous|wide|important) applications
       (widely|extensively) (used|cultivated|grown|consumed|spoken|read|performed)
-      (an?|the) (* )?source of (food|energy|protein|income|power)
+      (an?|the) (* )?source of (food|energy|protein|income|power)|(popular|eaten|played|practi[sc]ed|celebrated|enjoyed) (worldwide|(all over|around|throughout) the world)
     `),
   },
 

@@ -36,6 +36,10 @@ const NEXT_IS_PERSONAL = /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her|[^.,]
 const NAME_IS_A = /^(?!The )(?:[A-Z"][^ ,]* ){2,6}(?:is|was) an? (?!.* (?:by|starring|about) )/;
 const LIFE_DATES = /^[^(]{0,80}\(.{0,250}?\d{2,4}(?: [A-Z]{2,3})? ?[–-]/;
 
+export function hasDied(_lead: string, firstSentence: string): boolean {
+  return / (is|was) /.exec(firstSentence)?.[1] === 'was';
+}
+
 export function isPerson(lead: string, firstSentence: string): boolean {
   return (
     BORN.test(lead) ||

@@ -22,7 +22,7 @@ export const surpriseCues: Cues = {
   multitude: {
     weight: 4.2,
     matches: phrases(`
-      (million|billion|trillion) (* ){0,2}(copies|records|albums|people|speakers|visitors|tourists|pilgrims|tonnes|tons|species|lives|deaths|cases|followers|adherents|users|players|stars|viewers|neurons|cells)
+      (million|billion|trillion) (* ){0,2}(copies|records|albums|people|speakers|visitors|tourists|pilgrims|tonnes|tons|species|lives|deaths|cases|followers|adherents|users|players|stars|viewers|neurons|cells|members|believers|passengers|units|casualties)|(killed|killing|affects?|affected|infected|displaced) … (million|billion)
       (millions|billions|trillions) of (?!years)*|trillion|once every ${COUNT} (* )?years
       (over|more than) (#|a hundred|a thousand) (* )?(countries|languages|types|varieties|breeds|patents|works|paintings)
     `),
@@ -53,7 +53,7 @@ export const surpriseCues: Cues = {
     matches: phrases(`
       despite (its|their|the) (* )?(name|size|appearance|failure) ,|unlike (most|all|any|other)|unique (among|in)|contrary to
       nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misattributed|misleading|misconception|mistakenly
-      only after (his|her) death|no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to
+      only after (his|her) death|no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to|(despite|although|though) … (never|no formal|blind|deaf|illiterate)|not (actually|a true)|self taught|went extinct|living fossils?
       (once|long|originally) (thought|believed|considered)|remains? (a mystery|unsolved|undeciphered)
       (hunted|driven|drove) (* ){0,3}to (near |the brink of )?extinction|(little known|unknown|unrecogni[sz]ed|unpublished) (in|during) (his|her) lifetime
     `),
@@ -66,14 +66,14 @@ export const surpriseCues: Cues = {
       for ${ABOUT}(#00|thousands of|a thousand) years|for ${ABOUT}(${COUNT} |a )?millenni*
       since (antiquity|prehistory|(ancient|prehistoric) times|the (neolithic|pal*lithic|stone age|bronze age))
       (dat(es?|ing) (back|to|from)|as (early|far back) as) (* ){1,6}bce?
-      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|documented|evidence|mention|fossils?)(?! uses? of the)|inhabited since
+      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|documented|evidence|mention|fossils?)(?! uses? of the)|inhabited since|continuously (inhabited|used|occupied)
     `),
   },
 
   nickname: {
     weight: 3.4,
     matches: phrases(`
-      nicknam*|dubbed|sobriquet|(earn*|giving|gave) (it|him|her) the|hailed as|reputation as
+      nicknam*|dubbed the|sobriquet|(earn*|giving|gave) (it|him|her) the|hailed as|reputation as
       (known as|referred to as|called) the (king|queen|prince|city|land|pearl|venice|paris|jewel|roof|lungs) of
     `),
   },

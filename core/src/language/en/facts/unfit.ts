@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 
 export const connectives =
-  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact), | also(?<!(?:but|and|,) also)(?! (?:known as|called))(?= )/g;
+  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact|As a result|Consequently|Thus), | (?:also|thus|therefore)(?<!(?:but|and|,) \w+)(?! (?:known as|called))(?= )/g;
 
 export const leansBack = phrases(`
   ^ (but|yet|and|or|so|then|still|instead|rather|later|earlier|soon|next|finally|eventually|again|initially|at first)
@@ -29,6 +29,10 @@ export const allegation = phrases(`
   imprison*|jailed|prison|lawsuits?|sued|impeach*|investigat(ed|ion) (for|into)|scandals?|misconduct
   fraud*|corrupt*|brib*|embezzl*|launder*|doping|plagiar*|cheat*|banned (for|from)|sanctioned for
   abus*|harass*|assault(ed|ing|s)|murder*|crimes?(?! (film|fiction|novel|drama|thriller))|criminals?|traffick*|terroris*|extremis*|fugitive
+  charged (in|for|over)|plead*|on trial|tried for|wanted (by|for)|fined|disgrace*|stripped of|suspended (for|from)|resign* (amid|over)
+  (sexual|indecent) assault|offenders?|theft|stole|stealing|thief|robber*|kidnap*|smuggl*|extort*|perjur*|forger*|tax evasion|insider trading
+  scam*|ponzi|hoax*|con (man|artist)|swindl*|spying|espionage|treason|gangsters?|mobsters?|mafia|cartel|drug (lord|deal*)|warlord
+  supremacist|neo nazi|deni(er|al)|lied|lying (to|about)|repress*|kleptocra*|autocra*|nepotis*|match fixing
   controvers*|critici[sz]ed|conspiracy theor*|[dm]isinformation|false (claims|statements|or)|racist
   antisemit*|authoritarian*|dictator*|backsliding|rights violations|rigg(ed|ing)|notori*|infam*
 `);

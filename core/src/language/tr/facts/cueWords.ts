@@ -1,6 +1,6 @@
 /** "En az" is "at least", "en son" is "latest", and "En İyi … Ödülü" is an award's name. */
-export const MOST = `en (?!az |aza |(fazla|çok) (#|beş|üç|iki)|yüksek ses|(iyi|kötü) (,|şekilde|*m[ae] )|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |tipik |
-  geniş anlam|üst |alt |iyi … (ödül|dalında|dalların)|(batı|doğu|kuzey|güney)|iyi arkadaş|(büyük|küçük) (oğlu|kızı|çocu|kardeş))*`;
+export const MOST = `en (?!çok * etkile|az (?!bulunan|nüfus|bilinen)|aza |çok *'n?[dt][ae]n? *(?<![ae]n) |(fazla|çok) (#|beş|üç|iki)|yüksek ses|(iyi|kötü) (,|şekilde|*m[ae] )|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |tipik |
+  geniş anlam|üst (?!seviye|düzey)|alt |iyi … (ödül|dalında|dalların)|(batı|doğu|kuzey|güney)*(?<!ki) |iyi arkadaş|(büyük|küçük) (oğl|kız|erkek|çocu|kardeş))*`;
 
 /** "İlk olarak" and "ilk kez" only date a thing, and "ilk on" is a place in a chart. */
 export const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |beş |üç |iki |dört |ve son|yıl|yarı|dönem|sezon|bölüm|maç|tur|bir |tek |
@@ -14,9 +14,9 @@ export const EVERYWHERE = `(dünya(nın|da|daki)|dünya'*|dünya (üzerinde*|tar
 const IS =
   '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae])[dt][iuü]r(l[ae]r)?|*yd[iuü](l[ae]r)?|idi|oldu|olmuştur|seçil*)';
 const NOUN = '*(?<![dt][iuü]|[aeiuüo]r)';
-export const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma|biri(si)?([dy]*| ol*| kabul| say*| haline| ve| ,)|
+export const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma(ya devam)?|biri(si)?([dy]*| ol*| kabul| say*| haline| ve| ,)|
   arasında (yer|göster*|say*|kabul|değerlen*)|arasındadır|konumunda*|durumundadır|olmakla|unvanı*|özelliği*|haline gel*|oluştur(ur|maktadır)|kabul edil*|sayıl(ır|makta*)|
-  olarak (da )?(kabul|bilin*|görül*|anıl*|tanın*|tanımlan*|tarihe|kayıtlara|göster*|değerlen*|yorumlan*|nitelen*|düşünül*))`;
+  olarak (da )?(kabul|öne|bilin*|görül*|anıl*|tanın*|tanımlan*|tarihe|kayıtlara|göster*|değerlen*|yorumlan*|nitelen*|düşünül*))`;
 export const KNOWN = '(tanın|bilin|ünlen|anıl|hatırlan)(ır*|m[ae]kt[ae]*|mış*|an|en|dı*|ıyor*)';
 export const KEY =
   '(önemli|büyük|kilit|hayati|belirleyici|merkezi|kritik|etkin|temel|derin|kalıcı|öncü|derecede)';

@@ -13,11 +13,28 @@ export const dullCues: Cues = {
     ),
   },
 
+  /** A runner-up is news only in a large field. */
+  runnerUp: {
+    weight: -1.2,
+    matches: phrases(
+      `^ ((?!dünya|avrupa)* ){0,30}(ikinci|üçüncü|dördüncü|beşinci|[2-5][.]) (en|büyük|*[dt][iuü]r|* ol(du|muştur))`,
+    ),
+  },
+
+  /** The best or first among the subject's own things. */
+  ownBest: {
+    weight: -2.5,
+    matches: phrases(`
+      (en * |ilk )(* ){0,2}(rolü|başarısı|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
+      önemli (* )?(parçalarından|özelliklerinden|isimlerle)
+    `),
+  },
+
   gazetteer: {
     weight: -4,
     matches: phrases(`
       (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
-      komşu(dur|su*)|ülkenin başkenti ve|ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
+      (büyük|geniş|kalabalık) (ilçe|mahalle|köy|azınlık)*|komşu(dur|su*)|ülkenin başkenti ve|ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
     `),
   },
 
@@ -45,11 +62,17 @@ export const dullCues: Cues = {
   routine: {
     weight: -2.5,
     matches: phrases(`
-      (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*|değildir $
+      (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*
       doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|eleştirmen*
-      (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde|numara*) … (yüksel*|gir*)
+      (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde) ([2-9]|[1-9][0-9])*|(adını|ismini) … al(ır|dı|mıştır) $
       (yayınlan|yayımlan|piyasaya sürül|duyur)(d[iuü]|m[iuü]şt[iuü]r) $
     `),
+  },
+
+  /** "…'dır" after a name says what something else is. */
+  naming: {
+    weight: -1.5,
+    matches: phrases(`^ ((?!en (bilinen|tanınmış|ünlü) )* ){1,40}*'[dt][iuü]r $`),
   },
 
   /** A story's plot, or what someone holds. */

@@ -1,8 +1,8 @@
 import type { Sentence, Subject } from '../../factRules';
 
-/** "Partinin" and its kin mean one that an earlier sentence named. */
+/** "Partinin", "adadaki" and their kin mean one that an earlier sentence named. */
 const OF_ONE_IN_PARTICULAR =
-  /(?<![ae]n|adlı|isimli|bir|[dt][ıiuü]ğ[ıiuü]) (parti|takım|kulüb|grub|şirket|örgüt|film|dizi|albüm)ı?n?[ıiuü]n /;
+  / (?<!(?:[ae]n|adlı|isimli|bir|[dt][ıiuü]ğ[ıiuü]) )(parti|takım|kulü[bp]|gru[bp]|şirket|örgüt|film|dizi|albüm|ada|platform|seri|turnuva|yarışma|kent|şeh(?:ir|r)|eyalet|savaş)(?:n?[ıiuü]n|[dt][ae](?:ki)?) /g;
 
 /** After "ve" or a comma far into a sentence, "bu" means something in the sentence itself. */
 const DEMONSTRATIVE = /(?:^B| b)u(?<!.{50}(?: ve|,) bu)(?! yana)(?: ([^ ,;]+)|[,;])/g;
@@ -14,14 +14,20 @@ const VAGUE = /^(?:tür|dönem|durum|süre|alan|şekil|bölge|ad|isi?m|kişi|kon
 function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sentence): boolean {
   return [...sentence.matchAll(DEMONSTRATIVE)].some(
     ([, noun]) =>
-      noun === undefined || previous.role !== 'topic' || VAGUE.test(noun) || !subject.isKind(noun),
+      noun === undefined ||
+      !['topic', 'implied'].includes(previous.role) ||
+      VAGUE.test(noun) ||
+      !subject.isKind(noun),
+  );
+}
+
+function namesUnknown(sentence: string, subject: Subject): boolean {
+  return [...sentence.matchAll(OF_ONE_IN_PARTICULAR)].some(
+    ({ 1: noun = '', index }) =>
+      !subject.isKnown(noun) && !sentence.slice(0, index).toLowerCase().includes(noun),
   );
 }
 
 export function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
-  const [, owner] = OF_ONE_IN_PARTICULAR.exec(sentence) ?? [];
-  return (
-    (owner !== undefined && !subject.isKnown(owner)) ||
-    hasLooseDemonstrative(sentence, subject, previous)
-  );
+  return namesUnknown(sentence, subject) || hasLooseDemonstrative(sentence, subject, previous);
 }

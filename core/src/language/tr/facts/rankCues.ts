@@ -12,7 +12,7 @@ export const rankCues: Cues = {
   record: {
     weight: 4.2,
     matches: phrases(`
-      ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}
+      ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}|dünya liderlerinden*
       rekor* … (kır*|sahi*|elinde*)|rekortmen*|rekor(uydu|udur|a imza)|en geniş sınırlarına
       (dünyada|*'[dt][ae]|listesinde) (ilk|birinci) (sırada|,)
     `),
@@ -23,14 +23,12 @@ export const rankCues: Cues = {
     matches: phrases(`
       (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]*|sahip|*'[dt][ae]) ${FIRST} … (* )?${ENDS}
       ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
-      ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
+      ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|ilklerden*|(hükümdar|padişah|imparator|kral)* sonuncusu*|*n son (padişah|imparator|kral|hükümdar|sultan|firavun|çar)[iuü]*|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
     `),
   },
 
   superlative: {
     weight: 1.5,
-    matches: phrases(
-      `${MOST}|(*[ae]n|*[iuü]n|*ki) ${FIRST}|(ikinci|üçüncü) büyük|*[ae]n son (padişah|imparator|kral|hükümdar)*`,
-    ),
+    matches: phrases(`${MOST}|(*[ae]n|*[iuü]n|*ki) ${FIRST}|(ikinci|üçüncü) büyük`),
   },
 };

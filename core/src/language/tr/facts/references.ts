@@ -12,6 +12,7 @@ const DESCRIBED = new RegExp(
 /** What a comma also sets off: a time, a place, a manner or the first item of a list. */
 const ADVERBIAL =
   /(?:(?:d|[kpçşhft'’]t)[ae]n?|[yk]l[ae]|ile|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|Bugün|\d)$/;
+const VERB = /(?:[a-zçğıöşü]{3}[dt][ıiuü]r|m[ıiuü]ş|[a-zçğıöşü]{2}[lnry]d[ıiuü]|["”])$/;
 const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
 
 /** Nouns that, as a sentence's first word, mean one that an earlier sentence named. */
@@ -26,7 +27,8 @@ const TELLS_EVENT = /(?<!ol|edil|seçil|tanın|[aeıiuü]y|i)(?:[dt][ıiuü]|m[�
 
 function statedSubject(sentence: string): string | undefined {
   const [, opening] = SET_OFF.exec(sentence) ?? [];
-  if (opening !== undefined && !ADVERBIAL.test(opening) && !LIST.test(sentence)) return opening;
+  const isPhrase = opening !== undefined && !ADVERBIAL.test(opening) && !VERB.test(opening);
+  if (isPhrase && !LIST.test(sentence)) return opening;
 
   const described = DESCRIBED.exec(sentence);
   if (!described || LIST.test(sentence.slice(described.index))) return undefined;
@@ -44,6 +46,9 @@ const CALLING =
 /** A person's own, where no other owner is named: "En bilinen eseri, …". */
 const OWN_WORK =
   /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş)(?:s?[ıiu]|l[ae]r[ıi])$/;
+
+const RELATIVE =
+  /^(?:Babası|Annesi|Eşi|Karısı|Kocası|Oğlu|Kızı|Kardeş(?:i|leri)|Ağabeyi|Ablası|Dedesi|Amcası)[ ,]/;
 
 function isSubject(stated: string, subject: Subject): boolean {
   const head = wordsOf(stated).at(-1) ?? '';
@@ -90,6 +95,8 @@ function namesAnother(sentence: string, subject: Subject): boolean {
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
   const [, pointedAt] = /^Bu,? ([^ ,;]+)/.exec(sentence) ?? [];
   if (pointedAt !== undefined && !subject.isKind(pointedAt)) return 'unclear';
+
+  if (subject.isPerson && RELATIVE.test(sentence)) return 'absent';
 
   const own = namesAnother(sentence, subject) ? 'mention' : 'topic';
 

@@ -16,12 +16,18 @@ const CALLED = new RegExp(
 );
 const OR_NAME = new RegExp(`^([^,;]{1,80}?),? ${OR} ((?:${WORD} ){0,7}${WORD})(?=[,;] )`);
 
+/** "Y olarak da bilinen X, …". */
+const NAMES_FIRST = /^[^;]{1,120}? (?:olarak|adıyla) da (?:bilinen|anılan|adlandırılan) (.*)/;
+
 /** A case ending or a participle shows that the definition began without its comma. */
 const PAST_THE_NAME = new RegExp(
   `(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`,
 );
 
 export function withoutOtherNames(firstSentence: string, title: string): string {
+  const [, afterNames] = NAMES_FIRST.exec(firstSentence) ?? [];
+  if (afterNames?.startsWith(title)) return afterNames;
+
   const [called, name = ''] = CALLED.exec(firstSentence) ?? [];
   if (called !== undefined && !PAST_THE_NAME.test(called.split(' ').slice(-3).join(' '))) {
     return name + firstSentence.slice(called.length);
@@ -55,7 +61,7 @@ const NOUN_END = new RegExp(
 
 /** Words that limit or hedge what stands before them. */
 const LIMIT =
-  / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|iddia\S*|değil\S*|diye|şeklinde)[ ,.]/;
+  / (?:ancak|fakat|ama|lakin|oysa|hariç|dışında|rağmen|karşın|\S+s[ae] d[ae]|değil\S*|diye|şeklinde|(?:iddia|tartışma|efsane|rivayet|söylen|sanıl|inanıl|yanlış|doğrulan)\S*|derler|denir)[ ,.]/;
 
 const PARTICIPLE =
   `(?:${LOWER}+(?:(?:[ıiuü][ln]|[aeıu][yn]|[aeıiuü]ş|[dt][ıiuü]r)[ae]n|[dt][ıiuü]ğ[ıiuü]|m[ıiuü]ş)|` +
@@ -68,7 +74,7 @@ const DESCRIBING = new RegExp(
 );
 
 export const limitingAside =
-  /^\((?:[^()]{1,50} )?(?:sonra|ardından|hariç|dışında|sayılmazsa|göre|itibar[ıi]yl[ae]|bakımından|açısından|birlikte|beraber|muhtemelen|belki|tartışmalı|o dönem\S*)\)$/;
+  /^\((?:[^()]{1,50} )?(?:sonra|ardından|hariç|dışında|sayılmazsa|göre|itibar[ıi]yl[ae]|bakımından|açısından|birlikte|beraber|muhtemelen|belki|tartışmalı|arasında|başına|nominal|dahil|değil|kadar|o dönem\S*)\)$/;
 
 export const rank = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
 const LEANS = new RegExp(
@@ -78,7 +84,7 @@ const LEANS = new RegExp(
 const BEFORE_NAME = new RegExp(`^[^,;]+ ${PARTICIPLE} (?=(?:[A-ZÇĞİÖŞÜ][^ ,;'’]* ?){1,3}, )`);
 const LAST_PHRASE = new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`);
 const SUPPOSED =
-  / (?:iddia edil|öne sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n /;
+  / (?:iddia edil|rivayet edil|öne sürül|ileri sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n[ ,;]/;
 
 function startsOf(sentence: string, ends: RegExp): string[] {
   return Array.from(sentence.matchAll(ends), (match) => match.index + match[0].length)
@@ -87,20 +93,31 @@ function startsOf(sentence: string, ends: RegExp): string[] {
     .reverse();
 }
 
-/** The name with its comma. */
-function nameOpening(definition: string): string | undefined {
+/** The name with its comma, or the title where the comma was left out. */
+function nameOpening(definition: string, title?: string): string | undefined {
   const [name] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
-  return name === undefined || PAST_THE_NAME.test(name.slice(0, -2)) ? undefined : name;
+  if (name !== undefined && !PAST_THE_NAME.test(name.slice(0, -2))) return name;
+
+  const isTitled = title !== undefined && definition.startsWith(`${title} `);
+  return isTitled &&
+    !/^(?:veya|ya da|ve|ile|de|da|olarak|adı\S*) /.test(definition.slice(title.length + 1))
+    ? `${title} `
+    : undefined;
 }
 
-/** The definition without the name, which the card shows anyway, or without its opening clauses. */
-function endsOf(definition: string): string[] {
-  const name = nameOpening(definition);
-  if (name === undefined) return [];
+/** "Norland'ın en derin gölüdür" sets its own limit, so no clause before it can. */
+const OWNED_RANK = /^(?:\S+ ){0,3}\S+['’]n?[ıiuü]n en /;
 
+/** The definition without the name, which the card shows anyway, or without its opening clauses. */
+function endsOf(definition: string, name: string): string[] {
   const laterClauses = Array.from(definition.matchAll(DESCRIBING), (match) =>
     definition.slice(match.index + match[0].length),
-  ).filter((rest) => !rank.test(rest) && !LEANS.test(rest));
+  ).filter(
+    (rest) =>
+      (!rank.test(rest) || OWNED_RANK.test(rest)) &&
+      !LEANS.test(rest) &&
+      !SUPPOSED.test(definition.slice(0, -rest.length)),
+  );
 
   return [
     prose.capitalised(definition.slice(name.length)),
@@ -109,10 +126,9 @@ function endsOf(definition: string): string[] {
 }
 
 /** The name and what follows the last clause: "Orva, küçük bir tatlı su gölüdür." */
-function bareDefinition(definition: string): string[] {
-  const name = nameOpening(definition);
+function bareDefinition(definition: string, name: string): string[] {
   const [, kind] = LAST_PHRASE.exec(definition) ?? [];
-  if (name === undefined || kind === undefined) return [];
+  if (kind === undefined) return [];
 
   const isPartial =
     rank.test(kind) ||
@@ -128,14 +144,16 @@ function fromName(sentence: string): string[] {
     : [sentence.slice(describing.length)];
 }
 
-export function shorterForms(sentence: string, isFirst: boolean): string[] {
+export function shorterForms(sentence: string, isFirst: boolean, title?: string): string[] {
   const starts = startsOf(sentence, CLAUSE_END);
   if (!isFirst) return [...starts, ...fromName(sentence)];
 
+  const definition = starts.at(-1) ?? sentence;
+  const name = nameOpening(definition, title);
   return [
     ...starts,
-    ...endsOf(starts.at(-1) ?? sentence),
+    ...(name === undefined ? [] : endsOf(definition, name)),
     ...startsOf(sentence, NOUN_END),
-    ...bareDefinition(starts.at(-1) ?? sentence),
+    ...(name === undefined ? [] : bareDefinition(definition, name)),
   ];
 }

@@ -7,16 +7,16 @@ export const standingCues: Cues = {
   eminence: {
     weight: 3.6,
     matches: phrases(`
-      önde gelen … ${ENDS}|(başlıca|önemli|etkili|ünlü|seçkin) … (biri*|*[dt][ae]ndır)
+      önde gelen … ${ENDS}|(başlıca|önemli|etkili|ünlü|seçkin|temel) … (biri*|*[dt][ae]ndır)
     `),
   },
 
   importance: {
     weight: 3.1,
     matches: phrases(`
-      özel bir yere|önemli (bir )?… (merkez*|yere|yeri|yer tut*|parçasıdır|kaynağı*|figür*|isim*)|(büyük|hayati|stratejik) (bir )?önem*
-      temeli?dir|ayrılmaz bir parça*|(sebep|neden) olan … biri*|temel taş*|her (ortamda|yerinde)|vazgeçilmez*|kutsal (kabul|sayıl*)|başkentli(k|ğini) yap*
-      (açısından|bakımından|için|boyunca) (da |çok |oldukça |özellikle )?önemli(dir|ydi)
+      özel bir yere|önemli (bir )?… (merkez*|yere|yeri|yer tut*|parçasıdır|kaynağı*|figür*|isim*)|(büyük|hayati|kritik|stratejik) (bir )?önem*
+      temeli?dir|ayrılmaz bir parça*|(sebep|neden) olan … biri*|temel taş*|her (ortamda|yerinde)|vazgeçilmez*|kutsal (kabul|sayıl*)|başkentli(k|ğini) yap*|(uygarlı|medeniyet|olimpiyat)* … ev sahipliği
+      (açısından|bakımından|için|boyunca|alanında|alanda) (da |çok |oldukça |özellikle )?önemli(dir|ydi)
     `),
   },
 
@@ -35,31 +35,23 @@ export const standingCues: Cues = {
   office: {
     weight: 1.8,
     matches: phrases(`
-      başkenti(dir| ve| $)|(padişahı|imparatoru|kralı|hükümdarı|cumhurbaşkanı|başbakanı|başkanı|lideri|başkomutanı|tanrısı|tanrıçası)([dy]*| $)
+      başkenti(dir| ve| $)|(padişahı|imparatoru|kralı|hükümdarı|cumhurbaşkanı|başbakanı|başkomutanı)([dy]*| $)
+    `),
+  },
+
+  /** It names what the subject did or led to. */
+  deed: {
+    weight: 1.7,
+    matches: phrases(`
+      (birleştir|geliştir|keşfed|kazan|yönet|fethed|bağlay|açıklay|ortaya koy|katkıda bulun|yayıl)([ae]n|mış)
+      devril*|yıkıl*|yıkmak|başarısız*|yasaklan*|bağımsızlı*|altın çağ*|yüzyıllarca|efsanevi
     `),
   },
 
   stature: {
-    weight: 1.3,
+    weight: 1.2,
     matches: phrases(`
-      önemli|ünlü|tanınmış bir|efsanevi|öncü|etkili|rekor*|büyük bir|olağanüstü|benzersiz
-      ödüllü|ödülü sahibi|katkıda bulunan|yayılmış|bağımsızlı*
-    `),
-  },
-
-  drama: {
-    weight: 1.7,
-    matches: phrases(`
-      kaçırılan|gizlice|öldürülen|tutsak|devril*|yıkmak|yıkılması*|kayıp|başarısız|yasaklan*|ilan edilen|iddia eden|dahi|bile
-      suikast*|suçlanan|işgal*|köle*|cadı*|büyücülük|başarısızlıkla|zirveye|altın çağ*|çağdan kalma
-    `),
-  },
-
-  purpose: {
-    weight: 1,
-    matches: phrases(`
-      sağlayan|açıklayan|görevli|önlemek|korumak|yetiştirmek|bağlayan|ayıran|evren(in|deki)|yüzyıllarca|kabul gör*|keşfedilen|hüküm süren
-      amaçlayan|ortaya koyan|sorumlu|tedavisinde|karşı bir|*m[ae]k için kullanılan|yaygın olarak kullanılan
+      önemli|öncü|etkili|rekor*|büyük bir|olağanüstü|benzersiz|ödüllü|ödülü sahibi|(ünlü|tanınmış) bir|bile|rağmen
     `),
   },
 
@@ -67,7 +59,7 @@ export const standingCues: Cues = {
   idea: {
     weight: 0.6,
     matches: phrases(`
-      (teoremi?|teori(si)?|kuramı?|yasa(sı)?|paradoks|etkisi|fenomeni?|eğilimi|inanç|sanatı|hareketi?|akımı?|devrim|ayaklanma|olay(lar)?|hastalık|bozukluk|halkı?|uygarlık|imparatorluk)([dt][iuü]r)? $
+      (teoremi?|teori(si)?|kuramı?|yasa(sı)?|paradoks|etkisi|eğilimi|hareketi?|akımı?|devrim|ayaklanma|olay(lar)?|uygarlık|imparatorluk)([dt][iuü]r)? $
     `),
   },
 };

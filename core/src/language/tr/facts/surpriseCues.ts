@@ -8,7 +8,7 @@ const SHARE = '(%*|yüzde|yarısı(nı|ndan)|(üçte|dörtte|beşte) *)';
 export const surpriseCues: Cues = {
   worldShare: {
     weight: 5,
-    matches: phrases(`(dünya|dünyadaki|yeryüzündeki|evrendeki) … ${SHARE}`),
+    matches: phrases(`(dünya|dünyada|dünyadaki|yeryüzündeki|evrendeki) … ${SHARE}`),
   },
 
   share: { weight: 2.2, matches: phrases(`${SHARE} … (oluştur|etkile|karşıla|kapla|üret)*`) },
@@ -17,7 +17,7 @@ export const surpriseCues: Cues = {
     weight: 3.5,
     matches: phrases(`
       (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|konuş*|turist*|ölüm*|doz|oyuncu*)
-      milyar* … hasılat*|milyonlarca|milyarlarca|trilyon*|(fazla|aşkın) (dile|ülkede)
+      milyar* … hasılat*|(on|yüz) binlerce|milyonlarca|milyarlarca|trilyon*|(fazla|aşkın) (dile|ülkede)
     `),
   },
 
@@ -31,13 +31,13 @@ export const surpriseCues: Cues = {
     matches: phrases(`
       (sanılanın|bilinenin|inanışın) aksine|tesadüfen|(rastlantı|şans|kaza) (eseri|sonucu) … (* ){0,3}(bulun|keşfedil)*|gizemini koru*|çıplak gözle|namağlup|hiç (yenil*|kaybet*)
       (nadir|ender|birkaç|sayılı) *[dt][ae]n biri*|eşi benzeri|henüz * yaşında*|harika çocuk*
-      (rağmen|karşın) … *m[ae]z $|gerçekten de|(dek|kadar) (* ){1,6}olarak (sınıflandırıl|kabul edil|bilin|sanıl)*(ydı|yordu)
+      (rağmen|karşın) … *m[ae]z $|(dek|kadar) (* ){1,6}olarak (sınıflandırıl|kabul edil|bilin|sanıl)*(ydı|yordu)
       (üç|dört|beş|altı|yedi) yaşında (* ){1,8}(beste|konser)*
     `),
   },
 
   age: {
-    weight: 3,
+    weight: 2.7,
     matches: phrases(`
       (#00|bin|milyon|milyar) (yıl (önce|öncesi*|boyunca|süren)|yıldır|yıllık)|binlerce yıl*|yüzyıllardır
       (antik|eski|tarih öncesi) (çağ|dönem)* (beri|bu yana)|bilinen en eski|mö … (dayan|uzan)(ır|maktadır)
@@ -50,7 +50,6 @@ export const surpriseCues: Cues = {
       (lakabı|sıfatı)* (ile )?(kazan*|kullanıl*|veril*|anıl*|al(dı|mış*))
       (şehri|kenti|başkenti|kralı|kraliçesi|incisi|yeri) olarak (da )?(anıl|bilin)*|(kendisine|ona) (* ){1,6}(denil(ir|miştir)|adını verdi)
       (nedeniyle|sebebiyle|dolayısıyla|*[dt][iuü]ğ[iuü] için) (, )?(* ){1,12}(olarak (da )?(anıl|bilin|adlandırıl)*|(ismini|adını) ver*)
-      adını … benzeyen … al(ır|mıştır)
     `),
   },
 
@@ -59,7 +58,6 @@ export const surpriseCues: Cues = {
     matches: phrases(`
       ilk (kez|defa|olarak) (* ){0,14}(öneril|ortaya (at|kon)|ileri sürül|geliştiril|keşfedil)*
       (icat edil|evcilleştiril)(di|miştir)|(yüzyıl|çağ|dönem)* (* )?(kadar|dek) (uzan|dayan)(ır|maktadır)
-      (adını|ismini|adlarını) (* ){4,}(almıştır|alır|almaktadır*)
     `),
   },
 };
