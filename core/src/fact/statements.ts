@@ -23,7 +23,7 @@ interface Reading {
   first: Statement | null;
   /** The most telling first. They are not yet screened, since a card needs only one. */
   others: Statement[];
-  isFair: (statement: Statement) => boolean;
+  isFair: (statement: Pick<Statement, 'text'>) => boolean;
 }
 
 function standingAlone(

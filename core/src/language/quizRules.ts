@@ -6,6 +6,8 @@ import type { Region } from './regions';
 export interface QuizRules {
   /** The nouns by which a definition names each kind, of one word or two. */
   kindNouns: Partial<Record<Kind, string>>;
+  /** The shapes of titles that tell a kind, whatever the definition says. */
+  kindTitles: readonly (readonly [Kind, RegExp])[];
   /** Well-known subjects, which make up the options where a device holds too few of a kind. */
   kindExamples: Record<Exclude<Kind, 'unknown'>, string>;
   /** The fields that ideas belong to: how their words begin, as running text, and some examples. */
@@ -16,7 +18,12 @@ export interface QuizRules {
    */
   countries: Record<Region, string>;
   /** Lists whose entries could each stand in another's place, and never overlap. Neighbours are most alike. */
-  groups: Record<'person' | 'place' | 'name' | 'term', Record<string, string>>;
+  groups: Record<'person' | 'place' | 'name', Record<string, string>>;
+  /**
+   * The same for plain words, a list to a line. Common sense often tells the `plain` ones, and the
+   * `spare` ones are hardly worth knowing.
+   */
+  terms: Record<'telling' | 'plain' | 'spare', string>;
   names: NameRules;
   numbers: NumberRules;
   definitions: DefinitionRules;
@@ -48,10 +55,14 @@ export interface NameRules {
   spares: string;
   /** Names that everyone would guess, or that are other words for one another. */
   neverAsked: RegExp;
+  /** Marks a blank that only a name of antiquity would fit. */
+  ancient: RegExp;
   /** Marks a blank that stands for someone whose opinion the sentence gives. */
   quoted: RegExp;
   /** What may stand before a person's name, besides the nouns for people. */
   honorifics: string;
+  /** Whether the word for a country's people is also the one for its things. */
+  peopleDescribeThings: boolean;
   /** A ruler's name with its number, at the end of a text. */
   regnalName: RegExp;
   /** A name that ends in its bearer's rank: "Mehmed Pasha". */
@@ -62,6 +73,7 @@ export interface NameRules {
 export interface NumberRules {
   /** The year in which something happened. "After 1900" would make earlier options true as well. */
   year: RegExp;
+  decade: RegExp;
   century: RegExp;
   /** A place in an order, in figures: "the 16th president". */
   rank: RegExp;
@@ -93,10 +105,12 @@ export interface DefinitionRules {
   nextName: RegExp;
   /** The nouns that may say what a description or a definition is of, in lower case, best first. */
   headNounsOf(text: string): string[];
-  /** The few words of a definition that stand nearest to its noun, the nearest first. */
-  wordsNearHead(text: string): string[];
   /** The part of a lead's opening that says what its subject is. */
   definingPartOf(opening: string): string;
+  /** Finds each word that stands as a nationality does, with its space, where it could be left out. */
+  nationality: RegExp;
+  /** Marks a lead that opens with a birth or a death. */
+  born: RegExp;
   /** Marks the first sentence on a state that is no more. */
   bygone: RegExp;
   /** Words that tell a person's gender. The first group matches for a woman. */
@@ -120,10 +134,10 @@ export interface GrammarRules {
   openingPronoun: RegExp;
   /** A pattern for the words that join the entries of a list. */
   conjunctions: string;
-  /** Global patterns for nouns. Those that one pattern finds fit the same places in a sentence. */
-  nounForms: readonly RegExp[];
-  /** How words begin that would fit almost any sentence, as running text. */
-  vagueWords: string;
+  /** A plain word and its inflected forms, always in the same order. */
+  formsOf(word: string): string[];
+  /** Marks a blank after "some" or "may", which other words would fit as well. */
+  hedged: RegExp;
   /** Marks a blank that stands for one example among many. */
   example: RegExp;
   lowerCase(text: string): string;

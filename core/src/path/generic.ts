@@ -4,7 +4,7 @@ import type { Card } from '../model/card';
 import { familyOf } from '../model/kind';
 import { memoized } from '../model/memoized';
 import { entriesOf, lexiconOf, withoutArticle } from '../quiz/lexicon';
-import { isKindGuessed, kindOf } from '../quiz/subjects/kindOf';
+import { kindOf, sureKindOf } from '../quiz/subjects/kindOf';
 import { isFitLine } from '../text/fit';
 import { foldCase } from '../text/fold';
 
@@ -46,7 +46,7 @@ export function isGenericCard(card: Card, subject: Card, link: { hasSection: boo
   if (isGeneric(card.title, subject) || RULES[card.lang].paths.unit.test(definition)) return true;
   if (link.hasSection) return false;
 
-  const kind = isKindGuessed(card) ? 'unknown' : kindOf(card);
+  const kind = sureKindOf(card);
   return (
     isCountry(card) ||
     kind === 'country' ||

@@ -1,6 +1,6 @@
 import type { Language } from '../model/language';
 import { sum } from '../model/numbers';
-import { isGivenAndFamilyName } from '../quiz/subjects/kindOf';
+import { isGivenAndFamilyName } from '../quiz/subjects/names';
 import { isBroad, isCity, isCountry, isGeneric, type Subject } from './generic';
 import { placedLinks, type PlacedLink, type Spot } from './links';
 import { mentionsOf } from './mentions';

@@ -23,17 +23,24 @@ export interface Group {
   entries: string[];
 }
 
+export interface Term {
+  word: string;
+  group: string[];
+  list: keyof QuizRules['terms'];
+}
+
 /** A language's lists, made ready to look things up in. A name is looked up without its article. */
 interface Lexicon {
   functionWords: ReadonlySet<string>;
   honorifics: ReadonlySet<string>;
-  vagueWords: RegExp;
-  fieldOfWord: ReadonlyMap<string, Field>;
+  fieldOfStem: ReadonlyMap<string, Field>;
   kindOfNoun: ReadonlyMap<string, Kind>;
   /** By every word for it or its people, and by each of its cities. */
   countryOf: ReadonlyMap<string, Country>;
   countries: readonly Country[];
   groupOf: ReadonlyMap<string, Group>;
+  /** By all but the last letter, which an ending may change. */
+  termsByStem: ReadonlyMap<string, Term[]>;
   kindOfHead: ReadonlyMap<string, 'place' | 'name'>;
 }
 
@@ -86,18 +93,31 @@ function countriesIn([region, lines]: [string, string]): Country[] {
     });
 }
 
+function termsByStem(lists: QuizRules['terms']): Map<string, Term[]> {
+  const terms = new Map<string, Term[]>();
+
+  for (const list of ['telling', 'plain', 'spare'] as const) {
+    for (const group of lists[list].split('\n').map((line) => entriesOf(line.trim()))) {
+      for (const word of group) {
+        const stem = word.slice(0, -1);
+        terms.set(stem, [...(terms.get(stem) ?? []), { word, group, list }]);
+      }
+    }
+  }
+  return terms;
+}
+
 const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
   const countries = Object.entries(rules.countries).flatMap(countriesIn);
-  const groups = (['person', 'place', 'name', 'term'] as const).flatMap((kind) =>
+  const groups = (['person', 'place', 'name'] as const).flatMap((kind) =>
     Object.values(rules.groups[kind]).map((list) => ({ kind, entries: entriesOf(list) })),
   );
 
   return {
     functionWords: wordSet(rules.grammar.functionWords),
-    vagueWords: new RegExp(`^(?:${wordsOf(rules.grammar.vagueWords).join('|')})`),
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
-    fieldOfWord: indexed(Object.values(rules.fields), ({ words }) => wordsOf(words)),
+    fieldOfStem: indexed(Object.values(rules.fields), ({ words }) => wordsOf(words)),
     countries,
     countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [
       name,
@@ -106,6 +126,7 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
       ...otherNames,
     ]),
     groupOf: indexed(groups, ({ entries }) => entries),
+    termsByStem: termsByStem(rules.terms),
     kindOfHead: keyByEntry(rules.names.heads),
   };
 });

@@ -1,12 +1,12 @@
 import type { Card } from '../model/card';
 import { leadAndHook } from '../text/hook';
-import { askableOf, extraFactOf } from './askable';
-import { LAST_RESORT } from './gaps/gap';
+import { askableIn, askableOf, definitionOf, extraFactOf } from './askable';
 import { inOrder } from './order';
 import type { Draft, Question, QuestionSources } from './question';
 import { peersInRound, quizQuestion } from './quiz';
 import type { Peer } from './subjects/peers';
 import { waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
+import { WORTH } from './worth';
 
 /** So many of an article's latest keys are enough to keep its questions varied. */
 export const KEYS_KEPT = 6;
@@ -76,7 +76,7 @@ export function reviewQuestion(
     ...waysOfDefinition(article),
   ]);
   const isNew = question !== null && question.key !== before.asked?.at(-1);
-  if (isNew || askableOf(card).definition === null) return question;
+  if (isNew || definitionOf(card) === null) return question;
 
   // The quiz's question asks less of its options.
   const spare = quizQuestion(card, sources, before.round);
@@ -90,14 +90,12 @@ export function passageQuestion(
   sources: QuestionSources,
   before: Before = {},
 ): Question | null {
-  // The passage is judged as if it followed the definition, which is all that a reader is sure of.
-  const { definition } = askableOf(card);
-  const askable = askableOf({ ...card, lead: `${definition ?? card.hook}\n${passage}` });
+  const askable = askableIn(passage, card);
   const opensLead = leadAndHook(passage, card.lang, card.title).hook === card.hook;
 
   return bestQuestion(card, sources, before, (article) =>
     [...waysOfSentences(askable, article), ...(opensLead ? waysOfDefinition(article) : [])].filter(
-      ({ worth }) => worth > 2 * LAST_RESORT,
+      ({ worth }) => worth > 2 * WORTH.lastResort,
     ),
   );
 }

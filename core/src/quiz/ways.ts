@@ -1,17 +1,17 @@
 import { factOf } from '../fact/fact';
-import { isPersonKind, isVague } from '../model/kind';
+import { isPersonKind } from '../model/kind';
 import { isCapitalised } from '../text/words';
-import { askableOf, type Askable } from './askable';
+import { definitionOf, type Askable } from './askable';
 import { descriptionGaps } from './gaps/description';
 import type { Gap, Setting } from './gaps/gap';
 import { gapsIn } from './gaps/gapsIn';
-import { longWordGaps } from './gaps/keyWords';
 import { keyOf, type Draft, type QuestionKind } from './question';
 import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
 import { definitionSpans } from './title/blanks';
 import { draftOf, isFair } from './title/offer';
-import { definitionOffer, sentenceOffer } from './title/titleOffers';
+import { definitionOffer, maskedOffer, sentenceOffer } from './title/titleOffers';
+import { WORTH } from './worth';
 
 /** One way to ask about an article. */
 export interface Way {
@@ -24,13 +24,11 @@ export interface Way {
 
 export type Article = Omit<Setting, 'sentence'>;
 
-export const TITLE_WORTH = { sentence: 0.35, definition: 0.15 };
-
 /** What a way loses for each sentence that is more telling than its own. */
-const LOSS_BY_SENTENCE = 0.03;
+const LOSS_BY_SENTENCE = 0.02;
 
 /** A student of the Ottomans would answer "the Ottoman Empire" without thinking. */
-const COMMONPLACE = { reads: 3, share: 0.08, worth: 0.1 };
+const COMMONPLACE = { reads: 3, share: 0.08 };
 
 function isCommonplace({ sentence, sources }: Setting, { start, end }: Gap): boolean {
   const answer = sentence.slice(start, end);
@@ -46,7 +44,7 @@ function waysOf(gaps: readonly Gap[], setting: Setting, loss: number): Way[] {
   return gaps.map((gap) => ({
     key: keyOf(gap.kind, sentence, gap.start),
     kind: gap.kind,
-    worth: Math.min(gap.worth, isCommonplace(setting, gap) ? COMMONPLACE.worth : 1) - loss,
+    worth: Math.min(gap.worth, isCommonplace(setting, gap) ? WORTH.slight : 1) - loss,
     isFact: sentence === factOf(card),
     ask: gap.ask,
   }));
@@ -59,33 +57,33 @@ function titleGap(setting: Setting, offerFor: typeof sentenceOffer, worth: numbe
     const offer = offerFor(sentence, card, peers().filter(isOfKind));
     return offer && isFair(offer) ? draftOf(offer, card, sources.random) : null;
   }
-  return { kind: 'title', start: 0, end: 0, worth: isVague(kindOf(card)) ? worth / 2 : worth, ask };
+  return { kind: 'title', start: 0, end: 0, worth, ask };
 }
 
 /** The ways to ask the sentences that follow a definition. */
-export function waysOfSentences({ others, ofSubject }: Askable, article: Article): Way[] {
-  return others.flatMap((sentence, at) => {
-    const setting = { ...article, sentence };
-    const gaps = gapsIn(setting);
+export function waysOfSentences(sentences: readonly Askable[], article: Article): Way[] {
+  return sentences.flatMap(({ text, start, isOfSubject }, at) => {
+    const setting = { ...article, sentence: text };
+    const gaps = gapsIn(setting).filter((gap) => gap.start >= start);
 
-    if (ofSubject.includes(sentence))
-      gaps.push(titleGap(setting, sentenceOffer, TITLE_WORTH.sentence));
+    if (isOfSubject) gaps.push(titleGap(setting, sentenceOffer, WORTH.titleOfSentence));
+    gaps.push(titleGap(setting, maskedOffer, WORTH.poor));
     return waysOf(gaps, setting, at * LOSS_BY_SENTENCE);
   });
 }
 
 export function waysOfDefinition(article: Article): Way[] {
-  const sentence = askableOf(article.card).definition;
+  const sentence = definitionOf(article.card);
   if (sentence === null) return [];
 
   // The subject's own names are no gaps.
   const setting = { ...article, sentence };
   const [subject] = definitionSpans(sentence, article.card);
   const from = isPersonKind(kindOf(article.card)) ? 0 : subject?.start;
-  const gaps = [gapsIn, descriptionGaps, longWordGaps]
-    .flatMap((find) => find(setting))
-    .filter(({ start, end }) => !subject || start >= subject.end || end <= (from ?? 0));
+  const gaps = [...gapsIn(setting), ...descriptionGaps(setting)].filter(
+    ({ start, end }) => !subject || start >= subject.end || end <= (from ?? 0),
+  );
 
-  gaps.push(titleGap(setting, definitionOffer, TITLE_WORTH.definition));
+  gaps.push(titleGap(setting, definitionOffer, WORTH.titleOfDefinition));
   return waysOf(gaps, setting, LOSS_BY_SENTENCE);
 }

@@ -2,8 +2,9 @@ import { RULES } from '../../language/languages';
 import type { NumberWords } from '../../language/quizRules';
 import { wordsOf } from '../../text/words';
 import type { Draft } from '../question';
-import { blanked, isQuoted, type Gap, type Setting } from './gap';
-import { foundBy, numberDraft, type Found } from './numberOptions';
+import { WORTH } from '../worth';
+import { blanked, foundBy, type Found, type Gap, type Setting } from './gap';
+import { numberDraft } from './numberOptions';
 
 /** Each option is up to this much more than the last, so that knowing the size is enough. */
 const WIDEST_STEP = { amount: 0.6, bounded: 0.16 };
@@ -78,15 +79,22 @@ export function amountGaps(setting: Setting): Gap[] {
       ? visible.includes(found.text)
       : wordsOf(visible).includes(found.text);
   };
+  const isFirstGuess = ({ text }: Found): boolean =>
+    text === counts.words[0] || text === ranks.words[0];
   const gapsOf = (pattern: RegExp, draft: typeof rankDraft, worth: number): Gap[] =>
     foundBy(pattern, sentence)
-      .filter((found) => !isShown(found) && !isQuoted(sentence, found))
-      .map((found) => ({ ...found, kind: 'quantity', worth, ask: () => draft(setting, found) }));
+      .filter((found) => found.text !== '2' && !isShown(found))
+      .map((found) => ({
+        ...found,
+        kind: 'quantity',
+        worth: isFirstGuess(found) ? WORTH.slight : worth,
+        ask: () => draft(setting, found),
+      }));
 
   return [
-    ...gapsOf(amount, amountDraft, 0.7),
-    ...gapsOf(counts.pattern, wordDraft(counts), 0.7),
-    ...gapsOf(rank, rankDraft, 0.5),
-    ...gapsOf(ranks.pattern, wordDraft(ranks), 0.6),
+    ...gapsOf(amount, amountDraft, WORTH.amount),
+    ...gapsOf(counts.pattern, wordDraft(counts), WORTH.count),
+    ...gapsOf(rank, rankDraft, WORTH.rank),
+    ...gapsOf(ranks.pattern, wordDraft(ranks), WORTH.rank),
   ];
 }

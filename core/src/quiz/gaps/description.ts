@@ -1,91 +1,66 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
-import { askableOf } from '../askable';
-import { foldedTextOf, mentions, rootsOf } from '../clues';
-import { BLANK, mixedIn, WRONG_COUNT, type Draft } from '../question';
+import { definitionOf } from '../askable';
+import { BLANK, mixedIn, type Draft } from '../question';
 import { APART } from '../subjects/distance';
-import { kindOf } from '../subjects/kindOf';
-import type { Name } from '../subjects/names';
-import { overlap, profileOf } from '../subjects/profile';
+import type { Peer } from '../subjects/peers';
+import { countriesNamedIn, nationalityIn, profileOf } from '../subjects/profile';
 import { definitionSpans } from '../title/blanks';
-import { titleSpans } from '../title/mask';
-import { LAST_RESORT, type Gap, type Setting } from './gap';
+import { WORTH } from '../worth';
+import type { Found, Gap, Setting } from './gap';
+import { wrongPhrases } from './phrases';
 
-const OPTION_LENGTH = { least: 12, most: 130, ratio: 2.2 };
-const MOST_PEERS = 16;
+const OPTION_LENGTH = { least: 5, most: 140 };
+const MOST_PEERS = 20;
 
-/** A definition shows far more than a title does, so distant peers lend theirs only at need. */
-const REACHES = [
-  { distance: 11, worth: 0.55 },
-  { distance: APART.example, worth: LAST_RESORT / 2 },
-  { distance: Infinity, worth: 3 * LAST_RESORT },
-];
-
-interface Description extends Name {
+interface Description extends Found {
   /** The definition up to where it begins to describe. */
   opening: string;
+  /** Such a description has no article, and fits only among its like. */
+  followsNationality: boolean;
 }
 
 /** What a first sentence says that its subject is, short enough for an option. */
 const descriptionOf = memoized((card: CardText): Description | null => {
   const { predicate, shortened } = RULES[card.lang].quiz.definitions;
-  const sentence = askableOf(card).definition ?? '';
+  const sentence = definitionOf(card) ?? '';
   const [subject] = definitionSpans(sentence, card);
-  const [, whole] = (subject && predicate.exec(sentence.slice(subject.end))) ?? [];
-  if (whole === undefined) return null;
+  const [, said] = (subject && predicate.exec(sentence.slice(subject.end))) ?? [];
+  if (said === undefined) return null;
 
-  const text =
-    [whole, ...shortened(whole)].find(({ length }) => length <= OPTION_LENGTH.most) ?? '';
-  if (text.length < OPTION_LENGTH.least) return null;
+  // A name tells its bearer's country, so that stays in the prompt.
+  const nationality = nationalityIn(sentence, card);
+  const from = Math.max(sentence.lastIndexOf(said), nationality?.end ?? 0);
+  const whole = sentence.slice(from, -1);
+  const text = [whole, ...shortened(whole)].find(({ length }) => length <= OPTION_LENGTH.most);
+  if (!text || text.length < OPTION_LENGTH.least) return null;
 
   const start = sentence.lastIndexOf(text);
   return {
     text,
     start,
     end: start + text.length,
-    opening: sentence.slice(0, sentence.lastIndexOf(whole)),
+    opening: sentence.slice(0, from),
+    followsNationality: nationality !== undefined,
   };
 });
 
-/** The roots of the words of a title that a text repeats. */
-function titleRootsIn(text: string, title: string, { lang }: CardText): string[] {
-  return titleSpans(text, title, lang).flatMap(({ start, end }) =>
-    rootsOf(text.slice(start, end), lang),
-  );
-}
-
 function descriptionDraft(
-  { sentence, card, sources, peers }: Setting,
+  setting: Setting,
   right: Description,
-  reach: number,
+  peers: readonly Peer[],
 ): Draft | null {
-  const echoes = titleRootsIn(right.text, card.title.replace(/[()]/g, ''), card);
-  const alike = peers().filter((peer) => peer.distance <= reach);
-  const rightRoots = rootsOf(right.text, card.lang);
-  const wrong: string[] = [];
-  let said = foldedTextOf(card);
+  const { sentence, card, sources } = setting;
+  const others = peers
+    .map((peer) => peer.card)
+    .filter((other) => other.lead !== '' && (profileOf(card).isWoman || !profileOf(other).isWoman));
 
-  for (const { card: other } of alike.slice(0, MOST_PEERS)) {
-    const text =
-      other.lead === '' || overlap(card, other) ? '' : (descriptionOf(other)?.text ?? '');
-    const lengths = [text.length, right.text.length];
-    if (Math.max(...lengths) > OPTION_LENGTH.ratio * Math.min(...lengths)) continue;
-
-    // A word of the title may be in the right option only if it is in every one.
-    const roots = rootsOf(text, card.lang);
-    if (!echoes.every((root) => roots.includes(root))) continue;
-    if (profileOf(card).gender === 'male' && profileOf(other).gender === 'female') continue;
-
-    // One that adds little to what the article says may be true of it too.
-    const unsaid = roots.filter((root) => !mentions(said, root));
-    if (unsaid.length < Math.max(2, roots.length / 4)) continue;
-    if (rightRoots.every((root) => roots.includes(root))) continue;
-
-    said += ` ${unsaid.join(' ')}`;
-    if (wrong.push(text) === WRONG_COUNT) break;
-  }
-  if (wrong.length < WRONG_COUNT) return null;
+  const wrong = wrongPhrases(right.text, card, others.slice(0, MOST_PEERS), (other) => {
+    const its = descriptionOf(other);
+    return its?.followsNationality === right.followsNationality ? [its.text] : [];
+  });
+  if (!wrong) return null;
 
   const options = mixedIn(right.text, wrong, sources.random);
   return {
@@ -99,13 +74,28 @@ function descriptionDraft(
 
 /** What the subject is, among the definitions of its peers. */
 export function descriptionGaps(setting: Setting): Gap[] {
-  const right = descriptionOf(setting.card);
-  if (!right || kindOf(setting.card) === 'unknown') return [];
+  const { card, peers } = setting;
+  const right = descriptionOf(card);
+  if (!right?.text.includes(' ')) return [];
 
-  return REACHES.map(({ distance, worth }) => ({
+  const among = (reach: number, worth: number): Gap => ({
     ...right,
     kind: 'description',
     worth,
-    ask: () => descriptionDraft(setting, right, distance),
-  }));
+    ask: () =>
+      descriptionDraft(
+        setting,
+        right,
+        peers().filter(({ distance }) => distance < reach),
+      ),
+  });
+
+  // Anyone can match "Brasília" to the one option that has Brazil in it.
+  const namesCountry = countriesNamedIn(right.text, card.lang).length > 0;
+
+  return [
+    among(APART.kind, namesCountry ? WORTH.slight : WORTH.description),
+    among(APART.family, WORTH.poor),
+    among(Infinity, 2 * WORTH.lastResort),
+  ];
 }

@@ -3,8 +3,9 @@ import type { Frame } from '../../language/quizRules';
 import { memoized } from '../../model/memoized';
 import { lexiconOf } from '../lexicon';
 import type { Name } from '../subjects/names';
+import { WORTH } from '../worth';
 import { wordsDraft, type Gap, type Setting } from './gap';
-import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './neighbours';
+import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './held';
 
 const MOST_CARDS = 20;
 const MOST_WORDS = 4;
@@ -20,18 +21,21 @@ function isFramed(text: string, name: Name, frame: Frame): boolean {
   return (
     before.test(text.slice(Math.max(0, name.start - FRAME_REACH), name.start)) &&
     after.test(text.slice(name.end, name.end + FRAME_REACH)) &&
-    name.text.split(' ').length <= (opensSentence(text, name) ? 1 : MOST_WORDS)
+    name.text.split(' ').length <= MOST_WORDS &&
+    !/-\p{Ll}/u.test(name.text) &&
+    !opensSentence(text, name)
   );
 }
 
-function namesInFrame(setting: Setting, frame: Frame): string[] {
+function namesInFrame(setting: Setting, frame: Frame, words: number): string[] {
   const { countryOf } = lexiconOf(setting.card.lang);
   const cards = heldCards(setting, MOST_CARDS, ({ lead }) => lead.includes(frame.word));
 
   return nearestFirst(setting, cards, (other) =>
     leadNamesOf(other)
-      .filter((name) => isFramed(other.lead, name, frame) && !opensSentence(other.lead, name))
+      .filter((name) => isFramed(other.lead, name, frame))
       .map(({ text }) => text)
+      .filter((text) => text.split(' ').length <= words)
       .filter((text) => countryOf.get(text)?.cities.includes(text) ?? true),
   );
 }
@@ -42,8 +46,9 @@ export function framedNameGaps(setting: Setting, name: Name): Gap[] {
   const frame = RULES[card.lang].quiz.names.frames.find(
     (each) => sentence.includes(each.word) && isFramed(sentence, name, each),
   );
-  if (!frame || opensSentence(sentence, name)) return [];
+  if (!frame) return [];
 
-  const ask: Gap['ask'] = () => wordsDraft(setting, name, namesInFrame(setting, frame));
-  return [{ kind: frame.kind, start: name.start, end: name.end, worth: 0.65, ask }];
+  const ask: Gap['ask'] = () =>
+    wordsDraft(setting, name, namesInFrame(setting, frame, name.text.split(' ').length));
+  return [{ kind: frame.kind, start: name.start, end: name.end, worth: WORTH.name, ask }];
 }

@@ -22,17 +22,30 @@ export interface Setting {
   peers(): readonly Peer[];
 }
 
-/** The worth of a gap that is asked only to keep the same question from coming twice running. */
-export const LAST_RESORT = -2;
-
 /** Words of a sentence that are worth asking for. */
 export interface Gap extends Span {
   kind: QuestionKind;
-  /** Up to 1: how much knowing it says of having read the article. */
   worth: number;
   /** Null where there are too few fair options. Options cost far more to find than gaps do. */
   ask(): Draft | null;
 }
+
+export interface Found extends Span {
+  text: string;
+}
+
+export function foundBy(pattern: RegExp, sentence: string): Found[] {
+  return Array.from(sentence.matchAll(pattern), ({ 0: text, index }) => ({
+    text,
+    start: index,
+    end: index + text.length,
+  }));
+}
+
+export const worthAtMost = (gap: Gap, most: number): Gap => ({
+  ...gap,
+  worth: Math.min(gap.worth, most),
+});
 
 export function blanked(sentence: string, { start, end }: Span): string {
   return sentence.slice(0, start) + BLANK + sentence.slice(end);
@@ -100,10 +113,6 @@ export function wordsDraft(
     }
   }
   return null;
-}
-
-export function isQuoted(sentence: string, { start }: Span): boolean {
-  return (sentence.slice(0, start).match(/["“”]/g) ?? []).length % 2 === 1;
 }
 
 /** In order of how far apart each is from the answer, which chance may change by up to two. */

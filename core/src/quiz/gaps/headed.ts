@@ -4,8 +4,9 @@ import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
 import { bareTitle, type Name } from '../subjects/names';
 import { countriesNamedIn, profileOf } from '../subjects/profile';
+import { WORTH } from '../worth';
 import { blanked, wordsDraft, type Gap, type Setting } from './gap';
-import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './neighbours';
+import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './held';
 
 const MOST_WORDS = 4;
 const MOST_CARDS = 20;
@@ -63,5 +64,7 @@ export function headedNameGaps(setting: Setting, name: Name): Gap[] {
   const ask: Gap['ask'] = () =>
     wordsDraft(setting, name, namesLike(setting, head, pattern), rootsOf(head, lang));
 
-  return [{ kind, start: name.start, end: name.end, worth: isOwn ? 0.3 : 0.75, ask }];
+  return [
+    { kind, start: name.start, end: name.end, worth: isOwn ? WORTH.slight : WORTH.name, ask },
+  ];
 }

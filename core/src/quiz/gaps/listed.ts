@@ -1,54 +1,32 @@
-import { RULES } from '../../language/languages';
-import { placedWordsOf, type Span } from '../../text/words';
 import { rootsOf } from '../clues';
 import { lexiconOf, withoutArticle, type Group } from '../lexicon';
+import type { Draft } from '../question';
 import type { Name } from '../subjects/names';
-import { blanked, closestFirst, wordsDraft, type Gap, type Setting } from './gap';
+import { WORTH } from '../worth';
+import { closestFirst, wordsDraft, type Gap, type Setting } from './gap';
+import { heldFirst } from './held';
 
-const WORTH = { person: 0.9, place: 0.7, name: 0.7, term: 0.5 };
-
-function gapAmong(setting: Setting, { start, end }: Span, { kind, entries }: Group): Gap {
+function listedDraft(setting: Setting, name: Name, { entries }: Group): Draft | null {
   const { sentence, card, sources } = setting;
+  const own = entries.map(withoutArticle).indexOf(name.text);
+  const closest = closestFirst(entries, (_, at) => Math.abs(at - own) / 2, sources.random);
 
-  function ask(): ReturnType<Gap['ask']> {
-    const roots = entries.flatMap((entry) =>
-      entry.includes(' ') ? rootsOf(entry, card.lang) : [],
-    );
-    const shared = roots.filter(
-      (root) => roots.filter((other) => other === root).length >= entries.length / 2,
-    );
-    const own = entries.map(withoutArticle).indexOf(sentence.slice(start, end));
-    const candidates = closestFirst(entries, (_, at) => Math.abs(at - own) / 2, sources.random);
+  const roots = entries.flatMap((entry) => rootsOf(entry, card.lang));
+  const shared = roots.filter(
+    (root) => roots.filter((other) => other === root).length >= entries.length / 2,
+  );
 
-    // In "Renaissance art" the name goes without its article, and so must the others.
-    const isBare = !sentence.toLowerCase().includes(entries[own]?.toLowerCase() ?? '');
-    return wordsDraft(
-      setting,
-      { start, end },
-      isBare ? candidates.map(withoutArticle) : candidates,
-      shared,
-    );
-  }
-  return { kind, start, end, worth: WORTH[kind], ask };
+  // In "Renaissance art" the name goes without its article, and so must the others.
+  const isBare = !sentence.toLowerCase().includes(entries[own]?.toLowerCase() ?? '');
+  const candidates = isBare ? closest.map(withoutArticle) : closest;
+  return wordsDraft(setting, name, heldFirst(setting, candidates), shared);
 }
 
 /** A name that the language lists with others of its kind. */
 export function listedNameGaps(setting: Setting, name: Name): Gap[] {
   const group = lexiconOf(setting.card.lang).groupOf.get(name.text);
-  return group ? [gapAmong(setting, name, group)] : [];
-}
+  if (!group) return [];
 
-/** A plain word that the language lists with others of its kind: a metal, an organ, a sport. */
-export function termGaps(setting: Setting): Gap[] {
-  const { sentence, card } = setting;
-  const { groupOf } = lexiconOf(card.lang);
-  const joined = `(?:,| (?:${RULES[card.lang].quiz.grammar.conjunctions})) `;
-
-  return placedWordsOf(sentence).flatMap((word) => {
-    const group = groupOf.get(word.word);
-    if (group?.kind !== 'term') return [];
-
-    const isJoined = new RegExp(`(?:${joined}|-)_|_(?:${joined}|-)`).test(blanked(sentence, word));
-    return isJoined ? [] : gapAmong(setting, word, group);
-  });
+  const worth = group.kind === 'person' ? WORTH.person : WORTH.name;
+  return [{ ...name, kind: group.kind, worth, ask: () => listedDraft(setting, name, group) }];
 }

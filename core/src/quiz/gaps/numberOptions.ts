@@ -1,18 +1,5 @@
-import type { Span } from '../../text/words';
 import { OPTION_COUNT, WRONG_COUNT, type Draft } from '../question';
-import { gapDraft, type Setting } from './gap';
-
-export interface Found extends Span {
-  text: string;
-}
-
-export function foundBy(pattern: RegExp, sentence: string): Found[] {
-  return Array.from(sentence.matchAll(pattern), ({ 0: text, index }) => ({
-    text,
-    start: index,
-    end: index + text.length,
-  }));
-}
+import { gapDraft, type Found, type Setting } from './gap';
 
 interface Scale {
   value: number;
@@ -31,15 +18,18 @@ function neighbours({ value, next }: Scale, direction: -1 | 1): number[] {
 }
 
 /**
- * Four rising numbers. A number is asked only if it has three plausible ones on each side, so the
- * right one is as often lowest or highest as in between.
+ * Four rising numbers, with the right one equally likely in each place. One with nothing plausible on
+ * one side has to stand at that end, so one with only a little room there never stands at an end.
  */
 export function numberDraft(setting: Setting, found: Found, scale: Scale): Draft | null {
-  const below = neighbours(scale, -1).reverse().map(scale.write);
-  const above = neighbours(scale, 1).map(scale.write);
-  const all = [...below, found.text, ...above];
-  if (new Set(all).size < 2 * WRONG_COUNT + 1) return null;
+  const sides = [neighbours(scale, -1), neighbours(scale, 1)];
+  const room = Math.min(...sides.map(({ length }) => length));
+  const most = room === 0 || room === WRONG_COUNT ? WRONG_COUNT : WRONG_COUNT - 1;
+  const [below = [], above = []] = sides.map((side) => side.slice(0, most).map(scale.write));
 
-  const first = Math.floor(setting.sources.random() * OPTION_COUNT);
+  const all = [...below.reverse(), found.text, ...above];
+  if (all.length < OPTION_COUNT || new Set(all).size < all.length) return null;
+
+  const first = Math.floor(setting.sources.random() * (all.length - WRONG_COUNT));
   return gapDraft(setting, found, all.slice(first, first + OPTION_COUNT), found.text);
 }

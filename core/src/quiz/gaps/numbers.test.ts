@@ -53,7 +53,7 @@ it.each([
 
 it.each([
   ['today', bridge('It opened to goods trains in 2030.'), 2000, 2040],
-  ['another year', bridge('Planned since 1920, the bridge opened in 1932.'), 1920, 1950],
+  ['another year', bridge('Planned after 1920, the bridge opened in 1932.'), 1920, 1950],
   [
     'a working life',
     english('Ann Example', 'Ann Example (1800–1860) was a poet. She moved to the coast in 1850.'),

@@ -1,31 +1,35 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { isPersonKind } from '../../model/kind';
+import { isPersonKind, type Kind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
 import { kindNamedIn } from '../subjects/kindNamedIn';
-import { kindOf } from '../subjects/kindOf';
+import { kindOf, sureKindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
 import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
+import { WORTH } from '../worth';
 import { blanked, wordsDraft, type Gap, type Setting } from './gap';
 import { listedNameGaps } from './listed';
-import { heldCards, leadNamesOf, remotenessFrom } from './neighbours';
+import { heldCards, leadNamesOf, remotenessFrom } from './held';
 
 interface Person extends Name {
   /** Names of one style look alike: `regnal`, `plain`, or the rank that they end in. */
   style: string;
   gender: Gender | undefined;
   tradition: string | undefined;
+  /** What the word before the name, or its bearer's own article, says that they are. */
+  calling: Kind | undefined;
 }
 
 const MOST_WORDS = 4;
 const MOST_CARDS = 20;
+const CALLING_REACH = 20;
 
 /** What each difference between two people adds to the remoteness of their articles. */
-const APART = { tradition: 4, kind: 2 };
+const APART = { tradition: 4, kind: 2, calling: 3 };
 
 /** Beyond this, a wrong name is plainly from another story. */
 const MOST_REMOTE = 5;
@@ -47,13 +51,16 @@ function isThingWord(word: string, lang: Language): boolean {
 }
 
 /** The person whom a run of capitalised words names, without the titles before the name. */
-function personIn({ text, end }: Name, lang: Language): Person | null {
+function personIn({ text, end }: Name, lang: Language, calling?: Kind): Person | null {
   const { regnalName, rankedName, joiners } = RULES[lang].quiz.names;
   const words = text.split(' ');
   const [regnal] = regnalName.exec(text) ?? [];
   const [rank] = rankedName.exec(text) ?? [];
 
-  const at = regnal ? words.length - 2 : words.findIndex((word) => givenName(word) !== undefined);
+  const opensName = (word: string): boolean =>
+    givenName(word) !== undefined ||
+    (calling !== undefined && words.length === 2 && !isTitleWord(word, lang));
+  const at = regnal ? words.length - 2 : words.findIndex(opensName);
   const own = words.slice(at);
   const before = words[at - 1];
   if (at < 0 || own.length < 2 || own.length > MOST_WORDS) return null;
@@ -71,20 +78,33 @@ function personIn({ text, end }: Name, lang: Language): Person | null {
     style: regnal ? 'regnal' : (rank ?? 'plain'),
     gender: given?.gender,
     tradition: given?.tradition,
+    calling,
   };
 }
 
+function personAt(text: string, name: Name, lang: Language): Person | null {
+  const [, before = ''] =
+    /(\p{Ll}+) $/u.exec(text.slice(Math.max(0, name.start - CALLING_REACH), name.start)) ?? [];
+  const calling = kindNamedIn(before, lang);
+  return personIn(name, lang, isPersonKind(calling) ? calling : undefined);
+}
+
 const peopleOf = memoized((card: CardText): Person[] => {
+  const { lead, lang } = card;
   const title = bareTitle(card.title);
-  const isPerson = isPersonKind(kindOf(card));
+  const kind = sureKindOf(card);
+  const subject = isPersonKind(kind)
+    ? personIn({ text: title, start: 0, end: title.length }, lang, kind)
+    : null;
 
   // The lead opens with its subject's name in full, which no sentence would call anyone by.
-  const named = leadNamesOf(card).filter(({ start, text }) => start > 0 && !text.includes(title));
-  const names = isPerson ? [{ text: title, start: 0, end: title.length }, ...named] : named;
-  return names.flatMap((name) => (name.text.includes(' ') && personIn(name, card.lang)) || []);
+  const named = leadNamesOf(card)
+    .filter(({ start, text }) => start > 0 && text.includes(' ') && !text.includes(title))
+    .map((name) => personAt(lead, name, lang));
+  return [subject, ...named].filter((person) => person !== null);
 });
 
-function peopleLike(person: Person, setting: Setting): string[] {
+function peopleLike(person: Person, setting: Setting, reach: number): string[] {
   const { card, sources } = setting;
   const remoteness = remotenessFrom(setting);
   const people = profileOf(card).country?.people;
@@ -95,6 +115,9 @@ function peopleLike(person: Person, setting: Setting): string[] {
       .slice(0, MOST_CARDS)
       .map((peer) => peer.card),
     ...heldCards(setting, MOST_CARDS, ({ hook }) => Boolean(people && hook.includes(people))),
+    ...heldCards(setting, MOST_CARDS, (other) =>
+      person.calling ? sureKindOf(other) === person.calling : isPersonKind(sureKindOf(other)),
+    ),
   ]);
 
   return [...cards]
@@ -102,16 +125,19 @@ function peopleLike(person: Person, setting: Setting): string[] {
       peopleOf(other)
         .filter(({ style }) => style === person.style)
         .filter(({ gender }) => (gender === 'female') === (person.gender === 'female'))
-        .map(({ text, tradition }) => ({
+        .map(({ text, tradition, calling }) => ({
           text,
           rank:
             remoteness(other) +
             (tradition === person.tradition ? 0 : APART.tradition) +
-            (kindOf(other) === kindOf(card) ? 0 : APART.kind) +
+            (kindOf(other) === kindOf(card) || (calling && calling === person.calling)
+              ? 0
+              : APART.kind) +
+            (person.calling && calling !== person.calling ? APART.calling : 0) +
             sources.random(),
         })),
     )
-    .filter(({ rank }) => rank < MOST_REMOTE)
+    .filter(({ rank }) => rank < reach)
     .sort((a, b) => a.rank - b.rank)
     .map(({ text }) => text);
 }
@@ -119,13 +145,21 @@ function peopleLike(person: Person, setting: Setting): string[] {
 /** Who, among people whom articles of the same time and place name. */
 export function personGaps(setting: Setting, name: Name): Gap[] {
   const { lang } = setting.card;
-  const person = personIn(name, lang);
+  const person = personAt(setting.sentence, name, lang);
   if (!person) return [];
   if (lexiconOf(lang).groupOf.has(person.text)) return listedNameGaps(setting, person);
 
   // Whoever is quoted on a subject matters less than whoever had a part in it.
-  const worth = RULES[lang].quiz.names.quoted.test(blanked(setting.sentence, person)) ? 0.1 : 0.9;
-  const ask: Gap['ask'] = () =>
-    wordsDraft(setting, person, peopleLike(person, setting), rootsOf(person.style, lang));
-  return [{ kind: 'person', start: person.start, end: person.end, worth, ask }];
+  const worth = RULES[lang].quiz.names.quoted.test(blanked(setting.sentence, person))
+    ? WORTH.slight
+    : WORTH.person;
+  const gapWithin = (reach: number, share: number): Gap => ({
+    kind: 'person',
+    start: person.start,
+    end: person.end,
+    worth: worth * share,
+    ask: () =>
+      wordsDraft(setting, person, peopleLike(person, setting, reach), rootsOf(person.style, lang)),
+  });
+  return [gapWithin(MOST_REMOTE, 1), gapWithin(2 * MOST_REMOTE, 1 / 2)];
 }

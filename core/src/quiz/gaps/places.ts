@@ -1,21 +1,30 @@
+import { RULES } from '../../language/languages';
+import { isPersonKind } from '../../model/kind';
+import { wordsOf } from '../../text/words';
 import { lexiconOf, withoutArticle, type Country } from '../lexicon';
 import type { QuestionKind } from '../question';
+import { kindNamedIn } from '../subjects/kindNamedIn';
 import type { Name } from '../subjects/names';
 import { countriesNamedIn } from '../subjects/profile';
+import { WORTH } from '../worth';
 import { blanked, closestFirst, wordsDraft, type Gap, type Setting } from './gap';
-
-/** A subject's name often tells its country, and anyone would then guess the chief city. */
-const WORTH = {
-  city: 0.8,
-  country: 0.7,
-  ownChiefCity: 0.3,
-  ownCountry: 0.25,
-  people: 0.2,
-  ownPeople: 0.02,
-};
+import { heldFirst } from './held';
 
 /** Options should be as well known as the answer. Another region counts as this many places. */
 const OTHER_REGION = 1.5;
+
+/** Where an English-speaking country is the answer, it is nearly always the first. */
+const isFirstGuess = ({ region, place }: Country): boolean =>
+  region === 'englishSpeaking' && place === 0;
+
+/** Whether any other people's adjective could stand where this one does. */
+function takesAnyPeople({ sentence, card: { lang } }: Setting, { end }: Name): boolean {
+  const next = wordsOf(sentence.slice(end)).slice(0, 3);
+  return (
+    RULES[lang].quiz.names.peopleDescribeThings ||
+    next.some((word) => isPersonKind(kindNamedIn(word, lang)))
+  );
+}
 
 function neighboursOf(country: Country, { card, sources }: Setting): Country[] {
   const { countries } = lexiconOf(card.lang);
@@ -36,41 +45,37 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
   if (!country || country.otherNames.includes(name.text)) return [];
 
   const visible = `${card.title} ${blanked(sentence, name)}`;
+  if (RULES[card.lang].quiz.names.ancient.test(visible)) return [];
+
   const isImplied = countriesNamedIn(visible, card.lang).includes(country);
   const isOwn = countriesNamedIn(card.hook, card.lang).includes(country);
   const city = country.cities.indexOf(name.text);
 
-  const gapAmong = (kind: QuestionKind, worth: number, candidates: () => string[]): Gap[] => [
-    { ...name, kind, worth, ask: () => wordsDraft(setting, name, candidates().filter(Boolean)) },
+  const among = (kind: QuestionKind, worth: number, names: () => string[]): Gap[] => [
+    { ...name, kind, worth, ask: () => wordsDraft(setting, name, heldFirst(setting, names())) },
   ];
-  const abroad = (nameOf: (neighbour: Country) => string | undefined) => (): string[] =>
-    neighboursOf(country, setting).map((neighbour) => nameOf(neighbour) ?? '');
+  const neighbours = (): Country[] => neighboursOf(country, setting);
 
-  if (city === 0 && !isImplied && !isOwn) {
-    return gapAmong(
-      'place',
-      WORTH.city,
-      abroad(({ cities }) => cities[0]),
+  // A subject's name often tells its country, and anyone would then guess the chief city.
+  if (city > 0 || (city === 0 && (isImplied || isOwn))) {
+    return among('place', city === 0 ? WORTH.slight : WORTH.city, () =>
+      closestFirst(country.cities, (_, at) => Math.abs(at - city), sources.random),
     );
   }
-  if (city >= 0) {
-    const atHome = (): string[] =>
-      closestFirst(country.cities, (_, at) => Math.abs(at - city), sources.random);
-    return gapAmong('place', city === 0 ? WORTH.ownChiefCity : WORTH.city, atHome);
+  if (isImplied) return [];
+
+  if (city === 0) {
+    return among('place', WORTH.city, () =>
+      neighbours().flatMap(({ cities }) => cities.slice(0, 1)),
+    );
+  }
+  if (name.text === withoutArticle(country.name)) {
+    const worth = isOwn || isFirstGuess(country) ? WORTH.slight : WORTH.country;
+    return among('place', worth, () => neighbours().map((neighbour) => neighbour.name));
   }
 
-  // Where an English-speaking country is the answer, it is nearly always the first.
-  if (isImplied || (country.region === 'englishSpeaking' && country.place === 0)) return [];
+  if (!takesAnyPeople(setting, name)) return [];
 
-  return name.text === withoutArticle(country.name)
-    ? gapAmong(
-        'place',
-        WORTH[isOwn ? 'ownCountry' : 'country'],
-        abroad((neighbour) => neighbour.name),
-      )
-    : gapAmong(
-        'name',
-        WORTH[isOwn ? 'ownPeople' : 'people'],
-        abroad(({ people }) => people),
-      );
+  const worth = isFirstGuess(country) ? WORTH.lastResort : WORTH.slight / (isOwn ? 2 : 1);
+  return among('name', worth, () => neighbours().map(({ people }) => people));
 }

@@ -2,12 +2,14 @@ import { RULES } from '../../language/languages';
 import { familyOf } from '../../model/kind';
 import { WRONG_COUNT, type Draft } from '../question';
 import { kindOf } from '../subjects/kindOf';
-import { blanked, isQuoted, type Gap, type Setting } from './gap';
-import { foundBy, numberDraft, type Found } from './numberOptions';
+import { WORTH } from '../worth';
+import { blanked, foundBy, type Found, type Gap, type Setting } from './gap';
+import { numberDraft } from './numberOptions';
 
 const YEAR = /\b(?:1\d|20|[1-9])\d\d(?![\d,.]\d)/g;
 const CHILDHOOD_YEARS = 16;
 const FEWEST_YEARS_APART = 3;
+const DECADE = 10;
 const THIS_CENTURY = 21;
 
 const yearsIn = (text: string): number[] => (text.match(YEAR) ?? []).map(Number);
@@ -25,7 +27,8 @@ function limitsOf({ sentence, card, sources }: Setting, found: Found): number[] 
   const [born, died] = isPerson
     ? yearsIn(/\(.*?\d{3}.*?\)/.exec(card.lead.slice(0, 300))?.[0] ?? '')
     : [];
-  const life = [born === undefined ? undefined : born + CHILDHOOD_YEARS, died];
+  const isBirth = born === undefined || born === Number(found.text);
+  const life = [isBirth ? undefined : born + CHILDHOOD_YEARS, died];
 
   return [
     Number(sources.today.slice(0, 4)),
@@ -42,14 +45,27 @@ function yearDraft(setting: Setting, found: Found): Draft | null {
 
   // Both sides take the same steps, or the wider ones would point at the answer.
   const room = Math.floor(Math.min(value - floor, ceiling - value) / WRONG_COUNT);
-  const longest = Math.min(yearsApart(value), room);
-  if (longest < FEWEST_YEARS_APART) return null;
+  const longest = Math.max(FEWEST_YEARS_APART, Math.min(yearsApart(value), room));
+
+  return numberDraft(setting, found, {
+    value,
+    next(from, direction) {
+      const year = from + direction * Math.ceil((longest * (1 + setting.sources.random())) / 2);
+      return year > floor && year < ceiling ? year : null;
+    },
+    write: String,
+  });
+}
+
+function decadeDraft(setting: Setting, found: Found): Draft | null {
+  const value = parseInt(found.text, 10);
+  const ceiling = Math.min(...limitsOf(setting, found).filter((limit) => limit > value));
 
   return numberDraft(setting, found, {
     value,
     next: (from, direction) =>
-      from + direction * Math.ceil((longest * (1 + setting.sources.random())) / 2),
-    write: String,
+      from + direction * DECADE < ceiling ? from + direction * DECADE : null,
+    write: (decade) => found.text.replace(/\d+/, String(decade)),
   });
 }
 
@@ -67,17 +83,22 @@ function centuryDraft(setting: Setting, found: Found): Draft | null {
 /** When something happened. */
 export function yearGaps(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { year, century, statistics } = RULES[card.lang].quiz.numbers;
+  const { year, decade, century, statistics } = RULES[card.lang].quiz.numbers;
 
   // A year in the title all but tells the years of its lead.
   if (/\d{3}/.test(card.title) || statistics.test(sentence)) return [];
 
   const gapsOf = (pattern: RegExp, draft: typeof yearDraft): Gap[] =>
     foundBy(pattern, sentence)
-      .filter(
-        (found) => !isQuoted(sentence, found) && !blanked(sentence, found).includes(found.text),
-      )
-      .map((found) => ({ ...found, kind: 'year', worth: 0.65, ask: () => draft(setting, found) }));
+      .filter((found) => !blanked(sentence, found).includes(found.text))
+      .map((found) => ({
+        ...found,
+        kind: 'year',
+        worth: WORTH.year,
+        ask: () => draft(setting, found),
+      }));
 
-  return yearsIn(sentence).length > 0 ? gapsOf(year, yearDraft) : gapsOf(century, centuryDraft);
+  const years = yearsIn(sentence).length;
+  if (years === 0) return gapsOf(century, centuryDraft);
+  return [...gapsOf(year, yearDraft), ...(years === 1 ? gapsOf(decade, decadeDraft) : [])];
 }

@@ -1,9 +1,10 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf, type Family } from '../../model/kind';
-import { foldCase } from '../../text/fold';
+import { familyOf, isVague, type Family } from '../../model/kind';
+import { foldAccents } from '../../text/fold';
 import { lexiconOf } from '../lexicon';
-import { fieldOf, isKindGuessed, kindOf } from './kindOf';
+import { fieldOf, isSurelyOf } from './fieldOf';
+import { isPlain, kindOf, sureKindOf } from './kindOf';
 import { profileOf, type Profile } from './profile';
 
 /** What each difference adds to the distance. */
@@ -19,8 +20,8 @@ export const APART = {
   subjectOfIdea: 4,
   /** A reader has never met an example, so any held card of the kind comes before one. */
   example: 20,
-  kind: 21,
-  family: 42,
+  kind: 32,
+  family: 50,
 };
 
 /** A poet and a painter are still two people, where a film and a song are not two of anything. */
@@ -48,37 +49,42 @@ export function isOtherEra(year: number | undefined, other: number | undefined):
   return Math.abs(year - other) > Math.max(ERA_YEARS, (2000 - Math.max(year, other)) / 2);
 }
 
-/** How easily another subject is told from a card's by its name alone. */
-export function distanceFrom(card: CardText): (other: CardText) => number {
-  const kind = kindOf(card);
-  const family = familyOf(kind);
-  const own = profileOf(card);
-  const kindWord = family === 'people' ? undefined : kindWordOf(card);
+/** Ideas go by their field, and "Inertia" is no more like "Project Orion" for both being physics. */
+function isLikeIdea(card: CardText, other: CardText): boolean {
+  const isSameSort = kindOf(card) === kindOf(other) && !isVague(kindOf(card));
+  return (
+    (isSameSort || isPlain(card.title) === isPlain(other.title)) && isSurelyOf(fieldOf(card), other)
+  );
+}
 
-  function kindDistance(other: CardText): number {
-    if (familyOf(kindOf(other)) !== family) return APART.family;
-    if (fieldOf(other) !== fieldOf(card)) return APART.kind;
-    if (kindOf(other) === kind) return 0;
-    if (kind === 'unknown' || kindOf(other) === 'unknown') return 2 * APART.closeKind;
-    return CLOSE_FAMILIES.has(family) ? APART.closeKind : APART.kind;
-  }
+/** How far another subject is from being of a card's kind. */
+export function kindDistance(card: CardText, other: CardText): number {
+  const [kind, itsKind] = [kindOf(card), sureKindOf(other)];
+
+  if (familyOf(itsKind) !== familyOf(kind) || itsKind === 'unknown') return APART.family;
+  if (familyOf(kind) === 'ideas' && !isLikeIdea(card, other)) return APART.kind;
+  if (itsKind === kind) return 0;
+  return CLOSE_FAMILIES.has(familyOf(kind)) ? APART.closeKind : APART.kind;
+}
+
+/** How easily another subject is told from a card's by its name alone. */
+export function nameDistanceFrom(card: CardText): (other: CardText) => number {
+  const family = familyOf(kindOf(card));
+  const own = profileOf(card);
+  const kindWord = foldAccents((family !== 'people' && kindWordOf(card)) || '').slice(0, -1);
 
   return (other) => {
     const its = profileOf(other);
     const lengths = [own.name.length, its.name.length];
     const isWordedApart =
-      (kindWord !== undefined && !foldCase(its.name).includes(foldCase(kindWord).slice(0, -1))) ||
-      /\d/.test(own.name) !== /\d/.test(its.name);
+      !its.foldedName.includes(kindWord) || /\d/.test(own.name) !== /\d/.test(its.name);
 
-    const byKind =
-      kindDistance(other) + (isKindGuessed(other) && (isWordedApart || !kindWord) ? APART.kind : 0);
-    const byName =
+    return (
       (family === 'ideas' ? 0 : originDistance(own, its)) +
       (family !== 'ideas' && isOtherEra(own.year, its.year) ? APART.era : 0) +
-      ((own.gender === 'female') !== (its.gender === 'female') ? APART.gender : 0) +
+      (own.isWoman === its.isWoman ? 0 : APART.gender) +
       (isWordedApart ? APART.wording : 0) +
-      (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths) ? APART.length : 0);
-
-    return byKind + byName;
+      (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths) ? APART.length : 0)
+    );
   };
 }

@@ -12,7 +12,7 @@ it.each([
   ['war', english('Salt War', 'The Salt War was a period of unrest in Norland.')],
   ['landform', english('Fjord', 'A fjord is a narrow bay between cliffs.')],
   ['office', english('Reeve', 'A reeve was a judge of a shire.')],
-  ['survey', english('History of Norland', 'The history of Norland begins with the Romans.')],
+  ['history', english('History of Norland', 'The history of Norland begins with the Romans.')],
   ['bird', turkish('Sazcı', 'Sazcı, sulak alanlarda yaşayan bir kuş türüdür.')],
   ['town', turkish('Akçaova', "Akçaova, Ege'nin en eski şehirlerinden biridir.\nNüfusu azdır.")],
   ['book', turkish('Uzun Kış', "Uzun Kış, Ayşe Örnek'in ilk kitabıdır ve çok satmıştır.")],

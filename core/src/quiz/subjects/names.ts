@@ -4,7 +4,7 @@ import type { NameRules } from '../../language/quizRules';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { foldAccents } from '../../text/fold';
-import { wordsOf, type Span } from '../../text/words';
+import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { isFunctionWord } from '../clues';
 
 export interface Name extends Span {
@@ -49,6 +49,12 @@ export function givenName(word: string): GivenName | undefined {
 /** A title without the bracket that tells it from its namesakes: "Mercury (planet)". */
 export function bareTitle(title: string): string {
   return title.replace(/ \([^()]*\)$/, '');
+}
+
+export function isGivenAndFamilyName(title: string): boolean {
+  const [first = '', ...rest] = bareTitle(title).split(' ');
+  const hasSurname = rest.length < 3 && isCapitalised(rest.at(-1) ?? '');
+  return hasSurname && givenName(first) !== undefined;
 }
 
 /** Each run of capitalised words in a sentence, short of a small word that only opens it. */

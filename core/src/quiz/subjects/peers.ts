@@ -4,8 +4,9 @@ import { familyOf } from '../../model/kind';
 import { shuffled } from '../../model/random';
 import { entriesOf } from '../lexicon';
 import type { QuestionSources } from '../question';
-import { APART, distanceFrom } from './distance';
-import { fieldOf, kindOf } from './kindOf';
+import { APART, kindDistance, nameDistanceFrom } from './distance';
+import { fieldOf } from './fieldOf';
+import { kindOf } from './kindOf';
 import { likenessTo } from './likeness';
 
 /** Another subject that could stand beside a card as a wrong option. */
@@ -19,17 +20,20 @@ export interface Peer {
 const SOURCE_DISTANCES = [0, 2, 3];
 
 /** No more cards than this are studied closely from each source, however many are held. */
-const MOST_FROM_SOURCE = 60;
-const MOST_STRANGERS = 12;
+const MOST_FROM_SOURCE = 40;
+const MOST_OF_OTHER_KINDS = 6;
 
 export function isOfKind({ distance }: Peer): boolean {
   return distance < APART.kind;
 }
 
+const byDistance = (a: Peer, b: Peer): number => a.distance - b.distance;
+
 function examplesFor(card: CardText, { random }: QuestionSources): Peer[] {
   const { lang } = card;
   const kind = kindOf(card);
   const { kindExamples } = RULES[lang].quiz;
+  const ofKind = kindExamples[kind === 'unknown' ? 'concept' : kind];
 
   const peersFrom = (list: string, distance: number): Peer[] =>
     shuffled(entriesOf(list), random).map((title) => ({
@@ -38,38 +42,32 @@ function examplesFor(card: CardText, { random }: QuestionSources): Peer[] {
     }));
 
   return [
-    ...peersFrom(
-      fieldOf(card)?.examples ?? kindExamples[kind === 'unknown' ? 'concept' : kind],
-      APART.example,
-    ),
+    ...peersFrom(fieldOf(card)?.examples ?? ofKind, APART.example),
     ...peersFrom(`${kindExamples.concept}, ${kindExamples.discipline}`, 2 * APART.family),
   ];
 }
 
-/** The cards of a source that are worth a closer look: its kind, its family, then a few others. */
+/** The cards of a source that are worth a closer look: those of the kind, and the next best few. */
 function shortlist(card: CardText, source: readonly CardText[]): CardText[] {
-  const kind = kindOf(card);
-  const field = fieldOf(card);
-  const ofKind: CardText[] = [];
-  const ofFamily: CardText[] = [];
-  const strangers: CardText[] = [];
+  const ofKind: Peer[] = [];
+  const others: Peer[] = [];
 
   for (const other of source) {
     if (ofKind.length === MOST_FROM_SOURCE) break;
     if (other.lang !== card.lang || other.title === card.title) continue;
 
-    const otherKind = kindOf(other);
-    if (field ? fieldOf(other) === field : otherKind === kind) ofKind.push(other);
-    else if (familyOf(otherKind) === familyOf(kind)) ofFamily.push(other);
-    else if (strangers.length < MOST_STRANGERS) strangers.push(other);
+    const peer = { card: other, distance: kindDistance(card, other) };
+    (isOfKind(peer) ? ofKind : others).push(peer);
   }
-  return [...ofKind, ...ofFamily, ...strangers].slice(0, MOST_FROM_SOURCE);
+
+  others.sort(byDistance);
+  return [...ofKind, ...others.slice(0, MOST_OF_OTHER_KINDS)].map((peer) => peer.card);
 }
 
 /** The subjects that could be taken for a card's, the hardest to tell from it first. */
 export function peersOf(card: Card, sources: QuestionSources): Peer[] {
   const { read, shown, relatedTo, random } = sources;
-  const distanceTo = distanceFrom(card);
+  const nameDistance = nameDistanceFrom(card);
   const lists = [read, shown, relatedTo(card)].map((source) => shortlist(card, source));
   const likenessOf = likenessTo(card, lists.flat());
 
@@ -82,12 +80,13 @@ export function peersOf(card: Card, sources: QuestionSources): Peer[] {
         card: other,
         distance:
           (SOURCE_DISTANCES[source] ?? 0) +
-          distanceTo(other) +
+          kindDistance(card, other) +
+          nameDistance(other) +
           Math.round(weight * (1 - likenessOf(other))),
         rank: likenessOf(other) + random() / 2,
       }))
       .sort((a, b) => b.rank - a.rank),
   );
 
-  return [...held, ...examplesFor(card, sources)].sort((a, b) => a.distance - b.distance);
+  return [...held, ...examplesFor(card, sources)].sort(byDistance);
 }

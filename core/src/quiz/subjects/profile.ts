@@ -4,10 +4,11 @@ import { isPersonKind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
 import { foldAccents } from '../../text/fold';
 import { nameIn } from '../../text/hook';
+import type { Span } from '../../text/words';
 import { mentions, rootsOf } from '../clues';
 import { lexiconOf, type Country } from '../lexicon';
-import { kindOf } from './kindOf';
-import { bareTitle, givenName, type Gender } from './names';
+import { sureKindOf } from './kindOf';
+import { bareTitle, givenName } from './names';
 
 /** What a reader can tell of a subject from its name alone, and so match to a prompt. */
 export interface Profile {
@@ -19,7 +20,7 @@ export interface Profile {
   country: Country | undefined;
   /** The first year that the lead names. */
   year: number | undefined;
-  gender: Gender | undefined;
+  isWoman: boolean;
   /** The roots of the words that define it. */
   roots: ReadonlySet<string>;
 }
@@ -43,18 +44,32 @@ export function countriesNamedIn(text: string, lang: CardText['lang']): Country[
   );
 }
 
-function genderOf({ title, lead, lang }: CardText): Gender {
+/** The word of a person's definition that says where they are from, with the space after it. */
+export function nationalityIn(definition: string, card: CardText): Span | undefined {
+  if (!isPersonKind(sureKindOf(card))) return undefined;
+
+  const { countryOf } = lexiconOf(card.lang);
+  const isPeople = (word: string): boolean => countryOf.get(word)?.people === word;
+  const found = [...definition.matchAll(RULES[card.lang].quiz.definitions.nationality)].find(
+    ([words]) => words.trim().split(/[–-]/).every(isPeople),
+  );
+  return found && { start: found.index, end: found.index + found[0].length };
+}
+
+function isWoman({ title, lead, lang }: CardText): boolean {
   const word = RULES[lang].quiz.definitions.gendered.exec(lead);
   const [first = ''] = title.split(' ', 1);
 
+  const given = givenName(first);
+  if (given) return given.gender === 'female';
+
   // Failing all else, a reader too would go by how the name ends.
-  const isFemale = word ? word[1] !== undefined : first.endsWith('a');
-  return givenName(first)?.gender ?? (isFemale ? 'female' : 'male');
+  return word ? word[1] !== undefined : first.endsWith('a');
 }
 
 export const profileOf = memoized((card: CardText): Profile => {
   const { title, description, hook, lead, lang } = card;
-  const kind = kindOf(card);
+  const kind = sureKindOf(card);
   const name = kind === 'town' ? nameIn(title) : bareTitle(title);
   const definition = `${description ?? ''} ${hook}`;
 
@@ -64,7 +79,7 @@ export const profileOf = memoized((card: CardText): Profile => {
     foldedOpening: foldAccents(`${name} ${hook}`),
     country: countriesNamedIn(definition, lang)[0],
     year: firstYearIn(lead),
-    gender: isPersonKind(kind) ? genderOf(card) : undefined,
+    isWoman: isPersonKind(kind) && isWoman(card),
     roots: new Set(rootsOf(definition, lang)),
   };
 });

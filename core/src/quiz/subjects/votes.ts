@@ -1,27 +1,26 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 
-const OPENING_LENGTH = 600;
+const OPENING_LENGTH = 500;
 
-/** A shorter word counts only where it stands whole: "art" is not in "artery". */
-const SHORTEST_STEM = 5;
-
-function entryFor<Value>(word: string, index: ReadonlyMap<string, Value>): Value | undefined {
-  let value = index.get(word);
-  for (let end = word.length - 1; value === undefined && end >= SHORTEST_STEM; end -= 1) {
-    value = index.get(word.slice(0, end));
-  }
-  return value;
+interface Tally<Value> {
+  value: Value;
+  votes: number;
 }
 
-/** What the words of a lead's opening stand for in an index, the most frequent first. */
-export function mostNamed<Value>(card: CardText, index: ReadonlyMap<string, Value>): Value[] {
-  const text = `${card.description ?? ''} ${card.lead.slice(0, OPENING_LENGTH)}`;
-  const votes = new Map<Value, number>();
+/** What the words of a card's opening stand for, the most frequent first. Its hook counts twice. */
+export function votesOf<Value>(
+  { description, hook, lead, lang }: CardText,
+  valueOf: (word: string) => Value | undefined,
+): Tally<Value>[] {
+  const text = `${description ?? ''} ${hook} ${lead.slice(0, OPENING_LENGTH)}`;
+  const counts = new Map<Value, number>();
 
-  for (const word of RULES[card.lang].quiz.grammar.lowerCase(text).split(/[\s,.;:'’()-]+/)) {
-    const value = entryFor(word, index);
-    if (value !== undefined) votes.set(value, (votes.get(value) ?? 0) + 1);
+  for (const word of RULES[lang].quiz.grammar.lowerCase(text).split(/[\s,.;:'’()-]+/)) {
+    const value = valueOf(word);
+    if (value !== undefined) counts.set(value, (counts.get(value) ?? 0) + 1);
   }
-  return [...votes].sort(([, a], [, b]) => b - a).map(([value]) => value);
+  return Array.from(counts, ([value, votes]) => ({ value, votes })).sort(
+    (a, b) => b.votes - a.votes,
+  );
 }

@@ -1,6 +1,7 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 import { isPersonKind } from '../../model/kind';
+import { foldAccents } from '../../text/fold';
 import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { cluesOf } from '../clues';
 import { kindNamedIn } from '../subjects/kindNamedIn';
@@ -11,7 +12,6 @@ import { titleSpans } from './mask';
 
 /** Beyond this, what stands before the verb is more than a name. */
 const LONGEST_NAME = 8;
-const LONGEST_ENDING = 3;
 
 /** Whether these words stand for the subject itself, and not for something named after it. */
 export function namesSubject(sentence: string, span: Span, card: CardText): boolean {
@@ -28,8 +28,13 @@ export function namesSubject(sentence: string, span: Span, card: CardText): bool
     );
   }
 
-  const ending = said.join(' ').length - name.join(' ').length;
-  return said.join(' ').startsWith(name.join(' ').slice(0, -1)) && ending <= LONGEST_ENDING;
+  const { formsOf, lowerCase } = RULES[card.lang].quiz.grammar;
+  const spell = (form: string): string => cluesOf(form, card.lang).join(' ');
+  const isName = said.join(' ') === name.join(' ');
+  return (
+    isName ||
+    formsOf(lowerCase(profileOf(card).name)).some((form) => spell(form) === said.join(' '))
+  );
 }
 
 /** Whether the title can fill a blank, where the others only hide its words. */
@@ -37,7 +42,10 @@ export function isSubjectBlank(sentence: string, span: Span, card: CardText): bo
   const opens = /^(?:\S{1,3} )?["“]?$/.test(sentence.slice(0, span.start));
   const runsOn =
     /^ \p{Lu}/u.test(sentence.slice(span.end)) && span.end - span.start < card.title.length / 2;
-  return (opens && !runsOn) || namesSubject(sentence, span, card);
+  const hasOtherNames = foldAccents(sentence.slice(span.start, span.end))
+    .replace(',', '')
+    .startsWith(`${profileOf(card).foldedName} `);
+  return (opens && !runsOn) || hasOtherNames || namesSubject(sentence, span, card);
 }
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
@@ -86,14 +94,10 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
         start < span.end && end > span.start && (start < span.start || end > span.end),
     );
 
-  if (spans.every((span) => namesSubject(sentence, span, card) && !isInLongerName(span)))
-    return spans;
-
-  // A plain word of the title may be hidden too, where it is the only one.
-  const isPlainWord = (span: Span): boolean =>
+  const isName = (span: Span): boolean =>
     !isInLongerName(span) &&
-    (isKindWord(sentence, span, card) || /^\p{Ll}+$/u.test(sentence.slice(span.start, span.end)));
-  return spans.length === 1 && spans.every(isPlainWord) ? spans : null;
+    (namesSubject(sentence, span, card) || isKindWord(sentence, span, card));
+  return spans.every(isName) ? spans : null;
 }
 
 export function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {

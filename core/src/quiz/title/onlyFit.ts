@@ -6,7 +6,7 @@ import { foldAccents } from '../../text/fold';
 import { cluesOf, foldedTextOf, mentions, rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
 import { kindNamedIn } from '../subjects/kindNamedIn';
-import { kindOf } from '../subjects/kindOf';
+import { isCommonNoun, kindOf } from '../subjects/kindOf';
 import { namesIn } from '../subjects/names';
 import { countriesNamedIn, overlap, profileOf } from '../subjects/profile';
 import type { Prompt } from './titlePrompt';
@@ -21,7 +21,7 @@ const SHARE_UNSAID = 0.35;
 /** A name or a number pins a sentence to its subject as well as this many more plain words do. */
 const PARTICULAR = 2;
 
-/** Of an example nothing is known but its kind, which a prompt takes about this many words to say. */
+/** Of an example nothing is known but its kind, which takes this many words to say of a name. */
 const WITHOUT_LEAD = 2;
 
 export type Telling = keyof typeof WORDS_UNSAID;
@@ -70,7 +70,8 @@ export function ruledOutBy(
     const isAboutAnything = telling === 'detail' && answerSpans.length === 0;
     if (unnamed === 0 && (isSibling || isAboutAnything)) return false;
 
-    const needed = WORDS_UNSAID[telling] + (other.lead === '' ? WITHOUT_LEAD : 0);
+    const needed =
+      WORDS_UNSAID[telling] + (other.lead === '' && !isCommonNoun(card) ? WITHOUT_LEAD : 0);
     if (unsaid + PARTICULAR * unnamed >= needed) return true;
     if (telling === 'fact' || telling === 'detail' || unsaid < 2 || other.lead === '') return false;
 

@@ -2,22 +2,41 @@ import { factOf } from '../../fact/fact';
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 import { foldAccents } from '../../text/fold';
-import { askableOf } from '../askable';
-import { BLANK } from '../question';
+import { askableOf, definitionOf, sentencesOnSubject } from '../askable';
+import { BLANK, WRONG_COUNT } from '../question';
 import type { Peer } from '../subjects/peers';
-import { profileOf } from '../subjects/profile';
-import { definitionSpans, mentionSpans, pronounSpans } from './blanks';
+import { nationalityIn, profileOf } from '../subjects/profile';
+import { definitionSpans, isSubjectBlank, mentionSpans, pronounSpans } from './blanks';
+import { titleSpans } from './mask';
 import { distanceOf, offerOf, type Offer } from './offer';
 import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 
 const LONGEST_PAIR = 280;
 
 /** What it costs to depart from the plain hook. The fact is best left for the first review. */
-const COST = { secondSentence: 2, shorterHook: 10, fact: 8, noHook: 18 };
+const COST = { secondSentence: 2, shorterHook: 10, fact: 8, noHook: 18, anySentence: 24 };
 
 /** An offer, with the sentence that it chiefly asks. */
 interface Choice extends Offer {
   asked: string;
+}
+
+/** "A Polish statesman" points at the one Polish name, so the word is left out where it would. */
+function withoutTellingOrigin(definition: string, card: CardText, peers: readonly Peer[]): string {
+  const { country } = profileOf(card);
+  const closest = peers.slice(0, WRONG_COUNT);
+  if (closest.every((peer) => profileOf(peer.card).country === country)) return definition;
+
+  const nationality = nationalityIn(definition, card);
+  if (!nationality) return definition;
+
+  // Words are only ever left out, so the article before them must fit the next word too.
+  const [before, after] = [
+    definition.slice(0, nationality.start),
+    definition.slice(nationality.end),
+  ];
+  const slot = RULES[card.lang].quiz.grammar.slotAt(definition, nationality);
+  return slot.fill(after) === before.slice(slot.start) + after ? before + after : definition;
 }
 
 export function definitionOffer(
@@ -25,8 +44,8 @@ export function definitionOffer(
   card: CardText,
   peers: readonly Peer[],
 ): Offer | null {
-  const prompt = promptOf(sentence, definitionSpans(sentence, card), card);
-  return offerOf(prompt, 'definition', card, peers);
+  const shown = withoutTellingOrigin(sentence, card, peers);
+  return offerOf(promptOf(shown, definitionSpans(shown, card), card), 'definition', card, peers);
 }
 
 /** Asks which article a later sentence is from. Null where it could be from another as well. */
@@ -44,7 +63,22 @@ export function sentenceOffer(
   const opening =
     spans.length < MOST_BLANKS && spans[0]?.start !== 0 ? pronounSpans(sentence, card) : [];
   const prompt = promptOf(sentence, [...opening, ...spans], card);
-  return offerOf(prompt, isFact ? 'fact' : 'detail', card, peers);
+  const offer = offerOf(prompt, isFact ? 'fact' : 'detail', card, peers);
+
+  // A blank that the title cannot fill would only puzzle.
+  return offer?.prompt.answerSpans.every((span) => isSubjectBlank(sentence, span, card))
+    ? offer
+    : null;
+}
+
+/** The same for a sentence that has only parts of the title, or none, as those of a survey do. */
+export function maskedOffer(
+  sentence: string,
+  card: CardText,
+  peers: readonly Peer[],
+): Offer | null {
+  const prompt = promptOf(sentence, titleSpans(sentence, card.title, card.lang), card);
+  return offerOf(prompt, 'detail', card, peers);
 }
 
 function pairOffer(
@@ -70,13 +104,18 @@ function* attemptsOn(
   card: CardText,
   peers: readonly Peer[],
 ): Generator<[string, Offer | null, number]> {
-  const { definition, ofSubject } = askableOf(card);
+  const definition = definitionOf(card);
+  const ofSubject = sentencesOnSubject(card);
 
   if (definition !== null) {
     yield [definition, definitionOffer(definition, card, peers), 0];
 
     for (const other of ofSubject) {
-      yield [other, pairOffer(definition, other, card, peers), COST.secondSentence];
+      yield [
+        other,
+        pairOffer(withoutTellingOrigin(definition, card, peers), other, card, peers),
+        COST.secondSentence,
+      ];
     }
     for (const form of RULES[card.lang].facts.shorterForms(definition, true)) {
       if (definition.startsWith(form.split(' ', 1)[0] ?? ''))
@@ -84,13 +123,13 @@ function* attemptsOn(
     }
   }
   for (const other of ofSubject) yield [other, sentenceOffer(other, card, peers), COST.noHook];
+  for (const { text } of askableOf(card))
+    yield [text, maskedOffer(text, card, peers), COST.anySentence];
 }
 
 /** For a page that says next to nothing: what it does say, or failing that its first letter. */
 function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
-  const { definition, others } = askableOf(card);
-
-  for (const text of [definition, ...others, card.description]) {
+  for (const text of [definitionOf(card), ...sentencesOnSubject(card), card.description]) {
     const offer =
       text && offerOf(promptOf(text, definitionSpans(text, card), card), 'scrap', card, peers);
     if (offer) return offer;
@@ -121,5 +160,5 @@ export function hookOffer(card: CardText, peers: readonly Peer[]): Choice {
       best && best.cost <= distanceOf(peers) + Math.max(departure, COST.secondSentence);
     if (isUnbeatable) break;
   }
-  return best ?? { ...lastOffer(card, peers), asked: askableOf(card).definition ?? '' };
+  return best ?? { ...lastOffer(card, peers), asked: definitionOf(card) ?? '' };
 }

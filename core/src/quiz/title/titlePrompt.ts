@@ -1,7 +1,7 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
 import { wordsOf, type Span } from '../../text/words';
-import { askableOf } from '../askable';
+import { definitionOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
 import { profileOf } from '../subjects/profile';
@@ -69,7 +69,7 @@ export function withFewerBlanks({ sentence, answerSpans }: Prompt, card: CardTex
 
 /** The whole first sentence with its title blanked, or null where that could make no question. */
 export function hookPrompt(card: CardText): Prompt | null {
-  const { definition } = askableOf(card);
+  const definition = definitionOf(card);
   if (definition === null) return null;
 
   const spans = definitionSpans(definition, card);

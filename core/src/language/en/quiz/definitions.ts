@@ -36,7 +36,7 @@ function headNounsOf(text: string): string[] {
 }
 
 const ADDITION =
-  /(?<!\b(?:and|or|best|most|mainly|is|are))(?:,? (?:that|which|who|whose|where|in which|with|used|known|located|based|consisting|characterized) |, (?:[a-z]+(?:ing|ed|ly)|often|such as|and (?:is|was|the|an?|one)) |; )/g;
+  /(?<!\b(?:and|or|so|such|also|often|sometimes|best|most|mainly|is|are))(?:,? (?:that|which|who|whose|where|in which|with|used|known|located|based|consisting|characterized) |, (?:[a-z]+(?:ing|ed|ly)|often|such as|and (?:is|was|one)) |; )/g;
 
 /** "A machine that…" is still a machine, but "the first man who…" is not the first man. */
 function shortened(predicate: string): string[] {
@@ -52,14 +52,17 @@ function shortened(predicate: string): string[] {
 }
 
 export const definitions: DefinitionRules = {
-  predicate: /^(?:[ ,][^.;]{0,60}?)?? (?:is|was|are|were) ((?:an?|the|one of|any) .+)\.$/,
+  predicate:
+    /^(?:[ ,][^.;]{0,60}?)?? (?:(?:is|was|are|were)(?: (?:\w+ly )?(?:defined|described) as| \w+ly)?|refers to) ((?:an?|the|one of|any) .+)\.$/,
   shortened,
   openingSubject: /^(?!(?:In|On|It|This|There) )(.+?),? (?:is|was|are|were) /,
   nextName:
-    /^(?: [A-Z]\S*){0,3},? (?:or|also|doing|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
+    /^, [a-z]+(?:al|ic) $|^(?: [A-Z]\S*){0,3}(?:, (?:\S+ ){0,2}\S+){0,3},? (?:or|also|doing|officially|formerly) (?:(?!is |was |are |were )\S+ ){0,5}$/,
   headNounsOf,
-  wordsNearHead: (text) => (text.split(PHRASE_END, 1)[0] ?? '').split(' ').reverse(),
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',
+  nationality:
+    /[A-Z](?<=(?:is|was) an? (?:former |retired )?.)[\w–-]+(?: [A-Z]\w+)? (?=[a-z])(?!(?:and|or|born|of|who|from) )/g,
+  born: /^[^.(]{0,80}\((?:[^()]{0,200}[ ;])?(?:born|died) /,
   bygone: /^(?!.* is (?:an?|the) )/,
   gendered: /\b(?:([Ss]he|[Hh]er|actress|queen|empress)|[Hh]e|[Hh]is)\b/,
 };

@@ -21,26 +21,16 @@ function slotAt(sentence: string, { start, end }: Span): Slot {
     const dropsArticle = option !== own && bare === option && HAS_OWN_ARTICLE.test(own);
     return dropsArticle ? option : article + bare;
   }
-  return { start: start - article.length, end, fill };
+
+  // The comma that closed a name's dates is left over once they are gone.
+  const isStray = start === article.length && /^, (?:is|was) /.test(sentence.slice(end));
+  return { start: start - article.length, end: isStray ? end + 1 : end, fill };
 }
 
-/** After a word that only a noun follows, and before one that shows it to be the last of its phrase. */
-const nounEndingIn = (ending: string): RegExp =>
-  new RegExp(
-    `\\b[a-z]{4,}(?:${ending})(?=\\.| (?:of|in|to|for|by|that|is|are|was|were) )(?<=\\b(?:the|of|in|for|by|on|with|from|through|[a-z]{3,}(?:al|ic|ous|ive)) [a-z]+)`,
-    'g',
-  );
-
-const NOUN_ENDINGS = [
-  'ism',
-  'ology|graphy',
-  '[st]ion|ment|[ae]nce|ity',
-  '(?:[st]ion|ment|itie)s',
-  '(?:[eo]r|ist)s',
-  '[^isu ]s(?<!ions|ments|ities|[eo]rs|ists)',
-];
-const PLAIN_NOUN =
-  /\b[a-z]{5,}(?= of |\.)(?<= the [a-z]+)(?<!s|st|ion|ment|nce|ity|ism|gy|ing|ed|al|th|nd|rd)/g;
+function pluralOf(noun: string): string {
+  if (noun.endsWith('ix')) return noun.replace(/x$/, 'ces');
+  return /(?:s|x|ch)$/.test(noun) ? `${noun}es` : `${noun.replace(/(?<![aeo])y$/, 'ie')}s`;
+}
 
 export const grammar: GrammarRules = {
   functionWords: `
@@ -57,16 +47,9 @@ export const grammar: GrammarRules = {
   ],
   openingPronoun: /^(?:He|She|It|They)(?= )/,
   conjunctions: 'and|or',
-  nounForms: [...NOUN_ENDINGS.map(nounEndingIn), PLAIN_NOUN],
-  vagueWords: `
-    activit addition amount application area aspect basis beginning categor cent combination
-    component concept condition consequence context countr course creation definition development
-    element example existence factor feature field form function group individual inside item kind
-    level majority member method middle name number object operation other outside part people
-    period place portion position presence process purpose range region relation result series
-    state stud subject system technique term thing time type variet version vicinity world year
-  `,
-  example: /\b(?:such as|includ\w+|like|among them|notably|especially|for example),? [^.;]{0,80}_/,
+  formsOf: (word) => [word, pluralOf(word)],
+  hedged: /\b(?:some|many|several|few|other|various|may|can|often|sometimes)\b[^.;,]{0,40}_/i,
+  example: /\b(?:such as|includ\w+|like|among them|notably|especially|for example),? [^.;]{0,160}_/,
   lowerCase: (text) => text.toLowerCase(),
   slotAt,
 };

@@ -4,6 +4,10 @@ const frames: Frame[] = [
   { kind: 'place', word: 'city of', before: 'the (?:port |ancient )?city of ' },
   { kind: 'place', word: 'town of', before: 'town of ' },
   { kind: 'place', word: 'village of', before: 'village of ' },
+  { kind: 'place', word: 'orn in ', before: '[Bb]orn in ' },
+  { kind: 'place', word: 'ed in ', before: '(?:[Bb]ased|headquartered) in ' },
+  { kind: 'place', word: ' near ', before: ' near ' },
+  { kind: 'place', word: 'capital', before: 'capital(?: and largest)?(?: city)?(?: is| was|,) ' },
   { kind: 'place', word: 'island of', before: 'island of ' },
   { kind: 'place', word: 'province of', before: 'the province of ' },
   { kind: 'place', word: ' region', before: 'the ', after: ' region' },
@@ -28,7 +32,7 @@ export const names: NameRules = {
       Strait, County, Province, Prefecture, District, Palace, Castle, Cathedral, Abbey, Museum,
       Stadium, Airport, Observatory, University, College`,
     name: `Empire, Kingdom, Battle, Siege, War, Revolution, Treaty, Party, Prize, Award, Medal, Cup,
-      League, Festival, Records, Pictures`,
+      League, Festival, Records, Pictures, Games, Studios, Airlines, Army`,
   },
   spares: `Hudson River, Yellow River, Indus River, Jordan River, Easter Island, Baffin Island,
     Vancouver Island, Ellis Island, Canary Islands, Faroe Islands, Cook Islands, Aleutian Islands,
@@ -41,9 +45,11 @@ export const names: NameRules = {
     RKO Pictures`,
   neverAsked:
     /Nobel|World Cup|World War|Great War|Cold War|^Civil War|Eastern Roman|Turkish Empire|United Kingdom/,
+  ancient: /[Aa]ncient _/,
   quoted:
     /(?:ccording to|istorian|critic) _|_ (?:has )?(?:call|describe|note|argue|opine|wr[io]te|sa[iy])\w{0,2}\b/,
   honorifics: 'Sir, Dame, Lord, Lady, Dr, Captain, Lieutenant, Major',
-  regnalName: /\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
+  peopleDescribeThings: true,
+  regnalName: /(?!War |Part )\p{Lu}\p{Ll}+ (?:X{0,2}(?:IX|IV|V?I{1,3}|V)|X{1,2})$/u,
   rankedName: / (?:Pasha|Bey|Khan)$/,
 };

@@ -13,21 +13,23 @@ const BOUNDS =
 const UNBOUNDED = `(?<=(?: [a-z]+,?|^About|^Around|^Some|^Its|^The) [$£€]?)(?<! (?:${BOUNDS}) (?:about |around |the )?[$£€]?)`;
 
 const UNITS =
-  'km|km2|m|cm|mm|kg|ft|feet|square|light|million|billion|percent|per cent|people|men|women|children';
-const COUNTED = `(?:${UNITS}|(?!(?:and|or|to|of|in|on|by|as|is|was|has|its|his) )(?:[a-z]+ )?[a-z]{3,}s)\\b(?! (?:or|to) )`;
+  'km|km2|m|cm|mm|kg|ft|feet|square|light|million|billion|percent|per cent|K|tonnes|people|men|women|children';
+const COUNTED = `(?:${UNITS}|(?!(?:and|or|to|of|in|on|by|as|is|was|has|its|his) )(?:[a-z]{3,} ){0,2}[a-z]{3,}s)\\b(?! (?:or|to) )`;
 
-const HAPPENED = `(?:\\b[Ii]n(?: early| late)?|(?:is|was) an?|[Ff]rom \\d{3,4} (?:to|until)|${prose.month}(?: \\d\\d?,)?)`;
+const HAPPENED = `(?:\\b[Ii]n(?: early| late| the year)?|\\b(?:an?|the|his|her|its)|[Ss]ince|[Ff]rom|until|established|[Ff]rom \\d{3,4} to|${prose.month}(?: \\d\\d?,)?)`;
 
 export const numbers: NumberRules = {
   year: new RegExp(
-    `\\b(?=\\d)(?<=${HAPPENED} (?:AD )?)(?:(?:1\\d|20)\\d\\d|[1-9]\\d\\d(?=[,.](?!\\d)| (?:BC|AD|CE|by|and|as|when|after)))(?![\\w–/-]| (?:k?m|or|to|and \\d+)\\b)`,
+    `\\b(?=\\d)(?<=${HAPPENED} (?:AD )?)(?:(?:1\\d|20)\\d\\d|[1-9]\\d\\d(?=[,.](?!\\d)| (?:BC|AD|CE|by|and|as|when|after)))(?![\\w–/-]| (?:k?m|or|and \\d+)\\b)`,
     'g',
   ),
+  decade:
+    /\b(?:1\d|20)\d0s(?<=\b(?:[Ii]n|[Dd]uring|[Ss]ince|of) the (?:early |late |mid-)?\w+)(?! (?:and|or|to) )/g,
   century:
-    /\b(?=\d)(?<=\b(?:[Ii]n|[Dd]uring|of|back to) the (?:early |late |mid-)?)\d\d?(?:st|nd|rd|th)(?= century)/g,
+    /\b(?=\d)(?<=\b(?:(?:[Ii]n|[Dd]uring|[Ss]ince|of|from|back to) the|an?) (?:early |late |mid-)?)\d\d?(?:st|nd|rd|th)(?=[ -]century)/g,
   rank: /\b(?=\d)(?<=(?:was|is|as|became) the )\d\d?(?:st|nd|rd|th)(?=[ -](?![Cc]entury|and))/g,
   amount: new RegExp(
-    `\\b(?=\\d)${UNBOUNDED}[1-9]\\d{0,2}(?:,\\d{3})*(?:\\.\\d\\d?)?(?=%| ${COUNTED})`,
+    `\\b(?=\\d)${UNBOUNDED}[1-9]\\d{0,2}(?:,\\d{3})*(?:\\.\\d\\d?)?(?=%|-(?:metre|meter|foot|acre|mile|year|day|storey|story)| ${COUNTED}|(?<=\\baged? (?:of )?\\d+)\\b)`,
     'g',
   ),
   counts: {

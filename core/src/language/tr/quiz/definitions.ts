@@ -7,11 +7,11 @@ const ENDINGS =
 
 /** Nouns that pass the question on: "bir kuş türü" is a bird, and "göllerden biri" a lake. */
 const PASSES_ON =
-  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|(?<=l[ae]r )dizisi|sınıfı|modeli|ailesi|takımı|serisi|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|(?:verilen|verdiği) (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
+  / (?:(?:bir tanesi|birisi|biri|(?:alt)?türü|cinsi|(?:alt)?familyası|çeşidi|biçimi|tipi|(?<=l[ae]r )dizisi|sınıfı|modeli|ailesi|takımı|serisi|eseri|bütünü|(?:genel |ortak )?(?:adı|ismi))(?:d[ıiuü]r|yd[ıiuü])?|idi|denir|(?:verilen|verdiği) (?:genel )?(?:ad|isim)(?:d[ıi]r)?)$/;
 
 /** The first clause ends at a full stop after a word, or at a copula that more clauses follow. */
 const CLAUSE_END =
-  /\.(?<=[a-zçğıöşüâî]{2}\.)(?<! (?:vb|yy|vs|bkz|[A-Z]\S{1,3})\.)(?:\s|$)|[dt][ıiuü]r(?=[,;]| ve )|\n/;
+  /\.(?<=[a-zçğıöşüâî]{2}\.)(?<! (?:vb|yy|vs|bkz|[A-Z]\S{1,3})\.)(?:\s|$)|[dt][ıiuü]r(?=[,;]| ve )| olup\b|\n/;
 
 const HARD: Record<string, string> = { b: 'p', c: 'ç', d: 't', ğ: 'k' };
 const SHORTEST_NOUN = 2;
@@ -67,16 +67,18 @@ function shortened(predicate: string): string[] {
 
 export const definitions: DefinitionRules = {
   predicate: new RegExp(
-    `^["”]?[,;]? (?!.*(?:kısaca|eskiden|adıyla|ismiyle) )(?!ya da |veya |olarak )(.+)(?<!${VERB})\\.$`,
+    `^["”]?[,;]? (?!.*(?:kısaca|eskiden|adıyla|ismiyle) )(?!ya da |veya |olarak |- )(.+)(?<!${VERB})\\.$`,
   ),
   shortened,
   openingSubject:
     /^((?:\p{Lu}[^ ,;'’]* ?)+|[^ ,;'’]+(?<![dt][ae]) [^ ,;'’]+(?<![dt][ae]|göre))[,;] /u,
   nextName:
-    /^(?: [A-ZÇİÖŞÜ]\S*){0,3},? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
+    /^ (?:olarak|adıyla) (?:da )?(?:bilinen|tanınan|anılan) $|^(?: [A-ZÇİÖŞÜ]\S*){0,3}(?:, (?:\S+ ){0,2}[^ ,]+){0,3},? (?:ya da|veya|(?:\S+ ){0,2}(?:adıyla|adı|ismiyle|kısaca)) (?:\S+ ){0,3}$/,
   headNounsOf,
-  wordsNearHead: (text) => text.split(' ').slice(-3).reverse(),
   definingPartOf,
+  nationality:
+    /\p{Lu}(?<= .)(?<!(?:ve|asıllı|kökenli|[–-]) .)[\p{L}–-]+ (?=\p{Ll})(?!ve |asıllı|kökenli|\S+(?:n[ıiuü]n|nd[ae]|ğ[ıiuü]|s[ıiuü]) |halk |sanat )/gu,
+  born: /^[^(]{0,80}\((?:[^)]{0,200}[ ;,])?(?:[dö]\. ?\S|doğum|ölüm)|^[^.]{0,80} doğ(?:muştur|du)\./,
   bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,
   gendered: / (?:(kadın|kızı|aktris|kraliçe|prenses|imparatoriçe|valide)|oğlu|aktör|kralı|padişah)/,
 };

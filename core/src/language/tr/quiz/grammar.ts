@@ -1,6 +1,6 @@
 import type { GrammarRules } from '../../quizRules';
 import { TURKISH_ENDINGS } from '../endings';
-import { slotAt } from './suffixes';
+import { formsOf, slotAt } from './suffixes';
 
 /** A stem changes before a vowel: "kitap" to "kitabı", "şehir" to "şehri". */
 function variantsOf(stem: string): string[] {
@@ -12,24 +12,6 @@ function variantsOf(stem: string): string[] {
 export const lowerCase = (text: string): string =>
   text.replaceAll('İ', 'i').replaceAll('I', 'ı').toLowerCase();
 
-/** Not beside "ve" or a comma, where it would be one of a list. */
-const nounEndingIn = (ending: string): RegExp =>
-  new RegExp(`(?<= )(?<!(?:,| ve| veya) )[a-zçğıöşü]{4,}(?:${ending})(?= (?!ve |veya ))`, 'g');
-
-const NOUN_ENDINGS = [
-  'izm',
-  'loji',
-  'syon',
-  'l[ae]r[ıi]n',
-  'l[ae]r[ae]',
-  'l[ae]rd[ae]',
-  'l[ae]rd[ae]n',
-  'l[ae]rl[ae]',
-  'l[ae]r[ıi]n[ıi]',
-  'l[ae]r[ıi]n[ıi]n',
-  'l[ae]r[ıi]nd[ae]n',
-];
-
 export const grammar: GrammarRules = {
   functionWords: `
     ve veya ya da de ile bir bu o icin olan olarak gibi the of and
@@ -39,12 +21,9 @@ export const grammar: GrammarRules = {
   stemsOf: (word, cuts) => [word, ...cuts].flatMap(variantsOf),
   openingPronoun: /^(?:O(?=,)|Kendisi(?=[ ,]))/,
   conjunctions: 've|veya|ya da',
-  nounForms: NOUN_ENDINGS.map(nounEndingIn),
-  vagueWords: `
-    alan amaç aralar bazı biçim bilgi bölge bölüm bun çalışma çeşit diğer dönem durum faaliyet form grup
-    gün insan isim katkı kavram kısım kişi konu koşul neden ölçü örnek özellik sonuç süreç şekil
-    tarih tür unsur ülke yapı yer yıl yön zaman
-  `,
+  formsOf,
+  hedged:
+    /(?:bazı|bazen|birçok|çeşitli|diğer|kimi) [^.;,]{0,40}_|_[^.;,]{0,40}[ae]bil(?:ir|mekte)/i,
   example: /_[^.;]{0,80} (?:gibi|başta|dahil|vb)\b|(?:başta|özellikle|örneğin) [^.;]{0,40}_/i,
   lowerCase,
   slotAt,

@@ -5,16 +5,19 @@ import { fields } from './fields';
 import { grammar } from './grammar';
 import { groups } from './groups';
 import { kindExamples } from './kindExamples';
-import { kindNouns } from './kindNouns';
+import { kindNouns, kindTitles } from './kindNouns';
 import { names } from './names';
 import { numbers } from './numbers';
+import { terms } from './terms';
 
 export const quiz: QuizRules = {
   kindNouns,
+  kindTitles,
   kindExamples,
   fields,
   countries,
   groups,
+  terms,
   names,
   numbers,
   definitions,

@@ -1,4 +1,5 @@
 import type { NumberRules } from '../../quizRules';
+import { prose } from '../prose';
 
 const COUNTS = `iki, üç, dört, beş, altı, yedi, sekiz, dokuz, on, on bir, on iki, on üç, on dört,
   on beş, on altı`.split(/,\s+/);
@@ -9,7 +10,10 @@ const UNITS =
   `km cm mm kg m\\b metre kilometre santimetre hektar dönüm ton ışık bin\\b milyon milyar
   yıl(?!ın|ı\\b|lar) ay\\b hafta gün saat dakika yaşında kişi tür ülke ada üye bölüm sezon maç gol
   takım kitap roman şarkı albüm film yolcu asker gemi istasyon ayet kez defa madalya ödül şampiyon
-  eyalet ilçe köy dil çocu oyuncu sporcu kat cilt adet tane farklı ayrı derece`.split(/\s+/);
+  eyalet ilçe köy dil çocu oyuncu sporcu kat cilt adet tane farklı ayrı derece
+  kol grup bölge halife element basamak kıta şehir kent müze kupa dönem oyun nüfus tel`.split(
+    /\s+/,
+  );
 
 const BOUNDS = 'az|fazla|çok|ila|ile|ve|veya|ilk|son|her|bin|milyon|on|yirmi|otuz|kırk|elli|yüz';
 
@@ -19,11 +23,23 @@ const NO_BOUND_AFTER =
   '(?!\\S*(?: \\S+){0,3} (?:fazla|az\\b|aş[kamt]|geç[kemt]|üzeri|üstü|altı|arası|ila\\b))';
 const COUNTED = `(?= (?:${UNITS.join('|')}))${NO_BOUND_AFTER}`;
 
+const HAPPENED = [
+  "['’][dt][ae](?:ki)?[ ,]",
+  "(?:['’][dt][ae]n| yılından) (?:beri|itibaren|bu yana|\\d)",
+  "(?<=n \\d+)(?:['’]y?[ae]| yılına) kadar",
+  ' (?:yılında|yılındaki|senesinde|tarihinde|yapımı|tarihli|çıkışlı|yılları arasında)[ ,]',
+].join('|');
+
 export const numbers: NumberRules = {
-  year: /\b(?=\d)(?<=^| )(?<!\d (?:ve|veya|ya da|ile|-) |(?:Billboard|Hot|Top|Xbox|Fortune) )(?:1\d|20|[1-9])\d\d(?=['’][dt][ae](?:ki)?[ ,]|(?<=\d['’][dt][ae]n \d+)['’]y?[ae] kadar| (?:yılında|yılındaki|senesinde|tarihinde|yapımı|tarihli|çıkışlı)[ ,])/g,
+  year: new RegExp(
+    `\\b(?=\\d)(?<=^| )(?<!\\d (?:veya|ya da|-) |(?:Billboard|Hot|Top|Xbox|Fortune) )(?:1\\d|20|[1-9])\\d\\d(?=${HAPPENED}|(?<=${prose.month} \\d+) \\p{Ll})`,
+    'gu',
+  ),
+  decade:
+    /\b(?<=^|[^\d] )(?<! (?:ve|ile) )(?:1\d|20)\d0(?=['’](?:l[ae]rd[ae]|l[ae]r[ıi]n|l[ıiuü]) (?!ve |ile ))/g,
   century:
     /\b(?=\d)(?<=^| )(?<!\d\.? (?:ve |ile |ila |veya |- )?)\d\d?\.(?= yüzyıl(?:da |ın (?:başında|başlarında|ortasında|ortalarında|sonunda|sonlarında) ))/g,
-  rank: /\b(?=\d)(?<=n |n en \S+ )\d\d?\.(?= (?![Yy]üzyıl|yy|ve |ile |gün|Ordu|Kolordu|Tümen|Dünya)\p{L})/gu,
+  rank: /\b(?=\d)(?<=[n,] |en \S+ )\d\d?\.(?= (?![Yy]üzyıl|yy|ve |ile |gün|Ordu|Kolordu|Tümen|Dünya)\p{L})/gu,
   amount: new RegExp(
     `\\b(?=\\d)(?:${UNBOUNDED}[1-9]\\d{0,2}(?:\\.\\d{3})*(?:,\\d\\d?)?${COUNTED}|(?<=\\p{L} %)[1-9]\\d(?= )${NO_BOUND_AFTER})`,
     'gu',

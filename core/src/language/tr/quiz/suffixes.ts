@@ -32,16 +32,15 @@ function spoken(name: string): string {
   return (ones === '0' ? TENS[Number(tens)] : ONES[Number(ones)]) ?? name;
 }
 
-/** A name's suffix in each case, always in the same order. None where its sound is not sure. */
-function suffixesOf(name: string): string[] {
-  const sound = spoken(name);
-  const i = NARROW_VOWEL[/[aâeıiîoöuü](?=[^aâeıiîoöuü]*$)/.exec(sound)?.[0] ?? ''];
-  if (!i || UNSURE.test(sound)) return [];
+const narrowVowelAfter = (sound: string): string =>
+  NARROW_VOWEL[/[aâeıiîoöuü](?=[^aâeıiîoöuü]*$)/.exec(sound)?.[0] ?? ''] ?? '';
 
+/** The suffix of each case after a sound, always in the same order. A possessive puts `n` first. */
+function casesAfter(sound: string, n: '' | 'n'): string[] {
+  const i = narrowVowelAfter(sound);
   const a = i === 'ı' || i === 'u' ? 'a' : 'e';
   const d = /[çfhkpsşt]$/.test(sound) ? 't' : 'd';
   const y = /[aâeıiîoöuü]$/.test(sound) ? 'y' : '';
-  const n = POSSESSIVE.test(name) ? 'n' : '';
   const locative = n + d + a;
 
   return [
@@ -56,6 +55,49 @@ function suffixesOf(name: string): string[] {
     `${d}${i}r`,
     y + d + i,
   ];
+}
+
+const SOFT: Record<string, string> = { k: 'ğ', p: 'b', ç: 'c' };
+
+/** Loanwords and compounds that do not take their suffixes by rule. */
+const IRREGULAR = /(?:rol|al|it|[^aeıioöuü][kz]|ues| filmi| ödülü|çekimi|altı|hop|bek)$/;
+
+function suffixed(word: string, suffix: string): string {
+  const softens = /^[aeıiuü]/.test(suffix);
+  return (softens ? word.replace(/[kpç]$/, (hard) => SOFT[hard] ?? hard) : word) + suffix;
+}
+
+function inCases(word: string, n: '' | 'n'): string[] {
+  return [word, ...casesAfter(word, n).map((suffix) => suffixed(word, suffix))];
+}
+
+const pluralOf = (noun: string): string =>
+  noun + (/[ıu]/.test(narrowVowelAfter(noun)) ? 'lar' : 'ler');
+
+function possessiveOf(noun: string): string {
+  return suffixed(noun, (/[aeıioöuü]$/.test(noun) ? 's' : '') + narrowVowelAfter(noun));
+}
+
+/** A noun and its plural, with and without a possessive, each in every case. */
+export function formsOf(noun: string): string[] {
+  if (IRREGULAR.test(noun)) return [noun];
+
+  return [noun, pluralOf(noun)].flatMap((word) => [
+    ...inCases(word, ''),
+    ...inCases(possessiveOf(word), 'n'),
+  ]);
+}
+
+/** A name's suffixes. None where its sound is not sure. */
+function suffixesOf(name: string): string[] {
+  const sound = spoken(name);
+  if (narrowVowelAfter(sound) === '' || UNSURE.test(sound)) return [];
+  const cases = casesAfter(sound, POSSESSIVE.test(name) ? 'n' : '');
+  if (sound === name) return cases;
+
+  // A decade is a year in the plural: "1970'lerde", or "1970'li yıllar".
+  const plurals = inCases(pluralOf(sound), '').map((form) => form.slice(sound.length));
+  return [...cases, ...plurals, `l${narrowVowelAfter(sound)}`];
 }
 
 /** A suffix agrees with its name, so "____'te" would rule out most options. */

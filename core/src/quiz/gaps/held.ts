@@ -5,6 +5,9 @@ import { namesIn, type Name } from '../subjects/names';
 import { firstYearIn, profileOf } from '../subjects/profile';
 import { closestFirst, type Setting } from './gap';
 
+/** Further down a list, names are too unlike the answer to be preferred. */
+const MOST_ALIKE = 8;
+
 /** The names anywhere in a card's lead. */
 export const leadNamesOf = memoized(({ lead, lang }: CardText): Name[] => namesIn(lead, lang));
 
@@ -25,6 +28,15 @@ export function heldCards(
     }
   }
   return found;
+}
+
+/** Listed names that the reader's own articles have go first, and the others only fill in. */
+export function heldFirst({ card, sources }: Setting, closest: readonly string[]): string[] {
+  const names = closest.filter(Boolean);
+  const held = [sources.read, sources.shown, sources.relatedTo(card)].flatMap((source) =>
+    names.slice(0, MOST_ALIKE).filter((name) => source.some(({ lead }) => lead.includes(name))),
+  );
+  return [...new Set([...held, ...names])];
 }
 
 /** How far another card's world is from a sentence's, in place, time and subject. */
