@@ -55,6 +55,7 @@ const review = fc
     stamp: few,
     ended: fc.boolean(),
     rights: few,
+    wasRight: fc.constantFrom(null, true, false),
     timesAsked: few,
     askedOn: fc.constantFrom(null, '2027-03-10'),
     dropped: fc.subarray(['person.a.0', 'title.b.0', 'year.c.4']),

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '../model/calendar';
+import { addDays, daysBetween, type CalendarDate } from '../model/calendar';
 import { DAILY_GOAL } from '../progress/day';
 import { isUnderWay, type Review } from './review';
 
@@ -19,6 +19,8 @@ export interface DayPlan {
   keptUp: number;
   /** How many reads are past their first day, and have found no room. */
   waiting: number;
+  /** Until the next question after today's. Null when none is to come. */
+  daysToNext: number | null;
 }
 
 type Asked = Pick<Review, 'askedOn' | 'timesAsked'>;
@@ -72,11 +74,13 @@ export function planDay(
     room,
   );
   const starting = due.filter((review) => !isUnderWay(review)).length;
+  const [next] = reviews.filter((review) => !due.includes(review)).sort(oldestFirst);
 
   return {
     due,
     askedToday: asked.length,
     keptUp: reviews.filter(isUnderWay).length + starting,
     waiting: unasked.length - starting,
+    daysToNext: next ? Math.max(1, daysBetween(today, next.dueOn)) : null,
   };
 }

@@ -38,6 +38,8 @@ export function passageReviewId(articleId: string, key: string): string {
   return `${articleId}#${key}`;
 }
 
+export const isOfPassage = (reviewId: string): boolean => reviewId.includes('#');
+
 export function isOfItsCard({ id, card }: Pick<Review, 'id' | 'card'>): boolean {
   return id.split('#')[0] === card.id;
 }

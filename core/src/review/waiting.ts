@@ -2,6 +2,8 @@ import { isUnderWay, type Review } from './review';
 
 /** More than the spare room of a reader who meets the goal gets through in half a year. */
 export const WAITING_KEPT = 200;
+/** So many more sync for a quiz's answer. Without a limit they would crowd out the reviews under way. */
+export const QUIZZED_SYNCED = 100;
 
 /** The reads that have waited longest for a first question, and are let go. */
 export function beyondWaiting(reviews: readonly Review[]): Review[] {

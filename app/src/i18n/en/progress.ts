@@ -22,8 +22,6 @@ export const progress = {
   weekdays: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
   remembered: 'Remembered',
   rememberedCount: (count: number) => `${articles(count)} that you got right when last asked.`,
-  rememberedNone:
-    'Nothing yet. An article appears here when you answer a question on it correctly.',
   showMore: 'Show more',
   otherCategory: 'Other',
   moreReads: (count: number) => `and ${count} more`,

@@ -4,6 +4,7 @@ function span(days: number): string {
 }
 
 const ago = (days: number): string => (days === 1 ? 'yesterday' : `${span(days)} ago`);
+const ahead = (days: number): string => (days > 1 ? `in ${span(days)}` : 'tomorrow');
 
 export const quiz = {
   quiz: 'Quiz',
@@ -35,7 +36,7 @@ export const quiz = {
     article: (days: number) => `You read this ${ago(days)}`,
     passage: (days: number) => `You highlighted this ${ago(days)}`,
   },
-  comesBack: (days: number) => (days > 1 ? `Comes back in ${span(days)}` : 'Comes back tomorrow'),
+  comesBack: (days: number) => `Comes back ${ahead(days)}`,
   learned: 'Learned. Its review is complete',
   drop: 'Bad question',
   dropped: "Question dropped. It doesn't count as a miss.",
@@ -61,8 +62,8 @@ export const quiz = {
   nothingDue: 'Nothing due today',
   reviewDone: 'Done for today',
   reviewInvitation: 'Keep what you read',
-  reviewHint: (most: number) =>
-    `What you read comes back after a day, a week and three weeks, as far as ${most} questions a day allow.`,
+  reviewHint: 'A few questions a day bring back what you read, until it sticks.',
+  nextQuestions: (days: number) => `The next question comes ${ahead(days)}.`,
   keptUp: (count: number, most: number) =>
     `${count} in review, at no more than ${most} questions a day.`,
   waiting: (count: number, perDay: number, kept: number) =>

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const path: Messages['path'] = {
   follow: 'Takip et',
-  following: 'Takiptesin',
+  following: 'Takip ediliyor',
   explore: 'Konuları keşfet',
   see: 'Rotayı gör',
 
@@ -34,12 +34,12 @@ export const path: Messages['path'] = {
   seeLearned: 'Öğrendiklerini gör',
   finished: 'Rota tamamlandı',
   learned: 'Öğrendiklerin',
-  goDeeper: 'Derine in',
+  goDeeper: 'Derinleş',
 
   stepOf: (number, title) => `${title} rotanda ${number}. adım`,
   near: (title) => `${title} rotana yakın`,
   feedEnd: 'Bu rotanın kartları bitti',
-  feedEndHint: 'Adımları oku, sonra on madde daha için derine in.',
+  feedEndHint: 'Adımları bitirince on maddeyle daha derinleşebilirsin.',
 
   problems: {
     gone: {
@@ -48,7 +48,7 @@ export const path: Messages['path'] = {
     },
     thin: {
       title: 'Bu madde bir rota için yetersiz',
-      hint: 'Çok az maddeye bağlanıyor. Daha geniş bir konuyu takip etmeyi dene.',
+      hint: 'İçinde çok az bağlantı var. Daha geniş bir konuyu takip etmeyi dene.',
     },
     noMore: {
       title: 'Bu konuda başka adım kalmadı',

@@ -19,7 +19,6 @@ export const progress: Messages['progress'] = {
   weekdays: ['Pz', 'Pt', 'Sa', 'Ça', 'Pe', 'Cu', 'Ct'],
   remembered: 'Aklında kalanlar',
   rememberedCount: (count) => `Son sorulduğunda doğru bildiğin ${common.number(count)} madde.`,
-  rememberedNone: 'Henüz yok. Sorusunu doğru bildiğin maddeler burada birikir.',
   showMore: 'Daha fazla göster',
   otherCategory: 'Diğer',
   moreReads: (count) => `ve ${count} madde daha`,

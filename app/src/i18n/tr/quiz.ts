@@ -6,7 +6,7 @@ const ago = (days: number): string => (days === 1 ? 'dün' : `${span(days)} önc
 export const quiz: Messages['quiz'] = {
   quiz: 'Test',
   practice: 'Test · alıştırma',
-  resume: 'Test · devam et',
+  resume: 'Teste devam et',
   locked: '5 madde okuyunca açılır',
   invitation: 'Okuduklarından beş soru',
   invitationHint: (xp) => `Günün ilk testinde her doğru yanıt ${xp} XP kazandırır.`,
@@ -27,18 +27,18 @@ export const quiz: Messages['quiz'] = {
     right: (text) => `${text}, doğru yanıt`,
     wrong: (text) => `${text}, senin yanıtın, yanlış`,
   },
-  verdict: { right: 'Doğru', wrong: 'Yanlış', dropped: 'Çıkarıldı' },
+  verdict: { right: 'Doğru', wrong: 'Yanlış', dropped: 'Sayılmadı' },
   covered: 'Yanıtlayınca görsel açılır',
   origin: {
     article: (days) => `Bunu ${ago(days)} okudun`,
     passage: (days) => `Bunu ${ago(days)} vurguladın`,
   },
   comesBack: (days) => (days > 1 ? `${span(days)} sonra yine sorulur` : 'Yarın yine sorulur'),
-  learned: 'Öğrendin, tekrarı bitti',
-  drop: 'Kötü soru',
-  dropped: 'Soru çıkarıldı. Yanlış sayılmaz.',
-  stop: 'Tekrardan çıkar',
-  stopped: 'Tekrardan çıkarıldı',
+  learned: 'Öğrendin, artık sorulmayacak',
+  drop: 'Hatalı soru',
+  dropped: 'Bu soru bir daha sorulmayacak. Yanlış sayılmadı.',
+  stop: 'Artık sorma',
+  stopped: 'Artık sorulmayacak',
 
   leaveTitle: 'Testten çıkılsın\u00a0mı?',
   leaveText: 'Kazandığın XP sende kalır. Bugün çözeceğin diğer testler alıştırma sayılır.',
@@ -56,13 +56,13 @@ export const quiz: Messages['quiz'] = {
 
   review: 'Günlük tekrar',
   due: (count) => `Günlük tekrar · ${count} soru`,
-  nothingDue: 'Bugün bekleyen yok',
+  nothingDue: 'Bugün soru yok',
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
-  reviewHint: (most) =>
-    `Okudukların, günde ${most} soruya sığdığı kadarıyla bir gün, bir hafta ve üç hafta arayla sorulur.`,
+  reviewHint: 'Her gün birkaç soruyla okuduklarını pekiştir.',
+  nextQuestions: (days) => `Sıradaki soru ${days > 1 ? `${span(days)} sonra` : 'yarın'}.`,
   keptUp: (count, most) => `${count} maddenin tekrarı sürüyor. Günde en çok ${most} soru sorulur.`,
   waiting: (count, perDay, kept) =>
-    `Okuduğun ${count} madde henüz sorulmadı. Tekrara günde yaklaşık ${perDay} yeni madde girebilir; sırada yalnızca son ${kept} madde bekler.`,
+    `Okuduğun ${count} madde henüz sorulmadı. Her gün yaklaşık ${perDay} yeni madde eklenir; en yeni ${kept} madde sırasını bekler.`,
   reviewOutcome: 'Bildiklerini daha seyrek, bilemediklerini daha sık soracağız.',
 };

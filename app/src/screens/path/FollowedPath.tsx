@@ -42,6 +42,8 @@ export function FollowedPath({ path, subject, cards, attempt }: Props): ReactEle
 
   return (
     <Screen
+      // Finishing and going deeper each make it another page, which is read from its top.
+      key={String(finished)}
       header={
         <TopBar onBack={navigation.goBack}>
           <Button

@@ -25,12 +25,11 @@ function Counts({ days }: Props): ReactElement {
         <AppText
           key={id}
           variant="caption"
-          tone={articlesRead > 0 ? 'text' : 'muted'}
           centred
           maxFontSizeMultiplier={1.2}
-          style={[styles.column, styles.small, articlesRead > 0 && styles.strong]}
+          style={[styles.column, styles.small, styles.strong]}
         >
-          {articlesRead}
+          {articlesRead > 0 && articlesRead}
         </AppText>
       ))}
     </View>

@@ -32,8 +32,8 @@ export function ProgressScreen(): ReactElement {
         <Tally icon={Trophy} name={t.progress.bestStreak} value={streak.best} />
         <Tally icon={Sparkles} name={t.progress.xp} value={xp} />
       </View>
-      <ChartPanel days={fortnight} />
       <QuizButton />
+      <ChartPanel days={fortnight} />
       {!isReviewDue && <ReviewPanel />}
       <RememberedPanel />
     </Screen>

@@ -12,7 +12,7 @@ import { RememberedPicture } from './RememberedPicture';
 
 const SHOWN = { atFirst: 6, more: 18 };
 
-export function RememberedPanel(): ReactElement {
+export function RememberedPanel(): ReactElement | null {
   const t = useMessages();
   const { review } = useStores();
   const { counts, latest } = useWhileFocused(review.subscribe, review.getState().remembered);
@@ -20,8 +20,7 @@ export function RememberedPanel(): ReactElement {
 
   const total = sum(counts.map(({ count }) => count));
   const most = counts[0]?.count ?? 0;
-  if (total === 0)
-    return <Section title={t.progress.remembered} hint={t.progress.rememberedNone} />;
+  if (total === 0) return null;
 
   return (
     <Section title={t.progress.remembered} hint={t.progress.rememberedCount(total)}>

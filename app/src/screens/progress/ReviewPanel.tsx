@@ -10,13 +10,12 @@ import { useMessages } from '../../ui/useMessages';
 /** The way into today's review, and how much of the reading it keeps up with. */
 export function ReviewPanel(): ReactElement {
   const { quiz: t } = useMessages();
-  const { keptUp, waiting } = useDayPlan();
+  const { due, keptUp, waiting, daysToNext } = useDayPlan();
+  const standing = keptUp > 0 ? t.keptUp(keptUp, REVIEWS_PER_DAY) : t.reviewHint;
+  const outlook = due.length === 0 && daysToNext !== null ? ` ${t.nextQuestions(daysToNext)}` : '';
 
   return (
-    <Section
-      title={t.reviewInvitation}
-      hint={keptUp > 0 ? t.keptUp(keptUp, REVIEWS_PER_DAY) : t.reviewHint(REVIEWS_PER_DAY)}
-    >
+    <Section title={t.reviewInvitation} hint={standing + outlook}>
       <ReviewButton />
       {waiting > 0 && (
         <AppText variant="caption" tone="muted">

@@ -1,4 +1,3 @@
-import { REVIEWS_PER_DAY } from '@learning-feed/core/review/due';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -22,11 +21,7 @@ export function ReviewScreen(): ReactElement {
         </AppText>
       }
       invitation={
-        <EmptyState
-          icon={RotateCcw}
-          title={t.quiz.reviewInvitation}
-          hint={t.quiz.reviewHint(REVIEWS_PER_DAY)}
-        >
+        <EmptyState icon={RotateCcw} title={t.quiz.reviewInvitation} hint={t.quiz.reviewHint}>
           <ReviewButton />
         </EmptyState>
       }

@@ -59,6 +59,7 @@ export function createAnswers(needs: Needs): Answers {
       // A question that was answered elsewhere while it was on screen is only practice.
       const rule = review && use === 'review' && dueBy(today)(review) ? answered : answeredInQuiz;
       if (review) list.keep(rule(review, { key, right }, today));
+      else list.noteAfterEnd(reviewId, right);
       onChange();
     },
 
@@ -67,7 +68,10 @@ export function createAnswers(needs: Needs): Answers {
       const { today } = device.getState();
       const miss = misses.get(reviewId);
       const before = miss?.question === question ? miss : undefined;
-      if (before?.wasRemembered) remembered.noteAnswer(card, true, services.clock.now());
+      if (before?.wasRemembered) {
+        remembered.noteAnswer(card, true, services.clock.now());
+        list.noteAfterEnd(reviewId, true);
+      }
 
       const held = list.get(reviewId);
       if (held) {

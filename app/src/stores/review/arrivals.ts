@@ -1,6 +1,6 @@
 import { localDate } from '@learning-feed/core/model/calendar';
 import { hasText } from '@learning-feed/core/quiz/quiz';
-import { isLearned, type Review } from '@learning-feed/core/review/review';
+import { isOfPassage, type Review } from '@learning-feed/core/review/review';
 import { enrol } from '@learning-feed/core/review/schedule';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
@@ -33,15 +33,11 @@ export function watchArrivals(needs: Needs): void {
 
   function takeAnswer(id: string): void {
     const row = replica.get('review', id);
-    if (!row) return;
+    if (!row || row.wasRight === null || isOfPassage(id)) return;
 
-    if (row.ended) {
-      const read = replica.get('recent', id);
-      if (isLearned(row) && read?.deleted === false)
-        remembered.noteAnswer(read.card, true, row.stamp);
-    } else if (row.passage === null && row.wasRight !== null) {
-      remembered.noteAnswer(row.card, row.wasRight, row.stamp);
-    }
+    const read = replica.get('recent', id);
+    const readCard = read?.deleted === false ? read.card : undefined;
+    remembered.noteAnswer((row.ended ? readCard : row.card) ?? id, row.wasRight, row.stamp);
   }
 
   replica.subscribe(({ kind, ids, source }) => {

@@ -3,6 +3,7 @@ import { CATEGORIES, type Category } from '@learning-feed/core/model/category';
 import {
   countOf,
   holds,
+  joined,
   latestFirst,
   NONE_REMEMBERED,
   pictured,
@@ -24,7 +25,8 @@ export interface RememberedSummary {
 /** The articles whose last answer was right. They stay here when their reviews have ended. */
 export interface RememberedArticles {
   has(id: string): boolean;
-  noteAnswer(card: Card, right: boolean, at: number): void;
+  /** An article that is known only by its id is counted, with no picture or category. */
+  noteAnswer(article: Card | string, right: boolean, at: number): void;
   /** False when they could not be stored. */
   addAll(category: Category | null, articles: Pictured[]): boolean;
   summary(): RememberedSummary;
@@ -48,11 +50,14 @@ export function createRememberedArticles(storage: Storage): RememberedArticles {
     has: (id) => groupOf(id) !== undefined,
     addAll,
 
-    noteAnswer(card, right, at) {
-      const group = groupOf(card.id);
-      if (right && group === undefined) addAll(card.category, [pictured(card, at)]);
-      if (!right && group !== undefined)
-        table.write(keyOf(group), withoutArticle(read(group), card.id));
+    noteAnswer(article, right, at) {
+      const id = typeof article === 'string' ? article : article.id;
+      const group = groupOf(id);
+      if (right === (group !== undefined)) return;
+
+      if (group !== undefined) table.write(keyOf(group), withoutArticle(read(group), id));
+      else if (typeof article !== 'string') addAll(article.category, [pictured(article, at)]);
+      else table.write(keyOf(null), joined(read(null), { ids: id, latest: [] }));
     },
 
     summary: () => ({

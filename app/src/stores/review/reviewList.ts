@@ -1,5 +1,5 @@
 import { isLearned, isUnderWay, type Review } from '@learning-feed/core/review/review';
-import { beyondWaiting, WAITING_KEPT } from '@learning-feed/core/review/waiting';
+import { beyondWaiting, QUIZZED_SYNCED, WAITING_KEPT } from '@learning-feed/core/review/waiting';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
 
@@ -12,6 +12,8 @@ export interface ReviewList {
   /** Ends one that is learned. Writes are false when they fail. */
   keep(review: Review): boolean;
   end(review: Review): boolean;
+  /** Does nothing unless the review has ended. */
+  noteAfterEnd(id: string, wasRight: boolean): void;
   /** Takes those of the reads that have no row, not even one that has ended. */
   addWaiting(reviews: readonly Review[]): boolean;
   /** Lets go of waiting reads that have got a row, and of those beyond the limit. */
@@ -27,7 +29,7 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
   const waiting = storage.backedUp('waitingReviews');
   const hasRow = (id: string): boolean => replica.get('review', id) !== undefined;
 
-  function end({ id, askedOn, timesAsked, rights, dropped }: Review): boolean {
+  function end({ id, askedOn, timesAsked, rights, wasRight, dropped }: Review): boolean {
     return replica.edit({
       kind: 'review',
       ended: true,
@@ -35,8 +37,17 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
       askedOn,
       timesAsked,
       rights,
+      wasRight,
       dropped,
     });
+  }
+
+  /** A quiz's answer syncs too, so that devices agree on what is remembered and on what was asked. */
+  function syncs(review: Review): boolean {
+    if (isUnderWay(review) || hasRow(review.id)) return true;
+
+    const quizzed = replica.list('review').filter((row) => !row.ended && !isUnderWay(row));
+    return quizzed.length < QUIZZED_SYNCED;
   }
 
   function tidy(): void {
@@ -65,9 +76,14 @@ export function createReviewList({ storage, replica }: Needs): ReviewList {
     keep(review) {
       if (isLearned(review)) return end(review);
 
-      return isUnderWay(review) || hasRow(review.id)
+      return syncs(review)
         ? replica.edit({ ...review, kind: 'review', ended: false })
         : waiting.write(review.id, review);
+    },
+
+    noteAfterEnd(id, wasRight) {
+      const row = replica.get('review', id);
+      if (row?.ended && row.wasRight !== wasRight) replica.edit({ ...row, wasRight });
     },
 
     addWaiting(reviews) {

@@ -1,5 +1,7 @@
+import { sum } from '@learning-feed/core/model/numbers';
 import { passageReviewId } from '@learning-feed/core/review/review';
-import { WAITING_KEPT } from '@learning-feed/core/review/waiting';
+import { QUIZZED_SYNCED, WAITING_KEPT } from '@learning-feed/core/review/waiting';
+import { makeCard } from '../../../../core/test/cards';
 import { cardFromLead } from '../../../../core/test/extracts';
 import { makeRecent } from '../../../../core/test/rows';
 import { answer } from '../../../test/answering';
@@ -173,6 +175,85 @@ test('another device goes on where this one stopped, even in the middle of a rou
   expect(onScreen(tablet).card.pageId).toBe(4);
   expect(rememberedIds(tablet).sort()).toEqual(['en:1', 'en:3']);
   expect(tablet.review.getState().plan().askedToday).toBe(3);
+});
+
+describe('devices agree on what is remembered', () => {
+  const countOn = ({ review }: App) =>
+    sum(
+      review
+        .getState()
+        .remembered()
+        .counts.map(({ count }) => count),
+    );
+  const send = (from: App, to: App, ...kinds: ('recent' | 'review')[]) =>
+    to.replica.mergePulled(kinds.flatMap((kind) => from.replica.list(kind)));
+
+  function practise(app: App, pageId: number, right: boolean) {
+    app.practice.getState().start([makeCard(pageId)]);
+    answer(app.practice, right);
+  }
+
+  test('after a quiz on the day of the read', () => {
+    const [phone, tablet] = [habitRig(march(10)), habitRig(march(10))];
+    phone.read(1, 2, 3);
+    practise(phone, 1, true);
+    practise(phone, 2, false);
+    send(phone, tablet, 'recent', 'review');
+
+    expect(rememberedIds(tablet)).toEqual(['en:1']);
+    expect(tablet.review.getState().reviewOf('en:1').asked).toHaveLength(1);
+    expect(dueOn(tablet, 11)).toEqual([2, 1, 3]);
+  });
+
+  test('when a review is stopped after its answer, and after a later miss in a quiz', () => {
+    const [phone, tablet] = [habitRig(march(10)), habitRig(march(10))];
+    phone.read(1);
+    reviewOn(phone, 11, true);
+    phone.review.getState().stop('en:1');
+    tablet.resumeAt(march(11));
+    send(phone, tablet, 'recent', 'review');
+    expect(rememberedIds(tablet)).toEqual(['en:1']);
+
+    practise(tablet, 1, false);
+    send(tablet, phone, 'review');
+    expect([countOn(phone), countOn(tablet)]).toEqual([0, 0]);
+  });
+
+  test('on a new phone, where the learned articles have left the recent reads', () => {
+    const [old, fresh] = [habitRig(march(1)), habitRig(march(30))];
+    old.read(1, 2);
+    for (const date of [2, 9, 30]) reviewOn(old, date, true, true);
+    send(old, fresh, 'review');
+
+    expect([countOn(old), countOn(fresh)]).toEqual([2, 2]);
+  });
+
+  test("but quizzes cannot fill the account's room for reviews", () => {
+    const app = habitRig(march(10));
+    for (const pageId of upTo(QUIZZED_SYNCED + 1)) {
+      app.read(pageId);
+      const question = { reviewId: `en:${pageId}`, card: makeCard(pageId), key: 'k', use: 'quiz' };
+      app.review.getState().noteAnswer(question, true);
+    }
+
+    expect(app.replica.list('review')).toHaveLength(QUIZZED_SYNCED);
+    expect(countOn(app)).toBe(QUIZZED_SYNCED + 1);
+  });
+});
+
+test('the plan says when questions come next', () => {
+  const app = habitRig(march(10));
+  const next = () => app.review.getState().plan().daysToNext;
+  expect(next()).toBeNull();
+
+  app.read(1);
+  expect(next()).toBe(1);
+  reviewOn(app, 11, true);
+  expect(next()).toBe(7);
+
+  app.read(...upTo(30));
+  reviewOn(app, 12, ...Array(20).fill(true));
+  expect(next()).toBe(1);
 });
 
 test('a review that ended before the sign-in does not start again on a new phone', () => {

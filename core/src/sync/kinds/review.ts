@@ -14,7 +14,14 @@ const stamped = { kind: v.literal('review'), stamp: instantSchema };
  * All that is left of a review that was learned or stopped. It is no tombstone, since it has to reach
  * an account that is joined later, or a new phone would start the review again from the recent read.
  */
-const outcome = v.pick(reviewSchema, ['id', 'askedOn', 'timesAsked', 'rights', 'dropped']);
+const outcome = v.pick(reviewSchema, [
+  'id',
+  'askedOn',
+  'timesAsked',
+  'rights',
+  'wasRight',
+  'dropped',
+]);
 
 const schema = selfVersioned({
   version: 1,

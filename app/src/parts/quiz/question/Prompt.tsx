@@ -53,11 +53,7 @@ export function Prompt({ question, answered, fit }: Props): ReactElement {
           {card.title}
         </AppText>
       )}
-      <AppText
-        serif
-        maxFontSizeMultiplier={fit.mostFontScale}
-        style={{ fontSize: fit.points, lineHeight: fit.points * LINE_HEIGHT }}
-      >
+      <AppText serif style={{ fontSize: fit.points, lineHeight: fit.points * LINE_HEIGHT }}>
         {answered ? <WithAnswer question={question} /> : <WithBlanks prompt={prompt} />}
       </AppText>
     </View>

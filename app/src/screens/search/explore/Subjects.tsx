@@ -2,18 +2,21 @@ import { RULES } from '@learning-feed/core/language/languages';
 import { CATEGORIES } from '@learning-feed/core/model/category';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useFollow } from '../../../parts/path/useFollow';
 import { AppText } from '../../../ui/AppText';
 import { useAppNavigation } from '../../../ui/routes';
+import { useStores } from '../../../ui/storesContext';
 import { space } from '../../../ui/theme';
 import { useLanguage, useMessages } from '../../../ui/useMessages';
 import { SubjectTile } from './SubjectTile';
 import { useSubjectCards } from './useSubjectCards';
 
-/** Subjects to follow, a row for each category. */
+/** Subjects to follow, a row for each category, the reader's interests first. */
 export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactElement {
   const t = useMessages();
   const lang = useLanguage();
+  const interests = useStore(useStores().settings, (settings) => settings.interests);
   const follow = useFollow();
   const { cardOf, find } = useSubjectCards(lang);
   const navigation = useAppNavigation();
@@ -43,7 +46,7 @@ export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactE
         </AppText>
       </View>
 
-      {CATEGORIES.map((category) => (
+      {[...new Set([...interests, ...CATEGORIES])].map((category) => (
         <View key={category} style={styles.category}>
           <AppText role="heading" aria-level={3} variant="smallLabel" tone="muted">
             {t.common.categories[category]}
