@@ -1,5 +1,3 @@
-const sources = '\\.(m?js|tsx?)$';
-
 // These ship as ES modules or as Flow source, so jest has to compile them.
 const uncompiled = [
   '(jest-)?react-native[^/]*',
@@ -18,47 +16,37 @@ const uncompiled = [
   'dom(handler|utils|elementtype|-serializer)',
 ];
 
+const swc = (parser) => [
+  '@swc/jest',
+  { jsc: { parser, target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+];
+
 const common = {
+  transform: {
+    '\\.tsx?$': swc(),
+    '\\.m?js$': swc({ syntax: 'flow', all: true, jsx: true, components: true, enums: true }),
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${uncompiled.join('|')})/)`],
   modulePathIgnorePatterns: ['/\\.cache/'],
 };
 
-// Rules, stores and servers: every `.test.ts`, in plain Node.
-const rules = {
-  ...common,
-  displayName: 'rules',
-  testMatch: ['**/*.test.ts'],
-  transform: {
-    [sources]: [
-      'babel-jest',
-      {
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
-};
+// Rules, stores and servers, in plain Node.
+const rules = { ...common, displayName: 'rules', testMatch: ['**/*.test.ts'] };
 
-// Screens and native adapters: every `.test.tsx`, once as each phone.
-const phone = (platform) => ({
+// Screens and native adapters.
+const phone = (platform, testMatch) => ({
   ...common,
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-  testMatch: ['**/*.test.tsx'],
-  transform: {
-    [sources]: [
-      'babel-jest',
-      {
-        configFile: `${import.meta.dirname}/app/babel.config.cjs`,
-        // Metro compiles `import()` itself, so the preset leaves it alone.
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
-  },
+  testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/app/test/setup.ts'],
 });
 
-export default { projects: [rules, phone('ios'), phone('android')], testTimeout: 60_000 };
+// Only these differ between the phones, so only these run as both.
+const differing = ['**/{native,platform}/*.test.tsx', '**/FeedScreen.test.tsx'];
+
+export default {
+  projects: [rules, phone('android', ['**/*.test.tsx']), phone('ios', differing)],
+  testTimeout: 60_000,
+};

@@ -2,7 +2,7 @@ import { paragraphsHtml } from '../html/marked';
 import { ApiError, integer, limit, warn, type ApiCall } from './apiCall';
 import type { Entry } from './pageSet';
 
-const module = 'extracts';
+const MODULE = 'extracts';
 
 function shortener(call: ApiCall): (lead: string) => string {
   const { params } = call;
@@ -11,7 +11,7 @@ function shortener(call: ApiCall): (lead: string) => string {
     throw new ApiError('invalidparammix', info);
   }
   if (params.has('exchars')) {
-    const length = limit(call, 'exchars', { module, fallback: 1, most: 1200 });
+    const length = limit(call, 'exchars', { module: MODULE, fallback: 1, most: 1200 });
     const toEndOfWord = new RegExp(`^.{${length}}[\\p{L}\\p{N}]*`, 'su');
     return (lead) => {
       const kept = toEndOfWord.exec(lead)?.[0] ?? lead;
@@ -20,7 +20,7 @@ function shortener(call: ApiCall): (lead: string) => string {
   }
   if (params.has('exsentences')) {
     // The real module also takes any full stop for the end of a sentence.
-    const count = limit(call, 'exsentences', { module, fallback: 1, most: 10 });
+    const count = limit(call, 'exsentences', { module: MODULE, fallback: 1, most: 10 });
     return (lead) => lead.split(/(?<=[.!?])\s/, count).join(' ');
   }
   return (lead) => lead;
@@ -37,11 +37,11 @@ export function addExtracts(call: ApiCall, entries: Entry[]): void {
   const shorten = shortener(call);
   const start = integer(call, 'excontinue', 0);
 
-  let count = limit(call, 'exlimit', { module, fallback: 20, most: 20 });
+  let count = limit(call, 'exlimit', { module: MODULE, fallback: 20, most: 20 });
   if (!call.params.has('exintro') && count > 1 && articles.length > 1) {
     warn(
       call,
-      module,
+      MODULE,
       '"exlimit" was too large for a whole article extracts request, lowered to 1.',
     );
     count = 1;
