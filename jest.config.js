@@ -48,5 +48,7 @@ const differing = ['**/{native,platform}/*.test.tsx', '**/FeedScreen.test.tsx'];
 
 export default {
   projects: [rules, phone('android', ['**/*.test.tsx']), phone('ios', differing)],
+  // Jest would leave a core unused, which is half of a small machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

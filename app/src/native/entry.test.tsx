@@ -8,7 +8,9 @@ import { tr } from '../i18n/tr';
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const userAgent = 'LearningFeed/1.0.0 (https://contact.invalid/)';
-const registered = jest.spyOn(AppRegistry, 'registerComponent');
+const registered = jest.fn();
+const registry = { ...AppRegistry, registerComponent: registered };
+jest.spyOn(require('react-native'), 'AppRegistry', 'get').mockReturnValue(registry);
 Linking.openURL.mockResolvedValue(undefined);
 
 async function open() {

@@ -45,9 +45,9 @@ test('a title that begins with a dotless capital is completed', async () => {
 test('an address is looked up by its number, or by its possible titles', async () => {
   const { id } = wiki.addPage('en', { title: 'Acme Inc.', lead: 'Acme makes anvils.' });
 
-  for (const of of ['page', 'revision']) {
-    expect(await wikipedia.titleByNumber('en', { of, id })).toBe('Acme Inc.');
-    await expect(wikipedia.titleByNumber('en', { of, id: 1 })).rejects.toMatchObject({
+  for (const kind of ['page', 'revision']) {
+    expect(await wikipedia.titleByNumber('en', { of: kind, id })).toBe('Acme Inc.');
+    await expect(wikipedia.titleByNumber('en', { of: kind, id: 1 })).rejects.toMatchObject({
       fault: 'missing',
     });
   }

@@ -6,7 +6,7 @@ import { makeCard } from '../../../../core/test/cards';
 import { makeQuote } from '../../../../core/test/quotes';
 import { makeRecent, makeSaved } from '../../../../core/test/rows';
 import { launchForTest } from '../../../test/launch';
-import { press, renderApp } from '../../../test/renderApp';
+import { layOut, press, renderApp } from '../../../test/renderApp';
 import { LibraryRow } from './rows/LibraryRow';
 
 async function openLibrary() {
@@ -86,6 +86,7 @@ test('the filter finds a note, and a tap opens its passage', async () => {
 
   await press('Filter saved articles');
   fireEvent.changeText(screen.getByRole('searchbox'), 'gunes');
+  await layOut();
   await press(/It is hot/);
 
   const [opened] = screen.UNSAFE_root.findAll(({ props }) => props.route?.name === 'Reader');

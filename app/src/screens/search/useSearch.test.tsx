@@ -22,7 +22,8 @@ async function search(language, query, answers) {
   const app = launchForTest();
   app.settings.getState().update({ language });
   const wikipedia = createCannedContent(answers);
-  const { result } = renderHook(() => useSearch(query), {
+  const { result, rerender } = renderHook(useSearch, {
+    initialProps: query,
     wrapper: ({ children }) => (
       <StoresContext value={{ ...app, wikipedia }}>
         <QueryClientProvider client={app.queries}>{children}</QueryClientProvider>
@@ -31,7 +32,12 @@ async function search(language, query, answers) {
   });
 
   await wait();
-  return { result, wikipedia, titles: () => result.current.hits.map(({ title }) => title) };
+  return {
+    result,
+    rerender,
+    wikipedia,
+    titles: () => result.current.hits.map(({ title }) => title),
+  };
 }
 
 test('when the title search hangs, the text matches soon show', async () => {
@@ -44,6 +50,21 @@ test('when the title search hangs, the text matches soon show', async () => {
   await wait(PATIENCE_MS);
   expect(titles()).toEqual(['Dam']);
   expect(result.current.isLoading).toBe(true);
+});
+
+test('a slow reply never replaces a newer one', async () => {
+  const delays = { piano: 5000, saturn: 0 };
+  const { rerender, titles } = await search('en', 'piano', {
+    searchTitles: (_lang, words) =>
+      new Promise((resolve) => setTimeout(resolve, delays[words], [hit(words)])),
+    searchText: async () => text(),
+  });
+
+  rerender('saturn');
+  for (const ms of [10, delays.piano]) {
+    await wait(ms);
+    expect(titles()).toEqual(['saturn']);
+  }
 });
 
 test('when one search fails, Retry repeats that one alone', async () => {
