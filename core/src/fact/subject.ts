@@ -11,9 +11,6 @@ import { wordSet, wordsOf } from '../text/words';
 const STEM_LENGTH = 5;
 const SHORTEST_STEM = 3;
 
-/** The capitals that close the first bracket, right after the name: "Norland Ice Survey (NICE)". */
-const GIVEN_ACRONYM = /^(?:[^ (]+ ){1,7}\((?:[^()]{0,80}[;,:] )?([A-Z]{3,6})\)/;
-
 const listsOf = memoized(({ facts }: LanguageRules) => ({
   smallWords: wordSet(foldCase(facts.smallWords)),
   synonyms: foldCase(facts.synonyms).trim().split('\n').map(wordsOf),
@@ -44,11 +41,8 @@ export function subjectOf({ lang, title, hook, lead }: CardText, firstSentence: 
     .map((word) => word.charAt(0))
     .join('')
     .toUpperCase();
-  const acronyms = [initials, GIVEN_ACRONYM.exec(lead)?.[1] ?? ''].filter(
-    ({ length }) => length > 1,
-  );
   const isAcronym = (word: string): boolean =>
-    acronyms.some((acronym) => word === acronym || word === `${acronym}s`);
+    initials.length > 1 && (word === initials || word === `${initials}s`);
   const isOneWord = isPerson || named.length < 2 || called.length === 1;
 
   // A reader takes "the film" for the subject even where the hook was cut before that word.

@@ -46,13 +46,23 @@ export const legacyCues: Cues = {
     `),
   },
 
+  deed: {
+    weight: 3.3,
+    matches: phrases(`
+      help(ed|ing) (to )?(establish|end|found|shape|create|spread|develop|define|launch|bring|transform|populari[sz]e)
+      (showed|demonstrated|proved) that|(introduced|brought) (* ){1,2}to (europe|china|japan|the (west|world))|laid down the
+      gave rise to|brought (about|an end)|${ACTIVE}(ended|halted|dominated) the|(greatly|dramatically|vastly) (increased|expanded|reduced|improved)
+      golden age|(at|reached) its (peak|height|zenith|greatest (* )?extent)
+      gave (its|his|her) name|named (after (him|her)|in (his|her) hono*)|(is|was) the author of the|(his|her) (* )?works include
+    `),
+  },
+
   consequence: {
     weight: 2.6,
     matches: phrases(`
-      (led|, leading|contributed|contributing) (directly )?to (the|an?)|gave rise to|brought (about|an end)|sparked|spurred
-      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|(enabled|allowed) (the|humans|people)|responsible for|${ACTIVE}(ended|dominated) the
-      (seized|seizing|took) control of|controll(ed|ing) (most|much) of|(saw|oversaw|began) (an?|the) (* )?era|golden age|at its (peak|height|zenith|greatest extent)
-      gave (its|his|her) name|named (after (him|her)|in (his|her) hono*)|name is commemorated
+      (led|, leading|contributed|contributing) (directly )?to (the|an?)|sparked|spurred
+      result(ed|ing) in (the|an?)|(made|makes?|making) (it )?possible|(enabled|allowed) (the|humans|people)|responsible for
+      (seized|seizing|took) control of|controll(ed|ing) (most|much) of|(saw|oversaw|began) (an?|the) (* )?era
       (involved|brought|caused) (a )?* changes? in|(greatly|largely) (contributed|thanks) to|much of (* ){1,7}(originates|derives|comes) (in|from)
     `),
   },
@@ -63,14 +73,14 @@ export const legacyCues: Cues = {
       nobel|pulitzer|world heritage|wonders of the|fields medal|turing award|ballon d'or
       masterpieces?|magnum opus|national (hero|symbol|epic|poet|dish|animal|bird|sport)|(cultural|global|national) (icon|phenomenon)|intangible cultural
       (won|winning|winner of|received) … (academy awards?|grammy awards|gold medals|olympic gold|world (cups?|championships|titles)|grand slam)
-      ${COUNT} time (* )?champion|world (* )?champion
+      ${COUNT} time (* )?champion|world (* )?champion|won ${COUNT} (* ){0,2}(titles|championships|medals)|(is|as) (a|the) patron saint
     `),
   },
 
   influence: {
     weight: 3.6,
     matches: phrases(`
-      (profound|formative|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|contributions? (to|in)|legacy)
+      (profound|formative|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|effects? on|contributions? (to|in)|legacy)
       (highly|hugely|widely|enormously|was|became|been|remains?) influential|${KEY} (figures?|thinkers?)|instrumental in
       ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed|nurtured) (?!him |her |into |first )${OBJECT}
       (translated|adapted) (into|for) … (#|many|numerous|over|more)

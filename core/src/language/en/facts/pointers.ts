@@ -3,7 +3,7 @@ import { PERSONAL } from './references';
 
 /** Nouns that, after a bare "the", mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
-  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair|brothers|sisters|league|colony|province|rebellion|crisis|incident|game|poem|painting|opera|single|character|study|report)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
+  /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair|brothers|sisters|colony|province|rebellion|crisis|incident|poem|painting|opera|single|character|study|report)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
 const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
 
@@ -28,7 +28,9 @@ function hasLoosePronoun(sentence: string, subject: Subject): boolean {
 /** "This organ…" is the heart itself on its card, and any other "this" is not on the card. */
 function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sentence): boolean {
   return [...sentence.matchAll(DEMONSTRATIVE)].some(
-    ([, noun]) => noun === undefined || previous.role !== 'topic' || !subject.isKind(noun),
+    ({ 1: noun, index }) =>
+      noun === undefined ||
+      !(sentence.slice(0, index).includes(noun) || (previous.role === 'topic' && subject.isKind(noun))),
   );
 }
 

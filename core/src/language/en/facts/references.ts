@@ -79,7 +79,8 @@ function meansSubject(pronoun: string, subject: Subject, previous: Sentence): bo
     const agrees = /^it/i.test(pronoun)
       ? !/ (?:are|were) an? /.test(subject.hook)
       : PLURAL.test(subject.hook) || OPENS_PLURAL.test(previous.text);
-    return !subject.isPerson && agrees && goesOn(previous);
+    const isAnotherTrait = /^(?:its|their)$/i.test(pronoun) && previous.role === 'owner';
+    return !subject.isPerson && agrees && (goesOn(previous) || (isAnotherTrait && /^(?:Its|Their) /.test(previous.text)));
   }
 
   const isSameSex =

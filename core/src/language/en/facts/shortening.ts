@@ -98,7 +98,7 @@ function startsOf(sentence: string, isFirst: boolean): string[] {
       const ranks = rank.test(start);
       return (
         isWhole(start, rest) &&
-        !(ranks && COUNTING.test(rest)) &&
+        !(ranks && COUNTING.test(rest) && !/ known /.test(start)) &&
         !limits(!isFirst || ranks ? rest : rest.split(' ', 6).join(' '))
       );
     })

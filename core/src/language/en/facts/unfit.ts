@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 
 export const connectives =
-  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact|As a result|Consequently|Thus), | (?:also|thus|therefore)(?<!(?:but|and|,) \w+)(?! (?:known as|called))(?= )/g;
+  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact|As a result|Consequently|Thus), | (?:also|thus|therefore)(?<!(?:but|and|,) \w+)(?! (?:known as|called))(?= )| (?<=^(?:S?[Hh]e|It|They)(?: was)? )(?:later|then|eventually|subsequently)(?= )/g;
 
 export const leansBack = phrases(`
   ^ (but|yet|and|or|so|then|still|instead|rather|later|earlier|soon|next|finally|eventually|again|initially|at first)
@@ -16,6 +16,7 @@ export const leansBack = phrases(`
   ^ (examples|exceptions|regardless|more (broadly|generally|recently|specifically))
   however|nevertheless|nonetheless|therefore|thus|hence|consequently|accordingly|meanwhile
   likewise|similarly|(by|in) contrast ,|conversely|subsequently|thereafter|afterwards?|aforementioned
+  instead(?! of)|in turn|(as well|too) $|there (?!(is|are|was|were|has|have|had|may|exists?|being) )[^ ]+
   such(?! as)|the latter|the former (,|is|was|being)
   (since|until|by|from) (then|there)|the (following|next|previous|preceding)
   (that|the same) (same )?(year|time|period|day|month|season|decade|century|era|point|date)

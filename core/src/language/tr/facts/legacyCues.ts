@@ -14,7 +14,7 @@ export const legacyCues: Cues = {
       ${WITH} (*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhur*|özdeşleş(en|miş*)|dikkat çek(er|mekte*|miş*|ici*))|domine et*
       (dolayı|ötürü|sayesinde) (${KNOWN}|ünlü*)|ünlen(di|miştir)|damga* vur*|kült (statü|film|klasi|bir)*
       (kurucu*|yaratıcısı|yazarı|mimarı|lideri|seçkin *) … olarak (${KNOWN}|kabul)
-      (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*|sağla*)|adını … duyur*|tarihe geç*
+      (ün|ününü|üne|şöhret*) … (kazan*|kavuş*|yap*|ulaş*|sağla*)|tanınmasını sağla*|unutulmaz (isim|eser|film)*|kendi adıyla anılan|adını … duyur*|tarihe geç*
       *[iuü]n (yazarı|bestecisi|mimarı|şairi)dır|yaratıcısıdır|(dünyaca|dünya çapında) (ünlü (bir|ol*)|ünlüdür|tanın*)
       en (bilinen|tanınmış|ünlü|çok bilinen) (eser|roman|film|yapıt|tablo|şiir|oyun|kita[pb]|şarkı|beste|çalışma|buluş|ürün)*
     `),
@@ -49,6 +49,16 @@ export const legacyCues: Cues = {
     `),
   },
 
+  /** What came of it, as the verb on which a sentence ends. */
+  outcome: {
+    weight: 3.4,
+    matches: phrases(`
+      (şekillendir|pekiştir|yön ver|dönüştür|(tarihini|seyrini|haritasını|kaderini|dengesini) değiştir|(dönem|çağ|akım)* başlat)([dt]i|miştir)
+      (kapıları* … açıl|(imparatorluğu|devleti|krallığı|hanedanı) (yıkıl|sona er|tarihe karış))(dı|mıştır)
+      en parlak (dönem|çağ|devr)*|(doğuş|kuruluş|gelişim|gelişmesi|yayılması|çıkması)* … (rol oyna|katkı)*
+    `),
+  },
+
   consequence: {
     weight: 2.2,
     matches: phrases(`
@@ -61,16 +71,16 @@ export const legacyCues: Cues = {
     weight: 4.6,
     matches: phrases(`
       nobel*|guinn?es*|pulitzer*|dünya (kültür )?miras*|yedi harika*|ballon d'or*|başyapıt*|şaheser*|zirve nokta*
-      (ulusal|milli|halk) kahraman*|onun (adı|ismi) veril*
-      (oscar*|akademi ödül*|grammy*|altın (madalya|palmiye)*|dünya şampiyon*|olimpiyat şampiyon*) (* ){0,6}(kazan*|sahibi|ol(du|muş*|an))
+      (ulusal|milli|halk) kahraman*|(onun |*[ae] )(adı|ismi) verilmiştir|devlet sanatçısı|dünya (klasik*|kupası'nı kazan*)
+      (oscar*|akademi ödül*|grammy*|altın (madalya|palmiye)*|dünya şampiyon*|olimpiyat şampiyon*) (* ){0,6}(kazan*|sahibi|al(dı|mıştır)|ol(du|muş*|an))
     `),
   },
 
   success: {
-    weight: 3.1,
+    weight: 3.3,
     matches: phrases(`
       (büyük|uluslararası|küresel|dünya çapında) (bir )?(ticari )?(başarı|yankı|ses|hasılat)* (elde|kazan*|yakala*|uyandır*|getir*|ulaş*)
-      ${COUNT} (kez |defa )?(* ){0,2}şampiyon* (* ){0,12}kazan*|${COUNT} (kez|defa) … kazan*|gol kralı|ödül(ü|ünü|üne|leri*)? … (kazan(dı|mış*)|layık görül*)|(bir|1) numara(ya|da|dan)|yılın * (adamı )?seçil*|çok satan|*l[ae] (ön plana|öne) çık(ar*|an|mış*|makta*)
+      ${COUNT} (kez |defa )?(* ){0,2}şampiyon* (* ){0,12}kazan*|${COUNT} (kez|defa) … (kazan*|şampiyon*)|liste başı|zirve(sine|ye) (yerleş|otur)*|ödül(ü|ünü|üne|leri*)? … (kazan(dı|mış*)|layık görül*)|(bir|1) numara(ya|da|dan) … *([dt][iuü]|miştir) $|yılın * (adamı )?seçil*|çok satan|*l[ae] (ön plana|öne) çık(ar*|an|mış*|makta*)
     `),
   },
 

@@ -12,13 +12,13 @@ const VAGUE = /^(?:tür|dönem|durum|süre|alan|şekil|bölge|ad|isi?m|kişi|kon
 
 /** "Bu yasalar…" are the subject itself on their card, and any other "bu" is not on the card. */
 function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sentence): boolean {
-  return [...sentence.matchAll(DEMONSTRATIVE)].some(
-    ([, noun]) =>
-      noun === undefined ||
-      !['topic', 'implied'].includes(previous.role) ||
-      VAGUE.test(noun) ||
-      !subject.isKind(noun),
-  );
+  const keepsTopic = previous.role === 'topic' || previous.role === 'implied';
+
+  return [...sentence.matchAll(DEMONSTRATIVE)].some(({ 1: noun, index }) => {
+    if (noun === undefined || VAGUE.test(noun)) return true;
+    const isRepeated = noun.length > 5 && sentence.slice(0, index).includes(noun.slice(0, 5));
+    return !isRepeated && !(keepsTopic && subject.isKind(noun));
+  });
 }
 
 function namesUnknown(sentence: string, subject: Subject): boolean {

@@ -14,7 +14,7 @@ export const rankCues: Cues = {
     matches: phrases(`
       ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}|dünya liderlerinden*
       rekor* … (kır*|sahi*|elinde*)|rekortmen*|rekor(uydu|udur|a imza)|en geniş sınırlarına
-      (dünyada|*'[dt][ae]|listesinde) (ilk|birinci) (sırada|,)
+      (dünyada|*'[dt][ae]|listesinde|üretiminde) (ilk|birinci) (sırada*|,)|dünyada (sadece|yalnız*)
     `),
   },
 
@@ -22,7 +22,7 @@ export const rankCues: Cues = {
     weight: 4.5,
     matches: phrases(`
       (*[ae]n|*[iuü]n|*ki|*m[iuü]ş|*[iuü]ğ[iuü]*|sahip|*'[dt][ae]) ${FIRST} … (* )?${ENDS}
-      ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
+      ^ ${FIRST} … olarak (kabul|bilin*)|^ ilk (türk|yerli|kadın|osmanlı|modern) (* ){0,2}*[dt][iuü]r $|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
       ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|ilklerden*|(hükümdar|padişah|imparator|kral)* sonuncusu*|*n son (padişah|imparator|kral|hükümdar|sultan|firavun|çar)[iuü]*|*[ae]n ilk (insan|kişi|kadın|türk|hayvan|ülke)*
     `),
   },

@@ -13,7 +13,7 @@ const DESCRIBED = new RegExp(
 const ADVERBIAL =
   /(?:(?:d|[kpçşhft'’]t)[ae]n?|[yk]l[ae]|ile|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|Bugün|\d)$/;
 const VERB = /(?:[a-zçğıöşü]{3}[dt][ıiuü]r|m[ıiuü]ş|[a-zçğıöşü]{2}[lnry]d[ıiuü]|["”])$/;
-const LIST = /^[^,]+, (?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya) /;
+const LIST = /^[^,]+, (?:(?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya)|(?:[A-Z]\S+ ){3}ve) /;
 
 /** Nouns that, as a sentence's first word, mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
@@ -45,7 +45,7 @@ const CALLING =
 
 /** A person's own, where no other owner is named: "En bilinen eseri, …". */
 const OWN_WORK =
-  /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş)(?:s?[ıiu]|l[ae]r[ıi])$/;
+  /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş|[Hh]ükümdarlığ|[Ss]altanat)(?:s?[ıiu]|l[ae]r[ıi])$/;
 
 const RELATIVE =
   /^(?:Babası|Annesi|Eşi|Karısı|Kocası|Oğlu|Kızı|Kardeş(?:i|leri)|Ağabeyi|Ablası|Dedesi|Amcası)[ ,]/;
@@ -68,7 +68,7 @@ function isSubject(stated: string, subject: Subject): boolean {
 const PREDICATE = / (\S+?)(?: biri(?:si)?)?(?:[dt][ıiuü]r|yd[ıiuü]| oldu| olmuştur)\.$/;
 
 /** After a run of figures, a lead says these of its subject without naming it again. */
-const REPUTE = / (?:tanınır|tanınmaktadır|ünlüdür|meşhurdur|plana çıkar)\.$/;
+const REPUTE = / (?:tanınır|tanınmaktadır|ünlüdür|meşhurdur|\S+l[ae] bilinir|plana çıkar)\.$/;
 
 /** Turkish leaves out a subject that is the same as the last sentence's. */
 function keepsSubject(sentence: string, subject: Subject, previous: Sentence): boolean {
@@ -116,6 +116,9 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
   } else if (isSubject(stated, subject)) {
     return own;
   } else if (subject.isPerson && previous.role === 'topic' && OWN_WORK.test(stated)) {
+    return 'owner';
+  } else if (!subject.isPerson && subject.isName(/^([^ '’]+) \S+$/.exec(stated)?.[1] ?? '')) {
+    // "Orva Irmağı" on the card of Orva Çayı.
     return 'owner';
   }
 

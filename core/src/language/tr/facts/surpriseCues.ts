@@ -16,14 +16,22 @@ export const surpriseCues: Cues = {
   multitude: {
     weight: 3.5,
     matches: phrases(`
-      (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|konuş*|turist*|ölüm*|doz|oyuncu*)
-      milyar* … hasılat*|(on|yüz) binlerce|milyonlarca|milyarlarca|trilyon*|(fazla|aşkın) (dile|ülkede)
+      (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|etkile*|hayatını|konuş*|turist*|ölüm*|doz|oyuncu*)
+      (milyar*|[1-9][0-9]{2} milyon) … hasılat*|(on|yüz) binlerce|milyonlarca|milyarlarca|trilyon*|(fazla|aşkın) (dile|ülkede)|(birçok|pek çok) dile çevril*
     `),
   },
 
   comparison: {
     weight: 4,
     matches: phrases(`${COUNT} kat(ı|ından)? (daha|kadar|fazla*|büyük*)|${COUNT} katıdır`),
+  },
+
+  /** What is rare in a creature or a thing. */
+  trait: {
+    weight: 3.3,
+    matches: phrases(`
+      (tüm|bütün) kıtalar*|nesli (tüken*|tehlike*)|(çok|son derece|oldukça) (zehirli|zeki|nadir)*|# … hıza (ulaş|çık)*
+    `),
   },
 
   twist: {
@@ -40,8 +48,13 @@ export const surpriseCues: Cues = {
     weight: 2.7,
     matches: phrases(`
       (#00|bin|milyon|milyar) (yıl (önce|öncesi*|boyunca|süren)|yıldır|yıllık)|binlerce yıl*|yüzyıllardır
-      (antik|eski|tarih öncesi) (çağ|dönem)* (beri|bu yana)|bilinen en eski|mö … (dayan|uzan)(ır|maktadır)
+      (antik|eski|tarih öncesi) (çağ|dönem)* (beri|bu yana)|bilinen en eski
     `),
+  },
+
+  past: {
+    weight: 3.2,
+    matches: phrases(`(tarihi|geçmişi|kökeni) … (mö|neolitik|tunç|antik) … (dayan|uzan|gid|git)*`),
   },
 
   nickname: {

@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 
 export const connectives =
-  /^(?:Ayrıca|Aynı zamanda|Bunun yanında|Bunun yanı sıra|Böylece|Böylelikle|Üstelik|Dahası|Nitekim|(?:Buna e|E)k olarak),? (?!.* d[ae] )| (?<![dt][ıiuü]r )(?:ayrıca|aynı zamanda),?(?= )(?!.* d[ae] )/g;
+  /^(?:Ayrıca|Aynı zamanda|Bunun yanında|Bunun yanı sıra|Böylece|Böylelikle|Üstelik|Dahası|Nitekim|Zira|(?:Buna e|E)k olarak),? (?!.* d[ae] )| (?<![dt][ıiuü]r )(?:ayrıca|aynı zamanda),?(?= )(?!.* d[ae] )/g;
 
 export const leansBack = phrases(`
   ^ (ancak|fakat|ama|lakin|oysa*|ve|veya|yani|çünkü|zira|hatta|yine|üstelik|ayrıca|nitekim|örneğin)
@@ -12,7 +12,7 @@ export const leansBack = phrases(`
   ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   ^ (ilk (başta|başlarda|zamanlarda)|artık|zamanla|özellikle ,|ikili|çift)
-  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,2}(?<! (ya|hem|belki|özellikle) )d[ae]|^ gerçekten|^ en *l[ae]r[iuü]n*
+  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,2}(?<! (ya|hem|belki|özellikle) )d[ae]|^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
   ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
   bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
   bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|ertesi|(sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
