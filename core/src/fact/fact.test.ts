@@ -54,6 +54,10 @@ it.each([
   [GOL, '', 'Suyu kızıl olduğu için Şarap Gölü olarak da bilinir.'],
   [GOL, '', 'Dünyanın en derin ve en soğuk tatlı su göllerinden biridir ve bu yüzden korunur.'],
   [SAIR, '', "En bilinen eseri, on yılda yazdığı Kül'dür."],
+  [POET, '', 'She helped establish free verse in Wales.'],
+  [LAKE, 'Its water is pink.', 'Its bed is the oldest in the world.'],
+  [GOL, '', 'Kum zambakları ve bu zambaklardan yapılan kokusuyla ünlüdür.'],
+  [SAIR, '', 'Modern Türk şiirinin gelişimini şekillendirmiştir.'],
   [SAIR, 'Hukuk okudu.', 'Nobel Ödülü kazanan ilk kadın şairdir.'],
 ])('%j, then %j: chooses %j', (subject, filler, fact) => {
   expect(factOf(card(subject, `${filler} ${fact}`))).toBe(fact);
@@ -91,6 +95,21 @@ it.each([
   ['accuses', POET, 'She was the first poet to be convicted of fraud.'],
   ['tells of a killing by a person', POET, 'She is best known for killing a critic.'],
   ['is explicit', POET, 'She is best known for her pornographic verse.'],
+  ['ranks her own seasons', POET, 'In 1980 she had the best season of her career.'],
+  ['means an unnamed place', POET, 'She founded the first school there in 1980.'],
+  [
+    'runs into the next',
+    LAKE,
+    'It is home to a sailing club and to the rowers of Benby Town R.C. Orva is the deepest lake in the world.',
+  ],
+  ['ranks her own roles', SAIR, 'Kül filmindeki rol en iyi ve önemli rolü oldu.'],
+  ['means a relative', SAIR, 'Babası kutba ulaşan ilk pilottur.'],
+  ['means an unnamed place', SAIR, 'Şiirleriyle adadaki en ünlü kişidir.'],
+  [
+    'means an unnamed song',
+    ['Kül', "Kül, Türk şarkıcı Ayla Er'in albümüdür."],
+    'Şarkı yılın en çok satan teklisi oldu.',
+  ],
   ['is a limit, not a record', GOL, 'Gölde en fazla 25 tekne bulunabilir.'],
   ['only dates a thing', GOL, 'Haritalarda ilk olarak 1850 yılında gösterilmiştir.'],
   ['only gives a name', SAIR, 'Okurları arasında daha çok Ayla adıyla tanınır.'],
@@ -104,6 +123,12 @@ it.each([
 
 it.each([
   [POET, 'She is also known for her long sea poems.', 'She is known for her long sea poems.'],
+  [
+    POET,
+    'She later became the first poet to reach the pole.',
+    'She became the first poet to reach the pole.',
+  ],
+  [SAIR, 'Böylece kutba ulaşan ilk şair oldu.', 'Kutba ulaşan ilk şair oldu.'],
   [GOL, 'Ayrıca ilin en büyük ve en derin gölüdür.', 'İlin en büyük ve en derin gölüdür.'],
 ])('drops the word that ties a fact to the last sentence', (subject, sentence, fact) => {
   expect(factOf(card(subject, sentence))).toBe(fact);
@@ -145,11 +170,34 @@ describe('a sentence too long for a card', () => {
     [LAKE, `It is the deepest lake in the world, with ${very}cold water, according to a legend.`],
     [LAKE, `It is the deepest lake in the world that has ${very}cold water.`],
     [GOL, `Dünyanın en derin tatlı su gölüdür, ancak ölçümler ${cok}eskidir.`],
+    [LAKE, `It is the deepest lake in the world, with the exception of a ${very}small one.`],
+    [LAKE, `It is the largest lake in the world, including its ${very}wide marshes.`],
+    [LAKE, `It is the deepest lake in the world, which ${very}few surveyors still claim.`],
+    [LAKE, `It is the deepest lake in the world; the figure is a ${very}old myth.`],
+    [LAKE, `It is—or so ${very}old boatmen claim—the deepest lake in the world.`],
+    [LAKE, `It is—to a ${very}careful surveyor, not—the deepest lake in the world.`],
+    [GOL, `Dünyanın en derin tatlı su gölüdür, ${cok}yaşlı balıkçılar böyle derler.`],
+    [GOL, `Dünyanın en derin tatlı su gölüdür ve ${cok}eski olan ölçüm yanlıştır.`],
   ])('never loses its limit', (subject, sentence) => {
     expect(factOf(card(subject, sentence))).toBeNull();
   });
 
   it.each([
+    `Orva is a large serpent that is said to live in a ${very}cold lake.`,
+    `Orva, ${cok}soğuk bir gölde yaşadığına inanılan, boynuzlu ve iri bir yılandır.`,
+  ])('never turns a belief into a definition', (opening) => {
+    expect(lineOf(card(['Orva', opening]))).toMatch(/…$/);
+  });
+
+  it.each([
+    [
+      `Orva, ${cok}soğuk sularla beslenen, Norland'ın en derin gölüdür.`,
+      "Orva, Norland'ın en derin gölüdür.",
+    ],
+    [
+      `Orva ${cok}soğuk sularla beslenen, küçük bir tatlı su gölüdür.`,
+      'Orva küçük bir tatlı su gölüdür.',
+    ],
     [
       `Orva is a lake in the north of Norland, which is ${very}cold.`,
       'Orva is a lake in the north of Norland.',
@@ -164,6 +212,34 @@ describe('a sentence too long for a card', () => {
     ],
   ])('shows a whole part of a first sentence', (opening, line) => {
     expect(lineOf(card(['Orva', opening]))).toBe(line);
+  });
+});
+
+it.each([
+  [LAKE, 'It is (reportedly) the deepest lake in the world.'],
+  [LAKE, 'It is the deepest lake in the world (among those surveyed).'],
+  [GOL, 'Dünyanın (ölçülenler arasında) en derin gölüdür.'],
+])('keeps a bracket that limits a record', (subject, sentence) => {
+  expect(factOf(card(subject, sentence))).toBe(sentence);
+});
+
+describe('an allegation', () => {
+  it.each([
+    [POET, 'She is best known for stealing a rival’s poems.'],
+    [POET, 'She was the first poet to be charged in a tax case.'],
+    [POET, 'She is best known for a hoax that fooled the critics.'],
+    [POET, 'She is the most famous poet to have been stripped of a prize.'],
+    [LAKE, 'It is best known for the bribes that Ann Lee took there.'],
+    [SAIR, 'Vergi kaçırmaktan ceza alan ilk şairdir.'],
+    [SAIR, 'Sahtecilik ve casusluk ithamlarıyla tanınır.'],
+    [GOL, "Ayla Er'in karıştığı rüşvet olayıyla ünlüdür."],
+  ])('is never a fact: %j %j', (subject, sentence) => {
+    expect(factOf(card(subject, sentence))).toBeNull();
+  });
+
+  it('does not make a first sentence telling', () => {
+    const opening = 'The Orva affair is the largest fraud in history, and Ann Lee ran it.';
+    expect(isTelling(card(['Orva affair', opening]))).toBe(false);
   });
 });
 

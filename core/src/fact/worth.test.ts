@@ -16,6 +16,11 @@ it('ranks a record over a weaker fact, a definition and a cut sentence', () => {
   expect(worths).toEqual([...new Set(worths)].sort((a, b) => b - a));
 });
 
+it('ranks any fact over a famous definition', () => {
+  const weakest = `${plain} It plays a key role in the life of Norland.`;
+  expect(worthOf(card(weakest))).toBeGreaterThan(worthOf(card(plain), 1));
+});
+
 it('adds for fame and a picture, and stays within 1', () => {
   const pictured = { imageUrl: 'https://example.org/orva.jpg' };
 

@@ -1,8 +1,5 @@
 import { countTerms, searchable, terms } from './terms';
 
-const EXPLICIT = terms('explicit');
-const SUGGESTIVE = terms('suggestive');
-
 /** So many different terms in one lead are no longer a passing mention. */
 const DWELLING_TERMS = 3;
 
@@ -12,7 +9,11 @@ const DWELLING_TERMS = 3;
  */
 export function isExplicit(title: string, definition: string, lead: string): boolean {
   const name = searchable(title);
-  if (name.match(SUGGESTIVE) || `${name}.${searchable(definition)}`.match(EXPLICIT)) return true;
+  if (
+    name.match(terms('suggestive')) ||
+    `${name}.${searchable(definition)}`.match(terms('explicit'))
+  )
+    return true;
 
-  return countTerms(searchable(lead), EXPLICIT, SUGGESTIVE) >= DWELLING_TERMS;
+  return countTerms(searchable(lead), terms('explicit'), terms('suggestive')) >= DWELLING_TERMS;
 }

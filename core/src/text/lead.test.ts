@@ -38,6 +38,11 @@ it.each([
     'Yosun bir bitkidir.Gölgede yetişir.',
     'Yosun bir bitkidir. Gölgede yetişir.',
   ],
+  [
+    'a lost stop',
+    'Yosun kayada yetişmiştir Gölgeyi sever.',
+    'Yosun kayada yetişmiştir. Gölgeyi sever.',
+  ],
   ['a loose suffix', "Film, Sefiller 'in uyarlamasıdır.", "Film, Sefiller'in uyarlamasıdır."],
   [
     'hatnotes',

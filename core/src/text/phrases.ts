@@ -1,3 +1,4 @@
+import { onFirstUse } from '../model/onFirstUse';
 import { foldCase } from './fold';
 
 /** A sentence as phrases read it: " ^ it is old , and it's big $ ". */
@@ -20,10 +21,8 @@ export function spaced(sentence: string): Spaced {
  * up to four words of one clause, `#` is a number, and `^` and `$` are the ends of the sentence.
  */
 export function phrases(list: string): Phrases {
-  let pattern: RegExp | undefined;
-
-  // Compiled on first use, since a reader seldom needs a second language's.
-  return (sentence) => (pattern ??= compile(list)).test(sentence);
+  const pattern = onFirstUse(() => compile(list));
+  return (sentence) => pattern().test(sentence);
 }
 
 function compile(list: string): RegExp {

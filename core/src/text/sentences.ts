@@ -1,16 +1,20 @@
 import { ofEveryLanguage, RULES } from '../language/languages';
 import type { ProseRules, Stop } from '../language/rules';
 import type { Language } from '../model/language';
+import { onFirstUse } from '../model/onFirstUse';
 import { wordSet } from './words';
 
 /** Leads are full of foreign names, so each list holds every language. */
-const sharedList = (pick: (prose: ProseRules) => string): ReadonlySet<string> =>
-  wordSet(ofEveryLanguage(({ prose }) => pick(prose)).join(' '));
+const sharedList = (pick: (prose: ProseRules) => string): (() => ReadonlySet<string>) =>
+  onFirstUse(() => wordSet(ofEveryLanguage(({ prose }) => pick(prose)).join(' ')));
 
-const BEFORE_NAME = sharedList(({ abbreviations }) => abbreviations.beforeName);
-const BEFORE_NUMBER = sharedList(({ abbreviations }) => abbreviations.beforeNumber);
-const ANYWHERE = sharedList(({ abbreviations }) => abbreviations.anywhere);
-export const OPENERS = sharedList(({ openers }) => openers);
+const beforeName = sharedList(({ abbreviations }) => abbreviations.beforeName);
+const beforeNumber = sharedList(({ abbreviations }) => abbreviations.beforeNumber);
+const anywhere = sharedList(({ abbreviations }) => abbreviations.anywhere);
+const openers = sharedList((prose) => prose.openers);
+
+/** Whether a word usually opens a sentence, and hardly ever continues a name. */
+export const isOpener = (word: string): boolean => openers().has(word);
 
 /** How far a stop's surroundings are read, in characters. It keeps the work linear. */
 const NEAR = 40;
@@ -26,7 +30,7 @@ const STOPS = new RegExp(`${BRACKETED}|${QUOTED}|${STOP}`, 'g');
 const NO_VOWEL = /^[B-DF-HJ-NP-TV-ZÇŞ][b-df-hj-np-tv-xzçğş]{1,3}$/;
 
 function opensSentence(stop: Stop, prose: ProseRules): boolean {
-  return prose.opensSentence(stop) ?? OPENERS.has(/^(\p{L}+),? /u.exec(stop.after)?.[1] ?? '');
+  return prose.opensSentence(stop) ?? isOpener(/^(\p{L}+),? /u.exec(stop.after)?.[1] ?? '');
 }
 
 function endsSentence(stop: Stop, prose: ProseRules): boolean {
@@ -36,9 +40,9 @@ function endsSentence(stop: Stop, prose: ProseRules): boolean {
   if (mark !== '.') return opensSentence(stop, prose);
   if (prose.closesSentence(stop)) return true;
 
-  if (BEFORE_NAME.has(word)) return false;
-  if (BEFORE_NUMBER.has(word) && /^(?:\d|[IVX]+\b)/.test(after)) return false;
-  if (ANYWHERE.has(word) || NO_VOWEL.test(word) || prose.ownsStop(stop)) {
+  if (beforeName().has(word)) return false;
+  if (beforeNumber().has(word) && /^(?:\d|[IVX]+\b)/.test(after)) return false;
+  if (anywhere().has(word) || NO_VOWEL.test(word) || prose.ownsStop(stop)) {
     return opensSentence(stop, prose);
   }
 
@@ -80,5 +84,5 @@ export function endsWithStop(text: string): boolean {
 /** Whether a text may have been cut at a stop that ends no sentence: "It reached No." */
 export function endsInAbbreviation(text: string): boolean {
   const word = text.slice(text.lastIndexOf(' ') + 1, -1);
-  return BEFORE_NAME.has(word) || /^(?:No|St|ca|approx|\p{L}|i\.e|e\.g)$/u.test(word);
+  return beforeName().has(word) || /^(?:No|St|ca|approx|\p{L}|i\.e|e\.g)$/u.test(word);
 }

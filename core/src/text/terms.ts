@@ -17,19 +17,23 @@ function patternOf(list: string, nounEndings: string): string {
   );
 }
 
+type List = Exclude<keyof ScreeningTerms, 'nounEndings'>;
+
+const compiled: Partial<Record<List, RegExp>> = {};
+
 /** Matches one list's whole terms, of any language, in case-folded words between spaces. */
-export function terms(list: Exclude<keyof ScreeningTerms, 'nounEndings'>): RegExp {
+export const terms = (list: List): RegExp => (compiled[list] ??= compile(list));
+
+function compile(list: List): RegExp {
   const patterns = ofEveryLanguage(({ screening }) =>
     patternOf(screening[list], screening.nounEndings),
   );
   return new RegExp(` (?:${patterns.join('|')})(?= )`, 'g');
 }
 
-const INNOCENT = terms('innocent');
-
 /** A text as the terms read it, without the phrases in which they mean something else. */
 export function searchable(text: string): string {
-  return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(INNOCENT, '');
+  return ` ${wordsOf(foldCase(text)).join(' ')} `.replace(terms('innocent'), '');
 }
 
 /** How many terms a searchable text holds. Forms of one, such as "torture" and "tortured", are one. */

@@ -1,5 +1,5 @@
 import type { Language } from '../../model/language';
-import { OPENERS } from '../../text/sentences';
+import { isOpener } from '../../text/sentences';
 import { foldAccents, foldCase } from '../../text/fold';
 import {
   isCapitalised,
@@ -90,7 +90,7 @@ function joinNames(spans: readonly Span[], text: string, title: string): Span[] 
 /** "Maxwell Trowbridge ____" would point at the only Max among the options. */
 function withGivenNames(span: Span, text: string): Span {
   const [, first] = GIVEN_NAMES.exec(text.slice(0, span.start + 1)) ?? [];
-  return first && first !== 'A' && !OPENERS.has(first) ? { ...span, start: 0 } : span;
+  return first && first !== 'A' && !isOpener(first) ? { ...span, start: 0 } : span;
 }
 
 /** A blank that swallows one quotation mark of a pair takes the other too. */

@@ -10,6 +10,9 @@ const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
 /** "…and Benby F.C. Benby is the largest town": the stop of an abbreviation may have ended a sentence. */
 const RUNS_ON = /\.[A-Z]\. (?<=.{60})(?<!the U\.[SK]\. )[A-Z][a-z]+ (?:is|was|has|had) /;
 
+/** On a person's card, a "there" that follows no place's name. */
+const THERE = /^(?:(?! (?:in|to|at) [A-Z]).)* there\b(?! (?:is|are|was|were|has|have|had) )/;
+
 function namesUnknown(sentence: string, subject: Subject): boolean {
   return [...sentence.matchAll(ONE_IN_PARTICULAR)].some(
     ({ 1: noun = '', index }) =>
@@ -30,13 +33,17 @@ function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sen
   return [...sentence.matchAll(DEMONSTRATIVE)].some(
     ({ 1: noun, index }) =>
       noun === undefined ||
-      !(sentence.slice(0, index).includes(noun) || (previous.role === 'topic' && subject.isKind(noun))),
+      !(
+        sentence.slice(0, index).includes(noun) ||
+        (previous.role === 'topic' && subject.isKind(noun))
+      ),
   );
 }
 
 export function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
   return (
     RUNS_ON.test(sentence) ||
+    (subject.isPerson && THERE.test(sentence)) ||
     namesUnknown(sentence, subject) ||
     hasLoosePronoun(sentence, subject) ||
     hasLooseDemonstrative(sentence, subject, previous)

@@ -14,7 +14,7 @@ export const rankCues: Cues = {
     matches: phrases(`
       ${MOST} (* ){0,7}${EVERYWHERE}
       (world|earth|planet|history)'s (* )?(${MOST}|leading|first|only|premier|top)
-      (more|(?!rather|other)*er) (* ){0,6}than (any|all)|the most of any|${MOST} (* ){0,5}of (any|all)
+      than (any|all)(?<= (more|(?!rather|other)*er) (* ){0,6}than a..)|the most of any|${MOST} (* ){0,5}of (any|all)
     `),
   },
 
@@ -38,7 +38,8 @@ export const rankCues: Cues = {
     weight: 2.5,
     matches: phrases(`
       (and|as well as) (the )?${RANK}${MOST} … (in|of|on)|holiest
-      only … (is|are) (larger|bigger|older|longer|higher)|(closest|nearest) … to (the )?(sun|earth)|(fifth|sixth|seventh|eighth|ninth|tenth) ${MOST}
+      only … (is|are) (larger|bigger|older|longer|higher)|(closest|nearest) … to (the )?(sun|earth)
+      (fifth|sixth|seventh|eighth|ninth|tenth) ${MOST}
     `),
   },
 
@@ -47,7 +48,8 @@ export const rankCues: Cues = {
     matches: phrases(`
       ${IS} (, in # , )?(one of |among )?${THE} ((first|only|sole) (?!${IN_A_ROW})*|last (surviving|remaining|great|king|queen|emperor|ruler|monarch))
       (the|and) (first|only) (* ){0,5}to (have|be|win|reach|receive|use|fly|orbit|achieve|hold|cross|give|describe|propose|develop|make|appear|show)
-      first ever|one of (only|the few)|founder and first|(and|,) (the )?first (president|ruler|emperor|king|prime minister)
+      first ever|one of (only|the few)|founder and first
+      (and|,) (the )?first (president|ruler|emperor|king|prime minister)
     `),
   },
 

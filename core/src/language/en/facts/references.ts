@@ -80,7 +80,11 @@ function meansSubject(pronoun: string, subject: Subject, previous: Sentence): bo
       ? !/ (?:are|were) an? /.test(subject.hook)
       : PLURAL.test(subject.hook) || OPENS_PLURAL.test(previous.text);
     const isAnotherTrait = /^(?:its|their)$/i.test(pronoun) && previous.role === 'owner';
-    return !subject.isPerson && agrees && (goesOn(previous) || (isAnotherTrait && /^(?:Its|Their) /.test(previous.text)));
+    return (
+      !subject.isPerson &&
+      agrees &&
+      (goesOn(previous) || (isAnotherTrait && /^(?:Its|Their) /.test(previous.text)))
+    );
   }
 
   const isSameSex =

@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import { prose } from '../prose';
 
 const VERB = '(?:is|was|are|were|refers?|occurs?|comprises?|consists?|has|had)';
@@ -9,12 +10,15 @@ const NAMING =
   'officially|formally|formerly|originally|alternatively|colloquially|in full|born|née|also|or';
 
 /** From ", also known as" to the comma before the sentence's verb. */
-const OTHER_NAMES = new RegExp(
-  `^((?:(?! ${VERB} ).)+?)(?:, |—| – )(?:${NAMING}) (?:(?! ${VERB} ).)+?(?:,["”]? |—| – | )(?=${VERB} )`,
+const otherNamesPattern = onFirstUse(
+  () =>
+    new RegExp(
+      `^((?:(?! ${VERB} ).)+?)(?:, |—| – )(?:${NAMING}) (?:(?! ${VERB} ).)+?(?:,["”]? |—| – | )(?=${VERB} )`,
+    ),
 );
 
 export function withoutOtherNames(firstSentence: string): string {
-  const [names, subject = ''] = OTHER_NAMES.exec(firstSentence) ?? [];
+  const [names, subject = ''] = otherNamesPattern().exec(firstSentence) ?? [];
   if (names === undefined || / (?:which|who|that|it|and) $/.test(names)) return firstSentence;
 
   // "A film, movie, or motion picture" is one list.
@@ -24,19 +28,22 @@ export function withoutOtherNames(firstSentence: string): string {
 }
 
 /** Where a clause begins that only adds to what was said. */
-const ADDITION = new RegExp(
-  [
-    '; (?!and |or )(?=(?:\\S+ ){1,7}(?:is|was|are|were|has|have|had|[a-z]+ed) )',
-    ': (?=it |they )',
-    ',? and (?=(?:s?he|it|they|is|was|are|were|has|have|had|remains|became) )',
-    ', and (?=(?:his|her|its|their|the) [^,]{1,50} (?:is|was|are|were|has|have|had|[a-z]+ed) )',
-    ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
-    ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
-    ', and (?=(?:also |later )?(?:[a-z]+ed|won|led|made|wrote) (?:an?|the|to|in|as) )',
-    ', (?=due to |thanks to )| (?=including )',
-    ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
-  ].join('|'),
-  'g',
+const additionPattern = onFirstUse(
+  () =>
+    new RegExp(
+      [
+        '; (?!and |or )(?=(?:\\S+ ){1,7}(?:is|was|are|were|has|have|had|[a-z]+ed) )',
+        ': (?=it |they )',
+        ',? and (?=(?:s?he|it|they|is|was|are|were|has|have|had|remains|became) )',
+        ', and (?=(?:his|her|its|their|the) [^,]{1,50} (?:is|was|are|were|has|have|had|[a-z]+ed) )',
+        ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
+        ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
+        ', and (?=(?:also |later )?(?:[a-z]+ed|won|led|made|wrote) (?:an?|the|to|in|as) )',
+        ', (?=due to |thanks to )| (?=including )',
+        ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
+      ].join('|'),
+      'g',
+    ),
 );
 
 /** In a definition, these narrow down "a kind of thing", which stays true without them. */
@@ -92,7 +99,7 @@ function startsOf(sentence: string, isFirst: boolean): string[] {
 
   const details = isFirst ? startsBefore(DETAIL).filter((start) => !rank.test(start)) : [];
 
-  return [...startsBefore(ADDITION), ...details]
+  return [...startsBefore(additionPattern()), ...details]
     .filter((start) => {
       const rest = sentence.slice(start.length);
       const ranks = rank.test(start);

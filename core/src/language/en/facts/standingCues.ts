@@ -7,11 +7,16 @@ export const standingCues: Cues = {
   need: {
     weight: 4.1,
     matches: phrases(`
-      (necessary|required|needed|essential|vital) (for|to) … (life|all|survival)|(sustain|allows?|supports?) life|keystone species
-      (leading|major|main) causes? of (death|disab|blind|morta|cancer|disease|global|climate)*|staple|lingua franca|(shield|protect)(s|ing) the (* )?from|(great|super|world) ?powers?|megadiverse|pillars of|at the heart of|would not (exist|be possible)
+      (necessary|required|needed|essential|vital) (for|to) … (life|all|survival)
+      (sustain|allows?|supports?) life|keystone species
+      (leading|major|main) causes? of (death|disab|blind|morta|cancer|disease|global|climate)*|staple
+      lingua franca|(shield|protect)(s|ing) the (* )?from|(great|super|world) ?powers?|megadiverse|pillars of
+      at the heart of|would not (exist|be possible)
       (present|found|used|occurs?|central|fundamental|common) (in|by|on|to) (almost |nearly |virtually )?(all|every|most)
       (a|is|are) (* )?universal (feature|that|in)|(controls?|underlies?|underpins?|powers?) (all|most|much|nearly)
-      (are|is|became|become) ubiquitous|(present|found) in … every|(all|every) (known )?(life|living *|forms of life|human (cultures?|societ*))|one of the ${COUNT} (basic|classical|fundamental|great)
+      (are|is|became|become) ubiquitous|(present|found) in … every
+      (all|every) (known )?(life|living *|forms of life|human (cultures?|societ*))
+      one of the ${COUNT} (basic|classical|fundamental|great)
     `),
   },
 
@@ -19,7 +24,8 @@ export const standingCues: Cues = {
     weight: 3.2,
     matches: phrases(`
       ${IS} (${THE}|one of ${THE}) (${KEY}|(primary|principal|chief)(?! (branch|component|part|type|or)*)|great|main (source|cent*|means))
-      (sacred|holy) (to|in|by|site|city)|(was|been|as) the capital of (the )?(* ){1,2}(empires?|dynasty|caliphate)|(site|home) of the first
+      (sacred|holy) (to|in|by|site|city)
+      (was|been|as) the capital of (the )?(* ){1,2}(empires?|dynasty|caliphate)|(site|home) of the first
       (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
       (cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) (* ){0,6}(trade|commerce|learning|culture|science)
     `),
@@ -44,7 +50,8 @@ export const standingCues: Cues = {
     matches: phrases(`
       used (in|for) a (wide|broad|vast) (range|variety)|(many|numerous|wide|important) applications
       (widely|extensively) (used|cultivated|grown|consumed|spoken|read|performed)
-      (an?|the) (* )?source of (food|energy|protein|income|power)|(popular|eaten|played|practi[sc]ed|celebrated|enjoyed) (by * )?(worldwide|(all over|around|throughout) the world)
+      (an?|the) (* )?source of (food|energy|protein|income|power)
+      (popular|eaten|played|practi[sc]ed|celebrated|enjoyed) (by * )?(worldwide|(all over|around|throughout) the world)
     `),
   },
 
@@ -59,7 +66,8 @@ export const standingCues: Cues = {
   stature: {
     weight: 1,
     matches: phrases(`
-      ${KEY}(?! (europe|asia|america|africa|and))|great|famous|popular|principal|capital|legendary|severe|ancient|vast|powerful|extremely|exceptionally
+      ${KEY}(?! (europe|asia|america|africa|and))|great|famous|popular|principal|capital|legendary|severe
+      ancient|vast|powerful|extremely|exceptionally
       (that|which) (allows?|enables?|causes?|ended|defines?)|empire|civili[sz]ations?
       (used|designed|intended) to|president|prime minister|emperor|supreme|revolution|world war
     `),

@@ -32,7 +32,8 @@ export const kind =
 const BORN = /^[^.]{0,120}\((?:[^()]*[ ;])?born /;
 const CALLING =
   / (?:is|was) (?:(?!(?:of|by|in|for|from|that|to|with|on|about) )\S+ ){0,7}(?:[a-z]{3,}(?:ist|ician)|historian|writer|author|poet|painter|composer|singer|rapper|act(?:or|ress)|director|filmmaker|player|footballer|athlete|boxer|driver|philosopher|astronomer|astronaut|engineer|inventor|architect|explorer|polymath|scholar|leader|ruler|general|officer|(?:states|business)?(?:wo)?man|founder|[Kk]ing|[Qq]ueen|[Ee]mp(?:eror|ress)|[Ss]ultan|pharaoh|[Pp]resident|[Pp]ope|monarch|prince(?:ss)?|[Cc]aliph|[Tt]sar|[Ss]hah|prophet|saint|monk|mystic|theologian|reformer|conqueror|commander|admiral|navigator|mountaineer|diplomat|lawyer|teacher|entrepreneur|playwright|sculptor|dancer|comedian|[a-z]+grapher|deity|god(?:dess)?|character|who)(?:[,.]| (?:and|of|who|from|in|to|\w+ed|known|best|is|was)\b)/;
-const NEXT_IS_PERSONAL = /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her|(?:[^.,]{1,60},|In \d{4}) s?he) /;
+const NEXT_IS_PERSONAL =
+  /^(?:(?!\. Its? )[^]){0,500}\.\s(?:He|She|His|Her|(?:[^.,]{1,60},|In \d{4}) s?he) /;
 const NAME_IS_A = /^(?!The )(?:[A-Z"][^ ,]* ){2,6}(?:is|was) an? (?!.* (?:by|starring|about) )/;
 const LIFE_DATES = /^[^(]{0,80}\(.{0,250}?\d{2,4}(?: [A-Z]{2,3})? ?[–-]/;
 

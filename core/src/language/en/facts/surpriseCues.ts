@@ -22,7 +22,9 @@ export const surpriseCues: Cues = {
   multitude: {
     weight: 4.2,
     matches: phrases(`
-      (million|billion|trillion) (* ){0,2}(copies|records|albums|people|speakers|visitors|tourists|pilgrims|tonnes|tons|species|lives|deaths|cases|followers|adherents|users|players|stars|viewers|neurons|cells|members|believers|passengers|units|casualties)|(kill(s|ed|ing)|affects?|affected|infected|displaced) … (million|billion|#,000)|language (of|in) ${ABOUT}[1-9][0-9] countries|#,000 islands
+      (million|billion|trillion) (* ){0,2}(copies|records|albums|people|speakers|visitors|tourists|pilgrims|tonnes|tons|species|lives|deaths|cases|followers|adherents|users|players|stars|viewers|neurons|cells|members|believers|passengers|units|casualties)
+      (kill(s|ed|ing)|affects?|affected|infected|displaced) … (million|billion|#,000)
+      language (of|in) ${ABOUT}[1-9][0-9] countries|#,000 islands
       (millions|billions|trillions) of (?!years)*|trillion|once every ${COUNT} (* )?years
       (over|more than) (#|a hundred|a thousand) (* )?(countries|languages|types|varieties|breeds|patents|works|paintings)
     `),
@@ -34,7 +36,8 @@ export const surpriseCues: Cues = {
     weight: 4.2,
     matches: phrases(`
       (${COUNT}|hundred|thousand|million|billion) times (the|that|as|more|its|their|*er)|twice (the|as|that)
-      (*er|more *) than the (sun|earth|planet|age of|entire|whole)|comparable to that of|the size of an?|(an|the) entire (galaxy|planet|continent)
+      than(?<!rather than|other than) the (sun|earth|planet|age of|entire|whole)|comparable to that of
+      the size of an?|(an|the) entire (galaxy|planet|continent)
     `),
   },
 
@@ -42,7 +45,8 @@ export const surpriseCues: Cues = {
     weight: 4.8,
     matches: phrases(`
       (can|may|could|known to|able to) (* )?(live|survive|reach|grow|weigh|dive|travel|exceed|last|run|fly|jump|swim|hold) … (${COUNT}|hundreds?|thousands?|without)
-      (reach*|attain*|at) (* )?(speeds?|depths?|temperatures?) (of (over|up|more)|up to|over)|thousand years old|from space|never lost|undefeated|prodigy
+      (reach*|attain*|at) (* )?(speeds?|depths?|temperatures?) (of (over|up|more)|up to|over)
+      thousand years old|from space|never lost|undefeated|prodigy
       (won|wrote|compos*|published|became|signed) (* ){1,12}at (the )?age (of )?(1?[0-9]|five|six|seven|eight|nine|ten|*teen)
       so * that … (nothing|no|not even|anything)
     `),
@@ -54,18 +58,26 @@ export const surpriseCues: Cues = {
     matches: phrases(`
       (highly|extremely|exceptionally|remarkably) (intelligent|toxic|venomous|poisonous|reactive|rare|social|dense|resistant)
       (critically endangered|became extinct|was eradicated)|no natural predators|model organism
-      (can|able to|ability to) (regenerate|mimic|change colo*|use tools|glow|echolocate)|capable of *ing (at|up to|over) #
+      (can|able to|ability to) (regenerate|mimic|change colo*|use tools|glow|echolocate)
+      capable of *ing (at|up to|over) #
     `),
   },
 
   twist: {
     weight: 4.8,
     matches: phrases(`
-      despite (its|their|the) (* )?(name|size|appearance|failure) ,|unlike (most|all|any|other)|unique (among|in)|contrary to
-      nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misattributed|misleading|misconception|mistakenly
-      only (* ){1,5}(in|during) (his|her) lifetime|died in (poverty|obscurity)|only after (his|her) death|no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to|(despite|although|though) … (never|no formal|blind|deaf|illiterate)|not (actually|a true)|self taught|living fossils?
-      (once|long|originally) (thought|believed|considered)|remain(s|ed)? (a mystery|unsolved|undeciphered|unknown|open for)
-      (hunted|driven|drove) (* ){0,3}to (near |the brink of )?extinction|(little known|unknown|unrecogni[sz]ed|unpublished) (in|during) (his|her) lifetime
+      despite (its|their|the) (* )?(name|size|appearance|failure) ,|unlike (most|all|any|other)
+      unique (among|in)|contrary to
+      nowhere else|by accident|accidentally|(but|yet) … more closely related|misnomer|misattributed|misleading
+      misconception|mistakenly
+      only (* ){1,5}(in|during) (his|her) lifetime|died in (poverty|obscurity)|only after (his|her) death
+      no (* ){0,2}(has|have|had) ever|(anyone|no one|none) but|impossible to
+      (despite|although|though) … (never|no formal|blind|deaf|illiterate)|not (actually|a true)|self taught
+      living fossils?
+      (once|long|originally) (thought|believed|considered)
+      remain(s|ed)? (a mystery|unsolved|undeciphered|unknown|open for)
+      (hunted|driven|drove) (* ){0,3}to (near |the brink of )?extinction
+      (little known|unknown|unrecogni[sz]ed|unpublished) (in|during) (his|her) lifetime
     `),
   },
 
@@ -76,7 +88,9 @@ export const surpriseCues: Cues = {
       for ${ABOUT}(#00|thousands of|a thousand) years|for ${ABOUT}(${COUNT} |a )?millenni*
       since (antiquity|prehistory|(ancient|prehistoric) times|the (neolithic|pal*lithic|stone age|bronze age))
       (dat(es?|ing) (back|to|from)|as (early|far back) as) (* ){1,6}bce?
-      first (domesticated|cultivated)|(oldest|earliest) (known|surviving|recorded|documented|evidence|mention|fossils?)(?! uses? of the)|inhabited since|continuously (inhabited|used|occupied)
+      first (domesticated|cultivated)
+      (oldest|earliest) (known|surviving|recorded|documented|evidence|mention|fossils?)(?! uses? of the)
+      inhabited since|continuously (inhabited|used|occupied)
     `),
   },
 

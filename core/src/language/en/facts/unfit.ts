@@ -16,7 +16,7 @@ export const leansBack = phrases(`
   ^ (examples|exceptions|regardless|more (broadly|generally|recently|specifically))
   however|nevertheless|nonetheless|therefore|thus|hence|consequently|accordingly|meanwhile
   likewise|similarly|(by|in) contrast ,|conversely|subsequently|thereafter|afterwards?|aforementioned
-  instead(?! of)|in turn|(as well|too) $|there (?!(is|are|was|were|has|have|had|may|exists?|being) )[^ ]+
+  instead(?! of)|in turn|(as well|too) $
   such(?! as)|the latter|the former (,|is|was|being)
   (since|until|by|from) (then|there)|the (following|next|previous|preceding)
   (that|the same) (same )?(year|time|period|day|month|season|decade|century|era|point|date)
@@ -28,11 +28,15 @@ export const leansBack = phrases(`
 export const allegation = phrases(`
   alleg*|accus*|convict*|indict*|arrest*|charged with|charges of|on … charges|guilty|sentenced|suspect*|prosecut*
   imprison*|jailed|prison|lawsuits?|sued|impeach*|investigat(ed|ion) (for|into)|scandals?|misconduct
-  fraud*|corrupt*|brib*|embezzl*|launder*|doping|plagiar*|cheat*|banned (for|from)|sanctioned for
-  abus*|harass*|assault(ed|ing|s)|murder*|crimes?(?! (film|fiction|novel|drama|thriller))|criminals?|traffick*|terroris*|extremis*|fugitive
-  charged (in|for|over)|plead*|on trial|tried for|wanted (by|for)|fined|disgrace*|stripped of|suspended (for|from)|resign* (amid|over)
-  (sexual|indecent) assault|offenders?|theft|stole|stealing|thief|robber*|kidnap*|smuggl*|extort*|perjur*|forger*|tax evasion|insider trading
-  scam*|ponzi|hoax*|con (man|artist)|swindl*|spying|espionage|treason|gangsters?|mobsters?|mafia|cartel|drug (lord|deal*)|warlord
+  fraud*|(?<!anti )corrupt*|brib*|embezzl*|launder*|doping|plagiar*|cheat*|banned (for|from)|sanctioned for
+  abus*|harass*|assault(ed|ing|s)|murder*|crimes?(?! (film|fiction|novel|drama|thriller))|criminals?|traffick*
+  terroris*|extremis*|fugitive
+  charged (in|for|over)|plead*|on trial|tried for|wanted (by|for)|fined|disgrace*|stripped of
+  suspended (for|from)|resign* (amid|over)
+  (sexual|indecent) assault|offenders?|theft|stole|stealing|thief|robber*|kidnap*|smuggl*|extort*|perjur*
+  forger*|tax evasion|insider trading
+  scam*|ponzi|hoax*|con (man|artist)|swindl*|spying|espionage|treason|gangsters?|mobsters?|mafia|cartel
+  drug (lord|deal*)|warlord
   supremacist|neo nazi|deni(er|al)|lied|lying (to|about)|repress*|kleptocra*|autocra*|nepotis*|match fixing
   controvers*|critici[sz]ed|conspiracy theor*|[dm]isinformation|false (claims|statements|or)|racist
   antisemit*|authoritarian*|dictator*|backsliding|rights violations|rigg(ed|ing)|notori*|infam*

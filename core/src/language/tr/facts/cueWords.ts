@@ -7,6 +7,9 @@ export const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |
   çeyre|gün|hafta|sıra|single|tekli|stüdyo|albüm|solo|gol|parti|kişilik|koltuk|taraf|hücreli|toynak|bileşen|çenekli|yönlü|katlı|kıs[im]|şahıs|adı|is[im]|
   *[dt][iuü]ğ|eşi|evlili|öğre|eğitim|çağ|hali|sayı|nesi?l|konuk|sürüm|tanrı|aşama|adım|oyuncu(lu|nun)|göster|temsil|tip |tutku|kitabıdır|romanıdır))`;
 
+/** First of some kind: "kutba ulaşan ilk". Looking behind the word is quicker than trying every ending. */
+export const FIRST_OF = `${FIRST}(?<=([aeiuü]n|ki|m[iuü]ş|[iuü]ğ[iuü]*|sahip|'[dt][ae]) ...)`;
+
 export const EVERYWHERE = `(dünya(nın|da|daki)|dünya'*|dünya (üzerinde*|tarihi*|edebiyat*)|yeryüzü*|evren(in|deki)|tarih(in|te|teki|inin|indeki)|
   zamanların|gelmiş geçmiş|(türkiye|avrupa|asya|afrika|amerika|sistemi)'*|yüzyılın)`;
 

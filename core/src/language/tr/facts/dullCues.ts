@@ -23,9 +23,9 @@ export const dullCues: Cues = {
 
   /** The best or first among the subject's own things. */
   ownBest: {
-    weight: -2.5,
+    weight: -3.5,
     matches: phrases(`
-      (en * |ilk )(* ){0,2}(rolü|başarısı|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
+      (en * (ve )?|ilk )(* ){0,2}(rolü|başarısı|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
       önemli (* )?(parçalarından|özelliklerinden|isimlerle)
     `),
   },
@@ -34,7 +34,8 @@ export const dullCues: Cues = {
     weight: -4,
     matches: phrases(`
       (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
-      (büyük|geniş|kalabalık) (ilçe|mahalle|köy|azınlık)*|komşu(dur|su*)|ülkenin başkenti ve|ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
+      (büyük|geniş|kalabalık) (ilçe|mahalle|köy|azınlık)*|komşu(dur|su*)|ülkenin başkenti ve
+      ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
     `),
   },
 
@@ -49,7 +50,8 @@ export const dullCues: Cues = {
     matches: phrases(`
       (cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
       en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
-      ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
+      ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*
+      en eski (adı|adları|ismi)
     `),
   },
 
@@ -64,7 +66,8 @@ export const dullCues: Cues = {
     matches: phrases(`
       (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*
       doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|eleştirmen*
-      (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde) ([2-9]|[1-9][0-9])*|(adını|ismini) … al(ır|dı|mıştır) $
+      (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde) ([2-9]|[1-9][0-9])*
+      (adını|ismini) … al(ır|dı|mıştır) $
       (yayınlan|yayımlan|piyasaya sürül|duyur)(d[iuü]|m[iuü]şt[iuü]r) $
     `),
   },
@@ -79,7 +82,8 @@ export const dullCues: Cues = {
   retelling: {
     weight: -1.5,
     matches: phrases(`
-      (anlatır|anlatmaktadır|söyler|savunur|keşfeder|canlandırıyor|konu (alır|edinir|almaktadır)|ifade (eder|etmektedir)) $|kurgusal
+      (anlatır|anlatmaktadır|söyler|savunur|keşfeder|canlandırıyor|konu (alır|edinir|almaktadır)|ifade (eder|etmektedir)) $
+      kurgusal
     `),
   },
 

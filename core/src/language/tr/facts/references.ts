@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import { isCapitalised, wordsOf } from '../../../text/words';
 import type { Role, Sentence, Subject } from '../../factRules';
 
@@ -5,8 +6,11 @@ const NAME = "[A-ZÇĞİÖŞÜ][^ ,;'’]*";
 
 /** A subject is set off by a comma, or follows the participle that describes it: "… doğan Rabi". */
 const SET_OFF = /^((?:[^ ,;]+ ){0,3}[^ ,;]+)[,;] /;
-const DESCRIBED = new RegExp(
-  ` [a-zçğıöşü]+(?:[ae]n|[dt][ıiuü]ğ[ıiuü]) ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `,
+const describedPattern = onFirstUse(
+  () =>
+    new RegExp(
+      ` [a-zçğıöşü]+(?:[ae]n|[dt][ıiuü]ğ[ıiuü]) ((?:${NAME} ){0,3}${NAME}|[a-zçğıöşü]+)[,;] `,
+    ),
 );
 
 /** What a comma also sets off: a time, a place, a manner or the first item of a list. */
@@ -30,7 +34,7 @@ function statedSubject(sentence: string): string | undefined {
   const isPhrase = opening !== undefined && !ADVERBIAL.test(opening) && !VERB.test(opening);
   if (isPhrase && !LIST.test(sentence)) return opening;
 
-  const described = DESCRIBED.exec(sentence);
+  const described = describedPattern().exec(sentence);
   if (!described || LIST.test(sentence.slice(described.index))) return undefined;
   return ADVERBIAL.test(described[1] ?? '') ? undefined : described[1];
 }
@@ -58,7 +62,7 @@ function isSubject(stated: string, subject: Subject): boolean {
   // A name that the hook holds is another's: "Kafka" on a novel's card.
   const isOtherName = isCapitalised(head) && subject.hook.includes(` ${head}`);
   return (
-    (stated === head || stated === `Bu ${head}` || DESCRIBED.test(` ${stated}, `)) &&
+    (stated === head || stated === `Bu ${head}` || describedPattern().test(` ${stated}, `)) &&
     subject.isKnown(head) &&
     !isOtherName
   );

@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import { foldAccents } from '../../../text/fold';
 import { prose } from '../prose';
 
@@ -10,31 +11,37 @@ const BY_NAME =
   '(?:tam|asıl|gerçek|resm[iî]|doğum|eski|diğer|özgün|sahne) (?:adı|ismi)|kısaca|resmen|bazen|kimi zaman|eskiden';
 
 /** "X veya resmî adıyla Y, …" and "X, Y olarak da bilinir, …". */
-const CALLED = new RegExp(
-  `^([^,;]{1,80}?)(?:(?:,? ${OR}|,) (?:${BY_NAME}):?(?: ${WORD}){1,24}|` +
-    `,(?: ${WORD}){1,8} (?:olarak|adıyla) da (?:bilin|anıl|adlandırıl)(?:[ıi]r|[ae]n))(?=[,;] )`,
+const calledPattern = onFirstUse(
+  () =>
+    new RegExp(
+      `^([^,;]{1,80}?)(?:(?:,? ${OR}|,) (?:${BY_NAME}):?(?: ${WORD}){1,24}|` +
+        `,(?: ${WORD}){1,8} (?:olarak|adıyla) da (?:bilin|anıl|adlandırıl)(?:[ıi]r|[ae]n))(?=[,;] )`,
+    ),
 );
-const OR_NAME = new RegExp(`^([^,;]{1,80}?),? ${OR} ((?:${WORD} ){0,7}${WORD})(?=[,;] )`);
+const orNamePattern = onFirstUse(
+  () => new RegExp(`^([^,;]{1,80}?),? ${OR} ((?:${WORD} ){0,7}${WORD})(?=[,;] )`),
+);
 
 /** "Y olarak da bilinen X, …". */
 const NAMES_FIRST = /^[^;]{1,120}? (?:olarak|adıyla) da (?:bilinen|anılan|adlandırılan) (.*)/;
 
 /** A case ending or a participle shows that the definition began without its comma. */
-const PAST_THE_NAME = new RegExp(
-  `(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`,
+const pastTheNamePattern = onFirstUse(
+  () =>
+    new RegExp(`(?:['’][dt][ae]|nd[ae]|l[ae]rd[ae])(?:n|ki)?(?: |$)|${LOWER}{2}[ıiuü][ln][ae]n$`),
 );
 
 export function withoutOtherNames(firstSentence: string, title: string): string {
   const [, afterNames] = NAMES_FIRST.exec(firstSentence) ?? [];
   if (afterNames?.startsWith(title)) return afterNames;
 
-  const [called, name = ''] = CALLED.exec(firstSentence) ?? [];
-  if (called !== undefined && !PAST_THE_NAME.test(called.split(' ').slice(-3).join(' '))) {
+  const [called, name = ''] = calledPattern().exec(firstSentence) ?? [];
+  if (called !== undefined && !pastTheNamePattern().test(called.split(' ').slice(-3).join(' '))) {
     return name + firstSentence.slice(called.length);
   }
 
-  const [both, one = '', other = ''] = OR_NAME.exec(firstSentence) ?? [];
-  if (both === undefined || PAST_THE_NAME.test(other) || other.includes(' olarak '))
+  const [both, one = '', other = ''] = orNamePattern().exec(firstSentence) ?? [];
+  if (both === undefined || pastTheNamePattern().test(other) || other.includes(' olarak '))
     return firstSentence;
 
   const kept = [one, other].find((each) => foldAccents(each).endsWith(foldAccents(title)));
@@ -48,15 +55,17 @@ const NOT_A_VERB =
   '(?<![Kk]ültür|müdür|[sçkh]a[dt]ır|atür|prosedür|kendi|fendi|hindi| ardı|yurdu|[Hh]attı|standardı|[Pp]aktı|bandı)';
 
 /** A finite verb, after which "ve" or a comma begins another sentence. */
-const CLAUSE_END = new RegExp(
-  `${LOWER}{2}(?:(?:['’]?[dt][ıiuü]r|(?:[lnry]d|[şçkpt]t)[ıiuü])${NOT_A_VERB}(?=[,;:] | ve )|[ıiuü][ln][ıiuü]r(?=; | ve ))`,
-  'g',
+const clauseEndPattern = onFirstUse(
+  () =>
+    new RegExp(
+      `${LOWER}{2}(?:(?:['’]?[dt][ıiuü]r|(?:[lnry]d|[şçkpt]t)[ıiuü])${NOT_A_VERB}(?=[,;:] | ve )|[ıiuü][ln][ıiuü]r(?=; | ve ))`,
+      'g',
+    ),
 );
 
 /** In a definition, a noun may end the sentence: "… bir şehir olup, …". */
-const NOUN_END = new RegExp(
-  `${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]n?|sahip|ait|bağlı|neden)(?= olup[ ,;])`,
-  'g',
+const nounEndPattern = onFirstUse(
+  () => new RegExp(`${LOWER}{3}(?<!m[ıiuü]ş|[dt][ae]n?|sahip|ait|bağlı|neden)(?= olup[ ,;])`, 'g'),
 );
 
 /** Words that limit or hedge what stands before them. */
@@ -68,21 +77,31 @@ const PARTICIPLE =
   '(?:al|ol|kal|gel|geç|ver|sür|yap|çık|ed|er|göster|içer|anlat|üret|tut|kur|aç|gör)[ae]n|olup)';
 
 /** A clause that describes the noun at the sentence's end, as a trailing one does in English. */
-const DESCRIBING = new RegExp(
-  ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? (?!\\S+l[ae]r[ıi] )`,
-  'g',
+const describingPattern = onFirstUse(
+  () =>
+    new RegExp(
+      ` ${PARTICIPLE}(?:[,;] (?:ve )?| ve )|[^l][ae]r[ae]k, | amacıyla,? (?!\\S+l[ae]r[ıi] )`,
+      'g',
+    ),
 );
 
 export const limitingAside =
   /^\((?:[^()]{1,50} )?(?:sonra|ardından|hariç|dışında|sayılmazsa|göre|itibar[ıi]yl[ae]|bakımından|açısından|birlikte|beraber|muhtemelen|belki|tartışmalı|arasında|başına|nominal|dahil|değil|kadar|o dönem\S*)\)$/;
 
 export const rank = /(?:^| )(?:en|ilk|tek|son|\S+nc[ıiuü]|\d+\.) (?!yüzyıl)/;
-const LEANS = new RegExp(
-  `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
+const leansPattern = onFirstUse(
+  () =>
+    new RegExp(
+      `^(?:\\S+ )?${PARTICIPLE}[ ,]|^(?:\\S+ ){0,2}(?:bun\\S*|ardından|sonra\\S*|aynı|ayrıca|ancak|fakat|ama|böylece|ise|d[ae]|onu\\S*) |(?:^| )bu `,
+    ),
 );
 
-const BEFORE_NAME = new RegExp(`^[^,;]+ ${PARTICIPLE} (?=(?:[A-ZÇĞİÖŞÜ][^ ,;'’]* ?){1,3}, )`);
-const LAST_PHRASE = new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`);
+const beforeNamePattern = onFirstUse(
+  () => new RegExp(`^[^,;]+ ${PARTICIPLE} (?=(?:[A-ZÇĞİÖŞÜ][^ ,;'’]* ?){1,3}, )`),
+);
+const lastPhrasePattern = onFirstUse(
+  () => new RegExp(`^.* ${PARTICIPLE} ((?:${WORD} ){2,7}${WORD})$`),
+);
 const SUPPOSED =
   / (?:iddia edil|rivayet edil|öne sürül|ileri sürül|inanıl|düşünül|sanıl|varsayıl|söylen|planlan|öneril)[ae]n[ ,;]/;
 
@@ -96,7 +115,7 @@ function startsOf(sentence: string, ends: RegExp): string[] {
 /** The name with its comma, or the title where the comma was left out. */
 function nameOpening(definition: string, title?: string): string | undefined {
   const [name] = /^(?:[^ ,;]+ ){0,6}[^ ,;]+[,;] /.exec(definition) ?? [];
-  if (name !== undefined && !PAST_THE_NAME.test(name.slice(0, -2))) return name;
+  if (name !== undefined && !pastTheNamePattern().test(name.slice(0, -2))) return name;
 
   const isTitled = title !== undefined && definition.startsWith(`${title} `);
   return isTitled &&
@@ -110,12 +129,12 @@ const OWNED_RANK = /^(?:\S+ ){0,3}\S+['’]n?[ıiuü]n en /;
 
 /** The definition without the name, which the card shows anyway, or without its opening clauses. */
 function endsOf(definition: string, name: string): string[] {
-  const laterClauses = Array.from(definition.matchAll(DESCRIBING), (match) =>
+  const laterClauses = Array.from(definition.matchAll(describingPattern()), (match) =>
     definition.slice(match.index + match[0].length),
   ).filter(
     (rest) =>
       (!rank.test(rest) || OWNED_RANK.test(rest)) &&
-      !LEANS.test(rest) &&
+      !leansPattern().test(rest) &&
       !SUPPOSED.test(definition.slice(0, -rest.length)),
   );
 
@@ -127,7 +146,7 @@ function endsOf(definition: string, name: string): string[] {
 
 /** The name and what follows the last clause: "Orva, küçük bir tatlı su gölüdür." */
 function bareDefinition(definition: string, name: string): string[] {
-  const [, kind] = LAST_PHRASE.exec(definition) ?? [];
+  const [, kind] = lastPhrasePattern().exec(definition) ?? [];
   if (kind === undefined) return [];
 
   const isPartial =
@@ -138,14 +157,14 @@ function bareDefinition(definition: string, name: string): string[] {
 
 /** "…'de doğan Ayla Er, …" without what describes the name. */
 function fromName(sentence: string): string[] {
-  const [describing] = BEFORE_NAME.exec(sentence) ?? [];
+  const [describing] = beforeNamePattern().exec(sentence) ?? [];
   return describing === undefined || LIMIT.test(describing) || / göre /.test(describing)
     ? []
     : [sentence.slice(describing.length)];
 }
 
 export function shorterForms(sentence: string, isFirst: boolean, title?: string): string[] {
-  const starts = startsOf(sentence, CLAUSE_END);
+  const starts = startsOf(sentence, clauseEndPattern());
   if (!isFirst) return [...starts, ...fromName(sentence)];
 
   const definition = starts.at(-1) ?? sentence;
@@ -153,7 +172,7 @@ export function shorterForms(sentence: string, isFirst: boolean, title?: string)
   return [
     ...starts,
     ...(name === undefined ? [] : endsOf(definition, name)),
-    ...startsOf(sentence, NOUN_END),
+    ...startsOf(sentence, nounEndPattern()),
     ...(name === undefined ? [] : bareDefinition(definition, name)),
   ];
 }

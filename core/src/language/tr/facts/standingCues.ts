@@ -14,8 +14,12 @@ export const standingCues: Cues = {
   importance: {
     weight: 3.1,
     matches: phrases(`
-      özel bir yere|(merkezi|önemli) (bir )?… (merkez*|yere|yeri|yer tut*|parçasıdır|kaynağı*|figür*|isim*)|(büyük|hayati|kritik|stratejik) (bir )?önem*
-      temeli?dir|ayrılmaz bir parça*|(sebep|neden) olan … biri*|temel taş*|her (ortamda|yerinde)|vazgeçilmez*|kutsal(dır| kabul| sayıl*)|(yaşam|hayat|canlılar) için (gerekli|zorunlu)*|(kültür*|ticaret) merkezi(dir|ydi)|(imparatorluğu|devleti|krallığı)'* başkenti(ydi| ol*)|başkentli(k|ğini) yap*|(uygarlı|medeniyet|olimpiyat)* … ev sahipliği
+      özel bir yere|(merkezi|önemli) (bir )?… (merkez*|yere|yeri|yer tut*|parçasıdır|kaynağı*|figür*|isim*)
+      (büyük|hayati|kritik|stratejik) (bir )?önem*
+      temeli?dir|ayrılmaz bir parça*|(sebep|neden) olan … biri*|temel taş*|her (ortamda|yerinde)|vazgeçilmez*
+      kutsal(dır| kabul| sayıl*)|(yaşam|hayat|canlılar) için (gerekli|zorunlu)*
+      (kültür*|ticaret) merkezi(dir|ydi)|(imparatorluğu|devleti|krallığı)'* başkenti(ydi| ol*)
+      başkentli(k|ğini) yap*|(uygarlı|medeniyet|olimpiyat)* … ev sahipliği
       (açısından|bakımından|için|boyunca|alanında|alanda) (da |çok |oldukça |özellikle )?önemli(dir|ydi)
     `),
   },
@@ -51,7 +55,8 @@ export const standingCues: Cues = {
   stature: {
     weight: 1.2,
     matches: phrases(`
-      önemli|öncü|etkili|rekor*|büyük bir|olağanüstü|benzersiz|ödüllü|ödülü sahibi|(ünlü|tanınmış) bir|bile|rağmen|(kabul edil|inanıl|sayıl)[ae]n
+      önemli|öncü|etkili|rekor*|büyük bir|olağanüstü|benzersiz|ödüllü|ödülü sahibi|(ünlü|tanınmış) bir|bile
+      rağmen|(kabul edil|inanıl|sayıl)[ae]n
     `),
   },
 

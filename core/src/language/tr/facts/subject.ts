@@ -24,7 +24,7 @@ const LIFE_DATES = /^[^(]{0,80}\((?:[^)]{0,200}\bd\. |[^)]{0,200}\d{3,4}[^)]{0,4
 const ENDS_ON_CALLING =
   / (?:yazar|şair|ressam|yönetmen|müzisyen|filozof|hükümdar|padişah|imparator|kral|kraliçe|sultan|komutan|general|başkan|lider|mimar|asker|insan|adam|\S+(?:olog|tarist)|(?:oyun|şarkı|futbol|spor|beste|sanat|siyaset|politika|fizik|matematik|tarih|gazete|kuru)[cç][ıiuü])(?:s?[ıiuü])?(?:y?[dt][ıiuü]r?)?\.$/;
 
-const DEATH_DATE = /^[^(]{0,120}\([^)]{0,250}(?:[ ;,(]ö[.:]|\d{3}[^)]{0,60}[–-][^)]{0,40}\d{3})/;
+const DEATH_DATE = /^[^(]{0,120}\([^)]{0,250}(?:[ ;,(]ö[.:]|MÖ|\d{3}[^)]{0,60}[–-][^)]{0,40}\d{3})/;
 
 export function hasDied(lead: string, firstSentence: string): boolean {
   return DEATH_DATE.test(lead) || /(?:yd[ıiuü]|[dt][ıi]|idi)\.$/.test(firstSentence.slice(-5));

@@ -17,7 +17,8 @@ export const surpriseCues: Cues = {
     weight: 3.5,
     matches: phrases(`
       (milyon|milyar)* … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|ziyaretçi*|kullanıcı*|insan*|etkile*|hayatını|konuş*|turist*|ölüm*|doz|oyuncu*)
-      (milyar*|[1-9][0-9]{2} milyon) … hasılat*|(on|yüz) binlerce|milyonlarca|milyarlarca|trilyon*|(fazla|aşkın) (dile|ülkede)|(birçok|pek çok) dile çevril*
+      (milyar*|[1-9][0-9]{2} milyon) … hasılat*|(on|yüz) binlerce|milyonlarca|milyarlarca|trilyon*
+      (fazla|aşkın) (dile|ülkede)|(birçok|pek çok) dile çevril*
     `),
   },
 
@@ -37,7 +38,9 @@ export const surpriseCues: Cues = {
   twist: {
     weight: 4.4,
     matches: phrases(`
-      (sanılanın|bilinenin|inanışın) aksine|tesadüfen|(rastlantı|şans|kaza) (eseri|sonucu) … (* ){0,3}(bulun|keşfedil)*|gizemini koru*|çıplak gözle|namağlup|hiç (yenil*|kaybet*)
+      (sanılanın|bilinenin|inanışın) aksine|tesadüfen
+      (rastlantı|şans|kaza) (eseri|sonucu) … (* ){0,3}(bulun|keşfedil)*|gizemini koru*|çıplak gözle|namağlup
+      hiç (yenil*|kaybet*)
       (nadir|ender|birkaç|sayılı) *[dt][ae]n biri*|eşi benzeri|henüz * yaşında*|harika çocuk*
       (rağmen|karşın) … *m[ae]z $|(dek|kadar) (* ){1,6}olarak (sınıflandırıl|kabul edil|bilin|sanıl)*(ydı|yordu)
       (üç|dört|beş|altı|yedi) yaşında (* ){1,8}(beste|konser)*
@@ -61,7 +64,8 @@ export const surpriseCues: Cues = {
     weight: 3.7,
     matches: phrases(`
       (lakabı|sıfatı)* (ile )?(kazan*|kullanıl*|veril*|anıl*|al(dı|mış*))
-      (şehri|kenti|başkenti|kralı|kraliçesi|incisi|yeri) olarak (da )?(anıl|bilin)*|(kendisine|ona) (* ){1,6}(denil(ir|miştir)|adını verdi)
+      (şehri|kenti|başkenti|kralı|kraliçesi|incisi|yeri) olarak (da )?(anıl|bilin)*
+      (kendisine|ona) (* ){1,6}(denil(ir|miştir)|adını verdi)
       (nedeniyle|sebebiyle|dolayısıyla|*[dt][iuü]ğ[iuü] için) (, )?(* ){1,12}(olarak (da )?(anıl|bilin|adlandırıl)*|(ismini|adını) ver*)
     `),
   },

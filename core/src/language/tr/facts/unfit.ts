@@ -12,18 +12,23 @@ export const leansBack = phrases(`
   ^ en * *[iuü] olarak
   ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   ^ (ilk (başta|başlarda|zamanlarda)|artık|zamanla|özellikle ,|ikili|çift)
-  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,2}(?<! (ya|hem|belki|özellikle) )d[ae]|^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
+  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,2}(?<! (ya|hem|belki|özellikle) )d[ae]
+  ^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
   ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
   bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
-  bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|ertesi|(sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
+  bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|ertesi
+  (sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
   (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan|zamanlar*)
 `);
 
 export const allegation = phrases(`
   iddia*|suç*|zanlı*|tutukla*|gözaltı*|mahk[uû]m*|hüküm giy*|hapis*|hapse*|cezaevi*|yargılan*|dava(sı*|lar*|da)?
   soruşturma*|şüphe(li|len)*|sanık*|firari*|aranan|skandal*|yolsuzlu*|rüşvet*|dolandır*|zimmet*|kaçakçı*
-  hile*|ahlaksız*|doping*|şike(si*|den)?|intihal*|men edil*|taciz*|istismar*|cinayet*|katil(i|in|dir)?|terör*|mafya*|fetö*|darbeci*
-  itham*|hükümlü*|ceza(sı*|ya|landır*)?|yakalan(dı|mış*|an)|ihraç edil*|yaptırım*|yasa ?dışı|hırsız*|soygun*|casus*|ajanlı*|ihanet*|hain*
-  kara para*|vergi kaçır*|sahte(ci|kar)*|uyuşturucu*|çete*|zorbalı*|darp|şantaj*|yalan*|iftira*|hakaret*|kayırma*|usulsüz*|baskıcı*|inkarcı*
+  hile*|ahlaksız*|doping*|şike(si*|den)?|intihal*|men edil*|taciz*|istismar*|cinayet*|katil(i|in|dir)?|terör*
+  mafya*|fetö*|darbeci*
+  itham*|hükümlü*|ceza(sı*|ya|landır*)?|yakalan(dı|mış*|an)|ihraç edil*|yaptırım*|yasa ?dışı|hırsız*|soygun*
+  casus*|ajanlı*|ihanet*|hain*
+  kara para*|vergi kaçır*|sahte(ci|kar)*|uyuşturucu*|çete*|zorbalı*|darp|şantaj*|yalan*|iftira*|hakaret*
+  kayırma*|usulsüz*|baskıcı*|inkarcı*
   tartışmalı|eleştiril(di|miş*|mekte*|en|ir)|komplo*|dezenformasyon*|ırkçı*|otoriter*|diktatör*|ihlal*
 `);
