@@ -12,6 +12,8 @@ import type { ContentSource } from '../../app/src/wikipedia/contentSource';
 import { isWikipediaImage } from '../../app/src/wikipedia/images';
 import { feedAssumptions } from './feedAssumptions';
 import { count, type Assumption, type Finding } from './finding';
+import { guardAssumptions } from './guardAssumptions';
+import { pathAssumptions } from './pathAssumptions';
 import { searchAssumptions } from './searchAssumptions';
 
 /** With fewer fit cards than this, a search is not worth its request. */
@@ -134,6 +136,8 @@ export function assumptions(
       async () => count(await wikipedia.similar(lang, subject().title, 5), 5, 'cards'),
     ],
     ...searchAssumptions(wikipedia, lang, subject),
-    ...feedAssumptions(wikipedia, lang, subject),
+    ...feedAssumptions(wikipedia, lang),
+    ...guardAssumptions(wikipedia, lang, subject),
+    ...pathAssumptions(wikipedia, lang),
   ];
 }

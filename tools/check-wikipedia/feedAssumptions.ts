@@ -1,18 +1,12 @@
 import { RULES } from '@learning-feed/core/language/languages';
 import { localDate } from '@learning-feed/core/model/calendar';
-import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import { isFit } from '@learning-feed/core/text/fit';
 import type { ContentSource, TopicSearch } from '../../app/src/wikipedia/contentSource';
-import { fileOf } from '../../app/src/wikipedia/images';
 import { count, type Assumption, type Finding } from './finding';
 
-/** What the feed's sources and guards take for granted. `subject` gives a card with a picture. */
-export function feedAssumptions(
-  wikipedia: ContentSource,
-  lang: Language,
-  subject: () => Card & { imageUrl: string },
-): Assumption[] {
+/** What the feed's sources take for granted. */
+export function feedAssumptions(wikipedia: ContentSource, lang: Language): Assumption[] {
   const today = localDate(Date.now(), 0);
   const archives = RULES[lang].sources.archives();
 
@@ -43,11 +37,6 @@ export function feedAssumptions(
     return { holds: found.has('sports') && found.has('history'), seen: [...found].join(', ') };
   }
 
-  async function pictureCategories(): Promise<Finding> {
-    const [file] = await wikipedia.files(lang, [fileOf(subject().imageUrl)?.name ?? '']);
-    return { holds: Boolean(file?.categories), seen: file ? file.categories : 'no such file' };
-  }
-
   async function daily(): Promise<Finding> {
     const parts = Object.entries({ ...(await wikipedia.daily(lang, today)) });
     return {
@@ -64,11 +53,6 @@ export function feedAssumptions(
       async () => count(await fitIds({ topic: 'space', kind: 'best', draw: 0 }), 5, 'fit cards'),
     ],
     ['Search by page id tells categories', categories],
-    ['A picture has categories', pictureCategories],
-    [
-      'The list of bad pictures comes',
-      async () => count(await wikipedia.listedPictures(), 1, 'names'),
-    ],
     ["Today's article, events and lines come", daily],
     [
       'Events come by their own route',

@@ -30,6 +30,12 @@ export function searchAssumptions(
     return { holds: existing.join() === subject().title, seen: existing.join() };
   }
 
+  async function suggestion(): Promise<Finding> {
+    const meant = SHARED_SUBJECT.en.toLowerCase();
+    const { suggestion } = await wikipedia.searchText(lang, `${meant}t`);
+    return { holds: suggestion?.toLowerCase() === meant, seen: suggestion ?? 'none' };
+  }
+
   async function languageLink(other: Language): Promise<Finding> {
     const { pageId } = await wikipedia.summary(lang, SHARED_SUBJECT[lang]);
     const link = await wikipedia.languageLink(lang, pageId, other);
@@ -45,7 +51,9 @@ export function searchAssumptions(
       'Full-text search finds',
       async () => count((await wikipedia.searchText(lang, subject().title)).hits, 1, 'hits'),
     ],
-    ...(lang === 'tr' ? [['One search tries many spellings', spelling] satisfies Assumption] : []),
+    lang === 'tr'
+      ? ['One search tries many spellings', spelling]
+      : ['A misspelling gets a suggestion', suggestion],
     ['A page is found by its number and its title', numbered],
     ...otherLanguages(lang).map((other): Assumption => [
       `An article names its ${other} counterpart`,
