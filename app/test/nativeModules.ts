@@ -15,6 +15,7 @@ export const native = {
   ReactNativeFs: disk.module,
   Appearance: { ...events, getColorScheme: () => 'light', setColorScheme: jest.fn() },
   Networking: { ...events, ...network.module, clearCookies: jest.fn() },
+  RNCClipboard: { ...events, setString: jest.fn() },
   RNCNetInfo: {
     ...events,
     configure() {},

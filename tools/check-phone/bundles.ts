@@ -16,8 +16,11 @@ interface SourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
-/** Bundles as a release build does, which leaves minifying to Hermes. */
-export async function checkBundle(platform: string, bundle: string): Promise<string[]> {
+export const PLATFORMS = ['ios', 'android'];
+
+/** Bundles as a release build does, which leaves minifying to Hermes. Gives the bundle's path. */
+export async function buildBundle(platform: string, folder: string): Promise<string> {
+  const bundle = join(folder, `${platform}.js`);
   await reactNative('bundle', {
     platform,
     dev: 'false',
@@ -27,7 +30,10 @@ export async function checkBundle(platform: string, bundle: string): Promise<str
     'sourcemap-output': `${bundle}.map`,
     'max-workers': String(availableParallelism()),
   });
+  return bundle;
+}
 
+export async function checkBundle(bundle: string): Promise<string[]> {
   const code = await readFile(bundle, 'utf8');
   const { sections } = JSON.parse(await readFile(`${bundle}.map`, 'utf8')) as SourceMap;
 

@@ -54,3 +54,29 @@ export function checkPermissions(): string[] {
       .map((permission) => `${name} asks for ${permission}: declare it or remove it`),
   );
 }
+
+/** Calls for which Apple wants a reason, by their category in the privacy manifest. */
+const RESTRICTED_CALLS = {
+  FileTimestamp: /(Creation|Modification)Date|getattrlist|\b[fl]?stat\(/,
+  SystemBootTime: /systemUptime|mach_absolute_time/,
+  DiskSpace: /[vV]olume(Available|Total)Capacity|[sS]ystem(Free)?Size|statv?fs\(/,
+  ActiveKeyboards: /activeInputModes/,
+  UserDefaults: /UserDefaults/,
+};
+
+export function checkPrivacyManifest(): string[] {
+  const manifest = readFileSync(join(APP, 'ios/LearningFeed/PrivacyInfo.xcprivacy'), 'utf8');
+  const undeclared = Object.entries(RESTRICTED_CALLS).filter(
+    ([category]) => !manifest.includes(`NSPrivacyAccessedAPICategory${category}<`),
+  );
+
+  return NATIVE_LIBRARIES.flatMap((name) => {
+    const sources = ['ios', 'apple', 'cpp']
+      .flatMap((folder) => filesIn(join(packageFolder(name), folder)))
+      .filter((file) => /\.(mm?|swift|cpp)$/.test(file))
+      .map((file) => readFileSync(file, 'utf8'));
+    return undeclared
+      .filter(([, call]) => sources.some((source) => call.test(source)))
+      .map(([category]) => `${name} needs a reason for ${category}`);
+  });
+}

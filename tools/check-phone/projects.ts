@@ -1,11 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { version } from '../../app/package.json';
 import { APP, filesIn, packageFolder, ROOT } from './reactNative';
 
 const ANDROID = join(APP, 'android');
 const ANDROID_MAIN = join(ANDROID, 'app/src/main');
 const IOS = join(APP, 'ios');
 const IOS_SOURCES = join(IOS, 'LearningFeed');
+const XCODE_PROJECT = join(IOS, 'LearningFeed.xcodeproj/project.pbxproj');
 
 /** The first group of every match in a file. */
 function named(file: string, pattern: RegExp): string[] {
@@ -73,17 +75,16 @@ export function checkAndroidBack(): string[] {
 }
 
 export function checkXcodeProject(): string[] {
-  const project = join(IOS, 'LearningFeed.xcodeproj/project.pbxproj');
   const launchScreen = join(IOS_SOURCES, 'LaunchScreen.storyboard');
   const assets = join(IOS_SOURCES, 'Images.xcassets');
 
-  const sources = named(project, /PBXFileReference;.* path = "?([^";]+)"?; sourceTree = "<group>"/g)
+  const sources = named(XCODE_PROJECT, /PBXFileReference;.* path = "?([^";]+)"?; sourceTree = "<group>"/g)
     // `pod install` writes these.
     .filter((path) => !path.startsWith('Target Support Files/'))
     .map((path) => join(IOS, path));
 
   const scripts = [
-    ...named(project, /\$REACT_NATIVE_PATH\/([\w./-]+)/g),
+    ...named(XCODE_PROJECT, /\$REACT_NATIVE_PATH\/([\w./-]+)/g),
     ...named(join(IOS, 'Podfile'), /"react-native\/([^"]+)"/g),
   ].map((path) => join(packageFolder('react-native'), path));
 
@@ -97,4 +98,14 @@ export function checkXcodeProject(): string[] {
   ].map((set) => join(assets, set));
 
   return missing([...sources, ...scripts, ...pictures, ...launchAssets]);
+}
+
+/** About and the User-Agent give the package's version, and the stores show the projects'. */
+export function checkVersions(): string[] {
+  return [
+    ...named(join(ANDROID, 'app/build.gradle'), /versionName "(.+)"/g),
+    ...named(XCODE_PROJECT, /MARKETING_VERSION = (.+);/g),
+  ]
+    .filter((stated) => stated !== version)
+    .map((stated) => `A project is at ${stated}, and the app at ${version}`);
 }

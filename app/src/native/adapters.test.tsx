@@ -226,6 +226,12 @@ describe('the device', () => {
     expect(heard.mock.calls.flat()).toEqual([false, false, true]);
   });
 
+  test('copies a text', async () => {
+    await phoneDevice().copyText('Ağrı');
+
+    expect(native.RNCClipboard.setString).toHaveBeenCalledWith('Ağrı');
+  });
+
   test('gives haptics only if the system allows them', () => {
     phoneDevice().haptic('success');
     expect(native.RNHapticFeedback.trigger.mock.lastCall).toMatchObject([

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@learning-feed/core/model/language';
+import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
-import { AppState, Clipboard, Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Connection, Device, Unsubscribe } from '../platform/services';
@@ -46,7 +47,6 @@ export function phoneDevice(): Device {
     onLink,
     haptic: (kind) => trigger(HAPTICS[kind]),
     openUrl: (url) => Linking.openURL(url),
-    // Deprecated, but still part of React Native, and one call is not worth another native library.
     copyText: async (text) => Clipboard.setString(text),
   };
 }

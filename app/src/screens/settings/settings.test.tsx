@@ -53,6 +53,15 @@ test('About speaks of no account server in a build that has none', async () => {
   expect(screen.queryByText(/account server/)).toBeNull();
 });
 
+test("About shows a library's whole licence, with its copyright line", async () => {
+  await openSettings();
+  await press(/^About/);
+  await press('Open-source libraries');
+  await press(/^react MIT/);
+
+  expect(screen.getByText(/Copyright \(c\) Meta Platforms.+IN THE SOFTWARE\.$/s)).toBeOnTheScreen();
+});
+
 test('clearing that fails says so, and a second try ends in onboarding', async () => {
   const { services } = await openSettings();
   jest.spyOn(services.files, 'clear').mockRejectedValueOnce(new Error('Busy'));

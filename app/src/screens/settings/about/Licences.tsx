@@ -1,16 +1,14 @@
 import { TEXT_LICENCE } from '@learning-feed/core/model/licence';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
-import { TextLink } from '../../../ui/TextLink';
 import { useMessages } from '../../../ui/useMessages';
 import { useOpenUrl } from '../../../ui/useOpenUrl';
-import { LIBRARIES } from './libraries';
 import { Point } from './Point';
 
-const termsOf = (licence: string): string => `https://spdx.org/licenses/${licence}.html`;
+const Notices = lazy(() => import('./Notices'));
 
 export function Licences(): ReactElement {
   const t = useMessages().about.licences;
@@ -32,13 +30,9 @@ export function Licences(): ReactElement {
 
       {listing && (
         <Sheet title={t.libraries} onClose={() => setListing(false)}>
-          {Object.entries(LIBRARIES).map(([licence, names]) => (
-            <Point
-              key={licence}
-              title={<TextLink onPress={() => openUrl(termsOf(licence))}>{licence}</TextLink>}
-              text={names.join('\n')}
-            />
-          ))}
+          <Suspense>
+            <Notices />
+          </Suspense>
         </Sheet>
       )}
     </Section>
