@@ -2,7 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildBundle, checkBundle, checkBytecode, PLATFORMS } from './bundles';
-import { checkAutolinking, checkCodegen, checkPermissions, checkPrivacyManifest } from './libraries';
+import {
+  checkAutolinking,
+  checkCodegen,
+  checkPermissions,
+  checkPrivacyManifest,
+} from './libraries';
 import { checkLinks } from './links';
 import { checkNotices } from './notices';
 import { checkAndroidBack, checkGradleProject, checkVersions, checkXcodeProject } from './projects';

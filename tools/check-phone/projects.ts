@@ -78,7 +78,10 @@ export function checkXcodeProject(): string[] {
   const launchScreen = join(IOS_SOURCES, 'LaunchScreen.storyboard');
   const assets = join(IOS_SOURCES, 'Images.xcassets');
 
-  const sources = named(XCODE_PROJECT, /PBXFileReference;.* path = "?([^";]+)"?; sourceTree = "<group>"/g)
+  const sources = named(
+    XCODE_PROJECT,
+    /PBXFileReference;.* path = "?([^";]+)"?; sourceTree = "<group>"/g,
+  )
     // `pod install` writes these.
     .filter((path) => !path.startsWith('Target Support Files/'))
     .map((path) => join(IOS, path));

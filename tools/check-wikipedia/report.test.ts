@@ -13,7 +13,11 @@ const MEDICINE = 'medicine-and-health';
 test('it names the assumptions that a site breaks, and no others', async () => {
   const [endless, sample] = [endlessContent(), sampleContent()];
   const wiki = await startStandIn({
-    content: { ...endless, pages: (lang) => [...endless.pages(lang), ...sample.pages(lang)] },
+    content: {
+      ...endless,
+      pages: (lang) => [...endless.pages(lang), ...sample.pages(lang)],
+      file: (name) => ({ ...landscapeFile(name), listed: name === 'Shock.jpg' }),
+    },
   });
   wiki.behave({ fault: 'missing', match: /tr\/api\/rest_v1\/(feed|page\/mobile-html)/ });
   wiki.addPage('en', {
@@ -24,9 +28,8 @@ test('it names the assumptions that a site breaks, and no others', async () => {
   });
   for (const [lang, title] of Object.entries(SHARED_SUBJECT))
     wiki.addPage(lang, { title, lead: `${title}: 5137 m.`, otherTitles: SHARED_SUBJECT });
-  const picture = { ...landscapeFile('Listed.jpg'), listed: true };
   wiki.addPage('en', { title: KEPT_OUT.en[0], lead: 'An illness.', topics: ['biology', MEDICINE] });
-  wiki.addPage('en', { title: KEPT_OUT.en[1], lead: 'A genre.', topics: ['visual-arts'], picture });
+  wiki.addPage('en', { title: KEPT_OUT.en[1], lead: 'A genre.', topics: ['visual-arts'] });
   wiki.addPage('tr', { title: KEPT_OUT.tr[0], lead: 'Hastalık.', topics: ['biology', MEDICINE] });
   const lines = [];
 

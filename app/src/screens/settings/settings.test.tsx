@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { makeCard } from '../../../../core/test/cards';
 import { launchForTest } from '../../../test/launch';
 import { press, renderApp } from '../../../test/renderApp';
@@ -57,7 +57,7 @@ test("About shows a library's whole licence, with its copyright line", async () 
   await openSettings();
   await press(/^About/);
   await press('Open-source libraries');
-  await press(/^react MIT/);
+  fireEvent.press(await screen.findByText('react'));
 
   expect(screen.getByText(/Copyright \(c\) Meta Platforms.+IN THE SOFTWARE\.$/s)).toBeOnTheScreen();
 });
