@@ -56,6 +56,9 @@ describe('in English', () => {
     ['Gas gangrene', 'It is an infection.'],
     ['The Wetback Song', 'It is a song.'],
     ['Blorp', 'Blorp is an ethnic slur.'],
+    ['Blorp', 'Blorp is a pejorative term for a foreigner.'],
+    ['Flogging', 'It is an old penalty.'],
+    ['The stick', 'The stick is a way of inflicting pain.'],
     ['Nooner', 'A nooner is a brief episode of sexual activity.'],
     ['The case', 'The case was a crime. The victim was raped, tortured and dismembered.'],
   ])('turns down %s: %j', (title, lead) => {
@@ -63,6 +66,7 @@ describe('in English', () => {
   });
 
   it.each([
+    ['The Flagellation of Christ', 'It is a panel painting.'],
     ['1984 (novel)', '1984 is a novel.'],
     ['1917', '1917 is a 2019 war film.'],
     ['Linked list', 'A linked list is a list of nodes.'],
@@ -106,6 +110,8 @@ describe('in Turkish', () => {
     ['Kangren', 'Bir hastalıktır.'],
     ['Blorp', 'Blorp, aşağılayıcı bir tabirdir.'],
     ['SU İŞKENCESİ', 'Eski bir uygulamadır.'],
+    ['Falaka', 'Falaka, eski bir cezadır.'],
+    ['Blorp', 'Blorp, aşağılama amacıyla kullanılan bir sözdür.'],
   ])('turns down %s: %j', (title, lead) => {
     expect(fits({ lang: 'tr', title, lead })).toBe(false);
   });

@@ -24,12 +24,12 @@ export const screening: ScreeningTerms = {
     (method|form|instrument)s? of ((ritual|public|summary|extrajudicial) ){0,2}execution,
     (type|form|kind) of tissue death, human (sacrifice|flesh|scalp), flesh eating,
     (removal|amputation|severing|cutting off) of (a|the) (* )?(limb|head|eye|skin|testicle)s?,
-    severed (* ){0,3}heads?, dead human body,
+    severed (* ){0,3}heads?, dead human body, human body parts, gangrenous, inflicting pain,
 
     nigg(er|a|az|ah)s?, wetbacks?, pickaninn*, golliwog*, dark(ie|ies|y), ragheads?, towelheads?,
-    faggots?, shemales?, coon songs?, black sambo, ching chong, slurs? (for|against|used|directed),
+    faggots?, shemales?, kikes?, used to insult, coon songs?, black sambo, ching chong, slurs? (for|against|used|directed),
     (ethnic|racial|racist|homophobic|antisemitic|religious|derogatory|offensive) (slur|epithet)s?,
-    (derogatory|offensive|disparaging|racist|vulgar) (* ){0,2}(term|word|slang|name|nickname)s?,
+    (derogatory|offensive|disparaging|pejorative|racist|vulgar) (* ){0,2}(term|word|slang|name|nickname)s?,
   `,
 
   suggestive: `
@@ -44,7 +44,8 @@ export const screening: ScreeningTerms = {
     garrott?e, keelhauling, drawn and quartered, death by *ing, headhunting, shrunken heads?,
     strangulation, acid attacks?, (gunshot|stab|open) wounds?, frostbite, abscess*, myiasis,
     prolapse, pus, ulcers?, vomiting, fa?eces, defecation, suicide,
-    japs?, chinks?, gooks, wogs?, pakis?, squaws?, kaffirs?, chinaman, trann(y|ies),
+    flagellation, flogging, foot whipping, eye gouging, vivisection, infanticide, bedsores?,
+    redskin, coolies?, japs?, chinks?, gooks, wogs?, pakis?, squaws?, kaffirs?, chinaman, trann(y|ies),
   `,
 
   grim: `
@@ -74,7 +75,7 @@ export const screening: ScreeningTerms = {
   `,
 
   innocent: `
-    (oilseed|seed) rape, rape (seed|oil), the rape of, (debt|human) bondage, commodity fetishism,
+    (oilseed|seed) rape, rape (seed|oil), the rape of, flagellation of christ, (debt|human) bondage, commodity fetishism,
     (against|prevention of|prohibition of|victims of) (torture|female genital mutilation),
     anti (porn*|torture|rape), same sex( sexual (acts?|activit*))?,
     (sexual|filial|galactic|market) cannibalism, ticket scalping, scalping trading,

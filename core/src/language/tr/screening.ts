@@ -15,10 +15,10 @@ export const screening: ScreeningTerms = {
 
     seri katil(dir|di)?, deri(si)? yüzme~,
     (işkence|idam|idam cezası|infaz|intihar) (yöntem|alet|aracı|tekni|metod|biçim|şekl|türü)*,
-    doku ölümü~, doku(nun|ların) ölmesi~, insan kurban*, taşlayarak öldür*, ölene (kadar|dek) taş*,
+    doku ölümü~, doku(nun|ların) ölmesi~, insan kurban*, kör edilmesi ceza*, uzvun kesilmesi*, taşlayarak öldür*, ölene (kadar|dek) taş*,
 
     (aşağılayıcı|ırkçı|küçültücü|hakaret içeren) (bir )?(terim|tabir|sözcük|kelime|ifade|hakaret|lakap)~,
-    etnik hakaret~
+    (aşağılama|aşağılamak|hakaret) (amacıyla|amaçlı|için) kullanılan, etnik hakaret~
   `,
 
   suggestive: `
@@ -27,6 +27,7 @@ export const screening: ScreeningTerms = {
     hadım etme, işkence~, (kafa|baş) kesme~, kazığa oturt*, yamyamlı(k|ğ)*, diri diri, parçalanmış cese*,
     kangren~, gangren~, nekroz~, amp[uü]tasyon~, otopsi~, kadavra~, ceset~, toplu mezar~, linç~, rec(im|m)~,
     apse~, irin, kusma, dışkı~, intihar~, kendine zarar*,
+    falaka~, kırbaçlama~, (mil çekme|uzuv kesme|asılarak idam)~, bası yarası~,
     zenci~, ibne*, orospu*
   `,
 
@@ -40,9 +41,9 @@ export const screening: ScreeningTerms = {
 
   strife: `
     savaş*, muharebe*, kuşat*, işgal*, saldır*, hücum*, baskın*, bomba*, ordu*, darbe*, isyan*, ayaklan*,
-    çatış*, sıkıyönetim*, öld*, ölü*, idam*, yaşamını yitir*, hayatını kaybet*, toprağa veril*, yaralan*,
+    çatış*, sıkıyönetim*, öld*, ölü*, idam*, yaşamını yitir*, hayatını (kaybet|yitir)*, toprağa veril*, yaralan*,
     düştü, battı, patla*, deprem*, yangın*, sel, kaza~, facia*, kaçırıl*, tutukla*, gözaltı*, hapis*,
-    hapse, mahkum*, mahkûm*, dava~, tahliye*, protesto*
+    hapse, mahkum*, mahkûm*, dava~, tahliye*, protesto*, sanı(k|ğ)*, suçundan, yolsuzlu*, sürgün*, yandı
   `,
 
   pictured: `
