@@ -2,6 +2,8 @@ import type { Clock } from './services';
 
 /** With one more item on top, a turn still leaves most of a frame for a swipe. */
 export const TURN_MS = 2;
+/** For items that may take a few milliseconds each. */
+export const SHORT_TURN_MS = 1;
 
 /** On a phone, this is after the next frame. */
 export const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));

@@ -5,6 +5,7 @@ import {
   type ValueOf,
 } from '@learning-feed/core/backup/sections';
 import type { Format } from '@learning-feed/core/format/format';
+import * as v from 'valibot';
 import type { KeyValueStore, Services } from '../platform/services';
 import { backedUpTable, type BackedUpTable } from './backedUpTable';
 import { cachedTable, type CachedTable } from './cachedTable';
@@ -37,6 +38,8 @@ export interface Storage {
   /** One of the tables in the backup's registry. They all belong to the account. */
   backedUp<N extends BackedUpName>(name: N): BackedUpTable<ValueOf<N>>;
   record<T>(key: string, declaration: Declaration<T>): StoredRecord<T>;
+  /** Removes records that an earlier release stored, and that nothing reads. */
+  retire(keys: readonly string[]): void;
   /** Removes all that belongs to the account, and writes no tombstones. */
   wipeAccount(): void;
   /** After a wipe, stores drop what they hold in memory, in the order in which they were built. */
@@ -105,6 +108,11 @@ export function createStorage({ services, ...needs }: Needs): Storage {
         write: (value) => records.write(key, value),
         remove: () => records.remove(key),
       };
+    },
+
+    retire(keys) {
+      const records = open(RECORDS, { version: 1, schema: v.unknown() });
+      keys.filter((key) => records.read(key) !== undefined).forEach(records.remove);
     },
 
     wipeAccount() {

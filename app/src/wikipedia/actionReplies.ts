@@ -1,4 +1,5 @@
 import { articleId } from '@learning-feed/core/model/card';
+import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
 import type { TopicScore } from '@learning-feed/core/model/topic';
 import { creditOf, type PictureCredit } from '@learning-feed/core/picture/credit';
@@ -129,10 +130,18 @@ export function readCandidates(
 
 const twoSearchesSchema = querySchema(hitSchema);
 
-/** The ids of the pages that a request's two searches found. */
-export function readTwoSearches(text: string): number[][] {
+/** The first search alone finds pages of the first category, both the second, and the other the third. */
+export function readCategories(
+  text: string,
+  [first, second, third]: readonly [Category, Category, Category],
+): [pageId: number, Category][] {
   const { pages, search = [] } = readJson(twoSearchesSchema, text);
-  return [pages, search].map((hits) => hits.map(({ pageid }) => pageid));
+  const isInBoth = (id: number): boolean => search.some(({ pageid }) => pageid === id);
+
+  return [
+    ...search.map(({ pageid }): [number, Category] => [pageid, third]),
+    ...pages.map(({ pageid }): [number, Category] => [pageid, isInBoth(pageid) ? second : first]),
+  ];
 }
 
 export function readSearch(lang: Language, text: string): SearchResults {

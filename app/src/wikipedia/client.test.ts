@@ -27,6 +27,28 @@ test.each(['en', 'tr'])('one request gives twenty whole cards of a topic in %s',
     expect(v.parse(cardSchema, card)).toMatchObject({ lang, topic: 'space', category: 'science' });
 });
 
+test('two requests tell six categories apart, and a page of several takes the narrowest', async () => {
+  const filed = [
+    [['sports', 'history', 'music'], 'sports'],
+    [['sports', 'films'], 'sports'],
+    [['history', 'architecture', 'physics'], 'history'],
+    [['music', 'software'], 'art_culture'],
+    [['biology', 'engineering'], 'nature'],
+    [['physics', 'computing'], 'science'],
+    [['software'], 'technology'],
+    [['society'], undefined],
+    [['chemistry', 'medicine-and-health'], undefined],
+  ];
+  const ids = filed.map(
+    ([topics], at) => wiki.addPage('en', { title: `Filed ${at}`, lead: 'It is.', topics }).id,
+  );
+
+  const categories = await client().categories('en', ids, urgent);
+
+  expect(ids.map((id) => categories.get(id))).toEqual(filed.map(([, category]) => category));
+  expect(wiki.requests.filter(({ url }) => url.includes(`${ids[0]}%7C`))).toHaveLength(2);
+});
+
 test.each([
   ['Either/or', 'Either%2For'],
   ['B++', 'B%2B%2B'],

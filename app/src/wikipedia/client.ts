@@ -1,14 +1,22 @@
-import type { Category } from '@learning-feed/core/model/category';
+import { warmUpSteps } from '@learning-feed/core/feed/warmUp';
 import type { Language } from '@learning-feed/core/model/language';
 import { forCompletion, withoutSyntax } from '@learning-feed/core/search/query';
+import { inTurns, SHORT_TURN_MS } from '../platform/inTurns';
 import {
   readCandidates,
+  readCategories,
   readCredit,
   readSearch,
   readTopics,
-  readTwoSearches,
 } from './actionReplies';
-import { ContentError, isFault, type Ask, type ContentSource } from './contentSource';
+import {
+  ContentError,
+  isFault,
+  type Ask,
+  type ContentSource,
+  type NamedCandidate,
+  type TopicSearch,
+} from './contentSource';
 import { createGate, RateLimit, type ClientNeeds } from './gate';
 import { fetchText } from './http';
 import { fileOf } from './images';
@@ -20,16 +28,16 @@ import * as requests from './requests';
 import { readSummary } from './restReplies';
 import { readExisting, readLanguageLink, readTitle } from './titleReplies';
 
-/** Two to a request. A page of several categories takes the first, so the narrow ones lead. */
-const CATEGORY_PAIRS = [
-  ['sports', 'history'],
-  ['art_culture', 'nature'],
-  ['science', 'technology'],
+/** Three to a request. A page of several categories takes the first, so the narrow ones lead. */
+const CATEGORY_GROUPS = [
+  ['sports', 'history', 'art_culture'],
+  ['nature', 'science', 'technology'],
 ] as const;
 
 export function createWikipedia(stores: ClientNeeds): ContentSource {
   const { clock } = stores.services;
   const gate = createGate(stores);
+  const warmUps: Partial<Record<Language, Promise<unknown>>> = {};
 
   // The reply is read inside the gate, so that an error sent under HTTP 200 backs off too.
   function get<T>(
@@ -42,27 +50,33 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
     return gate.pass(async () => read(await fetchText(stores, url, ask.signal)), ask);
   }
 
+  /** The rules that read cards warm up while a language's first reply is on its way. */
+  function getCards(
+    lang: Language,
+    path: string,
+    ask?: Ask,
+    search?: TopicSearch,
+  ): Promise<NamedCandidate[]> {
+    const warm = (warmUps[lang] ??= inTurns(
+      warmUpSteps(lang),
+      clock,
+      (step) => step(),
+      SHORT_TURN_MS,
+    ));
+    return get(
+      lang,
+      path,
+      (text) => warm.then(() => readCandidates(lang, text, clock, search)),
+      ask,
+    );
+  }
+
   return {
     pausedFor: gate.pausedFor,
 
-    byTopic: (lang, search, ask) =>
-      get(
-        lang,
-        requests.topicPath(lang, search),
-        (text) => readCandidates(lang, text, clock, search),
-        ask,
-      ),
-
-    byTitles: (lang, titles, ask) =>
-      get(lang, requests.titlesPath(titles), (text) => readCandidates(lang, text, clock), ask),
-
-    similar: (lang, title, limit, ask) =>
-      get(
-        lang,
-        requests.similarPath(title, limit),
-        (text) => readCandidates(lang, text, clock),
-        ask,
-      ),
+    byTopic: (lang, search, ask) => getCards(lang, requests.topicPath(lang, search), ask, search),
+    byTitles: (lang, titles, ask) => getCards(lang, requests.titlesPath(titles), ask),
+    similar: (lang, title, limit, ask) => getCards(lang, requests.similarPath(title, limit), ask),
 
     random: (lang, ask) => get(lang, requests.RANDOM_PATH, (text) => readSummary(lang, text), ask),
 
@@ -96,19 +110,13 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
     },
 
     async categories(lang, pageIds, ask) {
-      const replies = await Promise.all(
-        CATEGORY_PAIRS.map((pair) =>
-          get(lang, requests.categoriesPath(lang, pageIds, pair), readTwoSearches, ask),
-        ),
-      );
-      const found = replies.flat();
-
-      return new Map(
-        pageIds.flatMap((id): [number, Category][] => {
-          const category = CATEGORY_PAIRS.flat().find((_, at) => found[at]?.includes(id));
-          return category ? [[id, category]] : [];
+      const found = await Promise.all(
+        CATEGORY_GROUPS.map((group) => {
+          const path = requests.categoriesPath(lang, pageIds, group);
+          return get(lang, path, (text) => readCategories(text, group), ask);
         }),
       );
+      return new Map(found.reverse().flat());
     },
 
     files: (lang, names, ask) => get(lang, requests.filesPath(names), readFiles, ask),

@@ -73,7 +73,7 @@ function topicTerms(lang: Language, keywords: readonly string[], ...narrowing: s
     ...narrowing,
     '-articletopic:medicine-and-health',
     unsafe,
-    keywords.includes('biology') ? unsafeInBiology : '',
+    [...keywords, ...narrowing].join().includes('biology') ? unsafeInBiology : '',
   ]
     .filter(Boolean)
     .join(' ');
@@ -112,19 +112,21 @@ export function topicPath(lang: Language, wanted: TopicSearch): string {
 }
 
 /**
- * Which of the pages belong to each of two categories. The index's own record of a page's topics
- * is never cached, but a search is.
+ * Which of three categories each page is of, told by two searches: for the first or the second, and
+ * for the second or the third without the first. The index's own record of a page's topics is
+ * never cached, but a search is.
  */
 export function categoriesPath(
   lang: Language,
   pageIds: readonly number[],
-  [first, second]: readonly [Category, Category],
+  [first, second, third]: readonly [Category, Category, Category],
 ): string {
   const among = `pageid:${[...pageIds].sort((a, b) => a - b).join('|')}`;
+  const notFirst = `-articletopic:${keywordsOf(first).join('|')}`;
 
   return query({
-    ...search(topicTerms(lang, keywordsOf(first), among), MOST_TITLES),
-    ...secondSearch(topicTerms(lang, keywordsOf(second), among)),
+    ...search(topicTerms(lang, [first, second].flatMap(keywordsOf), among), MOST_TITLES),
+    ...secondSearch(topicTerms(lang, [second, third].flatMap(keywordsOf), among, notFirst)),
     smaxage: DAY,
   });
 }

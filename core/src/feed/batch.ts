@@ -44,7 +44,6 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
     if (!surprise) return category;
     if (didYouKnow && has('didYouKnow')) return 'didYouKnow';
     if (has('daily')) return 'daily';
-    if (has('other')) return 'other';
     if (!has(category) || hasFact(category)) return category;
     return drawCategory(CATEGORIES.filter(hasFact), true, profile.weights, random) ?? category;
   }
@@ -66,13 +65,17 @@ export function fillSlots(slots: readonly Slot[], draw: Draw): { drawn: Drawn[];
     if (!slot) break;
 
     const pool = ready.length > 0 ? poolOf(slot) : standIn(slot);
-    const chosen = chooseCard(available[pool], slot.surprise, surroundings);
+    // A card outside the six categories may take any ordinary slot, but only one in three.
+    const isOpen = !filter && !slot.surprise && recent.slice(-2).every(({ card }) => card.category);
+    const pools = new Set<PoolName>(isOpen ? [pool, 'other'] : [pool]);
+    const choices = [...pools].flatMap((name) => available[name]);
+    const chosen = chooseCard(choices, slot.surprise, surroundings);
     if (!chosen) break;
 
     const isThird = runningTopics(surroundings).some((topic) => topic === chosen.card.topic);
     if (isThird && !pressed) break;
 
-    available[pool] = available[pool].filter((pooled) => pooled !== chosen);
+    for (const name of pools) available[name] = available[name].filter((card) => card !== chosen);
     open.splice(open.indexOf(slot), 1);
     recent.push(chosen);
     drawn.push({ ...chosen, slot });

@@ -1,8 +1,10 @@
+import type { Card } from '../model/card';
 import type { Random } from '../model/random';
 import type { Topic } from '../model/topic';
 import { appealOf, opinionOf, type Taste } from '../taste/taste';
 import { traitsOf } from '../taste/traits';
-import type { Pooled } from './pooled';
+import { POOL_SIZE } from './demand';
+import { pickDate, type Pooled } from './pooled';
 import { BATCH_SIZE } from './slots';
 
 /** How many of the cards before a slot bear on it. */
@@ -60,8 +62,24 @@ function echoesOf(recent: readonly Pooled[]): Map<string, number> {
 }
 
 /** How much a card has for it, whatever its place in the feed. */
-export function meritOf({ card, worth }: Pooled, taste: Taste): number {
+function meritOf({ card, worth }: Pooled, taste: Taste): number {
   return appealOf(taste, card) + WORTH.usual * worth;
+}
+
+/** What makes way for a new card: the picks of other days, or the least wanted card of a full pool. */
+export function displacedBy(added: Pooled, pooled: readonly Pooled[], taste: Taste): Card[] {
+  const { id, category, topic } = added.card;
+  const date = pickDate(added);
+  const outdated = pooled.filter((other) => date && (pickDate(other) ?? date) !== date);
+
+  const pool = pooled.filter(
+    ({ card }) => card.category === category && card.topic === topic && card.id !== id,
+  );
+  const least = (pool.length < POOL_SIZE ? [] : pool)
+    .map((other) => ({ other, merit: meritOf(other, taste) }))
+    .sort((a, b) => b.merit - a.merit)
+    .slice(POOL_SIZE - 1);
+  return [...outdated, ...least.map(({ other }) => other)].map(({ card }) => card);
 }
 
 /** The best card for a slot. A surprise wants a fact, on which the reader has shown no feeling. */

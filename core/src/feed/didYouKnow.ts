@@ -1,5 +1,7 @@
 import type { Block, Run } from '../article/model';
 import { ofEveryLanguage, RULES } from '../language/languages';
+import type { Archive } from '../language/sourceRules';
+import { DAY_MS, type CalendarDate } from '../model/calendar';
 import { CARD_LIMITS } from '../model/card';
 import type { Language } from '../model/language';
 import { isFitLine } from '../text/fit';
@@ -64,4 +66,27 @@ export function lineReader(
     const bold = start < 0 ? { start: 0, end: 0 } : { start, end: start + name.length };
     return [{ title, origin: { kind: 'didYouKnow', text, bold, year, page: source.page } }];
   };
+}
+
+const dayNumber = (date: CalendarDate): number => Date.parse(date) / DAY_MS;
+
+/** The date picks the archive, so that all devices ask for the same one. */
+export function archiveOf(lang: Language, date: CalendarDate): Archive {
+  const archives = RULES[lang].sources.archives();
+  return archives[dayNumber(date) % archives.length] ?? { titles: [], year: '' };
+}
+
+/** An archive's lines in even parts. Each time the archive comes round, another part is the first. */
+export function partsOf<Line>(
+  lines: readonly Line[],
+  most: number,
+  lang: Language,
+  date: CalendarDate,
+): Line[][] {
+  const length = Math.ceil(lines.length / most);
+  const round = Math.floor(dayNumber(date) / RULES[lang].sources.archives().length);
+
+  return Array.from({ length }, (_, part) =>
+    lines.filter((_line, at) => at % length === (round + part) % length),
+  );
 }

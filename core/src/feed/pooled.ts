@@ -1,8 +1,11 @@
 import * as v from 'valibot';
+import { isTelling } from '../fact/fact';
+import { worthOf } from '../fact/worth';
 import { calendarDateSchema, type CalendarDate } from '../model/calendar';
-import { cardSchema } from '../model/card';
+import { cardSchema, type Card } from '../model/card';
 import { byCategory, type Category } from '../model/category';
 import { between } from '../model/numbers';
+import { isGrim } from '../text/grim';
 
 export const originSchema = v.variant('kind', [
   /** Listed under an article of this title that the reader opened. */
@@ -51,6 +54,11 @@ export interface EditorsPick {
 
 /** A fit card that waits to be shown. */
 export type Pooled = v.InferOutput<typeof pooledSchema>;
+
+/** `fame` runs from 0 to 1. */
+export function pooledOf(card: Card, origin: Origin | null = null, fame = 0): Pooled {
+  return { card, origin, worth: worthOf(card, fame), telling: isTelling(card), grim: isGrim(card) };
+}
 
 /** A pool for each category, two for the surprise slots, and `other` for cards without a category. */
 export type PoolName = Category | 'daily' | 'didYouKnow' | 'other';

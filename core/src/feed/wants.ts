@@ -24,7 +24,11 @@ export interface CategoryWant {
 }
 
 /** What the feed would like a source to fetch. */
-export type Want = CategoryWant | { kind: 'picks'; lacksLines: boolean };
+export type Want = CategoryWant | { kind: 'picks'; topics: readonly []; lacksLines: boolean };
+
+export function isShortage(want: Want): want is CategoryWant & { kind: 'short' | 'any' } {
+  return want.kind === 'short' || want.kind === 'any';
+}
 
 /** What keeps the feed going. */
 export function shortages(demand: Demand, random: Random): CategoryWant[] {
@@ -54,5 +58,5 @@ export function improvements(demand: Demand, random: Random): CategoryWant[] {
 /** What the surprise slots take. It waits until the reader has other cards to look at. */
 export function surprises({ filter, available }: Demand): Want[] {
   if (filter || !hasCards(available, null)) return [];
-  return [{ kind: 'picks', lacksLines: available.didYouKnow.length === 0 }];
+  return [{ kind: 'picks', topics: [], lacksLines: available.didYouKnow.length === 0 }];
 }

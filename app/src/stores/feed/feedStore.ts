@@ -57,7 +57,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     if (!choice || settings.getState().onboarded) return feed.advance();
 
     const first = createQueue(needs, pools, places.open(choice.language, null), null);
-    supply.warm(choice.interests, first.demand());
+    supply.meet(first.demand(), choice.interests);
   }
 
   /** They take the coming surprise slots, but not the next card's, which may be sliding into view. */
@@ -105,6 +105,8 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     },
 
     offerRelated(from, candidates) {
+      marks.add('read', from);
+      pools.remove(from);
       supply.takeRelated(from, candidates);
       feed.queue().redraw(({ card }) => card.id === from.id);
       feed.advance();
@@ -124,14 +126,13 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     feed.queue().redraw(({ card }) => ids.has(card.id));
     feed.advanceUnlessDelayed();
   });
-  // No card's reason may tell one account of another's reading.
   storage.onWipe(() => {
-    pools.removeRelated();
     feed.discardLook();
     profile.getState().reset();
     feed.moveTo(null);
   });
 
+  storage.retire(['requestCredit', 'dailyPicks/en', 'dailyPicks/tr']);
   if (feed.view().status === 'loading') feed.advance();
   return store;
 }

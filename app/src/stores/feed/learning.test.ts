@@ -154,6 +154,31 @@ test('related articles join the feed without a request, except those already rea
   );
 });
 
+test.each([
+  ['in an unchosen category', { category: 'nature', topic: 'geographical' }],
+  ['outside the six categories', { category: null, topic: null }],
+])('22 reads on a subject %s bring it often, but not all the time', async (_, filing) => {
+  const categories = async (_lang, ids) => new Map(ids.map((id) => [id, filing.category]));
+  const { state, swipe, profile } = openFeed({ wikipedia: createCannedContent({ categories }) });
+  await swipe(12);
+  state().setVisible(false);
+
+  for (let id = 9000; id < 9220; id += 10) {
+    const [read, ...related] = Array.from({ length: 10 }, (_item, at) =>
+      makeCandidate(id + at, { category: null, topic: null, description: 'Glacier' }),
+    );
+    const card = { ...read.card, ...filing };
+    profile.getState().signal(card, 'open');
+    profile.getState().signal(card, 'countedRead');
+    state().offerRelated(card, related);
+  }
+
+  const onSubject = (await swipe(100, 2500)).filter(({ card }) => card.pageId >= 9000);
+  expect(onSubject.length).toBeGreaterThan(20);
+  expect(onSubject.length).toBeLessThan(40);
+  expect(onSubject[0].card).toMatchObject(filing);
+});
+
 test("starting fresh leaves nothing that tells of the last account's reading", async () => {
   const { state, swipe, look, learned, replica, storage } = await spaceFan(60);
   const read = makeRecent(9000);

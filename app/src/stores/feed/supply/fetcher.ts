@@ -9,7 +9,6 @@ import type { CardSource, Fetch, SourceNeeds } from './sources/source';
 
 /** A want goes to the first of these that has something for it. */
 const SOURCES = [editorsPicks, rankedSearch, randomSearch, seedTitles, likeSeeds, randomPage];
-
 /** For this long after a source has failed, those behind it get their turn. */
 const SKIP_MS = 20_000;
 
@@ -17,8 +16,8 @@ const SKIP_MS = 20_000;
 export interface Fetcher {
   /** Says whether a source took it. */
   fetch(want: Want, demand: Demand): boolean;
-  /** Makes a fetch that the feed can do without, unless one of this name is under way. */
-  run(name: string, lang: Language, fetch: Fetch): void;
+  /** Makes a fetch that the feed can do without. */
+  run(key: `${Language}/${string}`, fetch: Fetch): Promise<void>;
   isFetching(lang: Language): boolean;
   trouble(lang: Language): 'offline' | 'error' | null;
   /** The reader asked, so until one fails, requests go out whatever the device says. */
@@ -30,16 +29,15 @@ export interface Fetcher {
 export function createFetcher(needs: Omit<SourceNeeds, 'lang'> & { onChange(): void }): Fetcher {
   const { wikipedia, device, lifetime, onChange } = needs;
   const { clock } = needs.services;
-  const sources = new Map<Language, CardSource[]>();
   const underWay = new Map<string, AbortController>();
   const failedAt = new Map<CardSource, number>();
-  let isFailing = false;
-  let isRetrying = false;
+  let sources: Partial<Record<Language, CardSource[]>> = {};
+  let state: 'working' | 'failing' | 'retrying' = 'working';
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const isFetching = (lang: Language): boolean =>
     [...underWay.keys()].some((key) => key.startsWith(`${lang}/`));
-  const isOffline = (): boolean => device.getState().online === false && !isRetrying;
+  const isOffline = (): boolean => device.getState().online === false && state !== 'retrying';
   const sinceFailure = (source: CardSource): number =>
     Math.abs(clock.now() - (failedAt.get(source) ?? Number.MAX_SAFE_INTEGER));
 
@@ -48,44 +46,33 @@ export function createFetcher(needs: Omit<SourceNeeds, 'lang'> & { onChange(): v
     timer = undefined;
   }
 
-  function wait(ms: number): void {
-    timer ??= setTimeout(() => {
-      stopWaiting();
-      onChange();
-    }, ms);
+  function goOn(): void {
+    stopWaiting();
+    onChange();
   }
 
-  /** While all fail, they take turns: the gate's pause may outlast the time for which one is skipped. */
-  function sourcesOf(lang: Language): CardSource[] {
-    const ordered = sources.get(lang) ?? SOURCES.map((create) => create({ ...needs, lang }));
-    sources.set(lang, ordered);
-    return isFailing ? [...ordered].sort((a, b) => sinceFailure(b) - sinceFailure(a)) : ordered;
-  }
-
-  async function send(
+  async function run(
     key: string,
     fetch: Fetch,
-    urgent: boolean,
+    urgent = false,
     source?: CardSource,
   ): Promise<void> {
+    if (underWay.has(key)) return;
     const canceller = new AbortController();
     const { signal } = canceller;
     underWay.set(key, canceller);
 
-    const hasFailed = await fetch({ urgent, signal }).then(
-      () => false,
-      () => true,
-    );
+    const [{ status }] = await Promise.allSettled([fetch({ urgent, signal })]);
     if (signal.aborted || lifetime.aborted) return;
 
-    underWay.delete(key);
-    if (source) isFailing = hasFailed;
-    if (source && hasFailed) {
+    if (source && status === 'rejected') {
+      // A second failure in a row drops the fetches that wait, or each would fail in its turn.
+      if (state === 'failing') cancel();
       failedAt.set(source, clock.now());
-      isRetrying = false;
-    }
-    stopWaiting();
-    onChange();
+      state = 'failing';
+    } else if (source && state === 'failing') state = 'working';
+    underWay.delete(key);
+    goOn();
   }
 
   function cancel(): void {
@@ -93,62 +80,61 @@ export function createFetcher(needs: Omit<SourceNeeds, 'lang'> & { onChange(): v
     underWay.clear();
   }
 
-  function forgetFailures(): void {
+  function forgetFailures(next: typeof state): void {
     stopWaiting();
     failedAt.clear();
-    isFailing = isRetrying = false;
+    state = next;
   }
 
   device.subscribe(({ online, inFront }, before) => {
-    if (online !== before.online) forgetFailures();
+    if (online !== before.online) forgetFailures('working');
     if (!inFront) stopWaiting();
   });
   lifetime.addEventListener('abort', stopWaiting);
 
   return {
+    run,
+    isFetching,
+
     fetch(want, { lang, urgent }) {
       const key = `${lang}/${want.kind === 'picks' ? want.kind : want.category}`;
       if (lifetime.aborted || !device.getState().inFront || isOffline()) return false;
       // While requests fail, one at a time is enough to learn when they work again.
-      if (underWay.has(key) || (isFailing && isFetching(lang))) return false;
+      if (underWay.has(key) || (state === 'failing' && isFetching(lang))) return false;
 
-      const offers = sourcesOf(lang).filter((source) => source(want));
+      sources[lang] ??= SOURCES.map((create) => create({ ...needs, lang }));
+      const offers = sources[lang].filter((source) => source(want));
+      // And the sources take turns, since the gate's pause may outlast the time for which one is skipped.
+      if (state === 'failing') offers.sort((a, b) => sinceFailure(b) - sinceFailure(a));
+
       const source = offers.find((offering) => sinceFailure(offering) >= SKIP_MS);
       const fetch = source?.(want);
       const pause = wikipedia.pausedFor();
-
-      if (!fetch || (pause > 0 && !isRetrying)) {
-        if (offers.length > 0) wait(pause || SKIP_MS - Math.max(...offers.map(sinceFailure)));
+      if (!fetch || (pause > 0 && state !== 'retrying')) {
+        const wait = pause || SKIP_MS - Math.max(...offers.map(sinceFailure));
+        if (offers.length > 0) timer ??= setTimeout(goOn, wait);
         return false;
       }
 
       // The reader waits for one reply only. Failing picks say nothing of how the feed is doing.
-      const isAwaited = (urgent || pause > 0) && !isFetching(lang);
-      if (want.kind === 'picks') void send(key, fetch, false);
-      else void send(key, fetch, isAwaited, source);
+      if (want.kind === 'picks') void run(key, fetch);
+      else void run(key, fetch, (urgent || pause > 0) && !isFetching(lang), source);
       return true;
     },
 
-    run(name, lang, fetch) {
-      if (!underWay.has(`${lang}/${name}`)) void send(`${lang}/${name}`, fetch, false);
-    },
-
-    isFetching,
-
     trouble(lang) {
       if (isOffline()) return 'offline';
-      return (isFetching(lang) ? isFailing : timer !== undefined) ? 'error' : null;
+      return (isFetching(lang) ? state === 'failing' : timer !== undefined) ? 'error' : null;
     },
 
     retry() {
       cancel();
-      forgetFailures();
-      isRetrying = true;
+      forgetFailures('retrying');
     },
 
     renew() {
       cancel();
-      sources.clear();
+      sources = {};
     },
   };
 }

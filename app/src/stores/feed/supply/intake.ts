@@ -1,18 +1,16 @@
-import { isTelling } from '@learning-feed/core/fact/fact';
-import { worthOf } from '@learning-feed/core/fact/worth';
-import type { Origin, Pooled } from '@learning-feed/core/feed/pooled';
+import { pooledOf, type Origin } from '@learning-feed/core/feed/pooled';
 import type { Candidate } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { Language } from '@learning-feed/core/model/language';
+import type { Topic } from '@learning-feed/core/model/topic';
 import { isFit } from '@learning-feed/core/text/fit';
-import { isGrim } from '@learning-feed/core/text/grim';
-import { inTurns } from '../../../platform/inTurns';
+import { inTurns, SHORT_TURN_MS } from '../../../platform/inTurns';
 import { ContentError, type Ask } from '../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../feedNeeds';
 import type { Pools } from './pools';
 
-/** A candidate, with what its source knows of it. `fame` runs from 0 to 1. */
-export type Found = Candidate & { origin?: Origin; fame?: number };
+/** A candidate, with what its source knows of it. A `likelyTopic` guides the taste, but no guard. */
+export type Found = Candidate & { origin?: Origin; fame?: number; likelyTopic?: Topic | null };
 
 /**
  * The one way into the pools: only what is fit, and new to the reader, gets in. Give it whole
@@ -20,7 +18,7 @@ export type Found = Candidate & { origin?: Origin; fame?: number };
  */
 export interface Intake {
   /** Gives each card the category that Wikipedia puts it in, or none. */
-  categorise<Item extends Found>(found: readonly Item[], ask: Ask): Promise<readonly Item[]>;
+  categorise(found: readonly Found[], ask: Ask): Promise<readonly Found[]>;
   /** Returns how many cards the pools gained. */
   admit(found: readonly Found[], ask: Ask): Promise<number>;
   /** Whether Wikipedia has sent anything for this feed that the reader has seen, or will. */
@@ -29,7 +27,7 @@ export interface Intake {
 
 export const hasCategory = ({ card }: Candidate): boolean => card.category !== null;
 
-export function filedUnder<Item extends Candidate>(category: Category | null, found: Item): Item {
+export function filedUnder(category: Category | null, found: Found): Found {
   return { ...found, card: { ...found.card, category } };
 }
 
@@ -47,9 +45,6 @@ export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
   const isNew = (found: Found): boolean =>
     !isKnown(found) && (found.origin !== undefined || !pools.has(found.card));
 
-  const noteFed = ({ card }: Pick<Found, 'card'>): void =>
-    void fedFeeds.add(`${card.lang}/${card.category}`).add(`${card.lang}/null`);
-
   return {
     async categorise(found, ask) {
       const lang = found.find(isNew)?.card.lang;
@@ -61,34 +56,28 @@ export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
     },
 
     async admit(found, ask) {
-      found.filter(isKnown).forEach(noteFed);
-
-      const verdicts = await inTurns(found, clock, (item) => isNew(item) && isFit(item));
-      const welcome = found.filter((_, at) => verdicts[at]);
+      const welcome = (
+        await inTurns(found, clock, (item) => (isNew(item) && isFit(item) ? item : []))
+      ).flat();
+      for (const { card } of [...welcome, ...found.filter(isKnown)]) {
+        fedFeeds.add(`${card.lang}/${card.category}`).add(`${card.lang}/null`);
+      }
       if (welcome.length === 0) return 0;
 
-      const guarded = await guardPictures(
-        found.map(({ card }) => card),
-        ask,
+      const cards = found.map(({ card }) => card);
+      const guarded = await guardPictures(cards, ask);
+      const rated = await inTurns(
+        welcome,
+        clock,
+        ({ card, origin, fame, likelyTopic = null }) =>
+          pooledOf({ ...guarded(card), topic: card.topic ?? likelyTopic }, origin, fame),
+        SHORT_TURN_MS,
       );
-      const cards = await inTurns(welcome, clock, (item) => ({
-        ...item,
-        card: guarded(item.card),
-        grim: isGrim(item.card),
-      }));
-      const rated = await inTurns(cards, clock, ({ card, origin = null, fame, grim }): Pooled => ({
-        card,
-        origin,
-        grim,
-        worth: worthOf(card, fame),
-        telling: isTelling(card),
-      }));
 
       // The reader went on meanwhile, and may have met one of these or wiped their history.
       await inTurns(rated, clock, (pooled) => {
         if (ask.signal?.aborted) throw new ContentError('cancelled');
         if (!isKnown(pooled)) pools.add(pooled);
-        noteFed(pooled);
       });
       return welcome.length;
     },

@@ -1,10 +1,8 @@
-import { isNewcomer, meritOf } from '@learning-feed/core/feed/choose';
-import { POOL_SIZE } from '@learning-feed/core/feed/demand';
+import { displacedBy, isNewcomer } from '@learning-feed/core/feed/choose';
 import { pickDate, pooledSchema, type Pooled } from '@learning-feed/core/feed/pooled';
 import type { Card } from '@learning-feed/core/model/card';
 import { LANGUAGES, type Language } from '@learning-feed/core/model/language';
-import type { Storage } from '../../../storage/storage';
-import type { ProfileStore } from '../../profile/profileStore';
+import type { FeedNeeds } from '../feedNeeds';
 
 export interface Pools {
   /** One stored card, without loading the others. */
@@ -15,17 +13,10 @@ export interface Pools {
   /** A card that is here already only takes the newer origin. */
   add(pooled: Pooled): void;
   remove(card: Card): void;
-  /** Removes the cards that came from under an opened article, in every language. */
-  removeRelated(): void;
-}
-
-interface Needs {
-  storage: Storage;
-  profile: ProfileStore;
 }
 
 /** Fetched cards, one row each. A card stays here until it has been on screen. */
-export function createPools({ storage, profile }: Needs): Pools {
+export function createPools({ storage, profile }: FeedNeeds): Pools {
   const table = storage.table('pools', { owner: 'device', version: 1, schema: pooledSchema });
   const loaded: Partial<Record<Language, Map<string, Pooled>>> = {};
 
@@ -41,27 +32,17 @@ export function createPools({ storage, profile }: Needs): Pools {
 
   const all = (lang: Language): Pooled[] => [...edition(lang).values()];
 
-  function put(pooled: Pooled): void {
-    edition(pooled.card.lang).set(pooled.card.id, pooled);
-    table.write(pooled.card.id, pooled);
-  }
-
   function remove({ lang, id }: Card): void {
     loaded[lang]?.delete(id);
     table.remove(id);
   }
 
-  /** A pool that has overflowed loses the cards that the reader is least likely to want. */
-  function trim({ lang, category, topic }: Card): void {
-    const { taste } = profile.getState();
-    const pool = all(lang).filter(({ card }) => card.category === category && card.topic === topic);
-
-    pool
-      .map((pooled) => ({ card: pooled.card, merit: meritOf(pooled, taste) }))
-      .sort((a, b) => a.merit - b.merit)
-      .slice(0, -POOL_SIZE)
-      .forEach(({ card }) => remove(card));
-  }
+  // No card's reason may tell one account of another's reading.
+  storage.onWipe(() => {
+    for (const { card, origin } of LANGUAGES.flatMap(all)) {
+      if (origin?.kind === 'related') remove(card);
+    }
+  });
 
   return {
     find: table.read,
@@ -73,27 +54,16 @@ export function createPools({ storage, profile }: Needs): Pools {
       return isGentle ? all(lang).filter(({ grim }) => !grim) : all(lang);
     },
 
-    removeRelated() {
-      for (const { card, origin } of LANGUAGES.flatMap(all)) {
-        if (origin?.kind === 'related') remove(card);
-      }
-    },
+    add(added) {
+      const { lang, id } = added.card;
+      displacedBy(added, all(lang), profile.getState().taste).forEach(remove);
 
-    add(pooled) {
-      const { card, origin } = pooled;
-      const date = pickDate(pooled);
-      // The picks of other days will never be shown.
-      for (const other of date ? all(card.lang) : []) {
-        if ((pickDate(other) ?? date) !== date) remove(other.card);
-      }
+      const held = edition(lang).get(id);
+      if (held && (!added.origin || pickDate(held))) return;
 
-      const held = edition(card.lang).get(card.id);
-      if (!held) {
-        put(pooled);
-        trim(card);
-      } else if (origin && !pickDate(held)) {
-        put({ ...held, origin });
-      }
+      const pooled = held ? { ...held, origin: added.origin } : added;
+      edition(lang).set(id, pooled);
+      table.write(id, pooled);
     },
   };
 }

@@ -1,36 +1,23 @@
-import { isNewcomer } from '@learning-feed/core/feed/choose';
 import type { Demand } from '@learning-feed/core/feed/demand';
-import { needsLookup } from '@learning-feed/core/feed/pictures';
+import { firstWait, waitAfter } from '@learning-feed/core/feed/pace';
 import { hasCards } from '@learning-feed/core/feed/pooled';
-import {
-  improvements,
-  shortages,
-  surprises,
-  type CategoryWant,
-} from '@learning-feed/core/feed/wants';
+import { improvements, shortages, surprises, type Want } from '@learning-feed/core/feed/wants';
 import type { Candidate, Card } from '@learning-feed/core/model/card';
 import type { Category } from '@learning-feed/core/model/category';
 import type { FeedNeeds } from '../feedNeeds';
 import { createFetcher, type Fetcher } from './fetcher';
-import { createIntake, hasCategory } from './intake';
+import { createIntake } from './intake';
 import type { Pools } from './pools';
 import { createCursors } from './sources/cursors';
+import { relatedCards } from './sources/related';
 
 /** A feed is `exhausted` when the reader has seen all that its sources have, and `empty` if they had nothing. */
 export type SupplyStatus = 'loading' | 'ready' | 'offline' | 'error' | 'empty' | 'exhausted';
 
-/** Each request of a search puts off the next search for better cards, by so many cards shown. */
-const WAIT = { perRequest: 11, most: 55 };
-/** So many requests for a newcomer's first pools put nothing off. */
-const FIRST_REQUESTS = 5;
-/** How famous the articles like one that was read are taken to be, for want of a rank. */
-const RELATED_FAME = 0.5;
-
 /** Keeps the pools filled. */
 export interface Supply extends Pick<Fetcher, 'isFetching' | 'retry' | 'renew'> {
-  /** Fetches a first pool for each of these categories, and nothing else. */
-  warm(categories: readonly Category[], demand: Demand): void;
-  meet(demand: Demand): void;
+  /** Fetches what the feed lacks, or `only` a first pool for each of some categories. */
+  meet(demand: Demand, only?: readonly Category[]): void;
   status(demand: Demand): SupplyStatus;
   /** Begins again from the first cards of every source, for a reader who goes round again. */
   startOver(): void;
@@ -47,74 +34,48 @@ interface Needs extends FeedNeeds {
 }
 
 export function createSupply(needs: Needs): Supply {
-  const { storage, pools, marks, device, profile } = needs;
+  const { storage, device, profile } = needs;
   const { random } = needs.services;
   const intake = createIntake(needs);
   const cursors = createCursors(storage);
   const fetcher = createFetcher({ ...needs, intake, cursors });
-  let cardsToWait = WAIT.perRequest * (isNewcomer(profile.getState().taste) ? -FIRST_REQUESTS : 1);
-
-  function search(want: CategoryWant, demand: Demand): boolean {
-    const isSent = fetcher.fetch(want, demand);
-    const requests = needsLookup(want.topics[0] ?? null) ? 2 : 1;
-    if (isSent) cardsToWait = Math.min(WAIT.most, cardsToWait + requests * WAIT.perRequest);
-    return isSent;
-  }
+  let cardsToWait = firstWait(profile.getState().taste);
 
   function startOver(): void {
     cursors.clear();
     fetcher.renew();
   }
-
   storage.onWipe(startOver);
 
   return {
-    warm(categories, demand) {
-      for (const want of shortages(demand, random)) {
-        if (categories.includes(want.category)) search(want, demand);
-      }
-    },
+    ...fetcher,
+    startOver,
+    cardShown: () => void (cardsToWait = Math.max(0, cardsToWait - 1)),
+    takeRelated: (from, candidates) =>
+      void fetcher.run(`${from.lang}/${from.id}`, relatedCards(intake, from, candidates)),
 
-    meet(demand) {
-      for (const want of shortages(demand, random)) search(want, demand);
-      if (fetcher.isFetching(demand.lang)) return;
-
-      for (const want of surprises(demand)) fetcher.fetch(want, demand);
-      if (cardsToWait === 0) {
-        improvements(demand, random).some((want) => search(want, demand));
+    meet(demand, only) {
+      function fetch(want: Want): boolean {
+        const isSent = fetcher.fetch(want, demand);
+        if (isSent) cardsToWait = waitAfter(want, cardsToWait);
+        return isSent;
       }
+
+      shortages(demand, random)
+        .filter(({ category }) => only?.includes(category) ?? true)
+        .forEach(fetch);
+      if (only || fetcher.isFetching(demand.lang)) return;
+
+      surprises(demand).forEach(fetch);
+      if (cardsToWait === 0) improvements(demand, random).some(fetch);
     },
 
     status({ lang, filter, available }) {
       if (hasCards(available, filter)) return 'ready';
 
-      const trouble = fetcher.trouble(lang);
-      if (trouble) return trouble;
-      if (fetcher.isFetching(lang) || !device.getState().inFront) return 'loading';
-      return intake.hasHadCards(lang, filter) ? 'exhausted' : 'empty';
+      const isDue = fetcher.isFetching(lang) || !device.getState().inFront;
+      const end = intake.hasHadCards(lang, filter) ? 'exhausted' : 'empty';
+      return fetcher.trouble(lang) ?? (isDue ? 'loading' : end);
     },
-
-    takeRelated(from, candidates) {
-      marks.add('read', from);
-      pools.remove(from);
-
-      const origin = { kind: 'related', title: from.title } as const;
-      const found = candidates.map((item) => ({ ...item, origin, fame: RELATED_FAME }));
-
-      fetcher.run(from.id, from.lang, async (ask) => {
-        const filed = await intake.categorise(found, ask);
-        // A subject outside the six categories, such as economics, has only such cards near it.
-        await intake.admit(from.category ? filed.filter(hasCategory) : filed, ask);
-      });
-    },
-
-    cardShown() {
-      cardsToWait = Math.max(0, cardsToWait - 1);
-    },
-
-    startOver,
-    isFetching: fetcher.isFetching,
-    retry: fetcher.retry,
-    renew: fetcher.renew,
   };
 }

@@ -1,69 +1,86 @@
+import { archiveOf, partsOf } from '@learning-feed/core/feed/didYouKnow';
 import type { EditorsPick } from '@learning-feed/core/feed/pooled';
+import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import { isFit } from '@learning-feed/core/text/fit';
 import { isGrim } from '@learning-feed/core/text/grim';
 import { inTurns } from '../../../../platform/inTurns';
-import type { Ask } from '../../../../wikipedia/contentSource';
+import { FULL_REPLY, type Ask } from '../../../../wikipedia/contentSource';
 import { filedUnder, hasCategory, type Found } from '../intake';
-import { archiveList, dailyList, type PickList } from './mainPage';
-import { MOST_BLANKS, type CardSource, type SourceNeeds } from './source';
+import { createTries, type CardSource, type SourceNeeds } from './source';
 
 /** Wikimedia keeps a daily reply for five minutes, so asking sooner would bring the same one. */
 const RETRY_MS = { failed: 5 * 60_000, lacking: 60 * 60_000 };
+const DAILY_PARTS = ['featured', 'onThisDay', 'didYouKnow'] as const;
+/** An event's article may prove unfit, so the next best are fetched with it. */
+const MOST_OF_PART = { featured: 1, onThisDay: 3, didYouKnow: 16 };
+
+/** Up to twenty picks, and what to call once their cards are in the pools. */
+type Picks = [picks: readonly EditorsPick[], done: (gained: number) => void];
 
 const isEvent = ({ origin }: Found): boolean => origin?.kind === 'onThisDay';
 
 /**
  * The featured article, an event of the day and "Did you know" lines. They are one source so that
- * they share the requests for their categories and pictures. Ordinary surprises can take their
- * slots, so a failure is nothing that the reader needs to hear of.
+ * they share the requests for their categories and pictures.
  */
 export function editorsPicks(needs: SourceNeeds): CardSource {
-  const { lang, wikipedia, intake, device } = needs;
+  const { lang, wikipedia, intake, cursors, device } = needs;
   const { clock } = needs.services;
-  const daily = dailyList(needs);
-  const archive = archiveList(needs);
-  const notBefore = new Map<PickList, number>();
-  let blanks = 0;
+  const notBefore = new Map<unknown, number>();
+  const tries = createTries();
+  let lines: EditorsPick[] | undefined;
 
-  async function cardsOf(picks: readonly EditorsPick[], ask: Ask): Promise<Found[]> {
-    if (picks.length === 0) return [];
-    const found = await wikipedia.byTitles(
-      lang,
-      picks.map(({ title }) => title),
-      ask,
-    );
+  const lacking = (today: CalendarDate): (typeof DAILY_PARTS)[number][] =>
+    DAILY_PARTS.filter((part) => !cursors.get(`${lang}/${part}`, today));
 
-    const cards = await inTurns(picks, clock, ({ title, origin }) => {
-      const item = found.find(
-        ({ card, aliases }) => card.title === title || aliases?.includes(title),
-      );
-      const isWelcome = item && isFit(item) && (origin.kind === 'featured' || !isGrim(item.card));
-      return isWelcome ? [{ ...item, origin }] : [];
-    });
-    return cards.flat();
+  /** Each part is taken once a day, and one that a reply lacks is asked for again. */
+  async function daily(today: CalendarDate, ask: Ask): Promise<Picks> {
+    const sent = { ...(await wikipedia.daily(lang, today, ask)) };
+    if (sent.onThisDay.length === 0 && lacking(today).includes('onThisDay')) {
+      sent.onThisDay = await wikipedia.onThisDay(lang, today, ask).catch(() => []);
+    }
+
+    const parts = lacking(today).filter((part) => sent[part].length > 0);
+    const done = (): void => {
+      for (const part of parts) cursors.set(`${lang}/${part}`, 1, today);
+      notBefore.set(daily, clock.now() + RETRY_MS.lacking);
+    };
+    return [parts.flatMap((part) => sent[part].slice(0, MOST_OF_PART[part])), done];
   }
 
-  async function admit(found: readonly Found[], ask: Ask): Promise<number> {
-    const event = found.find(isEvent);
-    const filed = await intake.categorise(
-      found.filter((item) => item === event || !isEvent(item)),
-      ask,
-    );
+  async function archived(today: CalendarDate, ask: Ask): Promise<Picks> {
+    lines ??= await wikipedia.didYouKnow(lang, archiveOf(lang, today), ask);
+    const parts = partsOf(lines, FULL_REPLY, lang, today);
+    const taken = cursors.get(`${lang}/archive`, today) ?? 0;
 
-    // Whatever its article is about, an event is history.
-    const withEvent = filed.map((item) =>
-      isEvent(item) && !hasCategory(item) ? filedUnder('history', item) : item,
-    );
-    return intake.admit(withEvent.filter(hasCategory), ask);
+    const done = (gained: number): void => {
+      cursors.set(`${lang}/archive`, taken + 1, today);
+      tries.note(today, gained, taken + 1 >= parts.length);
+      notBefore.delete(archived);
+    };
+    return [parts[taken] ?? [], done];
+  }
+
+  async function cardsOf(picks: readonly EditorsPick[], ask: Ask): Promise<Found[]> {
+    const titles = picks.map(({ title }) => title);
+    const found = titles.length > 0 ? await wikipedia.byTitles(lang, titles, ask) : [];
+
+    const cards = await inTurns(picks, clock, ({ title, origin }) => {
+      const item = found.find(({ card, aliases = [] }) => [card.title, ...aliases].includes(title));
+      const isWelcome = item && isFit(item) && (origin.kind === 'featured' || !isGrim(item.card));
+      return isWelcome ? { ...item, origin } : [];
+    });
+    return cards.flat().filter((item, at, all) => !isEvent(item) || at === all.findIndex(isEvent));
   }
 
   return (want) => {
     if (want.kind !== 'picks') return null;
 
     const { today } = device.getState();
-    const due = (want.lacksLines && blanks < MOST_BLANKS ? [daily, archive] : [daily]).filter(
-      (list) => list.hasMore(today) && clock.now() >= (notBefore.get(list) ?? -Infinity),
-    );
+    const due = [
+      ...(lacking(today).length > 0 ? [daily] : []),
+      ...(want.lacksLines && tries.areLeft(today) ? [archived] : []),
+    ].filter((list) => clock.now() >= (notBefore.get(list) ?? -Infinity));
     if (due.length === 0) return null;
 
     return async (ask) => {
@@ -71,21 +88,19 @@ export function editorsPicks(needs: SourceNeeds): CardSource {
 
       const replies = await Promise.allSettled(
         due.map(async (list) => {
-          const { picks, done } = await list.next(today, ask);
-          return { list, done, found: await cardsOf(picks, ask) };
+          const [picks, done] = await list(today, ask);
+          return { found: await cardsOf(picks, ask), done };
         }),
       );
       const fetched = replies.flatMap((reply) => (reply.status === 'fulfilled' ? reply.value : []));
+      const found = fetched.flatMap((list) => list.found);
 
-      const gained = await admit(
-        fetched.flatMap(({ found }) => found),
-        ask,
+      // Whatever its article is about, an event is history.
+      const filed = (await intake.categorise(found, ask)).map((item) =>
+        isEvent(item) && !hasCategory(item) ? filedUnder('history', item) : item,
       );
-      for (const { list, done } of fetched) {
-        done();
-        if (list === archive) blanks = gained > 0 ? 0 : blanks + 1;
-        notBefore.set(list, clock.now() + (list === daily ? RETRY_MS.lacking : 0));
-      }
+      const gained = await intake.admit(filed.filter(hasCategory), ask);
+      for (const { done } of fetched) done(gained);
       needs.onDailyPicks();
     };
   };

@@ -8,10 +8,7 @@ import type { Cursors } from './cursors';
 /** Fetches some cards and hands them to the intake. It rejects if Wikipedia fails. */
 export type Fetch = (ask: Ask) => Promise<void>;
 
-/**
- * Somewhere to get one language's cards from: it offers a fetch for a want, or null. Every source
- * gives up in the end, so that no reply can keep the feed asking.
- */
+/** Somewhere to get one language's cards from: it offers a fetch for a want, or null. */
 export type CardSource = (want: Want) => Fetch | null;
 
 export interface SourceNeeds extends FeedNeeds {
@@ -24,5 +21,19 @@ export interface SourceNeeds extends FeedNeeds {
 /** A reply this short holds all that its search matches, even if a few pages were unreadable. */
 export const SHORT_REPLY = 15;
 
-/** How many replies in a row may bring nothing new. */
-export const MOST_BLANKS = 2;
+interface Tries {
+  areLeft(search: string): boolean;
+  note(search: string, gained: number, isLast?: boolean): void;
+}
+
+/** A source gives up a search once so many replies in a row bring nothing new, so none can keep the feed asking. */
+export function createTries(most = 2): Tries {
+  const failed = new Map<string, number>();
+
+  return {
+    areLeft: (search) => (failed.get(search) ?? 0) < most,
+    note(search, gained, isLast) {
+      failed.set(search, isLast ? most : gained > 0 ? 0 : (failed.get(search) ?? 0) + 1);
+    },
+  };
+}
