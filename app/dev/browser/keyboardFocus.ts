@@ -4,11 +4,18 @@ const PRESS_KEYS = ['Enter', ' ', 'Escape'];
 const isUsable = (element: Element): boolean =>
   element.checkVisibility() && !element.closest('[aria-hidden=true], :disabled');
 
-/** The first control in the nearest of these containers that still has one. */
+function isInSight(element: Element): boolean {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
+/** The first control in the nearest of these containers that still has one, in sight if any is. */
 function firstControl(containers: HTMLElement[]): HTMLElement | undefined {
-  return containers
-    .flatMap((container) => [...container.querySelectorAll<HTMLElement>(FOCUSABLE)])
-    .find(isUsable);
+  for (const container of containers) {
+    const controls = [...container.querySelectorAll<HTMLElement>(FOCUSABLE)].filter(isUsable);
+    if (controls.length > 0) return controls.find(isInSight) ?? controls[0];
+  }
+  return undefined;
 }
 
 /**
