@@ -6,10 +6,14 @@ import type { Visitor } from './visitor';
 type Control = Sight['controls'][number];
 
 const DOUBLE_TAP_SHARE = 0.3;
+const LONGEST_HOLD_MS = 2000;
 const MIDDLE = { x: 195, y: 380 };
 
 /** Single gestures, each one step. One whose control is not on screen does nothing and gives false. */
-export function createHand({ page, step, sight, giveUp }: Visitor, random: Random) {
+export function createHand(
+  { page, step, sight, waitFor, ledger, messages }: Visitor,
+  random: Random,
+) {
   const { mouse, keyboard } = page;
 
   async function onAny(
@@ -49,7 +53,20 @@ export function createHand({ page, step, sight, giveUp }: Visitor, random: Rando
 
     swipe: (up: number) => step(`swipe up by ${up}`, () => drag(MIDDLE, 0, -up)),
 
-    swipeLeft: () => step('swipe left', () => drag(MIDDLE, -150, 0)),
+    swipeCard: (right: number) => step(`swipe right by ${right}`, () => drag(MIDDLE, right, 0)),
+
+    async holdSentence() {
+      if (sight().sentences.length === 0) return false;
+
+      const { x, y } = pick(sight().sentences, random);
+      await step('hold a sentence', async () => {
+        await mouse.move(x, y);
+        await mouse.down();
+        await waitFor(({ notes }) => notes.length > 0, LONGEST_HOLD_MS);
+        await mouse.up();
+      });
+      return true;
+    },
 
     tapWhileTurning: () =>
       onAny(
@@ -60,10 +77,11 @@ export function createHand({ page, step, sight, giveUp }: Visitor, random: Rando
 
     swipeAside: () =>
       onAny(
-        ({ role }) => role === 'button',
+        // This button's name does not say which row a swipe on it gives up.
+        ({ role, name }) => role === 'button' && name !== messages().library.highlights.options,
         'swipe aside',
         (control) => {
-          giveUp(control.name);
+          ledger.giveUp(control.name);
           return drag(control, -160, 0);
         },
       ),
@@ -76,7 +94,7 @@ export function createHand({ page, step, sight, giveUp }: Visitor, random: Rando
 
     type: (text: string) =>
       onAny(
-        ({ role }) => role === 'input',
+        ({ role }) => role === 'input' || role === 'textarea',
         `type "${text}" into`,
         async ({ x, y }) => {
           await mouse.click(x, y);

@@ -1,13 +1,14 @@
 import { DAY_MS } from '../../core/src/model/calendar';
 import type { Random } from '../../core/src/model/random';
-import { pick } from '../../dev/wikipedia/seeded';
 import type { AppDriver } from '../support/appDriver';
-import { createHand } from './gestures';
+import { makingMoves } from './making';
 import type { Visitor } from './visitor';
+import { createWays } from './ways';
 import { TROUBLES } from './world';
 
+type Weighted = [weight: number, move: () => Promise<unknown>];
+
 const ADDRESSES = ['reader@example.com', ' Reader@Example.com ', 'other@example.com'];
-const TEXTS = ['a', 'Mar', 'the', 'İL', ' ', '123456', '"(*', '<b>%&', '🙂', 'long '.repeat(80)];
 const KEYS = [
   'Tab',
   'Shift+Tab',
@@ -20,39 +21,12 @@ const KEYS = [
   'Home',
 ];
 const SKIPS_MS = [5000, 61_000, 20 * 60_000, DAY_MS, 3 * DAY_MS];
-/** How long the visitor waits for a reply before doing something else. */
-const PAUSE_MS = 500;
 
 /** Makes one move, of one step or a few. A move that finds its way barred goes on regardless. */
 export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
   const { world, step, sight, messages: t } = visitor;
-  const hand = createHand(visitor, random);
-  const anyOf = <T>(items: T[]) => pick(items, random);
-  const pause = () => visitor.waitFor(({ loading }) => !loading, PAUSE_MS);
-  const skip = (ms: number) => step(`skip ${ms} ms`, () => world.skip(ms));
-
-  async function goTo(tab: 'Feed' | 'Search' | 'Library' | 'Progress' | 'Settings') {
-    for (let tries = 0; tries < 10; tries++) {
-      const { common, quiz, account } = t();
-      if (tab === 'Feed' && sight().controls.some(({ role }) => role === 'tab') && sight().feed)
-        return;
-      if (await hand.tap(common.tabs[tab])) return;
-
-      const waysOut = sight().onboarded
-        ? [quiz.leave, common.close, common.back]
-        : [account.skip, common.continue, common.back];
-      await hand.tapAny(({ role }) => role === 'checkbox');
-      for (const name of waysOut) if (await hand.tap(name)) break;
-    }
-  }
-
-  async function wander() {
-    for (let count = 0; count < 4; count++) {
-      if (random() < 0.25) await hand.turnWheel(anyOf([-600, 500, 5000]));
-      if (random() < 0.3 && (await hand.type(anyOf(TEXTS)))) await pause();
-      await hand.tapAny(({ name }) => !Object.values(t().common.tabs).includes(name));
-    }
-  }
+  const ways = createWays(visitor, random);
+  const { hand, anyOf, anyText, pause, skip, goTo, wander, openNextCard } = ways;
 
   async function browse() {
     await goTo('Feed');
@@ -69,7 +43,9 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
 
   async function dismiss() {
     await goTo('Feed');
-    await (random() < 0.5 ? hand.swipeLeft() : hand.tap(t().feed.notInterested));
+    await (random() < 0.5
+      ? hand.swipeCard(anyOf([-150, -150, -40, 150]))
+      : hand.tap(t().feed.notInterested));
     if (random() < 0.3) await hand.press(anyOf(['ArrowDown', 'ArrowUp']));
     if (random() < 0.6) await hand.tap(t().common.undo);
   }
@@ -81,10 +57,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
 
   async function read() {
     for (let count = anyOf([1, 1, 1, 5]); count > 0; count--) {
-      await goTo('Feed');
-      await hand.press('ArrowDown');
-      await hand.tap(t().common.open);
-      await pause();
+      await openNextCard();
       await skip(61_000);
     }
     await wander();
@@ -92,7 +65,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
 
   async function search() {
     await goTo('Search');
-    await hand.type(anyOf(TEXTS));
+    await hand.type(anyText());
     await skip(300);
     await pause();
     await wander();
@@ -100,6 +73,7 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
 
   async function tidyLibrary() {
     await goTo('Library');
+    if (random() < 0.5) await hand.tapAny(({ name }) => /\d/.test(name));
     await hand.swipeAside();
     await wander();
   }
@@ -158,14 +132,15 @@ export function makeMove(app: AppDriver, visitor: Visitor, random: Random) {
     );
   }
 
-  const moves: [weight: number, move: () => Promise<unknown>][] = [
+  const moves: Weighted[] = [
     [8, browse],
     [6, wander],
     [3, filter],
     [2, dismiss],
     [2, read],
     [1, search],
-    [1, tidyLibrary],
+    [2, tidyLibrary],
+    ...Object.values(makingMoves(visitor, ways)).map((move): Weighted => [2, move]),
     [1, answerQuestions],
     [1, () => goTo(anyOf(['Progress', 'Settings'])).then(wander)],
     [2, () => tapSetting(sight().language === 'en' ? 'Türkçe' : 'English')],

@@ -1,9 +1,13 @@
+import type { Path } from '../../core/src/path/path';
+import type { Row } from '../../core/src/sync/rows';
+
 // These functions run in the page, so they can use nothing from outside themselves.
 
 /** A click, by the name of the control that it really landed on. */
 interface Click {
   name: string;
   second: boolean;
+  wasChecked: boolean;
   /** Whether the screen or the storage changed. Measured for the second half of a double tap. */
   acted: boolean;
 }
@@ -19,10 +23,11 @@ export function watchClicks() {
 
   const everything = () => document.body.innerHTML + JSON.stringify(localStorage);
 
-  function note({ target, detail }: MouseEvent) {
+  function note({ target, detail }: UIEvent) {
     const control = (target as Element).closest('button, [tabindex="0"]');
     const name = control?.ariaLabel ?? control?.textContent ?? '';
-    const click = { name, second: detail === 2, acted: false };
+    const wasChecked = control?.role === 'checkbox' && control.ariaChecked === 'true';
+    const click = { name, second: detail === 2, wasChecked, acted: false };
     clicks.push(click);
     if (!click.second) return;
 
@@ -32,6 +37,13 @@ export function watchClicks() {
     target!.addEventListener('dblclick', compare, { once: true });
   }
   addEventListener('click', note, { capture: true });
+
+  // A key makes a click on a button, but not on a checkbox.
+  function noteKey(event: KeyboardEvent) {
+    if ((event.target as Element).role === 'checkbox' && ['Enter', ' '].includes(event.key))
+      note(event);
+  }
+  addEventListener('keydown', noteKey, { capture: true });
 }
 
 /** What is on screen and in storage, and the clicks since the last look. */
@@ -44,18 +56,28 @@ export async function look() {
     );
   const parsed = (key: string) => JSON.parse(localStorage.getItem(`test/${key}`) ?? '{}');
   const record = (name: string) => parsed(`records/${name}`).value;
+  const table = (name: string) =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(`test/${name}/`))
+      .map((key) => JSON.parse(localStorage[key]).value);
 
-  const controls = shown('button, input, [tabindex="0"][role]').flatMap((element) => {
-    const { left, top, width, height } = element.getClientRects()[0] ?? new DOMRect();
-    const [x, y] = [left + width / 2, top + height / 2];
-    if (!element.contains(document.elementFromPoint(x, y))) return [];
+  const inReach = (selector: string) =>
+    shown(selector).flatMap((element) => {
+      const { left, top, width, height } = element.getClientRects()[0] ?? new DOMRect();
+      const [x, y] = [left + width / 2, top + height / 2];
+      return element.contains(document.elementFromPoint(x, y)) ? { element, x, y } : [];
+    });
 
-    const role = element.role ?? element.localName;
-    // A tab's badge is no part of its name.
-    const text =
-      role === 'tab' ? element.textContent.replace(/(?<=[a-z])\d+$/, '') : element.textContent;
-    return { role, name: element.ariaLabel ?? text, x, y };
-  });
+  const controls = inReach('button, input, textarea, [tabindex="0"][role]').map(
+    ({ element, x, y }) => {
+      const role = element.role ?? element.localName;
+      // A tab's badge is no part of its name.
+      const text =
+        role === 'tab' ? element.textContent.replace(/(?<=[a-z])\d+$/, '') : element.textContent;
+      const group = element.closest('[role=group]')?.ariaLabel;
+      return { role, name: element.ariaLabel ?? text, group, x, y };
+    },
+  );
 
   const [feed] = shown('[data-testid=feed]');
   const [page] = shown('[data-testid=feed] article');
@@ -63,9 +85,7 @@ export async function look() {
   const offBy = page ? page.getBoundingClientRect().top - feed!.getBoundingClientRect().top : 0;
   const filters = [...document.querySelectorAll('[data-testid=feed] [role=radio]')];
 
-  const saves = Object.keys(localStorage)
-    .filter((key) => key.startsWith('test/saved/'))
-    .map((key) => JSON.parse(localStorage[key]).value);
+  const entries = ['saved', 'lists', 'listEntries', 'highlights', 'reviewsUnderWay'].flatMap(table);
   const session = record('session');
   const syncs = session?.user && session.user.id === session.ownerId && !session.hadGuest;
 
@@ -74,6 +94,11 @@ export async function look() {
     clicks: clicks.splice(0),
     online: navigator.onLine,
     controls,
+    sentences: inReach('[role=document] span')
+      .filter(({ element }) => /^.{40,}\.\s*$/.test(element.textContent))
+      .map(({ x, y }) => ({ x, y })),
+    /** What stands in the note fields, also in those of a reader that is covered. */
+    notes: [...document.querySelectorAll('textarea')].map(({ value }) => value.trim()),
     text: document.body.innerText,
     loading: shown('[aria-busy=true], [role=progressbar]:not([aria-valuenow])').length > 0,
     language: document.documentElement.lang as 'en' | 'tr',
@@ -89,12 +114,9 @@ export async function look() {
     onboarded: record('settings')?.onboarded === true,
     muted: (record('mutedTitles') ?? []) as string[],
     closedDay: record('closedDay') as string | undefined,
-    /** The newest first. */
-    saved: saves
-      .filter(({ row }) => !row.deleted)
-      .sort((a, b) => b.row.stamp - a.row.stamp)
-      .map(({ row }) => row.card as { id: string; title: string }),
-    unsent: saves.filter(({ mark }) => mark !== 'sent').length,
+    rows: entries.map(({ row }) => row as Row),
+    paths: table('paths') as Path[],
+    unsent: entries.filter(({ mark }) => mark !== 'sent').length,
     /** Set while the device syncs with an account. */
     accessToken: (syncs ? parsed('secret').accessToken : undefined) as string | undefined,
   };

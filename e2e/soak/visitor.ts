@@ -1,6 +1,15 @@
 import assert from 'node:assert';
 import type { AppDriver } from '../support/appDriver';
-import { freshCards, messagesOf, noCrash, noLostSave, nothingTwice } from './checks';
+import { createLedger } from './belongings';
+import {
+  answersCountOnce,
+  freshCards,
+  messagesOf,
+  noCrash,
+  noLostNote,
+  nothingTwice,
+  savingSaves,
+} from './checks';
 import { look, type Sight } from './sight';
 import type { World } from './world';
 
@@ -13,8 +22,16 @@ const HURRY_MS = 8000;
 
 /** Takes steps in the app, and runs every check on all that it sees. */
 export async function createVisitor({ page, complaints }: AppDriver, world: World) {
-  const owed = new Map<string, string>();
-  const checks = [noCrash(complaints), nothingTwice, freshCards(world.wiki), noLostSave(owed)];
+  const ledger = createLedger();
+  const checks = [
+    noCrash(complaints),
+    nothingTwice,
+    freshCards(world.wiki),
+    savingSaves,
+    noLostNote,
+    answersCountOnce,
+    ledger.nothingLost,
+  ];
   const trail: string[] = [];
   let sight = await page.evaluate(look);
 
@@ -31,13 +48,17 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
     return wanted(sight);
   }
 
+  async function expectSoon(wanted: (sight: Sight) => boolean, problem: string) {
+    assert(await waitFor(wanted, PATIENCE_MS), problem);
+  }
+
   const isWhole = ({ controls, feed, loading }: Sight) =>
     controls.length > 0 && (!feed || ((feed.text !== '' || loading) && feed.offBy < 1));
 
   async function step(description: string, act: () => unknown) {
     trail.push(`${trail.length + 1}. ${new URL(page.url()).pathname}: ${description}`);
     await act();
-    assert(await waitFor(isWhole, PATIENCE_MS), 'The page stays blank or half scrolled');
+    await expectSoon(isWhole, 'The page stays blank or half scrolled');
   }
 
   /** Lets time pass until there is no problem to name. */
@@ -63,7 +84,7 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
 
     if (sight.loading) return 'A spinner or skeleton is stuck';
     if (excuse) return `The app still says "${excuse}"`;
-    return sight.accessToken && sight.unsent > 0 ? 'Saves stay unsent' : null;
+    return sight.accessToken && sight.unsent > 0 ? 'Edits stay unsent' : null;
   }
 
   async function lostOnServer() {
@@ -72,9 +93,8 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
     // Reconnecting makes the device renew the token that this check borrows.
     await world.setOffline(true);
     await world.setOffline(false);
-    const held = await world.savedOnServer(sight.accessToken);
-    const lost = [...owed.keys()].filter((id) => !held.includes(id));
-    return lost.length > 0 ? `Saves did not reach the server: ${lost.join(', ')}` : null;
+    const lost = ledger.missingFrom(await world.rowsOnServer(sight.accessToken));
+    return lost.length > 0 ? `The server lacks ${lost.join(', ')}` : null;
   }
 
   return {
@@ -83,13 +103,10 @@ export async function createVisitor({ page, complaints }: AppDriver, world: Worl
     trail,
     step,
     waitFor,
+    expectSoon,
+    ledger,
     sight: () => sight,
     messages: () => messagesOf(sight),
-
-    /** A swiped row slides out before it is removed, which may be several steps later. */
-    giveUp(rowName: string) {
-      for (const [id, title] of owed) if (rowName.includes(title)) owed.delete(id);
-    },
 
     /** Ends every fault. The app must then recover by itself, with nothing but time. */
     async heal() {

@@ -70,22 +70,21 @@ export async function startWorld(page: Page) {
   const setOffline = (offline: boolean) => page.context().setOffline(offline);
   await page.clock.install();
 
-  /** The ids that the server holds as saved, asked past the gateway. None for a token that it refuses. */
-  async function savedOnServer(token: string, since = ''): Promise<string[]> {
+  /** The account's rows, asked past the gateway. None for a token that it refuses. */
+  async function rowsOnServer(token: string, since = ''): Promise<PullReply['changes']> {
     const headers = { Authorization: `Bearer ${token}` };
     const answer = await fetch(`${server.url}/sync?since=${since}`, { headers });
     if (!answer.ok) return [];
 
     const { changes, cursor, more }: PullReply = await answer.json();
-    const ids = changes.filter((row) => row.kind === 'saved' && !row.deleted).map(({ id }) => id);
-    return more ? [...ids, ...(await savedOnServer(token, cursor))] : ids;
+    return more ? [...changes, ...(await rowsOnServer(token, cursor))] : changes;
   }
 
   return {
     wiki,
     gateway,
     setOffline,
-    savedOnServer,
+    rowsOnServer,
     mailedCode: () => mailedCode,
 
     async heal() {

@@ -80,7 +80,8 @@ function articleOf({ lang, seed, serial, links }: Order, lead: string, fill: Fil
         caption: write(phrases.caption),
       };
       const figures = index % 3 === 1 ? [figure] : [];
-      return { heading, parts: [`${paragraph()}[^${index + 1}]`, ...figures, paragraph()] };
+      const main = { note: write(phrases.mainArticle) };
+      return { heading, parts: [main, `${paragraph()}[^${index + 1}]`, ...figures, paragraph()] };
     }),
     references: phrases.headings.map((_, index) => `${write(phrases.reference)} ${index + 1}.`),
     origin: phrases.origin,

@@ -10,6 +10,7 @@ interface Phrases {
   headings: string[];
   sentences: string[];
   facts: [label: string, value: string][];
+  mainArticle: string;
   caption: string;
   reference: string;
   origin: string;
@@ -50,6 +51,7 @@ const en: Phrases = {
     ['First recorded', '{year}'],
     ['See also', '{link}'],
   ],
+  mainArticle: 'Main article: {link}',
   caption: 'The landscape in which the {title} was first recorded',
   reference: '*Notes on the {title}* ({laterYear}), chapter',
   origin: 'This article was generated for testing. Its subject does not exist.',
@@ -92,6 +94,7 @@ const tr: Phrases = {
     ['İlk kayıt', '{year}'],
     ['Ayrıca bakınız', '{link}'],
   ],
+  mainArticle: 'Ana madde: {link}',
   caption: '{title} ilk kez bu yörede kayda geçti',
   reference: '*{title} Üzerine Notlar* ({laterYear}), bölüm',
   origin: 'Bu madde deneme amacıyla üretilmiştir. Konusu gerçek değildir.',

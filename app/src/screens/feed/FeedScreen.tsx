@@ -19,7 +19,7 @@ export function FeedScreen(): ReactElement {
   const hasCards = useStore(feed, ({ pages }) => pages.length > 1);
 
   return (
-    <View onLayout={onLayout} style={styles.screen}>
+    <View testID="feed" onLayout={onLayout} style={styles.screen}>
       <FeedHeader />
       <ThemeContext value={OVER_PICTURE}>
         <SideSwipe>
