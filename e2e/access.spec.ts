@@ -1,16 +1,15 @@
 import { enrol } from '../core/src/review/schedule';
 import { makeCard } from '../core/test/cards';
-import { makeDay, makeRecent, makeSaved } from '../core/test/rows';
+import { makeDay, makeSaved } from '../core/test/rows';
 import { startDevServer } from '../server/dev/start';
 import { audit, press, tabTo, visitSheet } from './support/access';
 import { ADDRESS, codeField } from './support/account';
 import { driveApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { relaunchWith } from './support/habit';
+import { countedReads, withRows } from './support/habit';
 import { addTideMill, article, progressOf, wholeArticle } from './support/reader';
 
 // Each journey is made by keyboard alone, and axe audits every screen and sheet on its way.
-test.use({ reducedMotion: 'reduce' });
 
 test('onboarding, signing in and Settings', async ({ page, wiki }) => {
   let code = '';
@@ -93,13 +92,10 @@ test('onboarding, signing in and Settings', async ({ page, wiki }) => {
 test('the feed, the library, the quiz and review', async ({ app, page }) => {
   const ids = [1, 2, 3, 4, 5];
   await page.clock.install({ time: '2027-03-10T12:00+03:00' });
-  await app.onboard();
-  await app.store('waitingReviews/en:1', enrol(makeCard(1), '2027-03-09'));
-  await relaunchWith(app, [
-    makeSaved(1),
-    makeDay('2027-03-10', ids),
-    ...ids.map((id) => ({ ...makeRecent(id), counted: true })),
-  ]);
+  await app.start('/', {
+    'waitingReviews/en:1': enrol(makeCard(1), '2027-03-09'),
+    ...withRows(makeSaved(1), makeDay('2027-03-10', ids), ...countedReads(ids)),
+  });
 
   await press(app.button('Save'), 'Space');
   await audit(page);
@@ -114,7 +110,7 @@ test('the feed, the library, the quiz and review', async ({ app, page }) => {
 
   await press(app.tab('Library'));
   await press(app.button('Options for Subject 1'));
-  await press(app.button('Add to list'));
+  await press(page.getByRole('dialog').getByRole('button', { name: 'Add to list' }));
   await expect(page.getByRole('textbox', { name: 'List name' })).toBeFocused();
   await page.keyboard.type('Space\n');
   await expect(page.getByRole('checkbox', { name: 'Space 1 article' })).toBeChecked();
@@ -149,7 +145,7 @@ test('the feed, the library, the quiz and review', async ({ app, page }) => {
 test('search and the reader', async ({ app, page, wiki }) => {
   const link = (name: string) => page.getByRole('link', { name, exact: true });
   addTideMill(wiki);
-  await app.onboard();
+  await app.start();
 
   await press(app.tab('Search'));
   await audit(page);

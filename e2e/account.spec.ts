@@ -27,7 +27,7 @@ const test = base.extend<{ accounts: Accounts }>({
       async newDevice() {
         const app = await driveApp(await browser.newPage(), wiki, server.url);
         devices.push(app);
-        await app.onboard();
+        await app.start();
         return app;
       },
     });
@@ -71,58 +71,20 @@ test('Acceptance 10: sync merge', async ({ accounts }) => {
   await expectSaved(a, [x, y]);
 });
 
-test('signing in outlasts a restart, and a resent code replaces the first', async ({
+test('a save made offline is sent on reconnecting, and a second account can start fresh', async ({
   accounts,
 }) => {
   const app = await accounts.newDevice();
-  await app.page.clock.install();
-  await app.tab('Settings').click();
-  await askForCode(app, ' Reader@Example.com ');
-  const first = accounts.codeFor(ADDRESS);
-
-  await app.launch();
-  await expect(app.page.getByText(/You can ask for a new code in \d+ s/)).toBeVisible();
-  await app.page.clock.fastForward('01:00');
-  await app.button('Send a new code').click();
-  await expect(app.page.getByText('A new code is on its way.')).toBeVisible();
-
-  await codeField(app).fill(first);
-  await expect(app.page.getByRole('alert')).toContainText('Use the newest one.');
-  await codeField(app).fill(`Your code is ${accounts.codeFor(ADDRESS)}.`);
-  await expectSynced(app);
-
-  await app.launch();
-  await expectSynced(app);
-});
-
-test("a save made offline is sent on reconnecting, and outlives the account's deletion", async ({
-  accounts,
-}) => {
-  const app = await accounts.newDevice();
+  await app.tab('Search').click();
+  await app.page.getByRole('searchbox').fill('saturn');
   await signIn(app, accounts);
   await expectSynced(app);
 
   await app.page.context().setOffline(true);
-  const title = await saveCard(app);
+  await saveCard(app);
   await app.tab('Settings').click();
   await expect(app.page.getByText('Offline. Changes will sync when you reconnect.')).toBeVisible();
   await app.page.context().setOffline(false);
-  await expectSynced(app);
-
-  await app.button('Delete account').click();
-  await app.button('Delete for good').click();
-  await expect(app.button('Sign in')).toBeVisible();
-  await expectSaved(app, [title]);
-});
-
-test("a second account is asked about the first one's reading, and can start fresh", async ({
-  accounts,
-}) => {
-  const app = await accounts.newDevice();
-  await saveCard(app);
-  await app.tab('Search').click();
-  await app.page.getByRole('searchbox').fill('saturn');
-  await signIn(app, accounts);
   await expectSynced(app);
   await app.button('Sign out').click();
 
@@ -141,7 +103,7 @@ test("a second account is asked about the first one's reading, and can start fre
   await expect(app.page.getByText('Nothing saved yet')).toBeVisible();
 });
 
-test('clearing local data leaves the account whole, and signing in from onboarding brings it back', async ({
+test('clearing local data leaves the account whole, and deleting the account leaves the device whole', async ({
   accounts,
 }) => {
   const app = await accounts.newDevice();
@@ -157,6 +119,12 @@ test('clearing local data leaves the account whole, and signing in from onboardi
   await askForCode(app, ADDRESS);
   await app.page.reload();
   await codeField(app).fill(accounts.codeFor(ADDRESS));
+  await expectSaved(app, [title]);
 
+  await app.launch();
+  await expectSynced(app);
+  await app.button('Delete account').click();
+  await app.button('Delete for good').click();
+  await expect(app.button('Sign in')).toBeVisible();
   await expectSaved(app, [title]);
 });

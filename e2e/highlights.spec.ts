@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addTideMill, holdDown } from './support/reader';
+import { addTideMill, holdDown, TIDE_MILL } from './support/reader';
 
 const MARKER = 'rgb(252, 235, 189)';
 
@@ -10,8 +10,7 @@ test('a long press on a link selects its sentence, whose highlight and note are 
 }) => {
   addTideMill(wiki);
   await page.setViewportSize({ width: 320, height: 568 });
-  await app.onboard();
-  await app.launch('/read/en/Tide%20mill');
+  await app.start(TIDE_MILL);
   const sentence = page.getByText(/^In Arabic it is/);
   const note = page.getByRole('textbox', { name: 'Note' });
 

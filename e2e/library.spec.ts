@@ -2,22 +2,14 @@ import { makeCard } from '../core/test/cards';
 import { makeSaved } from '../core/test/rows';
 import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
-import { relaunchWith } from './support/habit';
+import { withRows } from './support/habit';
+
+test.use({ reducedMotion: 'no-preference' });
 
 const TITLES = ['Amber', 'Basalt', 'Işık', 'İzmir', 'Tundra'];
 
 const row = (app: AppDriver, title: string) =>
   app.page.getByRole('button').filter({ has: app.page.getByText(title, { exact: true }) });
-
-async function openFiveSaved(app: AppDriver) {
-  await app.onboard();
-  const rows = TITLES.map((title, index) => ({
-    ...makeSaved(index + 1, 1000 - index),
-    card: makeCard(index + 1, { title }),
-  }));
-  await relaunchWith(app, rows, '/library');
-  await expectRows(app, TITLES);
-}
 
 /** Expects these rows and no others, in this order, each touching the next. */
 async function expectRows(app: AppDriver, titles: string[]) {
@@ -44,7 +36,7 @@ async function dragRow(app: AppDriver, title: string, ...stops: number[]) {
 }
 
 test('Acceptance 9: anonymous save', async ({ app }) => {
-  await app.onboard();
+  await app.start();
   const first = await app.cardTitle();
   await app.button('Save').click();
   const second = await app.swipe();
@@ -56,42 +48,46 @@ test('Acceptance 9: anonymous save', async ({ app }) => {
   await expect(row(app, first)).toContainText('Ready offline');
 });
 
-test('a swipe removes a row and leaves no hole, and Undo brings it back', async ({ app }) => {
-  await openFiveSaved(app);
-
-  await dragRow(app, 'Tundra', -120, -30);
-  await dragRow(app, 'Basalt', -175);
-  await expectRows(app, ['Amber', 'Işık', 'İzmir', 'Tundra']);
-
-  await app.button('Undo').click();
+test('rows come and go without leaving a hole', async ({ app }) => {
+  const rows = TITLES.map((title, index) => ({
+    ...makeSaved(index + 1, 1000 - index),
+    card: makeCard(index + 1, { title }),
+  }));
+  await app.start('/library', withRows(...rows));
   await expectRows(app, TITLES);
-});
 
-test('its menu removes a row too: one for a double tap, and by keyboard', async ({ app }) => {
-  await openFiveSaved(app);
+  await test.step('a swipe removes one, and Undo brings it back', async () => {
+    await dragRow(app, 'Tundra', -120, -30);
+    await dragRow(app, 'Basalt', -175);
+    await expectRows(app, ['Amber', 'Işık', 'İzmir', 'Tundra']);
 
-  await app.button('Options for Amber').click();
-  await app.button('Remove from Saved').dblclick();
-  await expectRows(app, TITLES.slice(1));
+    await app.button('Undo').click();
+    await expectRows(app, TITLES);
+  });
 
-  for (const title of TITLES.slice(1)) {
-    await app.button(`Options for ${title}`).press('Enter');
-    await app.button('Remove from Saved').press('Enter');
-  }
-  await expect(app.page.getByText('Nothing saved yet')).toBeVisible();
-  await app.tab('Recent').click();
-  await expect(app.page.getByText('Articles you read appear here')).toBeVisible();
-});
+  await test.step('the filter finds Turkish titles however they are typed', async () => {
+    const filter = app.page.getByRole('searchbox');
 
-test('the filter finds Turkish titles however they are typed', async ({ app }) => {
-  await openFiveSaved(app);
-  const filter = app.page.getByRole('searchbox');
+    await app.button('Filter saved articles').click();
+    await filter.fill('IZMIR ');
+    await expectRows(app, ['İzmir']);
+    await filter.fill('granite');
+    await expect(app.page.getByText('No matches')).toBeVisible();
+    await app.button('Clear').click();
+    await expectRows(app, TITLES);
+  });
 
-  await app.button('Filter saved articles').click();
-  await filter.fill('IZMIR ');
-  await expectRows(app, ['İzmir']);
-  await filter.fill('granite');
-  await expect(app.page.getByText('No matches')).toBeVisible();
-  await app.button('Clear').click();
-  await expectRows(app, TITLES);
+  await test.step('the menu removes one for a double tap, and by keyboard', async () => {
+    await app.button('Options for Amber').click();
+    await app.button('Remove from Saved').dblclick();
+    await expectRows(app, TITLES.slice(1));
+
+    for (const title of TITLES.slice(1)) {
+      await app.button(`Options for ${title}`).press('Enter');
+      await app.button('Remove from Saved').press('Enter');
+    }
+    await expect(app.page.getByText('Nothing saved yet')).toBeVisible();
+    await app.tab('Recent').click();
+    await expect(app.page.getByText('Articles you read appear here')).toBeVisible();
+  });
 });

@@ -1,11 +1,11 @@
 import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
-test.use({ hasTouch: true });
+test.use({ hasTouch: true, reducedMotion: 'no-preference' });
 
 /** Learns the first titles, and comes back to the first card. */
 async function firstTitles(app: AppDriver) {
-  await app.onboard();
+  await app.start();
   const titles = [await app.cardTitle()];
   while (titles.length < 6) titles.push(await app.swipe());
   for (let card = 1; card < 6; card++) await app.page.keyboard.press('ArrowUp');
@@ -53,69 +53,11 @@ test('every gesture moves exactly one card', async ({ app, page }) => {
   await restsOn(app, titles[3]);
 });
 
-test('the card stays through a resize, the reader and another tab', async ({ app, page }) => {
-  await app.onboard();
-  await app.swipe();
-  const title = await app.swipe();
-
-  await page.setViewportSize({ width: 320, height: 568 });
-  await expect.poll(async () => (await app.card.boundingBox())?.height).toBeLessThan(568);
-  await restsOn(app, title);
-
-  await app.button('Open').click();
-  await app.button('Back').click();
-  await restsOn(app, title);
-
-  await app.tab('Search').click();
-  await app.tab('Feed').click();
-  await restsOn(app, title);
-});
-
-test('a mouse wheel reaches the last filter', async ({ app, page }) => {
-  await app.onboard();
-  await expect(app.radio('Nature')).not.toBeInViewport();
-
-  await app.radio('All').hover();
-  await page.mouse.wheel(0, 600);
-  await expect(app.radio('Nature')).toBeInViewport();
-});
-
-test("gestures in a card's picture viewer do not turn the feed behind it", async ({
-  app,
-  page,
-}) => {
-  await app.onboard();
-  while ((await app.card.locator('img').count()) === 0) await app.swipe();
-  const title = await app.cardTitle();
-
-  await app.button('Picture and credit').click();
-  await page.mouse.move(200, 420);
-  await page.mouse.down();
-  await page.mouse.move(200, 200, { steps: 4 });
-  await page.mouse.up();
-  await page.mouse.wheel(0, 120);
-  await app.button('Close').click();
-  await restsOn(app, title);
-});
-
-test('focus that lands on a card out of view does not leave the feed half scrolled', async ({
-  app,
-}) => {
-  await app.onboard();
-  const share = await app.button('Share').elementHandle();
-  const title = await app.swipe();
-  await restsOn(app, title);
-
-  // A closing sheet gives the focus back to the button that opened it.
-  await share!.evaluate((button) => button.focus());
-  await restsOn(app, title);
-});
-
 test('a card swiped right by mouse is saved, and one swiped left by touch is dismissed', async ({
   app,
   page,
 }) => {
-  await app.onboard();
+  await app.start();
   await expect(app.tab('Feed')).toBeVisible();
   const title = await app.cardTitle();
 
@@ -142,4 +84,56 @@ test('a card swiped right by mouse is saved, and one swiped left by touch is dis
 
   await app.button('Undo').click();
   await restsOn(app, title);
+});
+
+test('nothing else turns the feed or leaves it half scrolled', async ({ app, page }) => {
+  await app.start();
+
+  await test.step('a mouse wheel reaches the last filter', async () => {
+    await expect(app.radio('Nature')).not.toBeInViewport();
+
+    await app.radio('All').hover();
+    await page.mouse.wheel(0, 600);
+    await expect(app.radio('Nature')).toBeInViewport();
+  });
+
+  await test.step("gestures in a card's picture viewer", async () => {
+    while ((await app.card.locator('img').count()) === 0) await app.swipe();
+    const title = await app.cardTitle();
+
+    await app.button('Picture and credit').click();
+    await page.mouse.move(200, 420);
+    await page.mouse.down();
+    await page.mouse.move(200, 200, { steps: 4 });
+    await page.mouse.up();
+    await page.mouse.wheel(0, 120);
+    await app.button('Close').click();
+    await restsOn(app, title);
+  });
+
+  await test.step('focus that lands on a card out of view', async () => {
+    const share = await app.button('Share').elementHandle();
+    const title = await app.swipe();
+    await restsOn(app, title);
+
+    // A closing sheet gives the focus back to the button that opened it.
+    await share!.evaluate((button) => button.focus());
+    await restsOn(app, title);
+  });
+
+  await test.step('a resize, the reader and another tab', async () => {
+    const title = await app.swipe();
+
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect.poll(async () => (await app.card.boundingBox())?.height).toBeLessThan(568);
+    await restsOn(app, title);
+
+    await app.button('Open').click();
+    await app.button('Back').click();
+    await restsOn(app, title);
+
+    await app.tab('Search').click();
+    await app.tab('Feed').click();
+    await restsOn(app, title);
+  });
 });

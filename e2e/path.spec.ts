@@ -8,8 +8,7 @@ test('a subject followed in the reader can be read on, step by step, offline', a
   page,
   context,
 }) => {
-  await app.onboard();
-  await app.launch('/read/en/Geology');
+  await app.start('/read/en/Geology');
   await app.button('Follow').click();
   // The steps download in order, so the first ones are stored by then.
   await page.waitForResponse(/mobile-html\/Pamukkale/);

@@ -7,15 +7,17 @@ import {
   PAGE_IDS,
   progressOf,
   scrollArticle,
+  TIDE_MILL,
   turnWheel,
+  wholeArticle,
 } from './support/reader';
 
 const boxOf = async (element: Locator) => (await element.boundingBox())!;
 
 test.beforeEach(async ({ app, wiki }) => {
   addTideMill(wiki);
-  await app.onboard();
-  await openBySearch(app, 'Tide mill');
+  await app.start(TIDE_MILL);
+  await wholeArticle(app);
 });
 
 test('Acceptance 7: text size', async ({ app }) => {
@@ -28,8 +30,7 @@ test('Acceptance 7: text size', async ({ app }) => {
   await expect(lead).toHaveCSS('font-size', '22px');
   await expect(app.button('Larger text')).toBeDisabled();
 
-  await app.launch();
-  await openBySearch(app, 'Tide mill');
+  await app.launch(TIDE_MILL);
   await expect(lead).toHaveCSS('font-size', '22px');
 });
 
@@ -44,6 +45,9 @@ test('the same line is at the top after Back, a change of size and reopening', a
     return ((await boxOf(article(app))).y - y) / height;
   }
 
+  // The browser's Back needs a screen to go back to.
+  await app.button('Back').click();
+  await openBySearch(app, 'Tide mill');
   await app.button('Contents').click();
   await app.button('Chapter 7').click();
   await expect(page.getByRole('heading', { name: 'Chapter 7' })).toBeInViewport();
@@ -67,8 +71,7 @@ test('the same line is at the top after Back, a change of size and reopening', a
   await expect(app.button('Larger text')).toBeHidden();
   await expect(passage).toBeVisible();
   await app.button('Back').click();
-  await app.launch();
-  await openBySearch(app, 'Tide mill');
+  await app.launch(TIDE_MILL);
   await expect.poll(passed).toBeCloseTo(line, 1);
 });
 
@@ -119,31 +122,6 @@ test('find knows Turkish casing, steps round, and opens what is folded', async (
   await expect(page.getByText('No matches')).toBeVisible();
 });
 
-test('a table keeps its spans, and its rows scroll sideways together beside their names', async ({
-  app,
-  page,
-}) => {
-  const cell = (name: string | RegExp) => page.getByRole('cell', { name, exact: true });
-  await app.button('Contents').click();
-  await app.button('Mills').click();
-
-  await expect(async () => {
-    const names = [/^Mill, by/, 'Sacks', 'Year 1', 'Year 6', 'Mill 1'];
-    const [tall, wide, first, last, below] = await Promise.all(
-      names.map((name) => boxOf(cell(name))),
-    );
-    expect([tall.y, tall.y + tall.height]).toEqual([wide.y, below.y]);
-    expect([wide.x, wide.x + wide.width]).toEqual([first.x, last.x + last.width]);
-  }).toPass();
-  await expect(cell('Year 6')).not.toBeInViewport();
-
-  await cell('Mill 1').hover();
-  await page.mouse.wheel(600, 0);
-  await expect(cell('Year 6')).toBeInViewport();
-  await expect(cell('1406')).toBeInViewport();
-  await expect(page.getByText('Mill 14', { exact: true }).last()).toBeInViewport({ ratio: 1 });
-});
-
 test('a link is previewed, saved and opened by keyboard, and is one article under both its names', async ({
   app,
   page,
@@ -172,8 +150,7 @@ test('a body that fits on one screen counts after ten seconds', async ({ app, pa
   // The fake clock starts in 1970 for an instant, and an open article would count the years as read.
   await page.goto('about:blank');
   await page.clock.install();
-  await app.launch();
-  await openBySearch(app, 'Millpond');
+  await app.launch('/read/en/Millpond');
   await expect.poll(() => progressOf(app)).toBe(1);
   await expect(page.getByText('+15 XP')).toBeHidden();
 
@@ -206,19 +183,41 @@ test('the end has related cards, the licence and the original, and only it costs
   await expect(page.frameLocator('iframe').getByText('A tide mill is')).toBeVisible();
 });
 
-test('the picture is credited under it, and opens with the way to its file page', async ({
-  app,
-  page,
-}) => {
-  await app.button(/^View picture: Tide mill .+ · /).click();
-  await expect(page.getByText(/^Author: /)).toBeVisible();
-  await expect(app.button('File page')).toBeVisible();
-});
+test('formulas, pictures and tables are drawn', async ({ app, page }) => {
+  await test.step("a formula has the theme's ink", async () => {
+    const stroke = page.getByRole('img', { name: 'mgh' }).locator('path').first();
+    await expect(stroke).toHaveCSS('fill', 'rgb(22, 24, 29)');
 
-test("a formula is drawn in the theme's ink", async ({ page }) => {
-  const stroke = page.getByRole('img', { name: 'mgh' }).locator('path').first();
-  await expect(stroke).toHaveCSS('fill', 'rgb(22, 24, 29)');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(stroke).toHaveCSS('fill', 'rgb(244, 245, 247)');
+  });
 
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(stroke).toHaveCSS('fill', 'rgb(244, 245, 247)');
+  await test.step('the picture is credited, and opens with the way to its file page', async () => {
+    await app.button(/^View picture: Tide mill .+ · /).click();
+    await expect(page.getByText(/^Author: /)).toBeVisible();
+    await expect(app.button('File page')).toBeVisible();
+    await app.button('Close').click();
+  });
+
+  await test.step('a table keeps its spans, and its rows scroll sideways beside their names', async () => {
+    const cell = (name: string | RegExp) => page.getByRole('cell', { name, exact: true });
+    await app.button('Contents').click();
+    await app.button('Mills').click();
+
+    await expect(async () => {
+      const names = [/^Mill, by/, 'Sacks', 'Year 1', 'Year 6', 'Mill 1'];
+      const [tall, wide, first, last, below] = await Promise.all(
+        names.map((name) => boxOf(cell(name))),
+      );
+      expect([tall.y, tall.y + tall.height]).toEqual([wide.y, below.y]);
+      expect([wide.x, wide.x + wide.width]).toEqual([first.x, last.x + last.width]);
+    }).toPass();
+    await expect(cell('Year 6')).not.toBeInViewport();
+
+    await cell('Mill 1').hover();
+    await page.mouse.wheel(600, 0);
+    await expect(cell('Year 6')).toBeInViewport();
+    await expect(cell('1406')).toBeInViewport();
+    await expect(page.getByText('Mill 14', { exact: true }).last()).toBeInViewport({ ratio: 1 });
+  });
 });

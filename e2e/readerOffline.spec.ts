@@ -2,7 +2,7 @@ import { TIDE_MILL_LEAD, tideMillHtml } from '../app/test/tideMill';
 import { landscapeFile } from '../dev/wikipedia/endless/landscapes';
 import { originalOf } from '../dev/wikipedia/pictures/mediaFile';
 import { expect, test } from './support/fixtures';
-import { addTideMill, article, openBySearch, scrollArticle } from './support/reader';
+import { addTideMill, article, scrollArticle, TIDE_MILL } from './support/reader';
 
 test('a saved article that was never opened reads in full, with its pictures, without Wikipedia', async ({
   app,
@@ -19,8 +19,7 @@ test('a saved article that was never opened reads in full, with its pictures, wi
     lead: 'A weir holds back a river.',
     html: `<html><section><p>${lead}</p></section></html>`,
   });
-  await app.onboard();
-  await openBySearch(app, 'Weir');
+  await app.start('/read/en/Weir');
 
   await page.getByRole('link', { name: 'tidal cousin' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
@@ -48,7 +47,7 @@ test('offline, the reader shows the summary and says why, and the rest follows t
   page,
   context,
 }) => {
-  await app.onboard();
+  await app.start();
   const title = await app.cardTitle();
   await context.setOffline(true);
 
@@ -68,10 +67,8 @@ test('the lead is there before any reply, and a failure offers Retry', async ({
   wiki,
 }) => {
   addTideMill(wiki);
-  await app.onboard();
-
   wiki.behave({ fault: 'hanging', match: /html\// });
-  await app.launch('/read/en/Tide%20mill');
+  await app.start(TIDE_MILL);
   await expect(page.getByText(TIDE_MILL_LEAD, { exact: true })).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 

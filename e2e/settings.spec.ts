@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { everythingStored, openSetting, saveAndSwipe } from './support/settings';
 
-test.use({ content: 'sample', reducedMotion: 'reduce' });
+test.use({ content: 'sample' });
 
 test('Acceptance 12: language', async ({ app, page, wiki }) => {
-  await app.onboard();
+  await app.start();
   const saved = await saveAndSwipe(app);
   await app.tab('Settings').click();
   await app.radio('Türkçe').click();
@@ -36,8 +36,7 @@ test('Acceptance 12: language', async ({ app, page, wiki }) => {
 test('a chosen theme outlasts a restart, and System follows the system', async ({ app, page }) => {
   const [onLight, onDark] = ['rgb(22, 24, 29)', 'rgb(244, 245, 247)'];
   const heading = page.getByRole('heading', { name: 'Settings' });
-  await app.onboard();
-  await app.tab('Settings').click();
+  await app.start('/settings');
 
   await app.radio('Dark').click();
   await app.launch('/settings');
@@ -53,7 +52,7 @@ test('clearing local data takes more than a double tap, and leaves a fresh insta
   app,
   page,
 }) => {
-  await app.onboard();
+  await app.start();
   await saveAndSwipe(app);
   await app.tab('Settings').click();
   await app.button(/^Clear local data/).dblclick();

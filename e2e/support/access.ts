@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 /** The themes differ in colour alone, so the other rules need run only once. */
 const THEMES = {
@@ -10,16 +10,20 @@ const MOST_TABS = 80;
 
 /** Runs axe's default rules on what is in view, in both themes. */
 export async function audit(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+
+  for (const colorScheme of isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const)) {
     const { background, runOnly } = THEMES[colorScheme];
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('#app > div')).toHaveCSS('background-color', background);
 
-    // The only frame is Wikipedia's own page, and the mode that enters frames is much slower.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ runOnly, iframes: false, resultTypes: ['violations'] })
-      .analyze();
+    // The only frame is Wikipedia's own page.
+    const violations = await page.evaluate(
+      async (options) =>
+        (await (window as unknown as { axe: typeof axe }).axe.run(options)).violations,
+      { runOnly, iframes: false, resultTypes: ['violations'] } satisfies axe.RunOptions,
+    );
     const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
     expect.soft(found, `${page.url()} in the ${colorScheme} theme`).toEqual([]);
   }
@@ -43,24 +47,23 @@ export async function expectFocusShown(page: Page) {
       return (inView && marked) || element.outerHTML;
     });
 
-  await expect.poll(isShown, { intervals: [20] }).toBe(true);
+  if ((await isShown()) !== true) await expect.poll(isShown, { intervals: [20] }).toBe(true);
 }
 
 /** Presses Tab until the control has the focus, which must show at every stop on the way. */
 export async function tabTo(control: Locator) {
   const page = control.page();
   await expect(control).toBeEnabled();
+  // Finding it by role again at each stop would take most of a journey's time.
+  const found = (await control.elementHandle())!;
 
-  // In the reader, the way forward to an earlier control leads through all the article's links.
-  const backwards = await control.evaluate((element) => {
-    const order = document.activeElement?.compareDocumentPosition(element);
-    return (
-      order === Node.DOCUMENT_POSITION_PRECEDING && !!document.querySelector('[role=document]')
-    );
-  });
+  const backwards = await found.evaluate(
+    (element) =>
+      document.activeElement?.compareDocumentPosition(element) === Node.DOCUMENT_POSITION_PRECEDING,
+  );
 
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
-    const { arrived, leftPage } = await control.evaluate((element) => ({
+    const { arrived, leftPage } = await found.evaluate((element) => ({
       arrived: element === document.activeElement,
       leftPage: document.activeElement === document.body,
     }));

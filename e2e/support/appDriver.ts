@@ -1,10 +1,21 @@
-import type { Category } from '@learning-feed/core/model/category';
+import type { Settings } from '@learning-feed/core/model/settings';
 import { expect, type Page } from '@playwright/test';
 import { en } from '../../app/src/i18n/en';
 import { tr } from '../../app/src/i18n/tr';
 import type { StandIn } from '../../dev/wikipedia/standIn';
 
 export type AppDriver = Awaited<ReturnType<typeof driveApp>>;
+
+const SETTINGS: Settings = {
+  language: 'en',
+  theme: 'system',
+  textSize: 3,
+  interests: ['science', 'history', 'sports'],
+  onboarded: true,
+};
+
+const asStored = ([key, value]: [string, unknown]) =>
+  [`test/${key}`, JSON.stringify({ version: 1, value })] as const;
 
 /** Uses the app in a page as a reader would. */
 export async function driveApp(page: Page, wiki: StandIn, accountServer: string | null = null) {
@@ -41,10 +52,19 @@ export async function driveApp(page: Page, wiki: StandIn, accountServer: string 
     /** A cold launch, with whatever is stored. */
     launch: (path = '/') => page.goto(`${process.env.APP_URL}${path}`),
 
-    async onboard(
-      language: 'en' | 'tr' = 'en',
-      interests: Category[] = ['science', 'history', 'sports'],
-    ) {
+    /** A first launch, as a reader who is past onboarding and has these values stored. */
+    async start(path = '/', values: Record<string, unknown> = {}) {
+      const entries = Object.entries({ 'records/settings': SETTINGS, ...values }).map(asStored);
+      const filling = await page.addInitScript(
+        (all) => all.forEach(([name, text]) => localStorage.setItem(name, text)),
+        entries,
+      );
+      await app.launch(path);
+      await filling.dispose();
+      if (path === '/') await expect(app.button(en.common.open)).toBeVisible();
+    },
+
+    async onboard(language: 'en' | 'tr' = 'en', interests = SETTINGS.interests) {
       const t = { en, tr }[language];
       await app.launch();
       if (language === 'tr') await app.radio('Türkçe').click();
@@ -69,10 +89,7 @@ export async function driveApp(page: Page, wiki: StandIn, accountServer: string 
 
     /** Puts a value where the next launch finds it. */
     store: (key: string, value: unknown) =>
-      page.evaluate(([name, text]) => localStorage.setItem(name, text), [
-        `test/${key}`,
-        JSON.stringify({ version: 1, value }),
-      ] as const),
+      page.evaluate(([name, text]) => localStorage.setItem(name, text), asStored([key, value])),
   };
   return app;
 }

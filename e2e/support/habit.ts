@@ -1,18 +1,20 @@
 import { expect } from '@playwright/test';
 import type { Row } from '../../core/src/sync/rows';
+import { makeRecent } from '../../core/test/rows';
 import type { AppDriver } from './appDriver';
 import { readCurrentCard } from './reader';
 
-/** Relaunches with these rows stored, as if the reader had made them earlier. */
-export async function relaunchWith(app: AppDriver, rows: Row[], path = '/') {
-  for (const row of rows) {
-    await app.store(`${row.kind === 'day' ? 'days' : row.kind}/${row.id}`, {
-      row,
-      mark: 'pending',
-    });
-  }
-  await app.launch(path);
-}
+/** The stored values of these rows, as if the reader had made them earlier. */
+export const withRows = (...rows: Row[]) =>
+  Object.fromEntries(
+    rows.map((row) => [
+      `${row.kind === 'day' ? 'days' : row.kind}/${row.id}`,
+      { row, mark: 'pending' },
+    ]),
+  );
+
+export const countedReads = (pageIds: number[]) =>
+  pageIds.map((pageId) => ({ ...makeRecent(pageId), counted: true }));
 
 /** Reads the card in view and those after it, and stays on the last. Gives their titles. */
 export async function readCards(app: AppDriver, count: number) {

@@ -40,7 +40,7 @@ export async function holdDown(words: Locator) {
 /** Scrolls down by wheel until at least this share of the body has been passed. */
 export async function scrollArticle(app: AppDriver, share: number, t: Messages = en) {
   await wholeArticle(app);
-  while ((await progressOf(app, t)) < share) await turnWheel(app, 200);
+  while ((await progressOf(app, t)) < share) await turnWheel(app, 500);
 }
 
 /** Opens the feed's card, reads it until it counts and goes back. Gives its title. */
@@ -76,6 +76,8 @@ export function addTideMill(wiki: StandIn) {
     form: 'parsoid',
   });
 }
+
+export const TIDE_MILL = '/read/en/Tide%20mill';
 
 export async function openBySearch(app: AppDriver, title: string) {
   await app.tab('Search').click();
