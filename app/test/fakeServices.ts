@@ -59,7 +59,7 @@ export function fakeServices(overrides: Partial<Services> = {}) {
       longPress: (onLongPress) => ({ onLongPress, accessibilityRole: 'text' }),
     },
     WebPage: () => null,
-    PagerInput: null,
+    PagerTrack: null,
     ...overrides,
   };
 

@@ -81,7 +81,6 @@ export async function look() {
 
   const [feed] = shown('[data-testid=feed]');
   const [page] = shown('[data-testid=feed] article');
-  const pager = document.querySelector('.pager > *');
   const offBy = page ? page.getBoundingClientRect().top - feed!.getBoundingClientRect().top : 0;
   const filters = [...document.querySelectorAll('[data-testid=feed] [role=radio]')];
 
@@ -108,7 +107,7 @@ export async function look() {
       text: page?.innerText ?? '',
       offBy: Math.abs(offBy),
       title: page?.querySelector('h1, h2')?.textContent ?? '',
-      position: pager ? Math.round((pager.scrollTop + offBy) / pager.clientHeight) : 0,
+      position: page ? Math.round(page.offsetTop / page.offsetHeight) : 0,
     },
 
     onboarded: record('settings')?.onboarded === true,

@@ -57,20 +57,34 @@ body:not(.stepping) [role='toolbar'] :focus-visible {
 }
 
 .pager {
-  display: flex;
   flex: 1;
-  flex-direction: column;
-  min-height: 0;
+  contain: strict;
   outline: none;
   user-select: none;
 }
 
-/* The list is scrolled by PagerInput alone. */
 .pager > * {
-  overflow: hidden !important;
-  will-change: scroll-position;
+  position: absolute;
+  inset: 0;
 }
 
+/* The track and each page are layers, so that sliding paints nothing. */
+.pager > *,
+.pager > * > * {
+  will-change: transform;
+}
+
+.pager > * > * {
+  contain: strict;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .sliding {
+    transition: transform 300ms cubic-bezier(0.2, 0.8, 0.3, 1);
+  }
+}
+
+.pager,
 .pager * {
   touch-action: none;
 }

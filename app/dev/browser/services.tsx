@@ -6,7 +6,7 @@ import type { DevSettings } from '../devSettings';
 import { device } from './device';
 import { documents, sharing } from './handOver';
 import { longPress } from './longPress';
-import { PagerInput } from './PagerInput';
+import { SlidingTrack } from './SlidingTrack';
 import { indexedFiles, localSecret, localStores } from './storage';
 
 export function browserServices({
@@ -36,7 +36,7 @@ export function browserServices({
       listOfTexts: {},
       longPress,
     },
-    PagerInput,
+    PagerTrack: SlidingTrack,
     WebPage: ({ url, title, onLoad }) => (
       <iframe
         src={onSite(site, url)}

@@ -45,6 +45,6 @@ export function phoneServices({
     documents,
     renderer,
     WebPage: (props) => <WebPage {...props} url={onSite(site, props.url)} />,
-    PagerInput: null,
+    PagerTrack: null,
   };
 }

@@ -114,13 +114,15 @@ export interface WebPageProps {
   onError(): void;
 }
 
-export interface PagerInputProps {
+/** For what moves the feed's pages, which lie at their own offsets in it. */
+export interface PagerTrackProps {
+  count: number;
+  /** Of one page. */
+  height: number;
+  position: number;
   /** False while another screen covers the feed. */
   active: boolean;
-  /** The pages are being held this far from their rest, towards the next one. */
-  onDrag(distance: number): void;
-  /** A gesture ended: go one page back, stay, or go one on. */
-  onTurn(step: number): void;
+  onTurn(position: number): void;
   children: ReactNode;
 }
 
@@ -168,5 +170,5 @@ export interface Services {
   renderer: Renderer;
   WebPage: ComponentType<WebPageProps>;
   /** Turns the feed's pages by wheel, keys and pointer. Null on phones, whose scroll view does it. */
-  PagerInput: ComponentType<PagerInputProps> | null;
+  PagerTrack: ComponentType<PagerTrackProps> | null;
 }

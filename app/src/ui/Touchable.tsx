@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,9 +8,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSingleTap } from './useSingleTap';
-
-/** True inside a view that is mounted but off screen, whose buttons the keyboard must pass over. */
-export const OffScreenContext = createContext(false);
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<HostInstance>;
@@ -22,13 +19,11 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** A button that shows when it is pressed or disabled. */
 export function Touchable({ onPress, repeats, style, ...props }: Props): ReactElement {
-  const offScreen = useContext(OffScreenContext);
   const onSingleTap = useSingleTap(onPress);
 
   return (
     <Pressable
       role="button"
-      tabIndex={offScreen ? -1 : undefined}
       {...props}
       onPress={repeats ? () => onPress() : onSingleTap}
       style={({ pressed }) => [

@@ -8,7 +8,7 @@ import { launchForTest } from '../../../test/launch';
 import { layOut, press, renderApp } from '../../../test/renderApp';
 import { searchReplies } from '../../../test/searchReplies';
 
-// The list schedules work of its own, which must not run between a test's steps.
+// The stores schedule work of their own, which must not run between a test's steps.
 jest.useFakeTimers();
 
 const HEIGHT = 731.43;

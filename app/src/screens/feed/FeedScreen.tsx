@@ -7,25 +7,23 @@ import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
 import { useSize } from '../../ui/useSize';
 import { FeedHeader } from './FeedHeader';
 import { Pager } from './pager/Pager';
-import { useExpectedSize } from './pager/useExpectedSize';
+import { useExpectedHeight } from './pager/useExpectedHeight';
 import { SideSwipe } from './swipe/SideSwipe';
 
 export function FeedScreen(): ReactElement {
-  const expected = useExpectedSize();
+  const expected = useExpectedHeight();
   const [measured, onLayout] = useSize();
-  const size = measured ?? expected;
+  const height = measured?.height ?? expected;
   const { feed } = useStores();
   const placeKey = useStore(feed, (state) => state.placeKey);
-  const hasCards = useStore(feed, ({ pages }) => pages.length > 1);
 
   return (
     <View testID="feed" onLayout={onLayout} style={styles.screen}>
       <FeedHeader />
       <ThemeContext value={OVER_PICTURE}>
         <SideSwipe>
-          {/* A new place or height makes a new pager, which opens on the current page. So do the first
-            cards, since a list sizes its pool of views by the pages that it starts with. */}
-          <Pager key={`${placeKey} ${size.height} ${hasCards}`} {...size} />
+          {/* A new place or height makes a new pager, which opens on the current page. */}
+          <Pager key={`${placeKey} ${height}`} height={height} />
         </SideSwipe>
       </ThemeContext>
       <ShareSheet />

@@ -5,12 +5,12 @@ import { END_PAGE } from '../../stores/feed/pages';
 import { useStores } from '../../ui/storesContext';
 import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
 import { PageView } from './pager/PageView';
-import { useExpectedSize } from './pager/useExpectedSize';
+import { useExpectedHeight } from './pager/useExpectedHeight';
 
 /** Gives a new reader their first card to read while the tabs and the pager mount behind it. */
 export function FirstCard(): ReactElement {
   const page = useStore(useStores().feed, ({ pages, position }) => pages[position] ?? END_PAGE);
-  const { height } = useExpectedSize();
+  const height = useExpectedHeight();
 
   return (
     <ThemeContext value={OVER_PICTURE}>

@@ -1,10 +1,7 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import type { FeedPage } from '../../../stores/feed/pages';
-import { useStores } from '../../../ui/storesContext';
-import { OffScreenContext } from '../../../ui/Touchable';
 import { FeedCard } from '../card/FeedCard';
 import { DayCard } from '../day/DayCard';
 import { HEADER_HEIGHT } from '../FeedHeader';
@@ -24,12 +21,15 @@ const Content = memo(function Content({ page }: { page: FeedPage }): ReactElemen
   }
 });
 
-/** One screenful, below the header. Only the page in view is there for screen readers and the keyboard. */
-export function PageView({ page, height }: { page: FeedPage; height: number }): ReactElement {
-  const offScreen = useStore(
-    useStores().feed,
-    ({ pages, position }) => pages[position]?.key !== page.key,
-  );
+interface Props {
+  page: FeedPage;
+  top?: number;
+  height: number;
+  offScreen?: boolean;
+}
+
+/** One screenful, below the header. Only the page in view is there for screen readers. */
+export function PageView({ page, top = 0, height, offScreen = false }: Props): ReactElement {
   const insets = useSafeAreaInsets();
 
   // The neighbours are drawn when there is time, so they delay neither a launch nor a swipe.
@@ -40,9 +40,13 @@ export function PageView({ page, height }: { page: FeedPage; height: number }): 
     <View
       role="article"
       aria-hidden={offScreen}
-      style={{ height, paddingTop: insets.top + HEADER_HEIGHT, overflow: 'hidden' }}
+      style={[styles.page, { top, height, paddingTop: insets.top + HEADER_HEIGHT }]}
     >
-      <OffScreenContext value={offScreen}>{drawn && <Content page={drawn} />}</OffScreenContext>
+      {drawn && <Content page={drawn} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { position: 'absolute', width: '100%', overflow: 'hidden' },
+});

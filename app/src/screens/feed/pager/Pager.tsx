@@ -1,141 +1,43 @@
-import { clamp } from '@learning-feed/core/model/numbers';
-import type { Size } from '@learning-feed/core/picture/framing';
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
-import {
-  Platform,
-  StyleSheet,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { FeedPage } from '../../../stores/feed/pages';
 import { useStores } from '../../../ui/storesContext';
-import { useReducedMotion } from '../../../ui/useReducedMotion';
 import { PageView } from './PageView';
+import { SnappingTrack } from './SnappingTrack';
 
-/**
- * One page a swipe. iOS limits a fling only when paging. Android pages by whole pixels and would
- * drift when a page's height is fractional, so it snaps to each page's own offset.
- */
-function snapping(count: number): object {
-  if (Platform.OS === 'ios') return { pagingEnabled: true };
+/** The page in view and its two neighbours. */
+const VIEWS = 3;
 
-  return {
-    snapToIndices: Array.from({ length: count }, (_, index) => index),
-    disableIntervalMomentum: true,
-    decelerationRate: 'fast',
-  };
-}
-
-const keyOfPage = ({ key }: FeedPage): string => key;
-
-/** Keeps a list of full-height pages at the position that the store holds. */
-export const Pager = memo(function Pager(size: Size): ReactElement {
-  const {
-    feed,
-    services: { PagerInput },
-  } = useStores();
+/** However long the feed grows, the same few views draw it, so a swipe refills one and mounts none. */
+export const Pager = memo(function Pager({ height }: { height: number }): ReactElement {
+  const { feed, services } = useStores();
   const pages = useStore(feed, (state) => state.pages);
+  const position = useStore(feed, (state) => state.position);
   const focused = useIsFocused();
-  const reducedMotion = useReducedMotion();
 
-  const { height } = size;
-  const list = useRef<LegendListRef>(null);
-  const [firstPosition] = useState(feed.getState().position);
-  /** Where the list is scrolled to, or is on its way to, so that a swipe is not scrolled again. */
-  const heading = useRef<number | null>(firstPosition);
+  const { setVisible, turnTo } = feed.getState();
+  useLayoutEffect(() => setVisible(focused), [setVisible, focused]);
 
-  const scrollTo = useCallback(
-    (page: number, animated: boolean) =>
-      void list.current?.scrollToOffset({ offset: page * height, animated }),
-    [height],
-  );
+  const Track = services.PagerTrack ?? SnappingTrack;
+  const first = Math.max(0, position - 1);
+  const views = Array<ReactElement | null>(VIEWS).fill(null);
 
-  useLayoutEffect(() => feed.getState().setVisible(focused), [feed, focused]);
+  pages.slice(first, position + 2).forEach((page, step) => {
+    const index = first + step;
+    views[index % VIEWS] = (
+      <PageView
+        key={index % VIEWS}
+        page={page}
+        top={index * height}
+        height={height}
+        offScreen={index !== position}
+      />
+    );
+  });
 
-  // The position is followed without a render, so a swipe draws the list again only for new pages.
-  useEffect(() => {
-    function follow(): void {
-      const { position, pages: latest } = feed.getState();
-      if (latest !== pages) return;
-
-      if (focused && heading.current !== position) scrollTo(position, false);
-      heading.current = focused ? position : null;
-    }
-
-    follow();
-    return feed.subscribe(follow);
-  }, [feed, focused, pages, scrollTo]);
-
-  const scrolling = useMemo(() => {
-    if (PagerInput) return {};
-
-    function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-      const nearest = Math.round(nativeEvent.contentOffset.y / height);
-      if (heading.current === null || heading.current === nearest) return;
-      heading.current = nearest;
-      feed.getState().turnTo(nearest);
-    }
-    return { ...snapping(pages.length), onScroll, scrollsToTop: false };
-  }, [PagerInput, feed, pages.length, height]);
-
-  function turn(step: number): void {
-    const { position, turnTo } = feed.getState();
-    const next = clamp(position + step, 0, pages.length - 1);
-    heading.current = next;
-    scrollTo(next, !reducedMotion);
-    turnTo(next);
-  }
-
-  const pageHeight = useCallback(() => height, [height]);
-  const renderPage = useCallback(
-    ({ item }: { item: FeedPage }) => <PageView page={item} height={height} />,
-    [height],
-  );
-
-  const pagesList = (
-    <LegendList
-      ref={list}
-      data={pages}
-      keyExtractor={keyOfPage}
-      renderItem={renderPage}
-      getFixedItemSize={pageHeight}
-      estimatedItemSize={height}
-      estimatedListSize={size}
-      initialScrollIndex={firstPosition || undefined}
-      drawDistance={height}
-      recycleItems
-      showImmediately
-      maintainVisibleContentPosition={false}
-      showsVerticalScrollIndicator={false}
-      style={styles.list}
-      {...scrolling}
-    />
-  );
-
-  if (!PagerInput) return pagesList;
   return (
-    <PagerInput
-      active={focused}
-      onTurn={turn}
-      onDrag={(distance) => scrollTo(feed.getState().position + distance / height, false)}
-    >
-      {pagesList}
-    </PagerInput>
+    <Track count={pages.length} height={height} position={position} active={focused} onTurn={turnTo}>
+      {views}
+    </Track>
   );
-});
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { clamp } from '@learning-feed/core/model/numbers';
 import {
   useEffectEvent,
   useLayoutEffect,
@@ -7,7 +8,7 @@ import {
   type ReactElement,
   type SyntheticEvent,
 } from 'react';
-import type { PagerInputProps } from '../../src/platform/services';
+import type { PagerTrackProps } from '../../src/platform/services';
 import { SIDEWAYS_SLOP } from '../../src/ui/sideways';
 import { createWheelReader } from './wheelGesture';
 
@@ -21,16 +22,38 @@ const isOnPage = ({ currentTarget, target }: SyntheticEvent): boolean =>
   currentTarget !== target && currentTarget.contains(target as Node);
 
 /** A browser's own snapping takes a hard fling over several cards, and a light wheel tick over none. */
-export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps): ReactElement {
+export function SlidingTrack(props: PagerTrackProps): ReactElement {
+  const { count, height, position, active, onTurn, children } = props;
   const frame = useRef<HTMLDivElement>(null);
+  const track = useRef<HTMLDivElement>(null);
+  /** The page that the track rests at, or is sliding to. */
+  const heading = useRef<number>(null);
   const press = useRef<{ x: number; y: number; dragging: boolean } | null>(null);
   const wentSideways = useRef(false);
   const [readWheel] = useState(createWheelReader);
 
+  function moveTo(page: number, how: 'sliding' | 'at-once'): void {
+    if (!track.current) return;
+    track.current.classList.toggle('sliding', how === 'sliding');
+    track.current.style.transform = `translateY(${-page * height}px)`;
+  }
+
+  useLayoutEffect(() => {
+    if (heading.current !== position) moveTo(position, 'at-once');
+    heading.current = position;
+
+    // The keyboard passes over the pages that are out of view.
+    for (const page of track.current?.children ?? [])
+      page.toggleAttribute('inert', page.ariaHidden === 'true');
+  });
+
   function turn(step: number): void {
     // Focus must not stay behind, on a button of the card that leaves.
     if (frame.current?.contains(document.activeElement)) frame.current.focus();
-    onTurn(step);
+
+    heading.current = clamp(position + step, 0, count - 1);
+    moveTo(heading.current, 'sliding');
+    onTurn(heading.current);
   }
 
   const onKey = useEffectEvent((event: KeyboardEvent) => {
@@ -49,10 +72,6 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
     return () => window.removeEventListener('keydown', onKey);
   }, [active]);
 
-  function settle(): void {
-    if (frame.current?.checkVisibility() && !press.current?.dragging) onTurn(0);
-  }
-
   function move(event: PointerEvent): void {
     if (!press.current || !event.isPrimary || event.buttons === 0) return;
 
@@ -64,7 +83,7 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
     }
 
     if (press.current.dragging) {
-      onDrag(distance);
+      moveTo(clamp(position + distance / height, 0, count - 1), 'at-once');
     } else if (across > SIDEWAYS_SLOP) {
       wentSideways.current = true;
       press.current = null;
@@ -98,15 +117,11 @@ export function PagerInput({ active, onDrag, onTurn, children }: PagerInputProps
         // A mouse that lets go of a sideways swipe also clicks what it began on.
         if (wentSideways.current && event.detail > 0 && isOnPage(event)) event.stopPropagation();
       }}
-      onFocus={(event) => {
-        // The browser scrolls a focused button into view, which may be halfway between two pages.
-        if (isOnPage(event)) requestAnimationFrame(settle);
-      }}
       onPointerMove={move}
       onPointerUp={release}
       onPointerCancel={release}
     >
-      {children}
+      <div ref={track}>{children}</div>
     </div>
   );
 }
