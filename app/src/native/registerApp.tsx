@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Appearance, AppRegistry } from 'react-native';
 import { useStore } from 'zustand';
 import { name } from '../../app.json';
+import { loadTheRest } from '../platform/later';
 import type { Services } from '../platform/services';
 import { App } from '../shell/App';
 import { launchApp } from '../stores/launch';
@@ -20,4 +21,5 @@ export function registerApp(services: Services): void {
   }
 
   AppRegistry.registerComponent(name, () => PhoneApp);
+  void loadTheRest(launch.getState().stores.settings.getState().onboarded);
 }

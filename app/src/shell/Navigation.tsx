@@ -13,31 +13,13 @@ import { useStore } from 'zustand';
 import { useFreshStarts } from '../parts/account/useAccount';
 import { AddToListSheet } from '../parts/lists/AddToListSheet';
 import { ResumeSignIn } from '../screens/account/ResumeSignIn';
-import { SignInScreen } from '../screens/account/SignInScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { FirstCard } from '../screens/feed/FirstCard';
-import { HighlightsScreen } from '../screens/library/HighlightsScreen';
-import { LibraryScreen } from '../screens/library/LibraryScreen';
-import { ListScreen } from '../screens/library/ListScreen';
-import { ListsScreen } from '../screens/library/ListsScreen';
-import { AccountOfferScreen } from '../screens/onboarding/AccountOfferScreen';
-import { InterestsScreen } from '../screens/onboarding/InterestsScreen';
-import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { PathScreen } from '../screens/path/PathScreen';
-import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import { PracticeScreen } from '../screens/quiz/PracticeScreen';
-import { QuizScreen } from '../screens/quiz/QuizScreen';
-import { ReviewScreen } from '../screens/quiz/ReviewScreen';
-import { OriginalScreen } from '../screens/reader/OriginalScreen';
-import { ReaderScreen } from '../screens/reader/ReaderScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { AboutScreen } from '../screens/settings/about/AboutScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TasteScreen } from '../screens/settings/taste/TasteScreen';
 import type { Routes, TabRoutes } from '../ui/routes';
 import { useStores } from '../ui/storesContext';
 import { useTheme } from '../ui/theme';
 import { HandedLink, type Handed } from './HandedLink';
+import * as lazy from './lazyScreens';
 import { NoticeBar } from './NoticeBar';
 import { TabBar } from './TabBar';
 
@@ -51,10 +33,10 @@ function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Group navigationKey={String(freshStarts)}>
         <Tab.Screen name="Feed" component={FeedScreen} />
-        <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-        <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
-        <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
-        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Tab.Screen name="Search" component={lazy.SearchScreen} />
+        <Tab.Screen name="Library" component={lazy.LibraryScreen} />
+        <Tab.Screen name="Progress" component={lazy.ProgressScreen} />
+        <Tab.Screen name="Settings" component={lazy.SettingsScreen} />
       </Tab.Group>
     </Tab.Navigator>
   );
@@ -65,7 +47,6 @@ interface ScreensProps {
   statusBarStyle: 'light' | 'dark';
 }
 
-// With Metro's inline requires, `getComponent` runs a screen's modules only when it first opens.
 const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProps): ReactElement {
   const { settings, account } = useStores();
   // A new reader who left to fetch a mailed code comes back to where they were.
@@ -81,33 +62,29 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={{ animation: 'none' }} />
-          <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
-          <Stack.Screen name="Original" getComponent={() => OriginalScreen} />
-          <Stack.Screen
-            name="Path"
-            getId={({ params }) => params.id}
-            getComponent={() => PathScreen}
-          />
-          <Stack.Screen name="Lists" getComponent={() => ListsScreen} />
-          <Stack.Screen name="List" getComponent={() => ListScreen} />
-          <Stack.Screen name="Highlights" getComponent={() => HighlightsScreen} />
-          <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
-          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
-          <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
-          <Stack.Screen name="Taste" getComponent={() => TasteScreen} />
-          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="Reader" component={lazy.ReaderScreen} />
+          <Stack.Screen name="Original" component={lazy.OriginalScreen} />
+          <Stack.Screen name="Path" getId={({ params }) => params.id} component={lazy.PathScreen} />
+          <Stack.Screen name="Lists" component={lazy.ListsScreen} />
+          <Stack.Screen name="List" component={lazy.ListScreen} />
+          <Stack.Screen name="Highlights" component={lazy.HighlightsScreen} />
+          <Stack.Screen name="Quiz" component={lazy.QuizScreen} />
+          <Stack.Screen name="Review" component={lazy.ReviewScreen} />
+          <Stack.Screen name="Practice" component={lazy.PracticeScreen} />
+          <Stack.Screen name="Taste" component={lazy.TasteScreen} />
+          <Stack.Screen name="About" component={lazy.AboutScreen} />
         </>
       ) : (
         <>
-          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-          <Stack.Screen name="Interests" getComponent={() => InterestsScreen} />
-          <Stack.Screen name="AccountOffer" getComponent={() => AccountOfferScreen} />
+          <Stack.Screen name="Welcome" component={lazy.WelcomeScreen} />
+          <Stack.Screen name="Interests" component={lazy.InterestsScreen} />
+          <Stack.Screen name="AccountOffer" component={lazy.AccountOfferScreen} />
         </>
       )}
       <Stack.Screen
         name="SignIn"
         navigationKey={onboarded ? 'onboarded' : 'new'}
-        getComponent={() => SignInScreen}
+        component={lazy.SignInScreen}
       />
     </Stack.Navigator>
   );
@@ -128,11 +105,13 @@ export function Navigation({ linking, handed }: Props): ReactElement {
 
   const container = useNavigationContainerRef<Routes & TabRoutes>();
   const [onFeed, setOnFeed] = useState(false);
-  const statusBarStyle = dark || onFeed ? 'light' : 'dark';
   const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
 
   const onboarded = useStore(settings, (state) => state.onboarded);
-  const tabsMounted = useDeferredValue(onboarded);
+  // The feed's card is drawn first, and the tabs behind it. At a relaunch no screen comes before them.
+  const tabsMounted = useDeferredValue(onboarded, onboarded ? null : false);
+  const showsFirstCard = onboarded && !tabsMounted;
+  const statusBarStyle = dark || onFeed || showsFirstCard ? 'light' : 'dark';
 
   return (
     <NavigationContainer
@@ -145,10 +124,14 @@ export function Navigation({ linking, handed }: Props): ReactElement {
     >
       {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}
       <StatusBar barStyle={`${statusBarStyle}-content`} />
-      <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
-      {onboarded && !tabsMounted && <FirstCard />}
-      <ResumeSignIn />
-      {handed && <HandedLink handed={handed} onboarded={tabsMounted} />}
+      {tabsMounted !== null && (
+        <>
+          <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
+          <ResumeSignIn />
+          {handed && <HandedLink handed={handed} onboarded={tabsMounted} />}
+        </>
+      )}
+      {showsFirstCard && <FirstCard />}
       <AddToListSheet />
       <NoticeBar atTop={onFeed || !onboarded} />
     </NavigationContainer>

@@ -3,13 +3,6 @@ import type { Language } from '@learning-feed/core/model/language';
 import { forCompletion, withoutSyntax } from '@learning-feed/core/search/query';
 import { inTurns, SHORT_TURN_MS } from '../platform/inTurns';
 import {
-  readCandidates,
-  readCategories,
-  readCredit,
-  readSearch,
-  readTopics,
-} from './actionReplies';
-import {
   ContentError,
   isFault,
   type Ask,
@@ -20,13 +13,9 @@ import {
 import { createGate, RateLimit, type ClientNeeds } from './gate';
 import { fetchText } from './http';
 import { fileOf } from './images';
-import { pickReaders } from './pickReplies';
-import { readFiles, readListedPictures } from './pictureReplies';
 import { readRedirectAnchor, readCurrentTitle } from './redirects';
 import { readArticle } from './replies';
 import * as requests from './requests';
-import { readSummary } from './restReplies';
-import { readExisting, readLanguageLink, readTitle } from './titleReplies';
 
 /** Three to a request. A page of several categories takes the first, so the narrow ones lead. */
 const CATEGORY_GROUPS = [
@@ -43,11 +32,14 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
   function get<T>(
     lang: Language,
     path: string,
-    read: (text: string) => T | Promise<T>,
+    read: (text: string, readers: Readers) => T | Promise<T>,
     ask: Ask = {},
   ): Promise<T> {
     const url = stores.services.wikipedia.site.replace('{lang}', lang) + path;
-    return gate.pass(async () => read(await fetchText(stores, url, ask.signal)), ask);
+    return gate.pass(
+      async () => read(await fetchText(stores, url, ask.signal), await loadReaders()),
+      ask,
+    );
   }
 
   /** The rules that read cards warm up while a language's first reply is on its way. */
@@ -78,13 +70,14 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
     byTitles: (lang, titles, ask) => getCards(lang, requests.titlesPath(titles), ask),
     similar: (lang, title, limit, ask) => getCards(lang, requests.similarPath(title, limit), ask),
 
-    random: (lang, ask) => get(lang, requests.RANDOM_PATH, (text) => readSummary(lang, text), ask),
+    random: (lang, ask) =>
+      get(lang, requests.RANDOM_PATH, (text, readers) => readers.readSummary(lang, text), ask),
 
     daily: (lang, date, ask) =>
       get(
         lang,
         requests.dailyPath(date),
-        (text) => pickReaders(lang, clock).daily(text, date),
+        (text, readers) => readers.pickReaders(lang, clock).daily(text, date),
         ask,
       ),
 
@@ -92,16 +85,19 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       get(
         lang,
         requests.eventsPath(date),
-        (text) => pickReaders(lang, clock).events(text, date),
+        (text, readers) => readers.pickReaders(lang, clock).events(text, date),
         ask,
       ),
 
     async didYouKnow(lang, { titles, year }, ask) {
-      const { archive } = pickReaders(lang, clock);
-
       for (const title of titles) {
         try {
-          return await get(lang, requests.archivePath(title), (text) => archive(text, year), ask);
+          return await get(
+            lang,
+            requests.archivePath(title),
+            (text, readers) => readers.pickReaders(lang, clock).archive(text, year),
+            ask,
+          );
         } catch (error) {
           if (!isFault(error, 'missing')) throw error;
         }
@@ -113,19 +109,30 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       const found = await Promise.all(
         CATEGORY_GROUPS.map((group) => {
           const path = requests.categoriesPath(lang, pageIds, group);
-          return get(lang, path, (text) => readCategories(text, group), ask);
+          return get(lang, path, (text, readers) => readers.readCategories(text, group), ask);
         }),
       );
       return new Map(found.reverse().flat());
     },
 
-    files: (lang, names, ask) => get(lang, requests.filesPath(names), readFiles, ask),
+    files: (lang, names, ask) =>
+      get(lang, requests.filesPath(names), (text, readers) => readers.readFiles(text), ask),
 
     listedPictures: (ask) =>
-      get('en', requests.LISTED_PICTURES_PATH, (text) => readListedPictures(text, clock), ask),
+      get(
+        'en',
+        requests.LISTED_PICTURES_PATH,
+        (text, readers) => readers.readListedPictures(text, clock),
+        ask,
+      ),
 
     summary: (lang, title, ask) =>
-      get(lang, requests.pagePath('summary', title), (text) => readSummary(lang, text).card, ask),
+      get(
+        lang,
+        requests.pagePath('summary', title),
+        (text, readers) => readers.readSummary(lang, text).card,
+        ask,
+      ),
 
     redirectAnchor: (lang, title, ask) =>
       get(lang, requests.redirectPath(title), readRedirectAnchor, ask),
@@ -141,37 +148,54 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
         },
       ),
 
-    topics: (lang, pageId, ask) => get(lang, requests.topicsPath(pageId), readTopics, ask),
+    topics: (lang, pageId, ask) =>
+      get(lang, requests.topicsPath(pageId), (text, readers) => readers.readTopics(text), ask),
 
     searchTitles: (lang, query, ask) =>
       get(
         lang,
         requests.prefixSearchPath(forCompletion(query)),
-        (text) => readSearch(lang, text).hits,
+        (text, readers) => readers.readSearch(lang, text).hits,
         ask,
       ),
 
     async searchText(lang, query, ask) {
       const words = withoutSyntax(query);
       if (words === '') return { hits: [], suggestion: null };
-      return get(lang, requests.textSearchPath(words), (text) => readSearch(lang, text), ask);
+      return get(
+        lang,
+        requests.textSearchPath(words),
+        (text, readers) => readers.readSearch(lang, text),
+        ask,
+      );
     },
 
     searchSpellings: (lang, spellings, ask) =>
       get(
         lang,
         requests.spellingsSearchPath(spellings),
-        (text) => readSearch(lang, text).hits,
+        (text, readers) => readers.readSearch(lang, text).hits,
         ask,
       ),
 
     existing: (lang, titles, ask) =>
-      get(lang, requests.existingPath(titles), (text) => readExisting(text, titles), ask),
+      get(
+        lang,
+        requests.existingPath(titles),
+        (text, readers) => readers.readExisting(text, titles),
+        ask,
+      ),
 
-    titleByNumber: (lang, number, ask) => get(lang, requests.numberedPath(number), readTitle, ask),
+    titleByNumber: (lang, number, ask) =>
+      get(lang, requests.numberedPath(number), (text, readers) => readers.readTitle(text), ask),
 
     languageLink: (lang, pageId, other, ask) =>
-      get(lang, requests.languageLinkPath(pageId, other), readLanguageLink, ask),
+      get(
+        lang,
+        requests.languageLinkPath(pageId, other),
+        (text, readers) => readers.readLanguageLink(text),
+        ask,
+      ),
 
     async credit(lang, imageUrl, ask) {
       const file = fileOf(imageUrl);
@@ -179,7 +203,7 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
       return get(
         lang,
         requests.creditPath(file.name),
-        (text) => readCredit(text, file.onCommons),
+        (text, readers) => readers.readCredit(text, file.onCommons),
         ask,
       );
     },

@@ -6,6 +6,7 @@ import { Rulebook } from './html/rulebook';
 import { Scope } from './html/scope';
 import { ARTICLE_LIMITS } from './limits';
 import type { Article } from './model';
+import { STEP_MS } from './step';
 
 export type ParseLimit = 'too-large' | 'too-deep';
 
@@ -17,11 +18,6 @@ interface ArticleParser {
   step(now: () => number, ms?: number): ParseState;
 }
 
-/**
- * A phone's timers fire once a frame, so a step has to use most of those 16 ms. The rest is for
- * taps, and for a garbage collection that falls in the step. Scrolling has a thread of its own.
- */
-export const STEP_MS = 10;
 /** The clock is read after every chunk of this many characters. */
 const CHUNK_LENGTH = 1_024;
 const LONGEST_ENTITY = '&CounterClockwiseContourIntegral;'.length;

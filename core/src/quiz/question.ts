@@ -6,6 +6,12 @@ import type { Span } from '../text/words';
 export const BLANK = '____';
 export const OPTION_COUNT = 4;
 export const WRONG_COUNT = OPTION_COUNT - 1;
+export const QUIZ_LENGTH = 5;
+/** So many of an article's latest keys are enough to keep its questions varied. */
+export const KEYS_KEPT = 6;
+
+export const hasText = ({ hook, description }: Card): boolean =>
+  hook !== '' || description !== null;
 
 /**
  * What the blank stands for. A `title` question must not show its card until it is answered. Any

@@ -1,15 +1,10 @@
 import type { Card } from '../model/card';
 import { shuffled } from '../model/random';
 import { extraFactOf } from './askable';
-import { keyOf, type Question, type QuestionSources } from './question';
+import { hasText, keyOf, QUIZ_LENGTH, type Question, type QuestionSources } from './question';
 import { peersOf, type Peer } from './subjects/peers';
 import { draftOf } from './title/offer';
 import { hookOffer } from './title/titleOffers';
-
-export const QUIZ_LENGTH = 5;
-
-export const hasText = ({ hook, description }: Card): boolean =>
-  hook !== '' || description !== null;
 
 /** No article is asked twice in a round, so one that has been would be no option at all. */
 export function peersInRound(

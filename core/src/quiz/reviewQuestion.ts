@@ -8,9 +8,6 @@ import type { Peer } from './subjects/peers';
 import { waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
 import { WORTH } from './worth';
 
-/** So many of an article's latest keys are enough to keep its questions varied. */
-export const KEYS_KEPT = 6;
-
 /** What came before a question. */
 export interface Before {
   /** The keys of the article's earlier questions, those of the quiz too, the latest last. */

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../model/calendar';
 import type { Card } from '../model/card';
-import { KEYS_KEPT } from '../quiz/reviewQuestion';
+import { KEYS_KEPT } from '../quiz/question';
 import { sortedSet } from '../sync/versions';
 import { MOST_KEYS, type Review } from './review';
 

@@ -1,3 +1,5 @@
+import { grouped } from '../grouped';
+
 export const common = {
   appName: 'Learning Feed',
   back: 'Back',
@@ -10,7 +12,7 @@ export const common = {
   open: 'Open',
   share: 'Share',
   loading: 'Loading',
-  number: (value: number) => value.toLocaleString('en-US'),
+  number: (count: number) => grouped(count, ','),
   percent: (share: number) => `${Math.round(share * 100)}%`,
   writeFailed: "That couldn't be saved. Free some space on this device and try again.",
   crashed: 'Something went wrong',

@@ -1,4 +1,5 @@
 import type { Messages } from '../en';
+import { grouped } from '../grouped';
 
 export const common: Messages['common'] = {
   appName: 'Learning Feed',
@@ -12,7 +13,7 @@ export const common: Messages['common'] = {
   open: 'Oku',
   share: 'Paylaş',
   loading: 'Yükleniyor',
-  number: (value) => value.toLocaleString('tr-TR'),
+  number: (count) => grouped(count, '.'),
   percent: (share) => `%${Math.round(share * 100)}`,
   writeFailed: 'Kaydedilemedi. Cihazında yer açıp yeniden dene.',
   crashed: 'Bir sorun oluştu',

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { lazyView } from '../../ui/lazyView';
 import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
-import { ListChoices } from './ListChoices';
+
+const ListChoices = lazyView(async () => (await import('./ListChoices')).ListChoices);
 
 /** Opens over any screen, when the reader takes up the offer of a save's notice. */
 export function AddToListSheet(): ReactElement | null {

@@ -5,13 +5,15 @@ import { useAppNavigation } from '../../ui/routes';
 export function useStartRound<State extends RoundState>(
   store: { getState(): State },
   screen: 'Quiz' | 'Review' | 'Practice',
-  start: (state: State) => boolean,
+  start: (state: State) => Promise<boolean>,
 ): () => void {
   const navigation = useAppNavigation();
 
-  return () => {
+  async function open(): Promise<void> {
     // A double tap must not swap the round that earns XP for a second one that does not.
     const state = store.getState();
-    if (state.round || start(state)) navigation.navigate(screen);
-  };
+    if (state.round || (await start(state))) navigation.navigate(screen);
+  }
+
+  return () => void open();
 }

@@ -4,11 +4,13 @@ import Link from 'lucide-react-native/icons/link';
 import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../ui/Button';
+import { lazyView } from '../../ui/lazyView';
 import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
 import { Warning } from '../../ui/Warning';
-import { SharePreview } from './SharePreview';
+
+const SharePreview = lazyView(async () => (await import('./SharePreview')).SharePreview);
 
 /** Each screen that can share mounts one, and it closes when that screen is left. */
 export function ShareSheet(): ReactElement | null {

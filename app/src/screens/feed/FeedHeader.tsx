@@ -2,11 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lazyView } from '../../ui/lazyView';
 import { Pinned } from '../../ui/Pinned';
 import { OVER_PICTURE, radius, space, ThemeContext, TOUCH_TARGET } from '../../ui/theme';
 import { FilterRow } from './FilterRow';
 import { GoalPill } from './GoalPill';
-import { GoalSheet } from './GoalSheet';
+
+const GoalSheet = lazyView(async () => (await import('./GoalSheet')).GoalSheet);
 
 export const HEADER_HEIGHT = 70;
 

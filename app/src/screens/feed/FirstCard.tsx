@@ -7,7 +7,7 @@ import { OVER_PICTURE, ThemeContext } from '../../ui/theme';
 import { PageView } from './pager/PageView';
 import { useExpectedHeight } from './pager/useExpectedHeight';
 
-/** Gives a new reader their first card to read while the tabs and the pager mount behind it. */
+/** Gives the reader their card to read while the tabs and the pager mount behind it. */
 export function FirstCard(): ReactElement {
   const page = useStore(useStores().feed, ({ pages, position }) => pages[position] ?? END_PAGE);
   const height = useExpectedHeight();

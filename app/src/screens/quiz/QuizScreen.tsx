@@ -1,6 +1,6 @@
 import { sum } from '@learning-feed/core/model/numbers';
 import { XP } from '@learning-feed/core/progress/day';
-import { QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
+import { QUIZ_LENGTH } from '@learning-feed/core/quiz/question';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import Brain from 'lucide-react-native/icons/brain';
 import { useState, type ReactElement } from 'react';

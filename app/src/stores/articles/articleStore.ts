@@ -1,4 +1,4 @@
-import { STEP_MS } from '@learning-feed/core/article/parse';
+import { STEP_MS } from '@learning-feed/core/article/step';
 import { DAY_MS } from '@learning-feed/core/model/calendar';
 import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';

@@ -1,9 +1,11 @@
 import { articleIdSchema, cardSchema, type Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import * as v from 'valibot';
+import { later } from '../../platform/later';
 import { fileOf, PARTS, type ArticleFiles } from './articleFiles';
 import type { ArticleNeeds } from './articleNeeds';
-import { pack, unpack } from './packing';
+
+const loadPacking = later(() => import('./packing'));
 
 const copySchema = v.object({ card: cardSchema, length: v.number(), storedAt: v.number() });
 
@@ -61,6 +63,7 @@ export function createCopies(
 
   async function write(text: ArticleText): Promise<boolean> {
     const { card, html, storedAt } = text;
+    const { pack } = await loadPacking();
     const bytes = await pack(html, clock);
     if (lifetime.aborted || !unwritten.has(card.id)) return false;
 
@@ -90,6 +93,7 @@ export function createCopies(
   }
 
   async function readHtml(id: string, turnMs?: number): Promise<string | null> {
+    const { unpack } = await loadPacking();
     const bytes = await files.read(fileOf(id, PARTS.text));
     return bytes
       ? unpack(bytes, clock, turnMs).catch(() => null)

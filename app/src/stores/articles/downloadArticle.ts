@@ -1,5 +1,4 @@
 import type { Block } from '@learning-feed/core/article/model';
-import { createArticleParser } from '@learning-feed/core/article/parse';
 import { readingMinutes } from '@learning-feed/core/article/reading';
 import type { Card } from '@learning-feed/core/model/card';
 import { nextTurn } from '../../platform/inTurns';
@@ -11,6 +10,7 @@ import type { ArticleText, Copies } from './copies';
 import type { DownloadQueue } from './downloadQueue';
 import type { Fetching } from './fetching';
 import type { KeptPictures, PicturesOutcome } from './keptPictures';
+import { loadParser } from './loadParser';
 
 /** The reader may be swiping meanwhile. */
 const PARSE_TURN_MS = 4;
@@ -26,6 +26,7 @@ export interface DownloadParts {
 }
 
 async function blocksOf({ card, html }: ArticleText, clock: Clock): Promise<readonly Block[]> {
+  const { createArticleParser } = await loadParser();
   const parser = createArticleParser(html, card);
 
   for (;;) {

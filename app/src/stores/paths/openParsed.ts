@@ -1,9 +1,9 @@
 import type { Article } from '@learning-feed/core/article/model';
-import { createArticleParser } from '@learning-feed/core/article/parse';
 import type { Card } from '@learning-feed/core/model/card';
 import { nextTurn } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { ArticleStore } from '../articles/articleStore';
+import { loadParser } from '../articles/loadParser';
 
 export interface OpenNeeds {
   services: Pick<Services, 'clock'>;
@@ -18,6 +18,7 @@ export async function openParsed(
   signal?: AbortSignal,
 ): Promise<Article | null> {
   const { html } = await articles.getState().open(card, signal);
+  const { createArticleParser } = await loadParser();
   const parser = createArticleParser(html, card);
 
   for (;;) {

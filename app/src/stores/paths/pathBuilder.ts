@@ -10,11 +10,14 @@ import {
 } from '@learning-feed/core/path/path';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
+import { later } from '../../platform/later';
 import type { Storage } from '../../storage/storage';
 import { ContentError } from '../../wikipedia/contentSource';
-import { findSteps, type FindNeeds } from './findSteps';
+import type { FindNeeds } from './findSteps';
 import type { PathStore } from './pathStore';
 import { keepStepCopies } from './stepCopies';
+
+const loadFinder = later(() => import('./findSteps'));
 
 export type PathProblem = 'thin' | 'noMore' | 'tooMany' | 'offline' | 'unreachable' | 'unsaved';
 
@@ -60,6 +63,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
   const begin: Work = async (card, signal) => {
     if (paths.getState().paths.length >= PATH_LIMITS.paths) return 'tooMany';
 
+    const { findSteps } = await loadFinder();
     const found = await findSteps(needs, card, { ...NEW_PATH, steps: [], passed: [] }, signal);
     if (signal.aborted) return null;
     if (!found || found.steps.length < NEW_PATH.atLeast) return 'thin';
@@ -78,6 +82,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
 
     const count = Math.min(PATH_LENGTH, PATH_LIMITS.steps - before.steps.length);
     const wanted = { steps: stepCards(before), passed: before.passed, count, atLeast: count };
+    const { findSteps } = await loadFinder();
     const found = await findSteps(needs, subject, wanted, signal);
 
     // The reader may have changed the path meanwhile, or left it.

@@ -1,4 +1,4 @@
-import { RULES } from '@learning-feed/core/language/languages';
+import { PATH_RULES } from '@learning-feed/core/language/pathLanguages';
 import { LANGUAGES } from '@learning-feed/core/model/language';
 import { PATH_LIMITS } from '@learning-feed/core/path/path';
 import { makeCard } from '../../../../core/test/cards';
@@ -82,7 +82,7 @@ test('following makes ten steps from four requests that every device shares', as
 
 test.each(LANGUAGES)('each subject to explore gives a path on the sample (%s)', async (lang) => {
   const { follow, paths } = newPhone();
-  const subjects = Object.values(RULES[lang].paths.subjects).flat();
+  const subjects = Object.values(PATH_RULES[lang].subjects).flat();
   for (const title of subjects) await follow(title, lang);
 
   const long = paths.getState().paths.filter(({ steps }) => steps.length >= 7);
@@ -123,7 +123,7 @@ test("a path's quiz does not ask for its own subject's name, and earns nothing",
   progress.getState().countRead(cards()[0]);
   const { day } = progress.getState();
 
-  practice.getState().start(cards().slice(0, 1), cards(), path().id);
+  await practice.getState().start(cards().slice(0, 1), cards(), path().id);
   const [question] = practice.getState().round.questions;
   practice.getState().choose(question.rightIndex);
 

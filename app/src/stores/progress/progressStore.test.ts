@@ -82,10 +82,10 @@ test('flying back over the date line keeps the streak, and no date pays its goal
   expect(app.streak()).toEqual({ current: 6, best: 6 });
 });
 
-test('resuming the next morning starts a new day, with its quiz XP to earn', () => {
+test('resuming the next morning starts a new day, with its quiz XP to earn', async () => {
   const app = habitRig('2027-03-10T23:00+03:00');
   app.read(...FIVE);
-  app.quiz.getState().start();
+  await app.quiz.getState().start();
 
   app.resumeAt('2027-03-11T08:00+03:00');
   const { day } = app.progress.getState();

@@ -1,34 +1,19 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { shuffled } from '@learning-feed/core/model/random';
-import type { Question, QuestionSources } from '@learning-feed/core/quiz/question';
-import { buildQuiz, QUIZ_LENGTH, quizQuestion } from '@learning-feed/core/quiz/quiz';
+import {
+  QUIZ_LENGTH,
+  type Question,
+  type QuestionSources,
+} from '@learning-feed/core/quiz/question';
+import { buildQuiz, quizQuestion } from '@learning-feed/core/quiz/quiz';
 import {
   passageQuestion,
   reviewQuestion,
   type Before,
 } from '@learning-feed/core/quiz/reviewQuestion';
-import type { Services } from '../../platform/services';
 import type { Asked } from '../review/answers';
 import type { ReviewStore } from '../review/reviewStore';
-
-export interface AnswerNeeds {
-  services: Services;
-  review: ReviewStore;
-}
-
-export function noteChoice(
-  { services, review }: AnswerNeeds,
-  question: Asked,
-  option: number,
-): void {
-  const right = option === question.rightIndex;
-  services.device.haptic(right ? 'success' : 'failure');
-  review.getState().noteAnswer(question, right);
-}
-
-export function askedInQuiz(question: Question): Asked {
-  return { ...question, use: 'quiz', reviewId: question.card.id };
-}
+import { askedInQuiz } from './round';
 
 /** A quiz that leaves out the questions that were dropped, unless it cannot be filled without them. */
 export function askQuiz(

@@ -1,5 +1,5 @@
 import type { Card } from '@learning-feed/core/model/card';
-import { QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
+import { QUIZ_LENGTH } from '@learning-feed/core/quiz/question';
 import { RECENT_SHOWN, shownRecent } from '@learning-feed/core/sync/retention';
 import type { Replica } from '../../storage/replica';
 import type { ReviewStore } from '../review/reviewStore';

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { nextTurn } from '../../platform/inTurns';
 import type { Storage } from '../../storage/storage';
 import type { Asked } from '../review/answers';
-import { askReview, noteChoice } from './asking';
-import { questionSources, type SourceNeeds } from './questionSources';
+import { loadAsking, questionSources, type SourceNeeds } from './questionSources';
 import { afterDrop, type Choice } from './round';
+import { noteChoice } from './roundMoves';
 
 interface FeedQuestion {
   question: Asked;
@@ -33,7 +33,8 @@ export function createFeedQuestionStore(
     }));
   }
 
-  function matchPages(): void {
+  async function matchPages(): Promise<void> {
+    const { askReview } = await loadAsking();
     const held = store.getState().questions;
     const pages = feed.getState().pages.filter((page) => page.kind === 'question');
     const questions: Record<string, FeedQuestion> = {};

@@ -1,13 +1,12 @@
 import type { Card } from '@learning-feed/core/model/card';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { askPractice } from './asking';
-import { questionSources, type SourceNeeds } from './questionSources';
+import { loadAsking, questionSources, type SourceNeeds } from './questionSources';
 import { newRound } from './round';
 import { roundMoves, type RoundState } from './roundMoves';
 
 interface PracticeState extends RoundState {
   /** Asks up to five of `cards`. They and `others` lend wrong options. False when there are no cards. */
-  start(cards: readonly Card[], others?: readonly Card[], subjectId?: string): boolean;
+  start(cards: readonly Card[], others?: readonly Card[], subjectId?: string): Promise<boolean>;
 }
 
 export type PracticeStore = StoreApi<PracticeState>;
@@ -18,7 +17,8 @@ export function createPracticeStore(needs: SourceNeeds): PracticeStore {
     round: null,
     ...roundMoves(api, needs),
 
-    start(cards, others = [], subjectId) {
+    async start(cards, others = [], subjectId) {
+      const { askPractice } = await loadAsking();
       const held = questionSources(needs);
       const sources = { ...held, read: cards, shown: [...others, ...held.read, ...held.shown] };
       const questions = askPractice(needs.review, sources, subjectId);

@@ -1,11 +1,15 @@
 import type { QuestionSources } from '@learning-feed/core/quiz/question';
 import type { DeviceStore } from '../../platform/deviceStore';
+import { later } from '../../platform/later';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { FeedStore } from '../feed/feedStore';
 import type { ReviewStore } from '../review/reviewStore';
 import { countedReads } from './countedReads';
 import type { KeptRelated } from './keptRelated';
+
+/** What makes questions, with its word lists. */
+export const loadAsking = later(() => import('./asking'));
 
 export interface SourceNeeds {
   services: Services;

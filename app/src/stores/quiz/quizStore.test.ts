@@ -5,14 +5,14 @@ import { habitRig } from '../../../test/habitRig';
 const READING_XP = 75;
 const UUID = /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
 
-function startedQuiz(time?: string) {
+async function startedQuiz(time?: string) {
   const app = habitRig(time);
   app.read(1, 2, 3, 4, 5);
-  app.quiz.getState().start();
+  await app.quiz.getState().start();
   return app;
 }
 
-test('five different articles must have counted', () => {
+test('five different articles must have counted', async () => {
   const app = habitRig();
   const { isUnlocked, start } = app.quiz.getState();
   app.read(1, 2, 3, 4);
@@ -20,24 +20,24 @@ test('five different articles must have counted', () => {
   app.resumeAt('2027-03-11T12:00+03:00');
   app.read(1);
 
-  expect([isUnlocked(), start()]).toEqual([false, false]);
+  expect([isUnlocked(), await start()]).toEqual([false, false]);
   expect(app.progress.getState().day.quizXp).toBeNull();
 
   app.read(5);
-  expect([isUnlocked(), start()]).toEqual([true, true]);
+  expect([isUnlocked(), await start()]).toEqual([true, true]);
 });
 
-test('clearing Recent does not lock the quiz again', () => {
+test('clearing Recent does not lock the quiz again', async () => {
   const app = habitRig();
   app.read(1, 2, 3, 4, 5);
   for (const { id } of app.replica.list('recent'))
     app.replica.edit({ kind: 'recent', id, deleted: true });
 
-  expect(app.quiz.getState().start()).toBe(true);
+  expect(await app.quiz.getState().start()).toBe(true);
 });
 
-test("a missed article is not remembered, leads tomorrow's review and takes none of today's", () => {
-  const app = startedQuiz('2027-03-10T12:00+03:00');
+test("a missed article is not remembered, leads tomorrow's review and takes none of today's", async () => {
+  const app = await startedQuiz('2027-03-10T12:00+03:00');
   const missed = app.quiz.getState().round.questions[3].card;
   answer(app.quiz, true, true, true, false, true);
 
@@ -49,17 +49,17 @@ test("a missed article is not remembered, leads tomorrow's review and takes none
   expect(plan().due[0].card).toEqual(missed);
 });
 
-test('a missed article that was due for review stays due', () => {
-  const app = startedQuiz('2027-03-10T12:00+03:00');
+test('a missed article that was due for review stays due', async () => {
+  const app = await startedQuiz('2027-03-10T12:00+03:00');
   app.resumeAt('2027-03-11T12:00+03:00');
-  app.quiz.getState().start();
+  await app.quiz.getState().start();
   answer(app.quiz, false, false, false, false, false);
 
   expect(app.review.getState().plan().due).toHaveLength(5);
 });
 
-test('each right answer earns 5 XP, and the attempt is stored', () => {
-  const app = startedQuiz();
+test('each right answer earns 5 XP, and the attempt is stored', async () => {
+  const app = await startedQuiz();
   answer(app.quiz, true, false, true, true, false);
 
   expect(app.quiz.getState().attempt).toMatchObject({
@@ -71,8 +71,8 @@ test('each right answer earns 5 XP, and the attempt is stored', () => {
   expect(app.relaunch().quiz.getState().scores()).toEqual([3]);
 });
 
-test('a question takes one answer and cannot be skipped', () => {
-  const app = startedQuiz();
+test('a question takes one answer and cannot be skipped', async () => {
+  const app = await startedQuiz();
   const { round, choose, next } = app.quiz.getState();
   const { rightIndex } = round!.questions[0]!;
 
@@ -88,13 +88,13 @@ test('a question takes one answer and cannot be skipped', () => {
 
 test.each([[[]], [[true, true]]])(
   'giving up after the answers %j keeps their XP and gives no second chance',
-  (answers) => {
-    const first = startedQuiz();
+  async (answers) => {
+    const first = await startedQuiz();
     answer(first.quiz, ...answers);
     first.quiz.getState().abandon();
 
     const app = first.relaunch();
-    app.quiz.getState().start();
+    await app.quiz.getState().start();
     answer(app.quiz, true, true, true, true, true);
 
     expect(app.quiz.getState()).toMatchObject({ paidDay: null, attempt: { score: 5, xp: 0 } });
@@ -103,14 +103,14 @@ test.each([[[]], [[true, true]]])(
   },
 );
 
-test("a quiz that the app's closing cut short resumes, and pays in full", () => {
-  const first = startedQuiz();
+test("a quiz that the app's closing cut short resumes, and pays in full", async () => {
+  const first = await startedQuiz();
   const { questions } = first.quiz.getState().round;
   answer(first.quiz, true, true);
   first.quiz.getState().leave();
 
   const app = first.relaunch();
-  app.quiz.getState().start();
+  await app.quiz.getState().start();
   expect(app.quiz.getState().round).toMatchObject({ questions, index: 2 });
 
   answer(app.quiz, true, true, true);
@@ -119,19 +119,19 @@ test("a quiz that the app's closing cut short resumes, and pays in full", () => 
   expect(app.quiz.getState().canResume()).toBe(false);
 });
 
-test("the day's closing quiz asks about that day's reads", () => {
+test("the day's closing quiz asks about that day's reads", async () => {
   const app = habitRig('2027-03-09T12:00+03:00');
   app.read(...Array.from({ length: 20 }, (_, index) => 10 + index));
   app.resumeAt('2027-03-10T12:00+03:00');
   app.read(1, 2, 3, 4, 5);
-  app.quiz.getState().start('today');
+  await app.quiz.getState().start('today');
 
   const asked = app.quiz.getState().round.questions.map(({ card }) => card.pageId);
   expect(asked.sort()).toEqual([1, 2, 3, 4, 5]);
 });
 
-test('a dropped question earns nothing, is no miss, and stays out of the next quiz', () => {
-  const app = startedQuiz();
+test('a dropped question earns nothing, is no miss, and stays out of the next quiz', async () => {
+  const app = await startedQuiz();
   const { round, choose, drop, next, start } = app.quiz.getState();
   const [{ card, rightIndex }] = round.questions;
   choose((rightIndex + 1) % 4);
@@ -143,23 +143,23 @@ test('a dropped question earns nothing, is no miss, and stays out of the next qu
   expect(app.review.getState().reviewOf(card.id).wasRight).toBeNull();
 
   app.read(6);
-  start('today');
+  await start('today');
   expect(app.quiz.getState().round.questions.map((each) => each.card)).not.toContainEqual(card);
 });
 
-test("a quiz that runs past midnight pays into the day it began, and leaves the new day's chance", () => {
-  const app = startedQuiz('2027-03-10T23:59+03:00');
+test("a quiz that runs past midnight pays into the day it began, and leaves the new day's chance", async () => {
+  const app = await startedQuiz('2027-03-10T23:59+03:00');
   answer(app.quiz, true, true);
   app.resumeAt('2027-03-11T00:01+03:00');
   answer(app.quiz, true, true, true);
 
   expect(app.replica.list('day')).toMatchObject([{ id: '2027-03-10', quizXp: 25 }]);
-  app.quiz.getState().start();
+  await app.quiz.getState().start();
   expect(app.quiz.getState().paidDay).toBe('2027-03-11');
 });
 
-test('on a full device the quiz still runs, and claims no XP that was not stored', () => {
-  const app = startedQuiz();
+test('on a full device the quiz still runs, and claims no XP that was not stored', async () => {
+  const app = await startedQuiz();
   answer(app.quiz, true);
   app.disk.full = true;
   answer(app.quiz, true, true, true, true);
@@ -168,8 +168,8 @@ test('on a full device the quiz still runs, and claims no XP that was not stored
   expect(app.xp()).toBe(READING_XP + 5);
 });
 
-test("starting fresh drops the last account's attempts", () => {
-  const app = startedQuiz();
+test("starting fresh drops the last account's attempts", async () => {
+  const app = await startedQuiz();
   answer(app.quiz, true, true, true, true, true);
   app.storage.wipeAccount();
 

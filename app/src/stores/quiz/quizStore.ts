@@ -3,14 +3,14 @@ import type { CalendarDate } from '@learning-feed/core/model/calendar';
 import type { Card } from '@learning-feed/core/model/card';
 import { randomUuid } from '@learning-feed/core/model/random';
 import { emptyDay, quizEarnsXp, scoreQuiz, XP } from '@learning-feed/core/progress/day';
-import { QUIZ_LENGTH } from '@learning-feed/core/quiz/quiz';
+import { QUIZ_LENGTH } from '@learning-feed/core/quiz/question';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../../storage/storage';
 import type { ProgressStore } from '../progress/progressStore';
-import { askedInQuiz, askQuiz } from './asking';
+import type { Asked } from '../review/answers';
 import { countedReads, reviewedArticles } from './countedReads';
-import { questionSources, type SourceNeeds } from './questionSources';
-import { newRound, scoreOf, type Round } from './round';
+import { loadAsking, questionSources, type SourceNeeds } from './questionSources';
+import { askedInQuiz, newRound, scoreOf, type Round } from './round';
 import { roundMoves, type RoundState } from './roundMoves';
 import { createUnfinishedQuiz } from './unfinishedQuiz';
 
@@ -24,7 +24,7 @@ interface QuizState extends RoundState {
   isUnlocked(): boolean;
   canResume(): boolean;
   /** Resumes a quiz that was cut short, or else makes one. False while it is locked. */
-  start(scope?: QuizScope): boolean;
+  start(scope?: QuizScope): Promise<boolean>;
   /** The reader gives the quiz up, so it will not resume. */
   abandon(): void;
   /** The score of every attempt whose questions were all answered. */
@@ -75,9 +75,7 @@ export function createQuizStore(needs: Needs): QuizStore {
     return true;
   }
 
-  function begin(scope: QuizScope): boolean {
-    const first = scope === 'today' ? todaysReads() : [];
-    const questions = askQuiz(review, questionSources(needs), first);
+  function begin(questions: Asked[]): boolean {
     if (questions.length < QUIZ_LENGTH) return false;
 
     // Seeing the questions uses up the day's chance of XP.
@@ -101,7 +99,12 @@ export function createQuizStore(needs: Needs): QuizStore {
     isUnlocked: () =>
       reviewedArticles(review).length >= QUIZ_LENGTH || countedReads(needs).length >= QUIZ_LENGTH,
     canResume: () => unfinished.read() !== undefined,
-    start: (scope = 'recent') => resume() || begin(scope),
+
+    async start(scope = 'recent') {
+      const { askQuiz } = await loadAsking();
+      const first = scope === 'today' ? todaysReads() : [];
+      return resume() || begin(askQuiz(review, questionSources(needs), first));
+    },
 
     abandon() {
       unfinished.forget();

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Asked } from '../review/answers';
-import { askReview } from './asking';
-import { questionSources, type SourceNeeds } from './questionSources';
+import { loadAsking, questionSources, type SourceNeeds } from './questionSources';
 import { newRound } from './round';
 import { roundMoves, type RoundState } from './roundMoves';
 
 interface ReviewRoundState extends RoundState {
   /** False when there is nothing to ask. */
-  start(): boolean;
+  start(): Promise<boolean>;
 }
 
 export type ReviewRoundStore = StoreApi<ReviewRoundState>;
@@ -16,6 +15,7 @@ export type ReviewRoundStore = StoreApi<ReviewRoundState>;
 export function createReviewRoundStore(needs: SourceNeeds): ReviewRoundStore {
   const { review } = needs;
   const { plan } = review.getState();
+  let askReview: Awaited<ReturnType<typeof loadAsking>>['askReview'];
 
   // The plan is read anew each time, so what another device answers meanwhile is not asked.
   function nextQuestion(earlier: readonly Asked[]): Asked | null {
@@ -32,7 +32,8 @@ export function createReviewRoundStore(needs: SourceNeeds): ReviewRoundStore {
     round: null,
     ...roundMoves(api, { ...needs, nextQuestion }),
 
-    start() {
+    async start() {
+      ({ askReview } = await loadAsking());
       const first = nextQuestion([]);
       if (first) set({ round: newRound([first], plan().due.length) });
       return first !== null;

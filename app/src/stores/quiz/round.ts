@@ -1,3 +1,4 @@
+import type { Question } from '@learning-feed/core/quiz/question';
 import type { Asked } from '../review/answers';
 
 /** The option that was chosen, or a "Bad question", which counts neither way. */
@@ -42,4 +43,8 @@ export function scoreOf(round: Round): { right: number; answered: number } {
     right: counted.filter((verdict) => verdict === 'right').length,
     answered: counted.length,
   };
+}
+
+export function askedInQuiz(question: Question): Asked {
+  return { ...question, use: 'quiz', reviewId: question.card.id };
 }

@@ -1,5 +1,6 @@
+import type { Services } from '../../platform/services';
 import type { Asked } from '../review/answers';
-import { noteChoice, type AnswerNeeds } from './asking';
+import type { ReviewStore } from '../review/reviewStore';
 import { afterDrop, type Choice, type Round } from './round';
 
 interface RoundMoves {
@@ -19,6 +20,21 @@ export interface RoundState extends RoundMoves {
 interface RoundHolder {
   getState(): Pick<RoundState, 'round'>;
   setState(change: Pick<RoundState, 'round'>): void;
+}
+
+interface AnswerNeeds {
+  services: Services;
+  review: ReviewStore;
+}
+
+export function noteChoice(
+  { services, review }: AnswerNeeds,
+  question: Asked,
+  option: number,
+): void {
+  const right = option === question.rightIndex;
+  services.device.haptic(right ? 'success' : 'failure');
+  review.getState().noteAnswer(question, right);
 }
 
 interface Needs extends AnswerNeeds {

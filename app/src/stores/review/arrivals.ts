@@ -1,5 +1,5 @@
 import { localDate } from '@learning-feed/core/model/calendar';
-import { hasText } from '@learning-feed/core/quiz/quiz';
+import { hasText } from '@learning-feed/core/quiz/question';
 import { isOfPassage, type Review } from '@learning-feed/core/review/review';
 import { enrol } from '@learning-feed/core/review/schedule';
 import type { Services } from '../../platform/services';

@@ -7,6 +7,7 @@ import { useOpenArticle } from '../../../parts/article/useOpenArticle';
 import { backdrop } from '../../../parts/card/backdrop';
 import { isSpecial, SPECIAL_LOOKS } from '../../../parts/card/specialLook';
 import { categoryLook } from '../../../ui/categoryLook';
+import { lazyView } from '../../../ui/lazyView';
 import { Pinned } from '../../../ui/Pinned';
 import { column, space } from '../../../ui/theme';
 import { useRoom } from '../../../ui/useRoom';
@@ -14,13 +15,14 @@ import { useSingleTap } from '../../../ui/useSingleTap';
 import { ArticleFace } from './ArticleFace';
 import { CardActions } from './CardActions';
 import { CardPicture } from './CardPicture';
-import { CardViewer } from './CardViewer';
 import { DidYouKnowFace } from './DidYouKnowFace';
 import type { FaceProps } from './face';
 import { FeaturedFace } from './FeaturedFace';
 import { OnThisDayFace } from './OnThisDayFace';
 import { SwipeHint } from './SwipeHint';
 import { typeSizes } from './typeSizes';
+
+const CardViewer = lazyView(async () => (await import('./CardViewer')).CardViewer);
 
 const SQUEEZE = { step: 0.94, least: 0.4 };
 

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FeedPage } from '../../../stores/feed/pages';
 import { FeedCard } from '../card/FeedCard';
-import { DayCard } from '../day/DayCard';
 import { HEADER_HEIGHT } from '../FeedHeader';
-import { QuestionCard } from '../question/QuestionCard';
+import { lazyView } from '../../../ui/lazyView';
 import { EndPage } from './EndPage';
+
+const DayCard = lazyView(async () => (await import('../day/DayCard')).DayCard);
+const QuestionCard = lazyView(async () => (await import('../question/QuestionCard')).QuestionCard);
 
 const Content = memo(function Content({ page }: { page: FeedPage }): ReactElement {
   switch (page.kind) {

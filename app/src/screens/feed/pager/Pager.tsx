@@ -36,7 +36,13 @@ export const Pager = memo(function Pager({ height }: { height: number }): ReactE
   });
 
   return (
-    <Track count={pages.length} height={height} position={position} active={focused} onTurn={turnTo}>
+    <Track
+      count={pages.length}
+      height={height}
+      position={position}
+      active={focused}
+      onTurn={turnTo}
+    >
       {views}
     </Track>
   );

@@ -1,4 +1,4 @@
-import { STEP_MS } from '@learning-feed/core/article/parse';
+import { STEP_MS } from '@learning-feed/core/article/step';
 import type { Clock } from '../../../platform/services';
 
 export type InTurn = <Result>(job: () => Result) => Promise<Result>;

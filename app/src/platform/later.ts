@@ -1,0 +1,20 @@
+import { nextTurn } from './inTurns';
+
+/** A reader's first swipe comes before anything that they have not asked for. */
+const AFTER_LAUNCH_MS = 1000;
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** Marks an `import()` of code that a launch does without, and that `loadTheRest` brings. */
+export function later<Code>(load: () => Promise<Code>): () => Promise<Code> {
+  loaders.push(load);
+  return load;
+}
+
+/** Loads that code a piece at a time, so that no tap waits for it. Onboarding has time to spare. */
+export async function loadTheRest(onboarded: boolean): Promise<void> {
+  await new Promise<void>((resolve) => setTimeout(resolve, onboarded ? AFTER_LAUNCH_MS : 0));
+
+  // A piece may add others to the list. One that fails is tried again when it is needed.
+  for (const load of loaders) await load().then(nextTurn, nextTurn);
+}

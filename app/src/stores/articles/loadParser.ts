@@ -1,0 +1,3 @@
+import { later } from '../../platform/later';
+
+export const loadParser = later(() => import('@learning-feed/core/article/parse'));

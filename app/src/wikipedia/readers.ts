@@ -1,0 +1,12 @@
+// What reads Wikipedia's replies. A launch shows stored cards, so it does without this.
+export {
+  readCandidates,
+  readCategories,
+  readCredit,
+  readSearch,
+  readTopics,
+} from './actionReplies';
+export { pickReaders } from './pickReplies';
+export { readFiles, readListedPictures } from './pictureReplies';
+export { readSummary } from './restReplies';
+export { readExisting, readLanguageLink, readTitle } from './titleReplies';
