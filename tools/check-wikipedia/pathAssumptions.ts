@@ -1,5 +1,5 @@
 import { parseArticle } from '@learning-feed/core/article/parse';
-import { RULES } from '@learning-feed/core/language/languages';
+import { PATH_RULES } from '@learning-feed/core/language/pathLanguages';
 import type { Language } from '@learning-feed/core/model/language';
 import { chooseSteps } from '@learning-feed/core/path/choose';
 import { outlineOf } from '@learning-feed/core/path/outline';
@@ -8,7 +8,7 @@ import { FULL_REPLY, type ContentSource } from '../../app/src/wikipedia/contentS
 import { count, type Assumption, type Finding } from './finding';
 
 export function pathAssumptions(wikipedia: ContentSource, lang: Language): Assumption[] {
-  const { subjects } = RULES[lang].paths;
+  const { subjects } = PATH_RULES[lang];
 
   async function subjectsExist(): Promise<Finding> {
     const titles = Object.values(subjects).flat();

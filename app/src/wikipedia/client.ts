@@ -1,7 +1,7 @@
-import { warmUpSteps } from '@learning-feed/core/feed/warmUp';
 import type { Language } from '@learning-feed/core/model/language';
 import { forCompletion, withoutSyntax } from '@learning-feed/core/search/query';
 import { inTurns, SHORT_TURN_MS } from '../platform/inTurns';
+import { later } from '../platform/later';
 import {
   ContentError,
   isFault,
@@ -16,6 +16,9 @@ import { fileOf } from './images';
 import { readRedirectAnchor, readCurrentTitle } from './redirects';
 import { readArticle } from './replies';
 import * as requests from './requests';
+
+const loadReaders = later(() => import('./readers'));
+type Readers = Awaited<ReturnType<typeof loadReaders>>;
 
 /** Three to a request. A page of several categories takes the first, so the narrow ones lead. */
 const CATEGORY_GROUPS = [
@@ -49,16 +52,15 @@ export function createWikipedia(stores: ClientNeeds): ContentSource {
     ask?: Ask,
     search?: TopicSearch,
   ): Promise<NamedCandidate[]> {
-    const warm = (warmUps[lang] ??= inTurns(
-      warmUpSteps(lang),
-      clock,
-      (step) => step(),
-      SHORT_TURN_MS,
+    const warm = (warmUps[lang] ??= loadReaders().then(
+      ({ warmUpSteps }) => inTurns(warmUpSteps(lang), clock, (step) => step(), SHORT_TURN_MS),
+      // The request itself reports a failure to load.
+      () => null,
     ));
     return get(
       lang,
       path,
-      (text) => warm.then(() => readCandidates(lang, text, clock, search)),
+      (text, readers) => warm.then(() => readers.readCandidates(lang, text, clock, search)),
       ask,
     );
   }

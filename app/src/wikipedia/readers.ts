@@ -1,4 +1,5 @@
 // What reads Wikipedia's replies. A launch shows stored cards, so it does without this.
+export { warmUpSteps } from '@learning-feed/core/feed/warmUp';
 export {
   readCandidates,
   readCategories,

@@ -1,17 +1,13 @@
-import type { QuizRules } from './quizRules';
 import type { FactRules } from './factRules';
 import type { SearchRules } from './searchRules';
-import type { PathRules } from './pathRules';
 import type { SourceRules } from './sourceRules';
 
-/** All that the rules know of one language. Each language fills in every part. */
+/** What the rules know of one language, but for questions and paths, which load apart. */
 export interface LanguageRules {
   facts: FactRules;
-  paths: PathRules;
   /** Letters that have a place of their own in its alphabet, each with the plain letter before it. */
   lettersAfter: Record<string, string>;
   prose: ProseRules;
-  quiz: QuizRules;
   screening: ScreeningTerms;
   search: SearchRules;
   signposts: SignpostRules;

@@ -1,4 +1,5 @@
 import { RULES } from '../language/languages';
+import { PATH_RULES } from '../language/pathLanguages';
 import type { PathRules } from '../language/pathRules';
 import type { Card } from '../model/card';
 import { familyOf } from '../model/kind';
@@ -13,11 +14,12 @@ export type Subject = Pick<Card, 'lang' | 'title'>;
 const broadTitles = memoized(({ broad }: PathRules) => new Set(entriesOf(broad)));
 
 const isAboutSpeech = ({ lang, title }: Subject): boolean =>
-  RULES[lang].paths.speech.test(foldCase(title));
+  PATH_RULES[lang].speech.test(foldCase(title));
 
 /** Whether its title alone rules an article out: a unit, a year, a list, a language, the unfit. */
 export function isGeneric(title: string, subject: Subject): boolean {
-  const { paths, signposts } = RULES[subject.lang];
+  const paths = PATH_RULES[subject.lang];
+  const { signposts } = RULES[subject.lang];
   const name = foldCase(title);
 
   return (
@@ -30,7 +32,7 @@ export function isGeneric(title: string, subject: Subject): boolean {
 }
 
 export const isBroad = ({ lang, title }: Subject): boolean =>
-  broadTitles(RULES[lang].paths).has(title);
+  broadTitles(PATH_RULES[lang]).has(title);
 
 export function isCountry({ lang, title }: Subject): boolean {
   return withoutArticle(lexiconOf(lang).countryOf.get(title)?.name ?? '') === title;
@@ -43,7 +45,7 @@ export function isCity({ lang, title }: Subject): boolean {
 /** A card shows what a title may hide: that it redirects to a year, or is a unit or a small country. */
 export function isGenericCard(card: Card, subject: Card, link: { hasSection: boolean }): boolean {
   const definition = foldCase(card.description ?? card.hook);
-  if (isGeneric(card.title, subject) || RULES[card.lang].paths.unit.test(definition)) return true;
+  if (isGeneric(card.title, subject) || PATH_RULES[card.lang].unit.test(definition)) return true;
   if (link.hasSection) return false;
 
   const kind = sureKindOf(card);

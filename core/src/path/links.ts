@@ -1,6 +1,6 @@
 import type { Block, RichText } from '../article/model';
 import { plainText, textsOf, withoutMarks } from '../article/text';
-import { RULES } from '../language/languages';
+import { PATH_RULES } from '../language/pathLanguages';
 import type { Language } from '../model/language';
 import { foldCase } from '../text/fold';
 import { sentencesOf } from '../text/sentences';
@@ -83,7 +83,7 @@ function spotOf(block: Block, section: Section, lang: Language): Spot | null {
   if (block.place.box !== null) return null;
   if (!('runs' in block)) return 'passing';
 
-  const { main, further } = RULES[lang].paths.notes;
+  const { main, further } = PATH_RULES[lang].notes;
   const start = foldCase(plainText(block.runs.slice(0, 2))).trim();
   if (main.test(start)) return 'mainNote';
   if (block.kind === 'note') return further.test(start) ? 'furtherNote' : null;
@@ -93,7 +93,7 @@ function spotOf(block: Block, section: Section, lang: Language): Spot | null {
 
 /** Every link to another article that bears on the subject, in reading order. */
 export function placedLinks(sections: readonly Section[], lang: Language): PlacedLink[] {
-  const { joint, setting } = RULES[lang].paths;
+  const { joint, setting } = PATH_RULES[lang];
   const opening = sections[0]?.blocks.find(isRunningText);
 
   function place(runs: RichText, block: Block, section: Section, spot: Spot): PlacedLink[] {

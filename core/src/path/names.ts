@@ -1,4 +1,5 @@
 import { RULES } from '../language/languages';
+import { PATH_RULES } from '../language/pathLanguages';
 import type { Language } from '../model/language';
 import { isFunctionWord } from '../quiz/clues';
 import { bareTitle } from '../quiz/subjects/names';
@@ -25,6 +26,6 @@ export const holdsName = (stems: string, name: string): boolean =>
 
 /** The same for titles that differ only in number, order or small words: "Moons of Mars", "Mars moon". */
 export function likenessKey(title: string, lang: Language): string {
-  const bare = bareTitle(title).replace(RULES[lang].paths.filler, '');
+  const bare = bareTitle(title).replace(PATH_RULES[lang].filler, '');
   return tellingWords(bare, lang).sort().join(' ');
 }

@@ -1,6 +1,6 @@
 import type { Block } from '../article/model';
 import { plainText } from '../article/text';
-import { RULES } from '../language/languages';
+import { PATH_RULES } from '../language/pathLanguages';
 import type { Language } from '../model/language';
 import { foldCase } from '../text/fold';
 
@@ -34,7 +34,7 @@ function roleOf(heading: string, parent: Section | undefined, lang: Language): R
   if (parent && !isTeaching(parent)) return parent.role;
 
   const name = foldCase(heading);
-  const named = NAMED_ROLES.find((role) => RULES[lang].paths.sections[role].test(name));
+  const named = NAMED_ROLES.find((role) => PATH_RULES[lang].sections[role].test(name));
   // Under "History", "Background" is that of one event, and "Sources" may be a river's.
   return parent && named !== 'aside' ? parent.role : (named ?? 'part');
 }

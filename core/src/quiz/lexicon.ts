@@ -1,4 +1,4 @@
-import { RULES } from '../language/languages';
+import { QUIZ_RULES } from '../language/quizLanguages';
 import type { Field, QuizRules } from '../language/quizRules';
 import { CONTINENT_OF, type Region } from '../language/regions';
 import type { Kind } from '../model/kind';
@@ -133,5 +133,5 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
 
 /** Built on first use, so that launch pays nothing for it. */
 export function lexiconOf(lang: Language): Lexicon {
-  return lexiconFrom(RULES[lang].quiz);
+  return lexiconFrom(QUIZ_RULES[lang]);
 }

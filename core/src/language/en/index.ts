@@ -1,8 +1,6 @@
 import type { LanguageRules } from '../rules';
 import { facts } from './facts/index';
-import { paths } from './paths';
 import { prose } from './prose';
-import { quiz } from './quiz/index';
 import { screening } from './screening';
 import { search } from './search';
 import { signposts } from './signposts';
@@ -11,10 +9,8 @@ import { taste } from './taste';
 
 export const en: LanguageRules = {
   facts,
-  paths,
   lettersAfter: {},
   prose,
-  quiz,
   screening,
   search,
   signposts,

@@ -1,9 +1,7 @@
 import type { LanguageRules } from '../rules';
 import { lettersAfter } from './alphabet';
 import { facts } from './facts/index';
-import { paths } from './paths';
 import { prose } from './prose';
-import { quiz } from './quiz/index';
 import { screening } from './screening';
 import { search } from './search';
 import { signposts } from './signposts';
@@ -12,10 +10,8 @@ import { taste } from './taste';
 
 export const tr: LanguageRules = {
   facts,
-  paths,
   lettersAfter,
   prose,
-  quiz,
   screening,
   search,
   signposts,

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { NumberWords } from '../../language/quizRules';
 import { wordsOf } from '../../text/words';
 import type { Draft } from '../question';
@@ -11,7 +11,7 @@ const WIDEST_STEP = { amount: 0.6, bounded: 0.16 };
 
 function amountDraft(setting: Setting, found: Found): Draft | null {
   const { sentence, card, sources } = setting;
-  const { marks, underHundred } = RULES[card.lang].quiz.numbers;
+  const { marks, underHundred } = QUIZ_RULES[card.lang].numbers;
   const [whole = '', fraction = ''] = found.text.replaceAll(marks.group, '').split(marks.decimal);
 
   // Amounts are counted in the answer's last place, and are all as round as it is.
@@ -54,7 +54,7 @@ function rankDraft(setting: Setting, found: Found): Draft | null {
       const rank = from + direction * (1 + Math.floor(longest * setting.sources.random()));
       return rank > 1 ? rank : null;
     },
-    write: RULES[setting.card.lang].quiz.numbers.ordinalOf,
+    write: QUIZ_RULES[setting.card.lang].numbers.ordinalOf,
   });
 }
 
@@ -70,7 +70,7 @@ function wordDraft({ words }: NumberWords): typeof rankDraft {
 /** How many, how much, and which in an order. */
 export function amountGaps(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { amount, rank, counts, ranks, statistics } = RULES[card.lang].quiz.numbers;
+  const { amount, rank, counts, ranks, statistics } = QUIZ_RULES[card.lang].numbers;
   if (statistics.test(sentence)) return [];
 
   const isShown = (found: Found): boolean => {

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
 import { definitionOf } from '../askable';
@@ -23,7 +23,7 @@ interface Description extends Found {
 
 /** What a first sentence says that its subject is, short enough for an option. */
 const descriptionOf = memoized((card: CardText): Description | null => {
-  const { predicate, shortened } = RULES[card.lang].quiz.definitions;
+  const { predicate, shortened } = QUIZ_RULES[card.lang].definitions;
   const sentence = definitionOf(card) ?? '';
   const [subject] = definitionSpans(sentence, card);
   const [, said] = (subject && predicate.exec(sentence.slice(subject.end))) ?? [];

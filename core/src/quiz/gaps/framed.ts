@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Frame } from '../../language/quizRules';
 import { memoized } from '../../model/memoized';
 import { lexiconOf } from '../lexicon';
@@ -43,7 +43,7 @@ function namesInFrame(setting: Setting, frame: Frame, words: number): string[] {
 /** A name whose kind the words around it tell, among others that leads name in the same words. */
 export function framedNameGaps(setting: Setting, name: Name): Gap[] {
   const { sentence, card } = setting;
-  const frame = RULES[card.lang].quiz.names.frames.find(
+  const frame = QUIZ_RULES[card.lang].names.frames.find(
     (each) => sentence.includes(each.word) && isFramed(sentence, name, each),
   );
   if (!frame) return [];

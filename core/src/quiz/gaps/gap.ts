@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Card } from '../../model/card';
 import type { Random } from '../../model/random';
 import { foldAccents } from '../../text/fold';
@@ -58,7 +58,7 @@ export function gapDraft(
   options: string[],
   right: string,
 ): Draft {
-  const slot = RULES[card.lang].quiz.grammar.slotAt(sentence, span);
+  const slot = QUIZ_RULES[card.lang].grammar.slotAt(sentence, span);
   const before = sentence.slice(slot.start, span.start);
   const after = sentence.slice(span.end, slot.end);
   const filled = options.map((option) => slot.fill(option) ?? option);
@@ -88,7 +88,7 @@ export function wordsDraft(
   const { sentence, card, sources } = setting;
   const { lang } = card;
   const right = sentence.slice(span.start, span.end);
-  const slot = RULES[lang].quiz.grammar.slotAt(sentence, span);
+  const slot = QUIZ_RULES[lang].grammar.slotAt(sentence, span);
   const ownRoots = (text: string): string[] =>
     rootsOf(text, lang).filter(
       (root) => root.length > 2 && !/^[ivx]+$/.test(root) && !shared.includes(root),

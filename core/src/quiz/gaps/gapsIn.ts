@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import { lexiconOf } from '../lexicon';
 import { namesIn, type Name } from '../subjects/names';
 import { WORTH } from '../worth';
@@ -21,7 +21,7 @@ function isQuoted(sentence: string, { start }: Gap): boolean {
 
 /** Whether a gap is one of several that the sentence lists. */
 function isInList({ sentence, card }: Setting, gap: Gap): boolean {
-  const and = `(?:${RULES[card.lang].quiz.grammar.conjunctions})`;
+  const and = `(?:${QUIZ_RULES[card.lang].grammar.conjunctions})`;
   const entry = gap.kind === 'term' ? '[^ ,]+(?: [^ ,]+)?' : '(?:the )?[^a-z ][^,]{0,40}';
   const listed = new RegExp(
     ` ${and} (?:[a-z]{1,3} )?_|_[^ ,]*(?:(?:, ${entry})*,? ${and} ${entry}|(?:, ${entry}){2},)`,
@@ -56,7 +56,7 @@ function nameGaps(setting: Setting, name: Name): Gap[] {
 /** Who, where, when, how many and what: all that a sentence could be asked for. */
 export function gapsIn(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { example } = RULES[card.lang].quiz.grammar;
+  const { example } = QUIZ_RULES[card.lang].grammar;
   const names = namesIn(sentence, card.lang).flatMap((name) => nameGaps(setting, name));
 
   // Where the answer is only an example, a wrong option may be another.

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Language } from '../../model/language';
 import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
@@ -20,7 +20,7 @@ function patternOf(name: string, lang: Language): { head: string; pattern: strin
   const small = words.filter((word) => word === word.toLowerCase());
 
   if (words.length < 2 || words.length > MOST_WORDS) return null;
-  if (RULES[lang].quiz.names.neverAsked.test(name) || /\d/.test(name)) return null;
+  if (QUIZ_RULES[lang].names.neverAsked.test(name) || /\d/.test(name)) return null;
 
   if (kindOfHead.has(last) && small.length === 0) return { head: last, pattern: `* ${last}` };
   if (!kindOfHead.has(first)) return null;
@@ -38,7 +38,7 @@ function namesLike(setting: Setting, head: string, pattern: string): string[] {
       .map(({ text }) => text),
   ]);
 
-  const { kindExamples, names } = RULES[card.lang].quiz;
+  const { kindExamples, names } = QUIZ_RULES[card.lang];
   const examples = [...Object.values(kindExamples), names.spares]
     .filter((list) => list.includes(head))
     .flatMap(entriesOf);

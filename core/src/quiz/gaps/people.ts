@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { isPersonKind, type Kind } from '../../model/kind';
 import type { Language } from '../../model/language';
@@ -52,7 +52,7 @@ function isThingWord(word: string, lang: Language): boolean {
 
 /** The person whom a run of capitalised words names, without the titles before the name. */
 function personIn({ text, end }: Name, lang: Language, calling?: Kind): Person | null {
-  const { regnalName, rankedName, joiners } = RULES[lang].quiz.names;
+  const { regnalName, rankedName, joiners } = QUIZ_RULES[lang].names;
   const words = text.split(' ');
   const [regnal] = regnalName.exec(text) ?? [];
   const [rank] = rankedName.exec(text) ?? [];
@@ -150,7 +150,7 @@ export function personGaps(setting: Setting, name: Name): Gap[] {
   if (lexiconOf(lang).groupOf.has(person.text)) return listedNameGaps(setting, person);
 
   // Whoever is quoted on a subject matters less than whoever had a part in it.
-  const worth = RULES[lang].quiz.names.quoted.test(blanked(setting.sentence, person))
+  const worth = QUIZ_RULES[lang].names.quoted.test(blanked(setting.sentence, person))
     ? WORTH.slight
     : WORTH.person;
   const gapWithin = (reach: number, share: number): Gap => ({

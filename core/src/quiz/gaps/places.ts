@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import { isPersonKind } from '../../model/kind';
 import { wordsOf } from '../../text/words';
 import { lexiconOf, withoutArticle, type Country } from '../lexicon';
@@ -21,7 +21,7 @@ const isFirstGuess = ({ region, place }: Country): boolean =>
 function takesAnyPeople({ sentence, card: { lang } }: Setting, { end }: Name): boolean {
   const next = wordsOf(sentence.slice(end)).slice(0, 3);
   return (
-    RULES[lang].quiz.names.peopleDescribeThings ||
+    QUIZ_RULES[lang].names.peopleDescribeThings ||
     next.some((word) => isPersonKind(kindNamedIn(word, lang)))
   );
 }
@@ -45,7 +45,7 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
   if (!country || country.otherNames.includes(name.text)) return [];
 
   const visible = `${card.title} ${blanked(sentence, name)}`;
-  if (RULES[card.lang].quiz.names.ancient.test(visible)) return [];
+  if (QUIZ_RULES[card.lang].names.ancient.test(visible)) return [];
 
   const isImplied = countriesNamedIn(visible, card.lang).includes(country);
   const isOwn = countriesNamedIn(card.hook, card.lang).includes(country);

@@ -1,4 +1,5 @@
 import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Language } from '../../model/language';
 import { placedWordsOf, type Span } from '../../text/words';
 import { lexiconOf, type Term } from '../lexicon';
@@ -12,7 +13,7 @@ const MOST_USES = 2;
 
 function termIn(text: string, lang: Language): Term | undefined {
   const { termsByStem } = lexiconOf(lang);
-  const { formsOf } = RULES[lang].quiz.grammar;
+  const { formsOf } = QUIZ_RULES[lang].grammar;
 
   for (let end = text.length - 1; end >= SHORTEST_STEM; end -= 1) {
     const terms = termsByStem.get(text.slice(0, end));
@@ -24,7 +25,7 @@ function termIn(text: string, lang: Language): Term | undefined {
 
 /** The others of a term's group, in the form that it has. Where that could be two forms, both must agree. */
 function othersLike(text: string, { word, group }: Term, { card, sources }: Setting): string[] {
-  const { formsOf } = RULES[card.lang].quiz.grammar;
+  const { formsOf } = QUIZ_RULES[card.lang].grammar;
   const own = formsOf(word);
   const others = closestFirst(
     group,
@@ -48,7 +49,8 @@ function worthOf({ word, list }: Term, { card }: Setting): number {
 }
 
 function termGap(setting: Setting, span: Span): Gap | undefined {
-  const { prose, quiz } = RULES[setting.card.lang];
+  const { prose } = RULES[setting.card.lang];
+  const quiz = QUIZ_RULES[setting.card.lang];
   const written = setting.sentence.slice(span.start, span.end);
   const text = span.start === 0 ? quiz.grammar.lowerCase(written) : written;
 
@@ -64,7 +66,7 @@ function termGap(setting: Setting, span: Span): Gap | undefined {
 /** A plain word or two that the language lists with others of their kind: a metal, an organ, a sport. */
 export function termGaps(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { hedged } = RULES[card.lang].quiz.grammar;
+  const { hedged } = QUIZ_RULES[card.lang].grammar;
   const words = placedWordsOf(sentence);
 
   return words

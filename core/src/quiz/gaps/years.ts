@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import { familyOf } from '../../model/kind';
 import { WRONG_COUNT, type Draft } from '../question';
 import { kindOf } from '../subjects/kindOf';
@@ -76,14 +76,14 @@ function centuryDraft(setting: Setting, found: Found): Draft | null {
       const century = from + direction;
       return century > 0 && century < THIS_CENTURY ? century : null;
     },
-    write: RULES[setting.card.lang].quiz.numbers.ordinalOf,
+    write: QUIZ_RULES[setting.card.lang].numbers.ordinalOf,
   });
 }
 
 /** When something happened. */
 export function yearGaps(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { year, decade, century, statistics } = RULES[card.lang].quiz.numbers;
+  const { year, decade, century, statistics } = QUIZ_RULES[card.lang].numbers;
 
   // A year in the title all but tells the years of its lead.
   if (/\d{3}/.test(card.title) || statistics.test(sentence)) return [];

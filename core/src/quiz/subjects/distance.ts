@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { familyOf, isVague, type Family } from '../../model/kind';
 import { foldAccents } from '../../text/fold';
@@ -33,7 +33,7 @@ const LENGTH_RATIO = 2;
 /** The word of a name that says its kind: "Battle" in "Battle of Varna". */
 function kindWordOf(card: CardText): string | undefined {
   const { kindOfNoun } = lexiconOf(card.lang);
-  const nouns = RULES[card.lang].quiz.definitions.headNounsOf(profileOf(card).name);
+  const nouns = QUIZ_RULES[card.lang].definitions.headNounsOf(profileOf(card).name);
   return nouns.find((noun) => kindOfNoun.has(noun));
 }
 

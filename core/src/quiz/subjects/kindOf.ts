@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { familyOf, type Family, type Kind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
@@ -45,7 +45,7 @@ export const isPlain = (title: string): boolean => !/\d|.\p{Lu}/u.test(bareTitle
 
 /** Whether the lead writes the title in lower case. */
 export function isCommonNoun({ title, lead, lang }: CardText): boolean {
-  const name = RULES[lang].quiz.grammar.lowerCase(bareTitle(title));
+  const name = QUIZ_RULES[lang].grammar.lowerCase(bareTitle(title));
   return isPlain(title) && lead.includes(` ${name.length > 4 ? name.slice(0, -1) : name}`);
 }
 
@@ -70,7 +70,7 @@ export const sureKindOf = memoized((card: CardText): Kind => {
 /** The noun that a later sentence defines it by, or failing that the one that its lead uses most. */
 function guessedKindOf(card: CardText): Kind {
   const { lead, lang, title } = card;
-  const { definingPartOf } = RULES[lang].quiz.definitions;
+  const { definingPartOf } = QUIZ_RULES[lang].definitions;
 
   function likelyKindIn(text: string): Kind | undefined {
     const kind = kindNamedIn(text, lang);

@@ -1,5 +1,5 @@
 import { GIVEN_NAMES } from '../../language/givenNames';
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { NameRules } from '../../language/quizRules';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
@@ -59,7 +59,7 @@ export function isGivenAndFamilyName(title: string): boolean {
 
 /** Each run of capitalised words in a sentence, short of a small word that only opens it. */
 export function namesIn(sentence: string, lang: Language): Name[] {
-  const runs = sentence.matchAll(namePattern(RULES[lang].quiz.names));
+  const runs = sentence.matchAll(namePattern(QUIZ_RULES[lang].names));
 
   return Array.from(runs, ({ 0: run, index }) => {
     const [first = ''] = run.split(' ', 1);

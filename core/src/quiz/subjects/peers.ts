@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Card, CardText } from '../../model/card';
 import { familyOf } from '../../model/kind';
 import { shuffled } from '../../model/random';
@@ -32,7 +32,7 @@ const byDistance = (a: Peer, b: Peer): number => a.distance - b.distance;
 function examplesFor(card: CardText, { random }: QuestionSources): Peer[] {
   const { lang } = card;
   const kind = kindOf(card);
-  const { kindExamples } = RULES[lang].quiz;
+  const { kindExamples } = QUIZ_RULES[lang];
   const ofKind = kindExamples[kind === 'unknown' ? 'concept' : kind];
 
   const peersFrom = (list: string, distance: number): Peer[] =>

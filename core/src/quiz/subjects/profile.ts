@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { isPersonKind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
@@ -50,14 +50,14 @@ export function nationalityIn(definition: string, card: CardText): Span | undefi
 
   const { countryOf } = lexiconOf(card.lang);
   const isPeople = (word: string): boolean => countryOf.get(word)?.people === word;
-  const found = [...definition.matchAll(RULES[card.lang].quiz.definitions.nationality)].find(
+  const found = [...definition.matchAll(QUIZ_RULES[card.lang].definitions.nationality)].find(
     ([words]) => words.trim().split(/[–-]/).every(isPeople),
   );
   return found && { start: found.index, end: found.index + found[0].length };
 }
 
 function isWoman({ title, lead, lang }: CardText): boolean {
-  const word = RULES[lang].quiz.definitions.gendered.exec(lead);
+  const word = QUIZ_RULES[lang].definitions.gendered.exec(lead);
   const [first = ''] = title.split(' ', 1);
 
   const given = givenName(first);

@@ -1,4 +1,5 @@
 import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { familyOf, isPersonKind, type Family, type Kind } from '../../model/kind';
 import type { Language } from '../../model/language';
@@ -36,14 +37,15 @@ const SURELY_DEFINED: ReadonlySet<Kind> = new Set([
 
 /** Of the things that a person was, the first named matters most. */
 function callingIn(texts: readonly string[], lang: Language): Kind | undefined {
-  const separator = new RegExp(`, | (?:${RULES[lang].quiz.grammar.conjunctions}) `);
+  const separator = new RegExp(`, | (?:${QUIZ_RULES[lang].grammar.conjunctions}) `);
   const parts = texts.flatMap((text) => text.split(separator));
   const part = parts.find((each) => isPersonKind(kindNamedIn(each, lang)));
   return part === undefined ? undefined : kindNamedIn(part, lang);
 }
 
 function isPerson({ title, hook, lead, lang }: CardText, defined: Kind | undefined): boolean {
-  const { quiz, facts } = RULES[lang];
+  const { facts } = RULES[lang];
+  const quiz = QUIZ_RULES[lang];
   if (isPersonKind(defined) || quiz.definitions.born.test(lead)) return true;
 
   const named = kindNamedIn(bareTitle(title), lang);
@@ -59,7 +61,7 @@ function isPerson({ title, hook, lead, lang }: CardText, defined: Kind | undefin
 
 function kindByTitle({ title, lang }: CardText, defined: Kind | undefined): Kind | undefined {
   const name = bareTitle(title);
-  const [shaped] = RULES[lang].quiz.kindTitles.find(([, shape]) => shape.test(name)) ?? [];
+  const [shaped] = QUIZ_RULES[lang].kindTitles.find(([, shape]) => shape.test(name)) ?? [];
   if (shaped) return shaped;
 
   const country = lexiconOf(lang).countryOf.get(title);
@@ -78,7 +80,7 @@ function kindByTitle({ title, lang }: CardText, defined: Kind | undefined): Kind
 /** The kind that a card's description, definition or title names. */
 export function statedKindOf(card: CardText): Kind | undefined {
   const { title, description, hook, lead, lang } = card;
-  const { definingPartOf, bygone } = RULES[lang].quiz.definitions;
+  const { definingPartOf, bygone } = QUIZ_RULES[lang].definitions;
 
   const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
   const [, bracket = ''] = /\(([^,]*).*\)$/.exec(title) ?? [];

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 
 const OPENING_LENGTH = 500;
@@ -16,7 +16,7 @@ export function votesOf<Value>(
   const text = `${description ?? ''} ${hook} ${lead.slice(0, OPENING_LENGTH)}`;
   const counts = new Map<Value, number>();
 
-  for (const word of RULES[lang].quiz.grammar.lowerCase(text).split(/[\s,.;:'’()-]+/)) {
+  for (const word of QUIZ_RULES[lang].grammar.lowerCase(text).split(/[\s,.;:'’()-]+/)) {
     const value = valueOf(word);
     if (value !== undefined) counts.set(value, (counts.get(value) ?? 0) + 1);
   }

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { isPersonKind } from '../../model/kind';
 import { foldAccents } from '../../text/fold';
@@ -21,14 +21,14 @@ export function namesSubject(sentence: string, span: Span, card: CardText): bool
   // "Roger II of Sicily" is Roger, and never Sicily.
   if (isPersonKind(kindOf(card))) {
     const [own = ''] = card.title.split(
-      new RegExp(`,| (?:${RULES[card.lang].quiz.names.joiners}) `),
+      new RegExp(`,| (?:${QUIZ_RULES[card.lang].names.joiners}) `),
     );
     return (
       said.every((word) => name.includes(word)) && cluesOf(own, card.lang).includes(said[0] ?? '')
     );
   }
 
-  const { formsOf, lowerCase } = RULES[card.lang].quiz.grammar;
+  const { formsOf, lowerCase } = QUIZ_RULES[card.lang].grammar;
   const spell = (form: string): string => cluesOf(form, card.lang).join(' ');
   const isName = said.join(' ') === name.join(' ');
   return (
@@ -50,7 +50,7 @@ export function isSubjectBlank(sentence: string, span: Span, card: CardText): bo
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
 function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): Span | undefined {
-  const { definitions, grammar } = RULES[card.lang].quiz;
+  const { definitions, grammar } = QUIZ_RULES[card.lang];
   const [, subject = ''] = definitions.openingSubject.exec(sentence) ?? [];
   const [first] = spans;
   const words = wordsOf(subject);
@@ -78,7 +78,7 @@ export function definitionSpans(sentence: string, card: CardText): Span[] {
     : found;
   if (!first) return [];
 
-  const { nextName } = RULES[card.lang].quiz.definitions;
+  const { nextName } = QUIZ_RULES[card.lang].definitions;
   let { end } = first;
   for (const span of rest) if (nextName.test(sentence.slice(end, span.start))) end = span.end;
 
@@ -107,6 +107,6 @@ export function isKindWord(sentence: string, { start, end }: Span, card: CardTex
 
 /** The "He" or "It" that a sentence opens with. */
 export function pronounSpans(sentence: string, { lang }: CardText): Span[] {
-  const [pronoun] = RULES[lang].quiz.grammar.openingPronoun.exec(sentence) ?? [];
+  const [pronoun] = QUIZ_RULES[lang].grammar.openingPronoun.exec(sentence) ?? [];
   return pronoun ? [{ start: 0, end: pronoun.length }] : [];
 }

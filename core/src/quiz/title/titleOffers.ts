@@ -1,5 +1,6 @@
 import { factOf } from '../../fact/fact';
 import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { foldAccents } from '../../text/fold';
 import { askableOf, definitionOf, sentencesOnSubject } from '../askable';
@@ -35,7 +36,7 @@ function withoutTellingOrigin(definition: string, card: CardText, peers: readonl
     definition.slice(0, nationality.start),
     definition.slice(nationality.end),
   ];
-  const slot = RULES[card.lang].quiz.grammar.slotAt(definition, nationality);
+  const slot = QUIZ_RULES[card.lang].grammar.slotAt(definition, nationality);
   return slot.fill(after) === before.slice(slot.start) + after ? before + after : definition;
 }
 
@@ -55,7 +56,7 @@ export function sentenceOffer(
   peers: readonly Peer[],
 ): Offer | null {
   const isFact = sentence === factOf(card);
-  if (!isFact && RULES[card.lang].quiz.numbers.statistics.test(sentence)) return null;
+  if (!isFact && QUIZ_RULES[card.lang].numbers.statistics.test(sentence)) return null;
 
   const spans = mentionSpans(sentence, card);
   if (!spans) return null;

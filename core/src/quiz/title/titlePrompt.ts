@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { wordsOf, type Span } from '../../text/words';
 import { definitionOf } from '../askable';
@@ -14,7 +14,7 @@ export const MOST_BLANKS = 2;
 
 /** A sentence that never names its subject follows a blank, as it follows the title on a card. */
 export function promptOf(sentence: string, spans: readonly Span[], card: CardText): Prompt {
-  const { slotAt } = RULES[card.lang].quiz.grammar;
+  const { slotAt } = QUIZ_RULES[card.lang].grammar;
 
   // The blank takes in a suffix and the subject's article, which would fit only some options.
   const prompt = spans.reduceRight((text, span, at) => {

@@ -1,5 +1,5 @@
 import { english, sourcesOf, turkish, wrongOf } from '../../../test/questions';
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import { quizQuestion } from '../quiz';
 
 const bird = (title: string, habit: string) => english(title, `${title} is a bird that ${habit}.`);
@@ -35,7 +35,7 @@ describe('wrong options', () => {
     const wrong = wrongOf(quizQuestion(card, sourcesOf({ read: birds })));
 
     expect(wrong).toHaveLength(3);
-    for (const option of wrong) expect(RULES.tr.quiz.kindExamples.bird).toContain(option);
+    for (const option of wrong) expect(QUIZ_RULES.tr.kindExamples.bird).toContain(option);
   });
 
   it('match the gender and the country that the prompt tells', () => {

@@ -1,4 +1,4 @@
-import { RULES } from '../../language/languages';
+import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Language } from '../../model/language';
 
 const SHORTEST_STEM = 3;
@@ -9,7 +9,7 @@ const LONG_ROOT = 6;
 
 /** The word itself, and whatever it may be an inflected form of. */
 function stemsOf(word: string, lang: Language): string[] {
-  const { grammar } = RULES[lang].quiz;
+  const { grammar } = QUIZ_RULES[lang];
   const cuts: string[] = [];
 
   for (let end = SHORTEST_STEM; end < word.length; end += 1) {
@@ -36,7 +36,7 @@ function holds(compound: string, part: string): boolean {
 export function formsOf(titleWord: string, lang: Language): (word: string) => boolean {
   if (titleWord.length === 1) return (word) => word === titleWord;
 
-  const { endings } = RULES[lang].quiz.grammar;
+  const { endings } = QUIZ_RULES[lang].grammar;
   const stems = stemsOf(titleWord, lang);
   return (word) =>
     stems.some((stem) => word.startsWith(stem) && endings.test(word.slice(stem.length))) ||

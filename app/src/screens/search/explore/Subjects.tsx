@@ -1,4 +1,4 @@
-import { RULES } from '@learning-feed/core/language/languages';
+import { PATH_RULES } from '@learning-feed/core/language/pathLanguages';
 import { CATEGORIES } from '@learning-feed/core/model/category';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +52,7 @@ export function Subjects({ onSearch }: { onSearch(text: string): void }): ReactE
             {t.common.categories[category]}
           </AppText>
           <View style={styles.tiles}>
-            {RULES[lang].paths.subjects[category].map((title) => (
+            {PATH_RULES[lang].subjects[category].map((title) => (
               <SubjectTile
                 key={title}
                 title={title}

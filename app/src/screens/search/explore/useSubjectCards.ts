@@ -1,4 +1,4 @@
-import { RULES } from '@learning-feed/core/language/languages';
+import { PATH_RULES } from '@learning-feed/core/language/pathLanguages';
 import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import { useQuery } from '@tanstack/react-query';
@@ -18,7 +18,7 @@ function named(title: string, found: readonly NamedCandidate[] = []): Card | und
 /** The cards of a language's subjects, from one request that every device shares. */
 export function useSubjectCards(lang: Language): SubjectCards {
   const { wikipedia, articles } = useStores();
-  const titles = Object.values(RULES[lang].paths.subjects).flat();
+  const titles = Object.values(PATH_RULES[lang].subjects).flat();
 
   const { data, refetch } = useQuery({
     queryKey: ['subjects', lang],
