@@ -1,14 +1,15 @@
 import { TEXT_LICENCE } from '@learning-feed/core/model/licence';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
+import { lazyView } from '../../../ui/lazyView';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { useMessages } from '../../../ui/useMessages';
 import { useOpenUrl } from '../../../ui/useOpenUrl';
 import { Point } from './Point';
 
-const Notices = lazy(() => import('./Notices'));
+const Notices = lazyView(async () => (await import('./Notices')).Notices);
 
 export function Licences(): ReactElement {
   const t = useMessages().about.licences;
@@ -30,9 +31,7 @@ export function Licences(): ReactElement {
 
       {listing && (
         <Sheet title={t.libraries} onClose={() => setListing(false)}>
-          <Suspense>
-            <Notices />
-          </Suspense>
+          <Notices />
         </Sheet>
       )}
     </Section>

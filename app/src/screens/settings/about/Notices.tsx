@@ -33,7 +33,7 @@ function Notice({ name, licence, text }: (typeof notices)[number]): ReactElement
 }
 
 /** `npm run notices` writes the texts. They are long, so load this module with import(). */
-export default function Notices(): ReactElement {
+export function Notices(): ReactElement {
   return (
     <View>
       {notices.map((notice) => (
