@@ -97,7 +97,7 @@ export const legacyCues: Cues = {
     matches: phrases(`
       (profound|formative|lasting|enduring|enormous|great|immense|considerable|reaching|strong|huge|${KEY}) (* )?(influence|impact|effects? on|contributions? (to|in)|legacy)
       (highly|hugely|widely|enormously|was|became|been|remains?) influential|${KEY} (figures?|thinkers?)|instrumental in
-      ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed|nurtured) (?!him |her |into |first )${OBJECT}
+      ${ACTIVE}(influenced|influencing|inspired|shaped(?= (the|modern|much))|transformed) (?!him |her |into |first )${OBJECT}
       (translated|adapted) (into|for) … (#|many|numerous|over|more)
       groundbreaking|pioneering|(major|scientific) breakthroughs?
       foundational (text|work|figure|role|contribution)s?|seminal|unprecedented|iconic|genius
