@@ -1,6 +1,7 @@
 import { RULES } from '@learning-feed/core/language/languages';
 import { localDate } from '@learning-feed/core/model/calendar';
 import type { Language } from '@learning-feed/core/model/language';
+import { categoryOfTopic } from '@learning-feed/core/model/topic';
 import { isFit } from '@learning-feed/core/text/fit';
 import type { ContentSource, TopicSearch } from '../../app/src/wikipedia/contentSource';
 import { count, type Assumption, type Finding } from './finding';
@@ -29,12 +30,18 @@ export function feedAssumptions(wikipedia: ContentSource, lang: Language): Assum
     return count([...topics], 2, 'topics');
   }
 
-  /** These two topics' categories are found by the two searches of one request. */
+  /** The two searches of one request tell these three topics' categories apart. */
   async function categories(): Promise<Finding> {
-    const sports = await fitIds({ topic: 'sports', kind: 'ranked', offset: 0 });
-    const history = await fitIds({ topic: 'history', kind: 'ranked', offset: 0 });
-    const found = new Set((await wikipedia.categories(lang, [...sports, ...history])).values());
-    return { holds: found.has('sports') && found.has('history'), seen: [...found].join(', ') };
+    const topics = ['sports', 'history', 'architecture'] as const;
+    const ids: number[] = [];
+    for (const topic of topics)
+      ids.push(...(await fitIds({ topic, kind: 'ranked', offset: 0 })).slice(0, 15));
+
+    const found = new Set((await wikipedia.categories(lang, ids)).values());
+    return {
+      holds: topics.every((topic) => found.has(categoryOfTopic(topic))),
+      seen: [...found].join(', '),
+    };
   }
 
   async function daily(): Promise<Finding> {
