@@ -60,7 +60,7 @@ export const quiz: Messages['quiz'] = {
   reviewDone: 'Bugünlük tamam',
   reviewInvitation: 'Okuduğun aklında kalsın',
   reviewHint: 'Her gün birkaç soruyla okuduklarını pekiştir.',
-  nextQuestions: (days) => `Sıradaki soru ${days > 1 ? `${span(days)} sonra` : 'yarın'}.`,
+  nextQuestions: (days) => `Sıradaki tekrar ${days > 1 ? `${span(days)} sonra` : 'yarın'}.`,
   keptUp: (count, most) => `${count} maddenin tekrarı sürüyor. Günde en çok ${most} soru sorulur.`,
   waiting: (count, perDay, kept) =>
     `Okuduğun ${count} madde henüz sorulmadı. Her gün yaklaşık ${perDay} yeni madde eklenir; en yeni ${kept} madde sırasını bekler.`,

@@ -9,7 +9,7 @@ import { useOpenArticle } from '../../parts/article/useOpenArticle';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { useStores } from '../../ui/storesContext';
-import { space } from '../../ui/theme';
+import { MOST_FONT_SCALE, space } from '../../ui/theme';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../ui/Thumbnail';
 import { Touchable } from '../../ui/Touchable';
 import { useMessages } from '../../ui/useMessages';
@@ -39,7 +39,9 @@ export function StepRow({ card, category, showsLine, onRemove, ...state }: Props
       <Touchable onPress={() => openArticle(card)} style={[styles.step, showsLine && styles.tall]}>
         <StepMark {...state} />
         <View style={styles.words}>
-          <AppText variant="rowTitle">{card.title}</AppText>
+          <AppText variant="rowTitle" maxFontSizeMultiplier={MOST_FONT_SCALE.title}>
+            {card.title}
+          </AppText>
           {showsLine ? (
             <AppText serif>{lineOf(card)}</AppText>
           ) : (

@@ -38,23 +38,23 @@ function WithAnswer({ question }: { question: Question }): ReactElement {
 
 interface Props {
   question: Question;
+  /** Stands over it, in smaller type. */
+  label: string | null;
   answered: boolean;
   fit: Fit;
 }
 
 /** What is asked, and once it is answered, the article's own words in its place. */
-export function Prompt({ question, answered, fit }: Props): ReactElement {
-  const { kind, card, prompt } = question;
-
+export function Prompt({ question, label, answered, fit }: Props): ReactElement {
   return (
     <View style={styles.prompt}>
-      {kind !== 'title' && (
+      {label !== null && (
         <AppText serif variant={fit.compact ? 'smallLabel' : 'rowTitle'} tone="muted">
-          {card.title}
+          {label}
         </AppText>
       )}
       <AppText serif style={{ fontSize: fit.points, lineHeight: fit.points * LINE_HEIGHT }}>
-        {answered ? <WithAnswer question={question} /> : <WithBlanks prompt={prompt} />}
+        {answered ? <WithAnswer question={question} /> : <WithBlanks prompt={question.prompt} />}
       </AppText>
     </View>
   );

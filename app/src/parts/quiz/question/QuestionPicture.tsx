@@ -36,16 +36,18 @@ function Picture({ card, room }: { card: Card; room: Size }): ReactElement {
   );
 }
 
-function Cover({ room }: { room: Size }): ReactElement {
+function Cover({ card, room }: { card: Card; room: Size }): ReactElement {
   const t = useMessages();
   const { accent, accentSoft } = useTheme();
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: `${accentSoft}80` }]}>
       <CircleQuestionMark size={room.height / 3} strokeWidth={0.9} color={accent} />
-      <AppText variant="caption" tone="accent" centred maxFontSizeMultiplier={1.2}>
-        {t.quiz.covered}
-      </AppText>
+      {card.imageUrl !== null && (
+        <AppText variant="caption" tone="accent" centred maxFontSizeMultiplier={1.2}>
+          {t.quiz.covered}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -67,7 +69,7 @@ export function QuestionPicture({ question: { card, kind }, answered }: Props): 
       onLayout={onLayout}
       style={[styles.room, answered ? styles.answered : styles.alone]}
     >
-      {shown && (covered ? <Cover room={room} /> : <Picture card={card} room={room} />)}
+      {shown && (covered ? <Cover card={card} room={room} /> : <Picture card={card} room={room} />)}
     </View>
   );
 }

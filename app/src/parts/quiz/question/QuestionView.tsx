@@ -38,6 +38,9 @@ export function QuestionView(props: Props): ReactElement {
   const answered = choice !== undefined;
   const verdict = answered ? verdictOf(question, choice) : null;
   const tone = verdict === null || verdict === 'dropped' ? 'accent' : verdict;
+  // A round's heading says what is asked. In the feed, a bare blank would not.
+  const titleWanted = scrolls ? null : t.quiz.ask.title;
+  const label = question.kind === 'title' ? titleWanted : question.card.title;
   useAnnouncement(verdict && t.quiz.verdict[verdict]);
 
   function makeRoom({ nativeEvent }: LayoutChangeEvent): void {
@@ -62,7 +65,7 @@ export function QuestionView(props: Props): ReactElement {
             {verdict ? `${heading} · ${t.quiz.verdict[verdict]}` : heading}
           </AppText>
         </View>
-        <Prompt question={question} answered={answered} fit={fit} />
+        <Prompt question={question} label={label} answered={answered} fit={fit} />
         <Options question={question} choice={choice} fit={fit} onChoose={onChoose} />
         {(answered || !fit.smallPicture) && (
           <ArticlePanel question={question} answered={answered} fit={fit} onDrop={onDrop} />
