@@ -20,10 +20,10 @@ export interface QuizRules {
   /** Lists whose entries could each stand in another's place, and never overlap. Neighbours are most alike. */
   groups: Record<'person' | 'place' | 'name', Record<string, string>>;
   /**
-   * The same for plain words, a list to a line. Common sense often tells the `plain` ones, and the
-   * `spare` ones are hardly worth knowing.
+   * The same for plain words, a list to a line. Those `ofPeople` tell much of a person, and
+   * common sense gives them of anything else. The `spare` ones are hardly worth knowing.
    */
-  terms: Record<'telling' | 'plain' | 'spare', string>;
+  terms: Record<'telling' | 'ofPeople' | 'spare', string>;
   names: NameRules;
   numbers: NumberRules;
   definitions: DefinitionRules;
@@ -113,6 +113,8 @@ export interface DefinitionRules {
   born: RegExp;
   /** Marks the first sentence on a state that is no more. */
   bygone: RegExp;
+  /** Marks a lead on a game that is played on a screen. */
+  onScreen: RegExp;
   /** Words that tell a person's gender. The first group matches for a woman. */
   gendered: RegExp;
 }

@@ -68,6 +68,48 @@ export function familyOf(kind: Kind): Family {
   return FAMILY_OF[kind];
 }
 
+/** The walks of life: who is likely to be named in an article on what. */
+const CIRCLES: readonly (readonly (Kind | Family)[])[] = [
+  [
+    'ruler',
+    'politician',
+    'soldier',
+    'party',
+    'force',
+    'agency',
+    'peoples',
+    'territories',
+    'conflicts',
+    'documents',
+    'election',
+    'meeting',
+    'history',
+  ],
+  [
+    'scientist',
+    'scholar',
+    'explorer',
+    'life',
+    'sky',
+    'matter',
+    'health',
+    'ideas',
+    'discipline',
+    'experiment',
+  ],
+  ['writer', 'scholar', 'cleric', 'book', 'play', 'belief'],
+  ['writer', 'artist', 'artwork', 'genre'],
+  ['musician', 'band', 'album', 'song', 'composition'],
+  ['performer', 'film', 'series', 'character'],
+  ['athlete', 'team', 'contest', 'sport'],
+];
+
+export function isSameCircle(...kinds: [Kind, Kind]): boolean {
+  const hasBoth = (circle: readonly string[]): boolean =>
+    kinds.every((kind) => circle.includes(kind) || circle.includes(familyOf(kind)));
+  return kinds[0] === kinds[1] || CIRCLES.some(hasBoth);
+}
+
 export function isPersonKind(kind: Kind | undefined): boolean {
   return kind !== undefined && familyOf(kind) === 'people';
 }

@@ -21,6 +21,7 @@ export interface Country {
 export interface Group {
   kind: keyof QuizRules['groups'];
   entries: string[];
+  isOfContinents: boolean;
 }
 
 export interface Term {
@@ -96,7 +97,7 @@ function countriesIn([region, lines]: [string, string]): Country[] {
 function termsByStem(lists: QuizRules['terms']): Map<string, Term[]> {
   const terms = new Map<string, Term[]>();
 
-  for (const list of ['telling', 'plain', 'spare'] as const) {
+  for (const list of ['telling', 'ofPeople', 'spare'] as const) {
     for (const group of lists[list].split('\n').map((line) => entriesOf(line.trim()))) {
       for (const word of group) {
         const stem = word.slice(0, -1);
@@ -110,7 +111,11 @@ function termsByStem(lists: QuizRules['terms']): Map<string, Term[]> {
 const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
   const countries = Object.entries(rules.countries).flatMap(countriesIn);
   const groups = (['person', 'place', 'name'] as const).flatMap((kind) =>
-    Object.values(rules.groups[kind]).map((list) => ({ kind, entries: entriesOf(list) })),
+    Object.entries(rules.groups[kind]).map(([name, list]) => ({
+      kind,
+      entries: entriesOf(list),
+      isOfContinents: name === 'continents',
+    })),
   );
 
   return {

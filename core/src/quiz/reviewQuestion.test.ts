@@ -64,6 +64,23 @@ describe('reviewQuestion', () => {
     expect(reviewQuestion(english('Marl', 'Marl may refer to:'), sourcesOf())).toBeNull();
   });
 
+  it('has nothing to ask of a page that only repeats its title', () => {
+    const stub = english('Market days in Marl', 'Market days in Marl are working days.');
+    expect(reviewQuestion(stub, sourcesOf())).toBeNull();
+  });
+
+  it('varies the questions on a lead without names or numbers', () => {
+    const idea = english(
+      'Gleaning',
+      'Gleaning is the gathering of leftover crops from a field after the harvest. Poor families relied on it.',
+    );
+    const quiz = quizQuestion(idea, sourcesOf());
+    const review = reviewQuestion(idea, sourcesOf(), { asked: [quiz.key] });
+
+    expect(quiz.prompt).not.toContain('Poor families');
+    expect(review.prompt).toContain('Poor families');
+  });
+
   it('asks for nothing that an earlier answer in the round has shown', () => {
     const [, first] = reviews(1);
     const earlier = english(

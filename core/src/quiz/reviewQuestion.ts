@@ -5,6 +5,7 @@ import { inOrder } from './order';
 import type { Draft, Question, QuestionSources } from './question';
 import { peersInRound, quizQuestion } from './quiz';
 import type { Peer } from './subjects/peers';
+import { profileOf } from './subjects/profile';
 import { waysOfDefinition, waysOfSentences, type Article, type Way } from './ways';
 import { WORTH } from './worth';
 
@@ -77,7 +78,8 @@ export function reviewQuestion(
 
   // The quiz's question asks less of its options.
   const spare = quizQuestion(card, sources, before.round);
-  return before.dropped?.includes(spare.key) ? question : spare;
+  const hasSentence = spare.sentence !== profileOf(card).name;
+  return hasSentence && !before.dropped?.includes(spare.key) ? spare : question;
 }
 
 /** A question on whole sentences from anywhere in a card's article. Null where none would be fair. */
@@ -92,7 +94,7 @@ export function passageQuestion(
 
   return bestQuestion(card, sources, before, (article) =>
     [...waysOfSentences(askable, article), ...(opensLead ? waysOfDefinition(article) : [])].filter(
-      ({ worth }) => worth > 2 * WORTH.lastResort,
+      ({ worth }) => worth > WORTH.unfair,
     ),
   );
 }

@@ -10,7 +10,7 @@ import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
 import { definitionSpans } from './title/blanks';
 import { draftOf, isFair } from './title/offer';
-import { definitionOffer, maskedOffer, sentenceOffer } from './title/titleOffers';
+import { definitionOffer, maskedOffer, pairOffer, sentenceOffer } from './title/titleOffers';
 import { WORTH } from './worth';
 
 /** One way to ask about an article. */
@@ -26,6 +26,9 @@ export type Article = Omit<Setting, 'sentence'>;
 
 /** What a way loses for each sentence that is more telling than its own. */
 const LOSS_BY_SENTENCE = 0.02;
+
+/** What it loses where its sentence speaks of something other than the subject. */
+const LOSS_OFF_SUBJECT = 0.1;
 
 /** A student of the Ottomans would answer "the Ottoman Empire" without thinking. */
 const COMMONPLACE = { reads: 3, share: 0.08 };
@@ -68,7 +71,8 @@ export function waysOfSentences(sentences: readonly Askable[], article: Article)
 
     if (isOfSubject) gaps.push(titleGap(setting, sentenceOffer, WORTH.titleOfSentence));
     gaps.push(titleGap(setting, maskedOffer, WORTH.poor));
-    return waysOf(gaps, setting, at * LOSS_BY_SENTENCE);
+    if (start === 0) gaps.push(titleGap(setting, pairOffer, WORTH.poor));
+    return waysOf(gaps, setting, at * LOSS_BY_SENTENCE + (isOfSubject ? 0 : LOSS_OFF_SUBJECT));
   });
 }
 

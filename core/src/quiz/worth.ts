@@ -10,6 +10,8 @@ export const WORTH = {
   term: 0.55,
   count: 0.5,
   description: 0.5,
+  /** A name whose wrong options may be from another age or continent. */
+  remoteName: 0.3,
   titleOfSentence: 0.25,
 
   /** What a subject's name or common sense half tells, and what hardly matters. */
@@ -18,6 +20,8 @@ export const WORTH = {
 
   /** Asked only in place of a second title question running. */
   poor: -0.4,
-  /** Asked only to keep the same question from coming twice running. */
+  /** Asked only where the lead has nothing else that is new. */
   lastResort: -1,
+  /** Asked only to keep the same question from coming twice running. */
+  unfair: -2,
 } as const;

@@ -9,6 +9,9 @@ import { numberDraft } from './numberOptions';
 /** Each option is up to this much more than the last, so that knowing the size is enough. */
 const WIDEST_STEP = { amount: 0.6, bounded: 0.16 };
 
+/** Four digits that count, or a fraction with three. */
+const TOO_EXACT = /(?:\d[.,]?){3}[1-9]|\d\d[.,]\d$|[.,]\d\d$/;
+
 function amountDraft(setting: Setting, found: Found): Draft | null {
   const { sentence, card, sources } = setting;
   const { marks, underHundred } = QUIZ_RULES[card.lang].numbers;
@@ -22,7 +25,7 @@ function amountDraft(setting: Setting, found: Found): Draft | null {
     ownUnit === 1 ? 1 : 10 ** Math.max(0, String(Math.round(amount)).length - digits);
 
   const isBounded = underHundred.test(blanked(sentence, found));
-  const widest = WIDEST_STEP[isBounded ? 'bounded' : 'amount'];
+  const widest = WIDEST_STEP[isBounded || value < 10 ? 'bounded' : 'amount'];
   const most = isBounded ? 100 * 10 ** fraction.length : Infinity;
 
   return numberDraft(setting, found, {
@@ -79,17 +82,20 @@ export function amountGaps(setting: Setting): Gap[] {
       ? visible.includes(found.text)
       : wordsOf(visible).includes(found.text);
   };
-  const isFirstGuess = ({ text }: Found): boolean =>
-    text === counts.words[0] || text === ranks.words[0];
   const gapsOf = (pattern: RegExp, draft: typeof rankDraft, worth: number): Gap[] =>
     foundBy(pattern, sentence)
       .filter((found) => found.text !== '2' && !isShown(found))
-      .map((found) => ({
-        ...found,
-        kind: 'quantity',
-        worth: isFirstGuess(found) ? WORTH.slight : worth,
-        ask: () => draft(setting, found),
-      }));
+      .map((found) => {
+        // "Two" is everyone's first guess, and nobody remembers "293,047,571".
+        const isFirstGuess = found.text === counts.words[0] || found.text === ranks.words[0];
+        const most = isFirstGuess ? WORTH.poor : TOO_EXACT.test(found.text) ? WORTH.slight : 1;
+        return {
+          ...found,
+          kind: 'quantity',
+          worth: Math.min(worth, most),
+          ask: () => draft(setting, found),
+        };
+      });
 
   return [
     ...gapsOf(amount, amountDraft, WORTH.amount),

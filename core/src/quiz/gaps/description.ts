@@ -1,9 +1,11 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
+import { familyOf } from '../../model/kind';
 import { memoized } from '../../model/memoized';
 import { definitionOf } from '../askable';
 import { BLANK, mixedIn, type Draft } from '../question';
 import { APART } from '../subjects/distance';
+import { kindOf } from '../subjects/kindOf';
 import type { Peer } from '../subjects/peers';
 import { countriesNamedIn, nationalityIn, profileOf } from '../subjects/profile';
 import { definitionSpans } from '../title/blanks';
@@ -11,7 +13,7 @@ import { WORTH } from '../worth';
 import type { Found, Gap, Setting } from './gap';
 import { wrongPhrases } from './phrases';
 
-const OPTION_LENGTH = { least: 5, most: 140 };
+const OPTION_LENGTH = { least: 5, most: 170 };
 const MOST_PEERS = 20;
 
 interface Description extends Found {
@@ -95,7 +97,6 @@ export function descriptionGaps(setting: Setting): Gap[] {
 
   return [
     among(APART.kind, namesCountry ? WORTH.slight : WORTH.description),
-    among(APART.family, WORTH.poor),
-    among(Infinity, 2 * WORTH.lastResort),
+    among(APART.family, familyOf(kindOf(card)) === 'ideas' ? WORTH.lastResort : WORTH.unfair),
   ];
 }

@@ -1,13 +1,13 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { Frame } from '../../language/quizRules';
+import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
 import { lexiconOf } from '../lexicon';
 import type { Name } from '../subjects/names';
 import { WORTH } from '../worth';
-import { wordsDraft, type Gap, type Setting } from './gap';
-import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './held';
+import type { Gap, Setting } from './gap';
+import { heldNameGaps, leadNamesOf, opensSentence } from './held';
 
-const MOST_CARDS = 20;
 const MOST_WORDS = 4;
 const FRAME_REACH = 40;
 
@@ -27,17 +27,16 @@ function isFramed(text: string, name: Name, frame: Frame): boolean {
   );
 }
 
-function namesInFrame(setting: Setting, frame: Frame, words: number): string[] {
-  const { countryOf } = lexiconOf(setting.card.lang);
-  const cards = heldCards(setting, MOST_CARDS, ({ lead }) => lead.includes(frame.word));
+function namesInFrame(other: CardText, frame: Frame, words: number): string[] {
+  const { countryOf } = lexiconOf(other.lang);
 
-  return nearestFirst(setting, cards, (other) =>
-    leadNamesOf(other)
-      .filter((name) => isFramed(other.lead, name, frame))
-      .map(({ text }) => text)
-      .filter((text) => text.split(' ').length <= words)
-      .filter((text) => countryOf.get(text)?.cities.includes(text) ?? true),
-  );
+  return leadNamesOf(other)
+    .filter((name) => isFramed(other.lead, name, frame))
+    .map(({ text }) => text)
+    .filter(
+      (text) => text.split(' ').length <= words && (frame.kind !== 'person' || text.includes(' ')),
+    )
+    .filter((text) => countryOf.get(text)?.cities.includes(text) ?? true);
 }
 
 /** A name whose kind the words around it tell, among others that leads name in the same words. */
@@ -48,7 +47,12 @@ export function framedNameGaps(setting: Setting, name: Name): Gap[] {
   );
   if (!frame) return [];
 
-  const ask: Gap['ask'] = () =>
-    wordsDraft(setting, name, namesInFrame(setting, frame, name.text.split(' ').length));
-  return [{ kind: frame.kind, start: name.start, end: name.end, worth: WORTH.name, ask }];
+  return heldNameGaps(
+    setting,
+    { ...name, kind: frame.kind, worth: WORTH.name },
+    {
+      word: frame.word,
+      namesOf: (other) => namesInFrame(other, frame, name.text.split(' ').length),
+    },
+  );
 }

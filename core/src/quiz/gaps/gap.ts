@@ -14,6 +14,9 @@ import {
 } from '../question';
 import type { Peer } from '../subjects/peers';
 
+/** So many letters give a word away: "Cygni" tells "Cygnus". */
+const TELLING_START = 4;
+
 /** A sentence of an article, with all that wrong options for it can come from. */
 export interface Setting {
   sentence: string;
@@ -95,7 +98,7 @@ export function wordsDraft(
     );
 
   const visible = foldAccents(`${card.title} ${blanked(sentence, span)}`);
-  if (ownRoots(right).some((root) => mentions(visible, root))) return null;
+  if (ownRoots(right).some((root) => mentions(visible, root.slice(0, TELLING_START)))) return null;
 
   // Whatever the article names elsewhere may be true here too.
   let said = `${foldedTextOf(card)} ${foldAccents(sentence)}`;

@@ -24,7 +24,7 @@ function isInList({ sentence, card }: Setting, gap: Gap): boolean {
   const and = `(?:${QUIZ_RULES[card.lang].grammar.conjunctions})`;
   const entry = gap.kind === 'term' ? '[^ ,]+(?: [^ ,]+)?' : '(?:the )?[^a-z ][^,]{0,40}';
   const listed = new RegExp(
-    ` ${and} (?:[a-z]{1,3} )?_|_[^ ,]*(?:(?:, ${entry})*,? ${and} ${entry}|(?:, ${entry}){2},)`,
+    ` ${and} (?:[a-z]{1,3} )?_|_[^ ,]*(?:(?:, ${entry})*,? ${and} ${entry}|(?:, ${entry}){2},)|[A-ZÇİÖŞÜ][^ ,]*, _[^ ,]*, [A-ZÇİÖŞÜ]`,
   );
   return listed.test(blanked(sentence, gap));
 }

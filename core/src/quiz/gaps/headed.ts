@@ -1,15 +1,15 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
+import type { CardText } from '../../model/card';
 import type { Language } from '../../model/language';
 import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
 import { bareTitle, type Name } from '../subjects/names';
 import { countriesNamedIn, profileOf } from '../subjects/profile';
 import { WORTH } from '../worth';
-import { blanked, wordsDraft, type Gap, type Setting } from './gap';
-import { heldCards, leadNamesOf, nearestFirst, opensSentence } from './held';
+import { blanked, type Gap, type Setting } from './gap';
+import { heldNameGaps, leadNamesOf, opensSentence } from './held';
 
 const MOST_WORDS = 4;
-const MOST_CARDS = 20;
 
 /** How a name is built: "* University", "University of *" or "Lake *". */
 function patternOf(name: string, lang: Language): { head: string; pattern: string } | null {
@@ -27,23 +27,18 @@ function patternOf(name: string, lang: Language): { head: string; pattern: strin
   return { head: first, pattern: small.includes(second) ? `${first} ${second} *` : `${first} *` };
 }
 
-function namesLike(setting: Setting, head: string, pattern: string): string[] {
-  const { card } = setting;
-  const cards = heldCards(setting, MOST_CARDS, ({ lead }) => lead.includes(head));
+function namesWith(head: string, other: CardText): string[] {
+  const named = leadNamesOf(other).filter(
+    (name) => name.text.includes(head) && !opensSentence(other.lead, name),
+  );
+  return [bareTitle(other.title), ...named.map(({ text }) => text)];
+}
 
-  const held = nearestFirst(setting, cards, (other) => [
-    bareTitle(other.title),
-    ...leadNamesOf(other)
-      .filter((name) => name.text.includes(head) && !opensSentence(other.lead, name))
-      .map(({ text }) => text),
-  ]);
-
-  const { kindExamples, names } = QUIZ_RULES[card.lang];
-  const examples = [...Object.values(kindExamples), names.spares]
+function examplesWith(head: string, lang: Language): string[] {
+  const { kindExamples, names } = QUIZ_RULES[lang];
+  return [...Object.values(kindExamples), names.spares]
     .filter((list) => list.includes(head))
     .flatMap(entriesOf);
-
-  return [...held, ...examples].filter((text) => patternOf(text, card.lang)?.pattern === pattern);
 }
 
 /** A name that says its own kind, among others that are built alike: four treaties, four rivers. */
@@ -61,10 +56,16 @@ export function headedNameGaps(setting: Setting, name: Name): Gap[] {
 
   const isOwn = country !== undefined && country === profileOf(card).country;
   const { head, pattern } = built;
-  const ask: Gap['ask'] = () =>
-    wordsDraft(setting, name, namesLike(setting, head, pattern), rootsOf(head, lang));
+  const isAlike = (text: string): boolean => patternOf(text, lang)?.pattern === pattern;
 
-  return [
-    { kind, start: name.start, end: name.end, worth: isOwn ? WORTH.slight : WORTH.name, ask },
-  ];
+  return heldNameGaps(
+    setting,
+    { ...name, kind, worth: isOwn ? WORTH.slight : WORTH.name },
+    {
+      word: head,
+      namesOf: (other) => namesWith(head, other).filter(isAlike),
+      spares: () => examplesWith(head, lang).filter(isAlike),
+      shared: rootsOf(head, lang),
+    },
+  );
 }

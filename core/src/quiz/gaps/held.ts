@@ -1,12 +1,15 @@
 import type { CardText } from '../../model/card';
 import { memoized } from '../../model/memoized';
+import type { Draft, QuestionKind } from '../question';
 import { isOtherEra } from '../subjects/distance';
 import { namesIn, type Name } from '../subjects/names';
 import { firstYearIn, profileOf } from '../subjects/profile';
-import { closestFirst, type Setting } from './gap';
+import { WORTH } from '../worth';
+import { closestFirst, wordsDraft, worthAtMost, type Gap, type Setting } from './gap';
 
 /** Further down a list, names are too unlike the answer to be preferred. */
 const MOST_ALIKE = 8;
+const MOST_CARDS = 20;
 
 /** The names anywhere in a card's lead. */
 export const leadNamesOf = memoized(({ lead, lang }: CardText): Name[] => namesIn(lead, lang));
@@ -58,18 +61,43 @@ export function remotenessFrom({ sentence, card }: Setting): (other: CardText) =
   };
 }
 
-/** What `find` takes from each card, those of the least remote cards first. */
-export function nearestFirst(
-  setting: Setting,
-  cards: readonly CardText[],
-  find: (other: CardText) => string[],
-): string[] {
-  const remoteness = remotenessFrom(setting);
+/** Whether another card's names could pass for those of a sentence, by their age and their part of the world. */
+function isNear({ sentence, card }: Setting, kind: QuestionKind, other: CardText): boolean {
+  const [own, its] = [profileOf(card), profileOf(other)];
+  if (kind !== 'place') return !isOtherEra(firstYearIn(sentence) ?? own.year, its.year);
+  return own.country === undefined || own.country.continent === its.country?.continent;
+}
 
-  const found = cards.flatMap((other) => find(other).map((text) => ({ text, other })));
-  return closestFirst(found, ({ other }) => remoteness(other), setting.sources.random).map(
-    ({ text }) => text,
-  );
+interface NameSearch {
+  /** Text that a lead must have, to be worth searching. */
+  word: string;
+  namesOf(other: CardText): string[];
+  /** Names for where the leads have too few. */
+  spares?(): string[];
+  /** The roots that every option has. */
+  shared?: string[];
+}
+
+/** Asks a name among those of near cards, or for less worth among those of any. */
+export function heldNameGaps(setting: Setting, gap: Omit<Gap, 'ask'>, search: NameSearch): Gap[] {
+  function askAmong(
+    passes: (other: CardText) => boolean,
+    spares: readonly string[] = [],
+  ): Draft | null {
+    const remoteness = remotenessFrom(setting);
+    const found = heldCards(
+      setting,
+      MOST_CARDS,
+      (other) => other.lead.includes(search.word) && passes(other),
+    ).flatMap((other) => search.namesOf(other).map((text) => ({ text, other })));
+    const nearest = closestFirst(found, ({ other }) => remoteness(other), setting.sources.random);
+    return wordsDraft(setting, gap, [...nearest.map(({ text }) => text), ...spares], search.shared);
+  }
+
+  return [
+    { ...gap, ask: () => askAmong((other) => isNear(setting, gap.kind, other)) },
+    worthAtMost({ ...gap, ask: () => askAmong(() => true, search.spares?.()) }, WORTH.remoteName),
+  ];
 }
 
 /** A capital that opens a sentence, or follows a number, may be no part of the name after it. */

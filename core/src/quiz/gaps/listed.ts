@@ -2,6 +2,7 @@ import { rootsOf } from '../clues';
 import { lexiconOf, withoutArticle, type Group } from '../lexicon';
 import type { Draft } from '../question';
 import type { Name } from '../subjects/names';
+import { countriesNamedIn } from '../subjects/profile';
 import { WORTH } from '../worth';
 import { closestFirst, wordsDraft, type Gap, type Setting } from './gap';
 import { heldFirst } from './held';
@@ -27,6 +28,10 @@ export function listedNameGaps(setting: Setting, name: Name): Gap[] {
   const group = lexiconOf(setting.card.lang).groupOf.get(name.text);
   if (!group) return [];
 
-  const worth = group.kind === 'person' ? WORTH.person : WORTH.name;
+  // Any country that is named tells the continent.
+  const { sentence, card } = setting;
+  const isTold =
+    group.isOfContinents && countriesNamedIn(`${card.title} ${sentence}`, card.lang).length > 0;
+  const worth = isTold ? WORTH.poor : WORTH[group.kind === 'person' ? 'person' : 'name'];
   return [{ ...name, kind: group.kind, worth, ask: () => listedDraft(setting, name, group) }];
 }

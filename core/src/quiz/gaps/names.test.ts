@@ -17,6 +17,41 @@ it('asks who, among people whom other leads name', () => {
   expect(wrongOf(question)).toEqual(['George Pattern', 'Henry Sample', 'Thomas Trialson']);
 });
 
+it("offers people of the answer's walk of life before others", () => {
+  const people = (calling, names) =>
+    names.map((name) => english(name, `${name} was a ${calling}.`));
+  const read = [
+    ...people('drummer', ['Peter Rimshot', 'David Tomtom', 'James Cymbal']),
+    ...people('chemist', ['Henry Sample', 'George Pattern', 'Thomas Trialson']),
+  ];
+  const card = english('Norium', 'Norium is a soft metal. It was isolated by John Exemplar.');
+
+  expect(wrongOf(questionsOf(card, 'person', read)[0])).toEqual([
+    'George Pattern',
+    'Henry Sample',
+    'Thomas Trialson',
+  ]);
+});
+
+it("offers places from the answer's part of the world before others", () => {
+  const town = (title, district, country) =>
+    english(title, `${title} is a town in the ${district} District in ${country}.`);
+  const read = [
+    ...['Kora', 'Sela', 'Tumi'].map((district, at) => town(`Far ${at}`, district, 'Kenya')),
+    ...['Brava', 'Lesna', 'Orla'].map((district, at) => town(`Near ${at}`, district, 'Poland')),
+  ];
+  const [question] = questionsOf(town('Eastau', 'Weiden', 'Austria'), 'place', read);
+
+  expect(wrongOf(question)).toEqual(['Brava District', 'Lesna District', 'Orla District']);
+});
+
+it('blanks a name together with its initials', () => {
+  const answers = everyQuestion(bridge('It was rebuilt by the U.S. Army at great cost.')).map(
+    answerOf,
+  );
+  expect(answers).not.toContain('S. Army');
+});
+
 it('takes no thing that is named after someone for a person', () => {
   expect(questionsOf(bridge('It was tested at Isaac Newton University.'), 'person')).toEqual([]);
 });
@@ -41,9 +76,17 @@ it.each([
   'Its iron was cast in Uppsala, Sweden, at great cost.',
   'Its iron was cast in Sweden by Swedish smiths.',
   'Its iron was cast in Norway and Sweden at great cost.',
+  'Its iron was sold to Norway, Sweden, Denmark, northern Italy and Spain.',
   'Its design was copied in countries such as Sweden.',
 ])('asks for no country that the sentence tells or only lists: %s', (sentence) => {
   expect(questionsOf(bridge(sentence), 'place').map(answerOf)).not.toContain('Sweden');
+});
+
+it('asks for no country that is only one more of several', () => {
+  const answers = (sentence) => questionsOf(kemer(sentence), 'place').map(answerOf);
+
+  expect(answers('Köprünün taşları İtalya ile paylaşılmıştır.')).toEqual(['İtalya']);
+  expect(answers('Köprünün taşları İtalya ile de paylaşılmıştır.')).toEqual([]);
 });
 
 it('moves an article into the options where it would not fit them all', () => {

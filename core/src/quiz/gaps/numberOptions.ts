@@ -1,6 +1,8 @@
 import { OPTION_COUNT, WRONG_COUNT, type Draft } from '../question';
 import { gapDraft, type Found, type Setting } from './gap';
 
+const MIDDLE_FIRST = [1, 2, 0, 3];
+
 interface Scale {
   value: number;
   /** The next plausible number below (-1) or above (1) another. Null where there is none. */
@@ -18,18 +20,23 @@ function neighbours({ value, next }: Scale, direction: -1 | 1): number[] {
 }
 
 /**
- * Four rising numbers, with the right one equally likely in each place. One with nothing plausible on
- * one side has to stand at that end, so one with only a little room there never stands at an end.
+ * Four rising numbers, with the right one equally likely in each place. Where one side has too few
+ * plausible numbers it takes the opposite place, so it is still at an end as often as between.
  */
 export function numberDraft(setting: Setting, found: Found, scale: Scale): Draft | null {
-  const sides = [neighbours(scale, -1), neighbours(scale, 1)];
-  const room = Math.min(...sides.map(({ length }) => length));
-  const most = room === 0 || room === WRONG_COUNT ? WRONG_COUNT : WRONG_COUNT - 1;
-  const [below = [], above = []] = sides.map((side) => side.slice(0, most).map(scale.write));
+  const [below, above] = [neighbours(scale, -1), neighbours(scale, 1)];
+  const drawn = Math.floor(setting.sources.random() * OPTION_COUNT);
+  const place = [drawn, WRONG_COUNT - drawn, ...MIDDLE_FIRST].find(
+    (at) => at <= below.length && WRONG_COUNT - at <= above.length,
+  );
+  if (place === undefined) return null;
 
-  const all = [...below.reverse(), found.text, ...above];
-  if (all.length < OPTION_COUNT || new Set(all).size < all.length) return null;
-
-  const first = Math.floor(setting.sources.random() * (all.length - WRONG_COUNT));
-  return gapDraft(setting, found, all.slice(first, first + OPTION_COUNT), found.text);
+  const options = [
+    ...below.slice(0, place).reverse().map(scale.write),
+    found.text,
+    ...above.slice(0, WRONG_COUNT - place).map(scale.write),
+  ];
+  return new Set(options).size === OPTION_COUNT
+    ? gapDraft(setting, found, options, found.text)
+    : null;
 }

@@ -34,6 +34,8 @@ it.each([
   bridge('Its deck is over 200 metres long.'),
   bridge('Its deck is 200 to 300 metres long.'),
   bridge('It was built of steel in 2 years.'),
+  bridge('Its tolls were as high as 60 shillings.'),
+  kemer('Yirmi beş yaşında bir çırak tarafından çizilmiştir.'),
   kemer('Köprü, 200 metreden fazla uzanır.'),
 ])('asks no number that others would fit, or that has none below it: $lead', (card) => {
   expect(numberQuestions(card)).toEqual([]);
@@ -49,6 +51,15 @@ it.each([
   for (const place of [0, 1, 2, 3]) {
     expect(places.filter((at) => at === place).length / 400).toBeCloseTo(0.25, 1);
   }
+});
+
+it('puts a number with little room below it at an end as often as between', () => {
+  const places = numberQuestions(bridge('It stands on three stone arches.'), 200).map(
+    ({ rightIndex }) => rightIndex,
+  );
+
+  expect(places.filter((at) => at === 0).length / 200).toBeCloseTo(0.5, 1);
+  expect(new Set(places)).toEqual(new Set([0, 1]));
 });
 
 it.each([

@@ -1,6 +1,6 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
-import { isPersonKind, type Kind } from '../../model/kind';
+import { familyOf, isPersonKind, isSameCircle, type Kind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { memoized } from '../../model/memoized';
 import { rootsOf } from '../clues';
@@ -29,7 +29,7 @@ const MOST_CARDS = 20;
 const CALLING_REACH = 20;
 
 /** What each difference between two people adds to the remoteness of their articles. */
-const APART = { tradition: 4, kind: 2, calling: 3 };
+const APART = { tradition: 4, calling: 1, circle: 4 };
 
 /** Beyond this, a wrong name is plainly from another story. */
 const MOST_REMOTE = 5;
@@ -46,8 +46,13 @@ function isTitleWord(word: string, lang: Language): boolean {
 
 /** Whether a word makes a name that of a thing: "George Washington Bridge". */
 function isThingWord(word: string, lang: Language): boolean {
+  const { kindOfHead, kindOfNoun } = lexiconOf(lang);
   const kind = kindNamedIn(word, lang);
-  return lexiconOf(lang).kindOfHead.has(word) || (kind !== undefined && !isPersonKind(kind));
+
+  // "King" may be a surname, but not in an inflected form.
+  const mayBeSurname =
+    isPersonKind(kind) && kindOfNoun.has(QUIZ_RULES[lang].grammar.lowerCase(word));
+  return kindOfHead.has(word) || (kind !== undefined && !mayBeSurname);
 }
 
 /** The person whom a run of capitalised words names, without the titles before the name. */
@@ -69,7 +74,8 @@ function personIn({ text, end }: Name, lang: Language, calling?: Kind): Person |
   const name = own.join(' ');
   const given = own.map(givenName).find(Boolean);
   if (new RegExp(` (?:${joiners}|&) | (?:[JS]r|[A-HJ-UWYZ])$`).test(name)) return null;
-  if (own.some((word) => !givenName(word) && isThingWord(word, lang))) return null;
+  if (own.some((word) => !givenName(word) && ` ${word}` !== rank && isThingWord(word, lang)))
+    return null;
 
   return {
     text: name,
@@ -104,38 +110,41 @@ const peopleOf = memoized((card: CardText): Person[] => {
   return [subject, ...named].filter((person) => person !== null);
 });
 
-function peopleLike(person: Person, setting: Setting, reach: number): string[] {
-  const { card, sources } = setting;
-  const remoteness = remotenessFrom(setting);
-  const people = profileOf(card).country?.people;
+/** The held cards that are likeliest to name people of a story: of its kind, its country or its circle. */
+function cardsNear(setting: Setting, calling: Kind): CardText[] {
+  const people = profileOf(setting.card).country?.people;
+  const peers = setting.peers().filter(isOfKind).slice(0, MOST_CARDS);
   const cards = new Set([
-    ...setting
-      .peers()
-      .filter(isOfKind)
-      .slice(0, MOST_CARDS)
-      .map((peer) => peer.card),
+    ...peers.map((peer) => peer.card),
     ...heldCards(setting, MOST_CARDS, ({ hook }) => Boolean(people && hook.includes(people))),
-    ...heldCards(setting, MOST_CARDS, (other) =>
-      person.calling ? sureKindOf(other) === person.calling : isPersonKind(sureKindOf(other)),
-    ),
+    ...heldCards(setting, MOST_CARDS, (other) => isSameCircle(sureKindOf(other), calling)),
   ]);
 
-  return [...cards]
-    .flatMap((other) =>
-      peopleOf(other)
+  // A lead on a made-up figure names others who never lived.
+  return [...cards].filter((other) => familyOf(sureKindOf(other)) !== 'figures');
+}
+
+function peopleLike(person: Person, setting: Setting, reach: number): string[] {
+  const remoteness = remotenessFrom(setting);
+  const calling = person.calling ?? kindOf(setting.card);
+
+  function rankOf(other: Person, source: CardText): number {
+    const itsCalling = other.calling ?? sureKindOf(source);
+    return (
+      remoteness(source) +
+      (other.tradition === person.tradition ? 0 : APART.tradition) +
+      (itsCalling === calling ? 0 : APART.calling) +
+      (isSameCircle(itsCalling, calling) ? 0 : APART.circle) +
+      setting.sources.random()
+    );
+  }
+
+  return cardsNear(setting, calling)
+    .flatMap((source) =>
+      peopleOf(source)
         .filter(({ style }) => style === person.style)
         .filter(({ gender }) => (gender === 'female') === (person.gender === 'female'))
-        .map(({ text, tradition, calling }) => ({
-          text,
-          rank:
-            remoteness(other) +
-            (tradition === person.tradition ? 0 : APART.tradition) +
-            (kindOf(other) === kindOf(card) || (calling && calling === person.calling)
-              ? 0
-              : APART.kind) +
-            (person.calling && calling !== person.calling ? APART.calling : 0) +
-            sources.random(),
-        })),
+        .map((other) => ({ text: other.text, rank: rankOf(other, source) })),
     )
     .filter(({ rank }) => rank < reach)
     .sort((a, b) => a.rank - b.rank)
@@ -161,5 +170,5 @@ export function personGaps(setting: Setting, name: Name): Gap[] {
     ask: () =>
       wordsDraft(setting, person, peopleLike(person, setting, reach), rootsOf(person.style, lang)),
   });
-  return [gapWithin(MOST_REMOTE, 1), gapWithin(2 * MOST_REMOTE, 1 / 2)];
+  return [gapWithin(MOST_REMOTE, 1), gapWithin(2 * MOST_REMOTE, 1 / 4)];
 }

@@ -76,6 +76,6 @@ export function placeGaps(setting: Setting, name: Name): Gap[] {
 
   if (!takesAnyPeople(setting, name)) return [];
 
-  const worth = isFirstGuess(country) ? WORTH.lastResort : WORTH.slight / (isOwn ? 2 : 1);
+  const worth = isOwn || isFirstGuess(country) ? WORTH.poor : WORTH.slight;
   return among('name', worth, () => neighbours().map(({ people }) => people));
 }

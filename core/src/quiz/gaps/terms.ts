@@ -1,5 +1,6 @@
 import { RULES } from '../../language/languages';
 import { QUIZ_RULES } from '../../language/quizLanguages';
+import { isPersonKind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { placedWordsOf, type Span } from '../../text/words';
 import { lexiconOf, type Term } from '../lexicon';
@@ -41,11 +42,12 @@ function othersLike(text: string, { word, group }: Term, { card, sources }: Sett
 
 /** Whoever knows the subject at all knows its kind, and the words that its lead keeps using. */
 function worthOf({ word, list }: Term, { card }: Setting): number {
-  if (list === 'spare') return WORTH.lastResort;
+  const kind = kindOf(card);
+  if (list === 'spare' || (list === 'ofPeople' && !isPersonKind(kind))) return WORTH.lastResort;
 
   const isTheme =
-    kindNamedIn(word, card.lang) === kindOf(card) || card.lead.split(word).length > MOST_USES + 1;
-  return list === 'telling' && !isTheme ? WORTH.term : WORTH.slight;
+    kindNamedIn(word, card.lang) === kind || card.lead.split(word).length > MOST_USES + 1;
+  return isTheme ? WORTH.slight : WORTH.term;
 }
 
 function termGap(setting: Setting, span: Span): Gap | undefined {

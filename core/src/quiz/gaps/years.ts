@@ -99,6 +99,8 @@ export function yearGaps(setting: Setting): Gap[] {
       }));
 
   const years = yearsIn(sentence).length;
-  if (years === 0) return gapsOf(century, centuryDraft);
+  // One century tells the next.
+  if (years === 0)
+    return sentence.match(/\b\d\d?\D/g)?.length === 1 ? gapsOf(century, centuryDraft) : [];
   return [...gapsOf(year, yearDraft), ...(years === 1 ? gapsOf(decade, decadeDraft) : [])];
 }

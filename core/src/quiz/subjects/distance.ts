@@ -1,6 +1,6 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
-import { familyOf, isVague, type Family } from '../../model/kind';
+import { familyOf, isPersonKind, isSameCircle, isVague } from '../../model/kind';
 import { foldAccents } from '../../text/fold';
 import { lexiconOf } from '../lexicon';
 import { fieldOf, isSurelyOf } from './fieldOf';
@@ -11,21 +11,21 @@ import { profileOf, type Profile } from './profile';
 export const APART = {
   country: 1,
   length: 1,
-  subject: 1,
   wording: 2,
   region: 2,
+  subject: 3,
   era: 3,
   gender: 3,
-  closeKind: 3,
+  closeKind: 4,
+  circle: 10,
   subjectOfIdea: 4,
   /** A reader has never met an example, so any held card of the kind comes before one. */
   example: 20,
+  /** Two theories of different fields, or two ideas that only seem to share one. */
+  looseKind: 21,
   kind: 32,
   family: 50,
 };
-
-/** A poet and a painter are still two people, where a film and a song are not two of anything. */
-const CLOSE_FAMILIES: ReadonlySet<Family> = new Set(['people', 'ideas']);
 
 const ERA_YEARS = 120;
 const LENGTH_RATIO = 2;
@@ -50,11 +50,15 @@ export function isOtherEra(year: number | undefined, other: number | undefined):
 }
 
 /** Ideas go by their field, and "Inertia" is no more like "Project Orion" for both being physics. */
-function isLikeIdea(card: CardText, other: CardText): boolean {
+function ideaDistance(card: CardText, other: CardText): number {
   const isSameSort = kindOf(card) === kindOf(other) && !isVague(kindOf(card));
-  return (
-    (isSameSort || isPlain(card.title) === isPlain(other.title)) && isSurelyOf(fieldOf(card), other)
-  );
+  const isAlike = isSameSort || isPlain(card.title) === isPlain(other.title);
+  const field = fieldOf(card);
+
+  if (isAlike && isSurelyOf(field, other)) return isSameSort ? 0 : APART.closeKind;
+  return isSameSort || (isAlike && field && field === fieldOf(other))
+    ? APART.looseKind
+    : APART.kind;
 }
 
 /** How far another subject is from being of a card's kind. */
@@ -62,9 +66,12 @@ export function kindDistance(card: CardText, other: CardText): number {
   const [kind, itsKind] = [kindOf(card), sureKindOf(other)];
 
   if (familyOf(itsKind) !== familyOf(kind) || itsKind === 'unknown') return APART.family;
-  if (familyOf(kind) === 'ideas' && !isLikeIdea(card, other)) return APART.kind;
+  if (familyOf(kind) === 'ideas') return ideaDistance(card, other);
   if (itsKind === kind) return 0;
-  return CLOSE_FAMILIES.has(familyOf(kind)) ? APART.closeKind : APART.kind;
+
+  // A poet and a painter are still two people, where a film and a song are not two of anything.
+  if (!isPersonKind(kind)) return APART.kind;
+  return isSameCircle(kind, itsKind) ? APART.closeKind : APART.circle;
 }
 
 /** How easily another subject is told from a card's by its name alone. */

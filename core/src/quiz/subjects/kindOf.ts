@@ -3,6 +3,7 @@ import type { CardText } from '../../model/card';
 import { familyOf, type Family, type Kind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
 import { leadSentences } from '../../text/hook';
+import { lexiconOf } from '../lexicon';
 import { kindNamedIn } from './kindNamedIn';
 import { bareTitle } from './names';
 import { statedKindOf } from './statedKind';
@@ -63,7 +64,15 @@ export const sureKindOf = memoized((card: CardText): Kind => {
     return isIdea ? 'concept' : 'unknown';
   }
 
-  const isGeneral = isCommonNoun(card) && !(isPhrase && hasParticulars(card));
+  // "Disease" is true of every disease, so it cannot stand among them. "Cat" is still a mammal.
+  const { kindNouns, grammar } = QUIZ_RULES[card.lang];
+  const noun = grammar.lowerCase(card.title);
+  if (kindNouns[kind]?.startsWith(`${noun},`)) return IN_GENERAL[familyOf(kind)] ?? 'concept';
+
+  const isParticular = (isPhrase || card.title.endsWith(')')) && hasParticulars(card);
+  const isKindNoun =
+    lexiconOf(card.lang).kindOfNoun.get(noun) === kind && !card.hook.includes(` ${card.title}`);
+  const isGeneral = isKindNoun || (isCommonNoun(card) && !isParticular);
   return (isGeneral && IN_GENERAL[familyOf(kind)]) || kind;
 });
 

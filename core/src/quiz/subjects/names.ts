@@ -23,7 +23,7 @@ export const PARTICLES = 'd[aeiou]s?|del|della|v[ao]n(?: de[nr])?|der|[ae]l|la|b
 
 /** A word with a capital, an initial or a ruler's number. */
 const NAME_WORD =
-  "(?:(?:\\p{Lu}|[IVX]+|St|Dr|Jr|Prof)\\.(?= \\p{Lu})|(?:[ae]l-|[OdD]['’])?\\p{Lu}[\\p{L}\\p{M}\\d]*(?:[-–]\\p{L}+)*)";
+  "(?:(?:\\p{Lu}(?:\\.\\p{Lu})*|[IVX]+|St|Dr|Jr|Prof)\\.(?= \\p{Lu})|(?:[ae]l-|[OdD]['’])?\\p{Lu}[\\p{L}\\p{M}\\d]*(?:[-–]\\p{L}+)*)";
 
 const namePattern = memoized(
   ({ joiners }: NameRules) =>

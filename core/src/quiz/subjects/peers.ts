@@ -21,7 +21,7 @@ const SOURCE_DISTANCES = [0, 2, 3];
 
 /** No more cards than this are studied closely from each source, however many are held. */
 const MOST_FROM_SOURCE = 40;
-const MOST_OF_OTHER_KINDS = 6;
+const MOST_OF_OTHER_KINDS = 10;
 
 export function isOfKind({ distance }: Peer): boolean {
   return distance < APART.kind;

@@ -8,7 +8,7 @@ import { kindNamedIn } from './kindNamedIn';
 import { bareTitle, isGivenAndFamilyName } from './names';
 
 /** Enough of a lead to hold its first sentence, with the other names and dates in it. */
-const OPENING_LENGTH = 600;
+const OPENING_LENGTH = 1000;
 
 /** A work or a band may be called anything, so its title says nothing of its kind. */
 const FREELY_NAMED: ReadonlySet<Family | Kind> = new Set([
@@ -21,6 +21,8 @@ const FREELY_NAMED: ReadonlySet<Family | Kind> = new Set([
 
 const isFreelyNamed = (kind: Kind | undefined): boolean =>
   kind !== undefined && (FREELY_NAMED.has(kind) || FREELY_NAMED.has(familyOf(kind)));
+
+const BROAD: ReadonlySet<Kind> = new Set(['concept', 'animal', 'taxon']);
 
 /** "Punic Wars" says more than "a period of Roman history" does. */
 const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'documents', 'bodies']);
@@ -35,20 +37,32 @@ const SURELY_DEFINED: ReadonlySet<Kind> = new Set([
   'organisation',
 ]);
 
-/** Of the things that a person was, the first named matters most. */
-function callingIn(texts: readonly string[], lang: Language): Kind | undefined {
-  const separator = new RegExp(`, | (?:${QUIZ_RULES[lang].grammar.conjunctions}) `);
+/** Of the things that a person was, the first named matters most. A founder or a son says little. */
+function callingIn(texts: readonly string[], { title, lang }: CardText): Kind {
+  const { grammar, names } = QUIZ_RULES[lang];
+  const separator = new RegExp(`, | (?:${grammar.conjunctions}) `);
   const parts = texts.flatMap((text) => text.split(separator));
-  const part = parts.find((each) => isPersonKind(kindNamedIn(each, lang)));
-  return part === undefined ? undefined : kindNamedIn(part, lang);
+  const words = bareTitle(title).split(' ');
+  const ranks = [...words.slice(0, 1), ...words.slice(-1)];
+  const isRegnal = names.regnalName.test(bareTitle(title));
+
+  for (const part of isRegnal ? [...ranks, ...parts] : [...parts, ...ranks]) {
+    const kind = kindNamedIn(part, lang);
+    if (kind && kind !== 'person' && isPersonKind(kind)) return kind;
+  }
+  return isRegnal ? 'ruler' : 'person';
 }
 
 function isPerson({ title, hook, lead, lang }: CardText, defined: Kind | undefined): boolean {
   const { facts } = RULES[lang];
   const quiz = QUIZ_RULES[lang];
-  if (isPersonKind(defined) || quiz.definitions.born.test(lead)) return true;
+  if (quiz.definitions.born.test(lead)) return true;
 
+  // A lead on a scandal or an office may open with the people in it.
   const named = kindNamedIn(bareTitle(title), lang);
+  if (isPersonKind(defined))
+    return !(named && TOLD_BY_NAME.has(familyOf(named))) || isGivenAndFamilyName(title);
+
   if (isFreelyNamed(defined) || (named && !isPersonKind(named))) return false;
 
   const hasName = isGivenAndFamilyName(title) || quiz.names.regnalName.test(bareTitle(title));
@@ -60,16 +74,13 @@ function isPerson({ title, hook, lead, lang }: CardText, defined: Kind | undefin
 }
 
 function kindByTitle({ title, lang }: CardText, defined: Kind | undefined): Kind | undefined {
-  const name = bareTitle(title);
-  const [shaped] = QUIZ_RULES[lang].kindTitles.find(([, shape]) => shape.test(name)) ?? [];
-  if (shaped) return shaped;
-
   const country = lexiconOf(lang).countryOf.get(title);
   if (country?.cities.includes(title)) return 'town';
   if (country?.name.endsWith(title)) return 'country';
 
-  const named = kindNamedIn(name, lang);
+  const named = kindNamedIn(bareTitle(title), lang);
   if (!named || named === 'realm') return named;
+  if (familyOf(named) === 'conflicts' && title.includes(' ')) return named;
   if (defined && SURELY_DEFINED.has(defined)) return undefined;
   if (isPersonKind(named)) return defined ? undefined : 'office';
 
@@ -77,24 +88,42 @@ function kindByTitle({ title, lang }: CardText, defined: Kind | undefined): Kind
   return saysMore || !defined || defined === 'concept' ? named : undefined;
 }
 
+/** The first kind that the texts name, unless a later one says which concept or which animal. */
+function definedIn(texts: readonly string[], lang: Language): Kind | undefined {
+  let defined: Kind | undefined;
+
+  for (const text of texts) {
+    const kind = kindNamedIn(text, lang);
+    if (kind && (!defined || defined === 'concept' || familyOf(kind) === 'life')) defined = kind;
+    if (defined && !BROAD.has(defined)) break;
+  }
+  return defined;
+}
+
 /** The kind that a card's description, definition or title names. */
 export function statedKindOf(card: CardText): Kind | undefined {
   const { title, description, hook, lead, lang } = card;
-  const { definingPartOf, bygone } = QUIZ_RULES[lang].definitions;
+  const { kindTitles, definitions } = QUIZ_RULES[lang];
 
-  const definition = definingPartOf(hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook);
+  // "Death in Venice" is shaped like a survey, and a bracket says that a title is not what it seems.
   const [, bracket = ''] = /\(([^,]*).*\)$/.exec(title) ?? [];
-  const texts = [description ?? '', definition, bracket].filter(Boolean);
-  const defined = texts.reduce<Kind | undefined>(
-    (kind, text) => (kind && kind !== 'concept' ? kind : (kindNamedIn(text, lang) ?? kind)),
-    undefined,
-  );
+  const name = bareTitle(title);
+  const [shaped] = kindTitles.find(([, shape]) => shape.test(name)) ?? [];
+  if (shaped && shaped !== 'survey' && bracket === '') return shaped;
 
-  if (isPerson(card, defined)) return callingIn([...texts, ...title.split(' ')], lang) ?? 'person';
+  const opening = hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook;
+  const texts = [description ?? '', definitions.definingPartOf(opening), bracket].filter(Boolean);
+  const defined = definedIn(texts, lang);
+  if (isPerson(card, defined)) return callingIn(texts, card);
+
+  // A developer or a publisher may be a firm or its founder.
+  const calling = defined === 'company' && isGivenAndFamilyName(title) && callingIn(texts, card);
+  if (calling && calling !== 'person') return calling;
+  if (defined === 'videoGame' && !definitions.onScreen.test(`${description} ${lead}`))
+    return 'game';
   if (isFreelyNamed(defined)) return defined;
 
-  const state = bygone.test(hook) ? 'realm' : 'country';
-  return (
-    kindByTitle(card, defined) ?? (defined === 'country' || defined === 'realm' ? state : defined)
-  );
+  const state = definitions.bygone.test(hook) ? 'realm' : 'country';
+  const isState = defined === 'country' || defined === 'realm';
+  return shaped ?? kindByTitle(card, defined) ?? (isState ? state : defined);
 }

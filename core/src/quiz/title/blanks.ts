@@ -28,13 +28,11 @@ export function namesSubject(sentence: string, span: Span, card: CardText): bool
     );
   }
 
+  if (said.join(' ') === name.join(' ')) return true;
+
   const { formsOf, lowerCase } = QUIZ_RULES[card.lang].grammar;
-  const spell = (form: string): string => cluesOf(form, card.lang).join(' ');
-  const isName = said.join(' ') === name.join(' ');
-  return (
-    isName ||
-    formsOf(lowerCase(profileOf(card).name)).some((form) => spell(form) === said.join(' '))
-  );
+  const written = lowerCase(sentence.slice(span.start, span.end));
+  return formsOf(lowerCase(profileOf(card).name)).includes(written);
 }
 
 /** Whether the title can fill a blank, where the others only hide its words. */

@@ -1,4 +1,5 @@
 import type { Language } from '../../model/language';
+import { onFirstUse } from '../../model/onFirstUse';
 import { isOpener } from '../../text/sentences';
 import { foldAccents, foldCase } from '../../text/fold';
 import {
@@ -16,21 +17,31 @@ import { formsOf, soundAlike } from './wordForms';
 const SHORT_WORD = 3;
 
 /** What may stand between two parts of one name: middle names, initials, particles and quotes. */
-const INSIDE_NAME = new RegExp(
-  `^(?:[ "“”.'’–/-]|(?<!\\p{L})(?:\\p{Lu}[\\p{L}\\p{M}]*|${PARTICLES})(?!\\p{L}))*$`,
-  'u',
+const insideName = onFirstUse(
+  () =>
+    new RegExp(
+      `^(?:[ "“”.'’–/-]|(?<!\\p{L})(?:\\p{Lu}[\\p{L}\\p{M}]*|${PARTICLES})(?!\\p{L}))*$`,
+      'u',
+    ),
 );
 
 const GIVEN_NAMES = /^(\p{Lu}[\p{L}.-]*) (?:\p{Lu}[\p{L}.-]* ){0,3}["“]?\p{Lu}$/u;
 
 /** Where the text spells out the whole name, with its symbols and small words: "C++", "The Who". */
 function wholeNameSpans(text: string, name: string): Span[] {
-  const literal = foldCase(name).replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])${literal}(?![\\p{L}\\p{N}])`, 'gu');
-  return Array.from(foldCase(text).matchAll(pattern), ({ index }) => ({
-    start: index,
-    end: index + name.length,
-  }));
+  const [folded, sought] = [foldCase(text), foldCase(name)];
+  const spans: Span[] = [];
+
+  for (
+    let start = folded.indexOf(sought);
+    start >= 0 && sought !== '';
+    start = folded.indexOf(sought, start + name.length)
+  ) {
+    const end = start + name.length;
+    if (wordsOf(`${text.charAt(start - 1)} ${text.charAt(end)}`).length === 0)
+      spans.push({ start, end });
+  }
+  return spans;
 }
 
 function initialsOf(words: readonly string[]): string {
@@ -78,7 +89,7 @@ function joinNames(spans: readonly Span[], text: string, title: string): Span[] 
     const last = joined.at(-1);
     const gap = text.slice(last?.end, start);
     const isOneName =
-      (INSIDE_NAME.test(gap) && isCapitalised(text.charAt(start))) ||
+      (insideName().test(gap) && isCapitalised(text.charAt(start))) ||
       (!gap.includes(',') && foldCase(` ${title}`).includes(foldCase(gap)));
 
     if (last && isOneName) last.end = Math.max(last.end, end);

@@ -12,7 +12,7 @@ import { titleSpans } from './mask';
 import { distanceOf, offerOf, type Offer } from './offer';
 import { hookPrompt, MOST_BLANKS, promptOf } from './titlePrompt';
 
-const LONGEST_PAIR = 280;
+const LONGEST_PAIR = { quiz: 280, review: 420 };
 
 /** What it costs to depart from the plain hook. The fact is best left for the first review. */
 const COST = { secondSentence: 2, shorterHook: 10, fact: 8, noHook: 18, anySentence: 24 };
@@ -82,15 +82,20 @@ export function maskedOffer(
   return offerOf(prompt, 'detail', card, peers);
 }
 
-function pairOffer(
-  definition: string,
+/** Asks the title of the definition and another sentence together. */
+export function pairOffer(
   other: string,
   card: CardText,
   peers: readonly Peer[],
+  longest = LONGEST_PAIR.review,
 ): Offer | null {
+  const whole = definitionOf(card);
+  if (whole === null) return null;
+
+  const definition = withoutTellingOrigin(whole, card, peers);
   const pair = `${definition} ${other}`;
   const shift = pair.length - other.length;
-  const later = pair.length <= LONGEST_PAIR ? mentionSpans(other, card) : null;
+  const later = pair.length <= longest ? mentionSpans(other, card) : null;
   if (!later) return null;
 
   const spans = [
@@ -112,11 +117,7 @@ function* attemptsOn(
     yield [definition, definitionOffer(definition, card, peers), 0];
 
     for (const other of ofSubject) {
-      yield [
-        other,
-        pairOffer(withoutTellingOrigin(definition, card, peers), other, card, peers),
-        COST.secondSentence,
-      ];
+      yield [other, pairOffer(other, card, peers, LONGEST_PAIR.quiz), COST.secondSentence];
     }
     for (const form of RULES[card.lang].facts.shorterForms(definition, true)) {
       if (definition.startsWith(form.split(' ', 1)[0] ?? ''))

@@ -2,11 +2,11 @@ import type { DefinitionRules } from '../../quizRules';
 
 /** Where a noun phrase ends. */
 const PHRASE_END =
-  / (?:of|in|on|at|to|for|from|by|with|that|which|who|whose|where|between|during|under|near|about|within|as|since|known|best|born|built|written|made|found|held|fought|spoken|native|endemic|located|based|used|\w+ly(?<!family|fly|assembly|early)|\w{3,}(?:ed|ing)(?= (?:in|on|at|by|to|for|from|as|with|of|the|an?|and \w+ed) )(?<!building|painting|bombing|shooting|uprising|killing|breed))(?= |$)| \(|[;:]|\.(?: |$)(?<! \w\. ?|\.\w\. ?)/;
+  / (?:of|in|on|at|to|for|from|by|with|that|which|who|whose|where|between|during|under|near|about|within|as|since|before|after|against|across|around|along|over|into|off|beside|among|above|below|behind|inside|outside|through|known|best|born|built|written|made|found|held|fought|spoken|led|shown|native|endemic|located|based|used|(?:serv|target|requir|surround|provid|contain|involv|compris|regard|remov|orbit|connect|us|featur|starr|cover|link|spann|represent|affect|describ|produc)ing|[\d,.]+(?= (?:light|km|kilomet|mile))|\w+ly(?<!family|fly|assembly|early)|\w{3,}(?:ed|ing)(?= (?:in|on|at|by|to|for|from|as|with|of|the|an?|and \w+ed) )(?<!building|painting|bombing|shooting|uprising|killing|breed))(?= |$)| \(|[;:]|\.(?: |$)(?<! \w\. ?|\.\w\. ?)/;
 
 /** Nouns that pass the question on: "a species of bird" is a bird. */
 const PASSES_ON =
-  /^(?:.*? )??(?:one|any|species|subspecies|genus|family|order|group|class|type|kind|form|variety|series|set|member|pair|piece|collection|edition|part) of /;
+  /^(?:.*? )??(?:one|any|species|subspecies|genus|family|order|group|class|type|kind|form|variety|series|set|member|pair|piece|collection|edition|part|installment|name|designation) (?:of|for) /;
 
 /** The last noun of each part of a phrase such as "film director and writer", with its modifier. */
 function lastNounsOf(phrase: string): string[][] {
@@ -23,14 +23,14 @@ function lastNounsOf(phrase: string): string[][] {
 function headNounsOf(text: string): string[] {
   const lower = text.toLowerCase();
   const end = lower.search(PHRASE_END);
-  const phrase = end < 0 ? lower : lower.slice(0, end);
+  const phrase = (end < 0 ? lower : lower.slice(0, end)).replace(/(?:,| type)$/, '');
 
   // In "film and television actor", only the last part is whole.
   const nouns = lastNounsOf(
     phrase.replace(/\b(?:film|music|theatre|art|opera|army),? (?:and )?(?=\w+ \w)/, ''),
   ).flat();
   const passed = PASSES_ON.exec(lower)?.[0];
-  return passed?.length === end + ' of '.length
+  return passed?.lastIndexOf(' ', passed.length - 2) === end
     ? [...headNounsOf(lower.slice(passed.length)), ...nouns]
     : nouns;
 }
@@ -64,5 +64,6 @@ export const definitions: DefinitionRules = {
     /[A-Z](?<=(?:is|was) an? (?:former |retired )?.)[\w–-]+(?: [A-Z]\w+)? (?=[a-z])(?!(?:and|or|born|of|who|from) )/g,
   born: /^[^.(]{0,80}\((?:[^()]{0,200}[ ;])?(?:born|died) /,
   bygone: /^(?!.* is (?:an?|the) )/,
+  onScreen: /video|computer|online|console|developed|Windows|PlayStation/,
   gendered: /\b(?:([Ss]he|[Hh]er|actress|queen|empress)|[Hh]e|[Hh]is)\b/,
 };

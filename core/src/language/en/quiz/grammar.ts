@@ -45,7 +45,8 @@ export const grammar: GrammarRules = {
     word.replace(/(?<=...)[aeoy]$/, ''),
     ...cuts.filter((cut) => cut.length > 3 || word === `${cut}s`),
   ],
-  openingPronoun: /^(?:He|She|It|They)(?= )/,
+  openingPronoun:
+    /^(?:He|She|They|It(?! (?:is|was|has been) (?:\w+ly )?\w+ (?:that|there|to) ))(?= )/,
   conjunctions: 'and|or',
   formsOf: (word) => [word, pluralOf(word)],
   hedged: /\b(?:some|many|several|few|other|various|may|can|often|sometimes)\b[^.;,]{0,40}_/i,

@@ -12,14 +12,18 @@ import { terms } from './terms';
 
 export const quiz: QuizRules = {
   kindNouns,
-  kindTitles,
+  get kindTitles() {
+    return kindTitles();
+  },
   kindExamples,
   fields,
   countries,
   groups,
   terms,
   names,
-  numbers,
+  get numbers() {
+    return numbers();
+  },
   definitions,
   grammar,
 };

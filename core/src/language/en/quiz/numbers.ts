@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import type { NumberRules } from '../../quizRules';
 import { prose } from '../prose';
 
@@ -7,7 +8,7 @@ const RANKS = `second third fourth fifth sixth seventh eighth ninth tenth eleven
   thirteenth fourteenth fifteenth`.split(/\s+/);
 
 const BOUNDS =
-  'than|over|under|least|most|to|and|or|between|within|exceed\\w*|above|below|top|first|last|every';
+  'than|over|under|least|most|to|and|or|between|within|exceed\\w*|above|below|top|first|last|every|(?:high|many|much|low|few) as';
 
 /** After a plain word, so that it is no label ("Apollo 11"), and after no bound ("over 200"). */
 const UNBOUNDED = `(?<=(?: [a-z]+,?|^About|^Around|^Some|^Its|^The) [$£€]?)(?<! (?:${BOUNDS}) (?:about |around |the )?[$£€]?)`;
@@ -16,9 +17,9 @@ const UNITS =
   'km|km2|m|cm|mm|kg|ft|feet|square|light|million|billion|percent|per cent|K|tonnes|people|men|women|children';
 const COUNTED = `(?:${UNITS}|(?!(?:and|or|to|of|in|on|by|as|is|was|has|its|his) )(?:[a-z]{3,} ){0,2}[a-z]{3,}s)\\b(?! (?:or|to) )`;
 
-const HAPPENED = `(?:\\b[Ii]n(?: early| late| the year)?|\\b(?:an?|the|his|her|its)|[Ss]ince|[Ff]rom|until|established|[Ff]rom \\d{3,4} to|${prose.month}(?: \\d\\d?,)?)`;
+const HAPPENED = `(?:\\b[Ii]n(?: early| late| the year)?|\\b(?:an?|the|his|her|its)|[Ss]ince|[Ff]rom|until|established|[Aa]round(?= 1[0-7]\\d\\d[,.])|[Ff]rom \\d{3,4} to|${prose.month}(?: \\d\\d?,)?)`;
 
-export const numbers: NumberRules = {
+export const numbers = onFirstUse((): NumberRules => ({
   year: new RegExp(
     `\\b(?=\\d)(?<=${HAPPENED} (?:AD )?)(?:(?:1\\d|20)\\d\\d|[1-9]\\d\\d(?=[,.](?!\\d)| (?:BC|AD|CE|by|and|as|when|after)))(?![\\w–/-]| (?:k?m|or|and \\d+)\\b)`,
     'g',
@@ -55,4 +56,4 @@ export const numbers: NumberRules = {
   underHundred: /_(?:%| per ?cent| years old)|aged? (?:of )?_/,
   statistics:
     /\b(?:[Aa]s of|[Cc]ensus|population (?:was|is|in)|had a population|score[ds]? (?:of|on))\b/,
-};
+}));

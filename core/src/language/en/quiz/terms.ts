@@ -2,7 +2,6 @@ import type { QuizRules } from '../../quizRules';
 
 const telling = `
   copper, iron, tin, zinc, nickel, titanium
-  gold, silver, bronze, platinum
   sodium, potassium, calcium, magnesium, lithium
   carbon, silicon, sulfur, phosphorus, boron
   hydrogen, helium, oxygen, nitrogen, chlorine, argon
@@ -13,40 +12,27 @@ const telling = `
   amino acid, fatty acid, nucleotide, steroid, alkaloid
   enzyme, hormone, antibody, pigment, toxin
   electron, proton, neutron, photon, neutrino, muon
-  gravity, friction, magnetism, inertia, buoyancy
   gravitational, magnetic, thermal, acoustic, kinetic
-  temperature, density, velocity, viscosity, voltage, acidity
-  wavelength, amplitude, polarization, luminosity, conductivity
   infrared, ultraviolet, microwave, ultrasound
   fusion, fission, combustion, evaporation, condensation
-  reflection, refraction, diffraction, absorption, emission
+  reflection, refraction, diffraction, emission
   photosynthesis, respiration, fermentation, digestion, excretion
   oxidation, hydrolysis, distillation, electrolysis, filtration
   marble, granite, limestone, sandstone, basalt, brick
   igneous, sedimentary, metamorphic, meteoric
-  crust, mantle, stratosphere, troposphere
   volcanic, glacial, alluvial, tidal, karstic
   earthquake, drought, tsunami, landslide, hurricane
   coal, petroleum, natural gas, peat, charcoal
-  spiral, elliptical, lenticular, irregular
   red dwarf, white dwarf, red giant, neutron star, subgiant, brown dwarf
   comet, asteroid, nebula, quasar, pulsar
   triangle, hexagon, pentagon, rectangle, ellipse
   spherical, cylindrical, conical, rectangular, hexagonal
-  multiplication, subtraction, exponentiation, differentiation
-  polynomial, matrix, integer, logarithm, tensor
-  algebra, geometry, calculus, number theory, topology, statistics
-  physics, chemistry, biology, astronomy, geology, economics
-  mechanics, optics, thermodynamics, electromagnetism, acoustics
-  psychology, sociology, linguistics, anthropology, archaeology
-  ethics, metaphysics, epistemology, aesthetics, rhetoric
-  theology, medicine, mathematics, engineering, journalism
-  anatomy, genetics, botany, ecology, pharmacology
+  polynomial, integer, logarithm, tensor
   liver, kidney, lung, stomach, pancreas, spleen, thyroid
-  muscle, nerve, bone, artery, gland
+  muscle, bone, artery, gland
   retina, cornea, eardrum, larynx, cerebellum, spinal cord
-  skull, pelvis, spine, rib, jaw
-  beak, tail, claw, tusk, fin, feather
+  skull, pelvis, rib, jaw
+  beak, claw, tusk, feather
   tuberculosis, malaria, cholera, smallpox, pneumonia, typhus, rabies
   cancer, diabetes, epilepsy, asthma, arthritis
   bacteria, viruses, fungi, algae, protozoa
@@ -60,60 +46,64 @@ const telling = `
   orchid, fern, cactus, conifer, legume
   wheat, rice, maize, barley, cotton, sugarcane, tobacco
   silk, wool, linen, leather
-  forest, desert, grassland, wetland, cave
+  forest, desert, grassland, wetland
   tropical, temperate, polar, alpine
-  monarchy, dictatorship, oligarchy, theocracy, confederation
   communist, fascist, monarchist, anarchist, liberal
   socialism, capitalism, feudalism, fascism, anarchism
-  legislative, judicial, diplomatic, ceremonial, ecclesiastical
-  inflation, unemployment, taxation, emigration, rationing
   infantry, cavalry, artillery, militia
   battleship, cruiser, destroyer, frigate, submarine, aircraft carrier
   bomber, airliner, helicopter, glider, airship
-  rifle, pistol, cannon, machine gun, mortar
+  rifle, pistol, cannon, machine gun
   sword, spear, axe, dagger, crossbow
   monastery, fortress, palace, prison, lighthouse, mausoleum
   mosque, synagogue, cathedral, pagoda
-  canal, tunnel, dam, aqueduct, pipeline
+  canal, tunnel, dam, aqueduct
   jazz, blues, reggae, punk, disco, hip hop, heavy metal
   piano, violin, cello, guitar, trumpet, flute, saxophone
   guitarist, drummer, bassist, pianist, violinist, saxophonist
   opera, ballet, symphony, concerto, oratorio
   comedy, horror, documentary, science fiction, thriller
-  fresco, mosaic, tapestry, engraving, sculpture
+  fresco, mosaic, tapestry, engraving
+  microscope, telescope, spectrometer, thermometer, interferometer
+  transistor, capacitor, diode, resistor
+  regression, clustering, compression, encryption, simulation
+  nocturnal, migratory, venomous, flightless, sedentary
+  arboreal, aquatic, subterranean, airborne
+  aerospace, automotive, pharmaceutical, textile, telecommunications`;
+
+const ofPeople = `
+  physics, chemistry, biology, astronomy, geology, economics
+  mechanics, optics, thermodynamics, electromagnetism, acoustics
+  psychology, sociology, linguistics, anthropology, archaeology
+  ethics, metaphysics, epistemology, aesthetics, rhetoric
+  theology, medicine, mathematics, engineering, journalism
+  anatomy, genetics, botany, ecology, pharmacology
   goalkeeper, midfielder, striker, full-back
   basketball, baseball, ice hockey, volleyball, cricket, handball, rugby
   tennis, golf, chess, boxing, fencing, wrestling, cycling
-  perception, memory, imagination, motivation, intuition
-  microscope, telescope, spectrometer, thermometer, interferometer
-  transistor, capacitor, diode, resistor, transformer
-  regression, clustering, compression, encryption, simulation
   bribery, espionage, treason, heresy, piracy
-  nocturnal, migratory, venomous, flightless, sedentary
-  arboreal, aquatic, subterranean, airborne
   quarterback, linebacker, running back, wide receiver, cornerback
   pitcher, catcher, outfielder, shortstop
   brother, uncle, nephew, cousin, grandson
   aunt, niece, granddaughter, stepmother
-  northeastern, northwestern, southeastern, southwestern
-  northeast, northwest, southeast, southwest
-  northernmost, southernmost, easternmost, westernmost
-  northern, southern, eastern, western`;
-
-const plain = `
-  north, south, east, west
   actor, singer, novelist, painter, architect, photographer
   actress, dancer, poet, sculptor, playwright, composer
   politician, lawyer, journalist, banker, diplomat, engineer
   physicist, chemist, mathematician, astronomer, biologist, geologist, physician
   philosopher, historian, economist, linguist, psychologist, archaeologist
   footballer, cricketer, boxer, cyclist, swimmer, wrestler, gymnast
-  bishop, abbot, cardinal, missionary, hermit
-  morning, afternoon, evening, night
-  summer, winter, autumn, spring
-  agricultural, industrial, residential, naval, monastic
-  economic, religious, territorial, dynastic, linguistic
-  aerospace, automotive, pharmaceutical, textile, telecommunications
+  bishop, abbot, missionary, hermit`;
+
+const spare = `
+  January, February, March, April, June, July, August, September, October, November, December
+  gold, silver, bronze, platinum
+  algebra, geometry, calculus, number theory, topology
+  monarchy, dictatorship, oligarchy, theocracy, confederation
+  northeastern, northwestern, southeastern, southwestern
+  northeast, northwest, southeast, southwest
+  northernmost, southernmost, easternmost, westernmost
+  northern, southern, eastern, western
+  north, south, east, west
   lake, glacier, volcano, canyon, waterfall, plateau
   island, peninsula, isthmus, oasis, estuary
   airline, brewery, retailer, insurer, publisher
@@ -121,7 +111,4 @@ const plain = `
   weekly, monthly, quarterly, biennial
   yellow, blue, green, purple, brown`;
 
-const spare = `
-  January, February, March, April, June, July, August, September, October, November, December`;
-
-export const terms: QuizRules['terms'] = { telling, plain, spare };
+export const terms: QuizRules['terms'] = { telling, ofPeople, spare };

@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import type { GrammarRules } from '../../quizRules';
 import { TURKISH_ENDINGS } from '../endings';
 import { formsOf, slotAt } from './suffixes';
@@ -12,19 +13,26 @@ function variantsOf(stem: string): string[] {
 export const lowerCase = (text: string): string =>
   text.replaceAll('İ', 'i').replaceAll('I', 'ı').toLowerCase();
 
+const endings = onFirstUse(
+  () => new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
+);
+
 export const grammar: GrammarRules = {
   functionWords: `
     ve veya ya da de ile bir bu o icin olan olarak gibi the of and
     in un nin nun a e i u ye yi yu ta te dan den tan ten nda nde daki deki dir dur tir tur
   `,
-  endings: new RegExp(`^(?:l[iu][kg]?|c[aeiu]|s[ae]l|y(?=u))?${TURKISH_ENDINGS}$`),
+  get endings() {
+    return endings();
+  },
   stemsOf: (word, cuts) => [word, ...cuts].flatMap(variantsOf),
   openingPronoun: /^(?:O(?=,)|Kendisi(?=[ ,]))/,
   conjunctions: 've|veya|ya da',
   formsOf,
   hedged:
     /(?:bazı|bazen|birçok|çeşitli|diğer|kimi) [^.;,]{0,40}_|_[^.;,]{0,40}[ae]bil(?:ir|mekte)/i,
-  example: /_[^.;]{0,80} (?:gibi|başta|dahil|vb)\b|(?:başta|özellikle|örneğin) [^.;]{0,40}_/i,
+  example:
+    /_[^.;]{0,80} (?:gibi|başta|dahil|vb)\b|(?:başta|özellikle|örneğin) [^.;]{0,40}_|_\S*(?: ile| için)? d[ae] /i,
   lowerCase,
   slotAt,
 };

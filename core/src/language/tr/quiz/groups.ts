@@ -29,6 +29,8 @@ export const groups: QuizRules['groups'] = {
     seas: 'Karadeniz, Akdeniz, Kızıldeniz, Baltık Denizi, Hazar Denizi, Kuzey Denizi',
     rivers: 'Tuna, Ren, Volga, Nil, Fırat, Kızılırmak',
     ranges: 'Alpler, Himalayalar, Pireneler, Karpatlar, Toroslar',
+    turkishRegions: `Marmara Bölgesi, Ege Bölgesi, Akdeniz Bölgesi, İç Anadolu Bölgesi,
+      Karadeniz Bölgesi, Doğu Anadolu Bölgesi`,
     westernProvinces: `Manisa, Balıkesir, Çanakkale, Muğla, Denizli, Kütahya, Tekirdağ, Kırklareli,
       Bilecik, Isparta, Burdur, Afyonkarahisar`,
     middleProvinces:
@@ -61,6 +63,6 @@ export const groups: QuizRules['groups'] = {
     networks: 'NBC, CBS, ABC, HBO, Netflix',
     turkishNetworks: 'Kanal D, Show TV, Star TV, ATV',
     turkishClubs: 'Galatasaray, Fenerbahçe, Trabzonspor, Bursaspor, Ankaragücü, Gençlerbirliği',
-    europeanClubs: 'Real Madrid, Manchester United, Bayern Münih, Juventus, Arsenal, Chelsea, Ajax',
+    europeanClubs: 'Real Madrid, Manchester United, Bayern Münih, Juventus, Arsenal, Chelsea',
   },
 };

@@ -43,7 +43,7 @@ export const names: NameRules = {
     Bering Boğazı, Yıldız Sarayı, Çırağan Sarayı, Viyana Kuşatması, Rodos Kuşatması,
     Belgrad Kuşatması, Malta Kuşatması, Decca Records, Island Records, Capitol Records,
     Atlantic Records, Paramount Pictures, Universal Pictures, Columbia Pictures, RKO Pictures`,
-  neverAsked: /Nobel|Dünya Kupası|Dünya Savaşı|Doğu Roma|İstiklal Savaşı|^En İyi/,
+  neverAsked: /Nobel|Dünya Kupası|Dünya Savaşı|Doğu Roma|İstiklal Savaşı|^En İyi|^\S+nc[ıiuü] \S+$/,
   ancient: /(?:[Aa]ntik|Eski) _|_ (?:İmparator|dönem|mitoloji)/,
   quoted: /(?:arihçi|leştirmen)\S* _|_\S* göre/,
   honorifics: 'Sir, Lord, Dr, Prof, Gazi, Hacı, Kaptan',

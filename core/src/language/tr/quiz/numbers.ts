@@ -1,3 +1,4 @@
+import { onFirstUse } from '../../../model/onFirstUse';
 import type { NumberRules } from '../../quizRules';
 import { prose } from '../prose';
 
@@ -15,10 +16,11 @@ const UNITS =
     /\s+/,
   );
 
-const BOUNDS = 'az|fazla|çok|ila|ile|ve|veya|ilk|son|her|bin|milyon|on|yirmi|otuz|kırk|elli|yüz';
+const BOUNDS =
+  'az|fazla|çok|ila|ile|ve|veya|ilk|son|her|bin|milyon|[Oo]n|[Yy]irmi|[Oo]tuz|[Kk]ırk|[Ee]lli|[Yy]üz';
 
 /** After a word that is no bound, or at the start. */
-const UNBOUNDED = `(?<=^|\\p{L},? )(?<! (?:${BOUNDS}) )`;
+const UNBOUNDED = `(?<=^|\\p{L},? )(?<!(?:^| )(?:${BOUNDS}) )`;
 const NO_BOUND_AFTER =
   '(?!\\S*(?: \\S+){0,3} (?:fazla|az\\b|aş[kamt]|geç[kemt]|üzeri|üstü|altı|arası|ila\\b))';
 const COUNTED = `(?= (?:${UNITS.join('|')}))${NO_BOUND_AFTER}`;
@@ -28,9 +30,10 @@ const HAPPENED = [
   "(?:['’][dt][ae]n| yılından) (?:beri|itibaren|bu yana|\\d)",
   "(?<=n \\d+)(?:['’]y?[ae]| yılına) kadar",
   ' (?:yılında|yılındaki|senesinde|tarihinde|yapımı|tarihli|çıkışlı|yılları arasında)[ ,]',
+  '(?<=1[0-7]\\d\\d) (?:dolaylarında|civarında)[ ,]',
 ].join('|');
 
-export const numbers: NumberRules = {
+export const numbers = onFirstUse((): NumberRules => ({
   year: new RegExp(
     `\\b(?=\\d)(?<=^| )(?<!\\d (?:veya|ya da|-) |(?:Billboard|Hot|Top|Xbox|Fortune) )(?:1\\d|20|[1-9])\\d\\d(?=${HAPPENED}|(?<=${prose.month} \\d+) \\p{Ll})`,
     'gu',
@@ -64,4 +67,4 @@ export const numbers: NumberRules = {
   underHundred: /(?:%|yüzde )_|_ yaş/,
   statistics:
     /itibar[ıi]yl[ae]|itibar[ıi] ile|sayımı|verilerine|tahminlerine|[Nn]üfusu .*\d{4}|\d{4}.* nüfusu/,
-};
+}));

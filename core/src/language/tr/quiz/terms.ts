@@ -12,9 +12,7 @@ const telling = `
   protein, lipit, karbonhidrat, vitamin, nükleotit
   enzim, hormon, antikor, pigment, toksin
   elektron, proton, nötron, foton, nötrino, müon
-  yerçekimi, sürtünme, manyetizma, eylemsizlik
-  manyetik, termal, nükleer, akustik, kinetik
-  sıcaklık, basınç, yoğunluk, ivme, iletkenlik, frekans
+  manyetik, termal, akustik, kinetik
   kızılötesi, morötesi, mikrodalga, ultrason
   füzyon, fisyon, buharlaşma, yoğunlaşma, iyonlaşma
   yansıma, kırılma, kırınım, soğurma, saçılma
@@ -22,24 +20,14 @@ const telling = `
   oksidasyon, hidroliz, damıtma, elektroliz, süzme
   mermer, granit, tuğla, bazalt, kerpiç, beton
   volkanik, karstik, alüvyal, tektonik
-  deprem, yangın, kuraklık, heyelan, kasırga
+  deprem, kuraklık, heyelan, kasırga
   kömür, petrol, doğalgaz, biyokütle
   sarmal, eliptik, merceksi, halkalı
   asteroit, kuyruklu yıldız, bulutsu, kuasar, pulsar
   üçgen, altıgen, sekizgen, dikdörtgen, elips
-  polinom, matris, tam sayı, logaritma, vektör
-  cebir, geometri, kalkülüs, istatistik, topoloji
-  fizik, kimya, biyoloji, astronomi, jeoloji, matematik
-  optik, termodinamik, elektromanyetizma, aerodinamik, kozmoloji
-  psikoloji, sosyoloji, dilbilim, antropoloji, arkeoloji
-  metafizik, epistemoloji, estetik, retorik, etik
-  felsefe, ilahiyat, mühendislik, gazetecilik, mimarlık, eczacılık
-  öğretmenlik, avukatlık, hekimlik, çevirmenlik, memurluk
-  anatomi, genetik, botanik, ekoloji, farmakoloji
   karaciğer, böbrek, akciğer, mide, pankreas, dalak, bağırsak
-  kemik, damar, kıkırdak, tendon, eklem
+  kemik, damar, kıkırdak, tendon
   retina, kornea, gırtlak, beyincik, omurilik
-  gaga, kuyruk, pençe, boynuz, yüzgeç
   verem, sıtma, kolera, veba, zatürre, tifüs, kuduz
   kanser, diyabet, epilepsi, astım, siroz
   bakteri, virüs, mantar, parazit, amip
@@ -47,17 +35,15 @@ const telling = `
   örümcek, kelebek, karınca, sinek, çekirge, salyangoz
   yılan, kertenkele, kurbağa, kaplumbağa, timsah, dinozor
   kemirgen, primat, keseli, toynaklı, yarasa
-  keçi, sığır, deve, domuz, manda
+  keçi, sığır, deve, domuz
   etçil, otçul, hepçil, asalak
   buğday, arpa, pamuk, tütün, pirinç, çavdar
   üzüm, zeytin, fındık, incir, elma, kayısı
   ipek, yün, keten, keçe
-  bozkır, bataklık, mağara, tundra, orman
+  bozkır, bataklık, mağara, tundra
   tropikal, ılıman, kutupsal, karasal
-  monarşi, demokrasi, diktatörlük, oligarşi, teokrasi
   komünist, faşist, monarşist, anarşist, liberal
   sosyalizm, kapitalizm, feodalizm, faşizm, anarşizm
-  enflasyon, işsizlik, devalüasyon, kıtlık, karaborsa
   piyade, süvari, topçu, istihkâm
   tümen, tugay, tabur, kolordu, müfreze
   kruvazör, muhrip, fırkateyn, denizaltı, korvet
@@ -65,41 +51,49 @@ const telling = `
   kılıç, mızrak, balta, hançer, gürz
   manastır, saray, hapishane, kışla, medrese, kervansaray, hastane
   kilise, sinagog, türbe, tekke, hamam
-  tünel, baraj, köprü, tersane, liman
+  tünel, baraj, köprü, tersane
   sadrazam, şeyhülislam, defterdar, kazasker, nişancı
-  büyükelçi, vali, senatör, kaymakam, müsteşar
   caz, blues, reggae, punk, disko, hip hop, heavy metal
   piyano, keman, gitar, trompet, flüt, saksafon
   gitarist, davulcu, piyanist, kemancı, klavyeci
   opera, bale, senfoni, konçerto, oratoryo
   komedi, belgesel, bilimkurgu, aksiyon, polisiye
   korku filmi, dram filmi, savaş filmi, macera filmi, animasyon filmi, suç filmi
-  şiir, öykü, masal, piyes, günce
   fresk, mozaik, minyatür, gravür, heykel
+  mikroskop, teleskop, spektrometre, termometre, pusula
+  transistör, kondansatör, diyot, transformatör, bobin`;
+
+const ofPeople = `
+  fizik, kimya, biyoloji, astronomi, jeoloji, matematik
+  optik, termodinamik, elektromanyetizma, aerodinamik, kozmoloji
+  psikoloji, sosyoloji, dilbilim, antropoloji, arkeoloji
+  metafizik, epistemoloji, estetik, retorik, etik
+  felsefe, ilahiyat, mühendislik, gazetecilik, mimarlık, eczacılık
+  öğretmenlik, avukatlık, hekimlik, çevirmenlik, memurluk
+  anatomi, genetik, botanik, ekoloji, farmakoloji
+  büyükelçi, vali, senatör, kaymakam, müsteşar
   kaleci, forvet, stoper, sol bek, orta saha
   basketbol, voleybol, hentbol, beyzbol, futbol
   tenis, satranç, boks, eskrim, güreş, atletizm
-  mikroskop, teleskop, spektrometre, termometre, pusula
-  transistör, kondansatör, diyot, transformatör, bobin
   rüşvet, casusluk, korsanlık, kaçakçılık, sahtecilik
   amca, yeğen, kuzen, torun, dayı
-  kuzeydoğu, kuzeybatı, güneydoğu, güneybatı`;
-
-const plain = `
-  kuzey, güney, doğu, batı
   şarkıcı, ressam, mimar, şair, besteci, heykeltıraş, fotoğrafçı
   yönetmen, senarist, sunucu, komedyen, dansçı
   siyasetçi, avukat, gazeteci, bankacı, diplomat, mühendis
   fizikçi, kimyager, matematikçi, astronom, biyolog, jeolog, hekim
   filozof, tarihçi, iktisatçı, dilbilimci, psikolog, arkeolog
-  futbolcu, basketbolcu, voleybolcu, boksör, bisikletçi, yüzücü, güreşçi, tenisçi
-  ekonomik, dinî, askerî, diplomatik, hukuki
+  futbolcu, basketbolcu, voleybolcu, boksör, bisikletçi, yüzücü, güreşçi, tenisçi`;
+
+const spare = `
+  Ocak, Şubat, Mart, Nisan, Mayıs, Haziran, Temmuz, Ağustos, Eylül, Ekim, Kasım, Aralık
+  cebir, geometri, kalkülüs, istatistik, topoloji
+  monarşi, demokrasi, diktatörlük, oligarşi, teokrasi
+  şiir, öykü, masal, piyes, günce
+  kuzeydoğu, kuzeybatı, güneydoğu, güneybatı
+  kuzey, güney, doğu, batı
   tarım, sanayi, turizm, madencilik, balıkçılık
   yanardağ, buzul, kanyon, şelale, plato, yarımada
   haftalık, aylık, mevsimlik, saatlik
   kırmızı, mavi, yeşil, turuncu, kahverengi`;
 
-const spare = `
-  Ocak, Şubat, Mart, Nisan, Mayıs, Haziran, Temmuz, Ağustos, Eylül, Ekim, Kasım, Aralık`;
-
-export const terms: QuizRules['terms'] = { telling, plain, spare };
+export const terms: QuizRules['terms'] = { telling, ofPeople, spare };
