@@ -71,6 +71,15 @@ test('of many links, those that the text comes back to are taken', () => {
   expect(path).toContain('Mill pond');
 });
 
+test('the yearly editions of one thing leave room for the other steps', () => {
+  const fairs = [1901, 1902, 1903, 1904, 1905, 1906, 1907, 1908].map(
+    (year) => `#Fair of ${year}\n>Main article: [[${year} Millers' Fair]]\nIt was shown there.`,
+  );
+  const path = pathOf([TIDE_MILL, ...fairs].join('\n'));
+
+  expect(path).toEqual(expect.arrayContaining([...STEPS, "1901 Millers' Fair"]));
+});
+
 test('an article is too thin with little text, or with little put forward', () => {
   expect(pathOf('A tide mill has a [[Dam]], a [[Sluice]], a [[Pond]] and a [[Wheel]].')).toBeNull();
   expect(pathOf(TIDE_MILL.replace('[[Watermill]]', 'mill'))).toBeNull();

@@ -20,6 +20,8 @@ const SPOT_WORTH: Record<Spot, number> = {
   passing: 0.4,
 };
 const FURTHER_LINK = 0.6;
+const FURTHER_EDITION = 0.5;
+const YEARS = /\b(?:1\d|20)\d\d(?:[–-]\d{2,4})?\b/;
 /** For a heading that names it, for bearing the subject's name, and for each doubling of its mentions. */
 const WORTH = { heading: 2, subjectsName: 1.5, mentions: 0.5, sections: 0.8 };
 /** Short everyday words, big cities and whole fields come up in any article. */
@@ -41,6 +43,8 @@ export interface Stressed {
   /** The place of its link there among all links. */
   place: number;
 }
+
+const byScore = (a: Stressed, b: Stressed): number => b.score - a.score;
 
 interface Target {
   title: string;
@@ -84,6 +88,18 @@ function worthOfLinks(links: readonly PlacedLink[]): number {
 function mostFrequent(sections: readonly Section[]): Section | undefined {
   const count = (section: Section): number => sections.filter((other) => other === section).length;
   return [...new Set(sections)].sort((a, b) => count(b) - count(a) || a.index - b.index)[0];
+}
+
+/** Titles that differ only by their year are one series, of which a course needs one or two. */
+function withSeriesThinned(all: readonly Stressed[]): Stressed[] {
+  const met = new Map<string, number>();
+
+  return [...all].sort(byScore).map((each) => {
+    const series = each.title.replace(YEARS, '').trim();
+    const earlier = met.get(series) ?? 0;
+    met.set(series, earlier + 1);
+    return { ...each, score: each.score * FURTHER_EDITION ** earlier };
+  });
 }
 
 /** The articles that an article links to, those that it stresses most first, without the generic. */
@@ -137,8 +153,6 @@ export function stressedIn(sections: readonly Section[], subject: Subject): Stre
     ];
   }
 
-  return targets
-    .filter(({ title }) => !isGeneric(title, subject))
-    .flatMap(weigh)
-    .sort((a, b) => b.score - a.score);
+  const weighed = targets.filter(({ title }) => !isGeneric(title, subject)).flatMap(weigh);
+  return withSeriesThinned(weighed).sort(byScore);
 }
