@@ -80,11 +80,11 @@ export function amountGaps(setting: Setting): Gap[] {
     const visible = `${card.title} ${blanked(sentence, found)}`.toLowerCase();
     return found.text.length > 3
       ? visible.includes(found.text)
-      : wordsOf(visible).includes(found.text);
+      : wordsOf(visible).includes(found.text.replace(/\.$/, ''));
   };
   const gapsOf = (pattern: RegExp, draft: typeof rankDraft, worth: number): Gap[] =>
     foundBy(pattern, sentence)
-      .filter((found) => found.text !== '2' && !isShown(found))
+      .filter((found) => !/^[12](?:\.|st|nd)?$/.test(found.text) && !isShown(found))
       .map((found) => {
         // "Two" is everyone's first guess, and nobody remembers "293,047,571".
         const isFirstGuess = found.text === counts.words[0] || found.text === ranks.words[0];

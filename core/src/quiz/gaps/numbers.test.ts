@@ -36,6 +36,8 @@ it.each([
   bridge('It was built of steel in 2 years.'),
   bridge('Its tolls were as high as 60 shillings.'),
   kemer('Yirmi beş yaşında bir çırak tarafından çizilmiştir.'),
+  kemer('Köprü, ülkenin en uzun 1. köprüsüdür.'),
+  kemer('Köprü, ülkenin en uzun 7. ve en yüksek 7. köprüsüdür.'),
   kemer('Köprü, 200 metreden fazla uzanır.'),
 ])('asks no number that others would fit, or that has none below it: $lead', (card) => {
   expect(numberQuestions(card)).toEqual([]);
