@@ -5,6 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { Section } from '../../ui/Section';
 import { space } from '../../ui/theme';
 import { useMessages } from '../../ui/useMessages';
+import { useRoom } from '../../ui/useRoom';
 import { useSize } from '../../ui/useSize';
 
 const DayBars = lazy(() => import('./DayBars').catch(() => ({ default: () => <View /> })));
@@ -39,6 +40,7 @@ function Counts({ days }: Props): ReactElement {
 /** The chart's axis, which also reads each day out to a screen reader. */
 function Dates({ days }: Props): ReactElement {
   const t = useMessages();
+  const { narrow } = useRoom();
 
   return (
     <View style={styles.columns}>
@@ -53,7 +55,7 @@ function Dates({ days }: Props): ReactElement {
               variant="caption"
               tone={isToday ? 'text' : 'muted'}
               centred
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={narrow ? 1 : 1.2}
               style={[styles.small, isToday && styles.strong]}
             >
               {`${t.progress.weekdays[date.getUTCDay()]}\n${date.getUTCDate()}`}
