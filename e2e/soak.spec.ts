@@ -12,7 +12,7 @@ import { driveApp } from './support/appDriver';
 
 // The seed fixes the order of the moves and faults. What a tap finds also depends on timing.
 // The default one reaches saves, both languages, an account change and both servers' faults early.
-const SEED = process.env.SOAK_SEED ?? '4';
+const SEED = process.env.SOAK_SEED ?? '495';
 const STEPS = Number(process.env.SOAK_STEPS ?? 120);
 const MOST_TRIES = 10;
 

@@ -96,6 +96,10 @@ test('a long press, also on a link, or a screen reader selects a sentence, which
   await press('Highlight');
   expect(highlights.getState().of(CARD.id)[0].quote.text).toMatch(/^In Arabic .* millpond\.$/);
 
+  const doubleTapsEnd = { nativeEvent: { detail: 2 } };
+  fireEvent.press(screen.getByText(/^In Arabic/), doubleTapsEnd);
+  expect(screen.queryByLabelText('Selected passage')).toBeNull();
+
   expect(accessibilityActions[2].label).toMatch(/^Select the sentence: In Arabic/);
   fireEvent(screen.getByText(OPENING), 'accessibilityAction', {
     nativeEvent: { actionName: accessibilityActions[2].name },

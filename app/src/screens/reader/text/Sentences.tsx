@@ -1,7 +1,7 @@
 import type { RichText } from '@learning-feed/core/article/model';
 import type { Span } from '@learning-feed/core/text/words';
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Text, type GestureResponderEvent } from 'react-native';
 import { useStores } from '../../../ui/storesContext';
 import { useTheme } from '../../../ui/theme';
 import type { Marking } from '../highlight/markingContext';
@@ -33,7 +33,7 @@ function byStretch(pieces: readonly Shown[]): Map<number, Shown[]> {
  */
 export function Sentences({ runs, pieces, marking, draw }: Props): ReactElement[] {
   const theme = useTheme();
-  const { longPress } = useStores().services.renderer;
+  const { services, isSecondTap } = useStores();
   const { marked, selected, selectAt, deselect } = marking;
   const own = marked.filter((one) => one.runs === runs);
 
@@ -46,12 +46,15 @@ export function Sentences({ runs, pieces, marking, draw }: Props): ReactElement[
 
     const select = (): void => selectAt(runs, start);
     const onTap = under.length > 0 ? select : selected ? deselect : undefined;
+    const onPress = (event?: GestureResponderEvent): void => {
+      if (!isSecondTap(event?.nativeEvent ?? {})) onTap?.();
+    };
 
     return (
       <Text
         key={start}
-        {...longPress(select)}
-        onPress={isSelected ? undefined : onTap}
+        {...services.renderer.longPress(select)}
+        onPress={onTap && !isSelected ? onPress : undefined}
         style={[
           under.length > 0 && { backgroundColor: theme.highlight },
           isSelected && { backgroundColor: theme.selection },
