@@ -10,11 +10,10 @@ import { unfinishedRead } from '../visit/unfinishedRead';
 
 type App = ReturnType<typeof habitRig>;
 
-const rowsOn = (app: App, shelf: Shelf) =>
-  app.catalogue
-    .getState()
-    [shelf]()
-    .map(({ id }) => app.replica.get(shelf, id));
+function rowsOn(app: App, shelf: Shelf) {
+  const listed = app.catalogue.getState()[shelf]();
+  return listed.map(({ id }) => app.replica.get(shelf, id));
+}
 const idsOn = (app: App, shelf: Shelf) => rowsOn(app, shelf).map(({ card }) => card.pageId);
 
 function withThreeArticles() {
