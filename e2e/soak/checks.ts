@@ -32,7 +32,9 @@ export const noCrash =
 
 export const nothingTwice: Check = (now) => {
   const { largerText, smallerText, nextMatch, previousMatch } = messagesOf(now).reader;
-  const steppers = [largerText, smallerText, nextMatch, previousMatch];
+  const { takePrevious, takeNext, dropFirst, dropLast } = messagesOf(now).highlight;
+  const resizers = [takePrevious, takeNext, dropFirst, dropLast].map(({ spoken }) => spoken);
+  const steppers = [largerText, smallerText, nextMatch, previousMatch, ...resizers];
 
   for (const { name, acted } of now.clicks) {
     assert(!acted || steppers.includes(name), `The second half of a double tap pressed "${name}"`);
