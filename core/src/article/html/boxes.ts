@@ -1,10 +1,12 @@
-import { anchorsOf, flatten, lengthOf, sideBySide } from '../flatten';
+import { anchorsOf, flatten, lengthOf, plain, sideBySide } from '../flatten';
 import type { Block, FactBlock, Place } from '../model';
 import { plainText, textsOf } from '../text';
 import type { RowLayout, SourceCell } from './containers';
 import { captioned } from './figures';
 import type { Emit } from './flow';
+import { keyOf } from './keys';
 import type { Rule } from './scope';
+import { Tints } from './tints';
 
 function box(titleOf: (blocks: Block[]) => string | null): Rule {
   return (scope) => {
@@ -41,11 +43,35 @@ function factOf(cells: SourceCell[], place: Place): FactBlock | null {
   return { kind: 'fact', place, anchors, length: lengthOf(blocks), label, value };
 }
 
+/** A box has no cells to colour, so the colour stands before the cell's words, or for them. */
+function withKey(cell: SourceCell, colour: string, place: Place): SourceCell {
+  const [first, ...rest] = cell.blocks;
+  const key = keyOf('square', [colour]);
+
+  if (!first) {
+    const block = { place, anchors: [], length: key.text.length, runs: [key], marker: null };
+    return { ...cell, blocks: [{ kind: 'paragraph', ...block }] };
+  }
+  if (first.kind !== 'paragraph') return cell;
+
+  const runs = [key, plain(' '), ...first.runs];
+  return { ...cell, blocks: [{ ...first, runs, length: plainText(runs).length }, ...rest] };
+}
+
 /** An infobox is a table only in name: each row stands alone, as wide as the screen. */
 export function factRows(place: Place, emit: Emit): RowLayout {
+  const tints = new Tints();
+
+  /** Behind a label, or words that fill their row, a colour is only the box's decoration. */
+  function keyed(cell: SourceCell, _index: number, row: SourceCell[]): SourceCell {
+    const isValue = !cell.header && (row.length > 1 || cell.blocks.length === 0);
+    const tint = isValue ? tints.of(cell.attributes, {}, false) : null;
+    return tint ? withKey(cell, tint, place) : cell;
+  }
+
   return {
     addRow(cells) {
-      const filled = cells.filter((cell) => cell.blocks.length > 0);
+      const filled = cells.map(keyed).filter((cell) => cell.blocks.length > 0);
       const fact = factOf(filled, place);
 
       if (fact) emit(fact);

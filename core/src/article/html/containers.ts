@@ -42,6 +42,8 @@ export type Within =
 
 export interface Table {
   layout: RowLayout;
+  /** How many of its cells so far only draw a line. */
+  drawn: { lines: number };
   /** The cells so far of the row that is open. */
   row: SourceCell[] | null;
 }

@@ -73,3 +73,16 @@ test('a cladogram has its branches, also inside a table', () => {
     ' └ Sown',
   ]);
 });
+
+describe('a table whose empty cells have borders', () => {
+  const line = (side) => `<td style="height:1em;border-${side}:1px solid">`;
+  const rows = `<tr><td>Ada<tr>${line('right')}${line('bottom')}<tr>${line('left')}<td>Bea`;
+
+  test('is a diagram, and says that its lines are missing', () => {
+    expect(printed(`<table>${rows}</table>`)).toMatch(/^\[diagram: [^]*Ada[^]*Bea$/);
+  });
+
+  test('is none if it holds data', () => {
+    expect(printed(`<table class="wikitable">${rows}</table>`)).not.toContain('diagram');
+  });
+});

@@ -1,3 +1,4 @@
+import { greyLevel } from '../colour';
 import type { KeyRun } from '../model';
 import { backgroundsOf, coloursIn, cssOf, lengthIn, type Css } from './css';
 import type { Rule, Scope } from './scope';
@@ -17,6 +18,7 @@ const FULL_BAR = 10;
 const THICK_BORDER = 0.6;
 /** The site's style sheet colours the bars that name no colour. */
 const BAR_COLOUR = '#3366cc';
+const BAND = /border-(?:bottom|left):\s*(?:[4-9]|\d\d)px solid ([^;]+)/i;
 
 export function keyOf(shape: KeyRun['shape'], colours: readonly string[]): KeyRun {
   return { kind: 'key', text: TEXTS[shape], shape, colours: [...new Set(colours)] };
@@ -75,6 +77,17 @@ export function keyRule(name: string, css: Css): Rule | null {
     addIfBlank(scope, key);
   };
 }
+
+/** A band along a cell's edge, such as a party's colour under its candidate. */
+export const edgeKey: Rule = (scope, { style = '' }) => {
+  const colours = coloursIn(BAND.exec(style)?.[1]).filter((colour) => greyLevel(colour) === null);
+  if (colours.length === 0) return;
+
+  scope.onClose(() => {
+    scope.flow.separateWords();
+    scope.flow.add(keyOf('square', colours), scope);
+  });
+};
 
 export const chartBar: Rule = (scope, attributes, name) => {
   const css = cssOf(attributes.style);

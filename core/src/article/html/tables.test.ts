@@ -1,4 +1,4 @@
-import { blocksOf, image, LEAD, outlineOf } from '../../../test/articles';
+import { blocksOf, image, LEAD, outlineOf, runsOf } from '../../../test/articles';
 import { plainText } from '../text';
 
 const table = (rows) => `<table class="wikitable">${rows}</table>`;
@@ -134,6 +134,20 @@ describe('boxes', () => {
 
   test('an infobox inside another shares its toggle', () => {
     expect(outlineOf(`<table class="infobox"><tr><td>${infobox}`)).toEqual(outlineOf(infobox));
+  });
+
+  test.each([
+    ['<td style="background:gold">First<td>1904', '■ First|1904', ['#ffd700']],
+    ['<th>Line<td bgcolor="008000">', 'Line|■', ['#008000']],
+    ['<td colspan="2" style="background:#c08081">&nbsp;', '■', ['#c08081']],
+    ['<th>Mayor<td style="border-bottom: 6px solid red">Hale', 'Mayor|Hale ■', ['#ff0000']],
+    ['<th style="background:khaki">Built<td style="background:#fff">1785', 'Built|1785', []],
+    ['<td colspan="2" style="background:khaki">Mills of Kent', 'Mills of Kent', []],
+  ])('a colour that says something becomes a key: %s', (cells, text, colours) => {
+    const html = `<table class="infobox"><tr>${cells}</table>`;
+
+    expect(outlineOf(html)[1].replace(/^\w+: /, '')).toBe(text);
+    expect(runsOf(html).flatMap((run) => run.colours ?? [])).toEqual(colours);
   });
 
   test('a sidebar is folded under its own title', () => {

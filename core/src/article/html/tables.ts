@@ -2,7 +2,16 @@ import { factRows } from './boxes';
 import type { RowLayout, SourceCell } from './containers';
 import { hasClass } from './element';
 import { Grid } from './grid';
+import { edgeKey } from './keys';
+import { addOmission } from './omissions';
 import type { Rule } from './scope';
+
+const ONE_SIDED_BORDER = /border-(top|right|bottom|left|width)[-\w]*:[^;]*[1-9]px/i;
+/** A family tree or a tournament's bracket is drawn by the borders of at least so many empty cells. */
+const LEAST_LINES = 3;
+
+const isLine = ({ blocks, attributes: { style = '' } }: SourceCell): boolean =>
+  blocks.length === 0 && ONE_SIDED_BORDER.test(style);
 
 export const table: Rule = (scope, attributes) => {
   const { draft, flow, place } = scope;
@@ -20,17 +29,26 @@ export const table: Rule = (scope, attributes) => {
     ? factRows(place, flow.emit)
     : new Grid({ id: draft.nextId(), place, holdsData, emit: flow.emit });
 
-  scope.table = { layout, row: null };
-  scope.onClose(() => layout.end?.());
+  const drawn = { lines: 0 };
+  scope.table = { layout, drawn, row: null };
+
+  scope.onClose(() => {
+    if (!holdsFacts && !holdsData && drawn.lines >= LEAST_LINES) addOmission(scope, 'diagram');
+    layout.end?.();
+  });
 };
 
 export const row: Rule = (scope, attributes) => {
   if (!scope.table) return scope.standApart();
 
-  const { layout } = scope.table;
+  const { layout, drawn } = scope.table;
   const cells: SourceCell[] = [];
-  scope.table = { layout, row: cells };
-  scope.onClose(() => layout.addRow(cells, attributes));
+  scope.table = { layout, drawn, row: cells };
+
+  scope.onClose(() => {
+    drawn.lines += cells.filter(isLine).length;
+    layout.addRow(cells, attributes);
+  });
 };
 
 export const cell: Rule = (scope, attributes, name) => {
@@ -42,4 +60,5 @@ export const cell: Rule = (scope, attributes, name) => {
   scope.kind = header ? 'title' : 'paragraph';
   if (scope.place.depth > 0) scope.place = { ...scope.place, depth: 0 };
   scope.collect((blocks) => cells.push({ header, attributes, blocks }));
+  edgeKey(scope, attributes, name);
 };
