@@ -44,14 +44,18 @@ function styleOf(css: Css): TextStyle {
 function spanRule(css: Css): Rule | null {
   const align = css.get('vertical-align');
   const shift = lengthIn('em', align);
-  const isSmall = (lengthIn('%', css.get('font-size')) ?? 100) < 100;
+  const size = css.get('font-size') ?? '';
+  const isSmall = size.includes('small') || (lengthIn('%', size) ?? 100) < 100;
+  const lift = -(lengthIn('em', css.get('top')) ?? 0) || (align?.endsWith('top') ? 1 : 0);
 
   if (align === 'super' || align === 'sub') return script(align === 'sub' ? 'sub' : 'sup');
   if (css.get('display') === 'block') return part;
   if (shift && css.get('display') === 'inline-block') {
     return stack(isSmall ? (shift > 0 ? 'sup' : 'sub') : undefined);
   }
-  return null;
+  // Small figures that are moved off the line by hand would otherwise join the number before.
+  const isMoved = isSmall && lift !== 0 && !css.has('display') && css.get('position') !== 'absolute';
+  return isMoved ? script(lift > 0 ? 'sup' : 'sub') : null;
 }
 
 function divisionRule(css: Css): Rule | null {
