@@ -37,7 +37,7 @@ export const highlight = {
     tooMany: `An article holds up to ${MOST_HIGHLIGHTS_IN_ARTICLE} highlights. Remove one to add another.`,
     notStored: common.writeFailed,
     noQuestion:
-      'No fair question can be made of this alone. Add a sentence: dates and numbers work best.',
+      'No fair question can be made of this. A passage with a date or a number works best.',
     longQuestion: 'This is too long for a question. Leave out a sentence.',
     notCopied: "The passage couldn't be copied. Try again.",
   },

@@ -16,7 +16,7 @@ export const library = {
   markFinished: 'Mark as finished',
   markUnread: 'Mark as unread',
   readyOffline: 'Ready offline',
-  textOffline: 'Ready offline, text only',
+  textOffline: 'Text offline',
   shareRead: (percent: string) => `${percent} read`,
   noMatches: 'No matches',
   noMatchesHint: 'Try fewer letters, or another word.',

@@ -38,7 +38,7 @@ export const highlight: Messages['highlight'] = {
     tooMany: `Bir maddede en çok ${MOST_HIGHLIGHTS_IN_ARTICLE} vurgu olabilir. Yenisi için birini kaldır.`,
     notStored: common.writeFailed,
     noQuestion:
-      'Yalnızca bundan iyi bir soru çıkmıyor. Bir cümle daha ekle; tarihler ve sayılar işe yarar.',
+      'Bu bölümden iyi bir soru çıkmıyor. İçinde tarih ya da sayı geçen bir bölüm dene.',
     longQuestion: 'Bu bölüm bir soru için çok uzun. Bir cümleyi çıkar.',
     notCopied: 'Metin kopyalanamadı. Yeniden dene.',
   },

@@ -17,7 +17,7 @@ export const library: Messages['library'] = {
   readyOffline: 'İndirildi',
   textOffline: 'Metni indirildi',
   shareRead: (percent) => `${percent} okundu`,
-  noMatches: 'Eşleşen madde yok',
+  noMatches: 'Eşleşme yok',
   noMatchesHint: 'Aramanı kısalt ya da başka bir kelime dene.',
   saved: {
     name: 'Kaydedilenler',

@@ -5,7 +5,7 @@ import { ListCover } from '../../../parts/lists/ListCover';
 import { AppText } from '../../../ui/AppText';
 import { useAppNavigation } from '../../../ui/routes';
 import { SmallButton } from '../../../ui/SmallButton';
-import { radius, space, useTheme } from '../../../ui/theme';
+import { radius, space, TOUCH_TARGET, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useMessages } from '../../../ui/useMessages';
 import { useRoom } from '../../../ui/useRoom';
@@ -32,6 +32,8 @@ function useTiles(): Tile[] {
   const navigation = useAppNavigation();
   const { lists, highlightCount } = useCatalogue();
 
+  const isFirstUse = lists().length + highlightCount() === 0;
+
   const tiles: Tile[] = lists()
     .slice(0, MOST_IN_STRIP)
     .map((list) => ({
@@ -46,7 +48,7 @@ function useTiles(): Tile[] {
   tiles.splice(TILES_IN_SIGHT - 1, 0, {
     id: 'Highlights',
     name: t.highlights.name,
-    count: t.highlights.passages(highlightCount()),
+    count: isFirstUse ? t.highlights.emptyHint : t.highlights.passages(highlightCount()),
     cover: (
       <View style={[styles.fill, styles.marker, { backgroundColor: theme.highlight }]}>
         <Highlighter size={28} color={theme.text} />
@@ -61,13 +63,17 @@ export function ListStrip(): ReactElement {
   const t = useMessages().library.lists;
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const { narrow } = useRoom();
+  const { narrow, short } = useRoom();
   const tiles = useTiles();
 
   const overflows = tiles.length > TILES_IN_SIGHT;
   const room = width - 2 * space.xl + space.sm - (overflows ? PEEK : 0);
   const tileWidth =
     Math.min(WIDEST_TILE, room / TILES_IN_SIGHT - space.sm) * Math.max(1, fontScale);
+  // A tall tile would stand alone in a blank row, or leave a short screen no room for an article.
+  const isAlone = tiles.length === 1;
+  const isLow = short || isAlone;
+  const wordsWidth = isAlone ? room - TOUCH_TARGET - 3 * space.sm : WIDEST_TILE * fontScale;
 
   return (
     <>
@@ -85,14 +91,16 @@ export function ListStrip(): ReactElement {
         contentContainerStyle={styles.tiles}
       >
         {tiles.map(({ id, name, count, cover, open }) => (
-          <Touchable key={id} onPress={open} style={{ width: tileWidth }}>
-            {!narrow && <View style={styles.cover}>{cover}</View>}
-            <AppText serif variant="smallLabel" numberOfLines={2} style={styles.name}>
-              {name}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {count}
-            </AppText>
+          <Touchable key={id} onPress={open} style={isLow ? styles.low : { width: tileWidth }}>
+            {!narrow && <View style={isLow ? styles.lowCover : styles.cover}>{cover}</View>}
+            <View style={isLow && { maxWidth: wordsWidth }}>
+              <AppText serif variant="smallLabel" numberOfLines={isLow ? 1 : 2} style={styles.name}>
+                {name}
+              </AppText>
+              <AppText variant="caption" tone="muted">
+                {count}
+              </AppText>
+            </View>
           </Touchable>
         ))}
       </ScrollView>
@@ -113,6 +121,8 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   tiles: { gap: space.sm, paddingHorizontal: space.xl, paddingBottom: space.sm },
   cover: { aspectRatio: 4 / 3, marginBottom: 6 },
+  low: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm, marginRight: space.sm },
+  lowCover: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   fill: { width: '100%', height: '100%' },
   marker: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm },
   name: { fontWeight: '700' },
