@@ -18,7 +18,8 @@ export type Routes = {
   Interests: undefined;
   AccountOffer: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Reader: { lang: Language; title: string; anchor?: string; highlight?: string };
+  /** `id` is the article's, where it is known that the title leads to it today. */
+  Reader: { lang: Language; title: string; id?: string; anchor?: string; highlight?: string };
   Original: { lang: Language; title: string };
   Path: { id: string };
   Lists: undefined;

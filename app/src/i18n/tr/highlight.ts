@@ -37,8 +37,7 @@ export const highlight: Messages['highlight'] = {
     longQuote: 'Bu bölüm vurgulamak için çok uzun. Bir cümleyi çıkar.',
     tooMany: `Bir maddede en çok ${MOST_HIGHLIGHTS_IN_ARTICLE} vurgu olabilir. Yenisi için birini kaldır.`,
     notStored: common.writeFailed,
-    noQuestion:
-      'Bu bölümden iyi bir soru çıkmıyor. İçinde tarih ya da sayı geçen bir bölüm dene.',
+    noQuestion: 'Bu bölümden iyi bir soru çıkmıyor. İçinde tarih ya da sayı geçen bir bölüm dene.',
     longQuestion: 'Bu bölüm bir soru için çok uzun. Bir cümleyi çıkar.',
     notCopied: 'Metin kopyalanamadı. Yeniden dene.',
   },

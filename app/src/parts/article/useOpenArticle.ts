@@ -6,13 +6,13 @@ import { cardKey } from '../../wikipedia/queries';
 /** Opens the reader. Given a whole card, it has something to show before any request. */
 export function useOpenArticle(
   how: 'push' | 'replace' = 'push',
-): (article: Card | Routes['Reader']) => void {
+): (article: Card | Routes['Reader'], at?: Pick<Routes['Reader'], 'highlight'>) => void {
   const { queries } = useStores();
   const navigation = useAppNavigation();
 
-  return (article) => {
+  return (article, at) => {
     const { lang, title } = article;
     if ('hook' in article) queries.setQueryData(cardKey(lang, title), article);
-    navigation[how]('Reader', 'hook' in article ? { lang, title } : article);
+    navigation[how]('Reader', { ...('hook' in article ? { lang, title } : article), ...at });
   };
 }

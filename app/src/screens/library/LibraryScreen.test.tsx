@@ -95,4 +95,6 @@ test('the filter finds a note, and a tap opens its passage', async () => {
     title: 'Subject 3',
     highlight: of('en:3')[0].id,
   });
+  // Its title may lead to another page by now, so the saved card is what opens.
+  expect(opened.find(({ props }) => props.opened).props.opened.id).toBe('en:3');
 });

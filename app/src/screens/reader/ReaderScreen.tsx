@@ -15,7 +15,7 @@ export function ReaderScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Reader'>): ReactElement {
-  const { card, problem, retry } = useCard(params.lang, params.title);
+  const { card, problem, retry } = useCard(params);
   const redirectAnchor = useRedirectAnchor(params.title, card);
   if (card)
     return (

@@ -5,6 +5,7 @@ import { launchForTest } from '../../../test/launch';
 import { offlinePhone, pictureUrl } from '../../../test/offlinePhone';
 import { layOut, press, renderApp } from '../../../test/renderApp';
 import { DownloadRefusal } from '../../platform/transfer';
+import { Reader } from './Reader';
 
 test('an old copy says its age, words an icon that it lacks, and is renewed on request', async () => {
   const { services, site } = offlinePhone();
@@ -30,4 +31,23 @@ test('an old copy says its age, words an icon that it lacks, and is renewed on r
   await press('Update');
   expect(await screen.findByText('The lock is gone.', {}, { timeout: 20_000 })).toBeOnTheScreen();
   expect(screen.queryByText(/^This copy/)).toBeNull();
+});
+
+test('a search hit opens its own page, though a copy of another bears its title', async () => {
+  const { services } = offlinePhone();
+  const app = launchForTest(services);
+  await app.articles.getState().open(makeCard(1));
+  await waitFor(() => expect(app.articles.getState().isReadyOffline('en:1')).toBe(true));
+
+  const newcomer = makeCard(2, { title: 'Subject 1' });
+  app.wikipedia.searchTitles = async () => [{ ...newcomer, thumbnailUrl: null }];
+  app.wikipedia.summary = async () => newcomer;
+
+  await renderApp(app);
+  await press('Search', 'tab');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Subject 1');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await press(/^Subject 1/);
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(Reader).props.opened.id).toBe('en:2'));
 });

@@ -50,7 +50,7 @@ export function Results({ query, onSearch, onOpen }: Props): ReactElement {
             detail={description}
             imageUrl={thumbnailUrl}
             category={null}
-            onPress={() => onOpen({ lang, title })}
+            onPress={() => onOpen({ lang, title, id })}
           />
         ))}
         {isLoading && <LoadingRows count={1} />}

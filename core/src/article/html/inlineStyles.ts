@@ -54,7 +54,8 @@ function spanRule(css: Css): Rule | null {
     return stack(isSmall ? (shift > 0 ? 'sup' : 'sub') : undefined);
   }
   // Small figures that are moved off the line by hand would otherwise join the number before.
-  const isMoved = isSmall && lift !== 0 && !css.has('display') && css.get('position') !== 'absolute';
+  const isMoved =
+    isSmall && lift !== 0 && !css.has('display') && css.get('position') !== 'absolute';
   return isMoved ? script(lift > 0 ? 'sup' : 'sub') : null;
 }
 

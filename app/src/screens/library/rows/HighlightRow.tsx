@@ -25,12 +25,18 @@ export const HighlightRow = memo(function HighlightRow({
 }: Props): ReactElement | null {
   const t = useMessages().library.highlights;
   const theme = useTheme();
-  const { highlights } = useStores();
+  const { highlights, replica } = useStores();
   const openArticle = useOpenArticle();
   const highlight = useStore(highlights, (state) => state.get(id));
   if (!highlight) return null;
 
-  const { lang, title, quote, note } = highlight;
+  const { articleId, lang, title, quote, note } = highlight;
+
+  /** The title alone may have passed to another page since. */
+  function open(): void {
+    const saved = replica.get('saved', articleId);
+    openArticle(saved?.deleted === false ? saved.card : { lang, title }, { highlight: id });
+  }
 
   return (
     <>
@@ -46,7 +52,7 @@ export const HighlightRow = memo(function HighlightRow({
       >
         {(swiping) => (
           <Touchable
-            onPress={() => swiping || openArticle({ lang, title, highlight: id })}
+            onPress={() => swiping || open()}
             style={[styles.passage, { borderColor: theme.goal }]}
           >
             <AppText serif numberOfLines={8}>

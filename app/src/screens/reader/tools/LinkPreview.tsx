@@ -49,7 +49,7 @@ export function LinkPreview({ title, anchor, onLeave }: Props): ReactElement {
   const t = useMessages();
   const { lang } = usePage();
   const openArticle = useOpenArticle();
-  const { card, problem, retry } = useCard(lang, title);
+  const { card, problem, retry } = useCard({ lang, title });
   // Asked for ahead, so that the article can open at its section at once.
   useRedirectAnchor(title, card);
   if (problem) return <ProblemPanel problem={problem} onRetry={retry} />;
