@@ -63,7 +63,8 @@ export function Reader({ opened, anchor, highlight }: Props): ReactElement {
   const [selection] = useState(() => createSelectionStore(stores));
   const marking = useMarking(card, body, selection);
   const tools = useTools(body.blocks, rows, marking);
-  useBackFirst(tools.open ? tools.close : unfollow);
+  const closeAside = (): void => setAside(null);
+  useBackFirst(aside ? closeAside : tools.open ? tools.close : unfollow);
 
   // The lead does not wait for a layout: until there is one, the frame's width is a close guess.
   const frame = useSafeAreaFrame();
@@ -137,7 +138,7 @@ export function Reader({ opened, anchor, highlight }: Props): ReactElement {
             // A closing sheet first gives the focus back to its button.
             requestAnimationFrame(scroller.focus);
           }}
-          onClose={() => setAside(null)}
+          onClose={closeAside}
         />
       )}
       <ShareSheet />

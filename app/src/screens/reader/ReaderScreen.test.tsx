@@ -113,7 +113,7 @@ if (Platform.OS === 'android') {
     const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
     await openReader(tideMillHtml(1));
 
-    for (const tool of ['Find in article', 'Text size']) {
+    for (const tool of ['Find in article', 'Text size', 'Contents']) {
       await press(tool);
       await pressBack();
       expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();

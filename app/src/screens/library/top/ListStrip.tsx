@@ -31,6 +31,7 @@ function useTiles(): Tile[] {
   const theme = useTheme();
   const navigation = useAppNavigation();
   const { lists, highlightCount } = useCatalogue();
+  const { short } = useRoom();
 
   const isFirstUse = lists().length + highlightCount() === 0;
 
@@ -45,7 +46,7 @@ function useTiles(): Tile[] {
     }));
 
   // However many lists there are, the highlights stay in sight.
-  tiles.splice(TILES_IN_SIGHT - 1, 0, {
+  tiles.splice(short ? 0 : TILES_IN_SIGHT - 1, 0, {
     id: 'Highlights',
     name: t.highlights.name,
     count: isFirstUse ? t.highlights.emptyHint : t.highlights.passages(highlightCount()),
