@@ -54,6 +54,8 @@ test('rows come and go without leaving a hole', async ({ app }) => {
     card: makeCard(index + 1, { title }),
   }));
   await app.start('/library', withRows(...rows));
+  // A row grows when its download ends, which would bring another one under the mouse.
+  await expect(app.page.getByText('Ready offline')).toHaveCount(TITLES.length);
   await expectRows(app, TITLES);
 
   await test.step('a swipe removes one, and Undo brings it back', async () => {

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Request } from '@playwright/test';
 import { RULES } from '../core/src/language/languages';
+import { PATH_RULES } from '../core/src/language/pathLanguages';
 import { startDevServer } from '../server/dev/start';
 import { driveApp } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import { readCurrentCard } from './support/reader';
 import { downloadBy, openSetting, saveAndSwipe } from './support/settings';
 
-test.use({ reducedMotion: 'reduce' });
 
 const TYPED = 'tide mill';
 const TOPIC_SEARCH =
@@ -54,7 +54,7 @@ test('an anonymous reader asks Wikipedia for content, and tells nobody anything 
   await app.launch();
   await app.swipe();
 
-  const seeds = [RULES.en.sources.seeds, RULES.en.paths.subjects].flatMap(Object.values).flat();
+  const seeds = [RULES.en.sources.seeds, PATH_RULES.en.subjects].flatMap(Object.values).flat();
   const openedIds = JSON.parse(backup).recent.map(({ card }) => `${card.pageId}`);
   const picked = (await Promise.all(editorsPicks)).join();
   const mayCarry: Record<string, (value: string) => boolean> = {
