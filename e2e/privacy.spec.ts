@@ -8,10 +8,9 @@ import { expect, test } from './support/fixtures';
 import { readCurrentCard } from './support/reader';
 import { downloadBy, openSetting, saveAndSwipe } from './support/settings';
 
-
 const TYPED = 'tide mill';
 const TOPIC_SEARCH =
-  /^articletopic:[a-z|-]+( (-articletopic:[a-z-]+|-inproject:"[^"]+"|incategory:\S+|textbytes:>\d+|pageid:[\d|]+))*$/;
+  /^articletopic:[a-z|-]+( (-articletopic:[a-z|-]+|-inproject:"[^"]+"|incategory:\S+|textbytes:>\d+|pageid:[\d|]+))*$/;
 const BROWSER_HEADER = /^(accept|user-agent|referer|origin|sec-)/;
 
 /** Parameters that say which fields are wanted, and in what form. */
