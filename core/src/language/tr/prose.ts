@@ -15,6 +15,20 @@ const PARTED_SUFFIX = / (['’][ndty]{0,2}[aeıiuü][nr]?[ .,])(?![^'’]{0,80}[
 const LOST_STOP =
   /(m[ıiuü]şt[ıiuü]r|m[ae]kt[ae]d[ıi]r|['’][dt][ıiuü]r) (?=[A-ZÇĞİÖŞÜ][a-zçğıöşü])/g;
 
+/** A missing template shows as its name. It leaves a hole, so a later sentence goes with it. */
+function withoutTemplates(text: string): string {
+  if (!text.includes('Şablon:')) return text;
+
+  return text
+    .replace(/^Şablon:[^.,\n]*\n| ?\([^()]*Şablon:[^()]*\)/gm, '')
+    .replace(
+      /(?<=\p{Ll}{3}\.)\s(?:[^.\n]|(?<!\p{Ll}{3})\.)*Şablon:.*?(?:\p{Ll}{3}\.(?!\S)|$)/gmu,
+      '',
+    )
+    .replace(/Şablon:[^\s,;.]+ ?/g, '')
+    .replace(/ (?=[,;.])/g, '');
+}
+
 export const prose: ProseRules = {
   month: '(?:Ocak|Şubat|Mart|Nisan|Mayıs|Haziran|Temmuz|Ağustos|Eylül|Ekim|Kasım|Aralık)',
 
@@ -56,6 +70,6 @@ export const prose: ProseRules = {
     (/^\d+$/.test(word) && NUMBERED.test(after)),
   closesSentence: ({ word, isQuoted }) => !isQuoted && PREDICATE.test(word),
   opensSentence: () => undefined,
-  mended: (text) => text.replace(PARTED_SUFFIX, '$1').replace(LOST_STOP, '$1. '),
+  mended: (text) => withoutTemplates(text).replace(PARTED_SUFFIX, '$1').replace(LOST_STOP, '$1. '),
   capitalised: (text) => text.charAt(0).replace('i', 'İ').toUpperCase() + text.slice(1),
 };

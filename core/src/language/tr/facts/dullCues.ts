@@ -7,7 +7,7 @@ const LOW =
 /** What makes a sentence with a cue dull after all. */
 export const dullCues: Cues = {
   lowRank: {
-    weight: -4.5,
+    weight: -3.9,
     matches: phrases(
       `^ ((?!en |üçüncü |ikinci )* ){0,30}(en (* ){1,3}${LOW}(?! yüzyıl)|${LOW} (en|büyük|sıra*))`,
     ),
@@ -15,7 +15,7 @@ export const dullCues: Cues = {
 
   /** A runner-up is news only in a large field. */
   runnerUp: {
-    weight: -1.2,
+    weight: -0.5,
     matches: phrases(
       `^ ((?!dünya|avrupa)* ){0,30}(ikinci|üçüncü|dördüncü|beşinci|[2-5][.]) (en|büyük|*[dt][iuü]r|* ol(du|muştur))`,
     ),
@@ -23,9 +23,9 @@ export const dullCues: Cues = {
 
   /** The best or first among the subject's own things. */
   ownBest: {
-    weight: -3.5,
+    weight: -3.4,
     matches: phrases(`
-      (en * (ve )?|ilk )(* ){0,2}(rolü|başarısı|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
+      (en * (ve )?|ilk )(* ){0,2}(rolü|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
       önemli (* )?(parçalarından|özelliklerinden|isimlerle)
     `),
   },
@@ -35,37 +35,33 @@ export const dullCues: Cues = {
     matches: phrases(`
       (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
       (büyük|geniş|kalabalık) (ilçe|mahalle|köy|azınlık)*|komşu(dur|su*)|ülkenin başkenti ve
-      ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|en yakın akraba*
+      ülkede(ki)? en (çok konuşulan|büyük etnik)|(insan|kişi) yaşar $|nüfus sayım*|20[0-9]+ … verilerine|en yakın akraba*
     `),
   },
 
   wording: {
-    weight: -2.5,
+    weight: -2,
     matches: phrases(`kelime*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır`),
   },
 
   /** First or foremost in a set that means nothing to a reader. */
   smallSet: {
-    weight: -3,
+    weight: -3.1,
     matches: phrases(`
-      (cinsinin|cinsindeki|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
+      (cinsinin|cinsindeki|familyasının|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
       en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
-      ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*
-      en eski (adı|adları|ismi)
+      ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
     `),
   },
 
   /** "… biri olan X" ranks something else, unless a comma marks X as the subject. */
   apposition: { weight: -1.2, matches: phrases(`(biri|en * *|en * * *) olan(?! (* ){1,3},)`) },
 
-  /** "… en büyük şehri olan İstanbul'daki" ranks only where the subject is. */
-  setting: { weight: -3, matches: phrases(`en (* ){2,3}olan (* )?*'n?[dt][ae](ki)?`) },
-
   routine: {
-    weight: -2.5,
+    weight: -2.7,
     matches: phrases(`
       (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*
-      doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|eleştirmen*
+      doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|onuruna|anısına
       (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde) ([2-9]|[1-9][0-9])*
       (adını|ismini) … al(ır|dı|mıştır) $
       (yayınlan|yayımlan|piyasaya sürül|duyur)(d[iuü]|m[iuü]şt[iuü]r) $
@@ -74,21 +70,51 @@ export const dullCues: Cues = {
 
   /** "…'dır" after a name says what something else is. */
   naming: {
-    weight: -1.5,
+    weight: -1.2,
     matches: phrases(`^ ((?!en (bilinen|tanınmış|ünlü) )* ){1,40}*'[dt][iuü]r $`),
   },
 
   /** A story's plot, or what someone holds. */
   retelling: {
-    weight: -1.5,
+    weight: -1.8,
     matches: phrases(`
       (anlatır|anlatmaktadır|söyler|savunur|keşfeder|canlandırıyor|konu (alır|edinir|almaktadır)|ifade (eder|etmektedir)) $
       kurgusal
     `),
   },
 
-  /** It makes a fact, but one that gives way to a deed or a figure. */
-  praise: { weight: -1.2, matches: phrases('en (önemli|etkili|ünlü|önde gelen)') },
+  /** First or foremost in a town or a province. */
+  local: {
+    weight: -1.1,
+    matches: phrases(`(il(in|inin|çenin)?|bölge(deki|si'nin)|şehrin|kentin) … (en|ilk|tek)`),
+  },
 
-  list: { weight: -0.7, matches: phrases(`, (* ){1,2}, (* ){1,2}, (* ){1,2}, (* ){1,2},`) },
+  /** Known for work or a manner that the sentence does not name. */
+  vagueFame: { weight: -1.2, matches: phrases(`(çalışmaları|tarzı|rolü|rolleri)(yl[ae]| ile)`) },
+
+  /** Seasons and charts are full of firsts and bests. */
+  pastime: {
+    weight: -0.9,
+    matches: phrases(`
+      sezon*|lig*|takım(ı*)?|kulü[pb]*|turnuva*|şampiyona*|maç*|albüm*|single*|tekli*|billboard|karakter*
+    `),
+  },
+
+  jargon: {
+    weight: -1.1,
+    matches: phrases(`
+      sürüm*|model(i|ler*)|seri(si*|nin)|cihaz*|yazılım*|işlemci*|protokol*|cins(i*)?|familya*|takson*|fonksiyon*|işlev*|tedavi*
+    `),
+  },
+
+  generality: { weight: -0.6, matches: phrases(`genellikle|çeşitli|bazı|kullanıl(ır|an|makta*)`) },
+
+  exactDay: {
+    weight: -1,
+    matches: phrases(
+      `(ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık) #*`,
+    ),
+  },
+
+  oneOfMany: { weight: -0.4, matches: phrases(`biri(si)?([dy]*)?|*l[ae]r[iuü]nd[ae]nd[iuü]r`) },
 };

@@ -5,34 +5,49 @@ import { ENDS, EVERYWHERE, FIRST, FIRST_OF, MOST } from './cueWords';
 /** Records and firsts. */
 export const rankCues: Cues = {
   worldRecord: {
-    weight: 3.2,
-    matches: phrases(`${EVERYWHERE} (* ){0,5}(${MOST}|${FIRST}|(ikinci|üçüncü) büyük)`),
+    weight: 3.5,
+    matches: phrases(`
+      ${EVERYWHERE} (* ){0,5}(${MOST}|${FIRST}|(ikinci|üçüncü|dördüncü) büyük)
+      rekor* … (kır*|sahi*|elinde*|paylaş*)|rekortmen*|rekor(uydu|udur|a imza)|guinn?es*
+    `),
   },
 
   record: {
-    weight: 4.2,
+    weight: 2.6,
     matches: phrases(`
       ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}
-      dünya liderlerinden*
-      rekor* … (kır*|sahi*|elinde*)|rekortmen*|rekor(uydu|udur|a imza)|en geniş sınırlarına
-      (dünyada|*'[dt][ae]|listesinde|üretiminde) (ilk|birinci) (sırada*|,)|dünyada (sadece|yalnız*)
+      (dünyada|*'[dt][ae]|üretiminde) (ilk|birinci) (sırada*|,)
+    `),
+  },
+
+  /** A superlative that can be measured, as against praise. */
+  extreme: {
+    weight: 2.8,
+    matches: phrases(`
+      en (eski|uzun|genç|yaşlı|zengin|derin|ölümcül|kanlı|pahalı|hızlı|ağır|sıcak|soğuk|kurak|zehirli|nadir|karlı)*
+      en (çok|fazla) (sat|ziyaret|okun|izlen|konuşul|kazan|çevril|hasılat)*
     `),
   },
 
   first: {
-    weight: 4.5,
+    weight: 3.8,
     matches: phrases(`
-      ${FIRST_OF} … (* )?${ENDS}
-      ^ ${FIRST} … olarak (kabul|bilin*)|^ ilk (türk|yerli|kadın|osmanlı|modern) (* ){0,2}*[dt][iuü]r $
-      (bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
-      ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|ilklerden*|(hükümdar|padişah|imparator|kral)* sonuncusu*
-      son(?<=n son) (padişah|imparator|kral|hükümdar|sultan|firavun|çar)[iuü]*
-      ilk(?<=[ae]n ilk) (insan|kişi|kadın|türk|hayvan|ülke)*
+      ${FIRST_OF} … (* )?${ENDS}|ilki(dir|ydi)
+      ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
+      ilk ve tek|(dünyada|tarihte) ilk (kez|defa)|ilklerden*|sonuncusu(dur|ydu)
+      son(?<=([aeiuü]n|ğ[iuü]) son) (* )?(*[dt][iuü]r|*yd[iuü]) $
+    `),
+  },
+
+  pioneer: {
+    weight: 3.5,
+    matches: phrases(`
+      ilk (* ){0,2}(insan|kişi|kadın|türk|hayvan|ülke|devlet|cumhurbaşkanı|başbakanı|başkanı|imparatoru|hükümdarı)([dy]*|l[ae]r[dt]*| ol*| $)
     `),
   },
 
   superlative: {
-    weight: 1.5,
+    weight: 2.2,
     matches: phrases(`${MOST}|${FIRST_OF}|(ikinci|üçüncü) büyük`),
   },
 };

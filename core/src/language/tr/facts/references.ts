@@ -13,9 +13,9 @@ const describedPattern = onFirstUse(
     ),
 );
 
-/** What a comma also sets off: a time, a place, a manner or the first item of a list. */
+/** What a comma also sets off: a time, a place, a manner, an object or the first item of a list. */
 const ADVERBIAL =
-  /(?:(?:d|[kpçşhft'’]t)[ae]n?|[yk]l[ae]|ile|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|Bugün|\d)$/;
+  /(?:(?:d|[kpçşhft'’]t)[ae]n?|[yk]l[ae]|ile|göre|olarak|sonra|önce|beri|kadar|boyunca|itibaren|rağmen|için|gibi|[ae]r[ae]k|ken|[ıiuü]p|[a-zçğış]{2}[ae]n|l[ıiuü]|[ğs][ıiuü]n[ıiuü]|l[ae]r[ıi]n[ıi]|Bugün|\d)$/;
 const VERB = /(?:[a-zçğıöşü]{3}[dt][ıiuü]r|m[ıiuü]ş|[a-zçğıöşü]{2}[lnry]d[ıiuü]|["”])$/;
 const LIST = /^[^,]+, (?:(?:[^ ,]+ ){0,2}(?:[^ ,]+,|ve|ile|veya)|(?:[A-Z]\S+ ){3}ve) /;
 
@@ -49,7 +49,7 @@ const CALLING =
 
 /** A person's own, where no other owner is named: "En bilinen eseri, …". */
 const OWN_WORK =
-  /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş|[Hh]ükümdarlığ|[Ss]altanat)(?:s?[ıiu]|l[ae]r[ıi])$/;
+  /^(?:En \S+ )?(?:[Ee]ser|[Yy]apıt|Başyapıt|[Rr]oman|[Şş]iir|[Çç]alışma|[Bb]uluş|[Hh]ükümdarlığ|[Ss]altanat)(?:s?[ıiu]|l[ae]r[ıi])$/;
 
 const RELATIVE =
   /^(?:Babası|Annesi|Eşi|Karısı|Kocası|Oğlu|Kızı|Kardeş(?:i|leri)|Ağabeyi|Ablası|Dedesi|Amcası)[ ,]/;
@@ -97,6 +97,8 @@ function namesAnother(sentence: string, subject: Subject): boolean {
 }
 
 export function roleOf(sentence: string, subject: Subject, previous: Sentence): Role {
+  if (previous.text.endsWith(':')) return 'unclear';
+
   const [, pointedAt] = /^Bu,? ([^ ,;]+)/.exec(sentence) ?? [];
   if (pointedAt !== undefined && !subject.isKind(pointedAt)) return 'unclear';
 
@@ -106,7 +108,9 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
 
   const [opening = '', particular] = ONE_IN_PARTICULAR.exec(sentence) ?? [];
   if (particular !== undefined) {
-    if (!subject.isPerson && subject.isKnown(particular)) return own;
+    // "Grubun solisti Ayla Er, …" goes on about her.
+    const owned = /^\S+n \S+ (?:[A-ZÇĞİÖŞÜ][^ ,'’]* ?)+, /.test(sentence);
+    if (!subject.isPerson && subject.isKnown(particular)) return owned ? 'mention' : own;
     if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n $/.test(opening)) return 'unclear';
   }
 

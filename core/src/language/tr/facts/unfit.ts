@@ -10,9 +10,9 @@ export const leansBack = phrases(`
   ^ iki (?!ayrı|kez|defa|bin|yüz|dünya|farklı)*
   ^ (yaklaşık )?(* ){1,2}(yıl|ay|gün|hafta|sezon|süre) sonra
   ^ en * *[iuü] olarak
-  ^ (onlar*|ona|onu|bazıları|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
+  ^ (onlar*|ona|onu|bazıları(?! tarafından)|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   ^ (ilk (başta|başlarda|zamanlarda)|artık|zamanla|özellikle ,|ikili|çift)
-  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,2}(?<! (ya|hem|belki|özellikle) )d[ae]
+  ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,4}(?<!( ya| hem| belki|[iy]l[ae]|s[ae]|olarak) )d[ae]
   ^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
   ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
   bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
