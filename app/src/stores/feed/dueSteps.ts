@@ -2,16 +2,13 @@ import type { DueStep } from '@learning-feed/core/feed/steps';
 import type { Card } from '@learning-feed/core/model/card';
 import type { Language } from '@learning-feed/core/model/language';
 import type { FeedNeeds } from './feedNeeds';
+import { hasMet } from './hasMet';
 
-/** Each path's first step that is new to the reader, since the feed repeats nothing. */
-export function dueSteps({ paths, marks, profile }: FeedNeeds, lang: Language): DueStep[] {
-  const { paths: followed, cardOf } = paths.getState();
+/** Each path's first step that is new to the reader. */
+export function dueSteps(needs: FeedNeeds, lang: Language): DueStep[] {
+  const { paths: followed, cardOf } = needs.paths.getState();
 
-  const isNew = (card: Card | undefined): boolean =>
-    card !== undefined &&
-    !marks.has('seen', card) &&
-    !marks.has('read', card) &&
-    !profile.getState().mutedTitles.includes(card.title);
+  const isNew = (card: Card | undefined): boolean => card !== undefined && !hasMet(needs, card);
 
   return followed
     .filter((path) => path.lang === lang)

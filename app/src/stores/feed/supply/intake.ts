@@ -7,6 +7,7 @@ import { isFit } from '@learning-feed/core/text/fit';
 import { inTurns, SHORT_TURN_MS } from '../../../platform/inTurns';
 import { ContentError, type Ask } from '../../../wikipedia/contentSource';
 import type { FeedNeeds } from '../feedNeeds';
+import { hasMet } from '../hasMet';
 import type { Pools } from './pools';
 
 /** A candidate, with what its source knows of it. A `likelyTopic` guides the taste, but no guard. */
@@ -32,18 +33,13 @@ export function filedUnder(category: Category | null, found: Found): Found {
 }
 
 export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
-  const { wikipedia, pools, marks, profile, guardPictures } = needs;
+  const { wikipedia, pools, guardPictures } = needs;
   const { clock } = needs.services;
   const fedFeeds = new Set<string>();
 
-  const isKnown = ({ card }: Pick<Found, 'card'>): boolean =>
-    marks.has('seen', card) ||
-    marks.has('read', card) ||
-    profile.getState().mutedTitles.includes(card.title);
-
   /** A pooled card may still gain an origin. */
   const isNew = (found: Found): boolean =>
-    !isKnown(found) && (found.origin !== undefined || !pools.has(found.card));
+    !hasMet(needs, found.card) && (found.origin !== undefined || !pools.has(found.card));
 
   return {
     async categorise(found, ask) {
@@ -59,7 +55,7 @@ export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
       const welcome = (
         await inTurns(found, clock, (item) => (isNew(item) && isFit(item) ? item : []))
       ).flat();
-      for (const { card } of [...welcome, ...found.filter(isKnown)]) {
+      for (const { card } of [...welcome, ...found.filter((item) => hasMet(needs, item.card))]) {
         fedFeeds.add(`${card.lang}/${card.category}`).add(`${card.lang}/null`);
       }
       if (welcome.length === 0) return 0;
@@ -77,7 +73,7 @@ export function createIntake(needs: FeedNeeds & { pools: Pools }): Intake {
       // The reader went on meanwhile, and may have met one of these or wiped their history.
       await inTurns(rated, clock, (pooled) => {
         if (ask.signal?.aborted) throw new ContentError('cancelled');
-        if (!isKnown(pooled)) pools.add(pooled);
+        if (!hasMet(needs, pooled.card)) pools.add(pooled);
       });
       return welcome.length;
     },
