@@ -60,13 +60,6 @@ export function categoryOfTopic(keyword: string): Category | null {
   return CATEGORIES.find(holds) ?? null;
 }
 
-/** A topic and its neighbour in the category, if it has one. Both give the same pair. */
-export function pairOf(topic: Topic): [Topic, Topic?] {
-  const topics: readonly Topic[] = FEED_TOPICS[categoryOfTopic(topic)];
-  const [first = topic, second] = topics.slice(topics.indexOf(topic) - (topics.indexOf(topic) % 2));
-  return [first, second];
-}
-
 function keywordOf(label: string): string {
   return label
     .slice(label.lastIndexOf('.') + 1)

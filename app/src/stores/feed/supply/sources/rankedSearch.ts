@@ -1,4 +1,4 @@
-import { pairOf } from '@learning-feed/core/model/topic';
+import { pairOf } from '@learning-feed/core/feed/pace';
 import { FULL_REPLY } from '../../../../wikipedia/contentSource';
 import { createTries, SHORT_REPLY, type CardSource, type SourceNeeds } from './source';
 
