@@ -15,6 +15,9 @@ import { hasCards } from './pooled';
 /** How often an untried topic goes before a promising one. */
 const EXPLORING = 0.25;
 
+/** "Did you know" lines take four requests, so they are fetched at most once in so many cards. */
+const CARDS_PER_LINES = 100;
+
 /** Cards of one category, from the first of the topics that has any. */
 export interface CategoryWant {
   /** Its pool is `short`, or could be `better`, or the feed has no card at all and takes `any`. */
@@ -56,7 +59,8 @@ export function improvements(demand: Demand, random: Random): CategoryWant[] {
 }
 
 /** What the surprise slots take. It waits until the reader has other cards to look at. */
-export function surprises({ filter, available }: Demand): Want[] {
+export function surprises({ filter, available }: Demand, cardsSinceLines: number): Want[] {
   if (filter || !hasCards(available, null)) return [];
-  return [{ kind: 'picks', topics: [], lacksLines: available.didYouKnow.length === 0 }];
+  const lacksLines = available.didYouKnow.length === 0 && cardsSinceLines >= CARDS_PER_LINES;
+  return [{ kind: 'picks', topics: [], lacksLines }];
 }

@@ -57,23 +57,29 @@ describe.each(['en', 'tr'])('in %s', (language) => {
   ])(
     'two dismissed footballers make them rare in %s, and leave tennis alone',
     async (_, filter, count) => {
-      const { state, look, swipe, learned } = openFeed({
-        wikipedia: sportsContent(),
-        settings: { language },
-      });
-      state().setFilter('sports');
-      while (learned().mutedTitles.length < 2) {
-        const item = await look();
-        if (isFootballer(item)) state().dismiss(item.card.id);
-        else await swipe(1);
-      }
+      const sports = [];
+      // One reader meets too few of them for a share of one in twenty to mean anything.
+      for (const seed of ['feed', 'a', 'b', 'c']) {
+        const { state, look, swipe, learned, stop } = openFeed({
+          wikipedia: sportsContent(),
+          settings: { language },
+          seed,
+        });
+        state().setFilter('sports');
+        while (learned().mutedTitles.length < 2) {
+          const item = await look();
+          if (isFootballer(item)) state().dismiss(item.card.id);
+          else await swipe(1);
+        }
 
-      state().setFilter(filter);
-      const sports = (await swipe(count)).filter(({ card }) => card.category === 'sports');
+        state().setFilter(filter);
+        sports.push(...(await swipe(count)).filter(({ card }) => card.category === 'sports'));
+        expect(leaningsOf(learned().taste).likes).toEqual([]);
+        stop();
+      }
 
       expect(sports.filter(isFootballer).length / sports.length).toBeLessThan(0.05);
       expect(sports.filter(isTennis).length / sports.length).toBeGreaterThan(1 / 3);
-      expect(leaningsOf(learned().taste).likes).toEqual([]);
     },
   );
 });

@@ -40,8 +40,11 @@ export function createSupply(needs: Needs): Supply {
   const cursors = createCursors(storage);
   const fetcher = createFetcher({ ...needs, intake, cursors });
   let cardsToWait = firstWait(profile.getState().taste);
+  let cardsShown = 0;
+  const linesAskedAt = new Map<string, number>();
 
   function startOver(): void {
+    linesAskedAt.clear();
     cursors.clear();
     fetcher.renew();
   }
@@ -50,23 +53,28 @@ export function createSupply(needs: Needs): Supply {
   return {
     ...fetcher,
     startOver,
-    cardShown: () => void (cardsToWait = Math.max(0, cardsToWait - 1)),
+    cardShown() {
+      cardsToWait = Math.max(0, cardsToWait - 1);
+      cardsShown += 1;
+    },
     takeRelated: (from, candidates) =>
       void fetcher.run(`${from.lang}/${from.id}`, relatedCards(intake, from, candidates)),
 
     meet(demand, only) {
+      const { lang } = demand;
       function fetch(want: Want): boolean {
         const isSent = fetcher.fetch(want, demand);
         if (isSent) cardsToWait = waitAfter(want, cardsToWait);
+        if (isSent && 'lacksLines' in want && want.lacksLines) linesAskedAt.set(lang, cardsShown);
         return isSent;
       }
 
       shortages(demand, random)
         .filter(({ category }) => only?.includes(category) ?? true)
         .forEach(fetch);
-      if (only || fetcher.isFetching(demand.lang)) return;
+      if (only || fetcher.isFetching(lang)) return;
 
-      surprises(demand).forEach(fetch);
+      surprises(demand, cardsShown - (linesAskedAt.get(lang) ?? -Infinity)).forEach(fetch);
       if (cardsToWait === 0) improvements(demand, random).some(fetch);
     },
 
