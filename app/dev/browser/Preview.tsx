@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { loadTheRest } from '../../src/platform/later';
 import { App } from '../../src/shell/App';
 import type { Launch } from '../../src/stores/launch';
 import { linking } from './linking';
@@ -19,7 +20,7 @@ export function Preview({ launch, standIn }: { launch: Launch; standIn: boolean 
 
   return (
     <>
-      <App launch={launch} linking={linking} />
+      <App launch={launch} linking={linking} onReady={loadTheRest} />
       {standIn && <span className="sample-label">{SAMPLE_LABEL[language]}</span>}
     </>
   );

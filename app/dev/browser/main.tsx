@@ -1,7 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { loadTheRest } from '../../src/platform/later';
 import { launchApp } from '../../src/stores/launch';
 import type { DevSettings } from '../devSettings';
 import { goBackByEscape } from './escapeKey';
@@ -30,8 +29,6 @@ addEventListener('wheel', scrollRowByWheel, { capture: true, passive: true });
 addEventListener('click', coverTappedSpot, { capture: true });
 keepKeyboardFocus();
 
-const launch = launchApp(browserServices(devSettings));
 createRoot(document.getElementById('app') as HTMLElement).render(
-  <Preview launch={launch} standIn={devSettings.standIn} />,
+  <Preview launch={launchApp(browserServices(devSettings))} standIn={devSettings.standIn} />,
 );
-void loadTheRest(launch.getState().stores.settings.getState().onboarded);

@@ -17,9 +17,8 @@ export function registerApp(services: Services): void {
     // The keyboard, the share sheet and the file picker follow the reader's choice as well.
     useLayoutEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
 
-    return <App launch={launch} />;
+    return <App launch={launch} onReady={loadTheRest} />;
   }
 
   AppRegistry.registerComponent(name, () => PhoneApp);
-  void loadTheRest(launch.getState().stores.settings.getState().onboarded);
 }

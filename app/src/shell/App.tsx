@@ -18,9 +18,11 @@ interface Props {
   launch: Launch;
   /** Gives screens addresses, where the platform has an address bar. */
   linking?: LinkingOptions<Routes>;
+  /** The first screen has mounted. */
+  onReady?(onboarded: boolean): void;
 }
 
-export function App({ launch, linking }: Props): ReactElement {
+export function App({ launch, linking, onReady }: Props): ReactElement {
   const { stores, restarts } = useStore(launch);
   const chosen = useStore(stores.settings, (state) => state.theme);
   const system = useColorScheme();
@@ -41,7 +43,7 @@ export function App({ launch, linking }: Props): ReactElement {
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <Navigation linking={linking} handed={handed} />
+                <Navigation linking={linking} handed={handed} onReady={onReady} />
               </ErrorBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>

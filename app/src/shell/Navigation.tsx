@@ -7,7 +7,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useFreshStarts } from '../parts/account/useAccount';
@@ -93,9 +93,10 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
 interface Props {
   linking?: LinkingOptions<Routes>;
   handed: Handed | null;
+  onReady?(onboarded: boolean): void;
 }
 
-export function Navigation({ linking, handed }: Props): ReactElement {
+export function Navigation({ linking, handed, onReady }: Props): ReactElement {
   const { settings } = useStores();
   const { dark, background } = useTheme();
   const theme = useMemo(
@@ -108,8 +109,12 @@ export function Navigation({ linking, handed }: Props): ReactElement {
   const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
 
   const onboarded = useStore(settings, (state) => state.onboarded);
-  // The feed's card is drawn first, and the tabs behind it. At a relaunch no screen comes before them.
-  const tabsMounted = useDeferredValue(onboarded, onboarded ? null : false);
+  // The feed's card is drawn first, and the tabs behind it. At a relaunch they follow at once, since
+  // a deferred render would start over whenever a store reports.
+  const [isLaunching, setLaunching] = useState(onboarded);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
+  useEffect(() => setLaunching(false), []);
+  const tabsMounted = useDeferredValue(onboarded) && !isLaunching;
   const showsFirstCard = onboarded && !tabsMounted;
   const statusBarStyle = dark || onFeed || showsFirstCard ? 'light' : 'dark';
 
@@ -119,12 +124,15 @@ export function Navigation({ linking, handed }: Props): ReactElement {
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={noteScreen}
+      onReady={() => {
+ noteScreen();
+ onReady?.(onboarded);
+ }}
       onStateChange={noteScreen}
     >
       {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}
       <StatusBar barStyle={`${statusBarStyle}-content`} />
-      {tabsMounted !== null && (
+      {!isLaunching && (
         <>
           <Screens onboarded={tabsMounted} statusBarStyle={statusBarStyle} />
           <ResumeSignIn />
