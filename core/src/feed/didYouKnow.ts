@@ -1,4 +1,5 @@
 import type { Block, Run } from '../article/model';
+import { scriptText } from '../formula/scripts';
 import { ofEveryLanguage, RULES } from '../language/languages';
 import type { Archive } from '../language/sourceRules';
 import { DAY_MS, type CalendarDate } from '../model/calendar';
@@ -6,7 +7,6 @@ import { CARD_LIMITS } from '../model/card';
 import type { Language } from '../model/language';
 import { isFitLine } from '../text/fit';
 import { isGrimLine } from '../text/grim';
-import { scriptText } from '../text/html';
 import type { EditorsPick } from './pooled';
 
 /** An aside that speaks of the main page's picture, such as "(volume pictured)", is mostly in italics. */

@@ -35,5 +35,12 @@ export function inPlainScript(text: string, script: Script, next = ''): string {
   return smallForm(text, script) ?? SIGNS[script] + (endsClearly ? text : `(${text})`);
 }
 
+/** Raised or lowered text: "10⁹" and "CO₂", but "19th", and nothing for a footnote's mark. */
+export function scriptText(name: Script, text: string): string {
+  if (/^\s*(?:\[|:|$)/.test(text)) return '';
+  if (name === 'sup' && /^(?:st|nd|rd|th|e|er|re|TM|[®™])$/.test(text)) return text;
+  return inPlainScript(text, name);
+}
+
 export const barred = (text: string): string => text.replace(CHARACTER, '$&\u0305');
 export const struck = (text: string): string => text.replace(CHARACTER, '$&\u0336');

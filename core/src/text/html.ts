@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { layoutText, tidy, tokenText } from '../formula/plainForm';
-import { inPlainScript, type Script } from '../formula/scripts';
+import { scriptText } from '../formula/scripts';
 import { wordSet } from './words';
 
 /** Several times what is asked for. It bounds the work on a reply that ignored the limit. */
@@ -18,13 +18,6 @@ interface Element {
   attributes: Record<string, string>;
   inFormula: boolean;
   parts: string[];
-}
-
-/** Raised or lowered text: "10⁹" and "CO₂", but "19th", and nothing for a footnote's mark. */
-export function scriptText(name: Script, text: string): string {
-  if (/^\s*(?:\[|:|$)/.test(text)) return '';
-  if (name === 'sup' && /^(?:st|nd|rd|th|e|er|re|TM|[®™])$/.test(text)) return text;
-  return inPlainScript(text, name);
 }
 
 function textOf({ name, attributes, inFormula, parts }: Element): string {

@@ -1,11 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import notices from './notices.json';
+
+const FIRST_SCREENFUL = 14;
 
 function Notice({ name, licence, text }: (typeof notices)[number]): ReactElement {
   const theme = useTheme();
@@ -34,9 +36,11 @@ function Notice({ name, licence, text }: (typeof notices)[number]): ReactElement
 
 /** `npm run notices` writes the texts. They are long, so load this module with import(). */
 export function Notices(): ReactElement {
+  const count = useDeferredValue(notices.length, FIRST_SCREENFUL);
+
   return (
     <View>
-      {notices.map((notice) => (
+      {notices.slice(0, count).map((notice) => (
         <Notice key={notice.name} {...notice} />
       ))}
     </View>
