@@ -185,7 +185,7 @@ test('search and the reader', async ({ app, page, wiki }) => {
   await expect(app.button('Tide mill')).toBeFocused();
 });
 
-test('loading and failing', async ({ app, page, wiki, context }) => {
+test('loading and failing', async ({ app, page, wiki }) => {
   wiki.behave({ fault: 'hanging' });
   await app.launch();
   await press(app.button('Continue'));
@@ -199,7 +199,7 @@ test('loading and failing', async ({ app, page, wiki, context }) => {
   await tabTo(app.button('Retry'));
   await audit(page);
 
-  await context.setOffline(true);
+  await app.goOffline();
   await press(app.button('Back'));
   await expect(app.card).toContainText("You're offline");
   await tabTo(app.button('Retry'));

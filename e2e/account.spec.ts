@@ -80,7 +80,7 @@ test('a save made offline is sent on reconnecting, and a second account can star
   await signIn(app, accounts);
   await expectSynced(app);
 
-  await app.page.context().setOffline(true);
+  await app.goOffline();
   await saveCard(app);
   await app.tab('Settings').click();
   await expect(app.page.getByText('Offline. Changes will sync when you reconnect.')).toBeVisible();

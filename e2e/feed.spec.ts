@@ -90,11 +90,11 @@ test.describe('on a Wikipedia of a hundred articles', () => {
     expect(await app.cardTitle()).not.toBe(title);
   });
 
-  test('Acceptance 4: offline feed', async ({ app, context }) => {
+  test('Acceptance 4: offline feed', async ({ app }) => {
     await app.onboard();
     for (let card = 1; card < 10; card++) await app.swipe();
 
-    await context.setOffline(true);
+    await app.goOffline();
     const last = (await swipeToEnd(app)).at(-1)!;
     await expect(app.page.getByText(END)).toBeInViewport();
 

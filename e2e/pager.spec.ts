@@ -102,6 +102,7 @@ test('nothing else turns the feed or leaves it half scrolled', async ({ app, pag
     const title = await app.cardTitle();
 
     await app.button('Picture and credit').click();
+    await expect(app.button('Close')).toBeVisible();
     await page.mouse.move(200, 420);
     await page.mouse.down();
     await page.mouse.move(200, 200, { steps: 4 });

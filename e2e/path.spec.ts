@@ -6,13 +6,12 @@ test.use({ content: 'sample' });
 test('a subject followed in the reader can be read on, step by step, offline', async ({
   app,
   page,
-  context,
 }) => {
   await app.start('/read/en/Geology');
   await app.button('Follow').click();
   // The steps download in order, so the first ones are stored by then.
   await page.waitForResponse(/mobile-html\/Pamukkale/);
-  await context.setOffline(true);
+  await app.goOffline();
 
   await app.button('Start with Geology').click();
   await scrollArticle(app, 0.99);

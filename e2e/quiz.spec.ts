@@ -114,7 +114,7 @@ test('a review falls due as the clock advances, works offline, and a miss return
   await app.start('/progress', waitingReviews('2027-03-10', 'Amber', 'Fjord'));
   await expect(app.button('Review Nothing due today')).toBeDisabled();
   await app.page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await app.goOffline();
 
   await passDays(1);
   await app.button('Review · 2 due').click();

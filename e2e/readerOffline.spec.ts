@@ -49,7 +49,7 @@ test('offline, the reader shows the summary and says why, and the rest follows t
 }) => {
   await app.start();
   const title = await app.cardTitle();
-  await context.setOffline(true);
+  await app.goOffline();
 
   await app.button('Open').click();
   await expect(article(app).getByRole('heading', { name: title })).toBeVisible();

@@ -45,7 +45,7 @@ test('search waits for a connection, finds Turkish without its letters, and open
   await app.onboard('tr');
   await app.tab('Ara').click();
 
-  await context.setOffline(true);
+  await app.goOffline();
   await page.getByRole('searchbox').fill('İPEK YOLU');
   await expect(page.getByText('Çevrimdışısın', { exact: true })).toBeVisible();
 

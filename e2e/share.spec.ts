@@ -91,7 +91,7 @@ test('sharing from the feed', async ({ app, page, context }) => {
   await app.start();
 
   await test.step('a capture that cannot load offline says so, and works once back', async () => {
-    await context.setOffline(true);
+    await app.goOffline();
     await app.button('Share').click();
     await app.button('Share image').click();
     await expect(page.getByRole('alert')).toContainText("The image couldn't be shared.");

@@ -17,6 +17,10 @@ const SETTINGS: Settings = {
 const asStored = ([key, value]: [string, unknown]) =>
   [`test/${key}`, JSON.stringify({ version: 1, value })] as const;
 
+/** Waits until the page has all of the app's code, as a phone has from the start. */
+export const installed = (page: Page) =>
+  page.locator('body.installed').waitFor({ state: 'attached' });
+
 /** Uses the app in a page as a reader would. */
 export async function driveApp(page: Page, wiki: StandIn, accountServer: string | null = null) {
   const complaints: string[] = [];
@@ -73,6 +77,11 @@ export async function driveApp(page: Page, wiki: StandIn, accountServer: string 
       await app.button(t.common.continue).click();
       if (accountServer) await app.button(t.account.skip).click();
       await expect(app.button(t.common.open)).toBeVisible();
+    },
+
+    async goOffline() {
+      await installed(page);
+      await page.context().setOffline(true);
     },
 
     /** Turns to the next card and gives its title. */

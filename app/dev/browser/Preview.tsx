@@ -7,6 +7,11 @@ import { linking } from './linking';
 
 const SAMPLE_LABEL = { en: 'Sample content', tr: 'Örnek içerik' };
 
+/** A phone holds all of the app from the start. A page says when it does, and can go offline. */
+function onReady(onboarded: boolean): void {
+  void loadTheRest(onboarded).then(() => document.body.classList.add('installed'));
+}
+
 /** The app, and the page around it. */
 export function Preview({ launch, standIn }: { launch: Launch; standIn: boolean }): ReactElement {
   const { settings } = useStore(launch).stores;
@@ -20,7 +25,7 @@ export function Preview({ launch, standIn }: { launch: Launch; standIn: boolean 
 
   return (
     <>
-      <App launch={launch} linking={linking} onReady={loadTheRest} />
+      <App launch={launch} linking={linking} onReady={onReady} />
       {standIn && <span className="sample-label">{SAMPLE_LABEL[language]}</span>}
     </>
   );

@@ -11,12 +11,10 @@ export function later<Code>(load: () => Promise<Code>): () => Promise<Code> {
   return load;
 }
 
-async function loadEach(): Promise<void> {
-  // A piece may add others to the list. One that fails is tried again when it is needed.
-  for (const load of loaders) await load().then(nextTurn, nextTurn);
-}
-
 /** Loads that code a piece at a time, so that no tap waits for it. Onboarding has time to spare. */
-export function loadTheRest(onboarded: boolean): void {
-  setTimeout(() => void loadEach(), onboarded ? AFTER_LAUNCH_MS : 0);
+export async function loadTheRest(onboarded: boolean): Promise<void> {
+  await new Promise<void>((resolve) => setTimeout(resolve, onboarded ? AFTER_LAUNCH_MS : 0));
+
+  // A piece may add others to the list. One that fails is asked for again when it is needed.
+  for (const load of loaders) await load().then(nextTurn, nextTurn);
 }

@@ -125,9 +125,9 @@ export function Navigation({ linking, handed, onReady }: Props): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() => {
- noteScreen();
- onReady?.(onboarded);
- }}
+        noteScreen();
+        onReady?.(onboarded);
+      }}
       onStateChange={noteScreen}
     >
       {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}

@@ -50,7 +50,7 @@ interface Needs extends FeedNeeds {
   onChange(view: FeedView): void;
 }
 
-/** After a relaunch, loading the pools waits this long or for a swipe, so the first card need not. */
+/** After a relaunch, loading the pools waits this long, or until the stored cards run out. */
 const POOLS_DELAY_MS = 1500;
 
 export function createActiveFeed(needs: Needs): ActiveFeed {
@@ -146,7 +146,8 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
       place.list.turnTo(position);
       // The card just left has its say in the next batch.
       watch();
-      advance();
+      if (place.list.pages()[position + 1]?.kind === 'card') advanceUnlessDelayed();
+      else advance();
     },
 
     setVisible(isVisible) {
