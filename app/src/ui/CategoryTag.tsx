@@ -6,7 +6,8 @@ import { categoryLook } from './categoryLook';
 import { OVER_PICTURE, radius, space } from './theme';
 import { useMessages } from './useMessages';
 
-export function CategoryTag({ category }: { category: Category }): ReactElement {
+/** An article of none of the six categories is tagged as general knowledge. */
+export function CategoryTag({ category }: { category: Category | null }): ReactElement {
   const t = useMessages();
   const { Icon, colour } = categoryLook(category);
 
@@ -14,7 +15,7 @@ export function CategoryTag({ category }: { category: Category }): ReactElement 
     <View style={[styles.tag, { backgroundColor: colour }]}>
       <Icon size={14} color={OVER_PICTURE.text} />
       <AppText variant="caption" style={styles.name}>
-        {t.common.categories[category]}
+        {category ? t.common.categories[category] : t.common.noCategory}
       </AppText>
     </View>
   );

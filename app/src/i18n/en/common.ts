@@ -33,6 +33,7 @@ export const common = {
     nature: 'Nature',
     sports: 'Sports',
   },
+  noCategory: 'General',
   /** In lower case, as they stand inside a sentence. */
   topics: {
     physics: 'physics',

@@ -34,6 +34,7 @@ export const common: Messages['common'] = {
     nature: 'Doğa',
     sports: 'Spor',
   },
+  noCategory: 'Genel kültür',
   topics: {
     physics: 'fizik',
     chemistry: 'kimya',

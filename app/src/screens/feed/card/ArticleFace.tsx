@@ -16,7 +16,7 @@ export function ArticleFace({ card, reason, line, hook, sizes, picture }: FacePr
     <>
       {picture}
       <View style={styles.labels}>
-        {card.category && <CategoryTag category={card.category} />}
+        <CategoryTag category={card.category} />
         {why !== null && (
           <AppText variant="caption" tone="muted" numberOfLines={2} style={styles.why}>
             {why}

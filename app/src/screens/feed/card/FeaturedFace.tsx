@@ -26,7 +26,7 @@ export function FeaturedFace({
       {picture}
       <View style={styles.divider}>
         <View style={styles.rule} />
-        {card.category && <CategoryTag category={card.category} />}
+        <CategoryTag category={card.category} />
         <View style={styles.rule} />
       </View>
       <Line centred text={line} size={sizes.line} />

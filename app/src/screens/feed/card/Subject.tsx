@@ -15,7 +15,7 @@ export function Subject({ card, sizes }: { card: Card; sizes: TypeSizes }): Reac
     <>
       <View style={styles.name}>
         <CardTitle title={card.title} size={sizes.hook * TITLE_OVER_HOOK} />
-        {card.category && <CategoryTag category={card.category} />}
+        <CategoryTag category={card.category} />
       </View>
       <Hook text={card.hook} size={sizes.hook} />
     </>
