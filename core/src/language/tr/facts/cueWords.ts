@@ -15,7 +15,7 @@ export const EVERYWHERE = `(dünya(nın|da|daki)|dünya'*|dünya (üzerinde*|tar
 
 /** The predicate comes last, so a claim on the subject stands a few words before a clause's end. */
 const IS =
-  '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae])[dt][iuü]r(l[ae]r)?|*yd[iuü](l[ae]r)?|idi|oldu|olmuştur|seçil*)';
+  '(*(?<!m[ae]kt[ae]|m[iuü]ş|[dt][ae]|değil)[dt][iuü]r(l[ae]r)?|*yd[iuü](l[ae]r)?|idi|oldu|olmuştur|seçil*)';
 const NOUN = '*(?<![dt][iuü]|[aeiuüo]r)';
 export const ENDS = `(${IS} ($|ve|,)|${NOUN} $|olup|olma(ya devam)?|biri(si)?([dy]*| ol*| kabul| say*| haline| ve| ,)|
   arasında (yer|göster*|say*|kabul|değerlen*)|arasındadır|konumunda*|durumundadır|olmakla|unvanı*|özelliği*|haline gel*|oluştur(ur|maktadır)|kabul edil*|sayıl(ır|makta*)|

@@ -15,7 +15,7 @@ export const dullCues: Cues = {
 
   /** A runner-up is news only in a large field. */
   runnerUp: {
-    weight: -0.5,
+    weight: -0.8,
     matches: phrases(
       `^ ((?!dünya|avrupa)* ){0,30}(ikinci|üçüncü|dördüncü|beşinci|[2-5][.]) (en|büyük|*[dt][iuü]r|* ol(du|muştur))`,
     ),
@@ -23,7 +23,7 @@ export const dullCues: Cues = {
 
   /** The best or first among the subject's own things. */
   ownBest: {
-    weight: -3.4,
+    weight: -3.5,
     matches: phrases(`
       (en * (ve )?|ilk )(* ){0,2}(rolü|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
       önemli (* )?(parçalarından|özelliklerinden|isimlerle)
@@ -31,7 +31,7 @@ export const dullCues: Cues = {
   },
 
   gazetteer: {
-    weight: -4,
+    weight: -4.1,
     matches: phrases(`
       (şehri|kenti|ilçesi|noktası|başkenti|yerleşimi|akarsuyu) (, )?(ise |olan )?… *'[dt][iuü]r
       (büyük|geniş|kalabalık) (ilçe|mahalle|köy|azınlık)*|komşu(dur|su*)|ülkenin başkenti ve
@@ -40,13 +40,13 @@ export const dullCues: Cues = {
   },
 
   wording: {
-    weight: -2,
+    weight: -1.9,
     matches: phrases(`kelime*|sözcüğü*|terimi*|terim|anlamına|denir|denilir|adlandırılır`),
   },
 
   /** First or foremost in a set that means nothing to a reader. */
   smallSet: {
-    weight: -3.1,
+    weight: -2.8,
     matches: phrases(`
       (cinsinin|cinsindeki|familyasının|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
       en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
@@ -54,14 +54,14 @@ export const dullCues: Cues = {
     `),
   },
 
-  /** "… biri olan X" ranks something else, unless a comma marks X as the subject. */
-  apposition: { weight: -1.2, matches: phrases(`(biri|en * *|en * * *) olan(?! (* ){1,3},)`) },
+  /** "En büyük … olan X" ranks something else, unless a comma marks X as the subject. */
+  apposition: { weight: -1, matches: phrases(`en (* ){2,4}olan(?! (* ){1,3},)`) },
 
   routine: {
-    weight: -2.7,
+    weight: -2.8,
     matches: phrases(`
       (oğlu|kızı)(dur|dır|ydu|ydı)|çocuklarından*
-      doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|onuruna|anısına
+      doğdu|doğmuştur|dünyaya gel(di|miş*)|mezun*|transfer*|sözleşme*|aday (gösteril(di|miş*)|ol*)|onuruna|anısına|oyların|oylama*|=
       (ilk|tek|büyük|küçük) (çocuğu|oğlu|kızı)*|(listesinde|listelerinde) ([2-9]|[1-9][0-9])*
       (adını|ismini) … al(ır|dı|mıştır) $
       (yayınlan|yayımlan|piyasaya sürül|duyur)(d[iuü]|m[iuü]şt[iuü]r) $
@@ -70,7 +70,7 @@ export const dullCues: Cues = {
 
   /** "…'dır" after a name says what something else is. */
   naming: {
-    weight: -1.2,
+    weight: -0.9,
     matches: phrases(`^ ((?!en (bilinen|tanınmış|ünlü) )* ){1,40}*'[dt][iuü]r $`),
   },
 
@@ -85,36 +85,35 @@ export const dullCues: Cues = {
 
   /** First or foremost in a town or a province. */
   local: {
-    weight: -1.1,
+    weight: -1.2,
     matches: phrases(`(il(in|inin|çenin)?|bölge(deki|si'nin)|şehrin|kentin) … (en|ilk|tek)`),
   },
 
   /** Known for work or a manner that the sentence does not name. */
-  vagueFame: { weight: -1.2, matches: phrases(`(çalışmaları|tarzı|rolü|rolleri)(yl[ae]| ile)`) },
+  vagueFame: { weight: -1.3, matches: phrases(`(çalışmaları|tarzı|rolü|rolleri)(yl[ae]| ile)`) },
 
   /** Seasons and charts are full of firsts and bests. */
   pastime: {
-    weight: -0.9,
+    weight: -1,
     matches: phrases(`
-      sezon*|lig*|takım(ı*)?|kulü[pb]*|turnuva*|şampiyona*|maç*|albüm*|single*|tekli*|billboard|karakter*
+      sezon*|lig*|takım(ı*)?|kulü[pb]*|turnuva*|şampiyona*|maç*|futbol*|albüm*|single*|tekli*|billboard|karakter*
     `),
   },
 
   jargon: {
-    weight: -1.1,
+    weight: -1.3,
     matches: phrases(`
       sürüm*|model(i|ler*)|seri(si*|nin)|cihaz*|yazılım*|işlemci*|protokol*|cins(i*)?|familya*|takson*|fonksiyon*|işlev*|tedavi*
     `),
   },
 
-  generality: { weight: -0.6, matches: phrases(`genellikle|çeşitli|bazı|kullanıl(ır|an|makta*)`) },
+  generality: { weight: -0.8, matches: phrases(`genellikle|çeşitli|bazı|kullanıl(ır|an|makta*)`) },
 
-  exactDay: {
-    weight: -1,
+  /** News of one day, or a figure that has gone stale. */
+  dated: {
+    weight: -0.9,
     matches: phrases(
-      `(ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık) #*`,
+      `(ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık) #*|20[0-9]+ … itibar*`,
     ),
   },
-
-  oneOfMany: { weight: -0.4, matches: phrases(`biri(si)?([dy]*)?|*l[ae]r[iuü]nd[ae]nd[iuü]r`) },
 };

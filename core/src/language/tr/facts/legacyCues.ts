@@ -12,7 +12,7 @@ const DID = '([dt][iuü]|m[iuü]ş(t[iuü]r)?)';
 /** What the subject did, changed or is remembered for. */
 export const legacyCues: Cues = {
   fame: {
-    weight: 4.3,
+    weight: 4.5,
     matches: phrases(`
       ${WITH} (d[ae] |*ca |dünya çapında )?(${KNOWN}|ünlü*|meşhurdur|özdeşleş(en|miş*))
       (dolayı|ötürü|sayesinde) (${KNOWN}|ünlü*)|ünlen(di|miştir)
@@ -24,17 +24,17 @@ export const legacyCues: Cues = {
   },
 
   invention: {
-    weight: 4.9,
+    weight: 5.1,
     matches: phrases(`
       (babası|atası|annesi|kurucusu|başlangıcı)'? (olarak )?(da )?(kabul|sayıl*|görül*|düşünül*|adlandırıl*|${KNOWN})
-      öncü(sü*|lüğü ile|lerinden*|lük et(ti|miştir)| ol*)|(mucidi|kaşifi)([dy]*| olarak| ve| $)|icat et*
+      öncü(sü*|lüğü ile|lerinden*|lük et(ti|miştir)| ol${DID})|(mucidi|kaşifi)([dy]*| olarak| ve| $)|icat et*
       (keşfet|ispatla|kanıtla)(${DID}|m[ae]s*)|(ispatla|kanıtla)yan|*[dt][iuü]ğ[iuü]n[iuü] (bul|göster)${DID}
       (ilk|teori*|kuram*|teorem*|kavram*|yöntem*|yasa*) … (geliştir|tasarla|ortaya (at|koy)|formüle et)${DID}
     `),
   },
 
   turningPoint: {
-    weight: 4.2,
+    weight: 4.4,
     matches: phrases(`
       temel(ini|lerini) (at(an|tı|mış*)|oluştur*|hazırla*)|temelleri atıl*
       (çığır|önünü|yolunu) aç*|devrim (yarat*|niteliğ*)|dönüm nokta*|beşiği*|kilometre taş*
@@ -44,38 +44,38 @@ export const legacyCues: Cues = {
   },
 
   founding: {
-    weight: 3.3,
+    weight: 3.6,
     matches: phrases(`
-      (kurucusu|kurucularından)(d[iu]r|ydu| ve| olan| olup| ol(du|muştur)| biri*| ,| $)|fatihi(dir)?
+      (kurucusu|kurucularından)(d[iu]r|ydu| ve| olan| olup| ol(du|muştur)| biri*| ,| $)
     `),
   },
 
   /** A change that the subject made, as the verb of a clause. */
   deed: {
-    weight: 3.7,
+    weight: 3.8,
     matches: phrases(`
-      (şekillendir|yön ver|dönüştür|birleştir|fethet|yaygınlaştır|kazandır|son ver|sona erdir|ortadan kaldır|etkile|yarat|kurtar|öğret)${DID}
+      (şekillendir|yön ver|dönüştür|birleştir|fethet|yaygınlaştır|kazandır|son ver|sona erdir|ortadan kaldır|etkile|yarat|kurtar)${DID}
       (tamamını|çoğunu|bölümünü|kısmını) … (ele geçir|altına al)*|egemen ol*|süper güç*|yeniden kur${DID}
       (yıkıl|çök|dağıl|kurul|doğ|başla|sona er|ortaya çık|yayıl|geliş)(m[ae]s|uş|üş|iş|im)*[ae] (* )?(yol aç|neden ol|sebep ol|katkı*|öncülük|önayak)*
     `),
   },
 
   consequence: {
-    weight: 2.3,
+    weight: 2.5,
     matches: phrases(`
       (yol aç|neden ol|sebep ol)${DID}|sonuçlanan|başlatan|*m[ae]sını sağla(dı|mış*|yan)|adını veren
     `),
   },
 
   honour: {
-    weight: 5.4,
+    weight: 5.7,
     matches: phrases(`
       nobel('*)?|pulitzer*|dünya (kültür )?miras*|unesco*|yedi harika*|başyapıt*|şaheser*|(ulusal|milli|halk) kahraman*
     `),
   },
 
   prize: {
-    weight: 3.2,
+    weight: 3.3,
     matches: phrases(`
       (oscar*|akademi ödül*|grammy*|altın (madalya|palmiye)*|dünya şampiyon*|olimpiyat şampiyon*) (* ){0,6}(kazan*|al${DID}|ol${DID})
       ${COUNT} (kez|defa) … (kazan*|şampiyon*|aldı)
@@ -91,7 +91,7 @@ export const legacyCues: Cues = {
   },
 
   emblem: {
-    weight: 3.5,
+    weight: 3.6,
     matches: phrases(`
       (simge|sembol|ikon|klasi[kğ])(s?[iuü]|l[ae]r[iuü]nd[ae]n) (haline|olarak|ol*|biri*)|(simge|sembol)(s[iü]|lerinden)d[iü]r
       kült (statü|film|klasi)*|damga* vur*

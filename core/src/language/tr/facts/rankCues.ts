@@ -5,7 +5,7 @@ import { ENDS, EVERYWHERE, FIRST, FIRST_OF, MOST } from './cueWords';
 /** Records and firsts. */
 export const rankCues: Cues = {
   worldRecord: {
-    weight: 3.5,
+    weight: 3.8,
     matches: phrases(`
       ${EVERYWHERE} (* ){0,5}(${MOST}|${FIRST}|(ikinci|üçüncü|dördüncü) büyük)
       rekor* … (kır*|sahi*|elinde*|paylaş*)|rekortmen*|rekor(uydu|udur|a imza)|guinn?es*
@@ -13,7 +13,7 @@ export const rankCues: Cues = {
   },
 
   record: {
-    weight: 2.6,
+    weight: 2.8,
     matches: phrases(`
       ${MOST} … (* ){0,2}${ENDS}|en *[dt][iuü]r $|(dünya|güneş)'* en yakın|(ikinci|üçüncü) büyük … ${ENDS}
       (dünyada|*'[dt][ae]|üretiminde) (ilk|birinci) (sırada*|,)
@@ -22,7 +22,7 @@ export const rankCues: Cues = {
 
   /** A superlative that can be measured, as against praise. */
   extreme: {
-    weight: 2.8,
+    weight: 3,
     matches: phrases(`
       en (eski|uzun|genç|yaşlı|zengin|derin|ölümcül|kanlı|pahalı|hızlı|ağır|sıcak|soğuk|kurak|zehirli|nadir|karlı)*
       en (çok|fazla) (sat|ziyaret|okun|izlen|konuşul|kazan|çevril|hasılat)*
@@ -30,7 +30,7 @@ export const rankCues: Cues = {
   },
 
   first: {
-    weight: 3.8,
+    weight: 4.1,
     matches: phrases(`
       ${FIRST_OF} … (* )?${ENDS}|ilki(dir|ydi)
       ^ ${FIRST} … olarak (kabul|bilin*)|(bir )?ilk[ei] (imza|gerçekleştir*)|bir ilk(tir| ol*)
@@ -40,14 +40,14 @@ export const rankCues: Cues = {
   },
 
   pioneer: {
-    weight: 3.5,
+    weight: 3.9,
     matches: phrases(`
-      ilk (* ){0,2}(insan|kişi|kadın|türk|hayvan|ülke|devlet|cumhurbaşkanı|başbakanı|başkanı|imparatoru|hükümdarı)([dy]*|l[ae]r[dt]*| ol*| $)
+      (ilk|son(?<=n son)) (* ){0,2}(lideri|padişahı?|kralı|insan|kişi|kadın|türk|hayvan|ülke|devlet|cumhurbaşkanı|başbakanı|başkanı|imparatoru|hükümdarı)([dy]*|l[ae]r[dt]*| ol*| $)
     `),
   },
 
   superlative: {
-    weight: 2.2,
+    weight: 2.4,
     matches: phrases(`${MOST}|${FIRST_OF}|(ikinci|üçüncü) büyük`),
   },
 };

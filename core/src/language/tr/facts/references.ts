@@ -110,7 +110,9 @@ export function roleOf(sentence: string, subject: Subject, previous: Sentence): 
   if (particular !== undefined) {
     // "Grubun solisti Ayla Er, …" goes on about her.
     const owned = /^\S+n \S+ (?:[A-ZÇĞİÖŞÜ][^ ,'’]* ?)+, /.test(sentence);
-    if (!subject.isPerson && subject.isKnown(particular)) return owned ? 'mention' : own;
+    // A hook often names the region in which its subject lies.
+    const isMeant = particular === 'Bölge' ? subject.isKind('bölge') : subject.isKnown(particular);
+    if (!subject.isPerson && isMeant) return owned ? 'absent' : own;
     if (!/^(?:Ülke|Şeh|Kent|Bölge)\S*n $/.test(opening)) return 'unclear';
   }
 

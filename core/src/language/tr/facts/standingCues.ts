@@ -5,14 +5,14 @@ import { ENDS } from './cueWords';
 /** Signs that a sentence speaks of what matters. Few of them make a fact alone. */
 export const standingCues: Cues = {
   eminence: {
-    weight: 2.9,
+    weight: 2.7,
     matches: phrases(`
       önde gelen … ${ENDS}|(başlıca|önemli|etkili|ünlü|seçkin) … (biri([dy]*|si*| ol*| ve)?|*[dt][ae]ndır)
     `),
   },
 
   importance: {
-    weight: 2.2,
+    weight: 2.1,
     matches: phrases(`
       (merkezi|önemli) (bir )?… (merkez*|yere|yer tut*|parçasıdır|kaynağı*|figür*)|(büyük|hayati|kritik|stratejik) (bir )?önem*
       temeli?dir|temel taş*|vazgeçilmez*|kutsal(dır| kabul| sayıl*)|(yaşam|hayat|canlılar) için (gerekli|zorunlu)*
@@ -21,37 +21,37 @@ export const standingCues: Cues = {
   },
 
   repute: {
-    weight: 2.3,
+    weight: 2.5,
     matches: phrases(
       `(olarak|biri|birisi) (kabul edil|görül|gösteril|sayıl|nitelen|hatırlan)*|sayılır|inanılır`,
     ),
   },
 
-  becoming: { weight: 2.4, matches: phrases(`haline (gel|getir)*`) },
+  becoming: { weight: 2.5, matches: phrases(`haline (gel|getir)*`) },
 
   reach: {
-    weight: 1.9,
+    weight: 2,
     matches: phrases(
-      `dünya(?! (savaş|kupa|şampiyona))*|yeryüzü*|evren(in|de*)|insanlı[kğ]*|tarih(in|te*|inin|indeki| boyunca)`,
+      `dünya(?<!orta dünya)(?! (savaş|kupa|şampiyona|bankası))*|yeryüzü*|evren(in|de*)|insanlı[kğ]*|tarih(in|te|teki|inin|indeki| boyunca)`,
     ),
   },
 
   history: {
-    weight: 1.2,
+    weight: 1.8,
     matches: phrases(
-      `imparatorlu*|uygarlı*|medeniyet*|devrim*|feth*|fetih*|yıkıl*|yasakla*|keşf*|icad*|kahraman*|efsanevi`,
+      `imparatorlu*|uygarlı*|medeniyet*|devrim*|feth*|fetih*|yıkıl*|yasakla*|keşf*|icad*|kahraman*|efsanevi|ayaklanma*|direniş*|nazi*|hitler*|köle*|sürgün*`,
     ),
   },
 
   stature: {
-    weight: 1.1,
+    weight: 1.8,
     matches: phrases(
-      `önemli|öncü|büyük bir|olağanüstü|benzersiz|devasa|muazzam|ünlü|popüler*|modern`,
+      `önemli|öncü|büyük bir|olağanüstü|benzersiz|devasa|muazzam|ünlü|popüler*|modern|başarı(lı|sı*|yla)?|birçok|milyon`,
     ),
   },
 
   people: {
-    weight: 1.5,
+    weight: 1.8,
     matches: phrases(`insan(lar*|ın)?(?! hak)|kişi(nin|yi|den)?|canlı(lar*)?`),
   },
 };
