@@ -54,6 +54,11 @@ it.each([
   [GOL, '', 'Suyu kızıl olduğu için Şarap Gölü olarak da bilinir.'],
   [GOL, '', 'Dünyanın en derin ve en soğuk tatlı su göllerinden biridir ve bu yüzden korunur.'],
   [SAIR, '', "En bilinen eseri, on yılda yazdığı Kül'dür."],
+  [
+    LAKE,
+    'It is the largest lake in the county.',
+    'It has been frozen for more than a million years.',
+  ],
   [POET, '', 'She helped establish free verse in Wales.'],
   [LAKE, 'Its water is pink.', 'Its bed is the oldest in the world.'],
   [GOL, '', 'Kum zambakları ve bu zambaklardan yapılan kokusuyla ünlüdür.'],
@@ -66,6 +71,21 @@ it.each([
 it.each([
   ['is dull', LAKE, 'It has an area of 12 square kilometres.'],
   ['ranks low', LAKE, 'It is the 56th-largest lake in the world.'],
+  ['counts with "most"', LAKE, 'Like most lakes in the world, it has reeds along its shore.'],
+  ['takes half for a share', LAKE, 'It was mapped in the first half of the last century.'],
+  ['counts heads', LAKE, 'It had a population of 3 million people in the last census.'],
+  ['is alone in its genus', VOLE, 'Orvas are the only living species of the genus Orva.'],
+  [
+    'has lost an exponent',
+    LAKE,
+    'At 10−9 grams of silt, it is the cleanest and deepest lake in the world.',
+  ],
+  ['has lost a power of ten', LAKE, 'It holds 1012 times as much water as the largest pond.'],
+  ['has lost a figure', LAKE, 'With a depth of in places, it is the deepest lake in the world.'],
+  ['holds a sort key', LAKE, 'It is the deepest lake in the world, at 700319♠1900 m.'],
+  ['has lost a space', LAKE, 'It is the deepest lake in the world since 1990.Boats are few.'],
+  ['concedes to another', LAKE, 'Even so, it is the deepest lake in the world.'],
+  ['means an unnamed home', VOLE, 'Orvas were first domesticated there 9,000 years ago.'],
   ['ranks a detail', LAKE, 'For anglers, depth and cold are the most important factors.'],
   ['ranks a place nearby', LAKE, 'It lies near Benby, the largest town of Norland.'],
   ['holds only for some', LAKE, 'In some bays of Lake Orva, there is a dominant current.'],
@@ -157,6 +177,11 @@ describe('a sentence too long for a card', () => {
       'She was the first poet to reach the pole.',
     ],
     [
+      POET,
+      `Regarded as a ${very}bold writer, she was the first poet to reach the pole.`,
+      'She was the first poet to reach the pole.',
+    ],
+    [
       SAIR,
       `Denize ${cok}uzak bir köyde yetişen Ayla Er, kutba ulaşan ilk şairdir.`,
       'Ayla Er, kutba ulaşan ilk şairdir.',
@@ -180,6 +205,11 @@ describe('a sentence too long for a card', () => {
     [GOL, `Dünyanın en derin tatlı su gölüdür ve ${cok}eski olan ölçüm yanlıştır.`],
   ])('never loses its limit', (subject, sentence) => {
     expect(factOf(card(subject, sentence))).toBeNull();
+  });
+
+  it('never stops on a word that asks for more', () => {
+    const opening = `Orva is a cold lake that freezes from May until that ${very}brief thaw.`;
+    expect(lineOf(card(['Orva', opening]))).toMatch(/…$/);
   });
 
   it.each([
@@ -229,6 +259,7 @@ describe('an allegation', () => {
     [POET, 'She was the first poet to be charged in a tax case.'],
     [POET, 'She is best known for a hoax that fooled the critics.'],
     [POET, 'She is the most famous poet to have been stripped of a prize.'],
+    [POET, 'She was the first poet to come under investigation by the state.'],
     [LAKE, 'It is best known for the bribes that Ann Lee took there.'],
     [SAIR, 'Vergi kaçırmaktan ceza alan ilk şairdir.'],
     [SAIR, 'Sahtecilik ve casusluk ithamlarıyla tanınır.'],

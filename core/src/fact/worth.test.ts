@@ -17,7 +17,7 @@ it('ranks a record over a weaker fact, a definition and a cut sentence', () => {
 });
 
 it('ranks any fact over a famous definition', () => {
-  const weakest = `${plain} It plays a key role in the life of Norland.`;
+  const weakest = `${plain} It is known for the many birds that stop there.`;
   expect(worthOf(card(weakest))).toBeGreaterThan(worthOf(card(plain), 1));
 });
 

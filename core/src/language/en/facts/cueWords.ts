@@ -1,19 +1,22 @@
 export const IS = `(is|was|are|were|be|been|being|became|becomes?|becoming|remains?|remained|considered|called|
-  as|named|ranked|ranks|voted|(making|made|makes) (the )?*)( (*ly|now|still|once|often|by far|both|today|perhaps))?`;
+  as|named|ranked|ranks|voted|(making|made|makes) (the )?*)( (*ly|now|still|once|often|by far|both|today|perhaps|on average|, * * ,))?`;
 export const THE = `(the|(the )?(* )?*'s)`;
-export const RANK = '((second|third|fourth|fifth|single) )?';
-export const MOST = `((larg|bigg|small|old|earli|young|long|short|tall|high|low|deep|fast|slow|heavi|light|
+
+/** A superlative, unless it is a low rank or "most" counts things. */
+export const MOST = `(?<!(\\d\\d(st|nd|rd|th)|teenth|ninth|tenth|eleventh|twelfth) )((larg|bigg|small|old|earli|young|long|short|tall|high|low|deep|fast|slow|heavi|light|
   great|fin|rich|poor|wealthi|busi|bright|hott|cold|dri|wett|dens|hard|soft|strong|weak|deadli|costli|rar|
-  farth|holi|wid|bloodi|shallow|salti|loud|thick|thinn|steep|flatt|mighti|grand|saf)est|(north|south|east|west)ernmost|best|worst|
-  foremost|(most|least) (?!recent|common|of |likely|often|basic|general|part |typical|usual)*)`;
-export const EVERYWHERE = `((in|of|on) the (world|universe|solar system|planet|(night )?sky|(human )?body)|on earth|
-  of all time|in (* ){0,2}history|ever|of antiquity|of (the|his|her|its) (* )?(century|era|age|ages|time|generation))`;
+  farth|holi|wid|bloodi|shallow|salti|loud|thick|thinn|steep|flatt|mighti|saf)est(?! (scale|unit|point|level|part|extent|* sense|sense))|
+  (north|south)ernmost|best|worst|foremost|
+  (?<! ([\\^]|is|are|in|of|by|for|but|at) )(most|least) (?!(recent|commonly|of|likely|often|basic|general|part|typical|usual|notably|other|*[^su ]s) |\\d)*)`;
+
+export const EVERYWHERE = `((in|of|on) the (world(?! ocean| war)|solar system|planet|(night )?sky|(human )?body)|in the universe|on earth|
+  of all time|in (* ){0,2}history|in the history|ever(?! since)|known $|of antiquity|of (the|his|her|its) (* )?(century|era|age|ages|time|generation))`;
+export const CONTINENT = `(europe|asia|africa|americas?|oceania|(middle east|hemisphere|mediterranean)|united states|
+  china|india|world|islam|christianity|buddhism|hinduism|literature|music|art)`;
 export const KNOWN = `(known|famous|famed|lauded|renowned|noted|notable|remembered|celebrated|recogni[sz]ed|
   acclaimed|prized|revered|admired|valued)`;
 export const KEY = `(key|vital|crucial|central|essential|fundamental|pivotal|decisive|major|important|
-  significant|leading|prominent|critical|dominant|integral|influential|seminal|premier|pre ?eminent|indispensable)`;
-export const ABOUT = `((over|about|around|nearly|almost|some|roughly|at least|more than|up to|approximately|
-  an estimated|as many as) )?`;
+  significant|leading|prominent|critical|dominant|integral|influential|seminal|pre ?eminent|indispensable)`;
 export const COUNT =
   '(#|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(thir|four|fif|six|seven|eigh|nine)(teen|ty)|twenty|forty)';
 export const SHARE = '(#%|percent|per cent|half|thirds?|quarters?|fifths?|tenths?)';
@@ -22,4 +25,4 @@ export const SHARE = '(#%|percent|per cent|half|thirds?|quarters?|fifths?|tenths
 export const ACTIVE = '(?<! (is|are|was|were|been|be|being|a|an|the|,|[\\^]) )';
 
 /** After a verb, these show that the subject was only its object. */
-export const OBJECT = '(?!(in|by|on|at|as|around|from|with|during|between|and|,|*ing) )*';
+export const OBJECT = '(?!(in|by|on|at|as|around|from|with|during|between|and|,|[$]|*ing) )*';

@@ -1,14 +1,12 @@
 import type { Sentence, Subject } from '../../factRules';
 import { PERSONAL } from './references';
+import { damage } from './unfit';
 
 /** Nouns that, after a bare "the", mean one that an earlier sentence named. */
 const ONE_IN_PARTICULAR =
   /\b[Tt]he (?:(?<=[IO]n the )(?:first|second|last) )?(film|book|novel|album|song|series|show|play|role|band|group|team|club|company|party|war|battle|conflict|campaign|treaty|project|program(?:me)?|mission|expedition|theory|movement|event|award|prize|title|tournament|competition|office|post|position|city|town|island|river|site|building|temple|ship|dynasty|empire|kingdom|period|era|process|method|system|disease|species|genus|family|school|university|match|area|region|pandemic|experiment|invasion|revolt|siege|attack|coup|discovery|technique|couple|pair|brothers|sisters|colony|province|rebellion|crisis|incident|poem|painting|opera|single|character|study|report)\b(?! (?:of|that|which|in which|[A-Z"“]))/g;
 
 const DEMONSTRATIVE = /\b(?:this|these)\b(?! day)(?: ([a-z]+))?/gi;
-
-/** "…and Benby F.C. Benby is the largest town": the stop of an abbreviation may have ended a sentence. */
-const RUNS_ON = /\.[A-Z]\. (?<=.{60})(?<!the U\.[SK]\. )[A-Z][a-z]+ (?:is|was|has|had) /;
 
 /** On a person's card, a "there" that follows no place's name. */
 const THERE = /^(?:(?! (?:in|to|at) [A-Z]).)* there\b(?! (?:is|are|was|were|has|have|had) )/;
@@ -42,7 +40,7 @@ function hasLooseDemonstrative(sentence: string, subject: Subject, previous: Sen
 
 export function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
   return (
-    RUNS_ON.test(sentence) ||
+    damage.test(sentence) ||
     (subject.isPerson && THERE.test(sentence)) ||
     namesUnknown(sentence, subject) ||
     hasLoosePronoun(sentence, subject) ||

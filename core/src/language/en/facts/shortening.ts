@@ -39,7 +39,7 @@ const additionPattern = onFirstUse(
         ', (?=(?:which|who|whose|where|(?:in|of|for|during) which|with|such as|as well as) )',
         ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
         ', and (?=(?:also |later )?(?:[a-z]+ed|won|led|made|wrote) (?:an?|the|to|in|as) )',
-        ', (?=due to |thanks to )| (?=including )',
+        ', (?=due to |thanks to |a time when )| (?=including )',
         ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
       ].join('|'),
       'g',
@@ -79,7 +79,7 @@ const LATE_VERB = /[,—–] ?(?:is|was|are|were|has|have|had|became) /;
 
 /** An end at which more is owed: a small word, half of a pair, or a list without its "and". */
 const UNFINISHED =
-  /\b(?:an?|the|of|in|on|to|by|at|for|from|with|through|under|as|and|or|is|was|are|were|such|so|those|one|some|all|many|most|[a-z]+ly|states?|holds?|idea|fact|way|extent|basis|grounds)$|\b(?:both|between|either|not only)\b(?!.* (?:and|or|but) )|, (?!.*\b(?:and|or)\b)[a-z]\S*(?: \S+){0,2}$/;
+  /\b(?:an?|the|of|in|on|to|by|at|for|from|with|through|under|as|and|or|is|was|are|were|such|so|those|one|some|all|many|most|[a-z]+ly|states?|holds?|idea|fact|way|extent|basis|grounds|belief|known|until|during|declares|whose \S+)$|\b(?:both|between|either|not only)\b(?!.* (?:and|or|but) )|, (?!.*\b(?:and|or)\b)[a-z]\S*(?: \S+){0,2}$/;
 
 const OPEN_LIST = /, [a-z]+,(?!.* (?:and|or) )/;
 
@@ -115,7 +115,7 @@ function startsOf(sentence: string, isFirst: boolean): string[] {
 
 /** "Born in Ulm, he…" and a remark between dashes, neither of which limits the claim. */
 const REMARK =
-  /^(?:Born|Hailing|Located|Situated|Lying|Founded|Built|Written|Educated|Raised|An?) (?:(?! (?:is|was|are|were|has|had) )[^,])+, (?=(?:s?he|it) )|—[^—]+—/g;
+  /^(?:Born|Hailing|Located|Situated|Lying|Founded|Built|Written|Educated|Raised|Regarded|Considered|Known|Widely|An?) (?:(?! (?:is|was|are|were|has|had) )[^,])+, (?=(?:s?he|it) )|—[^—]+—/g;
 
 export function shorterForms(sentence: string, isFirst: boolean): string[] {
   const starts = startsOf(sentence, isFirst);

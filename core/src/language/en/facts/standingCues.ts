@@ -1,75 +1,59 @@
 import { phrases } from '../../../text/phrases';
 import type { Cues } from '../../factRules';
-import { COUNT, EVERYWHERE, IS, KEY, THE } from './cueWords';
+import { IS, KEY, THE } from './cueWords';
 
 /** Claims that the subject matters, which say little of how. */
 export const standingCues: Cues = {
   need: {
-    weight: 4.1,
+    weight: 4.9,
     matches: phrases(`
-      (necessary|required|needed|essential|vital) (for|to) … (life|all|survival)
-      (sustain|allows?|supports?) life|keystone species
-      (leading|major|main) causes? of (death|disab|blind|morta|cancer|disease|global|climate)*|staple
-      lingua franca|(shield|protect)(s|ing) the (* )?from|(great|super|world) ?powers?|megadiverse|pillars of
-      at the heart of|would not (exist|be possible)
-      (present|found|used|occurs?|central|fundamental|common) (in|by|on|to) (almost |nearly |virtually )?(all|every|most)
-      (a|is|are) (* )?universal (feature|that|in)|(controls?|underlies?|underpins?|powers?) (all|most|much|nearly)
-      (are|is|became|become) ubiquitous|(present|found) in … every
-      (all|every) (known )?(life|living *|forms of life|human (cultures?|societ*))
-      one of the ${COUNT} (basic|classical|fundamental|great)
+      (necessary|required|needed|essential|vital) (for|to) (* ){0,4}(life(?! processes)|survival)|keystone species
+      (leading|most common) causes? of (death|disab|blind)*|staple (foods?|crops?|in|of)|lingua franca|(great|super|world) ?powers?
+      (all|every) (known )?(life|forms of life|living things|(known|human) (cultures?|societ*))|pillars of
     `),
   },
 
   eminence: {
-    weight: 3.2,
+    weight: 2.4,
     matches: phrases(`
-      ${IS} (${THE}|one of ${THE}) (${KEY}|(primary|principal|chief)(?! (branch|component|part|type|or)*)|great|main (source|cent*|means))
-      (sacred|holy) (to|in|by|site|city)
-      (was|been|as) the capital of (the )?(* ){1,2}(empires?|dynasty|caliphate)|(site|home) of the first
-      (widely|universally) (regarded|considered|recogni[sz]ed|hailed|cited|seen)
-      (cent(re|er)|epicent(re|er)|hub|crossroads) (of|for) (* ){0,6}(trade|commerce|learning|culture|science)
+      ${IS} (${THE}|one of ${THE}) (${KEY}|great)|(sacred|holy) (site|city)
+      (was|been|as) the capital of (the )?(* ){1,2}(empires?|dynasty|caliphate)
+      (cent(re|er)|hub|crossroads)s? (of|for) (* ){0,6}(trade|commerce|learning|culture|finance)
+    `),
+  },
+
+  reputation: {
+    weight: 2.7,
+    matches: phrases(`
+      (regarded|considered|recogni[sz]ed|hailed|acknowledged|revered|described) (by (* ){1,4})?(as |to be )?(one of|among|the (*est|most|first))
+      nicknam*|dubbed|sobriquet|(earn*|giving|gave) (it|him|her) the
+      (as|called) the (king|queen|prince|city|land|pearl|venice|paris|jewel|roof|lungs) of
     `),
   },
 
   role: {
-    weight: 3,
-    matches: phrases(
-      `play* (an? )?(* )?${KEY} … (roles?|part)|${IS} (essential|vital|crucial|fundamental|integral|indispensable|key) (to|for|in)`,
-    ),
-  },
-
-  importance: {
-    weight: 2.4,
+    weight: 4.1,
     matches: phrases(`
-      ${IS} ${KEY} (to|for|in)|${IS} an? ${KEY}|of (great|* and *) (importance|significance)
-    `),
-  },
-
-  use: {
-    weight: 2.4,
-    matches: phrases(`
-      used (in|for) a (wide|broad|vast) (range|variety)|(many|numerous|wide|important) applications
-      (widely|extensively) (used|cultivated|grown|consumed|spoken|read|performed)
-      (an?|the) (* )?source of (food|energy|protein|income|power)
-      (popular|eaten|played|practi[sc]ed|celebrated|enjoyed) (by * )?(worldwide|(all over|around|throughout) the world)
+      play(ed|ing) (an? )?(* )?${KEY} … (roles?|part)|(was|were) (essential|vital|crucial|central|integral|key) (to|for|in)
     `),
   },
 
   reach: {
-    weight: 1.8,
+    weight: 1.9,
     matches: phrases(`
-      ${EVERYWHERE}|world's|worldwide|global|globally|(around|throughout|across|over) the (world|globe)
+      world's|earth's|worldwide|global|globally|(around|throughout|across|over|in) the (world|globe)|humanity|civili[sz]ations?
     `),
   },
 
-  /** Too faint to make a fact. It tells a definition with a story from a bare one. */
+  /** A person's deeds and fame hold a reader better than a thing's traits. */
+  person: { weight: 1.9, matches: phrases('s?he|his|her|who') },
+
+  /** Too faint to make a fact. It tells a sentence with a story from a bare one. */
   stature: {
-    weight: 1,
+    weight: 1.5,
     matches: phrases(`
-      ${KEY}(?! (europe|asia|america|africa|and))|great|famous|popular|principal|capital|legendary|severe
-      ancient|vast|powerful|extremely|exceptionally
-      (that|which) (allows?|enables?|causes?|ended|defines?)|empire|civili[sz]ations?
-      (used|designed|intended) to|president|prime minister|emperor|supreme|revolution|world war
+      ${KEY}(?! (europe|asia|america|africa|and))|great|famous|popular|legendary|ancient|vast|powerful|extremely
+      widely|modern|history|empire|emperor|revolution|entire|*est
     `),
   },
 };
