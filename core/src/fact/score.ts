@@ -1,4 +1,4 @@
-import type { Cue, Cues, Role } from '../language/factRules';
+import type { Cues, Role } from '../language/factRules';
 import { memoized } from '../model/memoized';
 import type { Spaced } from '../text/phrases';
 
@@ -33,19 +33,19 @@ export function scoreOf(sentence: Spaced, role: Role, cues: Cues): number {
   const roleCost = ROLE_COSTS[role];
   if (roleCost === undefined) return PLAIN_SCORE;
 
-  const sumOf = (some: readonly Cue[], share: number): number =>
-    some
-      .filter(({ matches }) => matches(sentence))
-      .reduce((sum, { weight }, at) => sum + weight * share ** at, 0);
-
   const { telling, dull } = sortedCues(cues);
-  const gain = sumOf(telling, FURTHER_SHARE);
-  if (gain === 0) return PLAIN_SCORE;
+  const gain = telling
+    .filter(({ matches }) => matches(sentence))
+    .reduce((sum, { weight }, at) => sum + weight * FURTHER_SHARE ** at, 0);
 
   const loss = Math.max(
     0,
     (LENGTH.least - sentence.length) * LOSS_PER_CHARACTER.short,
     (sentence.length - LENGTH.most) * LOSS_PER_CHARACTER.long,
   );
-  return PLAIN_SCORE + Math.max(0, gain * (1 - loss) + sumOf(dull, 1) - roleCost);
+  const left = dull.reduce(
+    (sum, { weight, matches }) => (sum > 0 && matches(sentence) ? sum + weight : sum),
+    gain * (1 - loss) - roleCost,
+  );
+  return PLAIN_SCORE + Math.max(0, left);
 }
