@@ -8,7 +8,7 @@ import { createVisitor } from './soak/visitor';
 import { createWays } from './soak/ways';
 import { startWorld } from './soak/world';
 import { signIn } from './support/account';
-import { driveApp } from './support/appDriver';
+import { driveApp, installed } from './support/appDriver';
 
 // The seed fixes the order of the moves and faults. What a tap finds also depends on timing.
 // The default one reaches saves, both languages, an account change and both servers' faults early.
@@ -27,6 +27,7 @@ test(`soak: ${STEPS} random steps among faults, from seed ${SEED}`, async ({ pag
   await page.addInitScript(watchClicks);
   page.on('filechooser', (chooser) => chooser.element().dispatchEvent('cancel'));
   await app.onboard();
+  await installed(page);
   await signIn(app, { codeFor: world.mailedCode });
   const visitor = await createVisitor(app, world);
 

@@ -7,7 +7,6 @@ import { logRequests } from '../../dev/wikipedia/edge/requestLog';
 import { endlessContent } from '../../dev/wikipedia/endless/endlessContent';
 import { startStandIn } from '../../dev/wikipedia/standIn';
 import { startDevServer } from '../../server/dev/start';
-import { installed } from '../support/appDriver';
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
@@ -68,14 +67,8 @@ export async function startWorld(page: Page) {
     now,
   });
   const gateway = await startGateway(server.url);
+  const setOffline = (offline: boolean) => page.context().setOffline(offline);
   await page.clock.install();
-
-  // Later launches find the code in the browser's cache.
-  let installing: Promise<void> | undefined;
-  async function setOffline(offline: boolean) {
-    if (offline) await (installing ??= installed(page));
-    await page.context().setOffline(offline);
-  }
 
   /** The account's rows, asked past the gateway. None for a token that it refuses. */
   async function rowsOnServer(token: string, since = ''): Promise<PullReply['changes']> {

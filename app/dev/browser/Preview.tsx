@@ -8,8 +8,9 @@ import { linking } from './linking';
 const SAMPLE_LABEL = { en: 'Sample content', tr: 'Örnek içerik' };
 
 /** A phone holds all of the app from the start. A page says when it does, and can go offline. */
-function onReady(onboarded: boolean): void {
-  void loadTheRest(onboarded).then(() => document.body.classList.add('installed'));
+async function install(): Promise<void> {
+  await loadTheRest();
+  document.body.classList.add('installed');
 }
 
 /** The app, and the page around it. */
@@ -25,7 +26,7 @@ export function Preview({ launch, standIn }: { launch: Launch; standIn: boolean 
 
   return (
     <>
-      <App launch={launch} linking={linking} onReady={onReady} />
+      <App launch={launch} linking={linking} onFeedMounted={install} />
       {standIn && <span className="sample-label">{SAMPLE_LABEL[language]}</span>}
     </>
   );

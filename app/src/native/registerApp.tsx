@@ -17,7 +17,7 @@ export function registerApp(services: Services): void {
     // The keyboard, the share sheet and the file picker follow the reader's choice as well.
     useLayoutEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
 
-    return <App launch={launch} onReady={(onboarded) => void loadTheRest(onboarded)} />;
+    return <App launch={launch} onFeedMounted={loadTheRest} />;
   }
 
   AppRegistry.registerComponent(name, () => PhoneApp);

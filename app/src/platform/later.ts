@@ -11,9 +11,9 @@ export function later<Code>(load: () => Promise<Code>): () => Promise<Code> {
   return load;
 }
 
-/** Loads that code a piece at a time, so that no tap waits for it. Onboarding has time to spare. */
-export async function loadTheRest(onboarded: boolean): Promise<void> {
-  await new Promise<void>((resolve) => setTimeout(resolve, onboarded ? AFTER_LAUNCH_MS : 0));
+/** Loads that code a piece at a time, so that no tap waits for it. */
+export async function loadTheRest(): Promise<void> {
+  await new Promise<void>((resolve) => setTimeout(resolve, AFTER_LAUNCH_MS));
 
   // A piece may add others to the list. One that fails is asked for again when it is needed.
   for (const load of loaders) await load().then(nextTurn, nextTurn);

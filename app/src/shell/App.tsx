@@ -18,11 +18,10 @@ interface Props {
   launch: Launch;
   /** Gives screens addresses, where the platform has an address bar. */
   linking?: LinkingOptions<Routes>;
-  /** The first screen has mounted. */
-  onReady?(onboarded: boolean): void;
+  onFeedMounted?(): Promise<void>;
 }
 
-export function App({ launch, linking, onReady }: Props): ReactElement {
+export function App({ launch, linking, onFeedMounted }: Props): ReactElement {
   const { stores, restarts } = useStore(launch);
   const chosen = useStore(stores.settings, (state) => state.theme);
   const system = useColorScheme();
@@ -43,7 +42,7 @@ export function App({ launch, linking, onReady }: Props): ReactElement {
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <Navigation linking={linking} handed={handed} onReady={onReady} />
+                <Navigation linking={linking} handed={handed} onFeedMounted={onFeedMounted} />
               </ErrorBoundary>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -93,10 +93,10 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
 interface Props {
   linking?: LinkingOptions<Routes>;
   handed: Handed | null;
-  onReady?(onboarded: boolean): void;
+  onFeedMounted?(): Promise<void>;
 }
 
-export function Navigation({ linking, handed, onReady }: Props): ReactElement {
+export function Navigation({ linking, handed, onFeedMounted }: Props): ReactElement {
   const { settings } = useStores();
   const { dark, background } = useTheme();
   const theme = useMemo(
@@ -115,6 +115,10 @@ export function Navigation({ linking, handed, onReady }: Props): ReactElement {
   // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
   useEffect(() => setLaunching(false), []);
   const tabsMounted = useDeferredValue(onboarded) && !isLaunching;
+  useEffect(() => {
+    if (tabsMounted) void onFeedMounted?.();
+  }, [tabsMounted, onFeedMounted]);
+
   const showsFirstCard = onboarded && !tabsMounted;
   const statusBarStyle = dark || onFeed || showsFirstCard ? 'light' : 'dark';
 
@@ -124,10 +128,7 @@ export function Navigation({ linking, handed, onReady }: Props): ReactElement {
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={() => {
-        noteScreen();
-        onReady?.(onboarded);
-      }}
+      onReady={noteScreen}
       onStateChange={noteScreen}
     >
       {/* iOS asks the stack's top screen for the style. A closing modal returns to this one's. */}
