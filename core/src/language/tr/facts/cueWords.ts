@@ -1,5 +1,5 @@
 /** "En az" is "at least", "en son" is "latest", and "En İyi … Ödülü" is an award's name. */
-export const MOST = `en (?!çok * etkile|az (?!bulunan|nüfus|bilinen)|aza |çok *'n?[dt][ae]n? *(?<![ae]n) |(fazla|çok) (#|beş|üç|iki)|yüksek ses|(iyi|kötü) (,|şekilde|*m[ae] )|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |basit |genel |tipik |
+export const MOST = `en (?!çok * etkile|az (?!bulunan|nüfus|bilinen)|aza |çok *'n?[dt][ae]n? *(?<![ae]n) |(fazla|çok) (#|beş|üç|iki)|yüksek ses|(iyi|kötü) (,|şekilde|*m[ae] )|sık |uygun |yakın |son |geç |azından |başta|sonunda|erken |(basit|kısa tanım*) |genel |tipik |
   geniş (anlam|sınır)|üst |alt |düşük |iyi … (ödül|dalında|dalların)|(batı|doğu|kuzey|güney)*(?<!ki) |iyi arkadaş|(büyük|küçük) (oğl|kız|erkek|çocu|kardeş))*`;
 
 /** "İlk olarak" and "ilk kez" only date a thing, and "ilk on" is a place in a chart. */
@@ -11,7 +11,7 @@ export const FIRST = `(ilk|tek)(?! (olarak|kez|defa|başta|önce|başına|#|on |
 export const FIRST_OF = `${FIRST}(?<=([aeiuü]n|ki|m[iuü]ş|[iuü]ğ[iuü]*|[iuü]kl[ae]ri|sahip|'[dt][ae]) ...)`;
 
 export const EVERYWHERE = `(dünya(nın|da|daki)|dünya'*|dünya (üzerinde*|tarihi*|edebiyat*)|yeryüzü*|evren(in|deki)|tarih(in|te|teki|inin|indeki)|
-  zamanların|gelmiş geçmiş|(türkiye|avrupa|asya|afrika|amerika|sistemi)'*|yüzyılın)`;
+  zamanların|gelmiş geçmiş|(türkiye|avrupa|asya|afrika|amerika|sistemi)'(n?[iuü]n|n?[dt][ae](ki)?)|yüzyılın)`;
 
 /** The predicate comes last, so a claim on the subject stands a few words before a clause's end. */
 const IS =

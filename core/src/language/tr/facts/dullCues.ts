@@ -8,17 +8,9 @@ const LOW =
 export const dullCues: Cues = {
   lowRank: {
     weight: -3.9,
-    matches: phrases(
-      `^ ((?!en |üçüncü |ikinci )* ){0,30}(en (* ){1,3}${LOW}(?! yüzyıl)|${LOW} (en|büyük|sıra*))`,
-    ),
-  },
-
-  /** A runner-up is news only in a large field. */
-  runnerUp: {
-    weight: -0.8,
-    matches: phrases(
-      `^ ((?!dünya|avrupa)* ){0,30}(ikinci|üçüncü|dördüncü|beşinci|[2-5][.]) (en|büyük|*[dt][iuü]r|* ol(du|muştur))`,
-    ),
+    matches: phrases(`
+      ^ ((?!en |üçüncü |ikinci )* ){0,30}(en (* ){1,3}${LOW}(?! yüzyıl)|${LOW} (en|büyük|sıra*))
+    `),
   },
 
   /** The best or first among the subject's own things. */
@@ -26,7 +18,6 @@ export const dullCues: Cues = {
     weight: -3.5,
     matches: phrases(`
       (en * (ve )?|ilk )(* ){0,2}(rolü|kaydı|katkısı|skor|derece|deneyimi|sembolü|özellik|single|tekli|şarkıları)*
-      önemli (* )?(parçalarından|özelliklerinden|isimlerle)
     `),
   },
 
@@ -48,8 +39,8 @@ export const dullCues: Cues = {
   smallSet: {
     weight: -2.8,
     matches: phrases(`
-      (cinsinin|cinsindeki|familyasının|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın|maçının|ekibin|festivalin|örgütün) … (ilk|tek|en)
-      en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|hayran|yan etki|gelişmesi)*
+      (cinsinin|cinsindeki|familyasının|serisinin|serinin|sezonunun|sezonun|albümün|filmin|grubun|dizinin|oyunun|kariyerinin|maçın) … (ilk|tek|en)
+      en * (fark|avantaj|özelli|neden|sebe|belirti|yol|karakter|kısm|yan etki)*
       ^ (* )?en (* ){1,3}(türleri|biçimleri|yerler|olanlar)|^ en (yaygın|çok) (olarak )?kullan*|en eski (adı|adları|ismi)
     `),
   },
@@ -96,7 +87,7 @@ export const dullCues: Cues = {
   pastime: {
     weight: -1,
     matches: phrases(`
-      sezon*|lig*|takım(ı*)?|kulü[pb]*|turnuva*|şampiyona*|maç*|futbol*|albüm*|single*|tekli*|billboard|karakter*
+      sezon*|lig([dt]*|i*|e)?|takım(ı*)?|kulü[pb]*|turnuva*|şampiyona*|maç*|futbol*|albüm*|single*|tekli(si*)?|billboard|karakter*
     `),
   },
 
@@ -112,8 +103,8 @@ export const dullCues: Cues = {
   /** News of one day, or a figure that has gone stale. */
   dated: {
     weight: -0.9,
-    matches: phrases(
-      `(ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık) #*|20[0-9]+ … itibar*`,
-    ),
+    matches: phrases(`
+      (ocak|şubat|mart|nisan|mayıs|haziran|temmuz|ağustos|eylül|ekim|kasım|aralık) #*|20[0-9]+ … itibar*
+    `),
   },
 };

@@ -28,7 +28,7 @@ export const legacyCues: Cues = {
     matches: phrases(`
       (babası|atası|annesi|kurucusu|başlangıcı)'? (olarak )?(da )?(kabul|sayıl*|görül*|düşünül*|adlandırıl*|${KNOWN})
       öncü(sü*|lüğü ile|lerinden*|lük et(ti|miştir)| ol${DID})|(mucidi|kaşifi)([dy]*| olarak| ve| $)|icat et*
-      (keşfet|ispatla|kanıtla)(${DID}|m[ae]s*)|(ispatla|kanıtla)yan|*[dt][iuü]ğ[iuü]n[iuü] (bul|göster)${DID}
+      (keşfet|ispatla|kanıtla)(${DID}|m[ae]s*)|(ispatla|kanıtla)yan|*[dt][iuü]ğ[iuü]n[iuü] bul${DID}
       (ilk|teori*|kuram*|teorem*|kavram*|yöntem*|yasa*) … (geliştir|tasarla|ortaya (at|koy)|formüle et)${DID}
     `),
   },
@@ -70,7 +70,7 @@ export const legacyCues: Cues = {
   honour: {
     weight: 5.7,
     matches: phrases(`
-      nobel('*)?|pulitzer*|dünya (kültür )?miras*|unesco*|yedi harika*|başyapıt*|şaheser*|(ulusal|milli|halk) kahraman*
+      nobel('*)?|pulitzer*|(pritzker|turing|fields) (* )?(ödül|madalya)*|dünya (kültür )?miras*|unesco*|yedi harika*|başyapıt*|şaheser*|(ulusal|milli|halk) kahraman*
     `),
   },
 

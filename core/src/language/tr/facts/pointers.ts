@@ -30,11 +30,11 @@ function namesUnknown(sentence: string, subject: Subject): boolean {
 
 /** A sentence that ends on no verb is a list's item or a caption, and needs what introduced it. */
 const FINITE =
-  /(?:[dt][ıiuü]|[aeıiuüo]r|m[ae]z|m[ıiuü]ş|m[ae]kt[ae]|sahip|var|yok)(?:l[ae]r)?["”]?\.$/;
+  /(?:[dt][ıiuü]|[aeıiuüo]r|m[ae]z|m[ıiuü]ş|m[ae]kt[ae]|sahip|var|yok)(?:l[ae]r)?(?:["”]?\.$|: )/;
 
 export function pointsElsewhere(sentence: string, subject: Subject, previous: Sentence): boolean {
   return (
-    !FINITE.test(sentence.slice(-12)) ||
+    !FINITE.test(sentence.includes(': ') ? sentence : sentence.slice(-12)) ||
     namesUnknown(sentence, subject) ||
     hasLooseDemonstrative(sentence, subject, previous)
   );

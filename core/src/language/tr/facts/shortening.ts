@@ -165,7 +165,9 @@ function fromName(sentence: string): string[] {
 
 export function shorterForms(sentence: string, isFirst: boolean, title?: string): string[] {
   const starts = startsOf(sentence, clauseEndPattern());
-  if (!isFirst) return [...starts, ...fromName(sentence)];
+  // What stands before a colon only announces its point.
+  if (!isFirst)
+    return [...starts.filter(({ length }) => sentence[length - 1] !== ':'), ...fromName(sentence)];
 
   const definition = starts.at(-1) ?? sentence;
   const name = nameOpening(definition, title);

@@ -22,32 +22,32 @@ export const standingCues: Cues = {
 
   repute: {
     weight: 2.5,
-    matches: phrases(
-      `(olarak|biri|birisi) (kabul edil|görül|gösteril|sayıl|nitelen|hatırlan)*|sayılır|inanılır`,
-    ),
+    matches: phrases(`
+      (olarak|biri|birisi) (kabul edil|görül|gösteril|sayıl|nitelen|hatırlan)*|sayılır|inanılır
+    `),
   },
 
   becoming: { weight: 2.5, matches: phrases(`haline (gel|getir)*`) },
 
   reach: {
     weight: 2,
-    matches: phrases(
-      `dünya(?<!orta dünya)(?! (savaş|kupa|şampiyona|bankası))*|yeryüzü*|evren(in|de*)|insanlı[kğ]*|tarih(in|te|teki|inin|indeki| boyunca)`,
-    ),
+    matches: phrases(`
+      dünya(?<!orta dünya)(?! (savaş|kupa|şampiyona|bankası))*|yeryüzü*|evren(in|de*)|insanlı[kğ]*|tarih(in|te|teki|inin|indeki| boyunca)
+    `),
   },
 
   history: {
     weight: 1.8,
-    matches: phrases(
-      `imparatorlu*|uygarlı*|medeniyet*|devrim*|feth*|fetih*|yıkıl*|yasakla*|keşf*|icad*|kahraman*|efsanevi|ayaklanma*|direniş*|nazi*|hitler*|köle*|sürgün*`,
-    ),
+    matches: phrases(`
+      imparatorlu*|uygarlı*|medeniyet*|devrim*|feth(ed|et|in)*|fetih*|yıkıl*|yasakla*|keşf*|icad*|efsanevi|ayaklanma*|direniş*|nazi(ler*)?|hitler*|köle*|sürgün*
+    `),
   },
 
   stature: {
     weight: 1.8,
-    matches: phrases(
-      `önemli|öncü|büyük bir|olağanüstü|benzersiz|devasa|muazzam|ünlü|popüler*|modern|başarı(lı|sı*|yla)?|birçok|milyon`,
-    ),
+    matches: phrases(`
+      önemli|öncü|büyük bir|olağanüstü|benzersiz|devasa|muazzam|ünlü|popüler*|modern|başarı(lı|sı*|yla)?|birçok|milyon
+    `),
   },
 
   people: {

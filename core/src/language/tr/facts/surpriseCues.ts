@@ -26,9 +26,9 @@ export const surpriseCues: Cues = {
 
   sales: {
     weight: 2.8,
-    matches: phrases(
-      `(milyar*|[1-9][0-9]+ milyon*) … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|hasılat*)`,
-    ),
+    matches: phrases(`
+      (milyar*|[1-9][0-9]+ milyon*) … (sat(tı|mış*|ıl*|an|arak|ış*)|kopya*|hasılat*)
+    `),
   },
 
   plenty: {
@@ -38,9 +38,9 @@ export const surpriseCues: Cues = {
 
   comparison: {
     weight: 4,
-    matches: phrases(
-      `${COUNT} kat(ı|ından)? (daha|kadar|fazla*|büyük*)|${COUNT} katıdır|(tüm|bütün) … *[dt][ae]n (* ){0,2}(daha|büyük*)`,
-    ),
+    matches: phrases(`
+      ${COUNT} kat(ı|ından)? (daha|kadar|fazla*|büyük*)|${COUNT} katıdır|(tüm|bütün) … *[dt][ae]n (* ){0,2}(daha|büyük*)
+    `),
   },
 
   /** What is rare in a creature or a thing. */
@@ -54,7 +54,7 @@ export const surpriseCues: Cues = {
   twist: {
     weight: 4.3,
     matches: phrases(`
-      (sanılanın|bilinenin|inanışın) aksine|tesadüfen|yanlışlıkla|(rastlantı|şans|kaza) eseri|şaka*
+      (sanılanın|bilinenin|inanışın) aksine|tesadüfen|yanlışlıkla|(rastlantı|şans|kaza) eseri|şaka(yla)?
       gizemini koru*|çıplak gözle|namağlup|hiç(bir)? (* )?(yenil|kaybet)*
       (nadir|ender|birkaç|sayılı|çok az) *[dt][ae]n biri*|(henüz|yalnızca|sadece) * (yaşında|günlük|aylık)*
       (rağmen|karşın) … *m[ae]z $
@@ -64,9 +64,9 @@ export const surpriseCues: Cues = {
   /** All, none or only. */
   absolute: {
     weight: 2,
-    matches: phrases(
-      `tüm|bütün|hiç|hiçbir|asla|neredeyse|yalnızca|sadece|bile|dahi|adeta|aslında|yoktur|rağmen|değil|tek başına`,
-    ),
+    matches: phrases(`
+      tüm|bütün|hiç|hiçbir|asla|neredeyse|yalnızca|sadece|bile|dahi|adeta|aslında|yoktur|rağmen|değil|tek başına
+    `),
   },
 
   age: {

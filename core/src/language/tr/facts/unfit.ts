@@ -16,7 +16,7 @@ export const leansBack = phrases(`
   ^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
   ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
   bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
-  bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|ertesi
+  bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|mezk[uû]r|ertesi
   (sonraki|önceki) (yıl|sene|sezon|ay|gün)|takip eden|aşağıda*|yukarıda*|şöyle*|şunlar*
   (aynı|o) (yıl*|sene*|dönem*|sezon*|gün*|tarih*|sıra*|zamana|zamandan|zamanlar*)
 `);
