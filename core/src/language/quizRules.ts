@@ -30,7 +30,7 @@ export interface QuizRules {
   grammar: GrammarRules;
 }
 
-export interface Field {
+interface Field {
   words: string;
   examples: string;
 }
@@ -85,6 +85,8 @@ export interface NumberRules {
   marks: { group: string; decimal: string };
   /** Marks a blank that stands for a share or an age. */
   underHundred: RegExp;
+  /** Marks a blank for an amount that the sentence also gives in another unit. */
+  restated: RegExp;
   /** Marks a sentence whose numbers are bookkeeping, and soon out of date. */
   statistics: RegExp;
 }
@@ -109,6 +111,10 @@ export interface DefinitionRules {
   definingPartOf(opening: string): string;
   /** Finds each word that stands as a nationality does, with its space, where it could be left out. */
   nationality: RegExp;
+  /** Finds a phrase around a blank that a definition is still true without: "in the genus ____". */
+  spared: RegExp;
+  /** Marks a sentence on the page, and not on its subject. */
+  pageNote: RegExp;
   /** Marks a lead that opens with a birth or a death. */
   born: RegExp;
   /** Marks the first sentence on a state that is no more. */

@@ -110,6 +110,17 @@ export function isSameCircle(...kinds: [Kind, Kind]): boolean {
   return kinds[0] === kinds[1] || CIRCLES.some(hasBoth);
 }
 
+const NO_ANIMALS: readonly Kind[] = ['plant', 'fungus', 'microbe'];
+
+/** Whether no living thing is of both kinds. */
+export function areExclusive(...kinds: [Kind, Kind]): boolean {
+  return (
+    kinds[0] !== kinds[1] &&
+    kinds.every((kind) => familyOf(kind) === 'life' && kind !== 'taxon') &&
+    (!kinds.includes('animal') || kinds.some((kind) => NO_ANIMALS.includes(kind)))
+  );
+}
+
 export function isPersonKind(kind: Kind | undefined): boolean {
   return kind !== undefined && familyOf(kind) === 'people';
 }

@@ -5,7 +5,7 @@ import type { Card } from '../model/card';
 import { familyOf } from '../model/kind';
 import { memoized } from '../model/memoized';
 import { entriesOf, lexiconOf, withoutArticle } from '../quiz/lexicon';
-import { kindOf, sureKindOf } from '../quiz/subjects/kindOf';
+import { kindOf } from '../quiz/subjects/kindOf';
 import { isFitLine } from '../text/fit';
 import { foldCase } from '../text/fold';
 
@@ -48,7 +48,7 @@ export function isGenericCard(card: Card, subject: Card, link: { hasSection: boo
   if (isGeneric(card.title, subject) || PATH_RULES[card.lang].unit.test(definition)) return true;
   if (link.hasSection) return false;
 
-  const kind = sureKindOf(card);
+  const kind = kindOf(card);
   return (
     isCountry(card) ||
     kind === 'country' ||

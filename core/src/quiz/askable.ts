@@ -1,6 +1,7 @@
 import { wholeOpening, withoutConnectives } from '../fact/forms';
 import { readLead, statementsOf } from '../fact/statements';
 import { RULES } from '../language/languages';
+import { QUIZ_RULES } from '../language/quizLanguages';
 import type { CardText } from '../model/card';
 import { memoized } from '../model/memoized';
 import { withoutAsides } from '../text/asides';
@@ -26,6 +27,9 @@ export interface Askable {
   isOfSubject: boolean;
 }
 
+const isPageNote = (text: string, { lang }: CardText): boolean =>
+  QUIZ_RULES[lang].definitions.pageNote.test(text);
+
 /** The lead's first sentence, whole, but for other names that would give the title away. */
 export const definitionOf = memoized((card: CardText): string | null => {
   const { lead, lang, title } = card;
@@ -33,7 +37,7 @@ export const definitionOf = memoized((card: CardText): string | null => {
 
   // An editor may have left out the stop.
   const stopped = / .*[\p{L}\d]$/u.test(first) ? `${first}.` : first;
-  if (!endsWithStop(stopped)) return null;
+  if (!endsWithStop(stopped) || isPageNote(stopped, card)) return null;
 
   const whole = RULES[lang].facts.withoutOtherNames(stopped, nameIn(title));
   if (whole.length <= LONGEST.whole) return whole;
@@ -45,7 +49,7 @@ const isWhole = (text: string): boolean => endsWithStop(text) && /^["“]?[\p{Lu
 /** The lead's later sentences that stand alone, the most telling first. */
 export const standingIn = memoized((card: CardText): Askable[] =>
   statementsOf(card)
-    .filter(({ isFirst }) => !isFirst)
+    .filter(({ isFirst, text }) => !isFirst && !isPageNote(text, card))
     .map(({ text, role }) => ({ text, start: 0, isOfSubject: role !== 'absent' })),
 );
 
@@ -74,7 +78,7 @@ export const askableOf = memoized((card: CardText): Askable[] => {
     const text = withoutConnectives(shown.join(' '), card.lang);
     const isAskable =
       text.length <= LONGEST.pair &&
-      shown.every(isWhole) &&
+      shown.every((each) => isWhole(each) && !isPageNote(each, card)) &&
       !standsAlone(sentence, card) &&
       (at < 2 || standsAlone(last ?? '', card)) &&
       isFair({ text });

@@ -1,5 +1,5 @@
 import { QUIZ_RULES } from '../language/quizLanguages';
-import type { Field, QuizRules } from '../language/quizRules';
+import type { QuizRules } from '../language/quizRules';
 import { CONTINENT_OF, type Region } from '../language/regions';
 import type { Kind } from '../model/kind';
 import type { Language } from '../model/language';
@@ -34,7 +34,7 @@ export interface Term {
 interface Lexicon {
   functionWords: ReadonlySet<string>;
   honorifics: ReadonlySet<string>;
-  fieldOfStem: ReadonlyMap<string, Field>;
+  fieldOfStem: ReadonlyMap<string, string>;
   kindOfNoun: ReadonlyMap<string, Kind>;
   /** By every word for it or its people, and by each of its cities. */
   countryOf: ReadonlyMap<string, Country>;
@@ -122,7 +122,9 @@ const lexiconFrom = memoized((rules: QuizRules): Lexicon => {
     functionWords: wordSet(rules.grammar.functionWords),
     honorifics: wordSet(rules.names.honorifics),
     kindOfNoun: keyByEntry<Kind>(rules.kindNouns),
-    fieldOfStem: indexed(Object.values(rules.fields), ({ words }) => wordsOf(words)),
+    fieldOfStem: indexed(Object.keys(rules.fields), (field) =>
+      wordsOf(rules.fields[field]?.words ?? ''),
+    ),
     countries,
     countryOf: indexed(countries, ({ name, people, cities, otherNames }) => [
       name,

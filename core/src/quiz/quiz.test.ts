@@ -20,6 +20,15 @@ const coral = cardFromLead(4, 'Coral', 'Corals are animals that build reefs.', n
 const comet = cardFromLead(5, 'Comet', 'A comet is an icy body with a tail.');
 const neon = cardFromLead(6, 'Neon', 'Neon is a gas that glows red.');
 
+const villages = ['Norby', 'Sudby', 'Westby', 'Eastby', 'Marlby', 'Oakby', 'Fenby', 'Holby'].map(
+  (name, at) =>
+    cardFromLead(
+      10 + at,
+      name,
+      `${name} is a village whose mill was built by Ann Q${'aeiouybc'[at]}x in ${1701 + at}.`,
+    ),
+);
+
 describe('buildQuiz', () => {
   const read = [otter, heron, fern, coral, comet, neon];
   const quizzes = (cards: Card[]) =>
@@ -28,9 +37,14 @@ describe('buildQuiz', () => {
     ).flat();
 
   it('varies the reads and the place of the right option', () => {
-    const questions = quizzes(read);
-    expect(new Set(questions.map(({ card }) => card.id)).size).toBe(6);
+    const questions = quizzes(villages);
+    expect(new Set(questions.map(({ card }) => card.id)).size).toBe(villages.length);
     expect(new Set(questions.map(({ rightIndex }) => rightIndex)).size).toBe(4);
+  });
+
+  it('passes over a read that has no fair options, while others have', () => {
+    const odd = cardFromLead(9, 'Quillon Papers', 'The Quillon Papers came to light in 1990.');
+    expect(quizzes([odd, ...villages]).map(({ card }) => card)).not.toContain(odd);
   });
 
   it('offers no article that an earlier question was on', () => {

@@ -81,6 +81,29 @@ describe('reviewQuestion', () => {
     expect(review.prompt).toContain('Poor families');
   });
 
+  it('asks no title among mere examples while the lead has two other blanks', () => {
+    const mill = english(
+      'Marl Mill',
+      'Marl Mill is a building that went up in 1790. It ground the corn of Eastwick and Norby for the garrison. It closed in 1931.',
+    );
+    const asked = [quizQuestion(mill, sourcesOf()).key];
+    const kinds = [1, 2, 3].map(() => {
+      const { key, kind } = reviewQuestion(mill, sourcesOf(), { asked });
+      asked.push(key);
+      return kind;
+    });
+
+    expect(kinds).not.toContain('title');
+  });
+
+  it('asks no amount that the sentence gives in another unit', () => {
+    const span = english(
+      'Longspan',
+      'Longspan is a bridge. It runs for about 800 metres, or 2,600 feet.',
+    );
+    expect(everyQuestion(span).map(({ kind }) => kind)).not.toContain('quantity');
+  });
+
   it('asks for nothing that an earlier answer in the round has shown', () => {
     const [, first] = reviews(1);
     const earlier = english(

@@ -1,5 +1,6 @@
 import { factOf } from '../fact/fact';
 import { isPersonKind } from '../model/kind';
+import { onFirstUse } from '../model/onFirstUse';
 import { isCapitalised } from '../text/words';
 import { definitionOf, type Askable } from './askable';
 import { descriptionGaps } from './gaps/description';
@@ -9,7 +10,7 @@ import { keyOf, type Draft, type QuestionKind } from './question';
 import { kindOf } from './subjects/kindOf';
 import { isOfKind } from './subjects/peers';
 import { definitionSpans } from './title/blanks';
-import { draftOf, isFair } from './title/offer';
+import { draftOf } from './title/offer';
 import { definitionOffer, maskedOffer, pairOffer, sentenceOffer } from './title/titleOffers';
 import { WORTH } from './worth';
 
@@ -53,14 +54,24 @@ function waysOf(gaps: readonly Gap[], setting: Setting, loss: number): Way[] {
   }));
 }
 
-function titleGap(setting: Setting, offerFor: typeof sentenceOffer, worth: number): Gap {
+/** A title has its worth only among close options. */
+function titleGaps(setting: Setting, offerFor: typeof sentenceOffer, worth: number): Gap[] {
   const { sentence, card, sources, peers } = setting;
+  const offerOnce = onFirstUse(() => ({
+    offer: offerFor(sentence, card, peers().filter(isOfKind)),
+  }));
 
-  function ask(): Draft | null {
-    const offer = offerFor(sentence, card, peers().filter(isOfKind));
-    return offer && isFair(offer) ? draftOf(offer, card, sources.random) : null;
-  }
-  return { kind: 'title', start: 0, end: 0, worth, ask };
+  const gapIf = (quality: 'isClose' | 'isClean', itsWorth: number): Gap => ({
+    kind: 'title',
+    start: 0,
+    end: 0,
+    worth: itsWorth,
+    ask() {
+      const { offer } = offerOnce();
+      return offer?.[quality] ? draftOf(offer, card, sources.random) : null;
+    },
+  });
+  return [gapIf('isClose', worth), gapIf('isClean', WORTH.looseTitle + worth / 10)];
 }
 
 /** The ways to ask the sentences that follow a definition. */
@@ -69,9 +80,9 @@ export function waysOfSentences(sentences: readonly Askable[], article: Article)
     const setting = { ...article, sentence: text };
     const gaps = gapsIn(setting).filter((gap) => gap.start >= start);
 
-    if (isOfSubject) gaps.push(titleGap(setting, sentenceOffer, WORTH.titleOfSentence));
-    gaps.push(titleGap(setting, maskedOffer, WORTH.poor));
-    if (start === 0) gaps.push(titleGap(setting, pairOffer, WORTH.poor));
+    if (isOfSubject) gaps.push(...titleGaps(setting, sentenceOffer, WORTH.titleOfSentence));
+    gaps.push(...titleGaps(setting, maskedOffer, WORTH.poor));
+    if (start === 0) gaps.push(...titleGaps(setting, pairOffer, WORTH.poor));
     return waysOf(gaps, setting, at * LOSS_BY_SENTENCE + (isOfSubject ? 0 : LOSS_OFF_SUBJECT));
   });
 }
@@ -88,6 +99,6 @@ export function waysOfDefinition(article: Article): Way[] {
     ({ start, end }) => !subject || start >= subject.end || end <= (from ?? 0),
   );
 
-  gaps.push(titleGap(setting, definitionOffer, WORTH.titleOfDefinition));
+  gaps.push(...titleGaps(setting, definitionOffer, WORTH.titleOfDefinition));
   return waysOf(gaps, setting, LOSS_BY_SENTENCE);
 }

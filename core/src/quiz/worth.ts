@@ -22,6 +22,8 @@ export const WORTH = {
   poor: -0.4,
   /** Asked only where the lead has nothing else that is new. */
   lastResort: -1,
+  /** A title that its options or its kind's name half give away. */
+  looseTitle: -1.1,
   /** Asked only to keep the same question from coming twice running. */
   unfair: -2,
 } as const;

@@ -73,11 +73,13 @@ function wordDraft({ words }: NumberWords): typeof rankDraft {
 /** How many, how much, and which in an order. */
 export function amountGaps(setting: Setting): Gap[] {
   const { sentence, card } = setting;
-  const { amount, rank, counts, ranks, statistics } = QUIZ_RULES[card.lang].numbers;
+  const { amount, rank, counts, ranks, statistics, restated } = QUIZ_RULES[card.lang].numbers;
   if (statistics.test(sentence)) return [];
 
   const isShown = (found: Found): boolean => {
     const visible = `${card.title} ${blanked(sentence, found)}`.toLowerCase();
+    if (restated.test(visible)) return true;
+
     return found.text.length > 3
       ? visible.includes(found.text)
       : wordsOf(visible).includes(found.text.replace(/\.$/, ''));

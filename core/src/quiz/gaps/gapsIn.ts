@@ -62,7 +62,11 @@ export function gapsIn(setting: Setting): Gap[] {
   // Where the answer is only an example, a wrong option may be another.
   const words = [...names, ...termGaps(setting)]
     .filter((gap) => !example.test(blanked(sentence, gap)))
-    .map((gap) => (isInList(setting, gap) ? worthAtMost(gap, gap.worth / 2) : gap));
+    .map((gap) =>
+      isInList(setting, gap)
+        ? worthAtMost(gap, gap.kind === 'term' ? WORTH.unfair : gap.worth / 2)
+        : gap,
+    );
 
   return [...words, ...yearGaps(setting), ...amountGaps(setting)].filter(
     (gap) => !isQuoted(sentence, gap),

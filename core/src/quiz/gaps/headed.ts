@@ -4,6 +4,8 @@ import type { Language } from '../../model/language';
 import { rootsOf } from '../clues';
 import { entriesOf, lexiconOf } from '../lexicon';
 import { bareTitle, type Name } from '../subjects/names';
+import { kindOf } from '../subjects/kindOf';
+import { isFreelyNamed } from '../subjects/statedKind';
 import { countriesNamedIn, profileOf } from '../subjects/profile';
 import { WORTH } from '../worth';
 import { blanked, type Gap, type Setting } from './gap';
@@ -31,7 +33,10 @@ function namesWith(head: string, other: CardText): string[] {
   const named = leadNamesOf(other).filter(
     (name) => name.text.includes(head) && !opensSentence(other.lead, name),
   );
-  return [bareTitle(other.title), ...named.map(({ text }) => text)];
+  const names = [bareTitle(other.title), ...named.map(({ text }) => text)];
+
+  // A game may be called after islands, and so may all that its lead names.
+  return isFreelyNamed(kindOf(other)) && other.title.includes(head) ? [] : names;
 }
 
 function examplesWith(head: string, lang: Language): string[] {

@@ -6,7 +6,7 @@ import { memoized } from '../../model/memoized';
 import { rootsOf } from '../clues';
 import { lexiconOf } from '../lexicon';
 import { kindNamedIn } from '../subjects/kindNamedIn';
-import { kindOf, sureKindOf } from '../subjects/kindOf';
+import { kindOf } from '../subjects/kindOf';
 import { bareTitle, givenName, type Gender, type Name } from '../subjects/names';
 import { isOfKind } from '../subjects/peers';
 import { profileOf } from '../subjects/profile';
@@ -98,7 +98,7 @@ function personAt(text: string, name: Name, lang: Language): Person | null {
 const peopleOf = memoized((card: CardText): Person[] => {
   const { lead, lang } = card;
   const title = bareTitle(card.title);
-  const kind = sureKindOf(card);
+  const kind = kindOf(card);
   const subject = isPersonKind(kind)
     ? personIn({ text: title, start: 0, end: title.length }, lang, kind)
     : null;
@@ -117,11 +117,11 @@ function cardsNear(setting: Setting, calling: Kind): CardText[] {
   const cards = new Set([
     ...peers.map((peer) => peer.card),
     ...heldCards(setting, MOST_CARDS, ({ hook }) => Boolean(people && hook.includes(people))),
-    ...heldCards(setting, MOST_CARDS, (other) => isSameCircle(sureKindOf(other), calling)),
+    ...heldCards(setting, MOST_CARDS, (other) => isSameCircle(kindOf(other), calling)),
   ]);
 
   // A lead on a made-up figure names others who never lived.
-  return [...cards].filter((other) => familyOf(sureKindOf(other)) !== 'figures');
+  return [...cards].filter((other) => familyOf(kindOf(other)) !== 'figures');
 }
 
 function peopleLike(person: Person, setting: Setting, reach: number): string[] {
@@ -129,7 +129,7 @@ function peopleLike(person: Person, setting: Setting, reach: number): string[] {
   const calling = person.calling ?? kindOf(setting.card);
 
   function rankOf(other: Person, source: CardText): number {
-    const itsCalling = other.calling ?? sureKindOf(source);
+    const itsCalling = other.calling ?? kindOf(source);
     return (
       remoteness(source) +
       (other.tradition === person.tradition ? 0 : APART.tradition) +

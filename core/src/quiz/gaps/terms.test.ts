@@ -29,6 +29,21 @@ it('asks no word that others would fit as well', () => {
   );
 });
 
+it.each(['It holds zinc and lead in its piers.', 'It carries a canal festival every year.'])(
+  'puts off a word in a list or before a noun: %s',
+  (sentence) => {
+    const card = english(
+      'Longspan',
+      `Longspan is a bridge of note. ${sentence} It opened in 1932.`,
+    );
+    const first = reviewQuestion(card, sourcesOf());
+    const second = reviewQuestion(card, sourcesOf(), { asked: [first.key] });
+    const third = reviewQuestion(card, sourcesOf(), { asked: [first.key, second.key] });
+
+    expect([first, third].map(answerOf)).toEqual(['1932', '1932']);
+  },
+);
+
 it("asks a person's calling, but not who studied an idea while there is more to ask", () => {
   const first = (card) => answerOf(reviewQuestion(card, sourcesOf()));
 

@@ -3,6 +3,7 @@ import { QUIZ_RULES } from '../../language/quizLanguages';
 import { isPersonKind } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { placedWordsOf, type Span } from '../../text/words';
+import { cluesOf } from '../clues';
 import { lexiconOf, type Term } from '../lexicon';
 import { kindNamedIn } from '../subjects/kindNamedIn';
 import { kindOf } from '../subjects/kindOf';
@@ -40,10 +41,24 @@ function othersLike(text: string, { word, group }: Term, { card, sources }: Sett
   });
 }
 
+/** A word before a noun may have another sense, and the noun gives it away: "rugby league". */
+function isModifier(span: Span, { word }: Term, { sentence, card }: Setting): boolean {
+  const { lang } = card;
+  const text = sentence.slice(span.start, span.end);
+  const [next = ''] = /^ \p{Ll}+/u.exec(sentence.slice(span.end)) ?? [];
+  const modifies = text === word && cluesOf(next, lang).length > 0;
+
+  return modifies && kindNamedIn(text + next, lang) !== kindOf(card);
+}
+
 /** Whoever knows the subject at all knows its kind, and the words that its lead keeps using. */
-function worthOf({ word, list }: Term, { card }: Setting): number {
+function worthOf(span: Span, term: Term, setting: Setting): number {
+  const { card } = setting;
+  const { word, list } = term;
   const kind = kindOf(card);
-  if (list === 'spare' || (list === 'ofPeople' && !isPersonKind(kind))) return WORTH.lastResort;
+  if (list === 'ofPeople' && !isPersonKind(kind)) return WORTH.unfair;
+  if (list === 'spare') return WORTH.lastResort;
+  if (isModifier(span, term, setting)) return WORTH.lastResort;
 
   const isTheme =
     kindNamedIn(word, card.lang) === kind || card.lead.split(word).length > MOST_USES + 1;
@@ -62,7 +77,7 @@ function termGap(setting: Setting, span: Span): Gap | undefined {
   const inPlace = (other: string): string => (text === written ? other : prose.capitalised(other));
   const ask: Gap['ask'] = () =>
     wordsDraft(setting, span, othersLike(text, term, setting).map(inPlace));
-  return { ...span, kind: 'term', worth: worthOf(term, setting), ask };
+  return { ...span, kind: 'term', worth: worthOf(span, term, setting), ask };
 }
 
 /** A plain word or two that the language lists with others of their kind: a metal, an organ, a sport. */

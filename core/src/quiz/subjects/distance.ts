@@ -4,7 +4,8 @@ import { familyOf, isPersonKind, isSameCircle, isVague } from '../../model/kind'
 import { foldAccents } from '../../text/fold';
 import { lexiconOf } from '../lexicon';
 import { fieldOf, isSurelyOf } from './fieldOf';
-import { isPlain, kindOf, sureKindOf } from './kindOf';
+import { formOf, isLatin, kindOf } from './kindOf';
+import { isPlain } from './names';
 import { profileOf, type Profile } from './profile';
 
 /** What each difference adds to the distance. */
@@ -12,13 +13,15 @@ export const APART = {
   country: 1,
   length: 1,
   wording: 2,
-  region: 2,
-  subject: 3,
+  region: 3,
   era: 3,
-  gender: 3,
+  gender: 5,
   closeKind: 4,
   circle: 10,
-  subjectOfIdea: 4,
+  subject: 6,
+  form: 8,
+  /** Up to here, it takes more than a name to tell two subjects apart. */
+  close: 12,
   /** A reader has never met an example, so any held card of the kind comes before one. */
   example: 20,
   /** Two theories of different fields, or two ideas that only seem to share one. */
@@ -63,11 +66,15 @@ function ideaDistance(card: CardText, other: CardText): number {
 
 /** How far another subject is from being of a card's kind. */
 export function kindDistance(card: CardText, other: CardText): number {
-  const [kind, itsKind] = [kindOf(card), sureKindOf(other)];
+  const [kind, itsKind] = [kindOf(card), kindOf(other)];
 
-  if (familyOf(itsKind) !== familyOf(kind) || itsKind === 'unknown') return APART.family;
+  if (familyOf(itsKind) !== familyOf(kind) || [kind, itsKind].includes('unknown'))
+    return APART.family;
   if (familyOf(kind) === 'ideas') return ideaDistance(card, other);
   if (itsKind === kind) return 0;
+
+  // A Latin name does not tell a moth from a moss.
+  if (isLatin(card) && isLatin(other)) return APART.looseKind;
 
   // A poet and a painter are still two people, where a film and a song are not two of anything.
   if (!isPersonKind(kind)) return APART.kind;
@@ -90,6 +97,7 @@ export function nameDistanceFrom(card: CardText): (other: CardText) => number {
       (family === 'ideas' ? 0 : originDistance(own, its)) +
       (family !== 'ideas' && isOtherEra(own.year, its.year) ? APART.era : 0) +
       (own.isWoman === its.isWoman ? 0 : APART.gender) +
+      (family === 'people' || formOf(card) === formOf(other) ? 0 : APART.form) +
       (isWordedApart ? APART.wording : 0) +
       (Math.max(...lengths) > LENGTH_RATIO * Math.min(...lengths) ? APART.length : 0)
     );

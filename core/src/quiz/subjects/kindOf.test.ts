@@ -19,6 +19,7 @@ it.each([
   ['office', english('Duke of Marl', 'The Duke of Marl was the commander of its garrison.')],
   ['concept', english('Disease', 'A disease is a disorder of a living body.')],
   ['mammal', english('Marl whale', 'The Marl whale is a marine mammal.', 'Large animal')],
+  ['concept', english('Secret file', 'A secret file is material that a government hides by law.')],
   ['game', turkish('Dokuztaş', 'Dokuztaş, iki kişilik bir strateji oyunudur.')],
   ['ruler', turkish('III. Orhan', 'III. Orhan, beyliğin kurucusudur.')],
   ['town', turkish('Kumdur', 'Kumdur, ovanın ortasındaki bir şehirdir.')],

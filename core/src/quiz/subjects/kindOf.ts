@@ -2,12 +2,9 @@ import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { familyOf, type Family, type Kind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
-import { leadSentences } from '../../text/hook';
 import { lexiconOf } from '../lexicon';
-import { kindNamedIn } from './kindNamedIn';
-import { bareTitle } from './names';
+import { bareTitle, isPlain } from './names';
 import { statedKindOf } from './statedKind';
-import { votesOf } from './votes';
 
 /** "Volcano" is no mountain beside Etna, and "Pope" no person. This is what such titles are. */
 const IN_GENERAL: Partial<Record<Family, Kind>> = {
@@ -28,33 +25,32 @@ const IN_GENERAL: Partial<Record<Family, Kind>> = {
   documents: 'concept',
 };
 
-/** A lead on anything at all may name these. */
-const NAMED_IN_PASSING: ReadonlySet<Family> = new Set([
-  'people',
-  'times',
-  'ideas',
-  'surveys',
-  'speech',
-  'honours',
-  'standards',
-]);
-
-const FEWEST_VOTES = 3;
-
-/** Whether a title has neither a number nor a capital past its first letter. */
-export const isPlain = (title: string): boolean => !/\d|.\p{Lu}/u.test(bareTitle(title));
-
 /** Whether the lead writes the title in lower case. */
 export function isCommonNoun({ title, lead, lang }: CardText): boolean {
   const name = QUIZ_RULES[lang].grammar.lowerCase(bareTitle(title));
   return isPlain(title) && lead.includes(` ${name.length > 4 ? name.slice(0, -1) : name}`);
 }
 
+const LATIN = /^[A-Z][a-z]+(?:(?: [a-z]+){0,2}(?:us|a|um|is|ae|es)| [a-z]+(?:[^s]i|e|x|on|ns))$/;
+
+/** How a title is made, which a reader sees before what it means. */
+export const formOf = memoized((card: CardText): 'common' | 'proper' | 'genus' | 'species' => {
+  const name = bareTitle(card.title);
+  if (isCommonNoun(card)) return 'common';
+  if (familyOf(kindOf(card)) === 'life') {
+    if (!LATIN.test(name)) return 'common';
+    return name.includes(' ') ? 'species' : 'genus';
+  }
+  return isPlain(name) && (name.includes(' ') || !hasParticulars(card)) ? 'common' : 'proper';
+});
+
+export const isLatin = (card: CardText): boolean => ['genus', 'species'].includes(formOf(card));
+
 /** A particular thing is defined by a date, a place or a maker. */
 const hasParticulars = ({ hook }: CardText): boolean => / [\p{Lu}\d]/u.test(hook);
 
-/** What a card is surely about. Only this makes it a wrong option for another. */
-export const sureKindOf = memoized((card: CardText): Kind => {
+/** What a card is about. */
+export const kindOf = memoized((card: CardText): Kind => {
   const kind = statedKindOf(card);
   const isPhrase = bareTitle(card.title).includes(' ');
 
@@ -75,26 +71,3 @@ export const sureKindOf = memoized((card: CardText): Kind => {
   const isGeneral = isKindNoun || (isCommonNoun(card) && !isParticular);
   return (isGeneral && IN_GENERAL[familyOf(kind)]) || kind;
 });
-
-/** The noun that a later sentence defines it by, or failing that the one that its lead uses most. */
-function guessedKindOf(card: CardText): Kind {
-  const { lead, lang, title } = card;
-  const { definingPartOf } = QUIZ_RULES[lang].definitions;
-
-  function likelyKindIn(text: string): Kind | undefined {
-    const kind = kindNamedIn(text, lang);
-    return kind && !NAMED_IN_PASSING.has(familyOf(kind)) ? kind : undefined;
-  }
-
-  const defined = leadSentences(lead, lang, title)
-    .slice(1, 4)
-    .map(definingPartOf)
-    .map(likelyKindIn);
-  const voted = votesOf(card, likelyKindIn).find(({ votes }) => votes >= FEWEST_VOTES);
-  return defined.find(Boolean) ?? voted?.value ?? 'unknown';
-}
-
-/** What a card is about, or seems to be. */
-export const kindOf = memoized((card: CardText): Kind =>
-  sureKindOf(card) === 'unknown' ? guessedKindOf(card) : sureKindOf(card),
-);

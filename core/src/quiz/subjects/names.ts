@@ -51,6 +51,9 @@ export function bareTitle(title: string): string {
   return title.replace(/ \([^()]*\)$/, '');
 }
 
+/** Whether a title has neither a number nor a capital past its first letter. */
+export const isPlain = (title: string): boolean => !/\d|.\p{Lu}/u.test(bareTitle(title));
+
 export function isGivenAndFamilyName(title: string): boolean {
   const [first = '', ...rest] = bareTitle(title).split(' ');
   const hasSurname = rest.length < 3 && isCapitalised(rest.at(-1) ?? '');

@@ -7,7 +7,7 @@ import { nameIn } from '../../text/hook';
 import type { Span } from '../../text/words';
 import { mentions, rootsOf } from '../clues';
 import { lexiconOf, type Country } from '../lexicon';
-import { sureKindOf } from './kindOf';
+import { kindOf } from './kindOf';
 import { bareTitle, givenName } from './names';
 
 /** What a reader can tell of a subject from its name alone, and so match to a prompt. */
@@ -46,7 +46,7 @@ export function countriesNamedIn(text: string, lang: CardText['lang']): Country[
 
 /** The word of a person's definition that says where they are from, with the space after it. */
 export function nationalityIn(definition: string, card: CardText): Span | undefined {
-  if (!isPersonKind(sureKindOf(card))) return undefined;
+  if (!isPersonKind(kindOf(card))) return undefined;
 
   const { countryOf } = lexiconOf(card.lang);
   const isPeople = (word: string): boolean => countryOf.get(word)?.people === word;
@@ -69,7 +69,7 @@ function isWoman({ title, lead, lang }: CardText): boolean {
 
 export const profileOf = memoized((card: CardText): Profile => {
   const { title, description, hook, lead, lang } = card;
-  const kind = sureKindOf(card);
+  const kind = kindOf(card);
   const name = kind === 'town' ? nameIn(title) : bareTitle(title);
   const definition = `${description ?? ''} ${hook}`;
 

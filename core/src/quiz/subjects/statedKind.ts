@@ -2,10 +2,10 @@ import { RULES } from '../../language/languages';
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { familyOf, isPersonKind, type Family, type Kind } from '../../model/kind';
-import type { Language } from '../../model/language';
 import { lexiconOf } from '../lexicon';
+import { belies } from './fieldOf';
 import { kindNamedIn } from './kindNamedIn';
-import { bareTitle, isGivenAndFamilyName } from './names';
+import { bareTitle, isGivenAndFamilyName, isPlain } from './names';
 
 /** Enough of a lead to hold its first sentence, with the other names and dates in it. */
 const OPENING_LENGTH = 1000;
@@ -19,7 +19,7 @@ const FREELY_NAMED: ReadonlySet<Family | Kind> = new Set([
   'company',
 ]);
 
-const isFreelyNamed = (kind: Kind | undefined): boolean =>
+export const isFreelyNamed = (kind: Kind | undefined): boolean =>
   kind !== undefined && (FREELY_NAMED.has(kind) || FREELY_NAMED.has(familyOf(kind)));
 
 const BROAD: ReadonlySet<Kind> = new Set(['concept', 'animal', 'taxon']);
@@ -73,28 +73,32 @@ function isPerson({ title, hook, lead, lang }: CardText, defined: Kind | undefin
   return mayBeName && facts.isPerson(lead, hook);
 }
 
-function kindByTitle({ title, lang }: CardText, defined: Kind | undefined): Kind | undefined {
+function kindByTitle(card: CardText, defined: Kind | undefined): Kind | undefined {
+  const { title, lang } = card;
   const country = lexiconOf(lang).countryOf.get(title);
   if (country?.cities.includes(title)) return 'town';
   if (country?.name.endsWith(title)) return 'country';
 
   const named = kindNamedIn(bareTitle(title), lang);
-  if (!named || named === 'realm') return named;
+  if (!named || belies(card, named)) return undefined;
+  if (named === 'realm' && (!defined || familyOf(defined) !== 'bodies')) return named;
   if (familyOf(named) === 'conflicts' && title.includes(' ')) return named;
   if (defined && SURELY_DEFINED.has(defined)) return undefined;
-  if (isPersonKind(named)) return defined ? undefined : 'office';
+  if (isPersonKind(named)) return defined || title.includes('(') ? undefined : 'office';
 
   const saysMore = TOLD_BY_NAME.has(familyOf(named));
-  return saysMore || !defined || defined === 'concept' ? named : undefined;
+  return saysMore || !defined || (defined === 'concept' && !isPlain(title)) ? named : undefined;
 }
 
 /** The first kind that the texts name, unless a later one says which concept or which animal. */
-function definedIn(texts: readonly string[], lang: Language): Kind | undefined {
+function definedIn(texts: readonly string[], card: CardText): Kind | undefined {
   let defined: Kind | undefined;
 
   for (const text of texts) {
-    const kind = kindNamedIn(text, lang);
-    if (kind && (!defined || defined === 'concept' || familyOf(kind) === 'life')) defined = kind;
+    const kind = kindNamedIn(text, card.lang);
+    if (!kind || belies(card, kind)) continue;
+
+    if (!defined || defined === 'concept' || familyOf(kind) === 'life') defined = kind;
     if (defined && !BROAD.has(defined)) break;
   }
   return defined;
@@ -113,7 +117,7 @@ export function statedKindOf(card: CardText): Kind | undefined {
 
   const opening = hook.endsWith('…') ? lead.slice(0, OPENING_LENGTH) : hook;
   const texts = [description ?? '', definitions.definingPartOf(opening), bracket].filter(Boolean);
-  const defined = definedIn(texts, lang);
+  const defined = definedIn(texts, card);
   if (isPerson(card, defined)) return callingIn(texts, card);
 
   // A developer or a publisher may be a firm or its founder.

@@ -1,6 +1,7 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
 import { isPersonKind } from '../../model/kind';
+import { memoized } from '../../model/memoized';
 import { foldAccents } from '../../text/fold';
 import { isCapitalised, wordsOf, type Span } from '../../text/words';
 import { cluesOf } from '../clues';
@@ -35,15 +36,37 @@ export function namesSubject(sentence: string, span: Span, card: CardText): bool
   return formsOf(lowerCase(profileOf(card).name)).includes(written);
 }
 
+/** Whether some words turn on the same noun as the title. */
+function sharesHead(words: string, card: CardText): boolean {
+  const { headNounsOf } = QUIZ_RULES[card.lang].definitions;
+  const heads = headNounsOf(profileOf(card).name);
+  return headNounsOf(words).some((noun) => heads.includes(noun));
+}
+
+/** Whether opening words only begin the name of something else: "Marl ferries" for "Marl Bridge". */
+function runsOn(sentence: string, { start, end }: Span, card: CardText): boolean {
+  if (/^ \p{Lu}/u.test(sentence.slice(end)) && end - start < card.title.length / 2) return true;
+
+  const words = sentence.slice(start, end);
+  const [, subject] = QUIZ_RULES[card.lang].definitions.openingSubject.exec(sentence) ?? [];
+  return (
+    !isPersonKind(kindOf(card)) &&
+    sentence.charAt(end) === ' ' &&
+    subject?.length !== end &&
+    profileOf(card).name.startsWith(`${words} `) &&
+    !sharesHead(words, card)
+  );
+}
+
 /** Whether the title can fill a blank, where the others only hide its words. */
 export function isSubjectBlank(sentence: string, span: Span, card: CardText): boolean {
   const opens = /^(?:\S{1,3} )?["“]?$/.test(sentence.slice(0, span.start));
-  const runsOn =
-    /^ \p{Lu}/u.test(sentence.slice(span.end)) && span.end - span.start < card.title.length / 2;
   const hasOtherNames = foldAccents(sentence.slice(span.start, span.end))
     .replace(',', '')
     .startsWith(`${profileOf(card).foldedName} `);
-  return (opens && !runsOn) || hasOtherNames || namesSubject(sentence, span, card);
+  return (
+    (opens && !runsOn(sentence, span, card)) || hasOtherNames || namesSubject(sentence, span, card)
+  );
 }
 
 /** The words with which a definition names its subject, whether or not they are the title's. */
@@ -67,8 +90,8 @@ function subjectSpan(sentence: string, spans: readonly Span[], card: CardText): 
   return undefined;
 }
 
-/** What to blank in a lead's first sentence. Two of the subject's names in a row are one blank. */
-export function definitionSpans(sentence: string, card: CardText): Span[] {
+/** Two of the subject's names in a row are one blank. */
+function findDefinitionSpans(sentence: string, card: CardText): Span[] {
   const found = titleSpans(sentence, profileOf(card).name, card.lang);
   const subject = subjectSpan(sentence, found, card);
   const [first, ...rest] = subject
@@ -81,6 +104,17 @@ export function definitionSpans(sentence: string, card: CardText): Span[] {
   for (const span of rest) if (nextName.test(sentence.slice(end, span.start))) end = span.end;
 
   return [{ start: first.start, end }, ...rest.filter(({ start }) => start >= end)];
+}
+
+/** A definition is tried with each other sentence of its lead. */
+const knownSpansOf = memoized<CardText, Map<string, Span[]>>(() => new Map());
+
+/** What to blank in a lead's first sentence. */
+export function definitionSpans(sentence: string, card: CardText): Span[] {
+  const known = knownSpansOf(card);
+  const spans = known.get(sentence) ?? findDefinitionSpans(sentence, card);
+  known.set(sentence, spans);
+  return spans;
 }
 
 /** What to blank in a later sentence. Null where its blanks would mislead. */
@@ -98,9 +132,14 @@ export function mentionSpans(sentence: string, card: CardText): Span[] | null {
   return spans.every(isName) ? spans : null;
 }
 
+/** Whether a span is only the word for what the subject is: the "square" of "Wenceslas Square". */
 export function isKindWord(sentence: string, { start, end }: Span, card: CardText): boolean {
+  const { name } = profileOf(card);
   const word = sentence.slice(start, end);
-  return !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
+  if (wordsOf(word).length >= wordsOf(name).length) return false;
+
+  const isOfKind = !word.includes(' ') && kindNamedIn(word, card.lang) === kindOf(card);
+  return isOfKind || (!isCapitalised(word) && sharesHead(word, card));
 }
 
 /** The "He" or "It" that a sentence opens with. */

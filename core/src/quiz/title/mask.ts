@@ -92,7 +92,10 @@ function joinNames(spans: readonly Span[], text: string, title: string): Span[] 
       (insideName().test(gap) && isCapitalised(text.charAt(start))) ||
       (!gap.includes(',') && foldCase(` ${title}`).includes(foldCase(gap)));
 
-    if (last && isOneName) last.end = Math.max(last.end, end);
+    // A word of the title that follows the whole of it begins something else.
+    const isComplete = last && gap !== '' && text.slice(last.start, last.end) === title;
+
+    if (last && isOneName && !isComplete) last.end = Math.max(last.end, end);
     else joined.push({ start, end });
   }
   return joined;

@@ -1,6 +1,6 @@
 import { RULES } from '../../language/languages';
 import type { CardText } from '../../model/card';
-import { familyOf } from '../../model/kind';
+import { areExclusive, familyOf } from '../../model/kind';
 import type { Language } from '../../model/language';
 import { foldAccents } from '../../text/fold';
 import { cluesOf, foldedTextOf, mentions, rootsOf } from '../clues';
@@ -36,7 +36,7 @@ function particularsOf(prompt: string, lang: Language): string[] {
     .map(({ text }) => text)
     .filter((text) => !countryOf.has(text) && !groupOf.has(text) && !month.test(text));
 
-  return [...names, ...(prompt.match(/\d[\d.,]*\d/g) ?? [])].map(foldAccents);
+  return [...names, ...(prompt.match(/\d[\d.,]+\d/g) ?? [])].map(foldAccents);
 }
 
 /** A test for the subjects that a prompt on `card` is surely not true of. */
@@ -51,6 +51,7 @@ export function ruledOutBy(
   const roots = [...new Set(rootsOf(prompt, lang))];
   const particulars = particularsOf(prompt, lang);
   const namesCountry = own.country && countriesNamedIn(prompt, lang).includes(own.country);
+  const saysKind = telling === 'definition' || telling === 'scrap';
   const nameWords = own.name
     .split(' ')
     .filter((word) => kindNamedIn(word, lang) !== kindOf(card))
@@ -59,6 +60,8 @@ export function ruledOutBy(
   return (other) => {
     const its = profileOf(other);
     if (mentions(said, its.foldedName) || overlap(card, other)) return false;
+
+    if (saysKind && areExclusive(kindOf(card), kindOf(other))) return true;
 
     const text = foldedTextOf(other);
     const unsaid = roots.filter((root) => !mentions(text, root)).length;

@@ -40,12 +40,22 @@ function withoutTellingOrigin(definition: string, card: CardText, peers: readonl
   return slot.fill(after) === before.slice(slot.start) + after ? before + after : definition;
 }
 
+/** "A star in the constellation ____" needs no second blank where the phrase can go. */
+function withoutLastPart(definition: string, card: CardText): string {
+  const [, last] = definitionSpans(definition, card);
+  if (!last) return definition;
+
+  const { spared } = QUIZ_RULES[card.lang].definitions;
+  const masked = definition.slice(0, last.start) + BLANK + definition.slice(last.end);
+  return spared.test(masked) ? masked.replace(spared, '') : definition;
+}
+
 export function definitionOffer(
   sentence: string,
   card: CardText,
   peers: readonly Peer[],
 ): Offer | null {
-  const shown = withoutTellingOrigin(sentence, card, peers);
+  const shown = withoutTellingOrigin(withoutLastPart(sentence, card), card, peers);
   return offerOf(promptOf(shown, definitionSpans(shown, card), card), 'definition', card, peers);
 }
 
@@ -78,8 +88,13 @@ export function maskedOffer(
   card: CardText,
   peers: readonly Peer[],
 ): Offer | null {
-  const prompt = promptOf(sentence, titleSpans(sentence, card.title, card.lang), card);
-  return offerOf(prompt, 'detail', card, peers);
+  const spans = titleSpans(sentence, card.title, card.lang);
+
+  // The blank in "the Lake of ____" would pass for the subject, and is something named after it.
+  const misleads =
+    spans.some((span) => isSubjectBlank(sentence, span, card)) &&
+    mentionSpans(sentence, card) === null;
+  return misleads ? null : offerOf(promptOf(sentence, spans, card), 'detail', card, peers);
 }
 
 /** Asks the title of the definition and another sentence together. */
@@ -92,7 +107,7 @@ export function pairOffer(
   const whole = definitionOf(card);
   if (whole === null) return null;
 
-  const definition = withoutTellingOrigin(whole, card, peers);
+  const definition = withoutTellingOrigin(withoutLastPart(whole, card), card, peers);
   const pair = `${definition} ${other}`;
   const shift = pair.length - other.length;
   const later = pair.length <= longest ? mentionSpans(other, card) : null;
@@ -131,7 +146,10 @@ function* attemptsOn(
 
 /** For a page that says next to nothing: what it does say, or failing that its first letter. */
 function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
-  for (const text of [definitionOf(card), ...sentencesOnSubject(card), card.description]) {
+  const whole = definitionOf(card);
+  const definition = whole && withoutLastPart(whole, card);
+
+  for (const text of [definition, ...sentencesOnSubject(card), card.description]) {
     const offer =
       text && offerOf(promptOf(text, definitionSpans(text, card), card), 'scrap', card, peers);
     if (offer) return offer;
@@ -143,11 +161,12 @@ function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
   const wrong = names.filter((other) => !foldAccents(other).startsWith(foldAccents(initial)));
 
   // So slight a hook could be true of any like subject, so its options are the least like.
-  const hook = hookPrompt(card);
-  if (hook) return { prompt: hook, wrong: wrong.reverse(), cost: 0 };
+  const last = { cost: Infinity, isClose: false, isClean: false };
+  const hook = hookPrompt(card, definition);
+  if (hook) return { ...last, prompt: hook, wrong: wrong.reverse() };
 
   const answerSpans = [{ start: 0, end: name.length }];
-  return { prompt: { prompt: initial + BLANK, sentence: name, answerSpans }, wrong, cost: 0 };
+  return { ...last, prompt: { prompt: initial + BLANK, sentence: name, answerSpans }, wrong };
 }
 
 /** The hook with its title blanked, and more of the lead where that lets in closer options. */

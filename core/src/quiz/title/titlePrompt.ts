@@ -4,8 +4,7 @@ import { wordsOf, type Span } from '../../text/words';
 import { definitionOf } from '../askable';
 import { cluesOf } from '../clues';
 import { BLANK, type Draft } from '../question';
-import { profileOf } from '../subjects/profile';
-import { definitionSpans, isKindWord, isSubjectBlank, namesSubject } from './blanks';
+import { definitionSpans, isSubjectBlank, namesSubject } from './blanks';
 import { titleSpans } from './mask';
 
 export type Prompt = Pick<Draft, 'prompt' | 'sentence' | 'answerSpans'>;
@@ -31,45 +30,25 @@ export function promptOf(sentence: string, spans: readonly Span[], card: CardTex
   };
 }
 
-/** A word that most options have tells little, so it stays: "____ was a battle" among battles. */
-export function withSharedWords(
-  prompt: Prompt,
-  options: readonly string[],
-  card: CardText,
-): Prompt {
-  const { sentence, answerSpans } = prompt;
-  const isShared = ({ start, end }: Span): boolean =>
-    wordsOf(sentence.slice(start, end)).every(
-      (word) =>
-        options.filter((option) => titleSpans(word, option, card.lang).length === 0).length < 2,
-    );
-
-  const spans = answerSpans.filter(
-    (span) => isSubjectBlank(sentence, span, card) || !isShared(span),
-  );
-  return spans.length < answerSpans.length ? promptOf(sentence, spans, card) : prompt;
+/** The blanks that the title cannot fill, which only hide a word of it. */
+export function partsIn({ sentence, answerSpans }: Prompt, card: CardText): Span[] {
+  return answerSpans.filter((span) => !isSubjectBlank(sentence, span, card));
 }
 
-/** Two blanks, for the name and the most telling of its parts. Null where the name alone needs more. */
-export function withFewerBlanks({ sentence, answerSpans }: Prompt, card: CardText): Prompt | null {
-  const names = answerSpans.filter((span, at) => at === 0 || namesSubject(sentence, span, card));
-  const parts = answerSpans.filter((span) => !names.includes(span));
-  if (names.length > MOST_BLANKS || !profileOf(card).name.includes(' ')) return null;
+export function withShown(prompt: Prompt, shown: readonly Span[], card: CardText): Prompt {
+  const hidden = prompt.answerSpans.filter((span) => !shown.includes(span));
+  return shown.length > 0 ? promptOf(prompt.sentence, hidden, card) : prompt;
+}
 
-  const tells = (span: Span): number =>
-    isKindWord(sentence, span, card) ? 0 : span.end - span.start;
-  parts.sort((a, b) => tells(b) - tells(a));
-  const kept = [...names, ...parts].slice(0, MOST_BLANKS);
-  return promptOf(
-    sentence,
-    kept.sort((a, b) => a.start - b.start),
-    card,
+/** A word that most options have tells little: "____ was a battle" among battles. */
+export function isShared(words: string, options: readonly string[], { lang }: CardText): boolean {
+  return wordsOf(words).every(
+    (word) => options.filter((option) => titleSpans(word, option, lang).length === 0).length < 2,
   );
 }
 
 /** The whole first sentence with its title blanked, or null where that could make no question. */
-export function hookPrompt(card: CardText): Prompt | null {
-  const definition = definitionOf(card);
+export function hookPrompt(card: CardText, definition = definitionOf(card)): Prompt | null {
   if (definition === null) return null;
 
   const spans = definitionSpans(definition, card);

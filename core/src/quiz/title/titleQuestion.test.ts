@@ -1,4 +1,5 @@
 import { english, sourcesOf, turkish, wrongOf } from '../../../test/questions';
+import { LATIN_EXAMPLES } from '../../language/latinNames';
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import { quizQuestion } from '../quiz';
 
@@ -53,6 +54,37 @@ describe('wrong options', () => {
     ];
 
     expect(wrongOf(quizQuestion(card, sourcesOf({ read })))).toEqual(alike);
+  });
+
+  it('are Latin names beside a Latin name', () => {
+    const card = english(
+      'Marlia pallida',
+      'Marlia pallida is a moth that was first caught by Ann Example on the salt marshes in 1894.',
+    );
+    for (const option of wrongOf(quizQuestion(card, sourcesOf({ read: birds }))))
+      expect(LATIN_EXAMPLES.insect).toContain(option);
+  });
+
+  it('are like the card that reads most alike, where the kind is unknown', () => {
+    const card = english(
+      'Quillon Papers',
+      'The Quillon Papers exposed offshore accounts, hidden bribes and shell owners in 1990.',
+    );
+    const scandals = [
+      english(
+        'Marl Files',
+        'The Marl Files were a scandal over offshore accounts and hidden bribes.',
+      ),
+      english('Harbour Affair', 'The Harbour Affair was a scandal over dredging.'),
+      english('Salt Case', 'The Salt Case was a trial of smugglers.'),
+    ];
+    const read = [...strangers, ...birds, ...scandals];
+
+    expect(wrongOf(quizQuestion(card, sourcesOf({ read })))).toEqual([
+      'Harbour Affair',
+      'Marl Files',
+      'Salt Case',
+    ]);
   });
 
   it('leave out a namesake, a twin and a sort of the answer', () => {
@@ -115,6 +147,37 @@ describe('the prompt', () => {
     ],
   ])('shows no other name, article or suffix that fits only the answer (%#)', (card, prompt) => {
     expect(promptFor(card)).toBe(prompt);
+  });
+
+  it.each([
+    [
+      english(
+        'Marl Square',
+        'Marl Square is a paved square where Norland held its wool fairs until 1850.',
+      ),
+      '____ is a paved square where Norland held its wool fairs until 1850.',
+    ],
+    [
+      english(
+        'Zeta Lyrae',
+        'Zeta Lyrae is a faint, pulsing orange star 410 light years away in the constellation Lyra.',
+      ),
+      '____ is a faint, pulsing orange star 410 light years away.',
+    ],
+    [
+      turkish('Marlia alba', 'Marlia alba, Marlia cinsine bağlı bir bitki türüdür.'),
+      '____, bir bitki türüdür.',
+    ],
+  ])('has no second blank for a mere part of the title (%#)', (card, prompt) => {
+    expect(promptFor(card)).toBe(prompt);
+  });
+
+  it('is no note on the page', () => {
+    const card = turkish(
+      'Sazcı',
+      'Bu madde bir kuş türü içindir. Sazcı, gelgit çamurunda kıvrık gagasıyla solucan arayan göçmen bir kuştur.',
+    );
+    expect(promptFor(card)).toMatch(/^____, gelgit/);
   });
 
   it('keeps a word of the title that the options share', () => {

@@ -62,6 +62,10 @@ export const definitions: DefinitionRules = {
   definingPartOf: (opening) => / (?:is|was|are|were) (.{1,160})/.exec(opening)?.[1] ?? '',
   nationality:
     /[A-Z](?<=(?:is|was) an? (?:former |retired )?.)[\w–-]+(?: [A-Z]\w+)? (?=[a-z])(?!(?:and|or|born|of|who|from) )/g,
+  spared:
+    /(?<=(?:is|was) an? [^.;_]+[a-z])(?<![^f]ly| (?:and|or|is|was|not|known|native|endemic)),?(?: (?:located|situated|based|found|produced|made|developed|manufactured))? (?:in|by|near)(?: the)?(?: (?:[a-z]+ )?(?:constellation|genus|family|city|town|state|province|district|county|municipality)(?: of)?)? _+(?: (?:State|Province|County|District))?(?=\.$|,? in )|(?<=(?:is|was) an? [^.;_]+ in )_+, (?=[A-Z])/,
+  pageNote:
+    /^(?:This (?:article|page|list|table)|The (?:following|list|table|entries)|Below|See also)\b| (?:listed|shown|given) (?:below|here)/,
   born: /^[^.(]{0,80}\((?:[^()]{0,200}[ ;])?(?:born|died) /,
   bygone: /^(?!.* is (?:an?|the) )/,
   onScreen: /video|computer|online|console|developed|Windows|PlayStation/,

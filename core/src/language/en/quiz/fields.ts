@@ -97,7 +97,7 @@ export const fields: QuizRules['fields'] = {
   },
   media: {
     words:
-      'media propaganda news journalis disinformation misinformation advertis audience conspiracy',
+      'media propaganda news journalis disinformation misinformation advertis audience conspiracy television tv episode broadcast',
     examples: 'Censorship, Clickbait, Yellow journalism, Agenda-setting, Echo chamber, Rumour',
   },
   warfare: {

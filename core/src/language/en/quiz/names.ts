@@ -32,7 +32,7 @@ export const names: NameRules = {
       Strait, County, Province, Prefecture, District, Palace, Castle, Cathedral, Abbey, Museum,
       Stadium, Airport, Observatory, University, College`,
     name: `Empire, Kingdom, Battle, Siege, War, Revolution, Treaty, Party, Prize, Award, Medal, Cup,
-      Festival, Records, Pictures, Games, Studios, Airlines, Army`,
+      Festival, Records, Pictures, Studios, Airlines, Army`,
   },
   spares: `Hudson River, Yellow River, Indus River, Jordan River, Easter Island, Baffin Island,
     Vancouver Island, Ellis Island, Canary Islands, Faroe Islands, Cook Islands, Aleutian Islands,

@@ -54,6 +54,8 @@ export const numbers = onFirstUse((): NumberRules => ({
   },
   marks: { group: ',', decimal: '.' },
   underHundred: /_(?:%| per ?cent| years old)|aged? (?:of )?_/,
+  restated:
+    /_\S* (?:\S+ ){0,2}(?:or|equivalent to|equal to) (?:\S+ )?\$?\d|\d\S* (?:\S+ ){0,2}(?:or|equivalent to|equal to) (?:\S+ )?\$?_/,
   statistics:
     /\b(?:[Aa]s of|[Cc]ensus|population (?:was|is|in)|had a population|score[ds]? (?:of|on))\b/,
 }));

@@ -78,6 +78,10 @@ export const definitions: DefinitionRules = {
   definingPartOf,
   nationality:
     /\p{Lu}(?<= .)(?<!(?:ve|asıllı|kökenli|[–-]) .)[\p{L}–-]+ (?=\p{Ll})(?!ve |asıllı|kökenli|\S+(?:n[ıiuü]n|nd[ae]|ğ[ıiuü]|s[ıiuü]) |halk |sanat )/gu,
+  spared:
+    /(?<=, | bağlı |^\S+ \S+ )_+ \p{Ll}+(?:n[ae] bağlı|nd[ae] (?:bulunan|yer alan)) (?=bir )/u,
+  pageNote:
+    /^(?:Bu (?:madde|sayfa|liste|makale|tablo)|Ayrıca bakınız|\d+ ?[-)] )|[Aa]şağıda|için bakınız|sayfasına bak|\bbkz\b/,
   born: /^[^(]{0,80}\((?:[^)]{0,200}[ ;,])?(?:[dö]\. ?\S|doğum|ölüm)|^[^.]{0,80} doğ(?:muştur|du)\./,
   bygone: /\d{3}|yüzyıl|hüküm sür|var olmuş|varlığını|İmparatorlu|Hanlı|Beyli|eski |[dt][ıiuü]\.$/,
   onScreen:

@@ -62,7 +62,7 @@ export const fields: QuizRules['fields'] = {
   },
   computing: {
     words: `bilgisayar yazılım algoritma veri veriler ağ ağı internet dijital programlama kod şifre
-      dosya sunucu web bellek kriptografi donanım bilişim`,
+      dosya sunucu web bellek kriptografi donanım bilişim android`,
     examples:
       'Özyineleme, Sanal bellek, Derleyici, Paket anahtarlama, Veri sıkıştırma, Güvenlik duvarı',
   },
@@ -95,7 +95,7 @@ export const fields: QuizRules['fields'] = {
     examples: 'Federalizm, Egemenlik, Diplomasi, Kuvvetler ayrılığı, Lobicilik, Meşrutiyet',
   },
   media: {
-    words: 'medya propaganda haber gazeteci basın reklam izleyici',
+    words: 'medya propaganda haber gazeteci basın reklam izleyici televizyon tv yayın sezon anime',
     examples: 'Sansür, Dezenformasyon, Sarı basın, Kamuoyu, Halkla ilişkiler',
   },
   warfare: {
@@ -120,7 +120,7 @@ export const fields: QuizRules['fields'] = {
     examples: 'Sözdizimi, Ünlü uyumu, Etimoloji, Deyim, Vurgu, Alıntı sözcük',
   },
   literature: {
-    words: 'edebi şiir anlatı kurgu öykü hikâye roman',
+    words: 'edebi şiir anlatı kurgu öykü hikâye roman yazar yazdığı kitap kitabı',
     examples: 'Sone, Hiciv, Destan, Polisiye, Ağıt, Deneme, Trajedi',
   },
   leisure: {
@@ -128,7 +128,7 @@ export const fields: QuizRules['fields'] = {
     examples: 'Tavla, Bulmaca, Dağcılık, Briç, Saklambaç, Bilardo',
   },
   music: {
-    words: 'müzik müziğ müzisyen melodi ritim şarkı dans gitar',
+    words: 'müzik müziğ müzisyen melodi ritim şarkı dans gitar çalgı',
     examples: 'Flamenko, Ragtime, Bossa nova, Reggae, Oda müziği, Punk rock, Rebetiko',
   },
   art: {

@@ -216,7 +216,7 @@ export const kindNouns: QuizRules['kindNouns'] = {
 
   discipline: `bilim, dal, disiplin, çalışma alanı, mühendislik, altdal, alt alanı`,
   experiment: `deney`,
-  theory: `teori, kuram, teorem, yasa, ilke, hipotez, model, paradoks, kural`,
+  theory: `teori, kuram, teorem, yasa, ilke, hipotez, paradoks, kural`,
   belief: `din, ideoloji, felsefe, öğreti, inanç, mezhep, tarikat, görüş, anlayış, ekol,
     milliyetçilik, düşünce akımı, felsefi akım, siyasi hareket, dini hareket, düşünce sistemi,
     düşünce okulu, doktrin, entelektüel hareket, budizm, itikat`,

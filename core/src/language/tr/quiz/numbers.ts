@@ -65,6 +65,8 @@ export const numbers = onFirstUse((): NumberRules => ({
   ordinalOf: (number) => `${number}.`,
   marks: { group: '.', decimal: ',' },
   underHundred: /(?:%|yüzde )_|_ yaş/,
+  restated:
+    /_\S* (?:\S+ ){0,2}(?:veya|ya da|yani) (?:\S+ )?\d|\d\S* (?:\S+ ){0,2}(?:veya|ya da|yani) (?:\S+ )?_/,
   statistics:
     /itibar[ıi]yl[ae]|itibar[ıi] ile|sayımı|verilerine|tahminlerine|[Nn]üfusu .*\d{4}|\d{4}.* nüfusu/,
 }));
