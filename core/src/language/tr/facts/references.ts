@@ -60,7 +60,8 @@ function isSubject(stated: string, subject: Subject): boolean {
   if (subject.isPerson) return CALLING.test(stated);
 
   // A name that the hook holds is another's: "Kafka" on a novel's card.
-  const isOtherName = isCapitalised(head) && subject.hook.includes(` ${head}`);
+  const isOtherName =
+    isCapitalised(head) && !subject.isKind(head) && subject.hook.includes(` ${head}`);
   return (
     (stated === head || stated === `Bu ${head}` || describedPattern().test(` ${stated}, `)) &&
     subject.isKnown(head) &&
