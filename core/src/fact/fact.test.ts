@@ -59,6 +59,9 @@ it.each([
     'It is the largest lake in the county.',
     'It has been frozen for more than a million years.',
   ],
+  [LAKE, '', 'In 1990 the lake was named the deepest in the world.'],
+  [LAKE, 'Its small wooded islands are bare.', 'It is the deepest lake in the world.'],
+  [VOLE, '', 'Today they are a staple food in much of the world.'],
   [POET, '', 'She helped establish free verse in Wales.'],
   [LAKE, 'Its water is pink.', 'Its bed is the oldest in the world.'],
   [GOL, '', 'Kum zambakları ve bu zambaklardan yapılan kokusuyla ünlüdür.'],
@@ -73,6 +76,7 @@ it.each([
   ['ranks low', LAKE, 'It is the 56th-largest lake in the world.'],
   ['counts with "most"', LAKE, 'Like most lakes in the world, it has reeds along its shore.'],
   ['takes half for a share', LAKE, 'It was mapped in the first half of the last century.'],
+  ['ranks low by heads', LAKE, "With 32 million fish, it is the world's 45th-most crowded lake."],
   ['counts heads', LAKE, 'It had a population of 3 million people in the last census.'],
   ['is alone in its genus', VOLE, 'Orvas are the only living species of the genus Orva.'],
   [
@@ -148,6 +152,7 @@ it.each([
     'She later became the first poet to reach the pole.',
     'She became the first poet to reach the pole.',
   ],
+  [LAKE, 'In particular, it is the deepest lake on Earth.', 'It is the deepest lake on Earth.'],
   [SAIR, 'Böylece kutba ulaşan ilk şair oldu.', 'Kutba ulaşan ilk şair oldu.'],
   [GOL, 'Ayrıca ilin en büyük ve en derin gölüdür.', 'İlin en büyük ve en derin gölüdür.'],
 ])('drops the word that ties a fact to the last sentence', (subject, sentence, fact) => {

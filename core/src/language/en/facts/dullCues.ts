@@ -26,7 +26,7 @@ export const dullCues: Cues = {
   census: {
     weight: -0.7,
     matches: phrases(
-      `population (of #|was)|inhabitants|residents|census|km2|km²|square|as of|estimated`,
+      `population (of|was)|million people|inhabitants|residents|census|km2|km²|square|as of|estimated`,
     ),
   },
 
@@ -35,7 +35,7 @@ export const dullCues: Cues = {
     weight: -1,
     matches: phrases(`
       (in|of) (the|its) (county|district|municipality|province|state|country|borough|genus|family|order|series|region|area|group|constellation)
-      (country|nation|state|region)'s (* )?(*est|most)|*est (* ){0,4}of (the )?(two|three|four)
+      (country|nation|state|region)'s (* )?(*est|most)|*est (* ){0,4}of (the )?(two|three|four)|\\d\\d(st|nd|rd|th) (*est|most)
     `),
   },
 

@@ -4,7 +4,7 @@ import type { Role, Sentence, Subject } from '../../factRules';
 const FRONTED =
   /^(?:A|An|One|In|On|At|As|By|For|From|With|Within|Of|To|Since|Until|After|Before|During|Between|Under|Over|Among|Along|Alongside|Around|Through|Throughout|Upon|Unlike|Like|Despite|Due|Because|Although|Though|While|When|Today|Now|Once|Often|Together|Apart|Best|Well|First|Long|Born|Known|Built|Written|Made|Set|Native|Famous|[\w-]+(?:ed|ing|ly))\b/;
 const APPOSITION = /^(?:(?! (?:is|was|are|were|has|had) |, ).)+, (?:s?he|it) /;
-const CLAUSE_START = /, |\d(?:s| BCE?)? (?=s?he |it |[A-Z][a-z])/g;
+const CLAUSE_START = /, |(?:\d(?:s| BCE?)?|^Today) (?=s?he |it |they |the |[A-Z][a-z])/g;
 
 const PRONOUN = /\b(?:s?he|his|her|him|its?|they|their|them)\b/i;
 const MALE = /\b(?:he|his|him)\b/i;
@@ -27,7 +27,7 @@ const PART_OF_KIND = /^The (?:[a-z]+ ){1,2}(?:of|in) the ([a-z]+) (?:is|was|are|
 
 /** What the subject has, and a later "it" would not mean. */
 const ITS_TRAIT =
-  /^(?:Its|Their) (?:name|plot|population|area|size|length|history|members|[a-z]+s (?:are|were|include))\b/;
+  /^(?:Its|Their) (?:name|plot|population|area|size|length|history|members|(?:[a-z]+ ){0,2}[a-z]+s (?:are|were|include))\b/;
 
 /** These narrow a name without making it another's: "Modern hyraxes", "Most owls". */
 const QUANTIFIER = /^(?:modern|most|all|adult|living) /i;
@@ -69,7 +69,8 @@ function goesOn({ text, role }: Sentence): boolean {
 /** "It is the largest lake…" on a lake's card, after a sentence that at least named the lake. */
 function restatesKind(clause: string, subject: Subject, previous: Sentence): boolean {
   const [, kind] =
-    /^it (?:is|was) (?:one of )?the (?:\S+ ){1,3}?([a-z]+) (?:in|of|on) /i.exec(clause) ?? [];
+    /^it (?:is|was) (?:one of |among )?the (?:\S+ ){1,5}?([a-z]+) (?:in|of|on|by) /i.exec(clause) ??
+    [];
   const isNear = previous.role === 'mention' || previous.role === 'owner';
   return isNear && kind !== undefined && subject.isKind(kind);
 }

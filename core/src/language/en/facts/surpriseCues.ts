@@ -14,7 +14,9 @@ export const surpriseCues: Cues = {
 
   share: {
     weight: 3.6,
-    matches: phrases(`#%|# (percent|per cent)|(?<!(first|second|latter|the) )${SHARE} of`),
+    matches: phrases(
+      `#%|# (percent|per cent)|(?<= (an?|one|two|three|four|about|over|than|nearly|almost|around) )${SHARE} of`,
+    ),
   },
 
   multitude: {

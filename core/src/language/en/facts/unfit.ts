@@ -1,7 +1,7 @@
 import { phrases } from '../../../text/phrases';
 
 export const connectives =
-  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact|As a result|Consequently|Thus), | (?:also|thus|therefore)(?<!(?:but|and|,) \w+)(?! (?:known as|called))(?= )| (?<=^(?:S?[Hh]e|It|They)(?: was)? )(?:later|then|eventually|subsequently)(?= )/g;
+  /^(?:Additionally|In addition|Also|Furthermore|Moreover|Indeed|In fact|In particular|As a result|Consequently|Thus), | (?:also|thus|therefore)(?<!(?:but|and|,) \w+)(?! (?:known as|called))(?= )| (?<=^(?:S?[Hh]e|It|They)(?: was)? )(?:later|then|eventually|subsequently)(?= )/g;
 
 /** Text that was spoiled on its way here, and may say something else than the article does. */
 export const damage = new RegExp(
