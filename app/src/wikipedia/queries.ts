@@ -10,7 +10,18 @@ interface Needs {
   lifetime: AbortSignal;
 }
 
-export const cardKey = (lang: Language, title: string): string[] => ['card', lang, title];
+/** With an id the key is that page's, and without one that of whichever page has the title. */
+export function cardKey({
+  lang,
+  title,
+  id,
+}: {
+  lang: Language;
+  title: string;
+  id?: string;
+}): string[] {
+  return ['card', lang, title, id ?? ''];
+}
 
 /** Caches what the reader and search fetch, and asks again for what failed once the device is back. */
 export function createQueries({ device, lifetime }: Needs): QueryClient {

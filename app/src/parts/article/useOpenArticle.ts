@@ -11,8 +11,9 @@ export function useOpenArticle(
   const navigation = useAppNavigation();
 
   return (article, at) => {
-    const { lang, title } = article;
-    if ('hook' in article) queries.setQueryData(cardKey(lang, title), article);
-    navigation[how]('Reader', { ...('hook' in article ? { lang, title } : article), ...at });
+    const isCard = 'hook' in article;
+    const { lang, title, id } = article;
+    if (isCard) queries.setQueryData(cardKey(article), article);
+    navigation[how]('Reader', { ...(isCard ? { lang, title, id } : article), ...at });
   };
 }

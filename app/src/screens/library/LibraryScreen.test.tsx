@@ -93,6 +93,7 @@ test('the filter finds a note, and a tap opens its passage', async () => {
   expect(opened.props.route.params).toEqual({
     lang: 'en',
     title: 'Subject 3',
+    id: 'en:3',
     highlight: of('en:3')[0].id,
   });
   // Its title may lead to another page by now, so the saved card is what opens.

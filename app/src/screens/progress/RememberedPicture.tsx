@@ -21,7 +21,7 @@ export function RememberedPicture({ article }: { article: RememberedArticle }): 
 
   return (
     <Touchable
-      onPress={() => openArticle({ lang: partsOfId(id).lang, title })}
+      onPress={() => openArticle({ lang: partsOfId(id).lang, title, id })}
       style={[
         styles.tile,
         width < THREE_ABREAST_WIDTH * fontScale && styles.half,

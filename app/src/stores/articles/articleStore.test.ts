@@ -4,6 +4,7 @@ import { cards, MINUTE, offlinePhone, pass, savedRow } from '../../../test/offli
 import { en } from '../../i18n/en';
 import { RENEWAL_WAIT_MS } from './articleStore';
 import { CACHE_LIMITS } from './cache';
+import { TITLE_WAIT_MS } from './findCard';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -160,6 +161,36 @@ describe('a saved article whose title has passed to another page', () => {
     await expect(app.renew(await app.open(card))).rejects.toMatchObject({ fault: 'missing' });
     await pass(MINUTE);
     expect(await app.read(card)).toContain('First edition');
+  });
+
+  test('is opened by its id, and by its title only while Wikipedia does not answer', async () => {
+    const { app } = await savedLongAgo();
+    const film = makeCard(2, { title: card.title });
+    const name = { lang: card.lang, title: card.title };
+    const summary = jest.spyOn(app.wikipedia, 'summary').mockResolvedValue(film);
+
+    expect([await app.findCard(name), await app.findCard(card)]).toEqual([film, card]);
+
+    summary.mockRejectedValue(new TypeError('Network request failed'));
+    expect(await app.findCard(name)).toEqual(card);
+
+    summary.mockReturnValue(new Promise(() => undefined));
+    const slow = app.findCard(name);
+    await pass(TITLE_WAIT_MS);
+    expect(await slow).toEqual(card);
+  });
+
+  test('is found by its id on a phone that holds nothing of it', async () => {
+    const { site, launch } = offlinePhone();
+    const app = launch();
+    site.info[1] = { ns: 0, title: 'Old weir' };
+    jest
+      .spyOn(app.wikipedia, 'summary')
+      .mockImplementation(async (_lang, title) =>
+        makeCard(title === 'Old weir' ? 1 : 2, { title }),
+      );
+
+    expect(await app.findCard(card)).toMatchObject({ id: card.id, title: 'Old weir' });
   });
 
   test('gets no copy of the other page on a new phone', async () => {

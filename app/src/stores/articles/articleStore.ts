@@ -11,7 +11,9 @@ import { createCopies, type ArticleText } from './copies';
 import { createDownloadQueue } from './downloadQueue';
 import { createDownloads, type Downloads, type DownloadState } from './downloads';
 import { createFetching } from './fetching';
+import { findCard, type ArticleName } from './findCard';
 import { createKeptPictures, type KeptPictures } from './keptPictures';
+import { orAfter } from './orAfter';
 import { createQueueing, type Queueing } from './queueing';
 import { createSpace, type Space } from './space';
 import { createWanted } from './wanted';
@@ -29,6 +31,7 @@ interface ArticleState
   isTextOnly(id: string): boolean;
   /** The card of an article that is on this device. */
   storedCard(lang: Language, title: string): Card | undefined;
+  findCard(name: ArticleName, signal?: AbortSignal): Promise<Card>;
   pictureUri: KeptPictures['uri'];
   /** The device's copy, or else Wikipedia's, which is then kept. */
   open(card: Card, signal?: AbortSignal): Promise<ArticleText>;
@@ -62,18 +65,6 @@ export function createArticleStore(needs: ArticleNeeds): ArticleStore {
     return text;
   }
 
-  /** If it fails, the old copy stays and the next opening tries again. */
-  function renewIfQuick(held: ArticleText): Promise<ArticleText> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(held), RENEWAL_WAIT_MS);
-
-      void fetchAndKeep(held.card, {}, held.html)
-        .catch(() => held)
-        .then(resolve)
-        .finally(() => clearTimeout(timer));
-    });
-  }
-
   const store = createStore<ArticleState>((_set, get) => ({
     ...IDLE,
     ...createSpace(needs, { ...parts, downloads, queueing }),
@@ -82,6 +73,7 @@ export function createArticleStore(needs: ArticleNeeds): ArticleStore {
     isReadyOffline: (id) => !get().coming.includes(id) && copies.get(id) !== undefined,
     isTextOnly: (id) => queue.endOf(id) !== 'whole',
     storedCard: (lang, title) => copies.named(lang, title)?.card,
+    findCard: (name, signal) => findCard(needs, parts, name, { urgent: true, signal }),
     pictureUri: async (id, url) => (url || copies.get(id) ? pictures.uri(id, url) : null),
     renew: (held) => fetchAndKeep(held.card, { urgent: true }, held.html),
 
@@ -92,7 +84,8 @@ export function createArticleStore(needs: ArticleNeeds): ArticleStore {
 
       cache.touch([card.id]);
       const isOld = services.clock.now() - held.storedAt > FRESH_MS;
-      return isOld && device.getState().online !== false ? renewIfQuick(held) : held;
+      if (!isOld || device.getState().online === false) return held;
+      return orAfter(RENEWAL_WAIT_MS, fetchAndKeep(held.card, {}, held.html), held);
     },
   }));
 

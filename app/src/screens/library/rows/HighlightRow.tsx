@@ -25,18 +25,13 @@ export const HighlightRow = memo(function HighlightRow({
 }: Props): ReactElement | null {
   const t = useMessages().library.highlights;
   const theme = useTheme();
-  const { highlights, replica } = useStores();
+  const { highlights } = useStores();
   const openArticle = useOpenArticle();
   const highlight = useStore(highlights, (state) => state.get(id));
   if (!highlight) return null;
 
   const { articleId, lang, title, quote, note } = highlight;
-
-  /** The title alone may have passed to another page since. */
-  function open(): void {
-    const saved = replica.get('saved', articleId);
-    openArticle(saved?.deleted === false ? saved.card : { lang, title }, { highlight: id });
-  }
+  const open = (): void => openArticle({ lang, title, id: articleId }, { highlight: id });
 
   return (
     <>

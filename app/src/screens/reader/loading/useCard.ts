@@ -11,19 +11,12 @@ interface CardLookup {
   retry(): void;
 }
 
-/** The card that a title leads to, after redirects. Wikipedia is asked only if the device has none. */
-export function useCard({ lang, title, id }: Routes['Reader']): CardLookup {
-  const { wikipedia, articles } = useStores();
+export function useCard(name: Routes['Reader']): CardLookup {
+  const { articles } = useStores();
 
   const { data, error, refetch } = useQuery({
-    queryKey: cardKey(lang, title).concat(id ?? []),
-    queryFn({ signal }) {
-      // A copy may bear a title that has since passed to another page.
-      const stored = articles.getState().storedCard(lang, title);
-      return stored && stored.id === (id ?? stored.id)
-        ? stored
-        : wikipedia.summary(lang, title, { urgent: true, signal });
-    },
+    queryKey: cardKey(name),
+    queryFn: ({ signal }) => articles.getState().findCard(name, signal),
     staleTime: Infinity,
   });
 
