@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { backupText, makeBackup } from '../../test/backups';
 import { makeCard } from '../../test/cards';
+import { makeQuote } from '../../test/quotes';
 import { makeSaved } from '../../test/rows';
 import { BACKUP_BYTES, MEGABYTE } from './limits';
 import { readBackup } from './read';
@@ -103,4 +104,21 @@ test('no file is written beyond the size limit', () => {
   const saved = Array.from(tooMany, () => ({ ...makeSaved(1), card }));
 
   expect(writeBackup(makeBackup({ saved }))).toBeNull();
+});
+
+test('a file counts the highlights and lists that a reader would see', () => {
+  const live = { stamp: 1, madeAt: 1, deleted: false };
+  const passage = { ...live, kind: 'highlight', edit: 1, title: 'Weir', quote: makeQuote('A.', 0) };
+  const highlights = ['a/one', 'a/two', 'b/one'].map((id) => ({
+    ...passage,
+    id: `en:1#${id}`,
+    note: id,
+  }));
+  const lists = [
+    ...['Space', 'space', 'Sea'].map((name, n) => ({ ...live, kind: 'list', id: `${n}`, name })),
+    { kind: 'list', id: 'gone', stamp: 1, deleted: true },
+  ];
+
+  const { counts } = readBackup(backupText({ highlights, lists })).backup;
+  expect(counts).toMatchObject({ saved: 2, highlights: 2, lists: 2 });
 });

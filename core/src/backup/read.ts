@@ -1,6 +1,8 @@
 import type * as v from 'valibot';
 import { readFormat, readValue, type Reading } from '../format/format';
-import { KINDS, type RowKind, type RowOf } from '../sync/rows';
+import { highlightIdOf } from '../highlight/highlight';
+import { KINDS, type Row, type RowKind, type RowOf } from '../sync/rows';
+import { foldCase } from '../text/fold';
 import { HEAD_FIELDS, HEADER, headFormat, REQUIRED_SECTIONS, type BackupHead } from './format';
 import { CutShort, fieldsOf, itemsOf, parseSpan, type Span } from './jsonSpans';
 import { keyedSchema, SECTIONS, type BackedUpName, type Keyed } from './sections';
@@ -9,7 +11,7 @@ export type BackupFault = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
 /** A file that has been checked whole. Its items are parsed again as they are needed, and never all held at once. */
 export interface CheckedBackup extends BackupHead {
-  /** How many items each section has, without tombstones and reviews that have ended. */
+  /** How many things each section holds as the reader sees them, so without removed or ended ones. */
   counts: Partial<Record<string, number>>;
   rows<K extends RowKind>(kind: K): Iterable<RowOf<K>>;
   values(name: BackedUpName): Iterable<Keyed>;
@@ -40,6 +42,13 @@ const KNOWN_FIELDS = new Set([...Object.keys(HEADER), ...HEAD_FIELDS, ...SECTION
 
 function isLive({ deleted, ended }: { deleted?: boolean; ended?: boolean }): boolean {
   return !deleted && !ended;
+}
+
+/** Several rows may make one highlight, or one list. */
+function identityOf(item: object): string {
+  const row = item as Row;
+  if (row.kind === 'highlight') return highlightIdOf(row.id);
+  return row.kind === 'list' && !row.deleted ? foldCase(row.name) : row.id;
 }
 
 function openBackup(text: string): CheckedBackup {
@@ -80,8 +89,9 @@ function openBackup(text: string): CheckedBackup {
 
   const counts: CheckedBackup['counts'] = {};
   for (const [section, schema] of SECTIONS) {
-    for (const item of items(section, schema))
-      if (isLive(item)) counts[section] = (counts[section] ?? 0) + 1;
+    const identities = new Set<string>();
+    for (const item of items(section, schema)) if (isLive(item)) identities.add(identityOf(item));
+    if (identities.size > 0) counts[section] = identities.size;
   }
 
   return {

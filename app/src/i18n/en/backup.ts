@@ -18,6 +18,7 @@ export const backup = {
     }),
   holds: {
     saved: 'Saved articles',
+    lists: 'Lists',
     highlights: 'Highlights',
     recent: 'Recent reads',
     days: 'Days of progress',

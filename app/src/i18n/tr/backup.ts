@@ -19,6 +19,7 @@ export const backup: Messages['backup'] = {
     }),
   holds: {
     saved: 'Kaydedilen maddeler',
+    lists: 'Listeler',
     highlights: 'Vurgular',
     recent: 'Son okunanlar',
     days: 'Kayıtlı günler',

@@ -35,11 +35,12 @@ export function ImportOffer({ offered }: { offered: CheckedBackup }): ReactEleme
     <>
       <Section title={t.madeOn(offered.date)}>
         <Count name={t.holds.saved} count={counts.saved} />
+        <Count name={t.holds.lists} count={counts.lists} />
         <Count name={t.holds.highlights} count={counts.highlights} />
         <Count name={t.holds.recent} count={Math.min(counts.recent ?? 0, RECENT_SHOWN)} />
         <Count name={t.holds.days} count={counts.days} />
         <Count name={t.holds.reviews} count={reviews + reviewsUnderWay + waitingReviews} />
-        {counts.paths !== undefined && <Count name={t.holds.paths} count={counts.paths} />}
+        <Count name={t.holds.paths} count={counts.paths} />
         <Count name={t.holds.muted} count={offered.profile.mutedTitles.length} />
       </Section>
       <AppText variant="small" tone="muted">
