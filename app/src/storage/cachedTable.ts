@@ -36,9 +36,10 @@ export function cachedTable<T>(table: Table<T>): CachedTable<T> {
     },
 
     remove(id) {
-      table.remove(id);
+      if (!table.remove(id)) return false;
       loaded.delete(id);
       all = undefined;
+      return true;
     },
 
     unload() {

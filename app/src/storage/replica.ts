@@ -96,8 +96,8 @@ export function createReplica({ storage, services }: Needs): Replica {
 
     mergePulled(rows) {
       const { joining, trustedStamp } = ledger.read();
-      if (joining) forgetRemovals();
-      else if (rows.length === 0) return true;
+      if (!joining && rows.length === 0) return true;
+      if (joining && !forgetRemovals()) return false;
 
       const noted = ledger.update({
         trustedStamp: highestStamp(rows, trustedStamp),

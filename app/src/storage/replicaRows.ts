@@ -28,7 +28,8 @@ export interface ReplicaRows {
   store(entries: Entry[], source: ReplicaChange['source']): boolean;
   /** For a change of mark, which no listener needs to hear of. */
   write(entry: Entry): boolean;
-  forgetRemovals(): void;
+  /** False when any tombstone had to stay. */
+  forgetRemovals(): boolean;
   unsent(): Record<'pending' | 'refused', Row[]>;
   subscribe(listener: (change: ReplicaChange) => void): Unsubscribe;
 }
@@ -59,9 +60,9 @@ export function createReplicaRows(storage: Storage, ledger: ReplicaLedger): Repl
     const { cap } = KINDS[kind].retention;
     if (cap === undefined || tables[kind].ids().length <= cap) return [];
 
-    const dropped = beyondCap(kind, tables[kind].rows()).map(({ id }) => id);
-    dropped.forEach(tables[kind].remove);
-    return dropped;
+    return beyondCap(kind, tables[kind].rows())
+      .map(({ id }) => id)
+      .filter(tables[kind].remove);
   }
 
   function store(entries: Entry[], source: ReplicaChange['source']): boolean {
@@ -84,8 +85,14 @@ export function createReplicaRows(storage: Storage, ledger: ReplicaLedger): Repl
     return failedAt < 0;
   }
 
-  function forgetRemovals(): void {
-    for (const { row } of allEntries()) if (isTombstone(row)) tables[row.kind].remove(row.id);
+  function forgetRemovals(): boolean {
+    return ROW_KINDS.every((kind) => {
+      const removals = tables[kind].rows().filter(isTombstone);
+      const ids = removals.map(({ id }) => id).filter(tables[kind].remove);
+
+      if (ids.length > 0) announce({ kind, ids, source: 'server' });
+      return ids.length === removals.length;
+    });
   }
 
   function unsent(): Record<'pending' | 'refused', Row[]> {

@@ -6,7 +6,7 @@ import type { Storage } from './storage';
 export interface ReplicaTable {
   read(id: string): Entry | undefined;
   write(entry: Entry): boolean;
-  remove(id: string): void;
+  remove(id: string): boolean;
   ids(): string[];
   entries(): readonly Entry[];
   /** The same array until a row changes. */
@@ -52,8 +52,8 @@ export function createReplicaTable(storage: Storage, kind: RowKind): ReplicaTabl
     },
 
     remove(id) {
-      if (noteChange(id)) table.remove(id);
       rows = undefined;
+      return noteChange(id) && table.remove(id);
     },
   };
 }

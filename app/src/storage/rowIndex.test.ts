@@ -43,7 +43,7 @@ test('after a launch, only the rows that changed are read', async () => {
   [removal(1), makeSaved(2, 5), makeSaved(900)].forEach(replica.edit);
 
   const { index, summarise, expectTruth } = launch();
-  expect([index.has('en:1'), index.has('en:3')]).toEqual([false, true]);
+  expect([index.get('en:1'), index.get('en:3')]).toEqual([undefined, 'en:3 1000']);
   expect(summarise.mock.calls.map(([row]) => row.id)).toEqual(['en:2', 'en:900']);
   expectTruth();
 });
@@ -82,4 +82,36 @@ test('it goes with the account', async () => {
   storage.wipeAccount();
   await upkeep();
   expect([index.all(), disk.contents()]).toEqual([[], []]);
+});
+
+test('a save shows again after signing in has forgotten its removal', async () => {
+  const { launch } = await indexedPhone();
+  const { replica, index } = launch();
+  replica.edit(removal(1));
+  index.all();
+
+  replica.join();
+  replica.mergePulled(Array.from({ length: FEW_ROWS }, (_, n) => makeSaved(n + 100)));
+  await upkeep();
+  replica.edit(makeSaved(1));
+
+  expect(launch().index.get('en:1')).toBeDefined();
+});
+
+test('it names no row that a wipe took before it was cut short', async () => {
+  const { launch, disk } = await indexedPhone();
+  disk.openStore('saved').remove('en:1');
+  launch().expectTruth();
+});
+
+test('a removal that a full device could not forget never reaches the account', async () => {
+  const { launch, disk } = await indexedPhone();
+  const { replica } = launch();
+  replica.edit(removal(1));
+  replica.join();
+
+  let writes = 0;
+  Object.defineProperty(disk, 'full', { get: () => writes++ === 0 });
+  if (!replica.mergePulled([])) replica.mergePulled([]);
+  expect(replica.unsent().pending.filter((row) => row.deleted)).toEqual([]);
 });

@@ -10,11 +10,11 @@ import type { Upkeep } from './upkeep';
 export const FEW_ROWS = 50;
 
 /** Change it when a summary changes, and every index is made anew. */
-const EDITION = '1';
+const EDITION = '2';
 
 /** A summary of each live row of one kind, to be had without reading the rows. */
-export interface RowIndex<Summary> {
-  has(id: string): boolean;
+interface RowIndex<Summary> {
+  get(id: string): Summary | undefined;
   /** In no order. The same array until a row changes. */
   all(): readonly Summary[];
 }
@@ -34,9 +34,10 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
   { services, storage, replica, upkeep }: Needs,
   kind: K,
   summarise: (row: Live<K>) => Summary,
+  name: string = kind,
 ): RowIndex<Summary> {
   // The rows were validated when they were summarised. Doing so again would cost what this saves.
-  const stored = storage.table(`${kind}Index`, {
+  const stored = storage.table(`${name}Index`, {
     owner: 'account',
     version: 1,
     schema: v.object({
@@ -44,7 +45,7 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
       summaries: v.custom<(Summary | null)[]>(Array.isArray),
     }),
   });
-  const outdated = storage.table(`${kind}Outdated`, {
+  const outdated = storage.table(`${name}Outdated`, {
     owner: 'account',
     version: 1,
     schema: v.null(),
@@ -62,7 +63,12 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
 
     ids.forEach((id, place) => loaded.set(id, summaries[place] ?? null));
     outdated.ids().forEach((id) => loaded.delete(id));
-    replica.ids(kind).forEach((id) => loaded.has(id) || unread.add(id));
+
+    const held = replica.ids(kind);
+    const lacking = held.filter((id) => !loaded.has(id));
+    // A wipe that is cut short leaves an index of rows that are gone.
+    if (loaded.size + lacking.length > held.length) loaded.clear();
+    (loaded.size > 0 ? lacking : held).forEach((id) => unread.add(id));
 
     noteUnstored(unread.size);
     return loaded;
@@ -118,7 +124,7 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
   upkeep(storeIfMissing);
 
   return {
-    has: (id) => Boolean(current().get(id)),
+    get: (id) => current().get(id) ?? undefined,
     all: () => (all ??= [...current().values()].filter((summary) => summary !== null)),
   };
 }

@@ -44,6 +44,8 @@ export interface Storage {
   wipeAccount(): void;
   /** After a wipe, stores drop what they hold in memory, in the order in which they were built. */
   onWipe(listener: () => void): void;
+  /** Ends with the next wipe, or with the stores. Work that outlasts a turn stores nothing after it. */
+  untilWipe(): AbortSignal;
   clear(): void;
 }
 
@@ -60,6 +62,8 @@ export function createStorage({ services, ...needs }: Needs): Storage {
   const declared = new Map<string, Declaration<unknown>>();
   const caches: (() => void)[] = [];
   const listeners: (() => void)[] = [];
+  let untilWipe = new AbortController();
+  needs.lifetime.addEventListener('abort', () => untilWipe.abort());
 
   function open<T>(name: string, format: Format<T>): Table<T> {
     function setAside(id: string, text: string): void {
@@ -116,12 +120,16 @@ export function createStorage({ services, ...needs }: Needs): Storage {
     },
 
     wipeAccount() {
+      untilWipe.abort();
+      untilWipe = new AbortController();
+
       erase(UNREADABLE);
       for (const [place, { owner }] of declared) if (owner === 'account') erase(place);
       for (const reset of [...caches, ...listeners]) reset();
     },
 
     onWipe: (listener) => void listeners.push(listener),
+    untilWipe: () => untilWipe.signal,
     clear: () => [RECORDS, UNREADABLE, ...declared.keys()].forEach(erase),
   };
 }

@@ -6,7 +6,7 @@ export interface Table<T> {
   read(id: string): T | undefined;
   /** False when the row could not be stored, or could not be read again. The reader has then been told. */
   write(id: string, value: T): boolean;
-  remove(id: string): void;
+  remove(id: string): boolean;
   ids(): string[];
   readAll(): readonly T[];
 }
@@ -87,6 +87,6 @@ export function createTable<T>(
         .map(read)
         .filter((value) => value !== undefined),
     write: (id, value) => change(id, () => store().set(id, encode(value))),
-    remove: (id) => void change(id, () => store().remove(id)),
+    remove: (id) => change(id, () => store().remove(id)),
   };
 }

@@ -93,6 +93,9 @@ export function createStores(
     device: createDeviceStore(given),
     isSecondTap: watchTaps(),
   };
+  // An Undo would bring the last person's row into the next one's account.
+  platform.storage.onWipe(notices.getState().clear);
+
   const data = {
     ...platform,
     wikipedia: createWikipedia(platform),

@@ -1,10 +1,12 @@
+import { memoized } from '../model/memoized';
 import { cleanQuery } from '../search/query';
 import { LONGEST_LIST_NAME } from '../sync/kinds/list';
-import type { EntryParts } from '../sync/kinds/listEntry';
+import { partsOfEntry } from '../sync/kinds/listEntry';
 import type { Live } from '../sync/rows';
 import { foldCase } from '../text/fold';
 import { searchable } from '../text/searchable';
 import type { Findable } from './filter';
+import { newestFirst, type Shelved } from './shelf';
 
 export const LIST_LIMITS = { lists: 1000, articles: 5000, name: LONGEST_LIST_NAME } as const;
 
@@ -18,36 +20,45 @@ export interface List extends Findable {
   /** Devices that gave one name to a list each, while apart, have made one list of several rows. */
   rowIds: string[];
   name: string;
-  /** Those that are saved. */
-  articleIds: Set<string>;
+  /** Those that are saved, the last saved first. */
+  readonly articleIds: ReadonlySet<string>;
 }
 
 interface Rows {
   lists: readonly ListRow[];
-  entries: readonly EntryParts[];
-  isSaved(articleId: string): boolean;
+  entryIds: readonly string[];
+  savedArticle(id: string): Shelved | undefined;
 }
 
-/** The lists as the reader sees them, the newest first. */
-export function listsOf({ lists, entries, isSaved }: Rows): List[] {
+/** The lists as the reader sees them, the newest first. A list's articles are found when first asked for. */
+export function listsOf({ lists, entryIds, savedArticle }: Rows): List[] {
+  const entered = new Map(lists.map(({ id }): [string, string[]] => [id, []]));
+  for (const { listId, articleId } of entryIds.map(partsOfEntry))
+    entered.get(listId)?.push(articleId);
+
+  const articleIdsIn = memoized((rowIds: string[]) => {
+    const saved = rowIds
+      .flatMap((id) => entered.get(id) ?? [])
+      .flatMap((id) => savedArticle(id) ?? []);
+    return new Set(saved.sort(newestFirst).map(({ id }) => id));
+  });
+
   const byName = new Map<string, List>();
-  const byRow = new Map<string, List>();
   const oldestFirst = [...lists].sort((a, b) => a.madeAt - b.madeAt || (a.id < b.id ? -1 : 1));
 
   for (const { id, name } of oldestFirst) {
-    const list: List = byName.get(foldCase(name)) ?? {
+    const folded = foldCase(name);
+    const list: List = byName.get(folded) ?? {
       id,
       name,
       words: searchable(name),
       rowIds: [],
-      articleIds: new Set(),
+      get articleIds() {
+        return articleIdsIn(this.rowIds);
+      },
     };
     list.rowIds.push(id);
-    byName.set(foldCase(name), list);
-    byRow.set(id, list);
-  }
-  for (const { listId, articleId } of entries) {
-    if (isSaved(articleId)) byRow.get(listId)?.articleIds.add(articleId);
+    byName.set(folded, list);
   }
   return [...byName.values()].reverse();
 }

@@ -46,19 +46,19 @@ export function byArticle(all: readonly ShelvedPassage[]): HighlightedArticle[] 
   return [...articles.values()].sort((a, b) => b.lastAt - a.lastAt);
 }
 
-/** How many highlights each article has. */
-export function countsOf(all: readonly ShelvedPassage[]): {
+/** How many highlights each article has, from the highlight's id of each row. */
+export function countsOf(ids: readonly string[]): {
   total: number;
   byArticle: Map<string, number>;
 } {
-  const counted = new Set<string>();
+  const distinct = new Set(ids);
   const counts = new Map<string, number>();
 
-  for (const { id, articleId } of all) {
-    if (!counted.has(id)) counts.set(articleId, (counts.get(articleId) ?? 0) + 1);
-    counted.add(id);
+  for (const id of distinct) {
+    const articleId = articleIdOf(id);
+    counts.set(articleId, (counts.get(articleId) ?? 0) + 1);
   }
-  return { total: counted.size, byArticle: counts };
+  return { total: distinct.size, byArticle: counts };
 }
 
 /** In reading order, each once. */

@@ -15,13 +15,11 @@ export interface Fetching {
 export function createFetching({ wikipedia, services, storage }: ArticleNeeds): Fetching {
   const read = new Map<string, Promise<ArticleText>>();
   let download: { id: string; attempt: AbortController } | undefined;
-  let wipes = 0;
-  storage.onWipe(() => wipes++);
 
   async function fetchText(card: Card, ask: Ask, held?: string): Promise<ArticleText> {
-    const wipesBefore = wipes;
+    const untilWipe = storage.untilWipe();
     const { title, html } = await fetchOwnPage(wikipedia, card, held, ask);
-    if (wipes !== wipesBefore) throw new ContentError('cancelled', 'its reader is gone');
+    if (untilWipe.aborted) throw new ContentError('cancelled', 'its reader is gone');
 
     return { card: retitled(card, title), html, storedAt: services.clock.now() };
   }

@@ -196,3 +196,30 @@ test('an export is announced only when the file was saved', async () => {
   expect(phone.documents.save).toHaveBeenCalledTimes(3);
   expect(phone.notices.getState().notice).not.toBeNull();
 });
+
+describe('when someone else starts afresh on the phone', () => {
+  test('an import under way stores nothing more', async () => {
+    const phone = newPhone();
+    const saved = Array.from({ length: 600 }, (_, n) => makeSaved(n + 1));
+    const stop = phone.replica.subscribe(({ kind }) => {
+      if (kind !== 'saved') return;
+      stop();
+      queueMicrotask(phone.storage.wipeAccount);
+    });
+
+    await phone.take(backupText({ saved }));
+    expect([phone.savedIds(), phone.profile.getState().mutedTitles]).toEqual([[], []]);
+    expect(phone.backup.getState()).toMatchObject({ problem: null, busy: null });
+  });
+
+  test('no offer and no Undo brings back what the last person had', async () => {
+    const phone = newPhone();
+    [makeCard(7), makeCard(7)].forEach(phone.library.getState().toggleSaved);
+    await phone.pick(pickedFile(backupText()));
+
+    phone.storage.wipeAccount();
+    phone.notices.getState().undo();
+    await phone.backup.getState().importOffered();
+    expect(phone.savedIds()).toEqual([]);
+  });
+});

@@ -3,6 +3,7 @@ import { readBackup, type CheckedBackup, type BackupFault } from '@learning-feed
 import { writeBackup, type Backup } from '@learning-feed/core/backup/write';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
+import { nextTurn } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
@@ -10,7 +11,7 @@ import type { NoticeStore } from '../notices/noticeStore';
 import type { ProfileStore } from '../profile/profileStore';
 import type { ReviewStore } from '../review/reviewStore';
 import type { SettingsStore } from '../settings/settingsStore';
-import { gatherSections, mergeSections, nextTurn, restoreSkippedSaves } from './sections';
+import { gatherSections, mergeSections, restoreSkippedSaves } from './sections';
 
 type Task = 'export' | 'pick' | 'import';
 type Problem = BackupFault | 'too_large' | 'too_much' | `${Task}_failed`;
@@ -54,7 +55,7 @@ interface Needs {
 }
 
 export function createBackupStore(needs: Needs): BackupStore {
-  const { device, notices, settings, profile, review } = needs;
+  const { device, notices, settings, profile, review, storage } = needs;
   const { documents } = needs.services;
 
   function gather(): Backup {
@@ -94,13 +95,14 @@ export function createBackupStore(needs: Needs): BackupStore {
       : { offered: read.backup };
   }
 
-  async function mergeOffered(): Promise<Outcome> {
+  async function mergeOffered(untilWipe: AbortSignal): Promise<Outcome> {
+    await nextTurn();
     const { offered: file } = store.getState();
     if (!file) return {};
 
-    const merged = await mergeSections(needs, file);
+    const merged = await mergeSections(needs, file, untilWipe);
     await review.getState().load();
-    if (!merged) return { problem: 'import_failed' };
+    if (!merged || untilWipe.aborted) return { problem: 'import_failed' };
 
     const saves = merged.skippedSaves;
     // Said first, so that the notice of a failed write below would replace it.
@@ -111,22 +113,27 @@ export function createBackupStore(needs: Needs): BackupStore {
     return saves === 0 ? {} : { skipped: { saves, file } };
   }
 
-  async function restore(): Promise<Outcome> {
+  async function restore(untilWipe: AbortSignal): Promise<Outcome> {
     const { skipped } = store.getState();
     if (!skipped) return {};
-    if (!(await restoreSkippedSaves(needs, skipped.file))) return { problem: 'import_failed' };
+    if (!(await restoreSkippedSaves(needs, skipped.file, untilWipe)))
+      return { problem: 'import_failed' };
 
     const { saves } = skipped;
     notices.getState().show({ text: (t) => t.backup.skipped.restored(saves) });
     return {};
   }
 
-  async function run(task: Task, work: () => Promise<Outcome>): Promise<void> {
+  async function run(
+    task: Task,
+    work: (untilWipe: AbortSignal) => Promise<Outcome>,
+  ): Promise<void> {
     if (store.getState().busy) return;
 
     store.setState({ busy: task });
-    const outcome = await work().catch((): Outcome => ({ problem: `${task}_failed` }));
-    store.setState({ ...NOTHING_SHOWN, ...outcome, busy: null });
+    const untilWipe = storage.untilWipe();
+    const outcome = await work(untilWipe).catch((): Outcome => ({ problem: `${task}_failed` }));
+    store.setState({ ...NOTHING_SHOWN, ...(!untilWipe.aborted && outcome), busy: null });
   }
 
   const store: BackupStore = createStore<BackupState>((set, get) => ({
@@ -134,12 +141,13 @@ export function createBackupStore(needs: Needs): BackupStore {
     busy: null,
     exportFile: () => run('export', () => nextTurn().then(save)),
     pickFile: () => run('pick', offer),
-    importOffered: () => run('import', () => nextTurn().then(mergeOffered)),
+    importOffered: () => run('import', mergeOffered),
     restoreSkipped: () => run('import', restore),
     dismiss() {
       if (get().busy !== 'import') set(NOTHING_SHOWN);
     },
   }));
 
+  storage.onWipe(() => store.setState(NOTHING_SHOWN));
   return store;
 }

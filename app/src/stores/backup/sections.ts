@@ -2,6 +2,7 @@ import type { CheckedBackup } from '@learning-feed/core/backup/read';
 import { BACKED_UP_NAMES, inFile } from '@learning-feed/core/backup/sections';
 import { mergeRows } from '@learning-feed/core/sync/merge';
 import { KINDS, ROW_KINDS, type Row } from '@learning-feed/core/sync/rows';
+import { nextTurn } from '../../platform/inTurns';
 import type { BackedUpTable } from '../../storage/backedUpTable';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
@@ -13,11 +14,13 @@ interface Needs {
 
 const BATCH = 250;
 
-/** A large file would hold the thread, so the screen is given its turn. */
-export const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
-
-/** Stops at the first batch that `take` could not store, and is then false. */
-async function inBatches<T>(items: Iterable<T>, take: (batch: T[]) => boolean): Promise<boolean> {
+/** Stops at a wipe, or at the first batch that `store` could not store, and is then false. */
+async function inBatches<T>(
+  items: Iterable<T>,
+  untilWipe: AbortSignal,
+  store: (batch: T[]) => boolean,
+): Promise<boolean> {
+  const take = (batch: T[]): boolean => !untilWipe.aborted && store(batch);
   const batch: T[] = [];
 
   for (const item of items) {
@@ -54,6 +57,7 @@ function isSkippedSave(replica: Replica, row: Row): boolean {
 export async function mergeSections(
   { storage, replica }: Needs,
   file: CheckedBackup,
+  untilWipe: AbortSignal,
 ): Promise<{ skippedSaves: number } | null> {
   let skippedSaves = 0;
 
@@ -65,17 +69,21 @@ export async function mergeSections(
   // These go first, or a counted read would start a review in place of the file's.
   for (const name of BACKED_UP_NAMES) {
     const table: BackedUpTable<unknown> = storage.backedUp(name);
-    if (!(await inBatches(file.values(name), table.mergeBackup))) return null;
+    if (!(await inBatches(file.values(name), untilWipe, table.mergeBackup))) return null;
   }
   for (const kind of ROW_KINDS) {
-    if (!(await inBatches(file.rows(kind), takeRows))) return null;
+    if (!(await inBatches(file.rows(kind), untilWipe, takeRows))) return null;
   }
   return { skippedSaves };
 }
 
 /** Saves them again, each in its old place in the library. */
-export function restoreSkippedSaves({ replica }: Needs, file: CheckedBackup): Promise<boolean> {
-  return inBatches(file.rows('saved'), (rows) =>
+export function restoreSkippedSaves(
+  { replica }: Needs,
+  file: CheckedBackup,
+  untilWipe: AbortSignal,
+): Promise<boolean> {
+  return inBatches(file.rows('saved'), untilWipe, (rows) =>
     rows.filter((row) => isSkippedSave(replica, row)).every(replica.edit),
   );
 }

@@ -1,8 +1,8 @@
+import { highlightIdOf } from '@learning-feed/core/highlight/highlight';
 import { listsOf, type List } from '@learning-feed/core/library/lists';
 import { countsOf, shelvePassage, type ShelvedPassage } from '@learning-feed/core/library/passages';
 import { newestFirst, shelve, type Shelved } from '@learning-feed/core/library/shelf';
 import { memoized } from '@learning-feed/core/model/memoized';
-import { partsOfEntry } from '@learning-feed/core/sync/kinds/listEntry';
 import { RECENT_SHOWN } from '@learning-feed/core/sync/retention';
 import type { RowKind } from '@learning-feed/core/sync/rows';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -67,21 +67,29 @@ export function createCatalogue({
     progress,
   }));
   const names = createRowIndex(needs, 'list', ({ id, name, madeAt }) => ({ id, name, madeAt }));
-  const entries = createRowIndex(needs, 'listEntry', ({ id }) => partsOfEntry(id));
+  const entries = createRowIndex(needs, 'listEntry', ({ id }) => id);
   const finished = createRowIndex(needs, 'finished', ({ id }) => id);
   const passages = createRowIndex(needs, 'highlight', shelvePassage);
+  // Library opens with their counts alone, and the passages' words are megabytes.
+  const highlightIds = createRowIndex(
+    needs,
+    'highlight',
+    ({ id }) => highlightIdOf(id),
+    'highlightId',
+  );
   let lists: List[] | undefined;
 
   const store = createStore<CatalogueState>(() => ({
     saved: () => byDate(saved.all()),
     recent: () => latest(recent.all()),
     lists: () =>
-      (lists ??= listsOf({ lists: names.all(), entries: entries.all(), isSaved: saved.has })),
+      (lists ??= listsOf({ lists: names.all(), entryIds: entries.all(), savedArticle: saved.get })),
     passages: passages.all,
-    highlightCount: () => counts(passages.all()).total,
-    highlightsIn: (id) => counts(passages.all()).byArticle.get(id) ?? 0,
+    highlightCount: () => counts(highlightIds.all()).total,
+    highlightsIn: (id) => counts(highlightIds.all()).byArticle.get(id) ?? 0,
     isFinished: (id) =>
-      finished.has(id) || (readWhole(recent.all()).has(id) && !replica.get('finished', id)),
+      finished.get(id) !== undefined ||
+      (readWhole(recent.all()).has(id) && !replica.get('finished', id)),
     minutesOf: lengths.getState().minutesOf,
   }));
 

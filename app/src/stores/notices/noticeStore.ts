@@ -20,6 +20,7 @@ interface NoticeState {
   /** Undoes the notice, and shows the one before it. */
   undo(): void;
   takeOffer(): void;
+  clear(): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
@@ -35,6 +36,7 @@ export function createNoticeStore(): NoticeStore {
     return {
       notice: null,
       covered: [],
+      clear: () => showFirst([]),
 
       show(next) {
         const { notice, covered } = get();

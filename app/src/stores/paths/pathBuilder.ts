@@ -38,7 +38,6 @@ export type PathBuilder = StoreApi<BuilderState>;
 
 interface Needs extends FindNeeds {
   storage: Storage;
-  lifetime: AbortSignal;
   device: DeviceStore;
   paths: PathStore;
 }
@@ -46,9 +45,8 @@ interface Needs extends FindNeeds {
 type Work = (subject: Card, signal: AbortSignal) => Promise<PathProblem | null>;
 
 export function createPathBuilder(needs: Needs): PathBuilder {
-  const { services, storage, lifetime, device, paths } = needs;
+  const { services, storage, device, paths } = needs;
   const { pathOf, cardOf, stepCards, keep } = paths.getState();
-  let untilWipe = new AbortController();
 
   function add(path: Path, { steps, nearby, passed }: Chosen): PathProblem | null {
     const longer = grown(path, {
@@ -94,7 +92,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
   async function attempt(subject: Card, work: Work): Promise<void> {
     if (store.getState().attempts[subject.id]?.problem === null) return;
 
-    const { signal } = untilWipe;
+    const signal = storage.untilWipe();
     const note = (state?: Attempt): void =>
       store.setState(({ attempts }) => ({ attempts: { ...attempts, [subject.id]: state } }));
 
@@ -120,12 +118,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
   }));
 
   keepStepCopies(needs);
-  lifetime.addEventListener('abort', () => untilWipe.abort());
-  storage.onWipe(() => {
-    untilWipe.abort();
-    untilWipe = new AbortController();
-    store.setState({ attempts: {} });
-  });
+  storage.onWipe(() => store.setState({ attempts: {} }));
 
   return store;
 }

@@ -8,7 +8,7 @@ import { listIdSchema } from './list';
 
 const partsSchema = v.object({ listId: listIdSchema, articleId: articleIdSchema });
 
-export type EntryParts = v.InferOutput<typeof partsSchema>;
+type EntryParts = v.InferOutput<typeof partsSchema>;
 
 export const entryId = (listId: string, articleId: string): string => `${listId}/${articleId}`;
 
