@@ -1,6 +1,6 @@
 import { QUIZ_RULES } from '../../language/quizLanguages';
 import type { CardText } from '../../model/card';
-import { familyOf } from '../../model/kind';
+import { familyOf, isPersonKind } from '../../model/kind';
 import { memoized } from '../../model/memoized';
 import { definitionOf } from '../askable';
 import { BLANK, mixedIn, type Draft } from '../question';
@@ -60,7 +60,11 @@ function descriptionDraft(
 
   const wrong = wrongPhrases(right.text, card, others.slice(0, MOST_PEERS), (other) => {
     const its = descriptionOf(other);
-    return its?.followsNationality === right.followsNationality ? [its.text] : [];
+    if (its?.followsNationality !== right.followsNationality) return [];
+
+    // An actor may well have sung too, and only a name or a date would rule that out.
+    const isLikeCalling = isPersonKind(kindOf(card)) && kindOf(other) === kindOf(card);
+    return isLikeCalling && !/[\p{Lu}\d]/u.test(its.text) ? [] : [its.text];
   });
   if (!wrong) return null;
 

@@ -71,7 +71,7 @@ export function kindDistance(card: CardText, other: CardText): number {
   if (familyOf(itsKind) !== familyOf(kind) || [kind, itsKind].includes('unknown'))
     return APART.family;
   if (familyOf(kind) === 'ideas') return ideaDistance(card, other);
-  if (itsKind === kind) return 0;
+  if (itsKind === kind) return isLatin(card) === isLatin(other) ? 0 : APART.circle;
 
   // A Latin name does not tell a moth from a moss.
   if (isLatin(card) && isLatin(other)) return APART.looseKind;

@@ -20,6 +20,8 @@ it.each([
   ['concept', english('Disease', 'A disease is a disorder of a living body.')],
   ['mammal', english('Marl whale', 'The Marl whale is a marine mammal.', 'Large animal')],
   ['concept', english('Secret file', 'A secret file is material that a government hides by law.')],
+  ['region', english('East Bank', 'The East Bank is a territory beside the Marl.')],
+  ['town', english('Norby', 'Norby is a city on the Marl.', 'Prefecture of Norland')],
   ['game', turkish('Dokuztaş', 'Dokuztaş, iki kişilik bir strateji oyunudur.')],
   ['ruler', turkish('III. Orhan', 'III. Orhan, beyliğin kurucusudur.')],
   ['town', turkish('Kumdur', 'Kumdur, ovanın ortasındaki bir şehirdir.')],

@@ -22,7 +22,7 @@ const FREELY_NAMED: ReadonlySet<Family | Kind> = new Set([
 export const isFreelyNamed = (kind: Kind | undefined): boolean =>
   kind !== undefined && (FREELY_NAMED.has(kind) || FREELY_NAMED.has(familyOf(kind)));
 
-const BROAD: ReadonlySet<Kind> = new Set(['concept', 'animal', 'taxon']);
+const BROAD: ReadonlySet<Kind> = new Set(['concept', 'animal', 'taxon', 'region']);
 
 /** "Punic Wars" says more than "a period of Roman history" does. */
 const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'documents', 'bodies']);
@@ -30,6 +30,7 @@ const TOLD_BY_NAME: ReadonlySet<Family> = new Set(['conflicts', 'events', 'docum
 /** Battle is a town, and the Soviet Union was no organisation. */
 const SURELY_DEFINED: ReadonlySet<Kind> = new Set([
   'town',
+  'region',
   'country',
   'realm',
   'team',
@@ -90,7 +91,7 @@ function kindByTitle(card: CardText, defined: Kind | undefined): Kind | undefine
   return saysMore || !defined || (defined === 'concept' && !isPlain(title)) ? named : undefined;
 }
 
-/** The first kind that the texts name, unless a later one says which concept or which animal. */
+/** The first kind that the texts name, unless a later one says which concept, animal or place. */
 function definedIn(texts: readonly string[], card: CardText): Kind | undefined {
   let defined: Kind | undefined;
 
@@ -98,7 +99,8 @@ function definedIn(texts: readonly string[], card: CardText): Kind | undefined {
     const kind = kindNamedIn(text, card.lang);
     if (!kind || belies(card, kind)) continue;
 
-    if (!defined || defined === 'concept' || familyOf(kind) === 'life') defined = kind;
+    const narrows = defined === 'region' ? kind === 'town' : familyOf(kind) === 'life';
+    if (!defined || defined === 'concept' || narrows) defined = kind;
     if (defined && !BROAD.has(defined)) break;
   }
   return defined;

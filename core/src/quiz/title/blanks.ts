@@ -99,9 +99,15 @@ function findDefinitionSpans(sentence: string, card: CardText): Span[] {
     : found;
   if (!first) return [];
 
-  const { nextName } = QUIZ_RULES[card.lang].definitions;
+  const { definitions, grammar } = QUIZ_RULES[card.lang];
+  const goesOn = new RegExp(`^ (?:${grammar.conjunctions}) `);
   let { end } = first;
-  for (const span of rest) if (nextName.test(sentence.slice(end, span.start))) end = span.end;
+
+  for (const span of rest) {
+    const gap = sentence.slice(end, span.start);
+    const isListed = gap === ', ' && goesOn.test(sentence.slice(span.end));
+    if (isListed || definitions.nextName.test(gap)) end = span.end;
+  }
 
   return [{ start: first.start, end }, ...rest.filter(({ start }) => start >= end)];
 }

@@ -93,7 +93,8 @@ function joinNames(spans: readonly Span[], text: string, title: string): Span[] 
       (!gap.includes(',') && foldCase(` ${title}`).includes(foldCase(gap)));
 
     // A word of the title that follows the whole of it begins something else.
-    const isComplete = last && gap !== '' && text.slice(last.start, last.end) === title;
+    const isComplete =
+      last && gap !== '' && foldCase(text.slice(last.start, last.end)) === foldCase(title);
 
     if (last && isOneName && !isComplete) last.end = Math.max(last.end, end);
     else joined.push({ start, end });

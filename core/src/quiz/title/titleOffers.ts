@@ -162,7 +162,7 @@ function lastOffer(card: CardText, peers: readonly Peer[]): Offer {
 
   // So slight a hook could be true of any like subject, so its options are the least like.
   const last = { cost: Infinity, isClose: false, isClean: false };
-  const hook = hookPrompt(card, definition);
+  const hook = hookPrompt(card, definition) ?? hookPrompt(card);
   if (hook) return { ...last, prompt: hook, wrong: wrong.reverse() };
 
   const answerSpans = [{ start: 0, end: name.length }];

@@ -68,7 +68,7 @@ export const fields: QuizRules['fields'] = {
     examples: 'Recursion, Hashing, Virtual memory, Compiler, Packet switching, Data compression',
   },
   technology: {
-    words: `engineer device signal manufactur construction vehicle transport industrial equipment
+    words: `engineer device apparatus tool signal manufactur construction vehicle transport industrial equipment
       radio railway technolog transmi telecom`,
     examples: 'Welding, Hydraulics, Refrigeration, Telegraphy, Automation, Mass production, Radar',
   },

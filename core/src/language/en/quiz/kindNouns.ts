@@ -19,7 +19,7 @@ export const kindTitles = onFirstUse((): QuizRules['kindTitles'] => [
   ['date', new RegExp(`^${prose.month} \\d\\d?$`)],
   [
     'survey',
-    /^[A-Z][a-z]+(?: [a-z]+){0,2} in (?:the )?[A-Z]|^(?:Economy|Culture|Geography|Politics|Demographics) of /,
+    /^[A-Z][a-z]+(?: [a-z]+){0,2} in (?:the )?[A-Z]| at the \d{4} |^(?:Economy|Culture|Geography|Politics|Demographics) of /,
   ],
 ]);
 

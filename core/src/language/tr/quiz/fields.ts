@@ -67,7 +67,7 @@ export const fields: QuizRules['fields'] = {
       'Özyineleme, Sanal bellek, Derleyici, Paket anahtarlama, Veri sıkıştırma, Güvenlik duvarı',
   },
   technology: {
-    words: `mühendisli cihaz makine sinyal imalat inşaat taşımacılı endüstri sanayi radyo teknoloji
+    words: `mühendisli cihaz aygıt aleti makine sinyal imalat inşaat taşımacılı endüstri sanayi radyo teknoloji
       elektronik devre modülasyon`,
     examples: 'Kaynakçılık, Hidrolik, Soğutma, Telgraf, Otomasyon, Seri üretim, Radar',
   },

@@ -15,7 +15,7 @@ export const kindTitles = onFirstUse((): QuizRules['kindTitles'] => [
   ['date', new RegExp(`^\\d\\d? ${prose.month}$`)],
   [
     'survey',
-    /'n?[dt][ae](?:ki)? \S+(?: \p{Ll}+)*$|^\S+ (?:ekonomisi|kültürü|coğrafyası|mutfağı)$/u,
+    /'n?[dt][ae](?:ki)? \S+(?: \p{Ll}+)*$|^\d{4} .*'nda |^\S+ (?:ekonomisi|kültürü|coğrafyası|mutfağı)$/u,
   ],
 ]);
 
