@@ -1,7 +1,7 @@
 import { highlightIdOf } from '@learning-feed/core/highlight/highlight';
 import { listsOf, type List } from '@learning-feed/core/library/lists';
 import { countsOf, shelvePassage, type ShelvedPassage } from '@learning-feed/core/library/passages';
-import { newestFirst, shelve, type Shelved } from '@learning-feed/core/library/shelf';
+import { byDate, shelve, type Shelved } from '@learning-feed/core/library/shelf';
 import { memoized } from '@learning-feed/core/model/memoized';
 import { RECENT_SHOWN } from '@learning-feed/core/sync/retention';
 import type { RowKind } from '@learning-feed/core/sync/rows';
@@ -34,7 +34,7 @@ const KINDS_SHOWN: RowKind[] = [...KINDS_IN_LISTS, 'recent', 'place', 'finished'
 
 const WHOLE = 0.99;
 
-const byDate = memoized((articles: readonly Shelved[]) => [...articles].sort(newestFirst));
+const sorted = memoized(byDate);
 const latest = memoized((articles: readonly Shelved[]) => byDate(articles).slice(0, RECENT_SHOWN));
 const counts = memoized(countsOf);
 
@@ -80,7 +80,7 @@ export function createCatalogue({
   let lists: List[] | undefined;
 
   const store = createStore<CatalogueState>(() => ({
-    saved: () => byDate(saved.all()),
+    saved: () => sorted(saved.all()),
     recent: () => latest(recent.all()),
     lists: () =>
       (lists ??= listsOf({ lists: names.all(), entryIds: entries.all(), savedArticle: saved.get })),

@@ -17,6 +17,7 @@ import { HighlightRow } from './HighlightRow';
 import { LibraryRow } from './LibraryRow';
 
 const USUAL_ROW_HEIGHT = 84;
+const USUAL_PASSAGE_HEIGHT = 130;
 
 const keyOfItem = ({ kind, id }: Item): string => `${kind}/${id}`;
 
@@ -86,7 +87,7 @@ export function ItemList({ items, list, header, headerHeight, empty }: Props): R
         ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
         onEndReached={() => setCount(Math.max(count, 2 * shown.length))}
         onEndReachedThreshold={3}
-        estimatedItemSize={USUAL_ROW_HEIGHT}
+        estimatedItemSize={shown[0]?.kind === 'highlight' ? USUAL_PASSAGE_HEIGHT : USUAL_ROW_HEIGHT}
         estimatedHeaderSize={headerHeight}
         recycleItems={false}
         {...renderer.listUnderKeyboard}

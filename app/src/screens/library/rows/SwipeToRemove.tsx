@@ -1,12 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { Animated, StyleSheet, useAnimatedValue, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { SIDEWAYS, sidewaysReach } from '../../../ui/sideways';
 import { useStores } from '../../../ui/storesContext';
-import { space, useTheme } from '../../../ui/theme';
+import { column, space, useTheme } from '../../../ui/theme';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
-import { useSize } from '../../../ui/useSize';
 
 /** A row goes when it is let go past this share of its width, or would coast there. */
 const REMOVING_SHARE = 0.35;
@@ -21,7 +20,7 @@ interface Props {
 export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
   const theme = useTheme();
   const { nativeDriver } = useStores().services.renderer;
-  const [size, onLayout] = useSize();
+  const width = Math.min(useWindowDimensions().width, column.maxWidth);
   const [swiping, setSwiping] = useState(false);
   const offset = useAnimatedValue(0);
   // Never 0: the swipe has to outlast the click that ends it.
@@ -45,9 +44,9 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
     onUpdate: ({ translationX }) => offset.setValue(translationX),
 
     onDeactivate(end) {
-      if (end.canceled || !size || sidewaysReach(end) < size.width * REMOVING_SHARE) return close();
+      if (end.canceled || sidewaysReach(end) < width * REMOVING_SHARE) return close();
 
-      slide(Math.sign(end.translationX) * size.width, () => {
+      slide(Math.sign(end.translationX) * width, () => {
         if (onRemove()) reset();
         else close();
       });
@@ -55,7 +54,7 @@ export function SwipeToRemove({ onRemove, children }: Props): ReactElement {
   });
 
   return (
-    <View onLayout={onLayout} style={styles.frame}>
+    <View style={styles.frame}>
       {swiping && (
         <View style={[styles.beneath, { backgroundColor: theme.wrongSoft }]}>
           <Trash size={22} color={theme.wrong} />
