@@ -124,10 +124,12 @@ export function createStores(
     progress: createProgressStore(learning),
   };
 
+  const highlights = createHighlightStore(reading);
+
   return {
     ...reading,
     pictures: createPictureStore(reading),
-    highlights: createHighlightStore(reading),
+    highlights,
     swipeHint: createSwipeHintStore(reading),
     quiz: createQuizStore(reading),
     reviewRound: createReviewRoundStore(reading),
@@ -136,7 +138,7 @@ export function createStores(
     pathBuilder: createPathBuilder(reading),
     recentSearches: createRecentSearches(reading),
     share: createShareStore(reading),
-    backup: createBackupStore(reading),
+    backup: createBackupStore({ ...reading, highlights }),
     account: createAccount(data),
   };
 }

@@ -11,7 +11,7 @@ export type BackupFault = 'empty' | 'not_backup' | 'cut' | 'newer' | 'damaged';
 
 /** A file that has been checked whole. Its items are parsed again as they are needed, and never all held at once. */
 export interface CheckedBackup extends BackupHead {
-  /** How many things each section holds as the reader sees them, so without removed or ended ones. */
+  /** By section. */
   counts: Partial<Record<string, number>>;
   rows<K extends RowKind>(kind: K): Iterable<RowOf<K>>;
   values(name: BackedUpName): Iterable<Keyed>;
@@ -51,6 +51,13 @@ function identityOf(item: object): string {
   return row.kind === 'list' && !row.deleted ? foldCase(row.name) : row.id;
 }
 
+/** How many things the items of one section make for the reader. Removed and ended ones make none. */
+export function countThings(items: Iterable<object>): number {
+  const identities = new Set<string>();
+  for (const item of items) if (isLive(item)) identities.add(identityOf(item));
+  return identities.size;
+}
+
 function openBackup(text: string): CheckedBackup {
   const spans = new Map<string, Span>();
   let hasLaterSection = false;
@@ -88,11 +95,7 @@ function openBackup(text: string): CheckedBackup {
   const head = valueOf(readFormat(headFormat, parsed('version'), fields));
 
   const counts: CheckedBackup['counts'] = {};
-  for (const [section, schema] of SECTIONS) {
-    const identities = new Set<string>();
-    for (const item of items(section, schema)) if (isLive(item)) identities.add(identityOf(item));
-    if (identities.size > 0) counts[section] = identities.size;
-  }
+  for (const [section, schema] of SECTIONS) counts[section] = countThings(items(section, schema));
 
   return {
     ...head,

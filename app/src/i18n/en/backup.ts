@@ -1,6 +1,11 @@
 import { BACKUP_BYTES, MEGABYTE } from '@learning-feed/core/backup/limits';
 import { common } from './common';
 
+const leftOut = (one: string, many: string) => (count: number) =>
+  count === 1
+    ? `One ${one} was left out, because you removed it after this backup was made.`
+    : `${common.number(count)} ${many} were left out, because you removed them after this backup was made.`;
+
 export const backup = {
   title: 'Backup',
   hint: 'Your library, progress, reviews, taste and settings in one file, to keep or to take to a new phone.',
@@ -31,14 +36,14 @@ export const backup = {
   confirm: 'Import backup',
   imported: 'Backup imported',
   skipped: {
-    why: (saves: number) =>
-      saves === 1
-        ? 'One saved article was left out, because you removed it after this backup was made.'
-        : `${common.number(saves)} saved articles were left out, because you removed them after this backup was made.`,
-    restore: (saves: number): string => (saves === 1 ? 'Restore it' : 'Restore them'),
+    why: {
+      saved: leftOut('saved article', 'saved articles'),
+      list: leftOut('list', 'lists'),
+      highlight: leftOut('highlight', 'highlights'),
+    },
+    restore: (count: number): string => (count === 1 ? 'Restore it' : 'Restore them'),
     decline: 'Keep removed',
-    restored: (saves: number) =>
-      saves === 1 ? 'Article restored' : `${common.number(saves)} articles restored`,
+    restored: 'Restored from the backup',
   },
 
   wrongField: (field: string) => `The first wrong value is at ${field}`,

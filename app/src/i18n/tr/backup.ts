@@ -32,11 +32,17 @@ export const backup: Messages['backup'] = {
   confirm: 'Yedeği içe aktar',
   imported: 'Yedek içe aktarıldı',
   skipped: {
-    why: (saves) =>
-      `Yedekteki ${common.number(saves)} maddeyi sonradan kaydettiklerinden kaldırdığın için geri eklemedik.`,
-    restore: (saves) => (saves === 1 ? 'Geri ekle' : 'Hepsini geri ekle'),
+    why: {
+      saved: (count) =>
+        `Yedekteki ${common.number(count)} maddeyi sonradan kaydettiklerinden kaldırdığın için geri eklemedik.`,
+      list: (count) =>
+        `Yedekteki ${common.number(count)} listeyi sonradan sildiğin için geri eklemedik.`,
+      highlight: (count) =>
+        `Yedekteki ${common.number(count)} vurguyu sonradan kaldırdığın için geri eklemedik.`,
+    },
+    restore: (count) => (count === 1 ? 'Geri ekle' : 'Hepsini geri ekle'),
     decline: 'Böyle kalsın',
-    restored: (saves) => `${common.number(saves)} madde geri eklendi`,
+    restored: 'Yedekten geri eklendi',
   },
 
   wrongField: (field) => `İlk hatalı değer: ${field}`,

@@ -6,10 +6,10 @@ import { Sheet } from '../../ui/Sheet';
 import { useStores } from '../../ui/storesContext';
 import { useMessages } from '../../ui/useMessages';
 import { ImportOffer } from './ImportOffer';
-import { SkippedSaves } from './SkippedSaves';
+import { SkippedRows } from './SkippedRows';
 
 /**
- * Offers the file that was picked, then the saves that it skipped, or says what went wrong. The steps
+ * Offers the file that was picked, then what the import skipped, or says what went wrong. The steps
  * share one mounted sheet, since iOS presents no modal while another is leaving.
  */
 export function BackupSheets(): ReactElement | null {
@@ -23,7 +23,7 @@ export function BackupSheets(): ReactElement | null {
   );
 
   if (offered) return sheet(t.ask, <ImportOffer offered={offered} />);
-  if (skipped) return sheet(t.imported, <SkippedSaves saves={skipped.saves} />);
+  if (skipped) return sheet(t.imported, <SkippedRows rows={skipped} />);
   if (!problem) return null;
 
   return sheet(

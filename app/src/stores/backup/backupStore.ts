@@ -7,11 +7,13 @@ import { nextTurn } from '../../platform/inTurns';
 import type { Services } from '../../platform/services';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
+import type { HighlightStore } from '../highlights/highlightStore';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { ProfileStore } from '../profile/profileStore';
 import type { ReviewStore } from '../review/reviewStore';
 import type { SettingsStore } from '../settings/settingsStore';
-import { gatherSections, mergeSections, restoreSkippedSaves } from './sections';
+import { gatherSections, inBatches, mergeSections } from './sections';
+import { restoreSkipped, type Skipped } from './skipped';
 
 type Task = 'export' | 'pick' | 'import';
 type Problem = BackupFault | 'too_large' | 'too_much' | `${Task}_failed`;
@@ -22,8 +24,8 @@ interface Shown {
   field?: string;
   /** A file that has been read and checked, and waits for the reader's consent. */
   offered: CheckedBackup | null;
-  /** The saves that the last import left out as removed, while the reader may still restore them. */
-  skipped: { saves: number; file: CheckedBackup } | null;
+  /** What the last import left out as removed, while the reader may still restore it. */
+  skipped: readonly Skipped[] | null;
 }
 
 const NOTHING_SHOWN: Shown = { problem: null, field: undefined, offered: null, skipped: null };
@@ -50,6 +52,7 @@ interface Needs {
   settings: SettingsStore;
   profile: ProfileStore;
   review: ReviewStore;
+  highlights: HighlightStore;
   replica: Replica;
   storage: Storage;
 }
@@ -104,23 +107,24 @@ export function createBackupStore(needs: Needs): BackupStore {
     await review.getState().load();
     if (!merged || untilWipe.aborted) return { problem: 'import_failed' };
 
-    const saves = merged.skippedSaves;
+    const isWhole = merged.skipped.length === 0;
     // Said first, so that the notice of a failed write below would replace it.
-    if (saves === 0) notices.getState().show({ text: (t) => t.backup.imported });
+    if (isWhole) notices.getState().show({ text: (t) => t.backup.imported });
 
     settings.getState().update(file.settings);
     profile.getState().importProfile(file.profile);
-    return saves === 0 ? {} : { skipped: { saves, file } };
+    return isWhole ? {} : merged;
   }
 
   async function restore(untilWipe: AbortSignal): Promise<Outcome> {
     const { skipped } = store.getState();
     if (!skipped) return {};
-    if (!(await restoreSkippedSaves(needs, skipped.file, untilWipe)))
-      return { problem: 'import_failed' };
 
-    const { saves } = skipped;
-    notices.getState().show({ text: (t) => t.backup.skipped.restored(saves) });
+    const restoreAll = (rows: Skipped[]): boolean =>
+      rows.every((row) => restoreSkipped(needs, row));
+    if (!(await inBatches(skipped, untilWipe, restoreAll))) return { problem: 'import_failed' };
+
+    notices.getState().show({ text: (t) => t.backup.skipped.restored });
     return {};
   }
 

@@ -1,21 +1,23 @@
 import type { CheckedBackup } from '@learning-feed/core/backup/read';
 import { BACKED_UP_NAMES, inFile } from '@learning-feed/core/backup/sections';
-import { mergeRows } from '@learning-feed/core/sync/merge';
 import { KINDS, ROW_KINDS, type Row } from '@learning-feed/core/sync/rows';
 import { nextTurn } from '../../platform/inTurns';
 import type { BackedUpTable } from '../../storage/backedUpTable';
 import type { Replica } from '../../storage/replica';
 import type { Storage } from '../../storage/storage';
+import type { HighlightStore } from '../highlights/highlightStore';
+import { isSkipped, type Skipped } from './skipped';
 
 interface Needs {
   storage: Storage;
   replica: Replica;
+  highlights: HighlightStore;
 }
 
 const BATCH = 250;
 
 /** Stops at a wipe, or at the first batch that `store` could not store, and is then false. */
-async function inBatches<T>(
+export async function inBatches<T>(
   items: Iterable<T>,
   untilWipe: AbortSignal,
   store: (batch: T[]) => boolean,
@@ -46,23 +48,17 @@ export function gatherSections({ storage, replica }: Needs): Record<string, read
   return sections;
 }
 
-/** A save of the file that stays out, since it was removed after the file was made. */
-function isSkippedSave(replica: Replica, row: Row): boolean {
-  return (
-    row.kind === 'saved' && !row.deleted && mergeRows(replica.get('saved', row.id), row).deleted
-  );
-}
-
 /** Null when the device ran out of room. Merging twice does no harm, so it can simply be repeated. */
 export async function mergeSections(
-  { storage, replica }: Needs,
+  needs: Needs,
   file: CheckedBackup,
   untilWipe: AbortSignal,
-): Promise<{ skippedSaves: number } | null> {
-  let skippedSaves = 0;
+): Promise<{ skipped: Skipped[] } | null> {
+  const { storage, replica } = needs;
+  const skipped: Skipped[] = [];
 
   function takeRows(rows: Row[]): boolean {
-    skippedSaves += rows.filter((row) => isSkippedSave(replica, row)).length;
+    skipped.push(...rows.filter((row) => isSkipped(needs, row)));
     return replica.mergeBackup(rows);
   }
 
@@ -74,16 +70,6 @@ export async function mergeSections(
   for (const kind of ROW_KINDS) {
     if (!(await inBatches(file.rows(kind), untilWipe, takeRows))) return null;
   }
-  return { skippedSaves };
-}
-
-/** Saves them again, each in its old place in the library. */
-export function restoreSkippedSaves(
-  { replica }: Needs,
-  file: CheckedBackup,
-  untilWipe: AbortSignal,
-): Promise<boolean> {
-  return inBatches(file.rows('saved'), untilWipe, (rows) =>
-    rows.filter((row) => isSkippedSave(replica, row)).every(replica.edit),
-  );
+  // The file may have brought a later version of a highlight.
+  return { skipped: skipped.filter((row) => isSkipped(needs, row)) };
 }

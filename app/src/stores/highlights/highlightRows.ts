@@ -17,6 +17,8 @@ const NONE: readonly Highlight[] = [];
 export interface HighlightRows {
   of(articleId: string): readonly Highlight[];
   write(id: string, content: Content): boolean;
+  /** Writes a removed version as a new row, since its own can never outrank its tombstone. */
+  restore(version: Version): boolean;
   /** Gives the way to undo it, or null when it failed. */
   erase(id: string): (() => void) | null;
 }
@@ -58,6 +60,9 @@ export function createHighlightRows({ services, replica, onChange }: Needs): Hig
     return replica.edit({ kind: 'highlight', id, edit, deleted: false, ...content });
   }
 
+  const restore = (version: Version): boolean =>
+    put(`${highlightIdOf(version.id)}/${newWriter()}`, version);
+
   const remove = (seen: Version): boolean =>
     replica.edit({ kind: 'highlight', id: seen.id, edit: seen.edit, deleted: true });
 
@@ -90,10 +95,11 @@ export function createHighlightRows({ services, replica, onChange }: Needs): Hig
       return put(own, content) && others.every(remove);
     },
 
+    restore,
+
     erase(id) {
       const versions = versionsOf(id);
-      const restore = (): void => versions.forEach((row) => put(`${id}/${newWriter()}`, row));
-      return versions.every(remove) ? restore : null;
+      return versions.every(remove) ? () => versions.forEach(restore) : null;
     },
   };
 }

@@ -14,7 +14,7 @@ import type { Replica } from '../../storage/replica';
 import type { LibraryStore } from '../library/libraryStore';
 import type { NoticeStore } from '../notices/noticeStore';
 import type { ReviewStore } from '../review/reviewStore';
-import { createHighlightRows } from './highlightRows';
+import { createHighlightRows, type HighlightRows } from './highlightRows';
 
 export type HighlightRefusal = 'longNote' | 'longQuote' | 'tooMany' | 'notStored';
 
@@ -25,7 +25,7 @@ interface Draft {
   note: string;
 }
 
-interface HighlightState {
+interface HighlightState extends Pick<HighlightRows, 'restore'> {
   /** Rises with each change, since highlights are read only when asked for. */
   revision: number;
   /** In reading order. It gives the same array until one of them changes. */
@@ -102,6 +102,7 @@ export function createHighlightStore(needs: Needs): HighlightStore {
   const store = createStore<HighlightState>(() => ({
     revision: 0,
     of: rows.of,
+    restore: rows.restore,
     get,
     keep,
     remove,
