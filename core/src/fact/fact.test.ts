@@ -138,6 +138,7 @@ it.each([
   ['only dates a thing', GOL, 'Haritalarda ilk olarak 1850 yılında gösterilmiştir.'],
   ['only gives a name', SAIR, 'Okurları arasında daha çok Ayla adıyla tanınır.'],
   ['follows from another', GOL, 'Buna göre dünyanın en derin gölüdür.'],
+  ['corrects another', GOL, 'Gerçekte dünyanın en derin gölüdür.'],
   ['has another subject', GOL, 'Ben Dağı, dünyanın en yüksek dağıdır.'],
   ['means a work', SAIR, "Kül'ü yazdı. Dünya edebiyatının en büyük eserlerinden biridir."],
   ['accuses', SAIR, 'Yolsuzluktan tutuklanan ilk kadın şairdir.'],

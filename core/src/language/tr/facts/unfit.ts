@@ -13,7 +13,7 @@ export const leansBack = phrases(`
   ^ (onlar*|ona|onu|bazıları(?! tarafından)|çoğu|hepsi|kalan|geri kalan|ne var ki|ek olarak|aralarında*)
   ^ (ilk (başta|başlarda|zamanlarda)|artık|zamanla|özellikle ,|ikili|çift)
   ^ (* ){1,3}(ayrıca|aynı zamanda)|^ (* ){1,4}(?<!( ya| hem| belki| biraz| daha| ve|[iy]l[ae]|s[ae]|olarak) )d[ae]
-  ^ (* ){1,3}(daha sonra|yine|tekrar)|^ gerçekten|^ en *l[ae]r[iuü]n*
+  ^ (* ){1,3}(daha sonra|yine|tekrar)|^ (gerçekte|gerçekten|aslında)|^ en *l[ae]r[iuü]n*
   ^ (* ){1,8}ise|(bir )?(sonraki|önceki) (albüm|film|kitab|roman|oyun|iş|eser|model|sürüm)*|son (* ){1,2}(yıldır|yılda)
   bun(a|u|un|da|dan|unla|lar*)|bura(da|ya|sı|dan|daki|nın|yı)|ora(da|ya|dan|daki)|şu(?! an)
   bölgenin(?! (en|ilk|tek) )|başlangıçta|örnek olarak|yine de|böylece|söz konusu|adı geçen|mezk[uû]r|ertesi
