@@ -224,3 +224,18 @@ test.each(['opened', 'saved'])(
     expect(site.asked).toHaveLength(first === 'saved' ? 2 : 1);
   },
 );
+
+test('a save whose file is found lost while offline is downloaded again by itself', async () => {
+  const { files, site, launch } = offlinePhone();
+  const app = launch();
+  app.toggleSaved(makeCard(1));
+  await pass();
+
+  files.clear();
+  site.up = false;
+  await expect(app.read(makeCard(1))).rejects.toThrow();
+
+  site.up = true;
+  await pass(10 * MINUTE);
+  expect(app.isReadyOffline('en:1')).toBe(true);
+});

@@ -80,6 +80,8 @@ export function createArticleStore(needs: ArticleNeeds): ArticleStore {
     async open(card, signal) {
       // The reader is waiting, so unpacking takes turns as long as the parser's.
       const held = await copies.read(card.id, STEP_MS).catch(() => null);
+      // Its file was lost, and must come again even if this fetch fails.
+      if (!held && queue.endOf(card.id) === 'whole') queueing.ask([card]);
       if (!held) return fetchAndKeep(card, { urgent: true, signal });
 
       cache.touch([card.id]);

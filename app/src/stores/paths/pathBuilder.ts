@@ -12,7 +12,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceStore } from '../../platform/deviceStore';
 import { later } from '../../platform/later';
 import type { Storage } from '../../storage/storage';
-import { ContentError } from '../../wikipedia/contentSource';
 import type { FindNeeds } from './findSteps';
 import type { PathStore } from './pathStore';
 import { keepStepCopies } from './stepCopies';
@@ -97,10 +96,9 @@ export function createPathBuilder(needs: Needs): PathBuilder {
       store.setState(({ attempts }) => ({ attempts: { ...attempts, [subject.id]: state } }));
 
     note({ subject, problem: null });
-    const problem = await work(subject, signal).catch((error: unknown): PathProblem => {
-      if (!(error instanceof ContentError)) throw error;
-      return device.getState().online === false ? 'offline' : 'unreachable';
-    });
+    const problem = await work(subject, signal).catch((): PathProblem =>
+      device.getState().online === false ? 'offline' : 'unreachable',
+    );
     if (!signal.aborted) note(problem ? { subject, problem } : undefined);
   }
 

@@ -34,10 +34,11 @@ export function createPathStore(needs: Needs): PathStore {
   const stored = (): Path[] => [...table.readAll()].sort((a, b) => b.followedAt - a.followedAt);
   const cardsOf = (ids: readonly string[]): Card[] => ids.flatMap((id) => cards.read(id) ?? []);
 
-  function publish(): void {
+  /** Removes the cards that no path has any more, among the former paths' and those named. */
+  function publish(cardIds: readonly string[] = []): void {
     const paths = stored();
     const used = new Set(paths.flatMap(articleIdsOf));
-    for (const id of store.getState().paths.flatMap(articleIdsOf)) {
+    for (const id of [...store.getState().paths.flatMap(articleIdsOf), ...cardIds]) {
       if (!used.has(id)) cards.remove(id);
     }
     store.setState({ paths });
@@ -47,7 +48,7 @@ export function createPathStore(needs: Needs): PathStore {
     const isKept =
       added.every((card) => cards.write(card.id, card)) &&
       table.write(path.id, ticked(path, needs));
-    publish();
+    publish(added.map(({ id }) => id));
     return isKept;
   }
 
@@ -95,7 +96,11 @@ export function createPathStore(needs: Needs): PathStore {
   }));
 
   watchReads(needs, () => store.getState().paths, keep);
-  table.onImport(() => stored().forEach((path) => keep(path)));
+  table.onImport(() => {
+    stored().forEach((path) => keep(path));
+    // A file's cards come before its paths, and some may be of steps that were removed since.
+    publish(cards.ids());
+  });
   cards.onImport(publish);
   storage.onWipe(publish);
 

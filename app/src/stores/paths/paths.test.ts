@@ -192,3 +192,34 @@ test('paths go with the account, even one that is still being made', async () =>
 
   expect(paths.getState().paths).toEqual([]);
 });
+
+test('a search that fails on the device says so, and can be tried again', async () => {
+  const phone = newPhone();
+  const card = await phone.wikipedia.summary('en', PATH_RULES.en.subjects.science[0]);
+  const { articles, pathBuilder } = phone;
+  jest.spyOn(articles.getState(), 'open').mockRejectedValueOnce(new TypeError('Failed to load'));
+
+  await pathBuilder.getState().follow(card);
+  expect(pathBuilder.getState().attempts[card.id]?.problem).toBe('unreachable');
+
+  await pathBuilder.getState().follow(card);
+  expect(phone.path().id).toBe(card.id);
+});
+
+test('no card outlasts a path that found no room, or a step that an import leaves out', async () => {
+  const phone = newPhone();
+  const { keep, removeStep } = phone.paths.getState();
+  const stored = phone.storage.backedUp('pathCards');
+  const cards = [makeCard(1), makeCard(2)];
+  const path = makePath(cards);
+  phone.settings.getState().update({ onboarded: true });
+
+  jest.spyOn(phone.storage.backedUp('paths'), 'write').mockReturnValueOnce(false);
+  expect([keep(path, cards), stored.ids()]).toEqual([false, []]);
+
+  keep(path, cards);
+  const file = await phone.exported();
+  removeStep(path.id, 'en:2');
+  await phone.take(file);
+  expect(stored.ids()).toEqual(['en:1']);
+});
