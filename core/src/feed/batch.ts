@@ -7,7 +7,7 @@ import { drawCategory, type Slot } from './slots';
 /** A card in its slot. */
 export type Drawn = Pooled & { slot: Slot };
 
-export interface Draw extends Omit<Surroundings, 'taste'> {
+interface Draw extends Omit<Surroundings, 'taste'> {
   profile: Profile;
   filter: Category | null;
   available: Available;

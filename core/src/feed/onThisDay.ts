@@ -13,14 +13,14 @@ const POINTS = { peaceful: 10, ownArticle: 4, picture: 1, age: 3 };
 /** An event of this age earns half the points for age. */
 const HALF_AGE = 100;
 
-export interface DayEvent {
+interface DayEvent {
   year: number;
   text: string;
   /** Every page that the sentence links to. */
   pages: readonly { title: string; extract: string; hasPicture: boolean }[];
 }
 
-export type RatedEvent = EditorsPick & { rating: number };
+type RatedEvent = EditorsPick & { rating: number };
 
 /** An event as a card for `date`, or nothing if it is unfit or tells of a killing. */
 export function ratedEvent(

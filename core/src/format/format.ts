@@ -61,7 +61,7 @@ export function readFormat<T>(format: Format<T>, version: unknown, stored: unkno
 }
 
 /** The first version goes unsaid. From the second on, the compiler asks every maker to state it. */
-export type Versioned<T, Version extends number> = Version extends 1 ? T : T & { version: Version };
+type Versioned<T, Version extends number> = Version extends 1 ? T : T & { version: Version };
 
 /**
  * The schema of an object that carries its own version, and is upgraded wherever it is found. What

@@ -11,7 +11,7 @@ const CLUE = /[\p{Ll}\p{Lu}\p{Lo}]{3,}|\d{3,}/gu;
 const HALF_A_CHARACTER = /^[\udc00-\udfff]|[\ud800-\udbff]$/g;
 
 export type Surroundings = Pick<Quote, 'before' | 'after' | 'offset'>;
-export type Occurrence = Surroundings & { passage: Passage };
+type Occurrence = Surroundings & { passage: Passage };
 
 interface Text {
   block: number;

@@ -6,7 +6,7 @@ const WORD = /[\p{L}\p{N}\p{M}]+|(?<=\p{N}\p{M}?)[.,](?=\p{M}?\p{N})|([-−–�
 const ASCII = /^[ -~]*$/;
 
 /** A text's letters and digits, so that an edit to its case, spaces or punctuation changes nothing. */
-export interface Spelling {
+interface Spelling {
   letters: string;
   /** Where each word is in the text, and `at` which of the letters it starts. */
   words: (Span & { at: number })[];

@@ -12,7 +12,7 @@ export const LIST_LIMITS = { lists: 1000, articles: 5000, name: LONGEST_LIST_NAM
 
 export type ListRefusal = 'noName' | 'longName' | 'nameTaken' | 'tooManyLists' | 'listFull';
 
-export type ListRow = Pick<Live<'list'>, 'id' | 'name' | 'madeAt'>;
+type ListRow = Pick<Live<'list'>, 'id' | 'name' | 'madeAt'>;
 
 export interface List extends Findable {
   /** That of its first row, which takes new articles. */

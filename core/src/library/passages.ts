@@ -22,7 +22,7 @@ export function shelvePassage(row: Live<'highlight'>): ShelvedPassage {
   };
 }
 
-export interface HighlightedArticle {
+interface HighlightedArticle {
   articleId: string;
   passages: ShelvedPassage[];
   lastAt: number;

@@ -8,7 +8,7 @@ import type { Stressed } from './stress';
 /** What it adds to a link's score that search finds its article alike, or that its lead names the subject. */
 const WORTH = { related: 0.9, namesSubject: 1.5 };
 
-export interface Found {
+interface Found {
   subject: Card;
   outline: readonly Stressed[];
   /** The outline's titles that were asked for. */

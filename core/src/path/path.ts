@@ -34,7 +34,7 @@ export const pathSchema = selfVersioned({
 });
 
 export type Path = v.InferOutput<typeof pathSchema>;
-export type Step = Path['steps'][number];
+type Step = Path['steps'][number];
 type Growth = Pick<Path, 'steps' | 'nearby' | 'passed'>;
 
 export const stepsRead = ({ steps }: Path): number => steps.filter(({ read }) => read).length;

@@ -8,7 +8,7 @@ const PICTURE_SHARE = 0.85;
 const REMEMBERED = 5;
 
 /** How fast the link and the reader have lately been. */
-export interface Pace {
+interface Pace {
   /**
    * Milliseconds for each pixel of a picture's width. Its bytes grow with its area and the wait for
    * the first of them not at all, so its time grows about as its width does.

@@ -4,7 +4,7 @@ import { cardSchema } from '../model/card';
 import { wholeNumber } from '../model/numbers';
 
 /** So many right answers, days and weeks apart, and a subject is learned. */
-export const RIGHTS_TO_LEARN = 3;
+const RIGHTS_TO_LEARN = 3;
 export const LONGEST_PASSAGE = 1500;
 export const MOST_KEYS = 40;
 

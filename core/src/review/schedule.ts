@@ -10,7 +10,7 @@ import { MOST_KEYS, type Review } from './review';
  */
 const DAYS_AFTER = { right: [1, 7, 21], miss: [1, 2, 7] };
 
-export interface Answer {
+interface Answer {
   key: string;
   right: boolean;
 }

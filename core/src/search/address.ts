@@ -27,7 +27,7 @@ export interface RefusedAddress {
   title?: string;
 }
 
-export type Address = ArticleAddress | RefusedAddress | { kind: 'search'; query: string };
+type Address = ArticleAddress | RefusedAddress | { kind: 'search'; query: string };
 
 const WIKIPEDIA =
   /(?<![\w.@%-])(?:www\.)?(?:(?!m\.)([a-z-]+)\.)?(?:m\.)?wikipedia\.org(?::\d+)?(?![\w@-]|\.\w)([/?#][^\s<>|[\]{}]*)?/i;

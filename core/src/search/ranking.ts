@@ -2,7 +2,7 @@ import { RULES } from '../language/languages';
 import type { Language } from '../model/language';
 import { searchable } from '../text/searchable';
 
-export interface Found<Hit> {
+interface Found<Hit> {
   /** Completions of the text as typed, some of which only resemble it. */
   titles: readonly Hit[];
   /** Completions of the spelling that was probably meant. */

@@ -1,13 +1,8 @@
+import { hashOf } from '../text/hash';
 import { KINDS, ROW_KINDS } from './rows';
 
 const withPatterns = (_key: string, value: unknown): unknown =>
   value instanceof RegExp ? value.source : value;
-
-function hashOf(text: string): string {
-  let hash = 0;
-  for (let at = 0; at < text.length; at++) hash = (Math.imul(hash, 31) + text.charCodeAt(at)) >>> 0;
-  return hash.toString(36);
-}
 
 let tag: string | undefined;
 
@@ -17,5 +12,5 @@ let tag: string | undefined;
  */
 export function formatsTag(): string {
   const schemas = ROW_KINDS.map((kind) => KINDS[kind].schema);
-  return (tag ??= hashOf(JSON.stringify(schemas, withPatterns)));
+  return (tag ??= hashOf(JSON.stringify(schemas, withPatterns)).toString(36));
 }

@@ -17,7 +17,7 @@ export const boostSchema = v.object({
 });
 
 /** What one reaction to a card added to the profile, so that it can be taken back at any time. */
-export type Boost = v.InferOutput<typeof boostSchema>;
+type Boost = v.InferOutput<typeof boostSchema>;
 
 export function boostOf(card: Card, before: Profile, after: Profile): Boost {
   return {

@@ -4,7 +4,7 @@ import type { Tables } from '../db/database';
 import { tableNameOf, toRecord } from './records';
 
 /** What an account holds of the kinds that have no cap of their own, or what a change adds to that. */
-export interface Usage {
+interface Usage {
   rowCount: number;
   byteCount: number;
 }

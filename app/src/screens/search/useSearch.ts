@@ -10,7 +10,7 @@ import type { ContentSource, SearchResults } from '../../wikipedia/contentSource
 /** How long one reply waits for the others, so that rows seldom move once they are shown. */
 export const PATIENCE_MS = 800;
 
-export interface Search extends SearchResults {
+interface Search extends SearchResults {
   /** More hits may yet come. */
   isLoading: boolean;
   /** Of any one request. The hits are then those of the others. */

@@ -19,7 +19,7 @@ import { upgradeReviews } from './upgradeReviews';
 const LOAD_DELAY_MS = 500;
 
 /** The days until a review's next question, or why there is none. Null where there is no review. */
-export type Outlook = number | 'learned' | 'stopped' | null;
+type Outlook = number | 'learned' | 'stopped' | null;
 
 interface ReviewState extends Answers {
   /** Rises with each change, since the reviews themselves are read only when asked for. */

@@ -42,7 +42,7 @@ const schema = selfVersioned({
  * One writer's version of a highlight. A writer is one launch of the app, which changes only its
  * own row and removes those that it has seen. So two edits made apart are two rows, and both stay.
  */
-export type HighlightRow = v.InferOutput<typeof schema>;
+type HighlightRow = v.InferOutput<typeof schema>;
 
 /** No clock has a say: a removal takes only the version that was seen. */
 function merge(a: HighlightRow, b: HighlightRow): HighlightRow {

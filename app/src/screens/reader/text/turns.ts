@@ -1,7 +1,7 @@
 import { STEP_MS } from '@learning-feed/core/article/step';
 import type { Clock } from '../../../platform/services';
 
-export type InTurn = <Result>(job: () => Result) => Promise<Result>;
+type InTurn = <Result>(job: () => Result) => Promise<Result>;
 
 /** Does jobs in order between frames. A phone's timers fire once a frame, so each turn does all that fit. */
 export function createTurns(clock: Pick<Clock, 'now'>): InTurn {
