@@ -59,7 +59,7 @@ test('Acceptance 11: quiz lock', async ({ app }) => {
 
   let score = 0;
   for (const number of [1, 2, 3, 4, 5]) {
-    await expect(app.page.getByRole('heading')).toContainText(`Question ${number} of 5`);
+    await expect(app.page.getByRole('heading', { name: `Question ${number} of 5` })).toBeVisible();
     await expect(options(app)).toHaveCount(4);
     await options(app).first().click();
     await expect(app.button('Continue')).toBeEnabled();
