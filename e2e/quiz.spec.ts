@@ -85,7 +85,7 @@ test('a quiz outlasts a relaunch, leaving it keeps its XP, and the next is pract
   await answer(app, true);
   await app.launch('/progress');
   await app.button('Quiz · resume').click();
-  await expect(app.page.getByRole('heading')).toContainText('Question 2 of 5');
+  await expect(app.page.getByRole('heading', { name: 'Question 2 of 5' })).toBeVisible();
   await app.page.goBack();
   await app.button('Leave').click();
   await expectTallies(app, { XP: 5 });
