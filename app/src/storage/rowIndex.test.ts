@@ -23,11 +23,11 @@ async function indexedPhone() {
     const replica = createReplica({ services, storage });
     const summarise = jest.fn(({ id, savedAt }) => `${id} ${savedAt}`);
     const needs = { services, storage, replica, upkeep: createUpkeep(given.lifetime) };
-    const index = createRowIndex(needs, 'saved', summarise);
+    const index = createRowIndex(needs, 'saved', summarise, { order: (a, b) => (a < b ? -1 : 1) });
 
     function expectTruth() {
       const rows = replica.list('saved').filter((row) => !row.deleted);
-      expect([...index.all()].sort()).toEqual(rows.map(summarise).sort());
+      expect(index.all()).toEqual(rows.map(summarise).sort());
     }
     return { storage, replica, index, summarise, expectTruth };
   }

@@ -1,3 +1,4 @@
+import { sortedAgain, type Comparison } from '@learning-feed/core/model/sortedAgain';
 import { isTombstone, type Live, type RowKind } from '@learning-feed/core/sync/rows';
 import * as v from 'valibot';
 import { inTurns } from '../platform/inTurns';
@@ -10,12 +11,12 @@ import type { Upkeep } from './upkeep';
 export const FEW_ROWS = 50;
 
 /** Change it when a summary changes, and every index is made anew. */
-const EDITION = '2';
+const EDITION = '3';
 
 /** A summary of each live row of one kind, to be had without reading the rows. */
 interface RowIndex<Summary> {
   get(id: string): Summary | undefined;
-  /** In no order. The same array until a row changes. */
+  /** In the index's order, if it has one. The same array until a row changes. */
   all(): readonly Summary[];
 }
 
@@ -26,6 +27,13 @@ interface Needs {
   upkeep: Upkeep;
 }
 
+interface Options<Summary> {
+  /** For a second index of one kind. */
+  name?: string;
+  /** The summaries are stored in it, so that an opening sorts only those that changed. */
+  order?: Comparison<Summary>;
+}
+
 /**
  * The summaries are stored as one value, which an edit leaves alone. A new row is missing from it,
  * and a changed row is listed as outdated before it is written, so no crash makes it lie.
@@ -34,7 +42,7 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
   { services, storage, replica, upkeep }: Needs,
   kind: K,
   summarise: (row: Live<K>) => Summary,
-  name: string = kind,
+  { name = kind, order }: Options<Summary> = {},
 ): RowIndex<Summary> {
   // The rows were validated when they were summarised. Doing so again would cost what this saves.
   const stored = storage.table(`${name}Index`, {
@@ -78,8 +86,8 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
     if (!unread.delete(id)) return;
 
     const row = replica.get(kind, id);
+    known?.delete(id);
     if (row) known?.set(id, isTombstone(row) ? null : summarise(row as Live<K>));
-    else known?.delete(id);
   }
 
   function current(): Map<string, Summary | null> {
@@ -88,11 +96,24 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
     return known;
   }
 
+  function inOrder(summaries: Map<string, Summary | null>): Map<string, Summary | null> {
+    if (!order) return summaries;
+
+    const tombstonesLast: Comparison<[string, Summary | null]> = ([, a], [, b]) =>
+      a && b ? order(a, b) : Number(!a) - Number(!b);
+    return new Map(sortedAgain([...summaries], tombstonesLast));
+  }
+
+  function live(): Summary[] {
+    const summaries = [...current().values()].filter((summary) => summary !== null);
+    return order ? sortedAgain(summaries, order) : summaries;
+  }
+
   async function store(): Promise<void> {
     known ??= load();
     await inTurns([...unread], services.clock, readRow);
 
-    const summaries = current();
+    const summaries = (known = inOrder(current()));
     unstored = 0;
     if (summaries.size < FEW_ROWS) return;
     if (!stored.write(EDITION, { ids: [...summaries.keys()], summaries: [...summaries.values()] }))
@@ -125,6 +146,6 @@ export function createRowIndex<K extends RowKind, Summary extends object | strin
 
   return {
     get: (id) => current().get(id) ?? undefined,
-    all: () => (all ??= [...current().values()].filter((summary) => summary !== null)),
+    all: () => (all ??= live()),
   };
 }

@@ -31,17 +31,6 @@ export function shelve(card: Card, at: number): Shelved {
 export const newestFirst = (a: Shelved, b: Shelved): number =>
   b.at - a.at || (a.id < b.id ? 1 : -1);
 
-/** Sorts the times natively: without a JIT, calling `newestFirst` for thousands takes twice as long. */
-export function byDate(articles: readonly Shelved[]): Shelved[] {
-  const byTime = new Map<number, Shelved[]>();
-  for (const article of articles) {
-    if (!byTime.get(article.at)?.push(article)) byTime.set(article.at, [article]);
-  }
-
-  const times = Array.from(Float64Array.from(byTime.keys()).sort().reverse());
-  return times.flatMap((at) => byTime.get(at)?.sort(newestFirst) ?? []);
-}
-
 /** Works each key out once. Equal ones keep their order. */
 function sortedBy(
   articles: readonly Shelved[],

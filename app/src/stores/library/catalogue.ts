@@ -1,7 +1,7 @@
 import { highlightIdOf } from '@learning-feed/core/highlight/highlight';
 import { listsOf, type List } from '@learning-feed/core/library/lists';
 import { countsOf, shelvePassage, type ShelvedPassage } from '@learning-feed/core/library/passages';
-import { byDate, shelve, type Shelved } from '@learning-feed/core/library/shelf';
+import { newestFirst, shelve, type Shelved } from '@learning-feed/core/library/shelf';
 import { memoized } from '@learning-feed/core/model/memoized';
 import { RECENT_SHOWN } from '@learning-feed/core/sync/retention';
 import type { RowKind } from '@learning-feed/core/sync/rows';
@@ -34,8 +34,9 @@ const KINDS_SHOWN: RowKind[] = [...KINDS_IN_LISTS, 'recent', 'place', 'finished'
 
 const WHOLE = 0.99;
 
-const sorted = memoized(byDate);
-const latest = memoized((articles: readonly Shelved[]) => byDate(articles).slice(0, RECENT_SHOWN));
+const latest = memoized((articles: readonly Shelved[]) =>
+  [...articles].sort(newestFirst).slice(0, RECENT_SHOWN),
+);
 const counts = memoized(countsOf);
 
 /** A recent read that is not saved, or that version 1 made, has only its progress to show for it. */
@@ -61,7 +62,9 @@ export function createCatalogue({
 }: Needs): Catalogue {
   const needs = { services, storage, replica, upkeep: createUpkeep(lifetime) };
 
-  const saved = createRowIndex(needs, 'saved', ({ card, savedAt }) => shelve(card, savedAt));
+  const saved = createRowIndex(needs, 'saved', ({ card, savedAt }) => shelve(card, savedAt), {
+    order: newestFirst,
+  });
   const recent = createRowIndex(needs, 'recent', ({ card, readAt, progress }) => ({
     ...shelve(card, readAt),
     progress,
@@ -71,16 +74,13 @@ export function createCatalogue({
   const finished = createRowIndex(needs, 'finished', ({ id }) => id);
   const passages = createRowIndex(needs, 'highlight', shelvePassage);
   // Library opens with their counts alone, and the passages' words are megabytes.
-  const highlightIds = createRowIndex(
-    needs,
-    'highlight',
-    ({ id }) => highlightIdOf(id),
-    'highlightId',
-  );
+  const highlightIds = createRowIndex(needs, 'highlight', ({ id }) => highlightIdOf(id), {
+    name: 'highlightId',
+  });
   let lists: List[] | undefined;
 
   const store = createStore<CatalogueState>(() => ({
-    saved: () => sorted(saved.all()),
+    saved: saved.all,
     recent: () => latest(recent.all()),
     lists: () =>
       (lists ??= listsOf({ lists: names.all(), entryIds: entries.all(), savedArticle: saved.get })),
