@@ -1,4 +1,4 @@
-import type { AppDriver } from './support/appDriver';
+import { installed, type AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 
 const END = "You're offline. Reconnect to load more.";
@@ -104,4 +104,30 @@ test.describe('on a Wikipedia of a hundred articles', () => {
     await expect(app.page.getByRole('heading', { name: last })).toBeVisible();
     await expect(app.page.getByText(/offline.*summary/i)).toBeVisible();
   });
+});
+
+test('a reader who goes offline before the rest of the app has come keeps the feed, and the rest follows the connection', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.route(/\/assets\/(ReaderScreen|SharePreview)-/, (route) => route.abort());
+  await app.start();
+  await context.setOffline(true);
+  await page.unrouteAll();
+  const missing = page.getByText("This couldn't be loaded");
+
+  await app.button('Share').click();
+  await expect(missing).toBeVisible();
+  await app.button('Close').click();
+  await app.button('Open').click();
+  await expect(missing).toBeVisible();
+  await app.button('Back').click();
+  const title = await app.cardTitle();
+
+  await app.button('Open').click();
+  await expect(missing).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByRole('document').getByRole('heading', { name: title })).toBeVisible();
+  await installed(page);
 });

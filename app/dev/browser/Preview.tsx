@@ -9,7 +9,8 @@ const SAMPLE_LABEL = { en: 'Sample content', tr: 'Örnek içerik' };
 
 /** A phone holds all of the app from the start. A page says when it does, and can go offline. */
 async function install(): Promise<void> {
-  await loadTheRest();
+  while (!(await loadTheRest()))
+    await new Promise((resolve) => addEventListener('online', resolve, { once: true }));
   document.body.classList.add('installed');
 }
 

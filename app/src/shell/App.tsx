@@ -18,7 +18,7 @@ interface Props {
   launch: Launch;
   /** Gives screens addresses, where the platform has an address bar. */
   linking?: LinkingOptions<Routes>;
-  onFeedMounted?(): Promise<void>;
+  onFeedMounted?(): Promise<unknown>;
 }
 
 export function App({ launch, linking, onFeedMounted }: Props): ReactElement {

@@ -93,7 +93,7 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
 interface Props {
   linking?: LinkingOptions<Routes>;
   handed: Handed | null;
-  onFeedMounted?(): Promise<void>;
+  onFeedMounted?(): Promise<unknown>;
 }
 
 export function Navigation({ linking, handed, onFeedMounted }: Props): ReactElement {

@@ -17,6 +17,8 @@ export const common = {
   writeFailed: "That couldn't be saved. Free some space on this device and try again.",
   crashed: 'Something went wrong',
   crashedHint: 'Your saved articles and your streak are safe.',
+  notLoaded: "This couldn't be loaded",
+  notLoadedHint: "It opens once you're back online.",
   restart: 'Restart',
   tabs: {
     Feed: 'Feed',

@@ -18,6 +18,8 @@ export const common: Messages['common'] = {
   writeFailed: 'Kaydedilemedi. Cihazında yer açıp yeniden dene.',
   crashed: 'Bir sorun oluştu',
   crashedHint: 'Kaydettiğin maddeler ve ilerlemen güvende.',
+  notLoaded: 'Bu bölüm yüklenemedi',
+  notLoadedHint: 'İnternete yeniden bağlandığında açılacak.',
   restart: 'Yeniden başlat',
   tabs: {
     Feed: 'Akış',

@@ -3,12 +3,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lazyView } from '../../ui/lazyView';
+import { NotLoadedSheet } from '../../ui/NotLoaded';
 import { Pinned } from '../../ui/Pinned';
 import { OVER_PICTURE, radius, space, ThemeContext, TOUCH_TARGET } from '../../ui/theme';
 import { FilterRow } from './FilterRow';
 import { GoalPill } from './GoalPill';
 
-const GoalSheet = lazyView(async () => (await import('./GoalSheet')).GoalSheet);
+const GoalSheet = lazyView(async () => (await import('./GoalSheet')).GoalSheet, NotLoadedSheet);
 
 export const HEADER_HEIGHT = 70;
 

@@ -8,6 +8,7 @@ import { backdrop } from '../../../parts/card/backdrop';
 import { isSpecial, SPECIAL_LOOKS } from '../../../parts/card/specialLook';
 import { categoryLook } from '../../../ui/categoryLook';
 import { lazyView } from '../../../ui/lazyView';
+import { NotLoadedSheet } from '../../../ui/NotLoaded';
 import { Pinned } from '../../../ui/Pinned';
 import { column, space } from '../../../ui/theme';
 import { useRoom } from '../../../ui/useRoom';
@@ -22,7 +23,7 @@ import { OnThisDayFace } from './OnThisDayFace';
 import { SwipeHint } from './SwipeHint';
 import { typeSizes } from './typeSizes';
 
-const CardViewer = lazyView(async () => (await import('./CardViewer')).CardViewer);
+const CardViewer = lazyView(async () => (await import('./CardViewer')).CardViewer, NotLoadedSheet);
 
 const SQUEEZE = { step: 0.94, least: 0.4 };
 
