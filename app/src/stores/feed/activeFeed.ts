@@ -60,7 +60,7 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
     version: 1,
     schema: filterSchema,
   });
-  const upcoming = createUpcoming(storage, pools);
+  const upcoming = createUpcoming(needs, pools);
   const extras = createExtraPages(needs.pageSources);
   const dwell = createDwell(needs.services.clock, profile.getState().noteLook);
 
@@ -168,6 +168,7 @@ export function createActiveFeed(needs: Needs): ActiveFeed {
       place = placeFor(needs, filter);
       lastFilter.write(place.filter);
       queue = queueFor(needs, place);
+      if (isPathFilter(place.filter)) queue.showFreshCard();
       advance();
     },
   };

@@ -48,7 +48,7 @@ export function createFeedStore(needs: FeedNeeds): FeedStore {
     pools,
     supply,
     shown,
-    pageSources: [createDayPageSource(needs), createQuestionPageSource(needs)],
+    pageSources: [createDayPageSource(needs), createQuestionPageSource(needs, shown)],
     onChange: (view) => store.setState(view),
   });
   let choice: { language: Language; interests: readonly Category[] } | null = null;

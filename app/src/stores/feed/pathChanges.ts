@@ -4,7 +4,7 @@ import type { FeedNeeds } from './feedNeeds';
 import { pathFilter } from './filter';
 import type { Places } from './places';
 
-/** Takes out of the feed what is no path, or no unread step, any more. */
+/** Takes out of the feed what is no path, or no unread step, any more, and makes room for a new path. */
 export function watchPaths(needs: FeedNeeds, feed: ActiveFeed, places: Places): void {
   needs.paths.subscribe(({ paths, pathOf }, before) => {
     for (const { id, lang } of before.paths.filter((path) => !pathOf(path.id))) {
@@ -19,7 +19,9 @@ export function watchPaths(needs: FeedNeeds, feed: ActiveFeed, places: Places): 
       return step?.id !== card.id || step.read;
     }
 
-    feed.queue().redraw(isOutdated);
+    // A new path's step does not wait for the cards that were drawn without it.
+    if (paths.length > before.paths.length) feed.queue().withdraw();
+    else feed.queue().redraw(isOutdated);
     feed.advanceUnlessDelayed();
   });
 }

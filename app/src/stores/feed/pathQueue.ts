@@ -1,7 +1,7 @@
 import { originOnPath } from '@learning-feed/core/feed/steps';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { FeedNeeds } from './feedNeeds';
-import { cardPage, isCardPage, type CardPage } from './pages';
+import { cardPage, isCardPage, type CardPage, type FeedPage } from './pages';
 import type { Place } from './places';
 import type { Queue } from './queue';
 
@@ -22,7 +22,10 @@ export function createPathQueue(
       .map((card) => cardPage({ card, reason: originOnPath(path, card) }));
   }
 
-  /** Pages that were seen stay where they are, and the others follow in the path's order. */
+  const isRead = ({ key }: FeedPage): boolean =>
+    paths.getState().pathOf(pathId)?.steps.some(({ id, read }) => read && id === key) ?? false;
+
+  /** Pages that were seen stay, read steps go to their own places, and the others follow in order. */
   function matchPath(): void {
     const wanted = new Map(wantedPages().map((page) => [page.key, page]));
     list.remove((page) => isCardPage(page) && !wanted.has(page.key));
@@ -34,9 +37,21 @@ export function createPathQueue(
     }
     if (listed.length === wanted.size) return;
 
+    const current = list.current();
     list.remove((page) => isCardPage(page) && !list.wasSeen(page.key));
-    const unseen = [...wanted.values()].filter(({ key }) => !list.wasSeen(key));
-    list.insert(list.pages().length - 1, unseen);
+    [...wanted.values()].forEach((page, place) => {
+      const end = list.pages().length - 1;
+      if (!list.wasSeen(page.key)) list.insert(isRead(page) ? Math.min(place, end) : end, [page]);
+    });
+    if (current.kind !== 'end') list.turnTo(list.pages().findIndex(({ key }) => key === current.key));
+  }
+
+  function passReadSteps(): void {
+    matchPath();
+    const unread = list
+      .pages()
+      .findIndex((page, at) => at >= list.position() && isCardPage(page) && !isRead(page));
+    if (unread >= 0) list.turnTo(unread);
   }
 
   return {
@@ -46,7 +61,7 @@ export function createPathQueue(
     append: matchPath,
     redraw: matchPath,
     withdraw: matchPath,
-    showFreshCard: matchPath,
+    showFreshCard: passReadSteps,
     tidy: matchPath,
   };
 }

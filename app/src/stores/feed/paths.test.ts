@@ -59,3 +59,37 @@ test('under All, unread steps come in order, once each, and at least a batch apa
   expect(shown.map(({ card }) => card)).toEqual(steps.slice(1));
   expect(passed.indexOf(shown[1]) - passed.indexOf(shown[0])).toBeGreaterThanOrEqual(10);
 });
+
+test('the chip opens past the steps that are read, which stay above in order after a restart', async () => {
+  const { state, look, paths, disk } = following();
+  const readUpTo = (count: number) =>
+    paths.getState().keep({ ...path, steps: path.steps.map((step, at) => ({ ...step, read: at < count })) });
+
+  readUpTo(2);
+  state().setFilter(chip);
+  expect((await look()).card).toEqual(steps[2]);
+
+  state().setFilter(null);
+  readUpTo(3);
+  state().setFilter(chip);
+  expect((await look()).card).toEqual(near);
+
+  const again = openFeed({ disk });
+  expect((await again.look()).card).toEqual(near);
+  expect(again.cards().map(({ card }) => card)).toEqual([...steps, near]);
+});
+
+test('under All, the first step comes within a batch of following, even at a launch for each card', async () => {
+  let feed = openFeed();
+  await feed.swipe(8);
+  feed.paths.getState().keep(path, [...steps, near]);
+
+  const passed = [];
+  for (let launch = 0; launch < 11; launch++) {
+    passed.push(...(await feed.swipe(1)));
+    feed.stop();
+    feed = openFeed({ disk: feed.disk, wikipedia: feed.wikipedia });
+  }
+
+  expect(passed.filter(({ reason }) => reason.kind === 'step')).toMatchObject([{ card: steps[0] }]);
+});

@@ -1,4 +1,5 @@
 import { categoryOfTopic, TOPICS } from '@learning-feed/core/model/topic';
+import { makeDay } from '../../../../core/test/rows';
 import { createCannedContent, makeCandidate } from '../../../test/cannedContent';
 import { openFeed, pass } from '../../../test/feedReader';
 
@@ -27,6 +28,24 @@ describe('a relaunch', () => {
     first.state().turnTo(3);
 
     expect(await relaunch(first).swipe(5)).toEqual(passed.slice(3, 8));
+  });
+
+  test("opens on the day's closing page if the reader was there, as during its quiz", async () => {
+    const first = openFeed();
+    await first.swipe(2);
+    const { today } = first.device.getState();
+    first.replica.mergePulled([makeDay(today, [1, 2, 3, 4, 5])]);
+    first.state().turnBy(1);
+
+    const second = relaunch(first);
+    await second.look();
+    const kinds = second.state().pages.map(({ kind }) => kind);
+    expect([second.state().position, kinds.indexOf('day'), kinds.lastIndexOf('day')]).toEqual([3, 3, 3]);
+
+    second.state().turnBy(1);
+    const third = relaunch(second);
+    expect(await third.look()).toEqual(second.current());
+    expect(third.state().pages.map(({ kind }) => kind)).not.toContain('day');
   });
 
   test('keeps the filter, and the place under All too', async () => {

@@ -14,6 +14,8 @@ const LONG_ABSENCE_MS = 6 * 60 * MINUTE_MS;
 const placeSchema = v.object({
   ids: v.array(v.string()),
   currentId: v.optional(v.string()),
+  /** The day whose closing page the reader was on, right below that card. */
+  closedDay: v.optional(v.string()),
   keptAt: v.number(),
 });
 
@@ -33,7 +35,7 @@ export interface Places {
   forget(place: Place): void;
 }
 
-export function createPlaces({ storage, services: { clock } }: FeedNeeds): Places {
+export function createPlaces({ storage, device, services: { clock } }: FeedNeeds): Places {
   const records = storage.table('places', { owner: 'account', version: 1, schema: placeSchema });
   const cards = storage.table('placeCards', {
     owner: 'account',
@@ -51,6 +53,10 @@ export function createPlaces({ storage, services: { clock } }: FeedNeeds): Place
     const earlier = kept.ids.flatMap((id) => cards.read(rowOf(id)) ?? []).map(cardPage);
     const current = earlier.find((page) => page.key === kept.currentId) ?? earlier.at(-1);
     const list = createPageList(earlier, current && earlier.indexOf(current));
+    if (kept.closedDay === device.getState().today) {
+      list.show({ kind: 'day', key: kept.closedDay }, list.position() + 1);
+      list.see();
+    }
 
     const seenCards = (from: number, to: number): CardPage[] =>
       list
@@ -65,8 +71,10 @@ export function createPlaces({ storage, services: { clock } }: FeedNeeds): Place
       const pages = [...above, ...seenCards(position + 1, position + KEPT_PAGES)];
       const ids = pages.map((page) => page.key);
       const currentId = above.at(-1)?.key;
-      if (currentId === kept.currentId && ids.join() === kept.ids.join() && age() < MINUTE_MS)
-        return;
+      const { kind, key: pageKey } = list.current();
+      const closedDay = kind === 'day' && list.wasSeen(pageKey) ? pageKey : undefined;
+      const isSamePage = currentId === kept.currentId && closedDay === kept.closedDay;
+      if (isSamePage && ids.join() === kept.ids.join() && age() < MINUTE_MS) return;
 
       const dropped = new Set(kept.ids);
       for (const { card, reason } of pages) {
@@ -74,7 +82,7 @@ export function createPlaces({ storage, services: { clock } }: FeedNeeds): Place
       }
       for (const id of dropped) cards.remove(rowOf(id));
 
-      kept = { ids, currentId, keptAt: clock.now() };
+      kept = { ids, currentId, closedDay, keptAt: clock.now() };
       records.write(key, kept);
     }
 

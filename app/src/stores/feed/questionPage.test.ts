@@ -44,3 +44,21 @@ test('questions can be turned off', async () => {
   const feed = feedWithReviewsDue(2, { settings: { hideQuestions: true } });
   expect(await feed.turn(12)).toEqual([]);
 });
+
+test('sessions of three swipes meet each question once, eight new cards apart', async () => {
+  let feed = feedWithReviewsDue(3);
+  const met = new Map([[(await feed.look()).key, 'card']]);
+
+  for (let swipe = 1; swipe <= 45; swipe++) {
+    await feed.turn(1);
+    const { key, kind } = feed.state().pages[feed.state().position];
+    met.set(kind === 'card' ? key : `swipe ${swipe}`, kind);
+    if (swipe % 3 > 0) continue;
+
+    feed.stop();
+    feed = feedWithReviewsDue(0, { disk: feed.disk, wikipedia: feed.wikipedia });
+  }
+
+  const places = [...met.values()].flatMap((kind, place) => (kind === 'question' ? place : []));
+  expect(places).toEqual([8, 17, 26]);
+});
