@@ -50,7 +50,7 @@ export async function findSteps(
   // An article that cost no request leaves one to spare.
   if (wasAtHand && chosen.steps.length < wanted.count) chosen = await chooseWithMoreLinks();
   // A failed search matters only where the links alone fall short.
-  if (chosen.steps.length < wanted.atLeast) await search;
+  if (chosen.steps.length < Math.max(1, wanted.atLeast)) await search;
 
   const guarded = await guardPictures([...chosen.steps, ...chosen.nearby], ask);
   return {

@@ -78,7 +78,7 @@ export function createPathBuilder(needs: Needs): PathBuilder {
     if (!before) return null;
 
     const count = Math.min(PATH_LENGTH, PATH_LIMITS.steps - before.steps.length);
-    const wanted = { steps: stepCards(before), passed: before.passed, count, atLeast: count };
+    const wanted = { steps: stepCards(before), passed: before.passed, count, atLeast: 0 };
     const { findSteps } = await loadFinder();
     const found = await findSteps(needs, subject, wanted, signal);
 
