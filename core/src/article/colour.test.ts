@@ -53,6 +53,17 @@ test("silver is a cell's colour, but the page's own pale ground is not", () => {
   expect(cells.map(({ tint }) => tint)).toEqual(['#c0c0c0', null]);
 });
 
+test('a row of shades keeps its palest ones, so that a dark page leaves no holes in it', () => {
+  const row = (...colours: string[]) =>
+    `<tr><th bgcolor="#eee">Frost${colours.map((colour) => `<td bgcolor="${colour}">1`).join('')}`;
+  const [{ cells }] = blocksOf(`<table>${row('#99f', '#fdfdff', '#fff')}${row('#fff', '#fff', '#fff')}`);
+
+  expect(cells.map(({ tint }) => tint)).toEqual([
+    ...[null, '#9999ff', '#fdfdff', '#ffffff'],
+    ...[null, null, null, null],
+  ]);
+});
+
 test('any ink becomes readable on any ground', () => {
   const colour = fc.nat(0xffffff).map((number) => `#${number.toString(16).padStart(6, '0')}`);
   const isReadable = (ground, ink) => getContrast(ground, readableOn(ground, ink)) >= 4.5;

@@ -106,6 +106,7 @@ export class Grid implements RowLayout {
 
   /** Null for a row that does not fit in a grid. */
   private placed(sources: SourceCell[], row: Attributes): Cell[] | null {
+    const tints = this.tints.ofRow(sources, row);
     const cells: Cell[] = [];
     let column = 0;
     let passed = 0;
@@ -123,7 +124,7 @@ export class Grid implements RowLayout {
 
       const rowSpan = positiveInteger(attributes.rowspan) ?? 1;
       const columnSpan = Math.min(positiveInteger(attributes.colspan) ?? 1, room);
-      const tint = this.tints.of(attributes, row, header);
+      const tint = tints[cells.length] ?? null;
       cells.push({ row: this.group.rowCount, column, rowSpan, columnSpan, header, tint, runs });
       column += columnSpan;
     }
