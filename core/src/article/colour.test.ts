@@ -56,7 +56,9 @@ test("silver is a cell's colour, but the page's own pale ground is not", () => {
 test('a row of shades keeps its palest ones, so that a dark page leaves no holes in it', () => {
   const row = (...colours: string[]) =>
     `<tr><th bgcolor="#eee">Frost${colours.map((colour) => `<td bgcolor="${colour}">1`).join('')}`;
-  const [{ cells }] = blocksOf(`<table>${row('#99f', '#fdfdff', '#fff')}${row('#fff', '#fff', '#fff')}`);
+  const [{ cells }] = blocksOf(
+    `<table>${row('#99f', '#fdfdff', '#fff')}${row('#fff', '#fff', '#fff')}`,
+  );
 
   expect(cells.map(({ tint }) => tint)).toEqual([
     ...[null, '#9999ff', '#fdfdff', '#ffffff'],

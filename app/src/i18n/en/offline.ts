@@ -10,13 +10,17 @@ export const offline = {
   renewed: 'The article is up to date',
   gone: 'Wikipedia has removed or merged this article. Your copy stays.',
   statuses: {
-    downloading: 'Downloading your articles',
+    downloading: 'Downloading',
     onMobileData: 'Using mobile data',
     waitingForWifi: 'Waiting for Wi-Fi',
     offline: 'Waiting for a connection',
     noRoom: 'This device is full. Free some space to go on.',
   },
-  count: (done: string, total: string) => `${done} of ${total} downloaded`,
+  counts: {
+    articles: (done: string, total: string) => `${done} of ${total} downloaded`,
+    pictures: (done: string, total: string) =>
+      `All can be read offline. Pictures: ${done} of ${total}`,
+  },
   useMobileData: 'Use mobile data',
   waitForWifi: 'Wait for Wi-Fi',
   title: 'Storage',

@@ -13,13 +13,16 @@ export const offline: Messages['offline'] = {
   renewed: 'Madde güncellendi',
   gone: "Bu madde Vikipedi'den kaldırılmış ya da başka bir maddeyle birleştirilmiş. Kopyan sende kalıyor.",
   statuses: {
-    downloading: 'Maddelerin indiriliyor',
+    downloading: 'İndiriliyor',
     onMobileData: 'Mobil veriyle iniyor',
     waitingForWifi: 'Wi-Fi bekleniyor',
     offline: 'Bağlantı bekleniyor',
     noRoom: 'Cihazın dolu. Devam etmek için yer aç.',
   },
-  count: (done, total) => `${done} / ${total} indirildi`,
+  counts: {
+    articles: (done, total) => `${done} / ${total} indirildi`,
+    pictures: (done, total) => `Hepsi çevrimdışı okunabilir. Görseller: ${done} / ${total}`,
+  },
   useMobileData: 'Mobil veri kullan',
   waitForWifi: 'Wi-Fi bekle',
   title: 'Depolama',

@@ -16,9 +16,9 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
   const bulk = useStore(articles, (state) => state.bulk);
   if (!bulk) return null;
 
-  const { done, total, status } = bulk;
+  const { counts, done, total, status } = bulk;
   const isWaiting = status === 'waitingForWifi';
-  const count = t.count(common.number(done), common.number(total));
+  const count = t.counts[counts](common.number(done), common.number(total));
 
   return (
     <View style={[styles.progress, style]}>

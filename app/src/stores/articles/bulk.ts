@@ -1,11 +1,14 @@
 import * as v from 'valibot';
 import type { ArticleNeeds } from './articleNeeds';
+import type { Copies } from './copies';
 import type { DownloadQueue } from './downloadQueue';
 
 /** So many saves from another device come on any connection, without a word. */
 const FEW = 3;
 
 export interface BulkProgress {
+  /** Articles that can be read, or, once all can, those whose pictures have come. */
+  counts: 'articles' | 'pictures';
   done: number;
   total: number;
   status: 'downloading' | 'onMobileData' | 'waitingForWifi' | 'offline' | 'noRoom';
@@ -22,7 +25,11 @@ export interface Bulk {
   endIfOver(): void;
 }
 
-export function createBulk({ storage, device }: ArticleNeeds, queue: DownloadQueue): Bulk {
+export function createBulk(
+  { storage, device }: ArticleNeeds,
+  queue: DownloadQueue,
+  copies: Copies,
+): Bulk {
   const record = storage.record('bulkDone', { owner: 'account', version: 1, schema: v.number() });
   let mayUseMobileData = false;
 
@@ -43,14 +50,18 @@ export function createBulk({ storage, device }: ArticleNeeds, queue: DownloadQue
     allowMobileData: (allowed) => void (mayUseMobileData = allowed),
     countDone: () => void record.write(done() + 1),
 
-    progress: (hasRoom) =>
-      isUnderWay()
-        ? {
-            done: done(),
-            total: done() + queue.bulk.length(),
-            status: hasRoom ? status() : 'noRoom',
-          }
-        : null,
+    progress(hasRoom) {
+      if (!isUnderWay()) return null;
+
+      const withText = copies.ids().filter(queue.bulk.has).length;
+      const lacksTexts = withText < queue.bulk.length();
+      return {
+        counts: lacksTexts ? 'articles' : 'pictures',
+        done: done() + (lacksTexts ? withText : 0),
+        total: done() + queue.bulk.length(),
+        status: hasRoom ? status() : 'noRoom',
+      };
+    },
 
     endIfOver() {
       if (queue.bulk.length() > 0) return;

@@ -141,7 +141,12 @@ describe('many at once', () => {
     await pass(10 * MINUTE);
 
     expect(site.asked).toEqual(['Subject 99']);
-    expect(before.bulk()).toEqual({ done: 0, total: 30, status: 'waitingForWifi' });
+    expect(before.bulk()).toEqual({
+      counts: 'articles',
+      done: 0,
+      total: 30,
+      status: 'waitingForWifi',
+    });
 
     services.setOnline(true, false);
     await pass(MINUTE / 2);
@@ -150,11 +155,30 @@ describe('many at once', () => {
     const app = launch();
     services.setOnline(true, true);
     await pass(MINUTE);
-    expect(app.bulk()).toEqual({ done: 2, total: 30, status: 'waitingForWifi' });
+    expect(app.bulk()).toEqual({
+      counts: 'articles',
+      done: 2,
+      total: 30,
+      status: 'waitingForWifi',
+    });
 
     app.allowMobileData(true);
     await pass(10 * MINUTE);
     expect([app.bulk(), site.asked.length]).toEqual([null, 31]);
+  });
+
+  test.each([
+    [3, { counts: 'articles', done: 3, total: 5 }],
+    [5, { counts: 'pictures', done: 0, total: 5 }],
+  ])('tell what is lacking when %i of five have their text here', async (here, progress) => {
+    const { services, launch } = offlinePhone();
+    const app = launch();
+    services.setOnline(true, true);
+    for (const card of cards(here)) void app.open(card);
+    await pass(MINUTE);
+    app.replica.mergePulled(cards(5).map(savedRow));
+
+    expect(app.bulk()).toMatchObject(progress);
   });
 
   test.each(['a kill', 'full storage'])('all come after an import that %s cut', async (cause) => {

@@ -31,7 +31,7 @@ export function createDownloads(
 ): Downloads {
   const { services, device, lifetime } = needs;
   const { queue, copies, wanted, cache } = parts;
-  const bulk = createBulk(needs, queue);
+  const bulk = createBulk(needs, queue, copies);
   /** Those whose last try failed. */
   const failed = new Set<string>();
   let failures = 0;

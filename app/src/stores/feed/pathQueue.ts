@@ -23,7 +23,10 @@ export function createPathQueue(
   }
 
   const isRead = ({ key }: FeedPage): boolean =>
-    paths.getState().pathOf(pathId)?.steps.some(({ id, read }) => read && id === key) ?? false;
+    paths
+      .getState()
+      .pathOf(pathId)
+      ?.steps.some(({ id, read }) => read && id === key) ?? false;
 
   /** Pages that were seen stay, read steps go to their own places, and the others follow in order. */
   function matchPath(): void {
@@ -43,7 +46,8 @@ export function createPathQueue(
       const end = list.pages().length - 1;
       if (!list.wasSeen(page.key)) list.insert(isRead(page) ? Math.min(place, end) : end, [page]);
     });
-    if (current.kind !== 'end') list.turnTo(list.pages().findIndex(({ key }) => key === current.key));
+    if (current.kind !== 'end')
+      list.turnTo(list.pages().findIndex(({ key }) => key === current.key));
   }
 
   function passReadSteps(): void {

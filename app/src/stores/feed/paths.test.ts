@@ -63,7 +63,9 @@ test('under All, unread steps come in order, once each, and at least a batch apa
 test('the chip opens past the steps that are read, which stay above in order after a restart', async () => {
   const { state, look, paths, disk } = following();
   const readUpTo = (count: number) =>
-    paths.getState().keep({ ...path, steps: path.steps.map((step, at) => ({ ...step, read: at < count })) });
+    paths
+      .getState()
+      .keep({ ...path, steps: path.steps.map((step, at) => ({ ...step, read: at < count })) });
 
   readUpTo(2);
   state().setFilter(chip);

@@ -40,7 +40,9 @@ describe('a relaunch', () => {
     const second = relaunch(first);
     await second.look();
     const kinds = second.state().pages.map(({ kind }) => kind);
-    expect([second.state().position, kinds.indexOf('day'), kinds.lastIndexOf('day')]).toEqual([3, 3, 3]);
+    expect([second.state().position, kinds.indexOf('day'), kinds.lastIndexOf('day')]).toEqual([
+      3, 3, 3,
+    ]);
 
     second.state().turnBy(1);
     const third = relaunch(second);

@@ -10,7 +10,9 @@ import { passesFilter } from './filter';
 import type { Place } from './places';
 import type { Pools } from './supply/pools';
 
-const schema = v.array(v.object({ id: v.string(), slot: slotSchema, isStep: v.optional(v.boolean()) }));
+const schema = v.array(
+  v.object({ id: v.string(), slot: slotSchema, isStep: v.optional(v.boolean()) }),
+);
 
 /** The order of the cards that were drawn last, so that a relaunch has only those to read. */
 interface Upcoming {
@@ -25,12 +27,20 @@ export function createUpcoming(needs: FeedNeeds, pools: Pools): Upcoming {
   /** A step is in no pool, but stored with its path. */
   function findStep(id: string, lang: Language): Pooled | undefined {
     const step = dueSteps(needs, lang).find(({ card }) => card.id === id);
-    return step && v.parse(pooledSchema, { card: step.card, origin: originOnPath(step.path, step.card) });
+    return (
+      step && v.parse(pooledSchema, { card: step.card, origin: originOnPath(step.path, step.card) })
+    );
   }
 
   return {
     keep(cards) {
-      record.write(cards.map(({ card, slot, origin }) => ({ id: card.id, slot, isStep: origin?.kind === 'step' })));
+      record.write(
+        cards.map(({ card, slot, origin }) => ({
+          id: card.id,
+          slot,
+          isStep: origin?.kind === 'step',
+        })),
+      );
     },
     restore: ({ lang, filter }) =>
       (record.read() ?? []).flatMap(({ id, slot, isStep }) => {

@@ -12,6 +12,7 @@ import { createRowIndex } from '../../storage/rowIndex';
 import type { Storage } from '../../storage/storage';
 import { createUpkeep } from '../../storage/upkeep';
 import type { Lengths } from './lengths';
+import { isReadThrough } from './readThrough';
 
 /** A new object after each change. Each array stays the same until something in it changes. */
 export interface CatalogueState {
@@ -32,18 +33,10 @@ export type Catalogue = StoreApi<CatalogueState>;
 const KINDS_IN_LISTS: RowKind[] = ['saved', 'list', 'listEntry'];
 const KINDS_SHOWN: RowKind[] = [...KINDS_IN_LISTS, 'recent', 'place', 'finished', 'highlight'];
 
-const WHOLE = 0.99;
-
 const latest = memoized((articles: readonly Shelved[]) =>
   [...articles].sort(newestFirst).slice(0, RECENT_SHOWN),
 );
 const counts = memoized(countsOf);
-
-/** A recent read that is not saved, or that version 1 made, has only its progress to show for it. */
-const readWhole = memoized(
-  (reads: readonly { id: string; progress: number }[]) =>
-    new Set(reads.filter(({ progress }) => progress >= WHOLE).map(({ id }) => id)),
-);
 
 interface Needs {
   services: Pick<Services, 'clock'>;
@@ -65,10 +58,7 @@ export function createCatalogue({
   const saved = createRowIndex(needs, 'saved', ({ card, savedAt }) => shelve(card, savedAt), {
     order: newestFirst,
   });
-  const recent = createRowIndex(needs, 'recent', ({ card, readAt, progress }) => ({
-    ...shelve(card, readAt),
-    progress,
-  }));
+  const recent = createRowIndex(needs, 'recent', ({ card, readAt }) => shelve(card, readAt));
   const names = createRowIndex(needs, 'list', ({ id, name, madeAt }) => ({ id, name, madeAt }));
   const entries = createRowIndex(needs, 'listEntry', ({ id }) => id);
   const finished = createRowIndex(needs, 'finished', ({ id }) => id);
@@ -89,7 +79,7 @@ export function createCatalogue({
     highlightsIn: (id) => counts(highlightIds.all()).byArticle.get(id) ?? 0,
     isFinished: (id) =>
       finished.get(id) !== undefined ||
-      (readWhole(recent.all()).has(id) && !replica.get('finished', id)),
+      (recent.get(id) !== undefined && isReadThrough(replica, id)),
     minutesOf: lengths.getState().minutesOf,
   }));
 

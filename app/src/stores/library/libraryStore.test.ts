@@ -147,6 +147,22 @@ describe('how far an article is read', () => {
     expect(later.catalogue.getState().minutesOf('en:2')).toBe(12);
   });
 
+  test('a read that version 1 counted past the mark is finished, also after another glance', () => {
+    const app = withThreeArticles();
+    app.places.keep('en:3', { ...halfway, read: covering(UNREAD, 0, 0.85) });
+    const counted = (pageId: number, progress: number) => ({
+      ...app.replica.get('recent', `en:${pageId}`),
+      progress,
+      counted: true,
+    });
+    app.replica.mergePulled([counted(1, 0.93), counted(2, 0.4), counted(3, 0.85)]);
+    expect(finished(app)).toEqual([1]);
+
+    app.library.getState().noteRead(makeCard(1), 0);
+    app.places.keep('en:1', halfway);
+    expect(finished(app)).toEqual([1]);
+  });
+
   test('"Mark as unread" stands until the article is read again', () => {
     const app = withThreeArticles();
     const { noteRead, setFinished, toggleSaved } = app.library.getState();

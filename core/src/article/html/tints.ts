@@ -39,7 +39,9 @@ export class Tints {
       figures.some((cell) => !this.groundOf(cell, row).isPlain);
 
     return cells.map((cell) =>
-      isScale && !cell.header ? this.groundOf(cell, row).colour : this.of(cell.attributes, row, cell.header),
+      isScale && !cell.header
+        ? this.groundOf(cell, row).colour
+        : this.of(cell.attributes, row, cell.header),
     );
   }
 
