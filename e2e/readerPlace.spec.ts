@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addTideMill, turnWheel } from './support/reader';
+import { addTideMill, TIDE_MILL, turnWheel } from './support/reader';
 
 test('a redirect opens its section, and that place outlasts links and a vain search', async ({
   app,
@@ -41,4 +41,25 @@ test('a redirect opens its section, and that place outlasts links and a vain sea
   await app.launch('/read/en/Tide%20mill?anchor=Mills');
   await app.button('Go to where you left off').click();
   await expect(chapter).toBeInViewport();
+});
+
+test('a long article that arrives under another screen draws one screenful', async ({
+  app,
+  page,
+  wiki,
+}) => {
+  addTideMill(wiki, 400);
+  let arrive = () => {};
+  const arrival = new Promise<void>((resolve) => (arrive = resolve));
+  await page.route(/mobile-html\/Tide_mill/, (route) => arrival.then(() => route.continue()));
+
+  await app.start(TIDE_MILL);
+  await app.button('Follow').click();
+  await expect(page.locator('[role=document]')).toBeHidden();
+  arrive();
+  await expect(page.locator('[role=document]')).toHaveAttribute('aria-busy', 'false');
+  expect(await page.getByText(/^Passage \d/).count()).toBeLessThan(30);
+
+  await app.button('Back').click();
+  await expect(page.getByRole('link', { name: 'millpond' })).toBeInViewport();
 });

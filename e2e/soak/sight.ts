@@ -52,7 +52,9 @@ export async function look() {
 
   const shown = (selector: string) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
-      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.closest('[aria-hidden=true]'),
     );
   const parsed = (key: string) => JSON.parse(localStorage.getItem(`test/${key}`) ?? '{}');
   const record = (name: string) => parsed(`records/${name}`).value;

@@ -57,12 +57,12 @@ export async function readCurrentCard(app: AppDriver, t: Messages = en) {
 export const PAGE_IDS = { tideMill: 70_000_001, millpond: 70_000_002 };
 
 /** Adds a long article with a picture, and the short one that its links lead to. */
-export function addTideMill(wiki: StandIn) {
+export function addTideMill(wiki: StandIn, chapters = 12) {
   wiki.addPage('en', {
     id: PAGE_IDS.tideMill,
     title: 'Tide mill',
     lead: TIDE_MILL_LEAD,
-    html: tideMillHtml(12),
+    html: tideMillHtml(chapters),
     redirects: ['Sea gate'],
     redirectSections: { 'Sea gate': 'Chapter 5' },
     picture: landscapeFile('Mill.jpg'),

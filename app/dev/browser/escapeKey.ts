@@ -1,5 +1,6 @@
 import { en } from '../../src/i18n/en';
 import { tr } from '../../src/i18n/tr';
+import { isShown } from './isShown';
 
 const BACK_BUTTON = [en, tr].map((t) => `[aria-label="${t.common.back}"]`).join();
 
@@ -9,5 +10,5 @@ export function goBackByEscape({ key, repeat }: KeyboardEvent): void {
   if (document.querySelector('[aria-modal]')) return;
 
   const buttons = [...document.querySelectorAll<HTMLElement>(BACK_BUTTON)];
-  buttons.findLast((button) => button.checkVisibility())?.click();
+  buttons.findLast(isShown)?.click();
 }

@@ -1,8 +1,10 @@
+import { isShown } from './isShown';
+
 const FOCUSABLE = 'input, button:not([tabindex="-1"]), [tabindex="0"]';
 const PRESS_KEYS = ['Enter', ' ', 'Escape'];
 
 const isUsable = (element: Element): boolean =>
-  element.checkVisibility() && !element.closest('[aria-hidden=true], :disabled');
+  isShown(element) && !element.closest('[aria-hidden=true], :disabled');
 
 function isInSight(element: Element): boolean {
   const { x, y, width, height } = element.getBoundingClientRect();
@@ -31,10 +33,10 @@ export function keepKeyboardFocus(): void {
   function restore(): void {
     const { activeElement, body } = document;
     const [pressed] = path;
-    if (pressed && !pressed.checkVisibility()) covered.push(pressed);
+    if (pressed && !isShown(pressed)) covered.push(pressed);
 
     const opener = covered.findLast(isUsable);
-    covered = [...new Set(covered)].filter((one) => one.isConnected && !one.checkVisibility());
+    covered = [...new Set(covered)].filter((one) => one.isConnected && !isShown(one));
 
     const isLost = !activeElement || activeElement === body || !isUsable(activeElement);
     if (isLost) (opener ?? firstControl(path))?.focus({ preventScroll: true });

@@ -20,6 +20,15 @@ body {
   scrollbar-width: none;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. The web navigators take it away, and a list whose
+ * rows all measure nothing draws more of them without end.
+ */
+#app [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* As on a phone, an icon keeps its size beside text that wraps. */
 svg {
   flex-shrink: 0;

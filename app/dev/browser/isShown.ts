@@ -1,0 +1,3 @@
+/** False on a covered screen, which keeps its layout. */
+export const isShown = (element: Element): boolean =>
+  element.checkVisibility({ visibilityProperty: true });
