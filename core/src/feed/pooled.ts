@@ -6,6 +6,7 @@ import { cardSchema, type Card } from '../model/card';
 import { byCategory, type Category } from '../model/category';
 import { between } from '../model/numbers';
 import { isGrim } from '../text/grim';
+import { wordingOf, wordingSchema } from './wording';
 
 export const originSchema = v.variant('kind', [
   /** Listed under an article of this title that the reader opened. */
@@ -34,12 +35,13 @@ export const originSchema = v.variant('kind', [
 
 export const pooledSchema = v.object({
   card: cardSchema,
-  // These three are too slow to work out at every draw. Rows of the first release lack them.
+  // These four are too slow to work out at every draw. Rows of the first release lack them.
   worth: v.optional(between(0, 1), 0),
   /** Its line says why the subject matters. */
   telling: v.optional(v.boolean(), false),
   /** It is about an atrocity or a killing. */
   grim: v.optional(v.boolean(), false),
+  wording: v.optional(wordingSchema),
   /** Null for a card that the feed fetched in the ordinary way. */
   origin: v.nullable(originSchema),
 });
@@ -57,7 +59,14 @@ export type Pooled = v.InferOutput<typeof pooledSchema>;
 
 /** `fame` runs from 0 to 1. */
 export function pooledOf(card: Card, origin: Origin | null = null, fame = 0): Pooled {
-  return { card, origin, worth: worthOf(card, fame), telling: isTelling(card), grim: isGrim(card) };
+  return {
+    card,
+    origin,
+    worth: worthOf(card, fame),
+    telling: isTelling(card),
+    grim: isGrim(card),
+    wording: wordingOf(card, null),
+  };
 }
 
 /** A pool for each category, two for the surprise slots, and `other` for cards without a category. */

@@ -4,6 +4,7 @@ import { leaningsOn, subjectSchema, type Subject } from '../taste/leanings';
 import { appealOf, type Taste } from '../taste/taste';
 import type { Drawn } from './batch';
 import { originSchema } from './pooled';
+import { wordingSchema } from './wording';
 
 const reasonSchema = v.variant('kind', [
   originSchema,
@@ -13,7 +14,11 @@ const reasonSchema = v.variant('kind', [
   v.object({ kind: v.picklist(['mix', 'surprise']) }),
 ]);
 
-export const feedItemSchema = v.object({ card: cardSchema, reason: reasonSchema });
+export const feedItemSchema = v.object({
+  card: cardSchema,
+  reason: reasonSchema,
+  wording: v.optional(wordingSchema),
+});
 
 /** Why a card is in the feed. */
 export type Reason = v.InferOutput<typeof reasonSchema>;

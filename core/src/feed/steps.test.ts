@@ -7,7 +7,12 @@ const drawn = [
   { category: 'sports', surprise: false },
   { category: 'history', surprise: false },
   { category: 'history', surprise: false },
-].map((slot, at) => ({ card: makeCard(1 + at), origin: null, slot }));
+].map((slot, at) => ({
+  card: makeCard(1 + at),
+  origin: null,
+  wording: { line: 'Another card.', hook: null },
+  slot,
+}));
 
 const card = makeCard(9);
 const pageIdsWith = (category) =>
@@ -16,4 +21,10 @@ const pageIdsWith = (category) =>
 test('a step takes one slot of its own category, and never a surprise', () => {
   expect(pageIdsWith('history')).toEqual([1, 2, 9, 4]);
   expect(pageIdsWith('nature')).toEqual([1, 2, 3, 4]);
+});
+
+test('a step does not say the words of the card whose slot it took', () => {
+  const [, step] = withStep(drawn, [{ card, category: 'sports', path: makePath([card]) }]);
+  expect(step.card).toBe(card);
+  expect(step.wording).toBeUndefined();
 });

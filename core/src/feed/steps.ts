@@ -26,7 +26,7 @@ export function withStep(drawn: readonly Drawn[], steps: readonly DueStep[]): re
       drawn.find(({ slot }) => !slot.surprise && slot.category === (category ?? slot.category));
     if (!replaced) continue;
 
-    const step = { ...replaced, card, origin: originOnPath(path, card) };
+    const step = { ...replaced, card, wording: undefined, origin: originOnPath(path, card) };
     return drawn.map((other) => (other === replaced ? step : other));
   }
   return drawn;

@@ -1,18 +1,25 @@
+import * as v from 'valibot';
 import { factOf, lineOf } from '../fact/fact';
 import type { Card } from '../model/card';
-import type { Reason } from './reason';
+
+export const wordingSchema = v.object({
+  /** What the reader stops for: an event, a "Did you know" line, a fact or the first sentence. */
+  line: v.string(),
+  /** Null when the line is itself the first sentence. */
+  hook: v.nullable(v.string()),
+});
 
 /** What a card says besides its title, in the feed and as a shared image. */
-export interface Wording {
-  /** What the reader stops for: an event, a "Did you know" line, a fact or the first sentence. */
-  line: string;
-  /** Null when the line is itself the first sentence. */
-  hook: string | null;
-}
+export type Wording = v.InferOutput<typeof wordingSchema>;
 
-export function wordingOf(card: Card, reason: Reason | null): Wording {
-  if (reason && 'text' in reason) return { line: reason.text, hook: card.hook };
-  return { line: lineOf(card), hook: factOf(card) === null ? null : card.hook };
+/** `own` is what the card says without a reason, if that was kept: choosing it again is slow. */
+export function wordingOf(
+  card: Card,
+  reason: { kind: string; text?: string } | null,
+  own?: Wording,
+): Wording {
+  if (reason?.text !== undefined) return { line: reason.text, hook: card.hook };
+  return own ?? { line: lineOf(card), hook: factOf(card) === null ? null : card.hook };
 }
 
 /** A passage may itself be the first sentence, so the short description stands in for the hook. */

@@ -1,3 +1,4 @@
+import { wordingOf } from '@learning-feed/core/feed/wording';
 import { FEED_TOPICS } from '@learning-feed/core/model/topic';
 import fc from 'fast-check';
 import { createCannedContent } from '../../../test/cannedContent';
@@ -170,6 +171,8 @@ describe('a relaunch', () => {
 
     expect(cards()).toEqual(first.cards());
     expect(state().position).toBe(4);
+    for (const { card, wording } of state().pages.slice(0, -1))
+      expect(wording).toEqual(wordingOf(card, null));
     expect(disk.touches.filter(({ act }) => act === 'list')).toEqual([
       { act: 'list', name: 'paths' },
     ]);

@@ -24,8 +24,8 @@ export const END_PAGE = { kind: 'end', key: 'end' } as const;
 /** One screenful. It stays the same object for as long as it draws the same. */
 export type FeedPage = CardPage | ExtraPage | typeof END_PAGE;
 
-export function cardPage({ card, reason }: FeedItem): CardPage {
-  return { kind: 'card', key: card.id, card, reason };
+export function cardPage({ card, reason, wording }: FeedItem): CardPage {
+  return { kind: 'card', key: card.id, card, reason, wording };
 }
 
 export const isCardPage = (page: FeedPage): page is CardPage => page.kind === 'card';

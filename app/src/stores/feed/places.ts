@@ -77,8 +77,8 @@ export function createPlaces({ storage, device, services: { clock } }: FeedNeeds
       if (isSamePage && ids.join() === kept.ids.join() && age() < MINUTE_MS) return;
 
       const dropped = new Set(kept.ids);
-      for (const { card, reason } of pages) {
-        if (!dropped.delete(card.id)) cards.write(rowOf(card.id), { card, reason });
+      for (const { card, reason, wording } of pages) {
+        if (!dropped.delete(card.id)) cards.write(rowOf(card.id), { card, reason, wording });
       }
       for (const id of dropped) cards.remove(rowOf(id));
 

@@ -70,7 +70,7 @@ export function createQueue(
     for (const drawn of cards) drawnCards.set(drawn.card.id, drawn);
     list.insert(
       at,
-      cards.map((drawn) => cardPage({ card: drawn.card, reason: reasonFor(drawn, taste) })),
+      cards.map((drawn) => cardPage({ ...drawn, reason: reasonFor(drawn, taste) })),
     );
   }
 

@@ -41,7 +41,7 @@ function Face({ reason, ...props }: FaceProps): ReactElement {
 }
 
 /** Text is never cut. The picture gives way to it, and after that it is set smaller until it fits. */
-export function FeedCard({ card, reason }: FeedItem): ReactElement {
+export function FeedCard({ card, reason, wording: own }: FeedItem): ReactElement {
   const openArticle = useOpenArticle();
   const { short } = useRoom();
   const { fontScale } = useWindowDimensions();
@@ -56,7 +56,7 @@ export function FeedCard({ card, reason }: FeedItem): ReactElement {
   }
 
   const open = (): void => openArticle(card);
-  const wording = wordingOf(card, reason);
+  const wording = wordingOf(card, reason, own);
   const sizes = typeSizes({ title: card.title, ...wording }, { short, fontScale, squeeze });
   const { deep } = isSpecial(reason) ? SPECIAL_LOOKS[reason.kind] : categoryLook(card.category);
   // A new view reports its height even when that is nothing again.

@@ -13,7 +13,7 @@ const QuestionCard = lazyView(async () => (await import('../question/QuestionCar
 const Content = memo(function Content({ page }: { page: FeedPage }): ReactElement {
   switch (page.kind) {
     case 'card':
-      return <FeedCard card={page.card} reason={page.reason} />;
+      return <FeedCard card={page.card} reason={page.reason} wording={page.wording} />;
     case 'day':
       return <DayCard />;
     case 'question':
