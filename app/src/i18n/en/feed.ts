@@ -1,4 +1,7 @@
-import { dayAndMonthIn } from '../dayAndMonth';
+import { dayAndMonth } from '../dayAndMonth';
+
+const MONTHS =
+  'January February March April May June July August September October November December';
 
 export const feed = {
   filter: 'Category',
@@ -31,7 +34,10 @@ export const feed = {
   },
   fromYear: (year: string) => `From ${year}`,
   year: (year: number) => (year < 0 ? `${-year} BC` : `${year}`),
-  dayAndMonth: dayAndMonthIn('en'),
+  dayAndMonth(date: string) {
+    const { day, month } = dayAndMonth(date, MONTHS);
+    return `${month} ${day}`;
+  },
   goal: {
     standing: (streak: number, read: number, goal: number) =>
       `Daily goal: streak ${streak} · ${read}/${goal} read`,

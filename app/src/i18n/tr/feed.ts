@@ -1,5 +1,7 @@
-import { dayAndMonthIn } from '../dayAndMonth';
+import { dayAndMonth } from '../dayAndMonth';
 import type { Messages } from '../en';
+
+const MONTHS = 'Ocak Şubat Mart Nisan Mayıs Haziran Temmuz Ağustos Eylül Ekim Kasım Aralık';
 
 export const feed: Messages['feed'] = {
   filter: 'Kategori',
@@ -32,7 +34,10 @@ export const feed: Messages['feed'] = {
   },
   fromYear: (year) => `${year} arşivi`,
   year: (year) => (year < 0 ? `MÖ ${-year}` : `${year}`),
-  dayAndMonth: dayAndMonthIn('tr'),
+  dayAndMonth(date) {
+    const { day, month } = dayAndMonth(date, MONTHS);
+    return `${day} ${month}`;
+  },
   goal: {
     standing: (streak, read, goal) => `Günlük hedef: seri ${streak} · ${read}/${goal} okundu`,
     title: 'Ne zaman okunmuş sayılır?',
