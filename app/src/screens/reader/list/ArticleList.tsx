@@ -33,7 +33,7 @@ export function ArticleList({ card, body, scroller, rows, toggle, letGo }: Props
   const { listOfTexts } = useStores().services.renderer;
   const focused = useIsFocused();
 
-  // A covered screen may have no layout at all, so the scroller is not to look at it.
+  // What a covered screen shows is not being read, so the scroller is not to look at it.
   useLayoutEffect(() => {
     if (!focused) return;
     scroller.attach(list.current);
