@@ -9,7 +9,12 @@
     <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
-    <main id="app"></main>
+    <main id="app">
+      <!-- The browser opens the card's typefaces for this while it waits for the script. -->
+      <p class="typefaces">
+        Aa <b>Aa</b> <span>Aa <b>Aa</b></span>
+      </p>
+    </main>
     <script type="module" src="/main.tsx"></script>
   </body>
 </html>

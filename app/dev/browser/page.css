@@ -16,6 +16,15 @@ body {
   height: 100%;
 }
 
+.typefaces {
+  visibility: hidden;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+.typefaces span {
+  font-family: Georgia, 'Noto Serif', serif;
+}
+
 #app * {
   scrollbar-width: none;
 }

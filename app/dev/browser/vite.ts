@@ -22,7 +22,7 @@ const reactNativeGlobals: Plugin = {
   }),
 };
 
-/** Chromium then compiles a whole script ahead and keeps the result, as Hermes does for a phone. */
+/** Chromium then compiles a whole script ahead and off the page's thread, as Hermes does for a phone. */
 const compiledAhead: Plugin = {
   name: 'compiled-ahead',
   generateBundle: {
@@ -36,16 +36,6 @@ const compiledAhead: Plugin = {
   },
 };
 
-/** A launch's script comes in a few files of like size, which Chromium compiles side by side. */
-const launchChunks = Object.entries({
-  react: /node_modules[\\/](react|react-dom|scheduler)[\\/]/,
-  views: /node_modules[\\/]react-native-web[\\/]/,
-  navigation: /node_modules[\\/]@react-navigation[\\/]/,
-  libraries: /node_modules[\\/]/,
-  core: /[\\/]core[\\/]src[\\/]/,
-  app: /[\\/]app[\\/]src[\\/]/,
-}).map(([name, test]) => ({ name, test, tags: ['$initial' as const] }));
-
 export function viteConfig(): InlineConfig {
   return {
     configFile: false,
@@ -56,12 +46,8 @@ export function viteConfig(): InlineConfig {
     plugins: [react(), reactNativeGlobals, compiledAhead],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-    build: {
-      // The minifier would rewrite `light-dark()` into a form that ignores the chosen theme.
-      cssMinify: false,
-      chunkSizeWarningLimit: 2500,
-      rolldownOptions: { output: { codeSplitting: { groups: launchChunks } } },
-    },
+    // The minifier would rewrite `light-dark()` into a form that ignores the chosen theme.
+    build: { cssMinify: false, chunkSizeWarningLimit: 2500 },
   };
 }
 
