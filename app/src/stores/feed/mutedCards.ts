@@ -36,7 +36,7 @@ export function createMutedCards(needs: FeedNeeds & { shown: Shown }): MutedCard
   });
 
   return {
-    keep: ({ card, reason }) => void table.write(card.title, { card, reason }),
+    keep: ({ card, reason, wording }) => void table.write(card.title, { card, reason, wording }),
     find: async (title) => table.read(title) ?? findElsewhere(title),
   };
 }
