@@ -23,7 +23,6 @@ export function backedUpTable<T>(table: CachedTable<T>, { merge }: BackedUp<T>):
 
     mergeBackup(values) {
       const whole = values.every(take);
-      table.unload();
       listeners.forEach((listener) => listener());
       return whole;
     },

@@ -1,20 +1,26 @@
 import type { Table } from './table';
 
+/** Of rows that are used one by one, so that an import or an index can pass through any number. */
+const MOST_KEPT = 5000;
+
 export interface CachedTable<T> extends Table<T> {
-  /** Frees the rows that were read one by one. A table that has been read whole stays in memory. */
-  unload(): void;
   forget(): void;
 }
 
-/** Reads each row from storage only once. `readAll` gives the same array until a row changes. */
+/** Keeps rows in memory: all of them after `readAll`, which gives the same array until one changes. */
 export function cachedTable<T>(table: Table<T>): CachedTable<T> {
   const loaded = new Map<string, T>();
   let allLoaded = false;
   let all: T[] | undefined;
 
+  function keep(id: string, value: T): void {
+    if (!allLoaded && loaded.size >= MOST_KEPT) loaded.clear();
+    loaded.set(id, value);
+  }
+
   function read(id: string): T | undefined {
     const value = loaded.get(id) ?? table.read(id);
-    if (value !== undefined) loaded.set(id, value);
+    if (value !== undefined) keep(id, value);
     return value;
   }
 
@@ -23,14 +29,15 @@ export function cachedTable<T>(table: Table<T>): CachedTable<T> {
     ids: table.ids,
 
     readAll() {
-      if (!allLoaded) table.ids().forEach(read);
+      const unread = allLoaded ? [] : table.ids();
       allLoaded = true;
+      unread.forEach(read);
       return (all ??= [...loaded.values()]);
     },
 
     write(id, value) {
       if (!table.write(id, value)) return false;
-      loaded.set(id, value);
+      keep(id, value);
       all = undefined;
       return true;
     },
@@ -40,10 +47,6 @@ export function cachedTable<T>(table: Table<T>): CachedTable<T> {
       loaded.delete(id);
       all = undefined;
       return true;
-    },
-
-    unload() {
-      if (!allLoaded) loaded.clear();
     },
 
     forget() {

@@ -1,12 +1,5 @@
 import { mergeRows } from '@learning-feed/core/sync/merge';
-import {
-  keyOf,
-  KINDS,
-  ROW_KINDS,
-  type Row,
-  type RowKind,
-  type RowOf,
-} from '@learning-feed/core/sync/rows';
+import { keyOf, KINDS, type Row, type RowKind, type RowOf } from '@learning-feed/core/sync/rows';
 import { nextStamp } from '@learning-feed/core/sync/stamp';
 import { sameRow } from '@learning-feed/core/sync/versions';
 import { restamped } from '@learning-feed/core/sync/wrongClock';
@@ -87,12 +80,7 @@ export function createReplica({ storage, services }: Needs): Replica {
     join: () => ledger.update({ joining: true }),
     unsent,
     subscribe,
-
-    mergeBackup(rows) {
-      const whole = merge(rows, afterImport, 'backup');
-      for (const kind of ROW_KINDS) tables[kind].unload();
-      return whole;
-    },
+    mergeBackup: (rows) => merge(rows, afterImport, 'backup'),
 
     mergePulled(rows) {
       const { joining, trustedStamp } = ledger.read();

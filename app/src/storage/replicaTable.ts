@@ -11,7 +11,6 @@ export interface ReplicaTable {
   entries(): readonly Entry[];
   /** The same array until a row changes. */
   rows(): readonly Row[];
-  unload(): void;
   beforeChange(note: (id: string) => boolean): void;
 }
 
@@ -36,7 +35,6 @@ export function createReplicaTable(storage: Storage, kind: RowKind): ReplicaTabl
     read: table.read,
     entries: table.readAll,
     ids: table.ids,
-    unload: table.unload,
     beforeChange: (note) => void notes.push(note),
     rows: () => (rows ??= table.readAll().map(({ row }) => row)),
 

@@ -5,6 +5,9 @@ import { createDownloadLine, type DownloadLine, type Waiting } from './downloadL
 /** More than this at once, as when removed saves are restored, is a bulk download too. */
 const MOST_ASKED = 20;
 
+/** Weeks of downloads, and all that an account can hold. A launch queues more once there is room. */
+const MOST_IN_BULK = 50_000;
+
 const ENDS = ['whole', 'missing', 'removed'] as const;
 
 /** Why an article needs no download: it is here, Wikipedia has lost it, or the reader freed its space. */
@@ -38,6 +41,7 @@ export function createDownloadQueue({ storage }: ArticleNeeds): DownloadQueue {
   const has = (id: string): boolean => asked.has(id) || bulk.has(id);
 
   function addInBulk(articles: readonly Waiting[]): void {
+    if (bulk.length() >= MOST_IN_BULK) return;
     bulk.add(articles.filter(({ id }) => !has(id) && !ends.read(id)));
   }
 

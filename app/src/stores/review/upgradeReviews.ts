@@ -54,7 +54,6 @@ export async function upgradeReviews(needs: Needs): Promise<void> {
 
   function sortOut(id: string): void {
     const stored = old.read(id);
-    old.unload();
     if (!stored) return;
 
     readable.push(id);
