@@ -7,7 +7,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { useFreshStarts } from '../parts/account/useAccount';
@@ -90,6 +90,18 @@ const Screens = memo(function Screens({ onboarded, statusBarStyle }: ScreensProp
   );
 });
 
+/** Follows a value once the frame that changed it has been drawn. */
+function useFrameLater(value: boolean): boolean {
+  const [drawn, setDrawn] = useState(value);
+
+  useEffect(() => {
+    if (drawn === value) return;
+    const frame = requestAnimationFrame(() => setDrawn(value));
+    return () => cancelAnimationFrame(frame);
+  }, [drawn, value]);
+  return drawn;
+}
+
 interface Props {
   linking?: LinkingOptions<Routes>;
   handed: Handed | null;
@@ -109,12 +121,12 @@ export function Navigation({ linking, handed, onFeedMounted }: Props): ReactElem
   const noteScreen = (): void => setOnFeed(container.getCurrentRoute()?.name === 'Feed');
 
   const onboarded = useStore(settings, (state) => state.onboarded);
-  // The feed's card is drawn first, and the tabs behind it. At a relaunch they follow at once, since
-  // a deferred render would start over whenever a store reports.
+  // The feed's card is drawn first, and the tabs behind it. They are not deferred, since a deferred
+  // render starts over whenever a store reports.
   const [isLaunching, setLaunching] = useState(onboarded);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- The second render is the purpose.
   useEffect(() => setLaunching(false), []);
-  const tabsMounted = useDeferredValue(onboarded) && !isLaunching;
+  const tabsMounted = useFrameLater(onboarded) && onboarded && !isLaunching;
   useEffect(() => {
     if (tabsMounted) void onFeedMounted?.();
   }, [tabsMounted, onFeedMounted]);
