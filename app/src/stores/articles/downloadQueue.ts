@@ -41,7 +41,7 @@ export function createDownloadQueue({ storage }: ArticleNeeds): DownloadQueue {
   const has = (id: string): boolean => asked.has(id) || bulk.has(id);
 
   function addInBulk(articles: readonly Waiting[]): void {
-    if (bulk.length() >= MOST_IN_BULK) return;
+    if (articles.length === 0 || bulk.length() >= MOST_IN_BULK) return;
     bulk.add(articles.filter(({ id }) => !has(id) && !ends.read(id)));
   }
 
