@@ -40,6 +40,7 @@ test('a new reader goes from the welcome to a first card', async () => {
   await press('Devam');
   for (const interest of ['Bilim', 'Doğa', 'Spor']) await press(interest, 'checkbox');
   await press('Devam');
+  await screen.findByRole('tab', { name: 'Akış' });
 
   expect(await shownTitle()).toMatch(/^Subject/);
   expect(screen.getByRole('button', { name: 'İlgilenmiyorum' })).toBeOnTheScreen();
