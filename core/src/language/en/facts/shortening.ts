@@ -40,7 +40,7 @@ const additionPattern = onFirstUse(
         ', (?=(?:especially|particularly|(?:most )?notably|typically|usually|often|primarily|mainly) )',
         ', and (?=(?:also |later )?(?:[a-z]+ed|won|led|made|wrote) (?:an?|the|to|in|as) )',
         ', (?=due to |thanks to |a time when )| (?=including )',
-        ', (?=including |[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
+        ', (?=including |(?!during )[a-z]{3,}ing (?:an?|the|it|him|her|its|his|from|to|in|of|with|as|over|\\d+) )',
       ].join('|'),
       'g',
     ),
